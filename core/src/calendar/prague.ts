@@ -1,0 +1,27 @@
+import type { Day } from './days.ts'
+
+const clock = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Prague',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+})
+
+/** What a wall clock in Prague shows; `time` is `HH:MM`. */
+export function inPrague(instant: Date): { day: Day; time: string } {
+  const [day, month, year, hour, minute] = clock.format(instant).split(/\D+/)
+  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` }
+}
+
+export const pragueDay = (instant: Date): Day => inPrague(instant).day
+
+/** The instant at which Prague's clocks show that day and `HH:MM`. */
+export function pragueInstant(day: Day, time: string): Date {
+  const summer = new Date(`${day}T${time}:00+02:00`)
+  return inPrague(summer).time === time
+    ? summer
+    : new Date(`${day}T${time}:00+01:00`)
+}
