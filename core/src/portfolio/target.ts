@@ -68,3 +68,10 @@ export function shapeTarget(
     cash: WHOLE - invested,
   }
 }
+
+export function readTargetKey(
+  key: string
+): Pick<Target, 'modelId' | 'brakeSteps' | 'landingSteps'> {
+  const [modelId = '', brake = '0', landing = '0'] = key.split('/')
+  return { modelId, brakeSteps: Number(brake), landingSteps: Number(landing) }
+}

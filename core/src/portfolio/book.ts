@@ -1,0 +1,147 @@
+import { addDays, type Day } from '../calendar/days.ts'
+import { applyEntry, type Balances, emptyBalances } from '../ledger/balances.ts'
+import type { Entry } from '../ledger/entry.ts'
+import type { Money } from '../money/amounts.ts'
+import { max, sumBy } from '../money/decimal.ts'
+import { type Accrual, newAccrual } from './fee.ts'
+import { type ClosedMonth, type OpenMonth, recordFlow } from './history.ts'
+import { type Movement, type Order, takesAll, takesMoney } from './movement.ts'
+import { type Line, linesOf } from './planner.ts'
+import type { Target } from './target.ts'
+import { goalValue, holdingValue, type Quotes } from './valuation.ts'
+
+/** Everything that the rules need to know of one goal's money. */
+export interface Book extends Balances, OpenMonth {
+  accrual: Accrual
+  /** The key of the target that its holdings were last brought to. */
+  alignedTo: string
+  /** What is under way, oldest first. */
+  movements: Movement[]
+}
+
+/** What operations did to a book, for the caller to store. */
+export interface Journal {
+  entries: Entry[]
+  movements: Set<Movement>
+  orders: Set<Order>
+  months: ClosedMonth[]
+}
+
+/** The world as one operation on one goal sees it. */
+export interface Desk {
+  /** The date of what is booked. */
+  day: Day
+  /** The close that a new order gets. Orders for earlier days have been sent. */
+  tradeOn: Day
+  quotes: Quotes
+  target: Target
+  journal: Journal
+  newId: () => string
+}
+
+export function newBook(createdOn: Day): Book {
+  return {
+    ...emptyBalances(),
+    valuedOn: addDays(createdOn, -1),
+    opening: 0n,
+    gain: 0n,
+    gains: [],
+    flows: [],
+    accrual: newAccrual(),
+    alignedTo: '',
+    movements: [],
+  }
+}
+
+export function newJournal(): Journal {
+  return { entries: [], movements: new Set(), orders: new Set(), months: [] }
+}
+
+export function post(
+  book: Book,
+  desk: Desk,
+  movement: Movement,
+  part: Pick<Entry, 'kind' | 'amount'> & Partial<Pick<Entry, 'isin' | 'units'>>
+): void {
+  const entry = {
+    isin: null,
+    units: 0n,
+    ...part,
+    date: desk.day,
+    movementId: movement.id,
+  }
+  applyEntry(book, entry)
+  recordFlow(book, entry)
+  desk.journal.entries.push(entry)
+  desk.journal.movements.add(movement)
+}
+
+export function begin(
+  book: Book,
+  desk: Desk,
+  part: Pick<Movement, 'amount' | 'reason'>,
+  id: string = desk.newId()
+): Movement {
+  const movement: Movement = {
+    id,
+    type: part.reason.type,
+    status: 'trading',
+    createdOn: desk.day,
+    postedOn: null,
+    amount: part.amount,
+    held: 0n,
+    reason: part.reason,
+    orders: [],
+  }
+  book.movements.push(movement)
+  desk.journal.movements.add(movement)
+  return movement
+}
+
+/** Ends a movement, which frees whatever cash it still held. */
+export function end(
+  book: Book,
+  desk: Desk,
+  movement: Movement,
+  status: 'done' | 'cancelled'
+): void {
+  movement.status = status
+  movement.held = 0n
+  if (status === 'done') movement.postedOn ??= desk.day
+  book.movements = book.movements.filter(open => open !== movement)
+  desk.journal.movements.add(movement)
+}
+
+export function freeCash(book: Book): Money {
+  return book.cash - sumBy(book.movements, movement => movement.held)
+}
+
+export const isClosing = (book: Book): boolean => book.movements.some(takesAll)
+
+/** What can still be withdrawn: the value less all that is on its way out. */
+export function available(book: Book, quotes: Quotes): Money {
+  if (isClosing(book)) return 0n
+  const leaving = sumBy(
+    book.movements.filter(takesMoney),
+    movement => movement.amount
+  )
+  return max(0n, goalValue(book, quotes) - leaving)
+}
+
+/** The goal's lines, without what open orders will sell or spend. */
+export function freeLines(
+  book: Book,
+  { quotes, target }: Pick<Desk, 'quotes' | 'target'>
+): Line[] {
+  const values = new Map<string, Money>()
+  for (const holding of book.holdings)
+    values.set(holding.isin, holdingValue(holding, quotes))
+  for (const { orders } of book.movements) {
+    for (const { side, isin, amount, whole } of orders) {
+      const value = values.get(isin)
+      if (side === 'sell' && value !== undefined)
+        values.set(isin, whole ? 0n : max(0n, value - amount))
+    }
+  }
+  return linesOf(target, values, freeCash(book))
+}

@@ -1,0 +1,99 @@
+import { netDeposits } from '../ledger/balances.ts'
+import { type Share, unitsText } from '../money/amounts.ts'
+import { begin, type Book, type Desk, end, post } from './book.ts'
+import { accrue } from './fee.ts'
+import { closeMonth } from './history.ts'
+import { finishInvesting, rebalance } from './investing.ts'
+import { type Movement, takesMoney } from './movement.ts'
+import { fillOrders } from './orders.ts'
+import { chargeMonthlyFee, settle } from './raising.ts'
+import { fundsValue } from './valuation.ts'
+
+/** Each `oldUnits` of the fund become `newUnits`. */
+export interface Split {
+  isin: string
+  newUnits: number
+  oldUnits: number
+}
+
+/** What holds for every goal on one day. */
+export interface DayRules {
+  feeRate: Share
+  driftThreshold: Share
+  /** What each trade loses to the spread. Only a backtest sets it above 0. */
+  tradeCost: Share
+  /** Goals are still valued and the fee accrues, but nothing trades. */
+  halted: boolean
+  endsMonth: boolean
+  splits: readonly Split[]
+}
+
+function applySplit(
+  book: Book,
+  desk: Desk,
+  { isin, newUnits, oldUnits }: Split
+): void {
+  const holding = book.holdings.find(held => held.isin === isin)
+  if (!holding) return
+  const scaled = (units: bigint): bigint =>
+    (units * BigInt(newUnits)) / BigInt(oldUnits)
+  const [before, after] = [holding.units, scaled(holding.units)]
+  const reason = {
+    type: 'split',
+    isin,
+    unitsBefore: unitsText(before),
+    unitsAfter: unitsText(after),
+  } as const
+  const movement = begin(book, desk, { amount: 0n, reason })
+  post(book, desk, movement, {
+    kind: 'split',
+    amount: 0n,
+    isin,
+    units: after - before,
+  })
+  end(book, desk, movement, 'done')
+  for (const order of book.movements.flatMap(open => open.orders)) {
+    if (order.isin !== isin || order.units === null) continue
+    order.units = scaled(order.units)
+    desk.journal.orders.add(order)
+  }
+}
+
+function trade(book: Book, desk: Desk, cost: Share): void {
+  for (const movement of book.movements) {
+    fillOrders(book, desk, movement, cost)
+    if (!takesMoney(movement) && movement.orders.length === 0)
+      finishInvesting(book, desk, movement)
+  }
+  const isDue = (movement: Movement): boolean =>
+    takesMoney(movement) &&
+    movement.status === 'trading' &&
+    movement.orders.length === 0 &&
+    movement.createdOn <= desk.day
+  // Withdrawals go last, as they may have to cover a fee that fell short.
+  const due = book.movements.filter(isDue)
+  due.sort(
+    (a, b) => Number(a.type === 'withdrawal') - Number(b.type === 'withdrawal')
+  )
+  for (const movement of due) settle(book, desk, movement)
+}
+
+/** Takes a book through `desk.day`, the day after its `valuedOn`. */
+export function runDay(book: Book, desk: Desk, rules: DayRules): void {
+  if (desk.day.endsWith('-01')) {
+    const month = closeMonth(book)
+    if (month) desk.journal.months.push(month)
+  }
+  for (const split of rules.splits) applySplit(book, desk, split)
+  if (!rules.halted && book.movements.length > 0)
+    trade(book, desk, rules.tradeCost)
+
+  const funds = fundsValue(book, desk.quotes)
+  accrue(book.accrual, funds, rules.feeRate)
+  book.gain = funds + book.cash - netDeposits(book)
+  book.gains.push(Number(book.gain))
+  book.valuedOn = desk.day
+
+  if (!rules.halted) rebalance(book, desk, rules.driftThreshold)
+  if (rules.endsMonth) chargeMonthlyFee(book, desk)
+}

@@ -1,0 +1,46 @@
+import { type Money, type Share, WHOLE } from '../money/amounts.ts'
+import { divideRounded } from '../money/decimal.ts'
+
+/** The fee earned since the last charge. */
+export interface Accrual {
+  /** Unrounded, in `1 / (365 × 1,000,000)` of a haléř, `carried` included. */
+  exact: bigint
+  /** What the last charge left over, on the same scale. */
+  carried: bigint
+  /** The sum of each day's value of the funds. */
+  valueDays: Money
+  days: number
+}
+
+export const ACCRUAL_PER_HALER: bigint = 365n * WHOLE
+
+export function newAccrual(carried: bigint = 0n): Accrual {
+  return { exact: carried, carried, valueDays: 0n, days: 0 }
+}
+
+export function accrue(
+  accrual: Accrual,
+  fundsValue: Money,
+  yearlyRate: Share
+): void {
+  if (fundsValue === 0n) return
+  accrual.exact += fundsValue * yearlyRate
+  accrual.valueDays += fundsValue
+  accrual.days += 1
+}
+
+export function feeDue(accrual: Accrual): Money {
+  return accrual.exact / ACCRUAL_PER_HALER
+}
+
+/** The average value and the average rate that explain a charge. */
+export function feeBasis({ exact, carried, valueDays, days }: Accrual): {
+  averageValue: Money
+  rate: Share
+} {
+  if (days === 0) return { averageValue: 0n, rate: 0n }
+  return {
+    averageValue: divideRounded(valueDays, BigInt(days)),
+    rate: divideRounded(exact - carried, valueDays),
+  }
+}

@@ -1,0 +1,175 @@
+import {
+  type Money,
+  moneyText,
+  type Share,
+  shareText,
+  unitsToRaise,
+} from '../money/amounts.ts'
+import { sumBy } from '../money/decimal.ts'
+import {
+  begin,
+  type Book,
+  type Desk,
+  end,
+  freeCash,
+  freeLines,
+  isClosing,
+  post,
+} from './book.ts'
+import type { Movement, RebalanceCause } from './movement.ts'
+import { place } from './orders.ts'
+import {
+  CASH,
+  hasDrifted,
+  type Line,
+  planDeposit,
+  planRebalance,
+} from './planner.ts'
+import { sweepIntoClosing } from './raising.ts'
+import { readTargetKey } from './target.ts'
+
+function spread(book: Book, desk: Desk, movement: Movement): void {
+  for (const { isin, amount } of planDeposit(movement.amount, desk.target)) {
+    if (isin === CASH) continue
+    place(desk, movement, { isin, side: 'buy', amount })
+    movement.held += amount
+  }
+  if (movement.orders.length === 0) end(book, desk, movement, 'done')
+}
+
+/** Credits money that has arrived and orders funds for it by the target. */
+export function deposit(
+  book: Book,
+  desk: Desk,
+  amount: Money,
+  id?: string
+): Movement {
+  if (book.cash === 0n && book.holdings.length === 0)
+    book.alignedTo = desk.target.key
+  const movement = begin(
+    book,
+    desk,
+    { amount, reason: { type: 'deposit' } },
+    id
+  )
+  movement.postedOn = desk.day
+  post(book, desk, movement, { kind: 'deposit', amount })
+  if (isClosing(book)) {
+    end(book, desk, movement, 'done')
+    sweepIntoClosing(book, desk)
+  } else {
+    spread(book, desk, movement)
+  }
+  return movement
+}
+
+function beginRebalance(
+  book: Book,
+  desk: Desk,
+  amount: Money,
+  {
+    cause,
+    lines,
+    threshold,
+  }: { cause: RebalanceCause; lines: Line[]; threshold: Share }
+): Movement {
+  return begin(book, desk, {
+    amount,
+    reason: {
+      type: 'rebalance',
+      cause,
+      from: book.alignedTo,
+      // Spreading cash brings nothing into line.
+      to: cause === 'idle_cash' ? book.alignedTo : desk.target.key,
+      threshold: shareText(threshold),
+      lines: lines.map(line => [
+        line.isin,
+        moneyText(line.value),
+        shareText(line.weight),
+      ]),
+    },
+  })
+}
+
+/** Spreads cash that is already in the goal as if it had just been paid in. */
+export function reinvest(book: Book, desk: Desk, amount: Money): void {
+  if (amount === 0n) return
+  const why = {
+    cause: 'idle_cash',
+    lines: freeLines(book, desk),
+    threshold: 0n,
+  } as const
+  spread(book, desk, beginRebalance(book, desk, amount, why))
+}
+
+function causeOf(book: Book, { target }: Desk): RebalanceCause {
+  if (book.alignedTo === target.key) return 'drift'
+  const before = readTargetKey(book.alignedTo)
+  if (before.modelId !== target.modelId) return 'model'
+  return before.landingSteps === target.landingSteps ? 'brake' : 'landing'
+}
+
+/**
+ * The daily check. It trades only if the target has changed or a line has
+ * drifted past the threshold, and never while other orders are open.
+ */
+export function rebalance(
+  book: Book,
+  desk: Desk,
+  threshold: Share
+): Movement | null {
+  if (
+    book.movements.some(movement => movement.status === 'trading') ||
+    isClosing(book)
+  )
+    return null
+  const aligned = book.alignedTo === desk.target.key
+  if (aligned && desk.target.cash === 0n && freeCash(book) > 0n) {
+    reinvest(book, desk, freeCash(book))
+    return null
+  }
+  const lines = freeLines(book, desk)
+  if (aligned && !hasDrifted(lines, threshold)) return null
+
+  const changes = planRebalance(lines)
+  const amountOf = (isin: string): Money =>
+    changes.find(change => change.isin === isin)?.amount ?? 0n
+  const sales = book.holdings.flatMap(({ isin, units }) => {
+    const amount = -amountOf(isin)
+    const whole = lines.some(line => line.isin === isin && line.weight === 0n)
+    if (!whole && amount <= 0n) return []
+    return {
+      isin,
+      amount,
+      whole,
+      units: whole ? units : unitsToRaise(amount, desk.quotes.get(isin)!.price),
+    }
+  })
+  if (changes.length === 0 && sales.length === 0) {
+    book.alignedTo = desk.target.key
+    return null
+  }
+  const added = changes.filter(change => change.amount > 0n)
+  const moved = sumBy(added, change => change.amount)
+  const movement = beginRebalance(book, desk, moved, {
+    cause: causeOf(book, desk),
+    lines,
+    threshold,
+  })
+  for (const sale of sales) place(desk, movement, { ...sale, side: 'sell' })
+  for (const change of added) {
+    if (change.isin !== CASH) place(desk, movement, { ...change, side: 'buy' })
+  }
+  if (amountOf(CASH) < 0n) movement.held = -amountOf(CASH)
+  return movement
+}
+
+/** Ends a deposit or a rebalance whose last order has filled. */
+export function finishInvesting(
+  book: Book,
+  desk: Desk,
+  movement: Movement
+): void {
+  if (movement.reason.type === 'rebalance') book.alignedTo = movement.reason.to
+  end(book, desk, movement, 'done')
+}

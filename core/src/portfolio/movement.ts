@@ -1,0 +1,83 @@
+import type { Day, Month } from '../calendar/days.ts'
+import type { Money, Units } from '../money/amounts.ts'
+import type { Quote } from './valuation.ts'
+
+export type OrderReason = 'deposit' | 'rebalance' | 'withdrawal' | 'fee'
+
+export interface Order {
+  id: string
+  movementId: string
+  isin: string
+  side: 'buy' | 'sell'
+  reason: OrderReason
+  /** Planned while open, then what was really paid or received. */
+  amount: Money
+  /** Fixed in advance only for the sales of a rebalance. */
+  units: Units | null
+  /** Sells every unit that the goal holds when it fills. */
+  whole: boolean
+  /** The first day whose close it may get. */
+  tradeOn: Day
+  status: 'open' | 'filled' | 'rejected'
+  fill: Quote | null
+}
+
+export type MovementType =
+  'deposit' | 'withdrawal' | 'fee' | 'rebalance' | 'reversal' | 'split'
+
+/** `ready` is a withdrawal that has its money and waits for the payout. */
+export type MovementStatus =
+  'trading' | 'ready' | 'done' | 'cancelled' | 'failed'
+
+export type RebalanceCause =
+  'drift' | 'model' | 'brake' | 'landing' | 'idle_cash'
+
+/** Why a movement happened, with its inputs. Numbers are decimal strings. */
+export type Reason =
+  | { type: 'deposit' }
+  | {
+      type: 'rebalance'
+      cause: RebalanceCause
+      /** The keys of the target that the goal followed, and of the new one. */
+      from: string
+      to: string
+      threshold: string
+      /** ISIN or `CASH`, value before, target weight. */
+      lines: [string, string, string][]
+    }
+  | {
+      type: 'fee'
+      month: Month
+      days: number
+      averageValue: string
+      rate: string
+      final: boolean
+    }
+  | { type: 'withdrawal'; all: boolean; asked: string; feeTaken: string }
+  | { type: 'reversal'; asked: string }
+  | { type: 'split'; isin: string; unitsBefore: string; unitsAfter: string }
+
+/** One thing that happens to a goal's money, with its orders inside. */
+export interface Movement {
+  id: string
+  type: MovementType
+  status: MovementStatus
+  createdOn: Day
+  /** The day on which it enters the timeline. Set once. */
+  postedOn: Day | null
+  amount: Money
+  /** The part of the goal's cash that is set aside for it. */
+  held: Money
+  reason: Reason
+  /** Its open orders. */
+  orders: Order[]
+}
+
+/** Fees, withdrawals and reversals take money out; the others put it to work. */
+export function takesMoney({ type }: Movement): boolean {
+  return type === 'fee' || type === 'withdrawal' || type === 'reversal'
+}
+
+export function takesAll({ reason }: Movement): boolean {
+  return reason.type === 'withdrawal' && reason.all
+}

@@ -1,0 +1,136 @@
+import { monthOf } from '../calendar/days.ts'
+import { type Money, moneyText, shareText } from '../money/amounts.ts'
+import { min } from '../money/decimal.ts'
+import {
+  begin,
+  type Book,
+  type Desk,
+  end,
+  freeCash,
+  freeLines,
+  post,
+} from './book.ts'
+import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
+import { type Movement, takesAll, takesMoney } from './movement.ts'
+import { place } from './orders.ts'
+import { CASH, planSale, totalOf } from './planner.ts'
+import { holdingValue } from './valuation.ts'
+
+/** Hands all free cash to the withdrawal that is closing the goal. */
+export function sweepIntoClosing(book: Book, desk: Desk): void {
+  const closing = book.movements.find(takesAll)
+  const cash = freeCash(book)
+  if (!closing || cash === 0n) return
+  closing.held += cash
+  if (closing.status === 'ready') closing.amount = closing.held
+  desk.journal.movements.add(closing)
+}
+
+/** Sets cash aside and orders sales for what a movement still lacks. */
+export function raise(book: Book, desk: Desk, movement: Movement): void {
+  if (takesAll(movement)) {
+    sweepIntoClosing(book, desk)
+    for (const holding of book.holdings) {
+      const amount = holdingValue(holding, desk.quotes)
+      place(desk, movement, {
+        isin: holding.isin,
+        side: 'sell',
+        amount,
+        whole: true,
+      })
+    }
+    return
+  }
+  const lines = freeLines(book, desk)
+  const wanted = min(movement.amount - movement.held, totalOf(lines))
+  if (wanted <= 0n) return
+  for (const { isin, amount } of planSale(wanted, lines)) {
+    if (isin === CASH) movement.held -= amount
+    else place(desk, movement, { isin, side: 'sell', amount: -amount })
+  }
+  desk.journal.movements.add(movement)
+}
+
+/** Turns the accrual into a charge, keeping the fraction of a haléř. */
+function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
+  const { accrual } = book
+  const amount = feeDue(accrual)
+  const { averageValue, rate } = feeBasis(accrual)
+  book.accrual = newAccrual(accrual.exact % ACCRUAL_PER_HALER)
+  if (amount === 0n) return null
+  return begin(book, desk, {
+    amount,
+    reason: {
+      type: 'fee',
+      month: monthOf(desk.day),
+      days: accrual.days,
+      averageValue: moneyText(averageValue),
+      rate: shareText(rate),
+      final,
+    },
+  })
+}
+
+export function chargeMonthlyFee(book: Book, desk: Desk): void {
+  if (book.holdings.length === 0) return
+  const fee = beginFee(book, desk, false)
+  if (fee) raise(book, desk, fee)
+}
+
+/** What cannot be collected goes back into the accrual. */
+function collectFee(book: Book, desk: Desk, fee: Movement): Money {
+  const amount = min(fee.amount, fee.held)
+  const unpaid = (fee.amount - amount) * ACCRUAL_PER_HALER
+  book.accrual.exact += unpaid
+  book.accrual.carried += unpaid
+  fee.amount = amount
+  if (amount > 0n) post(book, desk, fee, { kind: 'fee', amount })
+  end(book, desk, fee, amount > 0n ? 'done' : 'cancelled')
+  return amount
+}
+
+/** With no units left to sell for it later, the fee is settled now. */
+function collectLastFee(book: Book, desk: Desk, withdrawal: Movement): Money {
+  const fee = beginFee(book, desk, true)
+  if (!fee) return 0n
+  raise(book, desk, fee)
+  const borne = min(fee.amount - fee.held, withdrawal.held)
+  withdrawal.held -= borne
+  fee.held += borne
+  collectFee(book, desk, fee)
+  return borne
+}
+
+const isInvesting = (book: Book): boolean =>
+  book.movements.some(
+    movement => !takesMoney(movement) && movement.status === 'trading'
+  )
+
+/** Completes a fee, withdrawal or reversal with no open order, or sells more for it. */
+export function settle(book: Book, desk: Desk, movement: Movement): void {
+  raise(book, desk, movement)
+  const lacks = takesAll(movement) || movement.held < movement.amount
+  if (movement.orders.length > 0 || (lacks && isInvesting(book))) return
+
+  if (movement.reason.type === 'withdrawal') {
+    if (book.holdings.length === 0 && !isInvesting(book)) {
+      movement.reason.feeTaken = moneyText(collectLastFee(book, desk, movement))
+    }
+    movement.amount = takesAll(movement)
+      ? movement.held
+      : min(movement.amount, movement.held)
+    movement.held = movement.amount
+    movement.status = 'ready'
+    desk.journal.movements.add(movement)
+  } else if (movement.type === 'fee') {
+    collectFee(book, desk, movement)
+  } else {
+    const owed = movement.amount - min(movement.amount, movement.held)
+    movement.amount -= owed
+    if (movement.amount > 0n)
+      post(book, desk, movement, { kind: 'reversal', amount: movement.amount })
+    if (owed > 0n)
+      post(book, desk, movement, { kind: 'shortfall', amount: owed })
+    end(book, desk, movement, 'done')
+  }
+}
