@@ -1,0 +1,90 @@
+import { divideRounded } from '@autoinvest/core/money/decimal'
+import { FileError, shown } from './file-error.ts'
+
+/** A number as written: `digits` × 10^-`places`. */
+export interface Decimal {
+  digits: bigint
+  places: number
+}
+
+const MAX_LENGTH = 40
+const PLAIN = /^(\d*)[.,](\d+)$|^(\d+)$/
+const GROUPED =
+  /^([1-9]\d{0,2}(?:[ '’]\d{3})+)(?:[.,](\d+))?$|^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d+))?$|^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d+))?$/
+/** `1.500` and `1,500` are a thousand times apart between languages. */
+const TWO_FACED = /^[1-9]\d{0,2}([.,])\d{3}$/
+const SIGNED = /^([-+−–]?) ?(.*?)(?:e([-+]?\d\d?))? ?(%?)$/i
+
+function split(cell: string): RegExpExecArray | null {
+  return cell.length > MAX_LENGTH ? null : SIGNED.exec(cell.replace(/\s/g, ' '))
+}
+
+/** The decimal mark of the first number in the column that leaves no doubt. */
+function markOf(column: readonly string[]): string | undefined {
+  for (const cell of column) {
+    const body = split(cell)?.[2] ?? ''
+    const mark = /^[^.,]*([.,])\d+$|\.\d{3}(,)\d+$|,\d{3}(\.)\d+$/.exec(body)
+    if (mark && !TWO_FACED.test(body)) return mark[1] ?? mark[2] ?? mark[3]
+  }
+  return undefined
+}
+
+export type DecimalReader = (cell: string, line: number) => Decimal
+
+/**
+ * A reader for one column of numbers, with either decimal mark, grouped
+ * thousands or a percent sign. `27,640` has three decimal places only where
+ * the comma is the column's decimal mark; elsewhere it is refused.
+ */
+export function decimalReader(
+  column: readonly string[],
+  delimiter: string
+): DecimalReader {
+  const commaByDefault = (): boolean =>
+    delimiter !== ',' && column.some(cell => cell.includes(','))
+  const mark = markOf(column) ?? (commaByDefault() ? ',' : '.')
+
+  return (cell, line) => {
+    const [, sign, body = '', exponent = '0', percent] = split(cell) ?? []
+    const doubtful = TWO_FACED.exec(body)?.[1]
+    if (doubtful && doubtful !== mark) throw ambiguousNumber(cell, line)
+    const match = PLAIN.exec(body) ?? GROUPED.exec(body)
+    if (!match) throw notANumber(cell, line)
+    const [whole = '', fraction = ''] = match
+      .slice(1)
+      .filter(part => part !== undefined)
+    const digits = BigInt(whole.replace(/\D/g, '') + fraction)
+    return {
+      digits: sign && sign !== '+' ? -digits : digits,
+      places: fraction.length - Number(exponent) + (percent ? 2 : 0),
+    }
+  }
+}
+
+/** As a whole number of 10^-places, rounded to the nearest. */
+export function scaled(value: Decimal, places: number): bigint {
+  const shift = BigInt(places - value.places)
+  return shift >= 0n
+    ? value.digits * 10n ** shift
+    : divideRounded(value.digits, 10n ** -shift)
+}
+
+export function notANumber(cell: string, line: number): FileError {
+  return new FileError(
+    {
+      cs: `„${shown(cell)}“ není číslo. Zapište ho jako 1234,50.`,
+      en: `"${shown(cell)}" is not a number. Write it as 1234.50.`,
+    },
+    line
+  )
+}
+
+export function ambiguousNumber(cell: string, line: number): FileError {
+  return new FileError(
+    {
+      cs: `U čísla „${shown(cell)}“ není jasné, zda znak odděluje tisíce, nebo desetinná místa. Zapište čísla bez oddělovače tisíců.`,
+      en: `"${shown(cell)}" is ambiguous: its mark may part thousands or decimals. Write numbers without a thousands separator.`,
+    },
+    line
+  )
+}
