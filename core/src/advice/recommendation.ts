@@ -1,0 +1,86 @@
+import { type Day, monthsBetween } from '../calendar/days.ts'
+import type { Family } from '../portfolio/fund.ts'
+import { type GoalType, nearestAllowedLevel } from './goal.ts'
+import type { Profile } from './questionnaire.ts'
+
+export const BRAKE_FROM_LEVEL = 3
+
+export const RISK_REASONS = ['profile', 'reserve', 'nearDate'] as const
+export const FAMILY_REASONS = ['wished', 'noWish', 'unavailable'] as const
+export const WARNINGS = [
+  'reserveCanFall',
+  'dateVeryNear',
+  'riskAboveDate',
+  'riskAboveProfile',
+] as const
+export type Warning = (typeof WARNINGS)[number]
+
+export type Saver = Omit<Profile, 'cappedBy'>
+
+interface Purpose {
+  type: GoalType
+  targetDate: Day | null
+}
+
+export interface Recommendation {
+  riskLevel: number
+  riskReason: (typeof RISK_REASONS)[number]
+  family: Family
+  familyReason: (typeof FAMILY_REASONS)[number]
+  brake: boolean
+  landing: boolean
+}
+
+/** The years that each level needs to have a fair chance to recover a fall. */
+const YEARS_NEEDED = [0, 2, 4, 7, 10]
+
+function highestLevelFor({ targetDate }: Purpose, today: Day): number {
+  const years = targetDate
+    ? Math.max(0, monthsBetween(today, targetDate)) / 12
+    : Infinity
+  return YEARS_NEEDED.filter(needed => needed <= years).length
+}
+
+export function suggestsBrake(saver: Saver, riskLevel: number): boolean {
+  return saver.sellsAfterFall && riskLevel >= BRAKE_FROM_LEVEL
+}
+
+export function recommend(
+  goal: Purpose,
+  saver: Saver,
+  families: readonly Family[],
+  today: Day
+): Recommendation {
+  const isReserve = goal.type === 'reserve'
+  const riskLevel = nearestAllowedLevel(
+    Math.min(saver.riskScore, isReserve ? 1 : highestLevelFor(goal, today)),
+    saver.riskScore
+  )
+  const lowered = isReserve ? 'reserve' : 'nearDate'
+  const wished = saver.wantsSustainable ? 'sustainable' : 'classic'
+  const wish = saver.wantsSustainable ? 'wished' : 'noWish'
+  const isOffered = families.includes(wished)
+  return {
+    riskLevel,
+    riskReason: riskLevel < saver.riskScore ? lowered : 'profile',
+    family: isOffered ? wished : (families[0] ?? wished),
+    familyReason: isOffered ? wish : 'unavailable',
+    brake: suggestsBrake(saver, riskLevel),
+    landing: goal.targetDate !== null && goal.type !== 'retirement',
+  }
+}
+
+export function warningsFor(
+  goal: Purpose & { riskLevel: number },
+  saver: Saver,
+  today: Day
+): Warning[] {
+  const highest = highestLevelFor(goal, today)
+  const applies: Record<Warning, boolean> = {
+    reserveCanFall: goal.type === 'reserve',
+    dateVeryNear: highest === 1,
+    riskAboveDate: goal.riskLevel > highest,
+    riskAboveProfile: goal.riskLevel > saver.riskScore,
+  }
+  return WARNINGS.filter(warning => applies[warning])
+}
