@@ -52,9 +52,9 @@ const anyWish = fc.record({
 })
 const anyModel = fc.constantFrom(...SHARES).map(modelOf)
 
-test('any fix brings the chance to at least 75 %', () => {
+test('any fix brings the chance to at least 75 %', async () => {
   const applied = { monthly: 0, targetDate: 0, targetAmount: 0 }
-  fc.assert(
+  await fc.assert(
     fc.property(anyWish, anyModel, (wish, model) => {
       const fixes = fixesOf(wish, planOf(wish, model, terms), today)
       for (const [field, value] of Object.entries(fixes ?? {})) {
@@ -73,8 +73,8 @@ test('a likely goal is offered no fixes', () => {
   expect(fixesOf(easy, planOf(easy, modelOf(50), terms), today)).toBeNull()
 })
 
-test('the parts of 100 sum to exactly 100', () => {
-  fc.assert(
+test('the parts of 100 sum to exactly 100', async () => {
+  await fc.assert(
     fc.property(anyWish, anyModel, (wish, model) => {
       const { parts } = planOf(wish, model, terms)
       return parts.equity + parts.bond + parts.money_market + parts.cash === 100

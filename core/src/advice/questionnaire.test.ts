@@ -17,9 +17,9 @@ const anyAnswers = fc.record(
   )
 )
 
-test('eight questions give a score from 1 to 5', () => {
+test('eight questions give a score from 1 to 5', async () => {
   expect(QUESTIONS).toHaveLength(8)
-  const scores = [...fc.sample(anyAnswers, 3000)].map(
+  const scores = (await fc.sample(anyAnswers, 3000)).map(
     a => profileOf(a).riskScore
   )
   expect([...new Set(scores)].sort()).toEqual([1, 2, 3, 4, 5])
@@ -35,8 +35,8 @@ test('the horizon and the ability to bear a loss cap the score', () => {
   }
 })
 
-test('a bolder answer never lowers the score', () => {
-  fc.assert(
+test('a bolder answer never lowers the score', async () => {
+  await fc.assert(
     fc.property(anyAnswers, fc.constantFrom(...QUESTIONS), (answers, q) => {
       const bolder = { ...answers, [q]: bold[q] }
       return profileOf(bolder).riskScore >= profileOf(answers).riskScore
