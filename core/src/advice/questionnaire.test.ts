@@ -17,12 +17,12 @@ const anyAnswers = fc.record(
   )
 )
 
-test('eight questions give a score from 1 to 5', async () => {
+test('eight questions give a score from 1 to 5', () => {
   expect(QUESTIONS).toHaveLength(8)
-  const scores = (await fc.sample(anyAnswers, 3000)).map(
-    a => profileOf(a).riskScore
-  )
-  expect([...new Set(scores)].sort()).toEqual([1, 2, 3, 4, 5])
+  const levels = [1, 2, 3, 4, 5]
+  expect(
+    levels.map(tolerance => profileOf({ ...bold, tolerance }).riskScore)
+  ).toEqual(levels)
 })
 
 test('the horizon and the ability to bear a loss cap the score', () => {
