@@ -4,7 +4,7 @@ import { FileError, shown } from '../file-error.ts'
 import { splitLines } from '../lines.ts'
 import { type Decimal, decimalReader } from '../numbers.ts'
 import { readTable } from '../table.ts'
-import { columnOf, currencyCodeOf, type Lined, priceOf } from './cells.ts'
+import { columnOf, currencyCodeOf, type Lined, priceOf } from '../cells.ts'
 import type { RateRow } from './rates.ts'
 
 const DAILY_TITLE = /^\W{0,5}(\d[\w. /-]{5,20}?) ?#\d/m

@@ -7,7 +7,14 @@ import {
 import { FileError, shown } from '../file-error.ts'
 import { decimalReader, scaled } from '../numbers.ts'
 import { readTable } from '../table.ts'
-import { columnOf, distinct, isinOf, type Lined, oneOf, utf8 } from './cells.ts'
+import {
+  columnOf,
+  distinct,
+  isinOf,
+  type Lined,
+  oneOf,
+  utf8,
+} from '../cells.ts'
 
 const HEADINGS = {
   isin: ['isin'],

@@ -4,7 +4,14 @@ import { FAMILIES, type Family } from '@autoinvest/core/portfolio/fund'
 import { FileError, shown } from '../file-error.ts'
 import { decimalReader, scaled } from '../numbers.ts'
 import { readTable } from '../table.ts'
-import { columnOf, distinct, isinOf, type Lined, oneOf, utf8 } from './cells.ts'
+import {
+  columnOf,
+  distinct,
+  isinOf,
+  type Lined,
+  oneOf,
+  utf8,
+} from '../cells.ts'
 
 export interface ModelRows {
   family: Family

@@ -12,7 +12,7 @@ import {
   oneOf,
   priceOf,
   utf8,
-} from './cells.ts'
+} from '../cells.ts'
 
 export interface PriceRow {
   date: Day

@@ -11,7 +11,7 @@ import {
   oneOf,
   priceOf,
   utf8,
-} from './cells.ts'
+} from '../cells.ts'
 import { readCnbRates } from './cnb.ts'
 
 /** The price of one unit of `base` in `quote`. */

@@ -1,7 +1,7 @@
 import type { Price } from '@autoinvest/core/money/amounts'
-import { FileError, shown } from '../file-error.ts'
-import { type Decimal, scaled } from '../numbers.ts'
-import { folded, type Table } from '../table.ts'
+import { FileError, shown } from './file-error.ts'
+import { type Decimal, scaled } from './numbers.ts'
+import { folded, type Table } from './table.ts'
 
 /** A value and the line that it came from, for later refusals. */
 export type Lined<T> = T & { line: number }

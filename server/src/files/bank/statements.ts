@@ -1,0 +1,68 @@
+import { isUtf8 } from 'node:buffer'
+import { moneyText } from '@autoinvest/core/money/amounts'
+import { sum } from '@autoinvest/core/money/decimal'
+import { FileError, shown } from '../file-error.ts'
+import { namesAccount } from './account.ts'
+import { readCamt } from './camt.ts'
+import { readBankCsv } from './csv.ts'
+import { readGpc } from './gpc.ts'
+import { addsUp, signedAmount, type Statement } from './statement.ts'
+
+function readAnyFormat(text: string, ownIban?: string): Statement[] {
+  const start = text.slice(0, 1000)
+  if (/^\s*</.test(start)) return readCamt(text)
+  if (/^07[45]\d{16}/m.test(start)) return readGpc(text, ownIban)
+  return [readBankCsv(text)]
+}
+
+function checkAccount({ accounts }: Statement, ownIban: string): void {
+  const other = accounts.find(account => !namesAccount(account, ownIban))
+  if (other === undefined) return
+  const account = shown(other.replace(/^0+(?=\d)/, ''))
+  throw new FileError({
+    cs: `Výpis patří k jinému účtu (${account}), ne k účtu ${ownIban}.`,
+    en: `The statement is for another account (${account}), not for ${ownIban}.`,
+  })
+}
+
+function checkBalances(statement: Statement): void {
+  if (!statement.balances || addsUp(statement)) return
+  const amounts = statement.items.map(signedAmount)
+  const [opening, credits, debits, result, closing] = [
+    statement.balances.opening,
+    sum(amounts.filter(amount => amount > 0n)),
+    -sum(amounts.filter(amount => amount < 0n)),
+    statement.balances.opening + sum(amounts),
+    statement.balances.closing,
+  ].map(moneyText)
+  const cs = `počáteční zůstatek ${opening} + příjmy ${credits} − výdaje ${debits} = ${result}, ale konečný zůstatek je ${closing}`
+  throw new FileError(
+    {
+      cs: `Výpis nesouhlasí: ${cs.replaceAll('.', ',')}. Stáhněte ho z banky znovu.`,
+      en: `The statement does not add up: opening balance ${opening} + credits ${credits} − debits ${debits} = ${result}, but the closing balance is ${closing}. Download it from the bank again.`,
+    },
+    statement.line
+  )
+}
+
+/**
+ * Reads a GPC, camt.053 or CSV file. Refuses it whole if a statement does not
+ * add up or, given the dealer's IBAN, names another account.
+ */
+export function readStatements(
+  bytes: Uint8Array,
+  ownIban?: string
+): Statement[] {
+  const text = new TextDecoder(isUtf8(bytes) ? 'utf-8' : 'windows-1250').decode(
+    bytes
+  )
+  const statements = readAnyFormat(text, ownIban)
+  for (const statement of statements) {
+    if (ownIban) checkAccount(statement, ownIban)
+    checkBalances(statement)
+  }
+  return statements.map(statement => ({
+    ...statement,
+    items: statement.items.filter(item => item.amount > 0n),
+  }))
+}
