@@ -11,7 +11,7 @@ import {
 import { reinvest } from './investing.ts'
 import { type Movement, type MovementType, takesAll } from './movement.ts'
 import { cancelQueued } from './orders.ts'
-import { raise, sweepIntoClosing } from './raising.ts'
+import { raise, settle, sweepIntoClosing } from './raising.ts'
 
 function stopQueued(book: Book, desk: Desk, types: MovementType[]): void {
   for (const movement of book.movements) {
@@ -89,6 +89,9 @@ export function reverseDeposit(
     { amount, reason: { type: 'reversal', asked: moneyText(amount) } },
     id
   )
-  raise(book, desk, movement)
+  // An empty goal may be one that the daily run no longer visits.
+  if (book.cash === 0n && book.holdings.length === 0)
+    settle(book, desk, movement)
+  else raise(book, desk, movement)
   return movement
 }

@@ -1,0 +1,90 @@
+import { isDay } from '@autoinvest/core/calendar/days'
+import { CROWN, crowns, type Money } from '@autoinvest/core/money/amounts'
+import { readTypedMoney } from '@autoinvest/core/money/typed'
+import * as z from 'zod'
+
+import { says } from './text.ts'
+
+/** In replies: crowns with two places, such as `"1500.00"`. */
+export const money = z.string().meta({ example: '1500.00' })
+/** In replies: units, prices, rates and fractions. */
+export const decimal = z.string().meta({ example: '0.25' })
+/** In replies: an ISO 8601 time in UTC. */
+export const instant = z.string().meta({ format: 'date-time' })
+
+export const day = z
+  .string()
+  .refine(
+    text => isDay(text) && text >= '1900' && text < '2200',
+    says({ cs: 'Zadejte platné datum.', en: 'Enter a valid date.' })
+  )
+  .meta({ format: 'date' })
+
+export const id = z.guid(
+  says({ cs: 'Toto není platné ID.', en: 'This is not a valid id.' })
+)
+export const byId = z.object({ id })
+
+const NOT_AN_AMOUNT = says({
+  cs: 'Zadejte částku v korunách, například 1 500.',
+  en: 'Enter an amount in crowns, such as 1500.',
+})
+const TOO_LARGE = says({
+  cs: 'Tato částka je příliš vysoká.',
+  en: 'This amount is too large.',
+})
+const LARGEST: Money = crowns(1_000_000_000_000)
+
+/** In requests and forms: crowns as a number or as people type them. Gives haléře. */
+export const amount = z
+  .union([z.string().max(30, NOT_AN_AMOUNT), z.number()], NOT_AN_AMOUNT)
+  .transform((input, issues): Money => {
+    const read = readTypedMoney(String(input))
+    if (read !== null && read <= LARGEST) return read
+    issues.addIssue(read === null ? NOT_AN_AMOUNT : TOO_LARGE)
+    return z.NEVER
+  })
+
+export const wholeAmount = amount.refine(
+  value => value % CROWN === 0n,
+  says({
+    cs: 'Zadejte celé koruny, bez haléřů.',
+    en: 'Enter whole crowns only.',
+  })
+)
+
+export const MIN_PAYMENT: Money = crowns(100)
+export const MAX_PAYMENT: Money = crowns(1_000_000)
+
+export const pageQuery = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+})
+
+export interface Page<T> {
+  items: T[]
+  nextCursor: string | null
+}
+
+export function page<T extends z.ZodType>(
+  item: T
+): z.ZodObject<{
+  items: z.ZodArray<T>
+  nextCursor: z.ZodNullable<z.ZodString>
+}> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() })
+}
+
+export const errorReply = z.looseObject({
+  code: z.string(),
+  message: z.string(),
+  /** The request's field that is at fault. */
+  field: z.string().optional(),
+})
+export type ErrorReply = z.infer<typeof errorReply>
+
+export const health = z.object({
+  mode: z.enum(['production', 'sandbox']),
+  now: instant,
+})
+export type Health = z.infer<typeof health>

@@ -1,0 +1,57 @@
+import * as z from 'zod'
+
+import { decimal, instant, money } from './common.ts'
+
+export const chartRange = z.enum(['1M', '6M', '1Y', 'All'])
+export type ChartRange = z.infer<typeof chartRange>
+
+export const rangeQuery = z.object({ range: chartRange.default('All') })
+
+const point = z.object({
+  date: z.string(),
+  valueCzk: money,
+  netDepositsCzk: money,
+})
+export type SeriesPoint = z.infer<typeof point>
+
+const standing = z.object({
+  valueCzk: money,
+  depositedCzk: money,
+  netDepositsCzk: money,
+  /** Since the beginning, whatever the range. */
+  gainCzk: money,
+  /** Per cent with two places; null unless net deposits are positive. */
+  gainPercent: decimal.nullable(),
+})
+export type Standing = z.infer<typeof standing>
+
+/** For all of a client's goals, or for one. */
+export const performance = standing.extend({
+  range: chartRange,
+  /** Over the range; deposits in it are not gain. */
+  rangeGainCzk: money,
+  /** The oldest close or rate behind the value; null with no funds held. */
+  pricesAsOf: z.string().nullable(),
+  stale: z.boolean(),
+  refreshedAt: instant,
+  /** Oldest first, ending today. Empty before the first deposit. */
+  series: z.array(point),
+})
+export type Performance = z.infer<typeof performance>
+
+export const dashboardGoal = standing.extend({
+  id: z.string(),
+  name: z.string(),
+  type: z.enum(['reserve', 'house', 'retirement', 'other']),
+  status: z.enum(['active', 'closed']),
+  riskLevel: z.int(),
+  targetAmount: money.nullable(),
+  targetDate: z.string().nullable(),
+})
+export type DashboardGoal = z.infer<typeof dashboardGoal>
+
+export const dashboard = performance.extend({
+  /** Closed and deleted goals count in the totals, but deleted ones are not listed. */
+  goals: z.array(dashboardGoal),
+})
+export type Dashboard = z.infer<typeof dashboard>

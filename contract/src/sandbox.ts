@@ -1,0 +1,46 @@
+import { ASSET_CLASSES } from '@autoinvest/core/portfolio/fund'
+import * as z from 'zod'
+
+import { instant } from './common.ts'
+import { says } from './text.ts'
+
+export const sandboxState = z.object({
+  now: instant,
+  market: z.enum(['simulated', 'flat', 'history']),
+})
+export type SandboxState = z.infer<typeof sandboxState>
+
+export const newSandboxClient = z.object({
+  riskScore: z.int().min(1).max(5).default(3),
+  kycStatus: z
+    .enum(['none', 'pending_review', 'approved', 'rejected'])
+    .default('approved'),
+})
+
+export const sandboxClient = z.object({
+  id: z.string(),
+  email: z.string(),
+  password: z.string(),
+})
+
+export const marketMove = z.object({
+  assetClass: z.enum(ASSET_CLASSES),
+  factor: z.coerce.number().min(0.001).max(1000),
+})
+
+const MAX_DAYS = 25 * 366
+
+export const timeSkip = z
+  .object({
+    days: z.int().min(0).max(MAX_DAYS).optional(),
+    minutes: z
+      .int()
+      .min(0)
+      .max(MAX_DAYS * 24 * 60)
+      .optional(),
+  })
+  .refine(
+    ({ days, minutes }) => days !== undefined || minutes !== undefined,
+    says({ cs: 'Zadejte days nebo minutes.', en: 'Give days or minutes.' })
+  )
+export type TimeSkip = z.input<typeof timeSkip>

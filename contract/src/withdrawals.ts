@@ -1,0 +1,48 @@
+import * as z from 'zod'
+
+import { amount, id, instant, money, pageQuery } from './common.ts'
+import { says } from './text.ts'
+
+export const newWithdrawal = z
+  .object({
+    goalId: id,
+    amountCzk: amount
+      .refine(
+        value => value > 0n,
+        says({
+          cs: 'Zadejte částku vyšší než 0 Kč.',
+          en: 'Enter an amount above 0 Kč.',
+        })
+      )
+      .nullish(),
+    all: z.boolean().default(false),
+  })
+  .refine(({ amountCzk, all }) => all !== (amountCzk != null), {
+    path: ['amountCzk'],
+    error: says({
+      cs: 'Zadejte částku, nebo zvolte výběr všeho.',
+      en: 'Enter an amount, or choose to withdraw all.',
+    }),
+  })
+export type NewWithdrawal = z.input<typeof newWithdrawal>
+
+export const withdrawal = z.object({
+  id: z.string(),
+  goalId: z.string(),
+  /** What will be paid. An estimate until `sold`, as prices may fall. */
+  amountCzk: money,
+  askedCzk: money,
+  /** The accrued fee that came out of it, when it emptied the goal. */
+  feeCzk: money,
+  all: z.boolean(),
+  status: z.enum(['requested', 'selling', 'approved', 'paid', 'rejected']),
+  /** Its sales have filled. */
+  sold: z.boolean(),
+  requestedAt: instant,
+  settlesOn: z.string(),
+  /** Why it was rejected, or why it pays less than was asked. */
+  note: z.string().nullable(),
+})
+export type Withdrawal = z.infer<typeof withdrawal>
+
+export const withdrawalsQuery = pageQuery.extend({ goalId: id.optional() })

@@ -1,0 +1,33 @@
+import { type Day, isDay } from '@autoinvest/core/calendar/days'
+import { InvalidArgumentError } from 'commander'
+
+export function dayArgument(text: string): Day {
+  if (!isDay(text))
+    throw new InvalidArgumentError('Give a real date as YYYY-MM-DD.')
+  return text
+}
+
+export function instantArgument(text: string): Date {
+  const instant = new Date(text)
+  const hasZone = /^.{10}$|(Z|[+-]\d\d:?\d\d)$/i.test(text)
+  if (
+    !isDay(text.slice(0, 10)) ||
+    !hasZone ||
+    Number.isNaN(instant.getTime())
+  ) {
+    throw new InvalidArgumentError(
+      'Give a time with its zone, such as 2027-01-04T08:00:00Z.'
+    )
+  }
+  return instant
+}
+
+export const wholeArgument =
+  (least: number, most: number) =>
+  (text: string): number => {
+    if (/^\d+$/.test(text) && Number(text) >= least && Number(text) <= most)
+      return Number(text)
+    throw new InvalidArgumentError(
+      `Give a whole number from ${least} to ${most}.`
+    )
+  }

@@ -1,0 +1,31 @@
+#!/usr/bin/env node
+import { Command } from 'commander'
+
+import { instantArgument, wholeArgument } from './arguments.ts'
+
+// Each command loads its own code, so none waits for the others' libraries.
+const program = new Command('autoinvest').description(
+  'Runs and operates Automatic Investing'
+)
+
+program
+  .command('sandbox')
+  .description('run the API, the web app and the jobs with stand-ins')
+  .option('--memory', 'keep nothing on disk')
+  .option('--port <number>', 'port on 127.0.0.1', wholeArgument(0, 65535), 4000)
+  .option('--now <time>', "where a new sandbox's clock starts", instantArgument)
+  .option(
+    '--market <flat|folder>',
+    'hold prices still, or replay a market folder'
+  )
+  .action(async flags => (await import('./commands/sandbox.ts')).sandbox(flags))
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  const { message, code } = error as NodeJS.ErrnoException
+  console.error(
+    process.env.LOG_LEVEL === 'debug' ? error : `autoinvest: ${message || code}`
+  )
+  process.exit(1)
+}

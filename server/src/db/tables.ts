@@ -1,0 +1,17 @@
+import type { Kysely } from 'kysely'
+
+import type { BookTables } from './tables/books.ts'
+import type { ClientTables } from './tables/clients.ts'
+import type { GoalTables } from './tables/goals.ts'
+import type { MarketTables } from './tables/market.ts'
+import type { PaymentTables } from './tables/payments.ts'
+import type { StaffTables } from './tables/staff.ts'
+
+export type Tables = BookTables &
+  ClientTables &
+  GoalTables &
+  MarketTables &
+  PaymentTables &
+  StaffTables
+
+export type Db = Kysely<Tables>

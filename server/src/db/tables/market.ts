@@ -1,0 +1,32 @@
+import type { Day } from '@autoinvest/core/calendar/days'
+import type { Price, Share } from '@autoinvest/core/money/amounts'
+import type { Split } from '@autoinvest/core/portfolio/day'
+import type { Currency, Family, Fund } from '@autoinvest/core/portfolio/fund'
+import type { Generated } from 'kysely'
+
+import type { Json } from './columns.ts'
+
+export interface MarketTables {
+  funds: Fund & { id: Generated<string> }
+  models: {
+    id: string
+    family: Family
+    riskLevel: number
+    version: number
+    validFrom: Day
+    /** In fund order; each weight is a decimal fraction. */
+    weights: Json<{ isin: string; weight: string }[]>
+  }
+  prices: {
+    isin: string
+    date: Day
+    close: Price
+    currency: Currency
+    /** A suspect close, unused until staff decide on it. */
+    held: Generated<boolean>
+  }
+  fxRates: { base: string; quote: string; date: Day; rate: Price }
+  /** `date` is the first close at the new scale; the daily run sets `appliedOn`. */
+  splits: Split & { date: Day; appliedOn: Day | null }
+  feeRates: { validFrom: Day; rate: Share }
+}

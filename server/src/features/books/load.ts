@@ -1,0 +1,136 @@
+import type { Book } from '@autoinvest/core/portfolio/book'
+import type { Movement } from '@autoinvest/core/portfolio/movement'
+import { type Expression, type Selectable, sql, type SqlBool } from 'kysely'
+
+import { isAnyOf } from '../../db/bulk.ts'
+import type { Db, Tables } from '../../db/tables.ts'
+import type { Strategy } from '../market/targets.ts'
+import { readFlows, readHoldings } from './stored.ts'
+
+/** A goal's book, with whose it is and the choices that decide its mix. */
+export interface GoalBook extends Strategy {
+  goalId: string
+  userId: string
+  /** Neither closed nor deleted. */
+  active: boolean
+  book: Book
+}
+
+/** Which goals to load. `lock` holds them until the transaction ends. */
+export type Selection = (
+  { goalIds: readonly string[] } | { firstUser: string; lastUser: string }
+) & { lock?: boolean }
+
+export function bookFrom(row: Selectable<Tables['books']>): Book {
+  return {
+    cash: row.cash,
+    holdings: readHoldings(row.holdings),
+    deposited: row.deposited,
+    withdrawn: row.withdrawn,
+    fees: row.fees,
+    valuedOn: row.valuedOn,
+    opening: row.opening,
+    gain: row.gain,
+    gains: row.gains,
+    flows: readFlows(row.flows),
+    accrual: {
+      exact: row.accrued,
+      carried: row.carried,
+      valueDays: row.valueDays,
+      days: row.feeDays,
+    },
+    alignedTo: row.alignedTo,
+    movements: [],
+  }
+}
+
+async function attachMovements(
+  db: Db,
+  goals: GoalBook[],
+  ofClients: Expression<SqlBool>
+): Promise<void> {
+  const movements = await db
+    .selectFrom('movements')
+    .selectAll()
+    .where(ofClients)
+    .where(sql<boolean>`status in ('trading', 'ready')`)
+    .orderBy('id')
+    .execute()
+  if (movements.length === 0) return
+  const orders = await db
+    .selectFrom('orders')
+    .select([
+      'id',
+      'movementId',
+      'isin',
+      'side',
+      'reason',
+      'amount',
+      'units',
+      'whole',
+      'tradeOn',
+      'status',
+    ])
+    .where(ofClients)
+    .where(sql<boolean>`status = 'open'`)
+    .orderBy('id')
+    .execute()
+  const books = new Map(goals.map(goal => [goal.goalId, goal.book]))
+  const byId = new Map<string, Movement>()
+  for (const { userId, goalId, ...row } of movements) {
+    const movement = { ...row, orders: [] }
+    books.get(goalId)?.movements.push(movement)
+    byId.set(row.id, movement)
+  }
+  for (const order of orders)
+    byId.get(order.movementId)?.orders.push({ ...order, fill: null })
+}
+
+export async function loadBooks(
+  db: Db,
+  selection: Selection
+): Promise<GoalBook[]> {
+  const inRange = (column: string): Expression<SqlBool> =>
+    'firstUser' in selection
+      ? sql`${sql.ref(column)} between ${selection.firstUser} and ${selection.lastUser}`
+      : sql`true`
+  const rows = await db
+    .selectFrom('books')
+    .innerJoin('goals', 'goals.id', 'books.goalId')
+    .selectAll('books')
+    .select(['family', 'riskLevel', 'brake', 'landing', 'targetDate'])
+    .select(sql<boolean>`status = 'active' and deleted_at is null`.as('active'))
+    .where(
+      'goalIds' in selection
+        ? isAnyOf('goalId', selection.goalIds)
+        : sql<boolean>`not retired`
+    )
+    .where(inRange('books.userId'))
+    .where(inRange('goals.userId'))
+    // Everyone locks in this order, so nobody deadlocks.
+    .orderBy('books.userId')
+    .orderBy('goalId')
+    .$if(selection.lock === true, query => query.forUpdate(['books', 'goals']))
+    .execute()
+  const goals = rows.map(row => ({
+    goalId: row.goalId,
+    userId: row.userId,
+    active: row.active,
+    family: row.family,
+    riskLevel: row.riskLevel,
+    brake: row.brake,
+    landing: row.landing,
+    targetDate: row.targetDate,
+    book: bookFrom(row),
+  }))
+  if (goals.length === 0) return goals
+  const ofClients =
+    'goalIds' in selection
+      ? isAnyOf(
+          'userId',
+          goals.map(goal => goal.userId)
+        )
+      : inRange('userId')
+  await attachMovements(db, goals, ofClients)
+  return goals
+}

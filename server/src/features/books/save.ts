@@ -1,0 +1,181 @@
+import type { Entry } from '@autoinvest/core/ledger/entry'
+import type { Journal } from '@autoinvest/core/portfolio/book'
+import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
+import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
+import { sql } from 'kysely'
+
+import { type Columns, insertMany, updateMany } from '../../db/bulk.ts'
+import type { Db } from '../../db/tables.ts'
+import type { GoalBook } from './load.ts'
+import { flowsJson, holdingsJson } from './stored.ts'
+
+type Owned = Pick<GoalBook, 'goalId' | 'userId' | 'book'>
+
+/** A book after some operations, and what they did. */
+export interface Changed {
+  goal: Owned
+  journal: Journal
+}
+
+type Row<T> = readonly [Owned, T]
+
+const OWNER: Columns<Row<unknown>> = {
+  user_id: ['uuid', ([goal]) => goal.userId],
+  goal_id: ['uuid', ([goal]) => goal.goalId],
+}
+
+/** All that a day with nothing to do changes. */
+const QUIET_BOOK: Columns<Owned> = {
+  goal_id: ['uuid', goal => goal.goalId],
+  valued_on: ['date', ({ book }) => book.valuedOn],
+  gain: ['bigint', ({ book }) => book.gain],
+  gains: ['json', ({ book }) => JSON.stringify(book.gains)],
+  accrued: ['bigint', ({ book }) => book.accrual.exact],
+  carried: ['bigint', ({ book }) => book.accrual.carried],
+  value_days: ['bigint', ({ book }) => book.accrual.valueDays],
+  fee_days: ['int', ({ book }) => book.accrual.days],
+  aligned_to: ['text', ({ book }) => book.alignedTo],
+}
+
+const BOOK: Columns<Owned> = {
+  ...QUIET_BOOK,
+  cash: ['bigint', ({ book }) => book.cash],
+  deposited: ['bigint', ({ book }) => book.deposited],
+  withdrawn: ['bigint', ({ book }) => book.withdrawn],
+  fees: ['bigint', ({ book }) => book.fees],
+  opening: ['bigint', ({ book }) => book.opening],
+  holdings: ['json', ({ book }) => holdingsJson(book.holdings)],
+  flows: ['json', ({ book }) => flowsJson(book.flows)],
+}
+
+const ENTRY: Columns<Row<Entry>> = {
+  ...OWNER,
+  movement_id: ['uuid', ([, entry]) => entry.movementId],
+  date: ['date', ([, entry]) => entry.date],
+  kind: ['text', ([, entry]) => entry.kind],
+  amount: ['bigint', ([, entry]) => entry.amount],
+  isin: ['text', ([, entry]) => entry.isin],
+  units: ['numeric', ([, entry]) => entry.units],
+}
+
+const MOVEMENT: Columns<Row<Movement>> = {
+  id: ['uuid', ([, movement]) => movement.id],
+  ...OWNER,
+  type: ['text', ([, movement]) => movement.type],
+  created_on: ['date', ([, movement]) => movement.createdOn],
+  status: ['text', ([, movement]) => movement.status],
+  posted_on: ['date', ([, movement]) => movement.postedOn],
+  amount: ['bigint', ([, movement]) => movement.amount],
+  held: ['bigint', ([, movement]) => movement.held],
+  reason: ['json', ([, movement]) => JSON.stringify(movement.reason)],
+}
+
+const ORDER: Columns<Row<Order>> = {
+  id: ['uuid', ([, order]) => order.id],
+  ...OWNER,
+  movement_id: ['uuid', ([, order]) => order.movementId],
+  isin: ['text', ([, order]) => order.isin],
+  side: ['text', ([, order]) => order.side],
+  reason: ['text', ([, order]) => order.reason],
+  whole: ['boolean', ([, order]) => order.whole],
+  trade_on: ['date', ([, order]) => order.tradeOn],
+  status: ['text', ([, order]) => order.status],
+  amount: ['bigint', ([, order]) => order.amount],
+  units: ['numeric', ([, order]) => order.units],
+  filled_on: ['date', ([, order]) => order.fill?.date ?? null],
+  close: ['bigint', ([, order]) => order.fill?.close ?? null],
+  rate: ['bigint', ([, order]) => order.fill?.rate ?? null],
+  rate_date: ['date', ([, order]) => order.fill?.rateDate ?? null],
+}
+
+const MONTH: Columns<Row<ClosedMonth>> = {
+  ...OWNER,
+  month: ['text', ([, month]) => month.month],
+  opening: ['bigint', ([, month]) => month.opening],
+  paid_in: ['bigint', ([, month]) => month.paidIn],
+  taken_out: ['bigint', ([, month]) => month.takenOut],
+  fee: ['bigint', ([, month]) => month.fee],
+  closing: ['bigint', ([, month]) => month.closing],
+  net_deposits: ['bigint', ([, month]) => month.netDeposits],
+  holdings: ['json', ([, month]) => holdingsJson(month.holdings)],
+  flows: ['json', ([, month]) => flowsJson(month.flows)],
+  gains: ['json', ([, month]) => JSON.stringify(month.gains)],
+}
+
+/** Inserts new rows, and rewrites the columns from `status` on in known ones. */
+function upsert<T>(
+  db: Db,
+  table: string,
+  columns: Columns<T>,
+  rows: T[]
+): Promise<number> {
+  const names = Object.keys(columns)
+  const changing = names
+    .slice(names.indexOf('status'))
+    .map(name => `${name} = excluded.${name}`)
+  return insertMany(
+    db,
+    table,
+    columns,
+    rows,
+    sql.raw(`on conflict (id) do update set ${changing.join()}`)
+  )
+}
+
+export async function insertBooks(
+  db: Db,
+  goals: readonly Owned[]
+): Promise<void> {
+  await insertMany(
+    db,
+    'books',
+    { ...BOOK, user_id: ['uuid', goal => goal.userId] },
+    goals
+  )
+}
+
+/** Stores any number of locked books in a handful of statements. */
+export async function saveBooks(
+  db: Db,
+  changes: readonly Changed[]
+): Promise<void> {
+  const rowsOf = <T>(pick: (journal: Journal) => Iterable<T>): Row<T>[] => {
+    const rows: Row<T>[] = []
+    for (const { goal, journal } of changes) {
+      for (const item of pick(journal)) rows.push([goal, item])
+    }
+    return rows
+  }
+  const [quiet, busy]: [Owned[], Owned[]] = [[], []]
+  for (const { goal, journal } of changes) {
+    const group =
+      journal.entries.length + journal.months.length === 0 ? quiet : busy
+    group.push(goal)
+  }
+  await updateMany(db, 'books', QUIET_BOOK, quiet)
+  await updateMany(db, 'books', BOOK, busy)
+  await insertMany(
+    db,
+    'ledger',
+    ENTRY,
+    rowsOf(journal => journal.entries)
+  )
+  await upsert(
+    db,
+    'movements',
+    MOVEMENT,
+    rowsOf(journal => journal.movements)
+  )
+  await upsert(
+    db,
+    'orders',
+    ORDER,
+    rowsOf(journal => journal.orders)
+  )
+  await insertMany(
+    db,
+    'goal_months',
+    MONTH,
+    rowsOf(journal => journal.months)
+  )
+}

@@ -1,0 +1,56 @@
+import { type Day, lastDayOf, monthOf } from '@autoinvest/core/calendar/days'
+import { parseShare } from '@autoinvest/core/money/amounts'
+import type { DayRules } from '@autoinvest/core/portfolio/day'
+import type { Target } from '@autoinvest/core/portfolio/target'
+import { makeQuote, type Quotes } from '@autoinvest/core/portfolio/valuation'
+
+import type { StoredRunMarket } from '../../db/tables/books.ts'
+import type { Catalogue } from './models.ts'
+import { type Strategy, targetsOn } from './targets.ts'
+
+/** The market as one day's run saw it. */
+export interface RunMarket {
+  quotes: Quotes
+  rules: DayRules
+  targetFor: (goal: Strategy) => Target
+}
+
+export function freezeQuotes(quotes: Quotes): StoredRunMarket['quotes'] {
+  return [...quotes].map(([isin, { date, close, rateDate, rate }]) => [
+    isin,
+    date,
+    String(close),
+    rateDate,
+    String(rate),
+  ])
+}
+
+/** The quotes behind that day's stored values, whatever was imported later. */
+export function thawQuotes({ quotes }: StoredRunMarket): Quotes {
+  return new Map(
+    quotes.map(([isin, date, close, rateDate, rate]) => [
+      isin,
+      makeQuote(date, BigInt(close), rateDate, BigInt(rate)),
+    ])
+  )
+}
+
+export function thawMarket(
+  day: Day,
+  stored: StoredRunMarket,
+  { versions }: Catalogue
+): RunMarket {
+  const models = versions.filter(model => stored.modelIds.includes(model.id))
+  return {
+    quotes: thawQuotes(stored),
+    targetFor: targetsOn(day, models, stored.brake.steps),
+    rules: {
+      feeRate: parseShare(stored.feeRate),
+      driftThreshold: parseShare(stored.driftThreshold),
+      tradeCost: 0n,
+      halted: stored.halted,
+      endsMonth: day === lastDayOf(monthOf(day)),
+      splits: stored.splits,
+    },
+  }
+}

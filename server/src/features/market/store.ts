@@ -1,0 +1,89 @@
+import type { Day } from '@autoinvest/core/calendar/days'
+import { shareText } from '@autoinvest/core/money/amounts'
+import type { Fund } from '@autoinvest/core/portfolio/fund'
+import { sql } from 'kysely'
+import { v7 as uuid } from 'uuid'
+
+import { type Context, forget } from '../../context.ts'
+import { insertMany } from '../../db/bulk.ts'
+import type { MarketData } from '../../files/market-folder.ts'
+
+// These store what they are given. Checks and bad ticks are the caller's.
+
+export async function storeFunds(ctx: Context, funds: Fund[]): Promise<void> {
+  for (const fund of funds) {
+    await ctx.db
+      .insertInto('funds')
+      .values(fund)
+      .onConflict(conflict => conflict.column('isin').doUpdateSet(fund))
+      .execute()
+  }
+  forget(ctx)
+}
+
+/** Adds the next version of a family and risk level, and gives its id. */
+export async function storeModel(
+  ctx: Context,
+  { family, riskLevel, weights }: MarketData['models'][number],
+  validFrom: Day
+): Promise<string> {
+  const id = uuid()
+  await ctx.db
+    .insertInto('models')
+    .values({
+      id,
+      family,
+      riskLevel,
+      validFrom,
+      version: sql`(select coalesce(max(version), 0) + 1 from models where family = ${family} and risk_level = ${riskLevel})`,
+      weights: JSON.stringify(
+        weights.map(({ isin, weight }) => ({ isin, weight: shareText(weight) }))
+      ),
+    })
+    .execute()
+  forget(ctx)
+  return id
+}
+
+/** Adds the closes that are new, and counts them. */
+export async function storePrices(
+  ctx: Context,
+  prices: (MarketData['prices'][number] & { held?: boolean })[]
+): Promise<number> {
+  const added = await insertMany(
+    ctx.db,
+    'prices',
+    {
+      isin: ['text', price => price.isin],
+      date: ['date', price => price.date],
+      close: ['bigint', price => price.close],
+      currency: ['text', price => price.currency],
+      held: ['boolean', price => price.held ?? false],
+    },
+    prices,
+    sql`on conflict do nothing`
+  )
+  forget(ctx)
+  return added
+}
+
+/** Adds the rates that are new, and counts them. */
+export async function storeRates(
+  ctx: Context,
+  rates: MarketData['rates']
+): Promise<number> {
+  const added = await insertMany(
+    ctx.db,
+    'fx_rates',
+    {
+      base: ['text', rate => rate.base],
+      quote: ['text', rate => rate.quote],
+      date: ['date', rate => rate.date],
+      rate: ['bigint', rate => rate.rate],
+    },
+    rates,
+    sql`on conflict do nothing`
+  )
+  forget(ctx)
+  return added
+}

@@ -1,0 +1,43 @@
+import type { Month } from '@autoinvest/core/calendar/days'
+import { sql } from 'kysely'
+import { v7 as uuid } from 'uuid'
+
+import type { Context } from '../../context.ts'
+import { insertMany } from '../../db/bulk.ts'
+
+/** What each kind of notice says. Amounts are decimal strings. */
+export type NoticeFacts =
+  | {
+      kind: 'deposit_received' | 'payment_failed' | 'withdrawal_paid'
+      goalId: string
+      amountCzk: string
+    }
+  | { kind: 'withdrawal_rejected'; goalId: string; reason: string }
+  | { kind: 'plan_paused'; goalId: string }
+  | { kind: 'statement_ready'; month: Month }
+  | { kind: 'fall'; month: Month; percent: string }
+
+/** `key` names its occasion, such as a payment's id: no occasion is told twice. */
+export type Notice = NoticeFacts & { userId: string; key: string }
+
+/** Call it in the transaction of what it tells about. */
+export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
+  const now = ctx.clock.now().toISOString()
+  await insertMany(
+    ctx.db,
+    'notices',
+    {
+      id: ['uuid', () => uuid()],
+      user_id: ['uuid', notice => notice.userId],
+      key: ['text', notice => `${notice.kind}:${notice.key}`],
+      kind: ['text', notice => notice.kind],
+      facts: [
+        'json',
+        ({ userId, key, kind, ...facts }) => JSON.stringify(facts),
+      ],
+      created_at: ['timestamptz', () => now],
+    },
+    notices,
+    sql`on conflict do nothing`
+  )
+}

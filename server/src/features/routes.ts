@@ -1,0 +1,12 @@
+import type { Context } from '../context.ts'
+import type { Guards, Routes } from '../http/api.ts'
+import { readAccessToken } from './auth/access-tokens.ts'
+
+export const ROUTES: Routes[] = []
+
+export function guardsFor(ctx: Context): Guards {
+  return {
+    client: token => readAccessToken(ctx, 'client', token),
+    staff: token => readAccessToken(ctx, 'staff', token),
+  }
+}

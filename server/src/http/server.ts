@@ -1,0 +1,133 @@
+import { errorReply, health } from '@autoinvest/contract/common'
+import type { Locale } from '@autoinvest/contract/text'
+import cookie from '@fastify/cookie'
+import swagger from '@fastify/swagger'
+import Fastify, { type FastifyBaseLogger, type FastifyRequest } from 'fastify'
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+} from 'fastify-type-provider-zod'
+import { sql } from 'kysely'
+
+import type { Context } from '../context.ts'
+import { notFound, unauthorized } from '../problem.ts'
+import type { Api, Guards, Routes } from './api.ts'
+import { sendError, validatorCompiler } from './errors.ts'
+import { serveWebApp } from './web-app.ts'
+
+export interface ServerParts {
+  routes: Routes[]
+  guards: Guards
+  /** The exported web app, or null to serve the API alone. */
+  webDir: string | null
+}
+
+const BODY_LIMIT = 64 * 1024
+
+function localeOf(request: FastifyRequest): Locale {
+  const preferred = /\b(cs|sk|en)\b/i.exec(
+    request.headers['accept-language'] ?? ''
+  )
+  return preferred?.[1]?.toLowerCase() === 'en' ? 'en' : 'cs'
+}
+
+const isStaffRoute = (url: string | undefined): boolean =>
+  url?.startsWith('/api/staff/') ?? false
+
+function guardRoutes(api: Api, guards: Guards): void {
+  api.addHook('onRoute', route => {
+    const scheme = isStaffRoute(route.url) ? 'staff' : 'client'
+    route.schema = {
+      tags: [route.url.split('/')[2] ?? ''],
+      security: route.config?.public ? [] : [{ [scheme]: [] }],
+      ...route.schema,
+      response: { ...(route.schema?.response as object), '4xx': errorReply },
+    }
+  })
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store')
+    if (request.routeOptions.config.public) return
+    const staff = isStaffRoute(request.routeOptions.url)
+    const token = /^Bearer (.+)$/i.exec(
+      request.headers.authorization ?? ''
+    )?.[1]
+    const owner = token && (await (staff ? guards.staff : guards.client)(token))
+    if (!owner) throw unauthorized()
+    request[staff ? 'staffId' : 'userId'] = owner
+  })
+}
+
+export async function buildServer(
+  ctx: Context,
+  { routes, guards, webDir }: ServerParts
+): Promise<Api> {
+  const server: Api = Fastify({
+    loggerInstance: ctx.log as FastifyBaseLogger,
+    bodyLimit: BODY_LIMIT,
+    frameworkErrors: sendError,
+  }).withTypeProvider()
+  server.setValidatorCompiler(validatorCompiler)
+  server.setSerializerCompiler(serializerCompiler)
+  server.setErrorHandler(sendError)
+  server.decorateRequest('userId', '')
+  server.decorateRequest('staffId', '')
+  server.decorateRequest('locale', 'cs')
+  server.addHook('onRequest', async request => {
+    request.locale = localeOf(request)
+  })
+
+  // Clients often name JSON on a call that has no body.
+  const parseJson = server.getDefaultJsonParser('error', 'error')
+  server.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body: string, done) =>
+      body === '' ? done(null) : parseJson(request, body, done)
+  )
+
+  await server.register(cookie)
+  const bearer = { type: 'http', scheme: 'bearer' } as const
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Automatic Investing API', version: '1' },
+      components: { securitySchemes: { client: bearer, staff: bearer } },
+    },
+    transform: jsonSchemaTransform,
+  })
+
+  await server.register(
+    async (api: Api) => {
+      guardRoutes(api, guards)
+      api.get(
+        '/health',
+        {
+          config: { public: true },
+          schema: { summary: 'Answers when ready', response: { 200: health } },
+        },
+        async () => {
+          await sql`select 1`.execute(ctx.db)
+          return { mode: ctx.config.mode, now: ctx.clock.now().toISOString() }
+        }
+      )
+      api.get(
+        '/openapi.json',
+        { config: { public: true }, schema: { hide: true } },
+        () => server.swagger()
+      )
+      for (const add of routes)
+        await api.register(async (scope: Api) => add(scope, ctx))
+    },
+    { prefix: '/api' }
+  )
+
+  const sendApp = webDir === null ? null : await serveWebApp(server, webDir)
+  server.setNotFoundHandler((request, reply) => {
+    const wantsPage =
+      request.method === 'GET' &&
+      !/^\/(api|_expo|assets)(\/|$)/.test(request.url)
+    if (sendApp && wantsPage) return sendApp(reply)
+    throw notFound()
+  })
+  return server
+}

@@ -1,0 +1,178 @@
+import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import { pragueInstant } from '@autoinvest/core/calendar/prague'
+import {
+  isTradingDay,
+  isWorkingDay,
+} from '@autoinvest/core/calendar/working-days'
+import { shareText } from '@autoinvest/core/money/amounts'
+import {
+  type Brake,
+  RELEASED_BRAKE,
+  stepBrake,
+} from '@autoinvest/core/portfolio/brake'
+import type { Model, Weight } from '@autoinvest/core/portfolio/fund'
+import type { Quotes } from '@autoinvest/core/portfolio/valuation'
+import { sql } from 'kysely'
+
+import { type Context, forget } from '../../context.ts'
+import { readSetting } from '../../db/settings.ts'
+import type { Db } from '../../db/tables.ts'
+import type { StoredRunMarket } from '../../db/tables/books.ts'
+import { modelsOn, readCatalogue } from '../../features/market/models.ts'
+import { quotesOn } from '../../features/market/quotes.ts'
+import { freezeQuotes, thawQuotes } from '../../features/market/run-market.ts'
+import {
+  DRIFT_THRESHOLD,
+  feeRateOn,
+  HALTED,
+} from '../../features/settings/trading.ts'
+
+/** How long into the next day a run waits for its closes and rates. */
+const WAITS_UNTIL = '15:00'
+const RANGE_SIZE = 2000
+const BRAKE_WARM_UP_DAYS = 120
+
+/** The brake watches the share funds of the boldest classic model. */
+function watchedMix(models: Model[]): Weight[] {
+  const rank = (model: Model): number =>
+    model.riskLevel + (model.family === 'classic' ? 5 : 0)
+  return models.toSorted((a, b) => rank(b) - rank(a))[0]?.weights ?? []
+}
+
+/** The brake on the eve of the very first run, from the prices before it. */
+async function warmUp(
+  db: Db,
+  day: Day,
+  mix: Weight[]
+): Promise<[Brake, Quotes]> {
+  let state: [Brake, Quotes] = [RELEASED_BRAKE, new Map()]
+  for (
+    let past = addDays(day, -BRAKE_WARM_UP_DAYS);
+    past < day;
+    past = addDays(past, 1)
+  ) {
+    if (!isTradingDay(past)) continue
+    const quotes = await quotesOn(db, past)
+    state = [stepBrake(state[0], mix, state[1], quotes), quotes]
+  }
+  return state
+}
+
+function hasItsPrices(day: Day, models: Model[], quotes: Quotes): boolean {
+  if (!isTradingDay(day)) return true
+  return models.every(({ weights }) =>
+    weights.every(({ isin }) => {
+      const quote = quotes.get(isin)
+      return (
+        quote?.date === day && (quote.rateDate === day || !isWorkingDay(day))
+      )
+    })
+  )
+}
+
+/** Marks the splits whose first close is now in use as this day's. */
+async function takeSplits(
+  db: Db,
+  day: Day,
+  quotes: Quotes
+): Promise<StoredRunMarket['splits']> {
+  const waiting = await db
+    .selectFrom('splits')
+    .selectAll()
+    .where('appliedOn', 'is', null)
+    .orderBy('date')
+    .execute()
+  const due = waiting.filter(
+    ({ isin, date }) => date <= (quotes.get(isin)?.date ?? '')
+  )
+  for (const { isin, date } of due) {
+    await db
+      .updateTable('splits')
+      .set({ appliedOn: day })
+      .where('isin', '=', isin)
+      .where('date', '=', date)
+      .execute()
+  }
+  return due.map(({ isin, newUnits, oldUnits }) => ({
+    isin,
+    newUnits,
+    oldUnits,
+  }))
+}
+
+/** A split is no move of the market, so yesterday's price is scaled to it. */
+function afterSplits(
+  quotes: Quotes,
+  splits: StoredRunMarket['splits']
+): Quotes {
+  const scaled = new Map(quotes)
+  for (const { isin, newUnits, oldUnits } of splits) {
+    const quote = scaled.get(isin)
+    if (quote)
+      scaled.set(isin, {
+        ...quote,
+        price: (quote.price * BigInt(oldUnits)) / BigInt(newUnits),
+      })
+  }
+  return scaled
+}
+
+async function listRanges(db: Db, day: Day): Promise<number> {
+  const { numAffectedRows } = await sql`
+    with recursive starts(first_user) as (
+      (select user_id from books order by user_id limit 1)
+      union all
+      select (select user_id from books where user_id > first_user order by user_id offset ${sql.lit(RANGE_SIZE - 1)} limit 1)
+      from starts where first_user is not null
+    )
+    insert into run_ranges
+    select ${day}, first_user, coalesce(
+      (select user_id from books where user_id < next_user order by user_id desc limit 1),
+      'ffffffff-ffff-ffff-ffff-ffffffffffff')
+    from (select first_user, lead(first_user) over (order by first_user) as next_user from starts) bounds
+    where first_user is not null`.execute(db)
+  return Number(numAffectedRows)
+}
+
+/**
+ * Freezes the day's market and lists its ranges of clients. Gives their number,
+ * or null while it is still worth waiting for the day's prices.
+ */
+export async function openDay(
+  ctx: Context,
+  day: Day,
+  previous: StoredRunMarket | undefined,
+  patient: boolean
+): Promise<number | null> {
+  const { db } = ctx
+  const models = modelsOn(await readCatalogue(db), day)
+  const quotes = await quotesOn(db, day)
+  const mayWait =
+    patient && ctx.clock.now() < pragueInstant(addDays(day, 1), WAITS_UNTIL)
+  if (mayWait && !hasItsPrices(day, models, quotes)) return null
+
+  const mix = watchedMix(models)
+  const splits = await takeSplits(db, day, quotes)
+  const [brake, before] = previous
+    ? [previous.brake, thawQuotes(previous)]
+    : await warmUp(db, day, mix)
+  const market: StoredRunMarket = {
+    quotes: freezeQuotes(quotes),
+    modelIds: models.map(model => model.id),
+    feeRate: shareText(await feeRateOn(db, day)),
+    driftThreshold: await readSetting(db, DRIFT_THRESHOLD),
+    halted: await readSetting(db, HALTED),
+    brake: stepBrake(brake, mix, afterSplits(before, splits), quotes),
+    splits,
+  }
+  await db
+    .insertInto('runDays')
+    .values({
+      date: day,
+      market: JSON.stringify(market),
+      startedAt: ctx.clock.now(),
+    })
+    .execute()
+  forget(ctx)
+  return listRanges(db, day)
+}

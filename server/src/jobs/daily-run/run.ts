@@ -1,0 +1,117 @@
+import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import { inPrague } from '@autoinvest/core/calendar/prague'
+import { sql } from 'kysely'
+
+import { type Context, inTransaction } from '../../context.ts'
+import type { Job } from '../job.ts'
+import { openDay } from './open-day.ts'
+import { runRange } from './run-range.ts'
+
+/** Xetra closes at 17:30, which leaves staff time to import the day's prices. */
+const RUNS_AT = '20:00'
+const RUN_LOCK = 1
+const MAX_LANES = 8
+
+export interface RunOptions {
+  /** Runs up to this day at once, without waiting for the evening or for prices. */
+  until?: Day
+  onRange?: (day: Day, goals: number) => void
+  onDay?: (day: Day) => void
+}
+
+/** The latest day whose run has fallen due. */
+export function dueDay(now: Date): Day {
+  const { day, time } = inPrague(now)
+  return time >= RUNS_AT ? day : addDays(day, -1)
+}
+
+/** The day that is under way, or else the next one, which it opens. */
+function nextDay(outer: Context, until: Day | undefined): Promise<Day | null> {
+  return inTransaction(outer, async ctx => {
+    await sql`select pg_advisory_xact_lock(${RUN_LOCK})`.execute(ctx.db)
+    const last = await ctx.db
+      .selectFrom('runDays')
+      .select(['date', 'market', 'finishedAt'])
+      .orderBy('date', 'desc')
+      .limit(1)
+      .executeTakeFirst()
+    if (last && last.finishedAt === null) return last.date
+    const limit = until ?? dueDay(ctx.clock.now())
+    const before = last?.date ?? (await firstValuedOn(ctx))
+    if (before === null || before >= limit) return null
+    const day = addDays(before, 1)
+    const ranges = await openDay(ctx, day, last?.market, until === undefined)
+    if (ranges === null) return null
+    if (ranges > 1) ctx.wake(dailyRun.name, Math.min(ranges - 1, MAX_LANES))
+    return day
+  })
+}
+
+async function firstValuedOn({ db }: Context): Promise<Day | null> {
+  const { first } = await db
+    .selectFrom('books')
+    .select(db.fn.min<Day | null>('valuedOn').as('first'))
+    .executeTakeFirstOrThrow()
+  return first
+}
+
+/**
+ * Claims a range by deleting its row in the transaction that does its work, so
+ * a worker that dies hands the range back. Gives null when none is left.
+ */
+function takeRange(
+  outer: Context,
+  day: Day,
+  wait: boolean
+): Promise<number | null> {
+  return inTransaction(outer, async ctx => {
+    const { rows } = await sql<{ firstUser: string; lastUser: string }>`
+      delete from run_ranges where date = ${day} and first_user = (
+        select first_user from run_ranges where date = ${day}
+        order by first_user limit 1 for update ${wait ? sql`` : sql`skip locked`}
+      ) returning first_user, last_user`.execute(ctx.db)
+    if (!rows[0]) return null
+    const tally = await runRange(ctx, day, rows[0])
+    await ctx.db
+      .updateTable('runDays')
+      .set(row => ({
+        goals: row('goals', '+', tally.goals),
+        fills: row('fills', '+', tally.fills),
+        orders: row('orders', '+', tally.orders),
+      }))
+      .where('date', '=', day)
+      .execute()
+    return tally.goals
+  })
+}
+
+async function finishDay({ db, clock }: Context, day: Day): Promise<boolean> {
+  const { rows } = await sql`
+    with recovered as (delete from run_failures where date < ${day} and not exists (select from run_ranges))
+    update run_days set finished_at = ${clock.now()}
+    where date = ${day} and finished_at is null and not exists (select from run_ranges)
+    returning date`.execute(db)
+  return rows.length > 0
+}
+
+/** Runs every day that is due, in order. Any number of callers may share the work. */
+export async function runDueDays(
+  ctx: Context,
+  { until, onRange, onDay }: RunOptions = {}
+): Promise<void> {
+  for (let day; (day = await nextDay(ctx, until));) {
+    for (const wait of [false, true]) {
+      for (let goals; (goals = await takeRange(ctx, day, wait)) !== null;)
+        onRange?.(day, goals)
+    }
+    if (await finishDay(ctx, day)) onDay?.(day)
+  }
+}
+
+export const dailyRun: Job = {
+  name: 'daily-run',
+  dueAt: RUNS_AT,
+  everyMinutes: 1,
+  lanes: 2,
+  run: ctx => runDueDays(ctx),
+}
