@@ -108,6 +108,9 @@ export function readTable<Column extends string>(
   headings: Headings<Column>,
   required: readonly NoInfer<Column>[] = Object.keys(headings) as Column[]
 ): Table<Column> {
+  if (text.trim() === '') {
+    throw new FileError({ cs: 'Soubor je prázdný.', en: 'The file is empty.' })
+  }
   const lines = splitLines(text)
   const header = findHeader(lines, headings, required)
   refuseRepeatedColumn(header, required)

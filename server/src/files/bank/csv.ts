@@ -78,6 +78,13 @@ function symbolOf(cell: string, line: number): string {
   )
 }
 
+/** The id without a spreadsheet's number format, or none if it lost digits. */
+function idOf(cell: string): string {
+  if (ROUNDED.test(cell)) return ''
+  const formatted = /^\d{1,3}([\s.,]\d{3})+([.,]00?)?$|^\d+[.,]00?$/.test(cell)
+  return bankIdOf(formatted ? cell.replace(/[.,]00?$|\D/g, '') : cell)
+}
+
 /** Fio marks a reversal only by repeating the instruction with the other sign. */
 function kindReader(): (cells: Cells, amount: Money) => ItemKind {
   const seen = new Set<string>()
@@ -120,7 +127,7 @@ export function readBankCsv(text: string): Statement {
         line
       ),
       ...findSymbol(symbolOf(cells.symbol, line), [cells.message]),
-      bankId: ROUNDED.test(cells.id) ? '' : bankIdOf(cells.id),
+      bankId: idOf(cells.id),
       otherIban: ibanOf(cells.otherAccount, cells.otherBank),
       otherName: freeText(cells.otherName),
       message: freeText(cells.message),
