@@ -1,4 +1,11 @@
-import { type Day, daysBetween, type Month, monthOf } from '../calendar/days.ts'
+import {
+  type Day,
+  daysBetween,
+  lastDayOf,
+  type Month,
+  monthOf,
+  shiftMonth,
+} from '../calendar/days.ts'
 import { type Balances, type Holding, netDeposits } from '../ledger/balances.ts'
 import type { Entry } from '../ledger/entry.ts'
 import type { Money } from '../money/amounts.ts'
@@ -115,4 +122,35 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
     flows,
     holdings: book.holdings.map(holding => ({ ...holding })),
   }
+}
+
+type MonthTotals = Pick<
+  ClosedMonth,
+  'month' | 'opening' | 'paidIn' | 'takenOut' | 'fee' | 'closing'
+>
+
+/** The running month, and any before it that the daily run has yet to close. */
+export function unclosedMonths(
+  book: Balances & OpenMonth,
+  today: Day,
+  valueNow: Money
+): MonthTotals[] {
+  const months: MonthTotals[] = []
+  let { opening } = book
+  for (
+    let month = monthOf(book.valuedOn);
+    month <= monthOf(today);
+    month = shiftMonth(month, 1)
+  ) {
+    const flows = book.flows.filter(flow => monthOf(flow.date) === month)
+    const closing =
+      month === monthOf(today)
+        ? valueNow
+        : book.gain +
+          netDepositsOn(lastDayOf(month), netDeposits(book), book.flows)
+    if (opening !== 0n || closing !== 0n || flows.length > 0)
+      months.push({ month, opening, ...sumFlows(flows), closing })
+    opening = closing
+  }
+  return months
 }

@@ -1,0 +1,87 @@
+import type { Month } from '@autoinvest/core/calendar/days'
+import type { Money } from '@autoinvest/core/money/amounts'
+import { sumBy } from '@autoinvest/core/money/decimal'
+import { unclosedMonths } from '@autoinvest/core/portfolio/history'
+import { goalValue } from '@autoinvest/core/portfolio/valuation'
+
+import type { Context } from '../../context.ts'
+import { liveMarket } from '../market/live.ts'
+import { standingGoals } from './standing.ts'
+
+/** opening + paidIn − takenOut − fee + market = closing. */
+export interface MonthSum {
+  month: Month
+  opening: Money
+  /** Less any reversals. */
+  paidIn: Money
+  takenOut: Money
+  fee: Money
+  market: Money
+  /** For the running month, the value now. */
+  closing: Money
+}
+
+/** A client's months from `from` to `to`, newest first. Months with no money in them are left out. */
+export async function monthSums(
+  ctx: Context,
+  {
+    userId,
+    goalId,
+    from,
+    to,
+  }: { userId: string; goalId?: string; from: Month; to: Month }
+): Promise<MonthSum[]> {
+  const market = await liveMarket(ctx)
+  const goals = await standingGoals(ctx.db, userId, goalId)
+  const closed = await ctx.db
+    .selectFrom('goalMonths')
+    .select([
+      'goalId',
+      'month',
+      'opening',
+      'paidIn',
+      'takenOut',
+      'fee',
+      'closing',
+    ])
+    .where('userId', '=', userId)
+    .where('month', '>=', from)
+    .where('month', '<=', to)
+    .$if(goalId !== undefined, query => query.where('goalId', '=', goalId!))
+    .execute()
+  const open = goals.flatMap(({ id, book }) =>
+    unclosedMonths(
+      book,
+      market.day,
+      goalValue(book, market.quotesFor(book))
+    ).filter(
+      // The run may have closed it between the two reads.
+      ({ month }) =>
+        month >= from &&
+        month <= to &&
+        !closed.some(row => row.goalId === id && row.month === month)
+    )
+  )
+  return [...Map.groupBy([...closed, ...open], part => part.month)]
+    .sort(([a], [b]) => b.localeCompare(a))
+    .map(([month, parts]) => {
+      const [opening, paidIn, takenOut, fee, closing] = (
+        ['opening', 'paidIn', 'takenOut', 'fee', 'closing'] as const
+      ).map(name => sumBy(parts, part => part[name])) as [
+        Money,
+        Money,
+        Money,
+        Money,
+        Money,
+      ]
+      return {
+        month,
+        opening,
+        paidIn,
+        takenOut,
+        fee,
+        closing,
+        market: closing - opening - paidIn + takenOut + fee,
+      }
+    })
+}

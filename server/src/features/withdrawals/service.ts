@@ -1,0 +1,232 @@
+import { settlementDay } from '@autoinvest/core/calendar/working-days'
+import { showMoney } from '@autoinvest/core/money/display'
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { available, isClosing } from '@autoinvest/core/portfolio/book'
+import { type Movement, takesAll } from '@autoinvest/core/portfolio/movement'
+import {
+  cancelWithdrawal,
+  payOut,
+  requestWithdrawal,
+} from '@autoinvest/core/portfolio/withdrawing'
+import { v7 as uuid } from 'uuid'
+
+import { type Context, inTransaction, today } from '../../context.ts'
+import { readSetting } from '../../db/settings.ts'
+import type { Tables } from '../../db/tables.ts'
+import { notFound, Problem } from '../../problem.ts'
+import { changeGoal, type OpenGoal } from '../books/operate.ts'
+import { requireApproved } from '../identity/approval.ts'
+import { notify } from '../notices/notify.ts'
+import { HALTED } from '../settings/trading.ts'
+
+type Status = Tables['withdrawals']['status']
+
+const conflict = (code: string, cs: string, en: string): Problem =>
+  new Problem(409, code, { cs, en })
+
+/** Refuses what the goal cannot give. */
+export function checkWithdrawal(
+  { active, book, desk }: OpenGoal,
+  wanted: Money | 'all'
+): void {
+  if (!active || isClosing(book)) {
+    throw conflict(
+      'goal_closed',
+      'Z tohoto cíle už je vybráno vše.',
+      'Everything has already been withdrawn from this goal.'
+    )
+  }
+  if (wanted === 'all' && book.cash === 0n && book.holdings.length === 0) {
+    throw conflict(
+      'goal_empty',
+      'V tomto cíli nejsou žádné peníze.',
+      'There is no money in this goal.'
+    )
+  }
+  const most = available(book, desk.quotes)
+  if (wanted === 'all' || wanted <= most) return
+  throw new Problem(
+    400,
+    'more_than_available',
+    {
+      cs: `Vybrat můžete nejvýše ${showMoney(most, 'cs')}.`,
+      en: `You can withdraw at most ${showMoney(most, 'en')}.`,
+    },
+    { field: 'amountCzk', availableCzk: moneyText(most) }
+  )
+}
+
+/** Reserves the money, orders the sales and gives the withdrawal's id. */
+export function createWithdrawal(
+  outer: Context,
+  owner: { userId: string; goalId: string },
+  wanted: Money | 'all'
+): Promise<string> {
+  return inTransaction(outer, async ctx => {
+    const id = uuid()
+    const { iban } = await requireApproved(ctx, owner.userId)
+    await changeGoal(ctx, owner, goal => {
+      checkWithdrawal(goal, wanted)
+      requestWithdrawal(goal.book, goal.desk, wanted, id)
+    })
+    await ctx.db
+      .insertInto('withdrawals')
+      .values({
+        id,
+        ...owner,
+        iban,
+        status: 'requested',
+        requestedAt: ctx.clock.now(),
+        settlesOn: settlementDay(today(ctx)),
+      })
+      .execute()
+    if (wanted === 'all') {
+      await ctx.db
+        .updateTable('recurringPlans')
+        .set({ status: 'cancelled' })
+        .where('goalId', '=', owner.goalId)
+        .execute()
+    }
+    return id
+  })
+}
+
+/** Moves a withdrawal on under its goal's lock, so that only one of two people can. */
+async function decide(
+  outer: Context,
+  id: string,
+  step: { from: Status[]; to: Status; rejection?: string },
+  work: (goal: OpenGoal, movement: Movement, ctx: Context) => Promise<void>
+): Promise<void> {
+  const owner = await outer.db
+    .selectFrom('withdrawals')
+    .select(['userId', 'goalId'])
+    .where('id', '=', id)
+    .executeTakeFirst()
+  if (!owner) throw notFound()
+  await changeGoal(outer, owner, async (goal, ctx) => {
+    const { numUpdatedRows } = await ctx.db
+      .updateTable('withdrawals')
+      .set({
+        status: step.to,
+        decidedAt: ctx.clock.now(),
+        rejection: step.rejection,
+      })
+      .where('id', '=', id)
+      .where('status', 'in', step.from)
+      .executeTakeFirst()
+    const movement = goal.book.movements.find(open => open.id === id)
+    if (numUpdatedRows === 0n || !movement) {
+      throw conflict(
+        'already_decided',
+        'Tento výběr není ve stavu, který to dovoluje. Možná ho už vyřídil někdo jiný.',
+        'This withdrawal is not in a state that allows that. Someone else may have dealt with it.'
+      )
+    }
+    await work(goal, movement, ctx)
+  })
+}
+
+async function hasOpenCheckout(
+  { db }: Context,
+  goalId: string
+): Promise<boolean> {
+  const open = await db
+    .selectFrom('payments')
+    .select('id')
+    .where('goalId', '=', goalId)
+    .where('method', 'in', ['card', 'pay_later'])
+    .where('status', 'in', ['created', 'pending'])
+    .executeTakeFirst()
+  return open !== undefined
+}
+
+/** From here on its amount is final. */
+export function approveWithdrawal(outer: Context, id: string): Promise<void> {
+  return decide(
+    outer,
+    id,
+    { from: ['requested'], to: 'approved' },
+    async ({ book, goalId }, movement, ctx) => {
+      if (await readSetting(ctx.db, HALTED))
+        throw conflict(
+          'halted',
+          'Obchodování a výplaty jsou zastaveny.',
+          'Trading and payouts are halted.'
+        )
+      if (movement.status !== 'ready')
+        throw conflict(
+          'not_sold',
+          'Prodeje tohoto výběru ještě neproběhly.',
+          "This withdrawal's sales have not filled yet."
+        )
+      if (
+        takesAll(movement) &&
+        (book.movements.length > 1 || (await hasOpenCheckout(ctx, goalId)))
+      ) {
+        throw conflict(
+          'goal_busy',
+          'Výběr všeho čeká, až u cíle skončí rozpracovaná platba nebo dřívější výběr.',
+          "Withdrawing all waits for the goal's open payment or earlier withdrawal to end."
+        )
+      }
+    }
+  )
+}
+
+/** Books a payout that the bank has made. The last one closes the goal. */
+export function payWithdrawal(outer: Context, id: string): Promise<void> {
+  return decide(
+    outer,
+    id,
+    { from: ['approved'], to: 'paid' },
+    async ({ book, desk, goalId, userId }, movement, ctx) => {
+      payOut(book, desk, movement)
+      if (takesAll(movement))
+        await ctx.db
+          .updateTable('goals')
+          .set({ status: 'closed' })
+          .where('id', '=', goalId)
+          .execute()
+      await notify(ctx, [
+        {
+          kind: 'withdrawal_paid',
+          userId,
+          key: id,
+          goalId,
+          amountCzk: moneyText(movement.amount),
+        },
+      ])
+    }
+  )
+}
+
+/** Its cash stays in the goal and is invested again. The caller checks that it is in no payment file. */
+export function rejectWithdrawal(
+  outer: Context,
+  id: string,
+  reason: string
+): Promise<void> {
+  const step = {
+    from: ['requested', 'approved'] as Status[],
+    to: 'rejected',
+    rejection: reason,
+  } as const
+  return decide(
+    outer,
+    id,
+    step,
+    async ({ book, desk, goalId, userId }, movement, ctx) => {
+      if (!cancelWithdrawal(book, desk, movement)) {
+        throw conflict(
+          'being_sold',
+          'Prodeje už jsou odeslané. Zamítněte výběr, až proběhnou.',
+          'Its sales have been sent. Reject it once they have filled.'
+        )
+      }
+      await notify(ctx, [
+        { kind: 'withdrawal_rejected', userId, key: id, goalId, reason },
+      ])
+    }
+  )
+}
