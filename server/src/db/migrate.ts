@@ -7,6 +7,7 @@ import { goals } from './migrations/0003-goals.ts'
 import { books } from './migrations/0004-books.ts'
 import { payments } from './migrations/0005-payments.ts'
 import { staff } from './migrations/0006-staff.ts'
+import { bank } from './migrations/0008-bank.ts'
 import type { Db } from './tables.ts'
 
 /** One string a statement, because the embedded database takes no more. */
@@ -24,6 +25,7 @@ const STEPS: Record<string, Migration> = {
   '0004-books': step(books),
   '0005-payments': step(payments),
   '0006-staff': step(staff),
+  '0008-bank': step(bank),
 }
 
 export async function migrate(db: Db): Promise<void> {

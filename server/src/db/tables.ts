@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely'
 
+import type { BankTables } from './tables/bank.ts'
 import type { BookTables } from './tables/books.ts'
 import type { ClientTables } from './tables/clients.ts'
 import type { GoalTables } from './tables/goals.ts'
@@ -8,6 +9,7 @@ import type { PaymentTables } from './tables/payments.ts'
 import type { StaffTables } from './tables/staff.ts'
 
 export type Tables = BookTables &
+  BankTables &
   ClientTables &
   GoalTables &
   MarketTables &

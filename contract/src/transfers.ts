@@ -1,0 +1,118 @@
+import * as z from 'zod'
+
+import { amount, id, instant, money } from './common.ts'
+import { says } from './text.ts'
+
+/** Why a transfer waits for staff. */
+export const QUEUE_REASONS = [
+  'reversal',
+  'possible_duplicate',
+  'foreign_currency',
+  'under_minimum',
+  'over_maximum',
+  'not_whole_crowns',
+  'conflicting_symbols',
+  'unknown_symbol',
+  'goal_closed',
+  'kyc_not_approved',
+] as const
+export type QueueReason = (typeof QUEUE_REASONS)[number]
+
+/** `returned` and `booked` are decisions; the money leaves in a payment file. */
+export const TRANSFER_STATUSES = [
+  'credited',
+  'queued',
+  'returned',
+  'booked',
+  'reversed',
+  'dismissed',
+] as const
+export type TransferStatus = (typeof TRANSFER_STATUSES)[number]
+
+/** Something earlier that a reversal may undo, or that a transfer may repeat. */
+export const relatedTransfer = z.object({
+  id: z.string(),
+  date: z.string(),
+  variableSymbol: z.string().nullable(),
+  bankId: z.string(),
+  /** The client whose goal it went to or came from, or else the sender. */
+  name: z.string(),
+})
+export type RelatedTransfer = z.infer<typeof relatedTransfer>
+
+export const queuedTransfer = z.object({
+  id: z.string(),
+  kind: z.enum(['credit', 'credit_reversal', 'debit_reversal']),
+  reason: z.enum(QUEUE_REASONS),
+  date: z.string(),
+  amount: money,
+  currency: z.string(),
+  variableSymbol: z.string().nullable(),
+  bankId: z.string(),
+  senderIban: z.string().nullable(),
+  senderName: z.string(),
+  message: z.string(),
+  importedAt: instant,
+  canAssign: z.boolean(),
+  canReturn: z.boolean(),
+})
+export type QueuedTransfer = z.infer<typeof queuedTransfer>
+
+export const variableSymbol = z
+  .union([z.string().max(30), z.int()])
+  .transform(typed => String(typed).replace(/\s/g, ''))
+  .refine(
+    digits => /^0*\d{0,10}$/.test(digits),
+    says({
+      cs: 'Variabilní symbol má nejvýše 10 číslic.',
+      en: 'A variable symbol has at most 10 digits.',
+    })
+  )
+
+export const staffNote = z
+  .string()
+  .trim()
+  .min(1, says({ cs: 'Napište důvod.', en: 'Give the reason.' }))
+  .max(
+    500,
+    says({
+      cs: 'Důvod může mít nejvýše 500 znaků.',
+      en: 'The reason can have at most 500 characters.',
+    })
+  )
+
+/** A goal is named by its variable symbol, as staff and savers know it. */
+export const transferAssignment = z.object({ variableSymbol })
+export const reversalBooking = z.object({ originalId: id })
+export const transferDismissal = z.object({ reason: staffNote })
+
+export const symbolOwner = z.object({
+  clientName: z.string(),
+  goalName: z.string(),
+  /** The transfer came from this client's verified account. */
+  fromVerifiedAccount: z.boolean(),
+})
+export type SymbolOwner = z.infer<typeof symbolOwner>
+
+export const sandboxTransfer = z.object({
+  variableSymbol: variableSymbol.nullish(),
+  amountCzk: amount.refine(
+    value => value > 0n,
+    says({
+      cs: 'Zadejte částku vyšší než 0 Kč.',
+      en: 'Enter an amount above 0 Kč.',
+    })
+  ),
+  /** Without one, each call is another transfer. */
+  bankId: z.union([z.string().max(100), z.int()]).nullish(),
+  /** Plays the bank taking a credit back. */
+  reversal: z.boolean().default(false),
+})
+export type SandboxTransfer = z.input<typeof sandboxTransfer>
+
+export const transferOutcome = z.object({
+  status: z.enum(['credited', 'queued', 'duplicate']),
+  reason: z.enum(QUEUE_REASONS).nullable(),
+  paymentId: z.string().nullable(),
+})
+export type TransferOutcome = z.infer<typeof transferOutcome>
