@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
 
-import { instantArgument, wholeArgument } from './arguments.ts'
+import { dayArgument, instantArgument, wholeArgument } from './arguments.ts'
 
 // Each command loads its own code, so none waits for the others' libraries.
 const program = new Command('autoinvest').description(
@@ -19,6 +19,17 @@ program
     'hold prices still, or replay a market folder'
   )
   .action(async flags => (await import('./commands/sandbox.ts')).sandbox(flags))
+
+program
+  .command('run-day')
+  .description('run each day that is due, or each day up to DATE')
+  .argument('[date]', 'YYYY-MM-DD; does not wait for late prices', dayArgument)
+  .action(async date => (await import('./commands/run-day.ts')).runDay(date))
+
+program
+  .command('verify')
+  .description('rebuild every balance from the ledger; exits 1 on a difference')
+  .action(async () => (await import('./commands/verify.ts')).verify())
 
 try {
   await program.parseAsync()

@@ -1,8 +1,10 @@
 import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
+import { dashboardRoutes } from './dashboard/routes.ts'
+import { withdrawalRoutes } from './withdrawals/routes.ts'
 
-export const ROUTES: Routes[] = []
+export const ROUTES: Routes[] = [dashboardRoutes, withdrawalRoutes]
 
 export function guardsFor(ctx: Context): Guards {
   return {

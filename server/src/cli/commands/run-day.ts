@@ -22,12 +22,12 @@ async function run(ctx: Context, date: Day | undefined): Promise<void> {
     console.error(`${day}: ${goalsDone} goals so far`)
   }
   const lane = (): Promise<void> =>
-    runDueDays(ctx, { until, onRange, onDay: day => finished.push(day) })
+    runDueDays(ctx, { until: date, onRange, onDay: day => finished.push(day) })
   await Promise.all(Array.from({ length: dailyRun.lanes ?? 1 }, lane))
 
   if (!finished[0])
     console.log(
-      `Nothing to do: no goal is waiting for ${until} or an earlier day.`
+      `Nothing was run up to ${until}: it is done already, or its prices are still awaited.`
     )
   else {
     const days = await ctx.db
