@@ -1,0 +1,21 @@
+import type { QueueSizes } from '@autoinvest/contract/staff'
+
+import type { Context } from '../../context.ts'
+
+export interface QueueSize {
+  count: number
+  /** When the item that has waited longest arrived. */
+  oldest: Date | null
+}
+
+/** The work that waits for staff, by the name that its console page gives. */
+const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {}
+
+export async function measureQueues(ctx: Context): Promise<QueueSizes> {
+  const sizes: QueueSizes = {}
+  for (const [name, measure] of Object.entries(QUEUES)) {
+    const { count, oldest } = await measure(ctx)
+    sizes[name] = { count, oldestAt: oldest?.toISOString() ?? null }
+  }
+  return sizes
+}
