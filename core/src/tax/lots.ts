@@ -1,0 +1,119 @@
+import { addMonths, type Day } from '../calendar/days.ts'
+import type { Entry } from '../ledger/entry.ts'
+import type { Money, Units } from '../money/amounts.ts'
+import { abs, divideRounded, min } from '../money/decimal.ts'
+import { split } from '../money/split.ts'
+
+/** What is left of one purchase. */
+export interface Lot {
+  boughtOn: Day
+  units: Units
+  cost: Money
+}
+
+/** A client's lots by ISIN, oldest first, whichever goal bought them. */
+export type Lots = Map<string, Lot[]>
+
+export interface Sale {
+  isin: string
+  date: Day
+  units: Units
+  amount: Money
+}
+
+/** The part of a sale that came out of one lot. */
+export interface SoldLot extends Lot {
+  isin: string
+  soldOn: Day
+  proceeds: Money
+}
+
+export type LotEntry = Omit<Entry, 'movementId'>
+
+const TIME_TEST_MONTHS = 36
+
+/** The time test: held for three years and at least a day. */
+export function passesTimeTest({
+  boughtOn,
+  soldOn,
+}: Pick<SoldLot, 'boughtOn' | 'soldOn'>): boolean {
+  return soldOn > addMonths(boughtOn, TIME_TEST_MONTHS)
+}
+
+/** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
+export function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
+  const { isin, date } = sale
+  const held = lots.get(isin) ?? []
+  const taken: Lot[] = []
+  for (let left = sale.units; left > 0n;) {
+    const lot = held[0]
+    if (!lot) throw new RangeError(`More ${isin} was sold than bought`)
+    const units = min(left, lot.units)
+    const cost =
+      units === lot.units
+        ? lot.cost
+        : divideRounded(lot.cost * units, lot.units)
+    taken.push({ boughtOn: lot.boughtOn, units, cost })
+    lot.units -= units
+    lot.cost -= cost
+    left -= units
+    if (lot.units === 0n) held.shift()
+  }
+  if (taken.length === 0) return []
+  const proceeds = split(
+    sale.amount,
+    taken.map(lot => lot.units)
+  )
+  return taken.map((lot, index) => ({
+    ...lot,
+    isin,
+    soldOn: date,
+    proceeds: proceeds[index]!,
+  }))
+}
+
+/** Dates and costs stay; `added` is negative for a reverse split. */
+function splitLots(held: Lot[], added: Units): void {
+  const parts = split(
+    abs(added),
+    held.map(lot => lot.units)
+  )
+  held.forEach((lot, index) => {
+    lot.units += added < 0n ? -parts[index]! : parts[index]!
+  })
+}
+
+/** One goal may trade at the new scale before another's split is booked. */
+function splitsFirst(a: LotEntry, b: LotEntry): number {
+  if (a.date !== b.date) return a.date < b.date ? -1 : 1
+  return Number(b.kind === 'split') - Number(a.kind === 'split')
+}
+
+/** Derives the lots, held and sold, from all of one client's entries in ledger order. */
+export function lotsFrom(entries: readonly LotEntry[]): {
+  lots: Lots
+  sold: SoldLot[]
+} {
+  const lots: Lots = new Map()
+  const sold: SoldLot[] = []
+  for (const { kind, isin, date, units, amount } of [...entries].sort(
+    splitsFirst
+  )) {
+    if (isin === null || units === 0n) continue
+    const held = lots.get(isin) ?? []
+    lots.set(isin, held)
+    if (kind === 'buy') held.push({ boughtOn: date, units, cost: amount })
+    if (kind === 'split') splitLots(held, units)
+    if (kind === 'sell')
+      sold.push(...sellOldestFirst(lots, { isin, date, units, amount }))
+  }
+  return { lots, sold }
+}
+
+/** What these sales would take, leaving the lots as they are. */
+export function wouldSell(lots: Lots, sales: readonly Sale[]): SoldLot[] {
+  const copy: Lots = new Map(
+    [...lots].map(([isin, held]) => [isin, held.map(lot => ({ ...lot }))])
+  )
+  return sales.flatMap(sale => sellOldestFirst(copy, sale))
+}

@@ -1,0 +1,36 @@
+import {
+  type LotEntry,
+  type Lots,
+  lotsFrom,
+  type SoldLot,
+} from '@autoinvest/core/tax/lots'
+import { soldIn } from '@autoinvest/core/tax/year'
+
+import type { Db } from '../../db/tables.ts'
+
+/** A client's trades, splits and fees up to the end of a year, in ledger order. */
+export function loadTaxEntries(
+  db: Db,
+  userId: string,
+  year: number
+): Promise<LotEntry[]> {
+  return db
+    .selectFrom('ledger')
+    .select(['kind', 'date', 'amount', 'isin', 'units'])
+    .where('userId', '=', userId)
+    .where('date', '<=', `${year}-12-31`)
+    .where('kind', 'in', ['buy', 'sell', 'split', 'fee'])
+    .orderBy('date')
+    .orderBy('id')
+    .execute()
+}
+
+/** The lots that a client holds, and those that were sold in that year. */
+export async function loadLots(
+  db: Db,
+  userId: string,
+  year: number
+): Promise<{ lots: Lots; sold: SoldLot[] }> {
+  const { lots, sold } = lotsFrom(await loadTaxEntries(db, userId, year))
+  return { lots, sold: soldIn(sold, year) }
+}
