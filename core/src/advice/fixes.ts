@@ -68,18 +68,3 @@ export function fixesFor(course: Course, target: number, today: Day): Fixes {
         : likely - (likely % roundingStep(likely)),
   }
 }
-
-export const STANDINGS = [
-  'reached',
-  'onTrack',
-  'uncertain',
-  'offTrack',
-] as const
-export type Standing = (typeof STANDINGS)[number]
-
-/** On track starts below the fixes' aim, so an ordinary wobble keeps it. */
-export function standingOf(chance: number, isReached: boolean): Standing {
-  if (isReached) return 'reached'
-  if (chance >= 0.65) return 'onTrack'
-  return chance >= 0.35 ? 'uncertain' : 'offTrack'
-}

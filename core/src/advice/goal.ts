@@ -1,4 +1,5 @@
 import { type Day, monthsBetween } from '../calendar/days.ts'
+import { crowns, type Money } from '../money/amounts.ts'
 import { RISK_LEVELS } from '../portfolio/fund.ts'
 
 export const GOAL_TYPES = ['reserve', 'house', 'retirement', 'other'] as const
@@ -35,3 +36,7 @@ export function allowedLevels(riskScore: number): number[] {
 export function nearestAllowedLevel(level: number, riskScore: number): number {
   return Math.min(riskScore + 1, Math.max(riskScore - 1, level))
 }
+
+/** Estimates work in plain crowns. */
+export const inCrowns = (amount: Money): number => Number(amount) / 100
+export const estimated = (amount: number): Money => crowns(Math.round(amount))

@@ -5,7 +5,12 @@ import { recommend, warningsFor } from './recommendation.ts'
 const today = '2027-01-06'
 const saver = { riskScore: 3, wantsSustainable: false, sellsAfterFall: false }
 const advise = (type, targetDate, changes = {}, families = FAMILIES) =>
-  recommend({ type, targetDate }, { ...saver, ...changes }, families, today)
+  recommend(
+    { type, targetDate },
+    { ...saver, ...changes },
+    families.map(family => ({ family })),
+    today
+  )
 
 test('recommends the score, and one level less for a reserve or a near date', () => {
   expect(advise('house', null)).toMatchObject({

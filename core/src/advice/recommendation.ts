@@ -48,7 +48,7 @@ export function suggestsBrake(saver: Saver, riskLevel: number): boolean {
 export function recommend(
   goal: Purpose,
   saver: Saver,
-  families: readonly Family[],
+  offered: readonly { family: Family }[],
   today: Day
 ): Recommendation {
   const isReserve = goal.type === 'reserve'
@@ -59,11 +59,11 @@ export function recommend(
   const lowered = isReserve ? 'reserve' : 'nearDate'
   const wished = saver.wantsSustainable ? 'sustainable' : 'classic'
   const wish = saver.wantsSustainable ? 'wished' : 'noWish'
-  const isOffered = families.includes(wished)
+  const isOffered = offered.some(model => model.family === wished)
   return {
     riskLevel,
     riskReason: riskLevel < saver.riskScore ? lowered : 'profile',
-    family: isOffered ? wished : (families[0] ?? wished),
+    family: isOffered ? wished : (offered[0]?.family ?? wished),
     familyReason: isOffered ? wish : 'unavailable',
     brake: suggestsBrake(saver, riskLevel),
     landing: goal.targetDate !== null && goal.type !== 'retirement',

@@ -2,9 +2,16 @@ import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
+import { goalRoutes } from './goals/routes.ts'
+import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
 
-export const ROUTES: Routes[] = [dashboardRoutes, withdrawalRoutes]
+export const ROUTES: Routes[] = [
+  dashboardRoutes,
+  goalRoutes,
+  questionnaireRoutes,
+  withdrawalRoutes,
+]
 
 export function guardsFor(ctx: Context): Guards {
   return {

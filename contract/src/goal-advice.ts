@@ -1,0 +1,138 @@
+import type { Terms } from '@autoinvest/core/advice/plan'
+import {
+  FAMILY_REASONS,
+  RISK_REASONS,
+  WARNINGS,
+} from '@autoinvest/core/advice/recommendation'
+import { parseShare } from '@autoinvest/core/money/amounts'
+import {
+  ASSET_CLASSES,
+  CURRENCIES,
+  FAMILIES,
+  type Weight,
+} from '@autoinvest/core/portfolio/fund'
+import * as z from 'zod'
+
+import { asNumbers, assumptions } from './assumptions.ts'
+import {
+  decimal,
+  MAX_PAYMENT,
+  MIN_PAYMENT,
+  money,
+  wholeAmount,
+} from './common.ts'
+import { fundWeight, goalEdit } from './goals.ts'
+import { says } from './text.ts'
+
+/** An amount that a plan counts on: nothing, or what could be paid at once. */
+export const plannedAmount = wholeAmount.refine(
+  value => value === 0n || (value >= MIN_PAYMENT && value <= MAX_PAYMENT),
+  says({
+    cs: 'Zadejte 100 až 1 000 000 Kč, nebo nic.',
+    en: 'Enter 100 to 1,000,000 Kč, or nothing.',
+  })
+)
+
+export const draftGoal = goalEdit.extend({
+  /** May be a goal's whole value, so no payment limit applies. */
+  initialCzk: wholeAmount.nullish(),
+  monthlyCzk: plannedAmount.nullish(),
+})
+
+const outlook = z.object({
+  paidInCzk: money,
+  /** The 10th, 50th and 90th percentiles, after the fee. */
+  lowCzk: money,
+  middleCzk: money,
+  highCzk: money,
+})
+
+export const goalPreview = z.object({
+  riskLevel: z.int(),
+  family: z.enum(FAMILIES),
+  /** What it leaves of 1 is a soft landing's cash. */
+  allocation: z.array(fundWeight),
+  summary: z.string(),
+  partsOfHundred: z.record(z.string(), z.int()),
+  projection: outlook.extend({
+    months: z.int(),
+    /** Of reaching the target; null without one. */
+    chance: decimal.nullable(),
+  }),
+  badYearShare: decimal,
+  /** Null unless the chance is under 75 %. Any one of them lifts it there. */
+  fixes: z
+    .object({
+      monthlyCzk: money.nullable(),
+      targetDate: z.string().nullable(),
+      targetAmount: money.nullable(),
+    })
+    .nullable(),
+  cost: z.object({
+    firstYearFeeCzk: money,
+    firstYearFundsCzk: money,
+    totalCzk: money,
+  }),
+  recommendation: z.object({
+    riskLevel: z.int(),
+    riskReason: z.enum(RISK_REASONS),
+    family: z.enum(FAMILIES),
+    familyReason: z.enum(FAMILY_REASONS),
+    brake: z.boolean(),
+    landing: z.boolean(),
+  }),
+  warnings: z.array(z.enum(WARNINGS)),
+})
+export type GoalPreview = z.infer<typeof goalPreview>
+
+const describedFund = z.object({
+  isin: z.string(),
+  name: z.string(),
+  currency: z.enum(CURRENCIES),
+  ter: decimal,
+  assetClass: z.enum(ASSET_CLASSES),
+  exposure: z.string(),
+  sustainable: z.boolean(),
+})
+export type DescribedFund = z.infer<typeof describedFund>
+
+/** All that the app needs to work out a plan by itself while a slider moves. */
+export const goalChoices = z.object({
+  today: z.string(),
+  /** Null before the questionnaire. */
+  saver: z
+    .object({
+      riskScore: z.int(),
+      wantsSustainable: z.boolean(),
+      sellsAfterFall: z.boolean(),
+    })
+    .nullable(),
+  feeRate: decimal,
+  assumptions,
+  models: z.array(
+    z.object({
+      id: z.string(),
+      family: z.enum(FAMILIES),
+      riskLevel: z.int(),
+      version: z.int(),
+      weights: z.array(fundWeight),
+    })
+  ),
+  funds: z.array(describedFund),
+})
+export type GoalChoices = z.infer<typeof goalChoices>
+
+export function readWeights(weights: z.infer<typeof fundWeight>[]): Weight[] {
+  return weights.map(line => ({ ...line, weight: parseShare(line.weight) }))
+}
+
+export function readTerms(choices: GoalChoices): Terms {
+  return {
+    today: choices.today,
+    feeRate: Number(choices.feeRate),
+    assumptions: asNumbers(choices.assumptions),
+    fundCosts: new Map(
+      choices.funds.map(fund => [fund.isin, parseShare(fund.ter)])
+    ),
+  }
+}

@@ -1,0 +1,156 @@
+import {
+  GOAL_TYPES,
+  MAX_MONTHS,
+  MAX_NAME_LENGTH,
+  TARGET_LIMITS,
+} from '@autoinvest/core/advice/goal'
+import { TRACKS } from '@autoinvest/core/advice/track'
+import { addMonths, type Day } from '@autoinvest/core/calendar/days'
+import { crowns } from '@autoinvest/core/money/amounts'
+import { ASSET_CLASSES, FAMILIES } from '@autoinvest/core/portfolio/fund'
+import * as z from 'zod'
+
+import { amount, day, decimal, instant, money } from './common.ts'
+import { says, type Text } from './text.ts'
+
+const NO_NAME = says({
+  cs: 'Pojmenujte svůj cíl.',
+  en: 'Give your goal a name.',
+})
+
+export const goalName = z
+  .string(NO_NAME)
+  .trim()
+  .regex(/[^\s\p{C}]/u, NO_NAME)
+  .refine(
+    // By code point, so that an emoji is not counted as two.
+    name => [...name].length <= MAX_NAME_LENGTH,
+    says({
+      cs: `Název může mít nejvýše ${MAX_NAME_LENGTH} znaků.`,
+      en: `A name can have at most ${MAX_NAME_LENGTH} characters.`,
+    })
+  )
+  .refine(
+    name => !/\p{Cc}/u.test(name),
+    says({
+      cs: 'Název se musí vejít na jeden řádek.',
+      en: 'A name must be one line of text.',
+    })
+  )
+
+export const targetAmount = amount
+  .refine(
+    value => value >= crowns(TARGET_LIMITS.min),
+    says({
+      cs: 'Cílová částka musí být aspoň 100 Kč. Můžete ji také vynechat.',
+      en: 'The target must be at least 100 Kč. You can also leave it out.',
+    })
+  )
+  .refine(
+    value => value <= crowns(TARGET_LIMITS.max),
+    says({
+      cs: 'Cílová částka může být nejvýše miliarda korun.',
+      en: 'The target can be at most a billion crowns.',
+    })
+  )
+
+/** What is wrong with a newly chosen target date, if anything. */
+export function targetDateFault(date: Day, today: Day): Text | null {
+  if (date <= today) {
+    return {
+      cs: 'Zvolte datum v budoucnosti.',
+      en: 'Choose a date in the future.',
+    }
+  }
+  return date > addMonths(today, MAX_MONTHS)
+    ? {
+        cs: `Zvolte datum nejvýše za ${MAX_MONTHS / 12} let.`,
+        en: `Choose a date at most ${MAX_MONTHS / 12} years from now.`,
+      }
+    : null
+}
+
+const NO_LEVEL = says({
+  cs: 'Stupeň rizika je celé číslo od 1 do 5.',
+  en: 'The risk level is a whole number from 1 to 5.',
+})
+
+export const newGoal = z.object({
+  name: goalName,
+  type: z.enum(GOAL_TYPES),
+  targetAmount: targetAmount.nullish(),
+  targetDate: day.nullish(),
+  /** Within one of the questionnaire's score, which is the default. */
+  riskLevel: z.int(NO_LEVEL).min(1, NO_LEVEL).max(5, NO_LEVEL).optional(),
+  /** By default, what she wished for in the questionnaire. */
+  family: z.enum(FAMILIES).optional(),
+  brake: z.boolean().optional(),
+  landing: z.boolean().optional(),
+})
+export type NewGoal = z.input<typeof newGoal>
+
+/** Fields left out stay as they are; null clears the target or the date. */
+export const goalEdit = newGoal.partial()
+export type GoalEdit = z.input<typeof goalEdit>
+
+export const goal = z.object({
+  id: z.string(),
+  name: z.string(),
+  type: z.enum(GOAL_TYPES),
+  targetAmount: money.nullable(),
+  targetDate: z.string().nullable(),
+  riskLevel: z.int(),
+  family: z.enum(FAMILIES),
+  brake: z.boolean(),
+  landing: z.boolean(),
+  modelId: z.string(),
+  status: z.enum(['active', 'closed']),
+  /** Null until the client's identity is approved. */
+  variableSymbol: z.string().nullable(),
+  createdAt: instant,
+  valueCzk: money,
+  availableCzk: money,
+  /** Its active recurring plans, as an amount a month. */
+  monthlyCzk: money,
+  /** Null once it is closing, and for a started goal with no target. */
+  track: z.enum(TRACKS).nullable(),
+  /** All of it is being withdrawn. */
+  closing: z.boolean(),
+})
+export type Goal = z.infer<typeof goal>
+
+export const fundWeight = z.object({
+  isin: z.string(),
+  assetClass: z.enum(ASSET_CLASSES),
+  weight: decimal,
+})
+
+export const goalDetail = goal.extend({
+  /** Empty until it holds a fund; then also those that it is yet to buy. */
+  holdings: z.array(
+    fundWeight.extend({
+      units: decimal,
+      valueCzk: money,
+      targetWeight: decimal,
+    })
+  ),
+  cashCzk: money,
+  /** Today's target after both switches. What it leaves of 1 is cash. */
+  target: z.array(fundWeight),
+  canDelete: z.boolean(),
+})
+export type GoalDetail = z.infer<typeof goalDetail>
+
+export const goalOrder = z.object({
+  id: z.string(),
+  goalId: z.string(),
+  isin: z.string(),
+  side: z.enum(['buy', 'sell']),
+  amountCzk: money,
+  units: decimal.nullable(),
+  status: z.enum(['queued', 'sent', 'filled', 'rejected']),
+  reason: z.enum(['deposit', 'rebalance', 'withdrawal', 'fee']),
+  tradeOn: z.string(),
+  filledOn: z.string().nullable(),
+})
+export type GoalOrder = z.infer<typeof goalOrder>

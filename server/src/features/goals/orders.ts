@@ -1,0 +1,51 @@
+import { id, type Page, type pageQuery } from '@autoinvest/contract/common'
+import type { GoalOrder } from '@autoinvest/contract/goals'
+import { tradeDay } from '@autoinvest/core/calendar/working-days'
+import { moneyText, unitsText } from '@autoinvest/core/money/amounts'
+import { sql } from 'kysely'
+import * as z from 'zod'
+
+import type { Context } from '../../context.ts'
+import { readCursor, toPage } from '../../http/paging.ts'
+import { orderStatus } from '../books/order-status.ts'
+import { findGoal } from './store.ts'
+
+/** Newest first. */
+export async function listOrders(
+  { db, clock }: Context,
+  userId: string,
+  goalId: string,
+  { cursor, limit }: z.output<typeof pageQuery>
+): Promise<Page<GoalOrder>> {
+  await findGoal(db, userId, goalId)
+  const after = readCursor(cursor, z.tuple([id]))
+  // Orders are indexed by movement, and movements by these two conditions.
+  const movements = db
+    .selectFrom('movements')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('goalId', '=', goalId)
+    .where(
+      sql<boolean>`(posted_on is not null or status in ('trading', 'ready'))`
+    )
+  const rows = await db
+    .selectFrom('orders')
+    .selectAll()
+    .where('movementId', 'in', movements)
+    .$if(after !== null, query => query.where('id', '<', after![0]))
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute()
+  const tradeOn = tradeDay(clock.now())
+  return toPage(
+    rows,
+    limit,
+    order => [order.id],
+    order => ({
+      ...order,
+      amountCzk: moneyText(order.amount),
+      units: order.units === null ? null : unitsText(order.units),
+      status: orderStatus(order, tradeOn),
+    })
+  )
+}
