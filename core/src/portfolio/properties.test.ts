@@ -1,0 +1,169 @@
+import * as fc from 'fast-check'
+import { expect, test } from 'vitest'
+
+import { targetOf, toyGoal } from '../../test/toy-goal.ts'
+import { applyEntry, emptyBalances } from '../ledger/balances.ts'
+import { postingsOf } from '../ledger/entry.ts'
+import { moneyText, shareText, WHOLE } from '../money/amounts.ts'
+import { abs, sum, sumBy } from '../money/decimal.ts'
+import { split } from '../money/split.ts'
+import { available, freeCash, freeLines, isClosing } from './book.ts'
+import { takesAll } from './movement.ts'
+import { planSale, totalOf } from './planner.ts'
+import { cancelWithdrawal, payOut, reverseDeposit } from './withdrawing.ts'
+
+const FUNDS = [...'ABCDEF']
+const target = fc
+  .tuple(
+    fc.subarray(FUNDS, { minLength: 1 }),
+    fc.array(fc.bigInt({ min: 1n, max: 100n }), { minLength: 6, maxLength: 6 }),
+    fc.nat(2)
+  )
+  .map(([funds, parts, landing]) => {
+    const weights = split(WHOLE, parts.slice(0, funds.length))
+    return targetOf(
+      Object.fromEntries(
+        funds.map((isin, index) => [isin, shareText(weights[index])])
+      ),
+      landing
+    )
+  })
+const close = fc.bigInt({ min: 500n, max: 90_000n }).map(moneyText)
+const closes = (each: fc.Arbitrary<string | null>) =>
+  fc.record(Object.fromEntries(FUNDS.map(isin => [isin, each])))
+const amount = fc.integer({ min: 100, max: 1_000_000 })
+
+test('at unchanged prices a rebalance ends on its target, and a second run trades nothing', async () => {
+  await fc.assert(
+    fc.property(
+      target,
+      target,
+      amount,
+      closes(close),
+      (before, after, paid, prices) => {
+        const toy = toyGoal()
+        toy.target = before
+        toy.pay(paid)
+        toy.run().closes = prices
+        toy.target = after
+        toy.book.alignedTo = ''
+        const traded = toy
+          .run()
+          .orders()
+          .map(order => order.split(' ')[1])
+        expect(new Set(traded).size).toBe(traded.length)
+
+        const lines = freeLines(toy.run().book, toy.desk)
+        const wanted = split(
+          totalOf(lines),
+          lines.map(line => line.weight)
+        )
+        lines.forEach((line, index) =>
+          expect(abs(line.value - wanted[index])).toBeLessThanOrEqual(1n)
+        )
+        expect([toy.orders(), toy.run().orders()]).toEqual([[], []])
+      }
+    )
+  )
+})
+
+test('a sale raises exactly its amount and takes no more of a fund than is held', async () => {
+  const line = fc.record({
+    value: fc.bigInt({ min: 0n, max: 10n ** 9n }),
+    weight: fc.bigInt({ min: 1n, max: WHOLE }),
+  })
+  await fc.assert(
+    fc.property(
+      fc.array(line, { minLength: 1, maxLength: 8 }),
+      fc.bigInt({ min: 0n, max: 1000n }),
+      (given, permille) => {
+        const lines = given.map((part, index) => ({
+          ...part,
+          isin: String(index),
+        }))
+        const wanted = (totalOf(lines) * permille) / 1000n
+        const sales = planSale(wanted, lines)
+        expect(sumBy(sales, sale => sale.amount)).toBe(-wanted)
+        for (const sale of sales)
+          expect(
+            sale.amount < 0n && -sale.amount <= lines[Number(sale.isin)].value
+          ).toBe(true)
+      }
+    )
+  )
+})
+
+const withdrawals = toy =>
+  toy.book.movements.filter(movement => movement.type === 'withdrawal')
+const STEPS = {
+  pay: amount.map(paid => toy => toy.pay(paid)),
+  run: fc.integer({ min: 1, max: 20 }).map(days => toy => toy.run(days)),
+  prices: closes(fc.option(close)).map(prices => toy => (toy.closes = prices)),
+  edit: target.map(next => toy => (toy.target = next)),
+  afternoon: fc.constant(toy => (toy.afterCutOff = true)),
+  withdraw: fc.bigInt({ min: 1n, max: 100n }).map(percent => toy => {
+    const wanted = (available(toy.book, toy.desk.quotes) * percent) / 100n
+    if (wanted > 0n) toy.withdraw(moneyText(wanted))
+  }),
+  withdrawAll: fc.constant(toy => isClosing(toy.book) || toy.withdraw('all')),
+  reject: fc.constant(toy =>
+    withdrawals(toy)
+      .slice(0, 1)
+      .map(open => cancelWithdrawal(toy.book, toy.desk, open))
+  ),
+  payOut: fc.constant(toy =>
+    withdrawals(toy)
+      .filter(open => open.status === 'ready' && !takesAll(open))
+      .map(open => payOut(toy.book, toy.desk, open))
+  ),
+  reverse: amount.map(
+    paid => toy => reverseDeposit(toy.book, toy.desk, BigInt(paid))
+  ),
+}
+
+test('whatever happens, the ledger balances, nothing is negative, and all can be withdrawn', async () => {
+  await fc.assert(
+    fc.property(
+      fc.array(fc.oneof(STEPS.pay, STEPS.run, ...Object.values(STEPS)), {
+        maxLength: 40,
+        size: 'max',
+      }),
+      steps => {
+        const toy = toyGoal({ fee: '0.0099' }).run()
+        const { book, journal } = toy
+        for (const step of steps) {
+          step(toy)
+          expect(
+            freeCash(book) >= 0n &&
+              book.movements.every(({ held }) => held >= 0n)
+          ).toBe(true)
+        }
+        toy.closes = {}
+        if (!isClosing(book)) toy.withdraw('all')
+        for (const open of withdrawals(toy.run(10)))
+          payOut(book, toy.desk, open)
+        expect([book.cash, book.holdings, book.movements]).toEqual([0n, [], []])
+
+        const rebuilt = emptyBalances()
+        for (const entry of journal.entries) applyEntry(rebuilt, entry)
+        expect(book).toMatchObject(rebuilt)
+        const postings = journal.entries.flatMap(postingsOf)
+        expect([
+          sumBy(postings, part => part.crowns),
+          sumBy(postings, part => part.units),
+        ]).toEqual([0n, 0n])
+        const market = sum(
+          postings
+            .filter(part => part.account === 'market')
+            .map(part => part.crowns)
+        )
+        expect(book.deposited).toBe(book.withdrawn + book.fees + market)
+        journal.months
+          .slice(1)
+          .forEach((month, index) =>
+            expect(month.opening).toBe(journal.months[index].closing)
+          )
+      }
+    )
+  )
+})
