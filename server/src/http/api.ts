@@ -31,6 +31,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Unless it says so, a route needs a client's token, or staff's under `/staff`. */
     public?: boolean
+    /** Called by machines all day, so neither logged nor limited. */
+    probe?: boolean
   }
   interface FastifyRequest {
     userId: string

@@ -1,4 +1,4 @@
-import { errorReply, health } from '@autoinvest/contract/common'
+import { errorReply } from '@autoinvest/contract/common'
 import type { Locale } from '@autoinvest/contract/text'
 import cookie from '@fastify/cookie'
 import swagger from '@fastify/swagger'
@@ -7,12 +7,15 @@ import {
   jsonSchemaTransform,
   serializerCompiler,
 } from 'fastify-type-provider-zod'
-import { sql } from 'kysely'
 
 import type { Context } from '../context.ts'
 import { notFound, unauthorized } from '../problem.ts'
 import type { Api, Guards, Routes } from './api.ts'
 import { sendError, validatorCompiler } from './errors.ts'
+import { probeRoutes } from './probes.ts'
+import { limitRequests, type RateLimits } from './rate-limits.ts'
+import { RequestLog } from './request-log.ts'
+import { addSecurityHeaders } from './security-headers.ts'
 import { serveWebApp } from './web-app.ts'
 
 export interface ServerParts {
@@ -20,9 +23,13 @@ export interface ServerParts {
   guards: Guards
   /** The exported web app, or null to serve the API alone. */
   webDir: string | null
+  limits?: RateLimits
+  /** The proxies whose `X-Forwarded-For` is believed. */
+  proxies?: string[]
 }
 
 const BODY_LIMIT = 64 * 1024
+const UPLOAD_TIMEOUT_MS = 120_000
 
 function localeOf(request: FastifyRequest): Locale {
   const preferred = /\b(cs|sk|en)\b/i.exec(
@@ -59,11 +66,14 @@ function guardRoutes(api: Api, guards: Guards): void {
 
 export async function buildServer(
   ctx: Context,
-  { routes, guards, webDir }: ServerParts
+  { routes, guards, webDir, limits, proxies = [] }: ServerParts
 ): Promise<Api> {
   const server: Api = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
+    logController: new RequestLog(),
+    trustProxy: proxies.length > 0 && proxies,
     bodyLimit: BODY_LIMIT,
+    requestTimeout: UPLOAD_TIMEOUT_MS,
     frameworkErrors: sendError,
   }).withTypeProvider()
   server.setValidatorCompiler(validatorCompiler)
@@ -75,6 +85,8 @@ export async function buildServer(
   server.addHook('onRequest', async request => {
     request.locale = localeOf(request)
   })
+  addSecurityHeaders(server, ctx.config)
+  if (limits) limitRequests(server, ctx, limits)
 
   // Clients often name JSON on a call that has no body.
   const parseJson = server.getDefaultJsonParser('error', 'error')
@@ -100,22 +112,11 @@ export async function buildServer(
     async (api: Api) => {
       guardRoutes(api, guards)
       api.get(
-        '/health',
-        {
-          config: { public: true },
-          schema: { summary: 'Answers when ready', response: { 200: health } },
-        },
-        async () => {
-          await sql`select 1`.execute(ctx.db)
-          return { mode: ctx.config.mode, now: ctx.clock.now().toISOString() }
-        }
-      )
-      api.get(
         '/openapi.json',
         { config: { public: true }, schema: { hide: true } },
         () => server.swagger()
       )
-      for (const add of routes)
+      for (const add of [probeRoutes, ...routes])
         await api.register(async (scope: Api) => add(scope, ctx))
     },
     { prefix: '/api' }
