@@ -1,7 +1,7 @@
 import { WHOLE } from '../money/amounts.ts'
 import { descending } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
-import type { Family, Fund, Weight } from './fund.ts'
+import type { Family, Fund, Model, Weight } from './fund.ts'
 
 /** Per cent in shares at risk levels 1 to 5. */
 const SHARES = [20n, 35n, 50n, 70n, 90n]
@@ -13,6 +13,15 @@ const OTHER_KINDS = {
   money_market: 30n,
 }
 
+/** No sustainable money-market fund is on offer, so an ordinary one will do. */
+export function fitsFamily(fund: Fund, family: Family): boolean {
+  return (
+    family === 'classic' ||
+    fund.sustainable ||
+    fund.assetClass === 'money_market'
+  )
+}
+
 /** The cheapest approved fund of a kind that fits the family. */
 export function pickFund(
   funds: readonly Fund[],
@@ -21,17 +30,38 @@ export function pickFund(
 ): Fund | undefined {
   const fits = funds
     .filter(fund => fund.approved && fund.exposure === exposure)
+    .filter(fund => fitsFamily(fund, family))
     .sort(
       (a, b) =>
         descending(b.ter, a.ter) ||
         Number(a.sustainable) - Number(b.sustainable)
     )
   if (family === 'classic') return fits[0]
-  // No sustainable money-market fund is on offer.
-  return (
-    fits.find(fund => fund.sustainable) ??
-    fits.find(fund => fund.assetClass === 'money_market')
-  )
+  return fits.find(fund => fund.sustainable) ?? fits[0]
+}
+
+/**
+ * The same mix with each fund swapped for the pick of its kind, where that is
+ * cheaper or the fund has lost approval. One with no successor stays.
+ */
+export function repick(
+  funds: readonly Fund[],
+  { family, weights }: Pick<Model, 'family' | 'weights'>
+): Weight[] {
+  const mix = new Map<string, Weight>()
+  for (const { isin, weight } of weights) {
+    const held = funds.find(fund => fund.isin === isin)!
+    const best = pickFund(funds, family, held.exposure) ?? held
+    const stays =
+      held.approved && fitsFamily(held, family) && held.ter <= best.ter
+    const fund = stays ? held : best
+    mix.set(fund.isin, {
+      isin: fund.isin,
+      assetClass: fund.assetClass,
+      weight: weight + (mix.get(fund.isin)?.weight ?? 0n),
+    })
+  }
+  return [...mix.values()]
 }
 
 export function standardMix(

@@ -4,6 +4,7 @@ import {
   replayedMarket,
 } from '../../sandbox/market-source.ts'
 import { createSandbox, STAND_IN_TOKEN } from '../../sandbox/sandbox.ts'
+import { simulatedMarket } from '../../sandbox/simulated-market.ts'
 import { connect } from '../database.ts'
 import { createLogger } from '../logger.ts'
 import { typedPath, webFolder } from '../places.ts'
@@ -18,7 +19,8 @@ export interface SandboxFlags {
 function chooseMarket(
   market: string | undefined
 ): MarketSource | Promise<MarketSource> {
-  if (market === undefined || market === 'flat') return flatMarket()
+  if (market === undefined) return simulatedMarket()
+  if (market === 'flat') return flatMarket()
   return replayedMarket(typedPath(market))
 }
 

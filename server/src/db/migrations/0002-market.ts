@@ -28,6 +28,7 @@ export const market: string[] = [
      close bigint not null check (close > 0),
      currency text not null,
      held boolean not null default false,
+     corrected_from bigint,
      primary key (isin, date)
    )`,
   `create index prices_held on prices (date) where held`,

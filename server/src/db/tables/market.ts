@@ -24,6 +24,8 @@ export interface MarketTables {
     currency: Currency
     /** A suspect close, unused until staff decide on it. */
     held: Generated<boolean>
+    /** What its file said, if staff have since corrected it. */
+    correctedFrom: Price | null
   }
   fxRates: { base: string; quote: string; date: Day; rate: Price }
   /** `date` is the first close at the new scale; the daily run sets `appliedOn`. */

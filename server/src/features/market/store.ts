@@ -6,9 +6,18 @@ import { v7 as uuid } from 'uuid'
 
 import { type Context, forget } from '../../context.ts'
 import { insertMany } from '../../db/bulk.ts'
+import type { Db } from '../../db/tables.ts'
 import type { MarketData } from '../../files/market-folder.ts'
 
-// These store what they are given. Checks and bad ticks are the caller's.
+/** Makes changes to funds, models and prices take turns. Gives every fund. */
+export function lockFunds(db: Db): Promise<Fund[]> {
+  return db
+    .selectFrom('funds')
+    .selectAll()
+    .orderBy('isin')
+    .forUpdate()
+    .execute()
+}
 
 export async function storeFunds(ctx: Context, funds: Fund[]): Promise<void> {
   for (const fund of funds) {
@@ -43,28 +52,6 @@ export async function storeModel(
     .execute()
   forget(ctx)
   return id
-}
-
-/** Adds the closes that are new, and counts them. */
-export async function storePrices(
-  ctx: Context,
-  prices: (MarketData['prices'][number] & { held?: boolean })[]
-): Promise<number> {
-  const added = await insertMany(
-    ctx.db,
-    'prices',
-    {
-      isin: ['text', price => price.isin],
-      date: ['date', price => price.date],
-      close: ['bigint', price => price.close],
-      currency: ['text', price => price.currency],
-      held: ['boolean', price => price.held ?? false],
-    },
-    prices,
-    sql`on conflict do nothing`
-  )
-  forget(ctx)
-  return added
 }
 
 /** Adds the rates that are new, and counts them. */
