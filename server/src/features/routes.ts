@@ -1,12 +1,16 @@
 import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
+import { authRoutes } from './auth/routes.ts'
+import { profileRoutes } from './profile/routes.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
 import { goalRoutes } from './goals/routes.ts'
 import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
+  authRoutes,
+  profileRoutes,
   dashboardRoutes,
   goalRoutes,
   questionnaireRoutes,

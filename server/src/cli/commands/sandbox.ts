@@ -3,7 +3,8 @@ import {
   type MarketSource,
   replayedMarket,
 } from '../../sandbox/market-source.ts'
-import { createSandbox, STAND_IN_TOKEN } from '../../sandbox/sandbox.ts'
+import { createSandbox } from '../../sandbox/sandbox.ts'
+import { STAND_IN_TOKEN } from '../../sandbox/stand-in.ts'
 import { simulatedMarket } from '../../sandbox/simulated-market.ts'
 import { connect } from '../database.ts'
 import { createLogger } from '../logger.ts'

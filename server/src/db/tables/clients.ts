@@ -1,9 +1,8 @@
+import type { KycStatus } from '@autoinvest/contract/profile'
 import type { Locale } from '@autoinvest/contract/text'
-import type { Generated } from 'kysely'
+import type { ColumnType, Generated } from 'kysely'
 
 import type { Json } from './columns.ts'
-
-export type KycStatus = 'none' | 'pending_review' | 'approved' | 'rejected'
 
 export interface ClientTables {
   settings: { key: string; value: Json<unknown> }
@@ -14,8 +13,10 @@ export interface ClientTables {
     passwordHash: string
     kycStatus: Generated<KycStatus>
     riskScore: number | null
-    biometricsEnabled: Generated<boolean>
     locale: Generated<Locale>
+    /** Only what the client has switched; the rest is on. */
+    noticePreferences: ColumnType<Record<string, boolean>, never, string>
+    lastReadNotice: string | null
     createdAt: Date
   }
   kycProfiles: {
@@ -30,6 +31,52 @@ export interface ClientTables {
     submittedAt: Date
     reviewedBy: string | null
     reviewedAt: Date | null
+    rejection: string | null
+  }
+  ibanChanges: {
+    id: string
+    userId: string
+    iban: string
+    status: Generated<'pending_review' | 'approved' | 'rejected' | 'replaced'>
+    requestedAt: Date
+    reviewedBy: string | null
+    reviewedAt: Date | null
+    rejection: string | null
+  }
+  registrations: {
+    id: string
+    email: string
+    attemptId: string | null
+    phone: string
+    passwordHash: string
+    locale: Locale
+    codeSignature: string
+    tries: number
+    expiresAt: Date
+  }
+  devices: { id: string; userId: string; tokenHash: string; createdAt: Date }
+  /** Its times are real ones, which the sandbox does not move. */
+  signIns: {
+    id: string
+    userId: string
+    deviceId: string | null
+    /** How many times its refresh token has rotated. */
+    generation: Generated<number>
+    expiresAt: Date
+    endedAt: Date | null
+  }
+  /** Wrong passwords and mails asked for, by address, whether a client's or not. */
+  tallies: { key: string; count: number; expiresAt: Date }
+  passwordResets: { tokenHash: string; userId: string; expiresAt: Date }
+  outbox: {
+    id: Generated<bigint>
+    recipient: string
+    subject: string
+    /** Encrypted, as it may hold a code or a link. */
+    body: string
+    tries: Generated<number>
+    createdAt: Date
+    dueAt: Date
   }
   confirmations: { tokenHash: string; userId: string; expiresAt: Date }
   idempotencyKeys: {
@@ -45,6 +92,8 @@ export interface ClientTables {
     key: string
     kind: string
     facts: Json<Record<string, string>>
+    /** Put in the outbox, or passed over as the client prefers. */
+    mailed: Generated<boolean>
     createdAt: Date
   }
 }

@@ -1,22 +1,21 @@
-import { hash, randomBytes } from 'node:crypto'
-
 import type { FastifyRequest } from 'fastify'
 
 import type { Context } from '../../context.ts'
 import { Problem } from '../../problem.ts'
+import { hashOf, minutesAfter, newToken } from './secrets.ts'
 
-const LIFETIME_MS = 5 * 60_000
+const LIFETIME_MINUTES = 5
 
 /** Proof that the client has just given her password or biometrics. */
 export async function issueConfirmation(
   ctx: Context,
   userId: string
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url')
-  const expiresAt = new Date(ctx.clock.now().getTime() + LIFETIME_MS)
+  const token = newToken()
+  const expiresAt = minutesAfter(ctx.clock.now(), LIFETIME_MINUTES)
   await ctx.db
     .insertInto('confirmations')
-    .values({ tokenHash: hash('sha256', token), userId, expiresAt })
+    .values({ tokenHash: hashOf(token), userId, expiresAt })
     .execute()
   return token
 }
@@ -28,11 +27,7 @@ export async function spendConfirmation(
 ): Promise<void> {
   const spent = await ctx.db
     .deleteFrom('confirmations')
-    .where(
-      'tokenHash',
-      '=',
-      hash('sha256', String(request.headers['x-confirmation']))
-    )
+    .where('tokenHash', '=', hashOf(String(request.headers['x-confirmation'])))
     .where('userId', '=', request.userId)
     .where('expiresAt', '>', ctx.clock.now())
     .executeTakeFirst()
