@@ -1,7 +1,7 @@
 import { type Context, createContext, systemClock } from '../context.ts'
 import type { Connection } from '../db/connection.ts'
 import { migrate } from '../db/migrate.ts'
-import { MODE } from '../db/mode.ts'
+import { claimDatabase, MODE } from '../db/mode.ts'
 import { readSetting } from '../db/settings.ts'
 import { sandboxConfig } from '../sandbox/config.ts'
 import { movableClock } from '../sandbox/time.ts'
@@ -25,6 +25,7 @@ export async function withDatabase<T>(
     await migrate(db)
     const isSandbox =
       !process.env.DATABASE_URL || (await readSetting(db, MODE)) === 'sandbox'
+    await claimDatabase(db, isSandbox ? 'sandbox' : 'production')
     const edges = isSandbox
       ? {
           clock: await movableClock(db),

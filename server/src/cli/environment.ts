@@ -74,7 +74,7 @@ const SETTINGS = {
   DEALER_ADDRESS: [text, "the dealer's registered address"],
   DEALER_ID: [text.regex(/^\d{8}$/), 'the eight digits of the IČO'],
   DEALER_IBAN: [
-    text.transform(ibanOf).pipe(text.startsWith('CZ')),
+    text.transform(typed => ibanOf(typed)).pipe(text.startsWith('CZ')),
     'a Czech bank account with correct check digits',
   ],
   CARD_CHECKOUT_URL: CHECKOUT_URL,

@@ -1,12 +1,13 @@
 #!/usr/bin/env node
 import { Command } from 'commander'
 
+import manifest from '../../../package.json' with { type: 'json' }
 import { dayArgument, instantArgument, wholeArgument } from './arguments.ts'
 
 // Each command loads its own code, so none waits for the others' libraries.
-const program = new Command('autoinvest').description(
-  'Runs and operates Automatic Investing'
-)
+const program = new Command('autoinvest')
+  .description('Runs and operates Automatic Investing')
+  .version(manifest.version)
 
 program
   .command('sandbox')
@@ -21,6 +22,16 @@ program
   .action(async flags => (await import('./commands/sandbox.ts')).sandbox(flags))
 
 program
+  .command('serve')
+  .description('run the production API and web app, on DATABASE_URL')
+  .action(async () => (await import('./commands/serve.ts')).serve())
+
+program
+  .command('worker')
+  .description('run the production jobs, on DATABASE_URL')
+  .action(async () => (await import('./commands/worker.ts')).worker())
+
+program
   .command('run-day')
   .description('run each day that is due, or each day up to DATE')
   .argument('[date]', 'YYYY-MM-DD; does not wait for late prices', dayArgument)
@@ -30,6 +41,18 @@ program
   .command('verify')
   .description('rebuild every balance from the ledger; exits 1 on a difference')
   .action(async () => (await import('./commands/verify.ts')).verify())
+
+program
+  .command('backup')
+  .description('copy the whole database, statements included, to a file')
+  .argument('[file]', 'a new file; by default named for the time')
+  .action(async file => (await import('./commands/backup.ts')).backup(file))
+
+program
+  .command('restore')
+  .description('load a backup into an empty database, with trading halted')
+  .argument('<file>')
+  .action(async file => (await import('./commands/backup.ts')).restore(file))
 
 try {
   await program.parseAsync()

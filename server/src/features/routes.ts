@@ -6,6 +6,8 @@ import { profileRoutes } from './profile/routes.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
 import { goalRoutes } from './goals/routes.ts'
 import { questionnaireRoutes } from './questionnaire/routes.ts'
+import { settingsRoutes } from './settings/routes.ts'
+import { todayRoutes } from './today/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
@@ -14,6 +16,8 @@ export const ROUTES: Routes[] = [
   dashboardRoutes,
   goalRoutes,
   questionnaireRoutes,
+  settingsRoutes,
+  todayRoutes,
   withdrawalRoutes,
 ]
 

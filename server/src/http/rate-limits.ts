@@ -24,6 +24,9 @@ async function report(
   hits: number
 ): Promise<number> {
   const total = await db
+    .with('expired', past =>
+      past.deleteFrom('requestCounts').where('minute', '<', minute - 1)
+    )
     .insertInto('requestCounts')
     .values({ minute, key, hits })
     .onConflict(conflict =>
@@ -86,9 +89,4 @@ export function limitRequests(
     )
     throw Object.assign(new Error('Too many requests'), { statusCode: 429 })
   })
-}
-
-export async function forgetOldCounts({ db, clock }: Context): Promise<void> {
-  const minute = Math.floor(clock.real().getTime() / MINUTE_MS)
-  await db.deleteFrom('requestCounts').where('minute', '<', minute).execute()
 }

@@ -1,0 +1,112 @@
+import * as z from 'zod'
+
+import { assumptions } from './assumptions.ts'
+import { day, decimal, instant, money } from './common.ts'
+import { staffReason } from './staff.ts'
+import { says } from './text.ts'
+
+const latest = z.object({
+  /** An ISIN, or a currency. */
+  code: z.string(),
+  name: z.string(),
+  date: day.nullable(),
+  stale: z.boolean(),
+})
+
+export const workingDay = z.object({
+  today: day,
+  halted: z.boolean(),
+  lastRun: z
+    .object({
+      date: day,
+      startedAt: instant,
+      finishedAt: instant.nullable(),
+      goals: z.number(),
+      fills: z.number(),
+      orders: z.number(),
+    })
+    .nullable(),
+  /** A run has fallen due and has not finished. */
+  runIsBehind: z.boolean(),
+  failedGoals: z.number(),
+  /** The first of the failed goals. */
+  failures: z.array(
+    z.object({
+      goalId: z.string(),
+      variableSymbol: z.string(),
+      date: day,
+      message: z.string(),
+    })
+  ),
+  prices: z.array(latest),
+  rates: z.array(latest),
+})
+export type WorkingDay = z.infer<typeof workingDay>
+
+export const nettedOrder = z.object({
+  tradeOn: day,
+  /** `queued` totals can still change; `sent` ones are past their cut-off. */
+  status: z.enum(['queued', 'sent']),
+  isin: z.string(),
+  ticker: z.string(),
+  orders: z.number(),
+  buyCzk: money,
+  sellCzk: money,
+  /** Negative when the dealer sells. */
+  netCzk: money,
+  /** An estimate at the latest close. */
+  netUnits: decimal.nullable(),
+})
+export type NettedOrder = z.infer<typeof nettedOrder>
+export const nettedOrders = z.object({ items: z.array(nettedOrder) })
+export const nettedQuery = z.object({ tradeOn: day.optional() })
+
+export const custody = z.object({
+  /** The goals' cash, with what waits to be invested or paid out. */
+  goalCashCzk: money,
+  /** Transfers that arrived and are neither credited nor sent back. */
+  unmatchedCzk: money,
+  bankCzk: money,
+  /** Fees charged so far, which are the dealer's own. */
+  feesCzk: money,
+  funds: z.array(
+    z.object({
+      isin: z.string(),
+      ticker: z.string(),
+      units: decimal,
+      valueCzk: money.nullable(),
+    })
+  ),
+})
+export type Custody = z.infer<typeof custody>
+
+export const haltChange = z.object({ halted: z.boolean(), reason: staffReason })
+
+/** A decimal fraction between two percentages. */
+function fraction(from: number, to: number): z.ZodString {
+  const message = says({
+    cs: `Zadejte hodnotu od ${from} % do ${to} %.`,
+    en: `Enter a value from ${from} % to ${to} %.`,
+  })
+  return z
+    .string(message)
+    .refine(
+      text =>
+        /^0(\.\d{1,6})?$/.test(text) &&
+        Number(text) >= from / 100 &&
+        Number(text) <= to / 100,
+      message
+    )
+}
+
+export const newFeeRate = z.object({ validFrom: day, rate: fraction(0, 5) })
+export const driftChange = z.object({ driftThreshold: fraction(1, 25) })
+
+export const tradingSettings = z.object({
+  today: day,
+  /** Newest first. The first rate of all has no date. */
+  feeRates: z.array(z.object({ validFrom: day.nullable(), rate: decimal })),
+  driftThreshold: decimal,
+  assumptions,
+})
+export type TradingSettings = z.infer<typeof tradingSettings>
