@@ -112,3 +112,9 @@ export const size = {
   /** The window width from which screens use the wide layout. */
   wide: 900,
 } as const
+
+/** The product's mark, a seedling, as an SVG path in a square. */
+export const mark = {
+  size: 48,
+  path: 'M22.4 36.4V29.6C14.6 29.6 10.5 25.2 10.5 17.5c6.2 0 10.3 2.4 12.2 6.7C23.5 15.3 28.5 10.5 38 10.5c0 9.7-4.2 14.7-12.4 15.4v10.5a1.6 1.6 0 0 1-3.2 0Z',
+} as const

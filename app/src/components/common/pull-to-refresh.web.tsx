@@ -1,0 +1,68 @@
+import { type ReactElement, type TouchEvent, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type RefreshControlProps, View } from 'react-native'
+import { ActivityIndicator } from 'react-native-paper'
+
+const TRIGGER = 56
+
+/** react-native-web wraps the scroll view in this, but draws no control. */
+export function PullToRefresh({
+  refreshing,
+  onRefresh,
+  children,
+}: RefreshControlProps): ReactElement {
+  const { t } = useTranslation()
+  const start = useRef<number | null>(null)
+  const [pull, setPull] = useState(0)
+  const heightOf = (event: TouchEvent): number => event.touches[0]?.clientY ?? 0
+
+  function begin(event: TouchEvent): void {
+    const scroller = event.currentTarget.lastElementChild
+    // Touches in a dialog bubble here through React, but not through the page.
+    const atTop =
+      scroller?.contains(event.target as Node) && scroller.scrollTop <= 0
+    start.current = atTop ? heightOf(event) : null
+  }
+
+  function move(event: TouchEvent): void {
+    if (start.current === null) return
+    const distance = (heightOf(event) - start.current) / 2
+    setPull(Math.min(Math.max(distance, 0), TRIGGER * 1.5))
+  }
+
+  function end(): void {
+    if (pull >= TRIGGER && !refreshing) onRefresh?.()
+    start.current = null
+    setPull(0)
+  }
+
+  const height = refreshing ? TRIGGER : pull
+  return (
+    <div
+      style={{
+        display: 'flex',
+        flexDirection: 'column',
+        flex: 1,
+        minHeight: 0,
+      }}
+      onTouchStart={begin}
+      onTouchMove={move}
+      onTouchEnd={end}
+      onTouchCancel={end}
+    >
+      {height > 0 && (
+        <View
+          style={{
+            height,
+            justifyContent: 'center',
+            overflow: 'hidden',
+            opacity: height / TRIGGER,
+          }}
+        >
+          <ActivityIndicator size={22} aria-label={t('loading')} />
+        </View>
+      )}
+      {children}
+    </div>
+  )
+}

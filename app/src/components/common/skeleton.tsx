@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { type DimensionValue, View } from 'react-native'
+import { useTheme } from 'styled-components/native'
+
+import { Column, Row } from './layout'
+
+interface BoneProps {
+  width?: DimensionValue
+  height?: number
+  round?: boolean
+}
+
+/** One grey shape of a skeleton. */
+export function Bone({
+  width = '100%',
+  height = 14,
+  round,
+}: BoneProps): ReactElement {
+  const { colors, radius } = useTheme()
+  return (
+    <View
+      style={{
+        width,
+        height,
+        borderRadius: round ? height / 2 : radius.control,
+        backgroundColor: colors.chip,
+      }}
+    />
+  )
+}
+
+/** Stands in for a list of two-line rows. */
+export function RowsSkeleton({ rows = 4 }: { rows?: number }): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Column gap="xl" role="progressbar" aria-label={t('loading')}>
+      {Array.from({ length: rows }, (_, index) => (
+        <Row key={index}>
+          <Bone width={40} height={40} round />
+          <Column gap="sm" grow>
+            <Bone width="55%" />
+            <Bone width="35%" height={11} />
+          </Column>
+          <Bone width={64} />
+        </Row>
+      ))}
+    </Column>
+  )
+}
+
+/** Stands in for a balance over its chart. */
+export function BalanceSkeleton(): ReactElement {
+  const { t } = useTranslation()
+  return (
+    <Column role="progressbar" aria-label={t('loading')}>
+      <Bone width={96} />
+      <Bone width={200} height={34} />
+      <Bone width={140} />
+      <Bone height={200} />
+    </Column>
+  )
+}

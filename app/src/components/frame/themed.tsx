@@ -1,0 +1,75 @@
+import { StatusBar } from 'expo-status-bar'
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useMemo,
+} from 'react'
+import { useColorScheme } from 'react-native'
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  type MD3Theme,
+  PaperProvider,
+} from 'react-native-paper'
+import { ThemeProvider } from 'styled-components/native'
+
+import { Icon, isIconName } from '@/components/common/icon'
+import { Toasts } from '@/components/common/toasts'
+import { useFormat } from '@/hooks/use-format'
+import { useAppSelector } from '@/hooks/use-store'
+import { dressHost } from '@/lib/device/appearance'
+import { type Theme, themes } from '@/lib/theme'
+
+const fonts = configureFonts({
+  config: { fontFamily: 'System', letterSpacing: 0 },
+})
+
+const paperSettings = {
+  icon: ({ name, size }: { name: string; size: number }) =>
+    isIconName(name) ? <Icon name={name} size={size} /> : null,
+}
+
+function paperTheme({ scheme, colors }: Theme): MD3Theme {
+  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme
+  return {
+    ...base,
+    fonts,
+    colors: {
+      ...base.colors,
+      primary: colors.accent,
+      onPrimary: colors.onButton,
+      background: colors.section,
+      surface: colors.section,
+      surfaceVariant: colors.card,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.secondary,
+      outline: colors.outline,
+      outlineVariant: colors.divider,
+      error: colors.loss,
+      backdrop: colors.scrim,
+    },
+  }
+}
+
+/** Feeds the chosen theme to styled-components, Paper and the host. */
+export function Themed({ children }: PropsWithChildren): ReactElement {
+  const choice = useAppSelector(state => state.preferences.theme)
+  const device = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const theme = themes[choice === 'device' ? device : choice]
+  const paper = useMemo(() => paperTheme(theme), [theme])
+  const { language } = useFormat()
+
+  useEffect(() => dressHost(theme, language), [theme, language])
+
+  return (
+    <ThemeProvider theme={theme}>
+      <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
+      <PaperProvider theme={paper} settings={paperSettings}>
+        {children}
+      </PaperProvider>
+      <Toasts />
+    </ThemeProvider>
+  )
+}

@@ -1,0 +1,74 @@
+import { createApi } from './create-api'
+import { tokenVault } from './token-vault'
+
+/** On the web, replies carry no refresh token. */
+export interface TokenPair {
+  accessToken: string
+  refreshToken?: string
+}
+
+interface SignIn extends Partial<TokenPair> {
+  /** Whether the refresh token is stored for the next launch. */
+  remember: boolean
+  renewal?: Promise<string | null>
+}
+
+const open = createApi()
+let current: SignIn | null = null
+
+/** With biometrics on, their token is the only one stored, so pass false. */
+export async function rememberSignIn(remember: boolean): Promise<void> {
+  if (current) current.remember = remember
+  await tokenVault.write((remember && current?.refreshToken) || null)
+}
+
+export async function keepTokens(
+  { accessToken, refreshToken }: TokenPair,
+  remember = current?.remember ?? true
+): Promise<void> {
+  current = { accessToken, refreshToken, remember }
+  await rememberSignIn(remember)
+}
+
+/** Picks up the last launch's sign-in, without asking the server. */
+export async function restoreTokens(): Promise<boolean> {
+  const refreshToken = (await tokenVault.read()) ?? undefined
+  current =
+    refreshToken || tokenVault.usesCookie
+      ? { refreshToken, remember: true }
+      : null
+  return current !== null
+}
+
+/** Forgets the tokens at once, and tells the server if it can be reached. */
+export async function dropTokens(): Promise<void> {
+  const refreshToken = current?.refreshToken
+  current = null
+  await tokenVault.write(null)
+  open.post('/auth/logout', { refreshToken }, { silent: true }).catch(() => {})
+}
+
+async function renew(signIn: SignIn): Promise<string | null> {
+  const tokens = await open.post<TokenPair>(
+    '/auth/refresh',
+    { refreshToken: signIn.refreshToken },
+    { silent: true }
+  )
+  // A sign-out in the meantime wins.
+  if (current !== signIn) return null
+  signIn.accessToken = tokens.accessToken
+  signIn.refreshToken = tokens.refreshToken ?? signIn.refreshToken
+  await rememberSignIn(signIn.remember)
+  return tokens.accessToken
+}
+
+/** A token other than `refused`. Parallel callers share one refresh. */
+export async function accessToken(refused?: string): Promise<string | null> {
+  const signIn = current
+  if (!signIn) return null
+  if (signIn.accessToken && signIn.accessToken !== refused) {
+    return signIn.accessToken
+  }
+  signIn.renewal ??= renew(signIn).finally(() => delete signIn.renewal)
+  return signIn.renewal
+}

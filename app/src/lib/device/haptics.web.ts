@@ -1,0 +1,4 @@
+export const haptics = {
+  tick: (): void => {},
+  success: (): void => {},
+}

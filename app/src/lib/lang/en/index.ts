@@ -1,0 +1,23 @@
+import activity from './activity.json'
+import algorithm from './algorithm.json'
+import auth from './auth.json'
+import common from './common.json'
+import goals from './goals.json'
+import home from './home.json'
+import money from './money.json'
+import questionnaire from './questionnaire.json'
+import sandbox from './sandbox.json'
+import settings from './settings.json'
+
+export const texts = {
+  common,
+  home,
+  auth,
+  settings,
+  goals,
+  questionnaire,
+  algorithm,
+  money,
+  activity,
+  sandbox,
+}

@@ -1,0 +1,24 @@
+import i18next from 'i18next'
+
+import { LOCALES } from '@autoinvest/contract/text'
+
+import csAlgorithm from './cs/staff-algorithm.json'
+import csBank from './cs/staff-bank.json'
+import csStaff from './cs/staff.json'
+import enAlgorithm from './en/staff-algorithm.json'
+import enBank from './en/staff-bank.json'
+import enStaff from './en/staff.json'
+
+export const staffTexts = {
+  cs: { staff: csStaff, staffBank: csBank, staffAlgorithm: csAlgorithm },
+  en: { staff: enStaff, staffBank: enBank, staffAlgorithm: enAlgorithm },
+}
+
+/** Only the console calls this, so savers never download its texts. */
+export function addStaffTexts(): void {
+  for (const locale of LOCALES) {
+    for (const [area, texts] of Object.entries(staffTexts[locale])) {
+      i18next.addResourceBundle(locale, area, texts)
+    }
+  }
+}

@@ -1,0 +1,52 @@
+import {
+  MutationCache,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query'
+
+import { isWorthRetrying } from '@/lib/api/errors'
+import { toast } from '@/lib/toast'
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a call fails at once and the screen says so; nothing queues.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: false,
+      staleTime: 10_000,
+    },
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError: (error, variables, _context, mutation) => {
+      if (!isWorthRetrying(error)) return
+      toast.error(error.message, {
+        onRetry: () => void mutation.execute(variables).catch(() => {}),
+      })
+    },
+  }),
+})
+
+/** Reads everything on screen again. Call it after a change is saved. */
+export const refreshAll = (): Promise<void> => queryClient.invalidateQueries()
+
+const waiting = new Set<() => void>()
+
+/** Calls `retry` when the connection returns or the retry toast is pressed. */
+export function onRecovery(retry: () => void): () => void {
+  waiting.add(retry)
+  const unsubscribe = onlineManager.subscribe(online => online && retry())
+  return () => {
+    waiting.delete(retry)
+    unsubscribe()
+  }
+}
+
+export function retryFailedQueries(): void {
+  waiting.forEach(retry => retry())
+  void queryClient.refetchQueries({
+    type: 'active',
+    predicate: query => query.state.status === 'error',
+  })
+}

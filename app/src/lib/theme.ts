@@ -1,0 +1,45 @@
+import {
+  type Palette,
+  palettes,
+  radius,
+  type Scheme,
+  size,
+  sliceColors,
+  space,
+} from '@autoinvest/contract/tokens'
+
+export type ColorName = keyof Palette
+
+export interface Theme {
+  scheme: Scheme
+  colors: Palette
+  slices: typeof sliceColors
+  space: typeof space
+  radius: typeof radius
+  size: typeof size
+}
+
+const themeOf = (scheme: Scheme): Theme => ({
+  scheme,
+  colors: palettes[scheme],
+  slices: sliceColors,
+  space,
+  radius,
+  size,
+})
+
+export const themes: Record<Scheme, Theme> = {
+  light: themeOf('light'),
+  dark: themeOf('dark'),
+}
+
+export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger'
+
+/** The ink and the ground of banners, pills and icon badges. */
+export const TONES: Record<Tone, { ink: ColorName; ground: ColorName }> = {
+  neutral: { ink: 'secondary', ground: 'chip' },
+  info: { ink: 'accent', ground: 'accentTint' },
+  success: { ink: 'gain', ground: 'gainTint' },
+  warning: { ink: 'warning', ground: 'warningTint' },
+  danger: { ink: 'loss', ground: 'lossTint' },
+}

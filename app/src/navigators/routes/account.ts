@@ -1,0 +1,3 @@
+import type { RouteList } from '@/types/routes'
+
+export const accountRoutes: RouteList = {}

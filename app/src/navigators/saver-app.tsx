@@ -1,0 +1,84 @@
+import {
+  getFocusedRouteNameFromRoute,
+  type NavigationState,
+} from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
+import styled from 'styled-components/native'
+
+import { screenLayout } from '@/components/common/boundary'
+import { NavigationRoot } from '@/components/frame/navigation-root'
+import { SideNavigation } from '@/components/frame/side-navigation'
+import { useSignedIn } from '@/hooks/use-store'
+import { useWide } from '@/hooks/use-wide'
+
+import { Companions } from './companions'
+import { firstScreens } from './routes'
+import { linkingFor, stackScreens } from './screens'
+import { Tabs, useDestinations } from './tabs'
+
+const Stack = createStackNavigator()
+
+/** Keeps the side navigation in view on every screen of a wide window. */
+function Frame({
+  state,
+  children,
+}: PropsWithChildren<{ state: NavigationState }>): ReactElement {
+  const wide = useWide()
+  const tabs = state.routes.find(route => route.name === 'Tabs')
+  const destinations = useDestinations(
+    tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home')
+  )
+  return (
+    <Beside>
+      {tabs && wide && <SideNavigation destinations={destinations} />}
+      <Main role="main">{children}</Main>
+      {tabs && <Companions />}
+    </Beside>
+  )
+}
+
+export function SaverApp(): ReactElement {
+  const signedIn = useSignedIn()
+  const linking = useMemo(() => linkingFor(signedIn), [signedIn])
+  const closedTo = signedIn ? 'guest' : 'client'
+
+  return (
+    <NavigationRoot linking={linking}>
+      <Stack.Navigator
+        // A link that needed a sign-in opens once the client has signed in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={screenLayout}
+        layout={({ state, children }) => (
+          <Frame state={state}>{children}</Frame>
+        )}
+      >
+        {signedIn ? (
+          <Stack.Screen name="Tabs" component={Tabs} />
+        ) : (
+          <Stack.Screen name="Welcome" component={firstScreens.Welcome} />
+        )}
+        {stackScreens
+          .filter(({ access }) => access !== closedTo)
+          .map(({ name, component }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              navigationKey={closedTo}
+              component={component}
+            />
+          ))}
+      </Stack.Navigator>
+    </NavigationRoot>
+  )
+}
+
+const Beside = styled.View`
+  flex: 1;
+  flex-direction: row;
+`
+
+const Main = styled.View`
+  flex: 1;
+`

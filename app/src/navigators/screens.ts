@@ -1,0 +1,47 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { type ComponentType, lazy } from 'react'
+
+import { TABS } from '@/hooks/use-go'
+import type { RouteEntry, StackParams } from '@/types/routes'
+
+import { routes } from './routes'
+
+export interface Screen {
+  name: string
+  path: string
+  access: NonNullable<RouteEntry<never>['access']>
+  component: ComponentType
+}
+
+const screens = Object.entries(routes).map(
+  ([name, { path, access = 'client', load }]): Screen => ({
+    name,
+    path,
+    access,
+    // Each route list has checked its screens' props against their params.
+    component: lazy(load as () => Promise<{ default: ComponentType }>),
+  })
+)
+
+const isTab = ({ name }: Screen): boolean => TABS.some(tab => tab === name)
+
+export const tabScreens = screens.filter(isTab)
+export const stackScreens = screens.filter(screen => !isTab(screen))
+
+const pathsOf = (list: Screen[]): Record<string, string> =>
+  Object.fromEntries(list.map(({ name, path }) => [name, path]))
+
+/** Web addresses and phone links. An opened link has the first screen below. */
+export const linkingFor = (signedIn: boolean): LinkingOptions<StackParams> => ({
+  prefixes: ['autoinvest://'],
+  config: {
+    initialRouteName: signedIn ? 'Tabs' : 'Welcome',
+    screens: {
+      Welcome: signedIn ? 'welcome' : '',
+      Tabs: {
+        screens: { Home: signedIn ? '' : 'home', ...pathsOf(tabScreens) },
+      },
+      ...pathsOf(stackScreens),
+    },
+  },
+})

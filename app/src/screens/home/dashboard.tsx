@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Page } from '@/components/common/page'
+
+export default function Dashboard(): ReactElement {
+  const { t } = useTranslation()
+  return <Page title={t('appName')} />
+}

@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { combineSlices, configureStore } from '@reduxjs/toolkit'
+import { createMigrate, persistReducer, persistStore } from 'redux-persist'
+
+import { migrations, STORED_VERSION } from './migrations'
+import { preferences } from './slices/preferences'
+import { session } from './slices/session'
+
+const reducer = combineSlices(preferences, session)
+
+export type AppState = ReturnType<typeof reducer>
+
+/** What survives a restart. Tokens never enter the store. */
+const STORED: (keyof AppState)[] = ['preferences', 'session']
+
+export const store = configureStore({
+  reducer: persistReducer(
+    {
+      key: 'autoinvest',
+      version: STORED_VERSION,
+      storage: AsyncStorage,
+      whitelist: STORED,
+      migrate: createMigrate(migrations),
+      timeout: 0,
+    },
+    reducer
+  ),
+  // redux-persist's own actions carry functions.
+  middleware: defaults => defaults({ serializableCheck: false }),
+})
+
+let onRestored: () => void
+export const restored = new Promise<void>(resolve => {
+  onRestored = resolve
+})
+export const persistor = persistStore(store, null, () => onRestored())

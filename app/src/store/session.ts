@@ -1,0 +1,64 @@
+import { whenSignInEnds } from '@/lib/api/client'
+import {
+  dropTokens,
+  keepTokens,
+  restoreTokens,
+  type TokenPair,
+} from '@/lib/api/tokens'
+import { i18n } from '@/lib/lang'
+import { queryClient } from '@/lib/queries/client'
+import { toast } from '@/lib/toast'
+
+import { persistor, restored, store } from './index'
+import { locked, signedIn, signedOut } from './slices/session'
+
+/** What else sign-out removes from the device, such as downloaded files. */
+const CLEAN_UPS: (() => Promise<void> | void)[] = []
+
+export interface NewSession {
+  email: string
+  tokens: TokenPair
+  /** False keeps the refresh token in memory only, as biometrics need. */
+  remember?: boolean
+}
+
+async function forgetClient(): Promise<void> {
+  store.dispatch(signedOut())
+  queryClient.clear()
+  await Promise.allSettled([
+    persistor.flush(),
+    ...CLEAN_UPS.map(async cleanUp => cleanUp()),
+  ])
+}
+
+/** Swaps the guest screens for the client's. */
+export async function startSession({
+  email,
+  tokens,
+  remember = true,
+}: NewSession): Promise<void> {
+  const owner = email.trim().toLowerCase()
+  const previous = store.getState().session.email
+  if (previous && previous !== owner) await forgetClient()
+  await keepTokens(tokens, remember)
+  store.dispatch(signedIn(owner))
+}
+
+/** Signs out and removes the client's data from the device, also offline. */
+export async function endSession(): Promise<void> {
+  await Promise.all([dropTokens(), forgetClient()])
+}
+
+/** Runs at launch, and needs no network. */
+export async function resumeSession(): Promise<void> {
+  await restored
+  if (!store.getState().session.signedIn) return
+  // A keychain that cannot be read costs only a sign-in.
+  if (!(await restoreTokens().catch(() => false))) store.dispatch(locked())
+}
+
+whenSignInEnds(() => {
+  if (!store.getState().session.signedIn) return
+  void endSession()
+  toast.error(i18n.t('trouble.signedOut'))
+})

@@ -1,0 +1,71 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { StackScreenProps } from '@react-navigation/stack'
+import type { ComponentType } from 'react'
+
+// Params become part of the web address, so they are all text.
+
+export type AccountParams = {
+  SignIn: undefined
+  Register: undefined
+  Identity: undefined
+  Notices: undefined
+}
+
+export type GoalParams = {
+  Questionnaire: undefined
+  GoalFlow: { goalId?: string } | undefined
+  GoalDetail: { goalId: string }
+}
+
+export type AlgorithmParams = Record<never, never>
+
+export type MoneyParams = {
+  Invest: { goalId?: string; amount?: string } | undefined
+  Recurring: { goalId: string; amount?: string }
+  Withdraw: { goalId: string }
+}
+
+export type ActivityParams = Record<never, never>
+
+export type TabParams = {
+  Home: undefined
+  Activity:
+    | { goalId?: string; type?: string; from?: string; to?: string; q?: string }
+    | undefined
+  Settings: undefined
+}
+
+export type StackParams = {
+  Welcome: undefined
+  Tabs: NavigatorScreenParams<TabParams> | undefined
+} & AccountParams &
+  GoalParams &
+  AlgorithmParams &
+  MoneyParams &
+  ActivityParams
+
+export type ScreenParams = StackParams & TabParams
+
+/** The props of a screen file's default export. */
+export type ScreenProps<Name extends keyof ScreenParams> = StackScreenProps<
+  ScreenParams,
+  Name
+>
+
+export interface RouteEntry<Name extends keyof ScreenParams> {
+  /** The web address, such as `goals/:goalId`. */
+  path: string
+  /** Who may open it. Signed-in clients, unless stated. */
+  access?: 'guest' | 'client' | 'anyone'
+  load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>
+}
+
+export type RouteList = { [Name in keyof ScreenParams]?: RouteEntry<Name> }
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
