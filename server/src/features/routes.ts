@@ -1,5 +1,6 @@
 import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
+import { activityRoutes } from './activity/routes.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
 import { authRoutes } from './auth/routes.ts'
 import { profileRoutes } from './profile/routes.ts'
@@ -11,6 +12,7 @@ import { todayRoutes } from './today/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
+  activityRoutes,
   authRoutes,
   profileRoutes,
   dashboardRoutes,

@@ -1,6 +1,7 @@
 import { id as anId, type Page } from '@autoinvest/contract/common'
 import type { Locale, Text } from '@autoinvest/contract/text'
 import type { Withdrawal } from '@autoinvest/contract/withdrawals'
+import type { Day } from '@autoinvest/core/calendar/days'
 import { tradeDay } from '@autoinvest/core/calendar/working-days'
 import {
   type Money,
@@ -8,7 +9,10 @@ import {
   parseMoney,
 } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
-import type { Reason } from '@autoinvest/core/portfolio/movement'
+import type {
+  MovementStatus,
+  Reason,
+} from '@autoinvest/core/portfolio/movement'
 import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
@@ -37,6 +41,22 @@ export function whyLess(amount: Money, reason: WithdrawalReason): Text | null {
       'We deducted the fee for the last days:'
     ),
   }
+}
+
+const isSold = (stage: MovementStatus): boolean =>
+  stage === 'ready' || stage === 'done'
+
+/** A request reads as `selling` once its cut-off has passed. `nextClose` is `tradeDay(now)`. */
+export function withdrawalStatus(
+  {
+    status,
+    stage,
+    requestedAt,
+  }: { status: Withdrawal['status']; stage: MovementStatus; requestedAt: Date },
+  nextClose: Day
+): Withdrawal['status'] {
+  const sent = isSold(stage) || tradeDay(requestedAt) < nextClose
+  return status === 'requested' && sent ? 'selling' : status
 }
 
 interface Filter {
@@ -74,10 +94,6 @@ export async function listWithdrawals(
     row => [row.id],
     row => {
       const reason = row.reason as WithdrawalReason
-      const sold = row.stage === 'ready' || row.stage === 'done'
-      const selling =
-        row.status === 'requested' &&
-        (sold || tradeDay(row.requestedAt) < nextClose)
       return {
         id: row.id,
         goalId: row.goalId,
@@ -85,8 +101,8 @@ export async function listWithdrawals(
         askedCzk: reason.asked,
         feeCzk: reason.feeTaken,
         all: reason.all,
-        status: selling ? 'selling' : row.status,
-        sold,
+        status: withdrawalStatus(row, nextClose),
+        sold: isSold(row.stage),
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,
         note: row.rejection ?? whyLess(row.amount, reason)?.[locale] ?? null,

@@ -1,0 +1,39 @@
+import type { TransactionStatus, TransactionType } from './activity.ts'
+import type { Text } from './text.ts'
+
+// The screen, the search, the CSV and the PDFs all name things alike.
+
+export const TYPE_NAMES: Record<TransactionType, Text> = {
+  deposit: { cs: 'Vklad', en: 'Deposit' },
+  withdrawal: { cs: 'Výběr', en: 'Withdrawal' },
+  fee: { cs: 'Poplatek', en: 'Fee' },
+  rebalance: { cs: 'Vyrovnání', en: 'Rebalance' },
+  buy: { cs: 'Nákup', en: 'Buy' },
+  sell: { cs: 'Prodej', en: 'Sell' },
+  reversal: { cs: 'Vrácený vklad', en: 'Reversed deposit' },
+  split: { cs: 'Štěpení fondu', en: 'Fund split' },
+}
+
+export const STATUS_NAMES: Record<TransactionStatus, Text> = {
+  pending: { cs: 'Probíhá', en: 'Under way' },
+  paid: { cs: 'Zaplaceno', en: 'Paid' },
+  failed: { cs: 'Nezdařilo se', en: 'Failed' },
+  refunded: { cs: 'Vráceno', en: 'Refunded' },
+  requested: { cs: 'Přijato', en: 'Requested' },
+  selling: { cs: 'Prodáváme', en: 'Selling' },
+  approved: { cs: 'Schváleno', en: 'Approved' },
+  rejected: { cs: 'Zamítnuto', en: 'Rejected' },
+  done: { cs: 'Hotovo', en: 'Done' },
+  queued: { cs: 'Ve frontě', en: 'Queued' },
+  sent: { cs: 'Odesláno na burzu', en: 'Sent to market' },
+  filled: { cs: 'Provedeno', en: 'Completed' },
+}
+
+export const SUM_NAMES = {
+  opening: { cs: 'Na začátku', en: 'At the start' },
+  paidIn: { cs: 'Vloženo', en: 'Paid in' },
+  takenOut: { cs: 'Vybráno', en: 'Taken out' },
+  fee: { cs: 'Poplatek', en: 'Fee' },
+  market: { cs: 'Vývoj trhu', en: 'Market change' },
+  closing: { cs: 'Na konci', en: 'At the end' },
+} satisfies Record<string, Text>

@@ -1,0 +1,196 @@
+import * as z from 'zod'
+
+import { day, decimal, id, money, pageQuery } from './common.ts'
+import { LOCALES, says } from './text.ts'
+
+/** `deposit` also finds the reversals of deposits. */
+export const FILTER_TYPES = [
+  'deposit',
+  'withdrawal',
+  'fee',
+  'rebalance',
+  'buy',
+  'sell',
+] as const
+export type FilterType = (typeof FILTER_TYPES)[number]
+
+export const MAX_SEARCH_LENGTH = 100
+
+/** A form or a link may send a filter that is not in use as an empty value. */
+const unlessEmpty = <T extends z.ZodType>(
+  schema: T
+): z.ZodType<z.output<T> | undefined> =>
+  z.preprocess(value => (value === '' ? undefined : value), schema.optional())
+
+const filterFields = {
+  type: unlessEmpty(z.enum(FILTER_TYPES)).optional(),
+  goalId: unlessEmpty(id).optional(),
+  from: unlessEmpty(day).optional(),
+  to: unlessEmpty(day).optional(),
+  /** Part of a goal's or a fund's name, an amount or a variable symbol. */
+  q: z.string().max(MAX_SEARCH_LENGTH).optional(),
+}
+
+export const activityFilter = z
+  .object(filterFields)
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    error: says({
+      cs: 'Konec období nesmí být před jeho začátkem.',
+      en: 'The period cannot end before it starts.',
+    }),
+  })
+export type ActivityFilter = z.infer<typeof activityFilter>
+
+export const MAX_CURSOR_LENGTH = 4000
+
+export const transactionsQuery = activityFilter.safeExtend({
+  limit: pageQuery.shape.limit,
+  cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
+})
+
+export const exportQuery = activityFilter.safeExtend({
+  /** Which Excel it is for; by default the caller's language. */
+  language: z.enum(LOCALES).optional(),
+})
+
+const transactionType = z.enum([...FILTER_TYPES, 'reversal', 'split'])
+export type TransactionType = z.infer<typeof transactionType>
+
+const status = z.enum([
+  'pending',
+  'paid',
+  'failed',
+  'refunded',
+  'requested',
+  'selling',
+  'approved',
+  'rejected',
+  'done',
+  'queued',
+  'sent',
+  'filled',
+])
+export type TransactionStatus = z.infer<typeof status>
+
+const stepName = z.enum([
+  'payment',
+  'request',
+  'order',
+  'sale',
+  'purchase',
+  'charge',
+  'payout',
+])
+export type StepName = z.infer<typeof stepName>
+
+const progress = z.object({
+  steps: z.array(z.object({ name: stepName, done: z.boolean() })),
+  expectedOn: z.string(),
+})
+export type Progress = z.infer<typeof progress>
+
+export const trade = z.object({
+  id: z.string(),
+  side: z.enum(['buy', 'sell']),
+  status,
+  /** The day it filled, or is due to. */
+  date: z.string(),
+  isin: z.string(),
+  fundName: z.string(),
+  amountCzk: money,
+  /** Null, like the price and the rate, until it has filled. */
+  units: decimal.nullable(),
+  price: decimal.nullable(),
+  currency: z.string(),
+  rate: decimal.nullable(),
+})
+export type Trade = z.infer<typeof trade>
+
+export const transaction = z.object({
+  id: z.string(),
+  type: transactionType,
+  date: z.string(),
+  /** Never negative. */
+  amountCzk: money,
+  /** What it did to the goal's money. Zero while under way, when failed, and for a rebalance. */
+  signedCzk: money,
+  status,
+  goalId: z.string(),
+  goalName: z.string(),
+  /** Set while it is under way. */
+  progress: progress.nullable(),
+  /** Set for a buy or a sell. */
+  trade: trade.nullable(),
+})
+export type Transaction = z.infer<typeof transaction>
+
+const feeWorking = z.object({
+  month: z.string(),
+  averageValueCzk: money,
+  /** Yearly, as a fraction; the days' average if it changed. */
+  rate: decimal,
+  days: z.int(),
+})
+export type FeeWorking = z.infer<typeof feeWorking>
+
+export const transactionDetail = transaction.extend({
+  /** Why it happened, in the caller's language. */
+  explanation: z.string(),
+  variableSymbol: z.string(),
+  fee: feeWorking.nullable(),
+  trades: z.array(trade),
+})
+export type TransactionDetail = z.infer<typeof transactionDetail>
+
+/** Of the rows that count: neither failed nor waiting to be booked. */
+export const activityTotals = z.object({
+  count: z.int(),
+  paidInCzk: money,
+  takenOutCzk: money,
+  feeCzk: money,
+  rebalancedCzk: money,
+  boughtCzk: money,
+  soldCzk: money,
+})
+export type ActivityTotals = z.infer<typeof activityTotals>
+
+export const statement = z.object({
+  id: z.string(),
+  month: z.string(),
+  fileUrl: z.string(),
+  createdAt: z.string(),
+})
+export type Statement = z.infer<typeof statement>
+
+/** opening + paid in − taken out − fee + market = closing. */
+export const monthHeading = z.object({
+  month: z.string(),
+  openingCzk: money,
+  paidInCzk: money,
+  takenOutCzk: money,
+  feeCzk: money,
+  marketCzk: money,
+  /** For the running month, the value now. */
+  closingCzk: money,
+  running: z.boolean(),
+  statement: statement.nullable(),
+  /** When its statement will come, if one is still to. */
+  statementOn: z.string().nullable(),
+})
+export type MonthHeading = z.infer<typeof monthHeading>
+
+export const monthsQuery = z.object({ goalId: filterFields.goalId })
+
+export const activityOverview = z.object({
+  /** Newest first. */
+  months: z.array(monthHeading),
+  /** Every goal that can be filtered by, closed and deleted ones too. */
+  goals: z.array(
+    z.object({ id: z.string(), name: z.string(), ended: z.boolean() })
+  ),
+  /** The years that have a summary, newest first. */
+  years: z.array(z.int()),
+  today: z.string(),
+})
+export type ActivityOverview = z.infer<typeof activityOverview>
