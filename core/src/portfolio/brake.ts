@@ -1,4 +1,4 @@
-import type { Weight } from './fund.ts'
+import type { Model, Weight } from './fund.ts'
 import type { Quotes } from './valuation.ts'
 
 /** The market brake's memory. It only ever sees prices up to its own day. */
@@ -34,6 +34,13 @@ export function volatility({ returns }: Brake): number | null {
     0
   )
   return Math.sqrt((squares / (WINDOW - 1)) * TRADING_DAYS)
+}
+
+/** The brake watches the share funds of the boldest classic model. */
+export function watchedMix(models: readonly Model[]): Weight[] {
+  const rank = (model: Model): number =>
+    model.riskLevel + (model.family === 'classic' ? 5 : 0)
+  return [...models].sort((a, b) => rank(b) - rank(a))[0]?.weights ?? []
 }
 
 function sharesReturn(

@@ -31,3 +31,13 @@ export const wholeArgument =
       `Give a whole number from ${least} to ${most}.`
     )
   }
+
+export const decimalArgument =
+  (most: number) =>
+  (text: string): number => {
+    const number = Number(text.replace(',', '.'))
+    if (/^\d+([.,]\d\d?)?$/.test(text) && number <= most) return number
+    throw new InvalidArgumentError(
+      `Give a number from 0 to ${most}, with at most two decimal places.`
+    )
+  }

@@ -1,8 +1,13 @@
 #!/usr/bin/env node
-import { Command } from 'commander'
+import { Command, Option } from 'commander'
 
 import manifest from '../../../package.json' with { type: 'json' }
-import { dayArgument, instantArgument, wholeArgument } from './arguments.ts'
+import {
+  dayArgument,
+  decimalArgument,
+  instantArgument,
+  wholeArgument,
+} from './arguments.ts'
 
 // Each command loads its own code, so none waits for the others' libraries.
 const program = new Command('autoinvest')
@@ -53,6 +58,56 @@ program
   .description('load a backup into an empty database, with trading halted')
   .argument('<file>')
   .action(async file => (await import('./commands/backup.ts')).restore(file))
+
+program
+  .command('backtest')
+  .description('replay a goal on a market folder, through the real planner')
+  .argument('<folder>', 'funds.csv, models.csv, prices.csv and rates.csv')
+  .requiredOption('--risk <level>', 'risk level, 1 to 5', wholeArgument(1, 5))
+  .option('--from <date>', 'buy at the first close after this day', dayArgument)
+  .option('--to <date>', 'the last day', dayArgument)
+  .addOption(
+    new Option('--strategy <name>', 'when to rebalance')
+      .choices(['band', 'hold', 'quarterly'])
+      .default('band')
+  )
+  .addOption(
+    new Option('--family <name>', 'family of models')
+      .choices(['classic', 'sustainable'])
+      .default('classic')
+  )
+  .option('--brake', 'use the market brake')
+  .option('--landing', 'land softly on the last day')
+  .option(
+    '--initial <crowns>',
+    'the first deposit',
+    wholeArgument(100, 1e9),
+    100_000
+  )
+  .option(
+    '--monthly <crowns>',
+    'a deposit each month',
+    wholeArgument(0, 1e9),
+    0
+  )
+  .option(
+    '--cost-bp <number>',
+    'basis points lost on each trade',
+    decimalArgument(1000),
+    10
+  )
+  .option('--fee <percent>', 'the yearly fee', decimalArgument(10), 0.99)
+  .option(
+    '--band <points>',
+    'the drift that is tolerated',
+    decimalArgument(100),
+    5
+  )
+  .option('--json', 'print the figures as JSON')
+  .option('--html <file>', 'also write a report with charts')
+  .action(async (folder, flags) =>
+    (await import('./commands/backtest.ts')).backtest(folder, flags)
+  )
 
 try {
   await program.parseAsync()

@@ -9,6 +9,7 @@ import {
   type Brake,
   RELEASED_BRAKE,
   stepBrake,
+  watchedMix,
 } from '@autoinvest/core/portfolio/brake'
 import type { Model, Weight } from '@autoinvest/core/portfolio/fund'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
@@ -31,13 +32,6 @@ import {
 const WAITS_UNTIL = '15:00'
 const RANGE_SIZE = 2000
 const BRAKE_WARM_UP_DAYS = 120
-
-/** The brake watches the share funds of the boldest classic model. */
-function watchedMix(models: Model[]): Weight[] {
-  const rank = (model: Model): number =>
-    model.riskLevel + (model.family === 'classic' ? 5 : 0)
-  return models.toSorted((a, b) => rank(b) - rank(a))[0]?.weights ?? []
-}
 
 /** The brake on the eve of the very first run, from the prices before it. */
 async function warmUp(
