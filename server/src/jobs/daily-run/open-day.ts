@@ -30,7 +30,7 @@ import {
 
 /** How long into the next day a run waits for its closes and rates. */
 const WAITS_UNTIL = '15:00'
-const RANGE_SIZE = 2000
+const RANGE_SIZE = 1000
 const BRAKE_WARM_UP_DAYS = 120
 
 /** The brake on the eve of the very first run, from the prices before it. */

@@ -1,0 +1,57 @@
+import { existsSync } from 'node:fs'
+import { resolve } from 'node:path'
+
+import { daysBetween } from '@autoinvest/core/calendar/days'
+import { expect, onTestFinished, test } from 'vitest'
+
+import { verifyBooks } from '../src/features/books/verify.ts'
+import { replayedMarket } from '../src/sandbox/market-source.ts'
+import { startSandbox } from './sandbox.ts'
+
+const FOLDER = resolve(
+  import.meta.dirname,
+  '../../../shared/data/history-ucits-2015-2021'
+)
+
+test.skipIf(!existsSync(FOLDER))(
+  '100,000 crowns at risk 3 live through June 2015 to December 2021',
+  async () => {
+    const box = await startSandbox({
+      now: '2015-06-01T08:00:00Z',
+      market: await replayedMarket(FOLDER),
+    })
+    onTestFinished(box.close)
+    const client = await box.client()
+    const goal = (await client.post('/goals', { name: 'Dům', type: 'house' }))
+      .body
+    const payment = (
+      await client.post('/payments', {
+        goalId: goal.id,
+        method: 'card',
+        amountCzk: 100_000,
+      })
+    ).body
+    await box.play(`payments/${payment.id}`, { outcome: 'paid' })
+    await box.advance(daysBetween('2015-06-01', '2021-12-30'))
+
+    const movements = await box.ctx.db
+      .selectFrom('movements')
+      .select('type')
+      .where('status', '=', 'done')
+      .execute()
+    const count = (type: string) =>
+      movements.filter(movement => movement.type === type).length
+    expect(count('fee')).toBe(78)
+    expect(count('rebalance')).toBeGreaterThan(0)
+    expect(count('rebalance')).toBeLessThan(8)
+    const { valueCzk, series } = (await client.get('/dashboard?range=All')).body
+    expect(Number(valueCzk)).toBeGreaterThan(123_000)
+    expect(Number(valueCzk)).toBeLessThan(132_000)
+    expect([series.length, series[0].date, series.at(-1).date]).toEqual([
+      79,
+      '2015-06-30',
+      '2021-12-30',
+    ])
+    expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
+  }
+)
