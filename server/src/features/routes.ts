@@ -6,6 +6,9 @@ import { authRoutes } from './auth/routes.ts'
 import { profileRoutes } from './profile/routes.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
 import { goalRoutes } from './goals/routes.ts'
+import { latePaymentRoutes } from './payments/late.ts'
+import { paymentRoutes } from './payments/routes.ts'
+import { planRoutes } from './plans/routes.ts'
 import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { settingsRoutes } from './settings/routes.ts'
 import { todayRoutes } from './today/routes.ts'
@@ -17,6 +20,9 @@ export const ROUTES: Routes[] = [
   profileRoutes,
   dashboardRoutes,
   goalRoutes,
+  latePaymentRoutes,
+  paymentRoutes,
+  planRoutes,
   questionnaireRoutes,
   settingsRoutes,
   todayRoutes,

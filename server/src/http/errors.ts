@@ -36,7 +36,7 @@ function unstorableField(
   return null
 }
 
-function invalid(schema: z.ZodType, data: unknown): Problem {
+export function invalid(schema: z.ZodType, data: unknown): Problem {
   const firstIssue = (locale: Locale): z.core.$ZodIssue =>
     schema.safeParse(data, { error: ZOD_WORDS[locale] }).error!.issues[0]!
   const field = firstIssue('en').path.join('.')

@@ -1,4 +1,5 @@
 import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
+import { paymentsJob } from './payments.ts'
 
-export const JOBS: Job[] = [dailyRun]
+export const JOBS: Job[] = [dailyRun, paymentsJob]

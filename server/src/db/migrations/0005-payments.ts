@@ -7,9 +7,19 @@ export const payments: string[] = [
      amount bigint not null check (amount > 0),
      status text not null,
      provider_ref text,
+     plan_id uuid,
+     failure text,
+     ask_at timestamptz,
+     paid_late_at timestamptz,
+     refund_asked_at timestamptz,
      created_at timestamptz not null
    )`,
   `create index payments_of_goal on payments (goal_id)`,
+  `create index payments_of_client on payments (user_id, id)`,
+  `create index payments_at_checkout on payments (created_at)
+     where status in ('created', 'pending') and method in ('card', 'pay_later')`,
+  `create index payments_to_ask on payments (ask_at) where ask_at is not null`,
+  `create index payments_owed_back on payments (id) where status = 'failed' and paid_late_at is not null`,
   `create table recurring_plans (
      id uuid primary key,
      user_id uuid not null references users,
@@ -20,7 +30,11 @@ export const payments: string[] = [
      method text not null,
      status text not null,
      next_run_at date not null,
+     failed_charges int not null default 0,
+     card_saved boolean not null default false,
      created_at timestamptz not null
    )`,
   `create index plans_of_goal on recurring_plans (goal_id)`,
+  `create index plans_of_client on recurring_plans (user_id, id)`,
+  `create index plans_due on recurring_plans (next_run_at) where status = 'active'`,
 ]

@@ -1,5 +1,6 @@
 import type { Day } from '@autoinvest/core/calendar/days'
 import type { Money } from '@autoinvest/core/money/amounts'
+import type { Generated } from 'kysely'
 
 export interface PaymentTables {
   /** Once paid, it shares its id with its deposit in `movements`. */
@@ -11,6 +12,13 @@ export interface PaymentTables {
     amount: Money
     status: 'created' | 'pending' | 'paid' | 'failed' | 'refunded'
     providerRef: string | null
+    planId: string | null
+    failure: 'refused' | 'expired' | null
+    /** When to send its charge or its refund to the checkout. */
+    askAt: Date | null
+    /** Paid after it had failed: owed back until it is `refunded`. */
+    paidLateAt: Date | null
+    refundAskedAt: Date | null
     createdAt: Date
   }
   recurringPlans: {
@@ -23,6 +31,10 @@ export interface PaymentTables {
     method: 'card' | 'standing_order'
     status: 'active' | 'paused' | 'cancelled'
     nextRunAt: Day
+    /** Card charges that have failed in a row. */
+    failedCharges: Generated<number>
+    /** The checkout keeps the card, under the plan's id. */
+    cardSaved: Generated<boolean>
     createdAt: Date
   }
 }

@@ -1,6 +1,7 @@
 import type { QueueSizes } from '@autoinvest/contract/staff'
 
 import type { Context } from '../../context.ts'
+import { latePaymentsWaiting } from '../payments/late.ts'
 
 export interface QueueSize {
   count: number
@@ -9,7 +10,9 @@ export interface QueueSize {
 }
 
 /** The work that waits for staff, by the name that its console page gives. */
-const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {}
+const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
+  latePayments: latePaymentsWaiting,
+}
 
 export async function measureQueues(ctx: Context): Promise<QueueSizes> {
   const sizes: QueueSizes = {}

@@ -1,0 +1,33 @@
+import { sql } from 'kysely'
+
+import { type Context, today } from '../context.ts'
+import { PAYMENTS_JOB } from '../features/payments/callback.ts'
+import { expirePayments } from '../features/payments/failing.ts'
+import { AT_CHECKOUT, expiryLine } from '../features/payments/payment.ts'
+import { sendDueRequests } from '../features/payments/requests.ts'
+import { openInstalments } from '../features/plans/instalments.ts'
+import type { Job } from './job.ts'
+
+/** Three index look-ups in one query, which is all that an idle run costs. */
+async function hasWork(ctx: Context): Promise<boolean> {
+  const { rows } = await sql`select 1 where
+    exists (select from payments where ${AT_CHECKOUT} and created_at <= ${expiryLine(ctx)})
+    or exists (select from payments where ask_at <= ${ctx.clock.now()})
+    or exists (select from recurring_plans where status = 'active' and next_run_at <= ${today(ctx)})`.execute(
+    ctx.db
+  )
+  return rows.length > 0
+}
+
+/** Expires checkouts, charges plans, and asks for late payments to be refunded. */
+export const paymentsJob: Job = {
+  name: PAYMENTS_JOB,
+  dueAt: '00:00',
+  everyMinutes: 1,
+  async run(ctx) {
+    if (!(await hasWork(ctx))) return
+    await expirePayments(ctx)
+    do await sendDueRequests(ctx)
+    while (await openInstalments(ctx))
+  },
+}
