@@ -32,6 +32,14 @@ const TRANSFER: Columns<Received> = {
   payment_id: ['uuid', t => t.paymentId],
 }
 
+/**
+ * Imports, staff decisions and payment files take turns, so that no two of them
+ * find the same transfer new, undecided or unpaid. Take it before any goal.
+ */
+export async function lockTransfers({ db }: Context): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('transfers'))`.execute(db)
+}
+
 function faultOf(arrival: Arrival): QueueReason | null {
   if (arrival.doubtful) return 'possible_duplicate'
   if (arrival.kind !== 'credit') return 'reversal'
@@ -65,10 +73,7 @@ export function receiveStatements(
   statements: Statement[]
 ): Promise<Received[]> {
   return inTransaction(outer, async ctx => {
-    // One import at a time, or two could each find the same transfer new.
-    await sql`select pg_advisory_xact_lock(hashtext('transfers'))`.execute(
-      ctx.db
-    )
+    await lockTransfers(ctx)
     const known = await readKnown(ctx, statements)
     const transfers = newArrivals(statements, known).map(
       (arrival): Received => ({

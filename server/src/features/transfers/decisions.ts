@@ -1,0 +1,132 @@
+import { reverseDeposit } from '@autoinvest/core/portfolio/withdrawing'
+
+import { type Context, inTransaction } from '../../context.ts'
+import { plainSymbol } from '../../files/bank/symbol.ts'
+import { Problem } from '../../problem.ts'
+import { changeGoals } from '../books/operate.ts'
+import { audit } from '../staff/audit.ts'
+import { type Credit, creditBySymbol } from './credit.ts'
+import {
+  canAssign,
+  canReturn,
+  findOriginals,
+  readTransfer,
+  type Transfer,
+  unknownSymbol,
+} from './queue.ts'
+import { lockTransfers } from './receive.ts'
+
+/** Who decides, and on which transfer. */
+export interface Decision {
+  staffId: string
+  id: string
+}
+
+type Outcome = Pick<Transfer, 'status'> &
+  Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
+
+const conflict = (code: string, cs: string, en: string): Problem =>
+  new Problem(409, code, { cs, en })
+
+function decide(
+  outer: Context,
+  { staffId, id }: Decision,
+  work: (transfer: Transfer, ctx: Context) => Outcome | Promise<Outcome>
+): Promise<void> {
+  return inTransaction(outer, async ctx => {
+    await lockTransfers(ctx)
+    const transfer = await readTransfer(ctx, id)
+    if (transfer.status !== 'queued') {
+      throw conflict(
+        'already_decided',
+        'Tuto platbu už někdo vyřídil.',
+        'Someone has already dealt with this transfer.'
+      )
+    }
+    const outcome = await work(transfer, ctx)
+    await ctx.db.updateTable('transfers').set(outcome).where('id', '=', id).execute()
+    const { status, ...detail } = outcome
+    await audit(ctx, staffId, `transfer.${status}`, id, detail)
+  })
+}
+
+export function assignTransfer(outer: Context, decision: Decision, symbol: string): Promise<void> {
+  return decide(outer, decision, async (transfer, ctx) => {
+    if (!canAssign(transfer)) {
+      throw conflict(
+        'not_assignable',
+        'K cíli lze přiřadit jen příchozí platbu v celých korunách od 100 do 1 000 000 Kč.',
+        'Only a credit in whole crowns from 100 to 1,000,000 Kč can be assigned to a goal.'
+      )
+    }
+    const credit: Credit = { ...transfer, variableSymbol: plainSymbol(symbol) }
+    await creditBySymbol(ctx, [credit])
+    const { status, reason, goalId, paymentId } = credit
+    if (reason === 'unknown_symbol') throw unknownSymbol()
+    if (reason === 'kyc_not_approved') {
+      throw conflict(
+        reason,
+        'Totožnost tohoto klienta ještě není schválená.',
+        "This client's identity has not been approved."
+      )
+    }
+    if (reason) {
+      throw conflict(
+        reason,
+        'Tento cíl se uzavírá, je uzavřený nebo smazaný.',
+        'This goal is closing, closed or deleted.'
+      )
+    }
+    return { status, goalId, paymentId }
+  })
+}
+
+/** It leaves, whole, in the next payment file. */
+export function returnTransfer(ctx: Context, decision: Decision): Promise<void> {
+  return decide(ctx, decision, transfer => {
+    if (canReturn(transfer)) return { status: 'returned' }
+    throw conflict(
+      'not_returnable',
+      'Vrátit lze jen příchozí platbu, u které výpis uvádí platný účet odesílatele.',
+      "Only a credit whose statement gives the sender's valid account can be returned."
+    )
+  })
+}
+
+/** For what is no client's money: a duplicate, interest, the dealer's own transfer. */
+export function dismissTransfer(ctx: Context, decision: Decision, note: string): Promise<void> {
+  return decide(ctx, decision, () => ({ status: 'dismissed', note }))
+}
+
+async function takeBack(outer: Context, goalId: string, reversal: Transfer): Promise<void> {
+  await changeGoals(outer, [goalId], async (goals, ctx) => {
+    const { book, desk } = goals.get(goalId)!
+    reverseDeposit(book, desk, reversal.amount, reversal.id)
+    // The daily run settles it, so it must see even a long-closed goal again.
+    await ctx.db.updateTable('books').set({ retired: false }).where('goalId', '=', goalId).execute()
+  })
+}
+
+/**
+ * A reversed credit comes out of the goal that got it, or cancels a credit that
+ * no goal got. A reversed payout is owed again, and goes into the next file.
+ */
+export function bookReversal(outer: Context, decision: Decision, originalId: string): Promise<void> {
+  return decide(outer, decision, async (reversal, ctx) => {
+    const [original] =
+      reversal.kind === 'credit' ? [] : await findOriginals(ctx, reversal, originalId)
+    if (!original) {
+      throw conflict(
+        'not_its_original',
+        'Storno lze zaúčtovat jen proti dřívější platbě o stejné částce, která ještě nebyla stornována ani vrácena.',
+        'A reversal can be booked only against an earlier payment of its amount that has been neither reversed nor returned.'
+      )
+    }
+    const { goalId } = original
+    if (reversal.kind === 'credit_reversal') {
+      await ctx.db.updateTable('transfers').set({ status: 'reversed' }).where('id', '=', originalId).execute()
+      if (goalId) await takeBack(ctx, goalId, reversal)
+    }
+    return { status: 'booked', originalId, goalId }
+  })
+}

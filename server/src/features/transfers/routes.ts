@@ -1,0 +1,112 @@
+import { byId, id, page, pageQuery } from '@autoinvest/contract/common'
+import {
+  queuedTransfer,
+  relatedTransfer,
+  reversalBooking,
+  symbolOwner,
+  transferAssignment,
+  transferDismissal,
+} from '@autoinvest/contract/transfers'
+import * as z from 'zod'
+
+import type { Routes } from '../../http/api.ts'
+import { readCursor } from '../../http/paging.ts'
+import {
+  assignTransfer,
+  bookReversal,
+  dismissTransfer,
+  returnTransfer,
+} from './decisions.ts'
+import {
+  findOriginals,
+  findOwner,
+  findTwins,
+  listQueued,
+  readTransfer,
+} from './queue.ts'
+
+const DONE = { 204: z.null() }
+
+export const transferRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/staff/transfers',
+    {
+      schema: {
+        summary: 'Transfers and reversals that wait for staff, oldest first',
+        querystring: pageQuery,
+        response: { 200: page(queuedTransfer) },
+      },
+    },
+    ({ query }) => listQueued(ctx, readCursor(query.cursor, z.tuple([id]))?.[0], query.limit)
+  )
+
+  api.get(
+    '/staff/transfers/:id/related',
+    {
+      schema: {
+        summary: 'The transfers that it may repeat, and those that it may reverse',
+        params: byId,
+        response: {
+          200: z.object({ twins: z.array(relatedTransfer), originals: z.array(relatedTransfer) }),
+        },
+      },
+    },
+    async ({ params }) => {
+      const transfer = await readTransfer(ctx, params.id)
+      return {
+        twins: await findTwins(ctx, transfer),
+        originals: transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
+      }
+    }
+  )
+
+  api.get(
+    '/staff/transfers/:id/owner',
+    {
+      schema: {
+        summary: 'Whose goal a variable symbol is, before assigning to it',
+        params: byId,
+        querystring: transferAssignment,
+        response: { 200: symbolOwner },
+      },
+    },
+    async ({ params, query }) =>
+      findOwner(ctx, await readTransfer(ctx, params.id), query.variableSymbol)
+  )
+
+  api.post(
+    '/staff/transfers/:id/assign',
+    { schema: { summary: 'Pay a transfer into a goal', params: byId, body: transferAssignment, response: DONE } },
+    async ({ params, staffId, body }, reply) => {
+      await assignTransfer(ctx, { staffId, ...params }, body.variableSymbol)
+      return reply.status(204).send(null)
+    }
+  )
+
+  api.post(
+    '/staff/transfers/:id/return',
+    { schema: { summary: 'Send a transfer back in the next payment file', params: byId, response: DONE } },
+    async ({ params, staffId }, reply) => {
+      await returnTransfer(ctx, { staffId, ...params })
+      return reply.status(204).send(null)
+    }
+  )
+
+  api.post(
+    '/staff/transfers/:id/book',
+    { schema: { summary: 'Book a reversal against its original', params: byId, body: reversalBooking, response: DONE } },
+    async ({ params, staffId, body }, reply) => {
+      await bookReversal(ctx, { staffId, ...params }, body.originalId)
+      return reply.status(204).send(null)
+    }
+  )
+
+  api.post(
+    '/staff/transfers/:id/dismiss',
+    { schema: { summary: "Set aside what is no client's money", params: byId, body: transferDismissal, response: DONE } },
+    async ({ params, staffId, body }, reply) => {
+      await dismissTransfer(ctx, { staffId, ...params }, body.reason)
+      return reply.status(204).send(null)
+    }
+  )
+}
