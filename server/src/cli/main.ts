@@ -1,5 +1,6 @@
 #!/usr/bin/env node
-import { Command, Option } from 'commander'
+import { IMPORT_KINDS } from '@autoinvest/contract/import-kinds'
+import { Argument, Command, Option } from 'commander'
 
 import manifest from '../../../package.json' with { type: 'json' }
 import {
@@ -35,6 +36,20 @@ program
   .command('worker')
   .description('run the production jobs, on DATABASE_URL')
   .action(async () => (await import('./commands/worker.ts')).worker())
+
+program
+  .command('import')
+  .description('import a file, all or nothing; repeating it is harmless')
+  .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
+  .argument(
+    '<file>',
+    'CSV; for bank also GPC or camt.053, for rates a CNB file'
+  )
+  .option('--dry-run', 'only read the file, without a database')
+  .option('--json', 'print JSON')
+  .action(async (kind, file, flags) =>
+    (await import('./commands/import.ts')).importCommand(kind, file, flags)
+  )
 
 program
   .command('run-day')

@@ -9,9 +9,12 @@ import { goalRoutes } from './goals/routes.ts'
 import { latePaymentRoutes } from './payments/late.ts'
 import { paymentRoutes } from './payments/routes.ts'
 import { planRoutes } from './plans/routes.ts'
+import { importRoutes } from './imports/routes.ts'
+import { paymentFileRoutes, withdrawalQueueRoutes } from './payouts/routes.ts'
 import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { settingsRoutes } from './settings/routes.ts'
 import { todayRoutes } from './today/routes.ts'
+import { transferRoutes } from './transfers/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
@@ -23,9 +26,13 @@ export const ROUTES: Routes[] = [
   latePaymentRoutes,
   paymentRoutes,
   planRoutes,
+  importRoutes,
+  paymentFileRoutes,
   questionnaireRoutes,
   settingsRoutes,
   todayRoutes,
+  transferRoutes,
+  withdrawalQueueRoutes,
   withdrawalRoutes,
 ]
 

@@ -1,7 +1,5 @@
 import { FileError } from './file-error.ts'
 
-/** Room for a camt.053 statement of 100,000 entries. */
-export const MAX_FILE_BYTES = 100_000_000
 const MAX_TEXT_LENGTH = 40_000_000
 const MAX_LINES = 600_000
 const MAX_LINE_LENGTH = 10_000

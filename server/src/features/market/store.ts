@@ -54,7 +54,7 @@ export async function storeModel(
   return id
 }
 
-/** Adds the rates that are new, and counts them. */
+/** Adds rates or replaces them, and counts them. */
 export async function storeRates(
   ctx: Context,
   rates: MarketData['rates']
@@ -69,7 +69,7 @@ export async function storeRates(
       rate: ['bigint', rate => rate.rate],
     },
     rates,
-    sql`on conflict do nothing`
+    sql`on conflict (base, quote, date) do update set rate = excluded.rate`
   )
   forget(ctx)
   return added

@@ -17,13 +17,22 @@ const unfiled = (table: string): RawBuilder<boolean> =>
  * All that waits for a payment file: approved withdrawals, returns, and payouts
  * that the bank reversed. `lock` keeps the withdrawals from being rejected.
  */
-export async function readDue({ db }: Context, lock: boolean): Promise<DuePayment[]> {
+export async function readDue(
+  { db }: Context,
+  lock: boolean
+): Promise<DuePayment[]> {
   const withdrawals = await db
     .selectFrom('withdrawals')
     .innerJoin('movements', 'movements.id', 'withdrawals.id')
     .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
-    .select(['withdrawals.id', 'withdrawals.iban', 'fullName as name', 'amount', 'variableSymbol'])
+    .select([
+      'withdrawals.id',
+      'withdrawals.iban',
+      'fullName as name',
+      'amount',
+      'variableSymbol',
+    ])
     .where('withdrawals.status', '=', sql.lit('approved'))
     .where('amount', '>', 0n)
     .where(unfiled('withdrawals'))
@@ -34,7 +43,13 @@ export async function readDue({ db }: Context, lock: boolean): Promise<DuePaymen
     .selectFrom('transfers')
     .innerJoin('goals', 'goals.id', 'transfers.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'goals.userId')
-    .select(['transfers.id', 'iban', 'fullName as name', 'amount', 'goals.variableSymbol'])
+    .select([
+      'transfers.id',
+      'iban',
+      'fullName as name',
+      'amount',
+      'goals.variableSymbol',
+    ])
     .where('transfers.status', '=', sql.lit('booked'))
     .where('kind', '=', 'debit_reversal')
     .where(unfiled('transfers'))
@@ -42,7 +57,15 @@ export async function readDue({ db }: Context, lock: boolean): Promise<DuePaymen
     .execute()
   const returns = await db
     .selectFrom('transfers')
-    .select(['id', 'otherIban as iban', 'otherName as name', 'amount', 'currency', 'variableSymbol', 'date'])
+    .select([
+      'id',
+      'otherIban as iban',
+      'otherName as name',
+      'amount',
+      'currency',
+      'variableSymbol',
+      'date',
+    ])
     .where('status', '=', sql.lit('returned'))
     .where(unfiled('transfers'))
     .orderBy('id')

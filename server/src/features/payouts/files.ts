@@ -9,7 +9,11 @@ import { v7 as uuid } from 'uuid'
 import { type Context, inTransaction, today } from '../../context.ts'
 import { insertMany, isAnyOf } from '../../db/bulk.ts'
 import { readSetting } from '../../db/settings.ts'
-import { fitsAbo, writeAbo, writePain001 } from '../../files/bank/payment-file.ts'
+import {
+  fitsAbo,
+  writeAbo,
+  writePain001,
+} from '../../files/bank/payment-file.ts'
 import { toPage } from '../../http/paging.ts'
 import { notFound, Problem } from '../../problem.ts'
 import { HALTED } from '../settings/trading.ts'
@@ -64,7 +68,10 @@ export function createPaymentFile(
       payer: ctx.config.dealer,
       payments,
     })
-    await db.insertInto('paymentFiles').values({ ...file, content }).execute()
+    await db
+      .insertInto('paymentFiles')
+      .values({ ...file, content })
+      .execute()
     await insertMany(
       db,
       'filed_payments',
@@ -76,7 +83,10 @@ export function createPaymentFile(
       },
       payments
     )
-    await audit(ctx, staffId, 'payment_file.created', file.id, { number, count: payments.length })
+    await audit(ctx, staffId, 'payment_file.created', file.id, {
+      number,
+      count: payments.length,
+    })
     return (await listPaymentFiles(ctx, undefined, 1)).items[0]!
   })
 }
@@ -100,8 +110,15 @@ export async function listPaymentFiles(
     .select(['fileId', 'currency'])
     .select(sql<Money>`sum(amount)`.as('amount'))
     .select(sql<number>`count(*)::int`.as('count'))
-    .select(sql<number>`count(*) filter (where status = 'approved')::int`.as('unpaid'))
-    .where(isAnyOf('fileId', files.map(file => file.id)))
+    .select(
+      sql<number>`count(*) filter (where status = 'approved')::int`.as('unpaid')
+    )
+    .where(
+      isAnyOf(
+        'fileId',
+        files.map(file => file.id)
+      )
+    )
     .groupBy(['fileId', 'currency'])
     .orderBy('currency')
     .execute()
@@ -130,14 +147,26 @@ export async function downloadPaymentFile(
   staffId: string,
   id: string
 ): Promise<{ name: string; type: string; content: string }> {
-  const file = await ctx.db.selectFrom('paymentFiles').selectAll().where('id', '=', id).executeTakeFirst()
+  const file = await ctx.db
+    .selectFrom('paymentFiles')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst()
   if (!file) throw notFound()
   await audit(ctx, staffId, 'payment_file.downloaded', id)
-  return { name: nameOf(file), type: FORMATS[file.format].type, content: file.content }
+  return {
+    name: nameOf(file),
+    type: FORMATS[file.format].type,
+    content: file.content,
+  }
 }
 
 /** Books every withdrawal of a file that the bank has carried out. */
-export function markFilePaid(outer: Context, staffId: string, id: string): Promise<void> {
+export function markFilePaid(
+  outer: Context,
+  staffId: string,
+  id: string
+): Promise<void> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
     const unpaid = await ctx.db

@@ -24,11 +24,26 @@ export async function listOpenWithdrawals(
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
     .leftJoin('filedPayments', 'filedPayments.id', 'withdrawals.id')
     .leftJoin('paymentFiles', 'paymentFiles.id', 'filedPayments.fileId')
-    .select(['withdrawals.id', 'withdrawals.status', 'requestedAt', 'settlesOn'])
-    .select(['movements.amount', 'movements.status as progress', 'movements.reason'])
-    .select(['fullName as clientName', 'goals.name as goalName', 'number as fileNumber'])
+    .select([
+      'withdrawals.id',
+      'withdrawals.status',
+      'requestedAt',
+      'settlesOn',
+    ])
+    .select([
+      'movements.amount',
+      'movements.status as progress',
+      'movements.reason',
+    ])
+    .select([
+      'fullName as clientName',
+      'goals.name as goalName',
+      'number as fileNumber',
+    ])
     .where(IS_OPEN)
-    .$if(after !== undefined, query => query.where('withdrawals.id', '>', after!))
+    .$if(after !== undefined, query =>
+      query.where('withdrawals.id', '>', after!)
+    )
     .orderBy('withdrawals.id')
     .limit(limit + 1)
     .execute()
@@ -64,7 +79,11 @@ export async function rejectUnlessFiled(
 ): Promise<void> {
   // Rejecting first takes the row's lock, so a file in the making is seen below.
   await rejectWithdrawal(ctx, id, reason)
-  const filed = await ctx.db.selectFrom('filedPayments').select('id').where('id', '=', id).executeTakeFirst()
+  const filed = await ctx.db
+    .selectFrom('filedPayments')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst()
   if (!filed || refusedByBank) return
   throw new Problem(409, 'already_filed', {
     cs: 'Tento výběr už je v souboru plateb. Zamítnout ho lze, jen pokud ho banka neprovedla.',

@@ -25,8 +25,18 @@ import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
 const DONE = { 204: z.null() }
 
 const STEPS = [
-  ['approve', 'Approve a withdrawal whose sales have filled', 'withdrawal.approved', approveWithdrawal],
-  ['paid', 'Book a withdrawal that the bank has paid', 'withdrawal.paid', payWithdrawal],
+  [
+    'approve',
+    'Approve a withdrawal whose sales have filled',
+    'withdrawal.approved',
+    approveWithdrawal,
+  ],
+  [
+    'paid',
+    'Book a withdrawal that the bank has paid',
+    'withdrawal.paid',
+    payWithdrawal,
+  ],
 ] as const
 
 export const withdrawalQueueRoutes: Routes = (api, outer) => {
@@ -40,7 +50,11 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
       },
     },
     ({ query }) =>
-      listOpenWithdrawals(outer, readCursor(query.cursor, z.tuple([id]))?.[0], query.limit)
+      listOpenWithdrawals(
+        outer,
+        readCursor(query.cursor, z.tuple([id]))?.[0],
+        query.limit
+      )
   )
 
   for (const [path, summary, action, take] of STEPS) {
@@ -82,7 +96,12 @@ const fileCursor = z.tuple([z.coerce.number().pipe(z.int32())])
 export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/payment-files/due',
-    { schema: { summary: 'What the next payment file would hold', response: { 200: duePayments } } },
+    {
+      schema: {
+        summary: 'What the next payment file would hold',
+        response: { 200: duePayments },
+      },
+    },
     () => summariseDue(ctx)
   )
 
@@ -95,7 +114,12 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
         response: { 200: page(paymentFile) },
       },
     },
-    ({ query }) => listPaymentFiles(ctx, readCursor(query.cursor, fileCursor)?.[0], query.limit)
+    ({ query }) =>
+      listPaymentFiles(
+        ctx,
+        readCursor(query.cursor, fileCursor)?.[0],
+        query.limit
+      )
   )
 
   api.post(
@@ -115,14 +139,27 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
     '/staff/payment-files/:id/content',
     { schema: { summary: 'Download a payment file', params: byId } },
     async ({ params, staffId }, reply) => {
-      const { name, type, content } = await downloadPaymentFile(ctx, staffId, params.id)
-      return reply.type(type).header('content-disposition', `attachment; filename="${name}"`).send(content)
+      const { name, type, content } = await downloadPaymentFile(
+        ctx,
+        staffId,
+        params.id
+      )
+      return reply
+        .type(type)
+        .header('content-disposition', `attachment; filename="${name}"`)
+        .send(content)
     }
   )
 
   api.post(
     '/staff/payment-files/:id/paid',
-    { schema: { summary: "Mark all of a file's withdrawals paid", params: byId, response: DONE } },
+    {
+      schema: {
+        summary: "Mark all of a file's withdrawals paid",
+        params: byId,
+        response: DONE,
+      },
+    },
     async ({ params, staffId }, reply) => {
       await markFilePaid(ctx, staffId, params.id)
       return reply.status(204).send(null)

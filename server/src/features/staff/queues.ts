@@ -2,6 +2,8 @@ import type { QueueSizes } from '@autoinvest/contract/staff'
 
 import type { Context } from '../../context.ts'
 import { latePaymentsWaiting } from '../payments/late.ts'
+import { withdrawalQueueSize } from '../payouts/queue.ts'
+import { transferQueueSize } from '../transfers/queue.ts'
 
 export interface QueueSize {
   count: number
@@ -12,6 +14,8 @@ export interface QueueSize {
 /** The work that waits for staff, by the name that its console page gives. */
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
   latePayments: latePaymentsWaiting,
+  transfers: transferQueueSize,
+  withdrawals: withdrawalQueueSize,
 }
 
 export async function measureQueues(ctx: Context): Promise<QueueSizes> {

@@ -44,13 +44,21 @@ function decide(
       )
     }
     const outcome = await work(transfer, ctx)
-    await ctx.db.updateTable('transfers').set(outcome).where('id', '=', id).execute()
+    await ctx.db
+      .updateTable('transfers')
+      .set(outcome)
+      .where('id', '=', id)
+      .execute()
     const { status, ...detail } = outcome
     await audit(ctx, staffId, `transfer.${status}`, id, detail)
   })
 }
 
-export function assignTransfer(outer: Context, decision: Decision, symbol: string): Promise<void> {
+export function assignTransfer(
+  outer: Context,
+  decision: Decision,
+  symbol: string
+): Promise<void> {
   return decide(outer, decision, async (transfer, ctx) => {
     if (!canAssign(transfer)) {
       throw conflict(
@@ -82,7 +90,10 @@ export function assignTransfer(outer: Context, decision: Decision, symbol: strin
 }
 
 /** It leaves, whole, in the next payment file. */
-export function returnTransfer(ctx: Context, decision: Decision): Promise<void> {
+export function returnTransfer(
+  ctx: Context,
+  decision: Decision
+): Promise<void> {
   return decide(ctx, decision, transfer => {
     if (canReturn(transfer)) return { status: 'returned' }
     throw conflict(
@@ -94,16 +105,28 @@ export function returnTransfer(ctx: Context, decision: Decision): Promise<void> 
 }
 
 /** For what is no client's money: a duplicate, interest, the dealer's own transfer. */
-export function dismissTransfer(ctx: Context, decision: Decision, note: string): Promise<void> {
+export function dismissTransfer(
+  ctx: Context,
+  decision: Decision,
+  note: string
+): Promise<void> {
   return decide(ctx, decision, () => ({ status: 'dismissed', note }))
 }
 
-async function takeBack(outer: Context, goalId: string, reversal: Transfer): Promise<void> {
+async function takeBack(
+  outer: Context,
+  goalId: string,
+  reversal: Transfer
+): Promise<void> {
   await changeGoals(outer, [goalId], async (goals, ctx) => {
     const { book, desk } = goals.get(goalId)!
     reverseDeposit(book, desk, reversal.amount, reversal.id)
     // The daily run settles it, so it must see even a long-closed goal again.
-    await ctx.db.updateTable('books').set({ retired: false }).where('goalId', '=', goalId).execute()
+    await ctx.db
+      .updateTable('books')
+      .set({ retired: false })
+      .where('goalId', '=', goalId)
+      .execute()
   })
 }
 
@@ -111,10 +134,16 @@ async function takeBack(outer: Context, goalId: string, reversal: Transfer): Pro
  * A reversed credit comes out of the goal that got it, or cancels a credit that
  * no goal got. A reversed payout is owed again, and goes into the next file.
  */
-export function bookReversal(outer: Context, decision: Decision, originalId: string): Promise<void> {
+export function bookReversal(
+  outer: Context,
+  decision: Decision,
+  originalId: string
+): Promise<void> {
   return decide(outer, decision, async (reversal, ctx) => {
     const [original] =
-      reversal.kind === 'credit' ? [] : await findOriginals(ctx, reversal, originalId)
+      reversal.kind === 'credit'
+        ? []
+        : await findOriginals(ctx, reversal, originalId)
     if (!original) {
       throw conflict(
         'not_its_original',
@@ -124,7 +153,11 @@ export function bookReversal(outer: Context, decision: Decision, originalId: str
     }
     const { goalId } = original
     if (reversal.kind === 'credit_reversal') {
-      await ctx.db.updateTable('transfers').set({ status: 'reversed' }).where('id', '=', originalId).execute()
+      await ctx.db
+        .updateTable('transfers')
+        .set({ status: 'reversed' })
+        .where('id', '=', originalId)
+        .execute()
       if (goalId) await takeBack(ctx, goalId, reversal)
     }
     return { status: 'booked', originalId, goalId }

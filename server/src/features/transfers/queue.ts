@@ -82,7 +82,10 @@ export function transferQueueSize({ db }: Context): Promise<QueueSize> {
     .executeTakeFirstOrThrow()
 }
 
-export async function readTransfer({ db }: Context, id: string): Promise<Transfer> {
+export async function readTransfer(
+  { db }: Context,
+  id: string
+): Promise<Transfer> {
   const transfer = await db
     .selectFrom('transfers')
     .selectAll()
@@ -109,12 +112,16 @@ export async function findOwner(
   return {
     clientName: owner.fullName ?? owner.email,
     goalName: owner.name,
-    fromVerifiedAccount: owner.iban !== null && owner.iban === transfer.otherIban,
+    fromVerifiedAccount:
+      owner.iban !== null && owner.iban === transfer.otherIban,
   }
 }
 
 /** Known transfers of the same day, amount and symbol. */
-export function findTwins({ db }: Context, transfer: Transfer): Promise<RelatedTransfer[]> {
+export function findTwins(
+  { db }: Context,
+  transfer: Transfer
+): Promise<RelatedTransfer[]> {
   return db
     .selectFrom('transfers')
     .select(['id', 'date', 'variableSymbol', 'bankId', 'otherName as name'])

@@ -37,17 +37,22 @@ export const transferRoutes: Routes = (api, ctx) => {
         response: { 200: page(queuedTransfer) },
       },
     },
-    ({ query }) => listQueued(ctx, readCursor(query.cursor, z.tuple([id]))?.[0], query.limit)
+    ({ query }) =>
+      listQueued(ctx, readCursor(query.cursor, z.tuple([id]))?.[0], query.limit)
   )
 
   api.get(
     '/staff/transfers/:id/related',
     {
       schema: {
-        summary: 'The transfers that it may repeat, and those that it may reverse',
+        summary:
+          'The transfers that it may repeat, and those that it may reverse',
         params: byId,
         response: {
-          200: z.object({ twins: z.array(relatedTransfer), originals: z.array(relatedTransfer) }),
+          200: z.object({
+            twins: z.array(relatedTransfer),
+            originals: z.array(relatedTransfer),
+          }),
         },
       },
     },
@@ -55,7 +60,8 @@ export const transferRoutes: Routes = (api, ctx) => {
       const transfer = await readTransfer(ctx, params.id)
       return {
         twins: await findTwins(ctx, transfer),
-        originals: transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
+        originals:
+          transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
       }
     }
   )
@@ -76,7 +82,14 @@ export const transferRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/staff/transfers/:id/assign',
-    { schema: { summary: 'Pay a transfer into a goal', params: byId, body: transferAssignment, response: DONE } },
+    {
+      schema: {
+        summary: 'Pay a transfer into a goal',
+        params: byId,
+        body: transferAssignment,
+        response: DONE,
+      },
+    },
     async ({ params, staffId, body }, reply) => {
       await assignTransfer(ctx, { staffId, ...params }, body.variableSymbol)
       return reply.status(204).send(null)
@@ -85,7 +98,13 @@ export const transferRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/staff/transfers/:id/return',
-    { schema: { summary: 'Send a transfer back in the next payment file', params: byId, response: DONE } },
+    {
+      schema: {
+        summary: 'Send a transfer back in the next payment file',
+        params: byId,
+        response: DONE,
+      },
+    },
     async ({ params, staffId }, reply) => {
       await returnTransfer(ctx, { staffId, ...params })
       return reply.status(204).send(null)
@@ -94,7 +113,14 @@ export const transferRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/staff/transfers/:id/book',
-    { schema: { summary: 'Book a reversal against its original', params: byId, body: reversalBooking, response: DONE } },
+    {
+      schema: {
+        summary: 'Book a reversal against its original',
+        params: byId,
+        body: reversalBooking,
+        response: DONE,
+      },
+    },
     async ({ params, staffId, body }, reply) => {
       await bookReversal(ctx, { staffId, ...params }, body.originalId)
       return reply.status(204).send(null)
@@ -103,7 +129,14 @@ export const transferRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/staff/transfers/:id/dismiss',
-    { schema: { summary: "Set aside what is no client's money", params: byId, body: transferDismissal, response: DONE } },
+    {
+      schema: {
+        summary: "Set aside what is no client's money",
+        params: byId,
+        body: transferDismissal,
+        response: DONE,
+      },
+    },
     async ({ params, staffId, body }, reply) => {
       await dismissTransfer(ctx, { staffId, ...params }, body.reason)
       return reply.status(204).send(null)

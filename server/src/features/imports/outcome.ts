@@ -1,0 +1,19 @@
+import type { ImportCounts } from '@autoinvest/contract/imports'
+import type { Text } from '@autoinvest/contract/text'
+import type { Money } from '@autoinvest/core/money/amounts'
+
+/** What storing one kind of file did. A count that is left out is 0. */
+export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
+  credited?: Money
+  warnings?: Text[]
+}
+
+export function warnIfEarly(count: number): Text[] {
+  if (count === 0) return []
+  return [
+    {
+      cs: `Řádky s datem v budoucnosti: ${count}. Zkontrolujte data; použijí se až v daný den.`,
+      en: `Rows dated in the future: ${count}. Check the dates; each is used only from its day.`,
+    },
+  ]
+}

@@ -1,0 +1,121 @@
+import type { ImportKind } from '@autoinvest/contract/import-kinds'
+import type { ImportReport } from '@autoinvest/contract/imports'
+import type { Locale } from '@autoinvest/contract/text'
+import { moneyText } from '@autoinvest/core/money/amounts'
+
+import { type Context, inTransaction } from '../../context.ts'
+import { checkAgainstFunds } from '../../files/market-folder.ts'
+import { acceptPrices } from '../market/accept-prices.ts'
+import { publishModels } from '../market/publish.ts'
+import { lockFunds } from '../market/store.ts'
+import { audit } from '../staff/audit.ts'
+import { importStatements } from './bank.ts'
+import { importFunds } from './funds.ts'
+import { type Outcome, warnIfEarly } from './outcome.ts'
+import { importRates } from './rates.ts'
+import { type ImportFile, plainRows, readImport } from './read.ts'
+
+export interface Upload {
+  kind: ImportKind
+  bytes: Uint8Array
+  locale: Locale
+}
+
+const SAMPLE_ROWS = 20
+
+async function store(ctx: Context, file: ImportFile): Promise<Outcome> {
+  switch (file.kind) {
+    case 'bank':
+      return importStatements(ctx, file.statements)
+    case 'funds':
+      return importFunds(ctx, file.rows)
+    case 'rates':
+      return importRates(ctx, file.rows)
+    case 'models': {
+      const weights = file.rows.flatMap(model => model.weights)
+      checkAgainstFunds(weights, await lockFunds(ctx.db))
+      const models = await publishModels(ctx, file.rows)
+      const added = models.filter(model => model.added).length
+      return { added, known: models.length - added }
+    }
+    case 'prices': {
+      const { added, replaced, held, known, early } = await acceptPrices(
+        ctx,
+        file.rows
+      )
+      const changed = Math.min(replaced, added + replaced - held)
+      return {
+        added: added + replaced - held - changed,
+        changed,
+        queued: held,
+        known,
+        warnings: warnIfEarly(early),
+      }
+    }
+  }
+}
+
+function read(ctx: Context, { kind, bytes }: Upload): ImportFile {
+  return readImport(
+    kind,
+    bytes,
+    kind === 'bank' ? ctx.config.dealer.iban : undefined
+  )
+}
+
+function report(
+  file: ImportFile,
+  outcome: Outcome,
+  locale: Locale
+): ImportReport {
+  const { added = 0, changed = 0, known = 0, queued = 0, ignored = 0 } = outcome
+  return {
+    read: added + changed + known + queued + ignored,
+    added,
+    changed,
+    known,
+    queued,
+    ignored,
+    creditedCzk:
+      outcome.credited === undefined ? null : moneyText(outcome.credited),
+    warnings: (outcome.warnings ?? []).map(warning => warning[locale]),
+    sample: plainRows(file, SAMPLE_ROWS),
+  }
+}
+
+/** All or nothing. The command line has no staff id. */
+export async function applyImport(
+  outer: Context,
+  upload: Upload,
+  staffId: string | null
+): Promise<ImportReport> {
+  const file = read(outer, upload)
+  return inTransaction(outer, async ctx => {
+    const result = report(file, await store(ctx, file), upload.locale)
+    const { sample, warnings, ...counts } = result
+    await audit(ctx, staffId, 'import.applied', upload.kind, counts)
+    return result
+  })
+}
+
+/** The import itself, rolled back, so that the two cannot disagree. */
+export async function previewImport(
+  ctx: Context,
+  upload: Upload
+): Promise<ImportReport> {
+  const file = read(ctx, upload)
+  const db = await ctx.db.startTransaction().execute()
+  const nothing = (): void => {}
+  try {
+    const trial = {
+      ...ctx,
+      db,
+      memory: new Map(),
+      wake: nothing,
+      afterCommit: nothing,
+    }
+    return report(file, await store(trial, file), upload.locale)
+  } finally {
+    await db.rollback().execute()
+  }
+}
