@@ -171,6 +171,7 @@ test('a rejected withdrawal says why, and its cash is invested again', async () 
 })
 
 test('when prices fall, it pays what is left and says why', async () => {
+  await box.advance(3)
   const saver = await saverWith(2000)
   const made = await saver.withdraw({ amountCzk: 1900 })
   for (const assetClass of ['equity', 'bond', 'money_market'])

@@ -92,7 +92,7 @@ test('one failing goal does not stop the rest, and catches up once mended', asyn
 
 test('each further tenth of a fall is told once', async () => {
   const goal = await fundedGoal()
-  await box.advance(1)
+  await box.advance(2)
   await box.play('market', { assetClass: 'equity', factor: 0.78 })
   await box.advance(5)
   await box.play('market', { assetClass: 'equity', factor: 0.7 })
