@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useQuery } from '@tanstack/react-query'
+import { useCallback, useEffect, useState } from 'react'
+
+import type { ChartRange, Dashboard } from '@autoinvest/contract/dashboard'
+
+import { useOnline } from '@/hooks/use-online'
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
+import { ApiError } from '@/lib/api/errors'
+import { queryClient } from '@/lib/queries/client'
+import { dashboardQuery } from '@/lib/queries/dashboard'
+import { dashboardReceived } from '@/store/slices/dashboard'
+
+export interface DashboardState {
+  /** The server's reply, or else the stored one. */
+  dashboard: Dashboard | null
+  /** There is no network, or the server cannot be reached over it. */
+  offline: boolean
+  error: Error | null
+  retry: () => void
+  range: ChartRange
+  setRange: (range: ChartRange) => void
+}
+
+export function useDashboard(): DashboardState {
+  const dispatch = useAppDispatch()
+  const stored = useAppSelector(state => state.dashboard.last)
+  const [range, setRange] = useState(stored?.range ?? 'All')
+  const { data, error, refetch } = useQuery(dashboardQuery(range))
+  const online = useOnline()
+
+  useEffect(() => {
+    if (data) dispatch(dashboardReceived(data))
+  }, [data, dispatch])
+
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: ['dashboard'], type: 'active', stale: true },
+        { cancelRefetch: false }
+      )
+    }, [])
+  )
+
+  const dashboard = data ?? stored
+  return {
+    dashboard,
+    offline:
+      !online || (error instanceof ApiError && error.failure === 'offline'),
+    error,
+    retry: useCallback(() => void refetch(), [refetch]),
+    // A range that could not be loaded is not shown as chosen.
+    range: error && dashboard ? dashboard.range : range,
+    setRange,
+  }
+}

@@ -1,0 +1,20 @@
+import type { SeriesPoint } from '@autoinvest/contract/dashboard'
+
+const MARGIN = 16
+/** A move of a few haléře must not fill the chart and look like a crash. */
+const LEAST_SPAN = 0.02
+
+/** The heights of both lines in a chart, in pixels above its bottom edge. */
+export function plot(
+  series: SeriesPoint[],
+  height: number
+): { value: number[]; paidIn: number[] } {
+  const value = series.map(point => Number(point.valueCzk))
+  const paidIn = series.map(point => Number(point.netDepositsCzk))
+  const low = Math.min(...value, ...paidIn)
+  const high = Math.max(...value, ...paidIn)
+  const span = Math.max(high - low, high * LEAST_SPAN, 1)
+  const place = (crowns: number): number =>
+    height / 2 + ((crowns - (low + high) / 2) / span) * (height - 2 * MARGIN)
+  return { value: value.map(place), paidIn: paidIn.map(place) }
+}

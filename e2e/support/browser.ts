@@ -1,0 +1,91 @@
+import { existsSync } from 'node:fs'
+import path from 'node:path'
+
+import { type Browser, chromium, type Page } from 'playwright-core'
+
+import type { Client } from './sandbox.ts'
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+export function launchChromium(): Promise<Browser> {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+      .split(path.delimiter)
+      .flatMap(folder => NAMES.map(name => path.join(folder, name)))
+      .find(existsSync)
+  if (!executablePath) {
+    throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.')
+  }
+  return chromium.launch({ executablePath })
+}
+
+export interface Visit {
+  /** Opens the page signed in as this client. */
+  client?: Client
+  width?: number
+  height?: number
+  theme?: 'light' | 'dark'
+  language?: 'cs' | 'en'
+}
+
+/** Opens an address in a fresh profile: by default a phone's width, in English. */
+export async function openPage(
+  browser: Browser,
+  address: string,
+  {
+    client,
+    width = 390,
+    height = 844,
+    theme = 'light',
+    language = 'en',
+  }: Visit = {}
+): Promise<Page> {
+  const { origin } = new URL(address)
+  // What the app stores once a client has signed in.
+  const stored = client && {
+    name: 'persist:autoinvest',
+    value: JSON.stringify({
+      session: JSON.stringify({ email: client.email, signedIn: true }),
+      _persist: JSON.stringify({ version: 1, rehydrated: true }),
+    }),
+  }
+  const context = await browser.newContext({
+    baseURL: origin,
+    viewport: { width, height },
+    colorScheme: theme,
+    locale: language === 'cs' ? 'cs-CZ' : 'en-GB',
+    hasTouch: width < 900,
+    reducedMotion: 'reduce',
+    storageState: {
+      cookies: [],
+      origins: stored ? [{ origin, localStorage: [stored] }] : [],
+    },
+  })
+  context.setDefaultTimeout(30_000)
+  if (client) {
+    await context.request.post('/api/auth/login', {
+      headers: { 'X-Client': 'web' },
+      data: { email: client.email, password: client.password },
+      failOnStatusCode: true,
+    })
+  }
+  const page = await context.newPage()
+  page.on('pageerror', error => console.error('In the page:', error))
+  await page.goto(address)
+  return page
+}
+
+/** Waits until the app has drawn and nothing on it is loading. */
+export async function settled(page: Page): Promise<void> {
+  await page
+    .locator('#root [role=heading], #root h1, #root h2')
+    .locator('visible=true')
+    .first()
+    .waitFor()
+  await page.waitForLoadState('networkidle')
+  await page
+    .getByRole('progressbar', { name: /^(Loading|Načítáme)$/ })
+    .first()
+    .waitFor({ state: 'hidden' })
+}

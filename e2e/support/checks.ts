@@ -1,0 +1,28 @@
+import axe from 'axe-core'
+import type { Page } from 'playwright-core'
+
+/** axe's serious and critical findings on the page as it is, one a line. */
+export async function violations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source)
+  const found = await page.evaluate<axe.Result[]>(
+    'axe.run({ resultTypes: ["violations"] }).then(run => run.violations)'
+  )
+  return found
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)
+    )
+}
+
+/** Visible texts that are clipped, or run past the side of the window. */
+export function cutOff(page: Page): Promise<string[]> {
+  return page.evaluate(`[...document.querySelectorAll('[dir=auto]')]
+    .filter(text => text.checkVisibility({ opacityProperty: true }))
+    .filter(text => !text.matches('input, textarea'))
+    .filter(text => {
+      const box = text.getBoundingClientRect()
+      return box.right > innerWidth + 1 || box.left < -1 ||
+        text.scrollWidth > text.clientWidth + 1
+    })
+    .map(text => text.textContent)`)
+}
