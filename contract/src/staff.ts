@@ -55,7 +55,7 @@ export const queueSizes = z.record(
 export type QueueSizes = z.infer<typeof queueSizes>
 
 export const auditQuery = pageQuery.extend({
-  /** Part of an action or of a staff address, or a whole subject. */
+  /** Part of a staff address, an action or a subject. */
   q: z.string().trim().max(254).optional(),
 })
 

@@ -8,6 +8,7 @@ import { issueAccessToken } from '../src/features/auth/access-tokens.ts'
 import { issueConfirmation } from '../src/features/auth/confirmations.ts'
 import { flatMarket } from '../src/sandbox/market-source.ts'
 import { createSandbox } from '../src/sandbox/sandbox.ts'
+import { enterAsStaff } from '../src/sandbox/staff.ts'
 
 /** A Monday morning, before the day's cut-off. */
 export const MONDAY = '2027-01-04T08:00:00Z'
@@ -88,8 +89,9 @@ export async function startSandbox({
       return { ...made, ...caller(token), token, confirmed }
     },
     async staff() {
-      const id = uuid()
-      return { id, ...caller(await issueAccessToken(sandbox.ctx, 'staff', id)) }
+      const email = `${uuid()}@example.com`
+      const { id, accessToken } = await enterAsStaff(sandbox.ctx, email)
+      return { id, email, token: accessToken, ...caller(accessToken) }
     },
   }
 }

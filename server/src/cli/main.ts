@@ -62,6 +62,23 @@ program
   .description('rebuild every balance from the ledger; exits 1 on a difference')
   .action(async () => (await import('./commands/verify.ts')).verify())
 
+const staff = program.command('staff').description('manage staff accounts')
+const staffCommands = () => import('./commands/staff.ts')
+staff
+  .command('add')
+  .description('make an account, and print its password and authenticator key')
+  .argument('<email>')
+  .action(async email => (await staffCommands()).add(email))
+staff
+  .command('remove')
+  .description('close an account and end its sessions')
+  .argument('<email>')
+  .action(async email => (await staffCommands()).remove(email))
+staff
+  .command('list')
+  .description('print the address of each account')
+  .action(async () => (await staffCommands()).list())
+
 program
   .command('backup')
   .description('copy the whole database, statements included, to a file')

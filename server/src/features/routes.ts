@@ -13,6 +13,8 @@ import { importRoutes } from './imports/routes.ts'
 import { paymentFileRoutes, withdrawalQueueRoutes } from './payouts/routes.ts'
 import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { settingsRoutes } from './settings/routes.ts'
+import { staffRoutes } from './staff/routes.ts'
+import { staffBehind } from './staff/sessions.ts'
 import { todayRoutes } from './today/routes.ts'
 import { transferRoutes } from './transfers/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
@@ -30,6 +32,7 @@ export const ROUTES: Routes[] = [
   paymentFileRoutes,
   questionnaireRoutes,
   settingsRoutes,
+  staffRoutes,
   todayRoutes,
   transferRoutes,
   withdrawalQueueRoutes,
@@ -39,6 +42,6 @@ export const ROUTES: Routes[] = [
 export function guardsFor(ctx: Context): Guards {
   return {
     client: token => readAccessToken(ctx, 'client', token),
-    staff: token => readAccessToken(ctx, 'staff', token),
+    staff: token => staffBehind(ctx, token),
   }
 }

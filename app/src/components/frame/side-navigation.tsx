@@ -4,12 +4,16 @@ import styled, { useTheme } from 'styled-components/native'
 
 import { Brand } from '@/components/common/brand'
 import { Icon, type IconName } from '@/components/common/icon'
+import { Column } from '@/components/common/layout'
 import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
 
 export interface Destination {
   label: string
   icon: IconName
+  hint?: string
+  /** Drawn at the right, such as a count. */
+  badge?: ReactNode
   current: boolean
   onPress: () => void
 }
@@ -28,7 +32,7 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
         <Brand />
       </Top>
       <List>
-        {destinations.map(({ label, icon, current, onPress }) => (
+        {destinations.map(({ label, icon, hint, badge, current, onPress }) => (
           <Tappable
             key={label}
             role="link"
@@ -49,9 +53,17 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
             ]}
           >
             <Icon name={icon} size={20} color={current ? 'text' : 'idle'} />
-            <Text variant="strong" color={current ? 'text' : 'idle'} grow>
-              {label}
-            </Text>
+            <Column gap="none" grow>
+              <Text variant="strong" color={current ? 'text' : 'idle'}>
+                {label}
+              </Text>
+              {hint && (
+                <Text variant="caption" color="secondary">
+                  {hint}
+                </Text>
+              )}
+            </Column>
+            {badge}
           </Tappable>
         ))}
       </List>

@@ -14,7 +14,7 @@ const COOKIE = 'refresh'
 const isWeb = (request: FastifyRequest): boolean =>
   request.headers['x-client'] === 'web'
 
-const cookieOptions = (ctx: Context): CookieSerializeOptions => ({
+export const cookieOptions = (ctx: Context): CookieSerializeOptions => ({
   httpOnly: true,
   sameSite: 'strict',
   secure: ctx.config.publicUrl.startsWith('https:'),

@@ -13,8 +13,7 @@ import { sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
-import type { LiveMarket } from '../market/live.ts'
-import { liveMarket } from '../market/live.ts'
+import { type LiveMarket, liveMarket } from '../market/live.ts'
 import { quotesOn } from '../market/quotes.ts'
 
 interface Totals {
@@ -71,7 +70,8 @@ export async function readCustody(ctx: Context): Promise<Custody> {
   const crowns = await sql<{ cash: Money; fees: Money; unmatched: Money }>`
     select coalesce(sum(cash), 0) as cash, coalesce(sum(fees), 0) as fees,
       (select coalesce(sum(amount), 0) from transfers
-       where status in ('queued', 'returning') and kind = 'credit' and currency = 'CZK') as unmatched
+       where kind = 'credit' and currency = 'CZK' and status in ('queued', 'returned')
+         and not exists (select from filed_payments where id = transfers.id)) as unmatched
     from books`.execute(db)
   const held = await sql<{ isin: string; ticker: string; units: Units }>`
     select isin, ticker, units

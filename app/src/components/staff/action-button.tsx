@@ -1,0 +1,109 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { staffReason } from '@autoinvest/contract/staff'
+
+import { Button, type ButtonProps } from '@/components/common/button'
+import { ConfirmDialog } from '@/components/common/confirm-dialog'
+import { Input } from '@/components/common/text-field'
+import { refreshAll } from '@/lib/queries/client'
+import { toast } from '@/lib/toast'
+
+export interface ActionProps {
+  title: string
+  /** What will happen, as a whole sentence. */
+  message: string
+  confirmLabel: string
+  /** The toast after it has succeeded. */
+  done: string
+  /** Demands a reason. A text replaces the field's label. */
+  reason?: boolean | string
+  danger?: boolean
+  /** A refusal is shown in a toast, and the dialog stays open. */
+  action: (reason: string) => Promise<unknown>
+  /** Details, or further fields. */
+  children?: ReactNode
+}
+
+/** Asks before a staff action, runs it, and reads the page and the queues again. */
+export function ActionDialog({
+  done,
+  reason: asks,
+  action,
+  onClose,
+  children,
+  ...dialog
+}: ActionProps & { onClose: () => void }): ReactElement {
+  const { t } = useTranslation('staff')
+  const [reason, setReason] = useState('')
+  const [tried, setTried] = useState(false)
+  const fault = asks ? staffReason.safeParse(reason).error : undefined
+  const { mutate, isPending } = useMutation({
+    mutationFn: () => action(reason.trim()),
+    onSuccess: () => {
+      onClose()
+      // After the dialog has gone, as it takes its own toasts with it.
+      setTimeout(() => toast.success(done))
+    },
+    // A refusal often means that a colleague was quicker.
+    onSettled: () => void refreshAll(),
+  })
+
+  function confirm(): void {
+    setTried(true)
+    if (!fault && !isPending) mutate()
+  }
+
+  return (
+    <ConfirmDialog
+      {...dialog}
+      visible
+      busy={isPending}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {children}
+      {!!asks && (
+        <Input
+          label={asks === true ? t('reason') : asks}
+          value={reason}
+          error={tried ? fault?.issues[0]?.message : undefined}
+          onChangeText={setReason}
+          onSubmit={confirm}
+        />
+      )}
+    </ConfirmDialog>
+  )
+}
+
+type Props = Omit<ActionProps, 'confirmLabel'> &
+  Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'disabled'>
+
+/** A compact button that opens an `ActionDialog`. */
+export function ActionButton({
+  label,
+  variant = 'quiet',
+  icon,
+  disabled,
+  ...dialog
+}: Props): ReactElement {
+  const [open, setOpen] = useState(false)
+  return (
+    <>
+      <Button
+        {...{ label, variant, icon, disabled }}
+        compact
+        needsNetwork
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <ActionDialog
+          {...dialog}
+          confirmLabel={label}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,118 @@
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { type PropsWithChildren, type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { Pill } from '@/components/common/amount'
+import { Brand } from '@/components/common/brand'
+import { Button } from '@/components/common/button'
+import { Column, Divider, Row } from '@/components/common/layout'
+import { ListRow } from '@/components/common/rows'
+import { Sheet } from '@/components/common/sheet'
+import { Text } from '@/components/common/text'
+import {
+  type Destination,
+  SideNavigation,
+} from '@/components/frame/side-navigation'
+import { useWaited } from '@/hooks/use-waited'
+import { useWide } from '@/hooks/use-wide'
+import { signOutStaff, staffEmail } from '@/lib/api/staff'
+import { healthQuery, queueSizesQuery } from '@/lib/queries/staff'
+
+import { LanguageSwitch } from './language-switch'
+
+export interface ConsoleLink extends Destination {
+  /** The queues whose items it counts. */
+  queues?: string[]
+}
+
+function Account(): ReactElement {
+  const { t } = useTranslation('staff')
+  const sandbox = useQuery(healthQuery).data?.mode === 'sandbox'
+  const signOut = useMutation({ mutationFn: signOutStaff })
+  return (
+    <Column gap="xs">
+      <Divider />
+      <Column gap="xs" align="flex-start" style={{ padding: 8 }}>
+        {sandbox && <Pill label={t('sandbox')} tone="warning" />}
+        <Text variant="small" color="secondary" style={{ maxWidth: '100%' }}>
+          {staffEmail()}
+        </Text>
+      </Column>
+      <Row gap="none" justify="space-between">
+        <Button label={t('signOut')} variant="link" onPress={signOut.mutate} />
+        <LanguageSwitch />
+      </Row>
+    </Column>
+  )
+}
+
+/** The side navigation, which a narrow window gets as a menu. */
+export function ConsoleFrame({
+  links,
+  children,
+}: PropsWithChildren<{ links: ConsoleLink[] }>): ReactElement {
+  const { t } = useTranslation('staff')
+  const wide = useWide()
+  const waited = useWaited()
+  const sizes = useQuery(queueSizesQuery).data ?? {}
+  const [menuOpen, setMenuOpen] = useState(false)
+
+  const destinations = links.map(({ queues = [], ...link }): Destination => {
+    const own = queues.flatMap(name => sizes[name] ?? [])
+    const count = own.reduce((total, size) => total + size.count, 0)
+    const [oldest] = own.flatMap(size => size.oldestAt ?? []).sort()
+    if (count === 0) return link
+    return {
+      ...link,
+      hint: oldest && t('oldest', { age: waited(oldest) }),
+      badge: <Pill label={String(count)} tone="info" />,
+    }
+  })
+
+  return (
+    <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
+      {wide ? (
+        <SideNavigation destinations={destinations} footer={<Account />} />
+      ) : (
+        <Row
+          role="banner"
+          justify="space-between"
+          style={{ paddingHorizontal: 16, paddingTop: 8 }}
+        >
+          <Brand />
+          <Button
+            label={t('menu')}
+            icon="list"
+            variant="quiet"
+            compact
+            onPress={() => setMenuOpen(true)}
+          />
+        </Row>
+      )}
+      <View role="main" style={{ flex: 1 }}>
+        {children}
+      </View>
+      <Sheet
+        visible={menuOpen && !wide}
+        title={t('menu')}
+        onClose={() => setMenuOpen(false)}
+      >
+        <Column gap="none">
+          {destinations.map(({ label, icon, hint, badge, onPress }) => (
+            <ListRow
+              key={label}
+              {...{ label, icon, hint }}
+              trailing={badge}
+              onPress={() => {
+                setMenuOpen(false)
+                onPress()
+              }}
+            />
+          ))}
+        </Column>
+        <Account />
+      </Sheet>
+    </View>
+  )
+}

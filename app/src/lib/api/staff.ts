@@ -1,0 +1,78 @@
+import type { Health } from '@autoinvest/contract/common'
+import type {
+  QueueSizes,
+  StaffSession,
+  StaffSignIn,
+} from '@autoinvest/contract/staff'
+
+import { queryClient } from '@/lib/queries/client'
+
+import { createApi } from './create-api'
+import { asApiError } from './errors'
+
+const QUIETLY = { anonymous: true, inline: true }
+
+/** In memory only. Its HttpOnly cookie brings it back after a reload. */
+let session: StaffSession | null = null
+const listeners = new Set<() => void>()
+
+function setSession(next: StaffSession | null): void {
+  if (session && !next) queryClient.clear()
+  session = next
+  listeners.forEach(listener => listener())
+}
+
+export const staffEmail = (): string | null => session?.email ?? null
+
+export function watchStaffSession(listener: () => void): () => void {
+  listeners.add(listener)
+  return () => listeners.delete(listener)
+}
+
+/** Gives a fresh access token, or null if nobody is signed in. */
+export async function resumeStaffSession(): Promise<string | null> {
+  try {
+    setSession(await staffApi.post('/staff/auth/refresh', {}, QUIETLY))
+  } catch (error) {
+    if (asApiError(error).status !== 401) throw error
+    setSession(null)
+  }
+  return session?.accessToken ?? null
+}
+
+/** The console's API client. */
+export const staffApi = createApi({
+  token: () => session?.accessToken ?? null,
+  renew: resumeStaffSession,
+  onEnded: () => setSession(null),
+})
+
+export const signInStaff = (body: StaffSignIn): Promise<void> =>
+  staffApi
+    .post<StaffSession>('/staff/auth/login', body, QUIETLY)
+    .then(setSession)
+
+export const enterSandboxConsole = (): Promise<void> =>
+  staffApi.post<StaffSession>('/sandbox/staff').then(setSession)
+
+export const signOutStaff = (): Promise<void> =>
+  staffApi.post('/staff/auth/logout').then(() => setSession(null))
+
+export const getHealth = (): Promise<Health> => staffApi.get('/health')
+
+export const getQueueSizes = (): Promise<QueueSizes> =>
+  staffApi.get('/staff/queues', undefined, { silent: true })
+
+/** Saves a file that needs the staff token. */
+export async function downloadFile(
+  path: string,
+  name: string,
+  params?: object
+): Promise<void> {
+  const blob = await staffApi.get<Blob>(path, params, { responseType: 'blob' })
+  const link = document.createElement('a')
+  link.href = URL.createObjectURL(blob)
+  link.download = name
+  link.click()
+  URL.revokeObjectURL(link.href)
+}
