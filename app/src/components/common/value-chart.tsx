@@ -44,7 +44,7 @@ function Key({
           strokeDasharray={dashed ? '4 2' : undefined}
         />
       </Svg>
-      <Text variant="small" color="secondary">
+      <Text variant="small" color="secondary" selectable={false}>
         {label}
       </Text>
     </Row>
@@ -94,7 +94,6 @@ export function ValueChart({
         last: format.money(last.valueCzk),
         paidIn: format.money(last.netDepositsCzk),
       })}
-      style={{ userSelect: 'none' }}
     >
       <View
         testID="value-chart"
@@ -151,7 +150,7 @@ export function ValueChart({
       </View>
       <Row justify="space-between">
         {[first, last].map(({ date }, index) => (
-          <Text key={index} variant="caption" color="hint">
+          <Text key={index} variant="caption" color="hint" selectable={false}>
             {format.day(date)}
           </Text>
         ))}
