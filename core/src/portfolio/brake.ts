@@ -15,9 +15,9 @@ const WINDOW = 60
 const REST_DAYS = 20
 const TRADING_DAYS = 252
 /** Yearly volatility above which it takes its first and second step. */
-const STEP_DOWN = [0.2, 0.3]
+export const STEP_DOWN = [0.2, 0.3]
 /** And below which it takes each one back. */
-const STEP_BACK = [0.16, 0.24]
+export const STEP_BACK = [0.16, 0.24]
 
 export const RELEASED_BRAKE: Brake = {
   steps: 0,

@@ -59,7 +59,8 @@ function applySplit(
   }
 }
 
-function trade(book: Book, desk: Desk, cost: Share): void {
+/** Fills what is due at this day's closes, and completes what that allows. */
+export function trade(book: Book, desk: Desk, cost: Share): void {
   for (const movement of book.movements) {
     fillOrders(book, desk, movement, cost)
     if (!takesMoney(movement) && movement.orders.length === 0)

@@ -64,6 +64,12 @@ export function repick(
   return [...mix.values()]
 }
 
+export function canPickAll(funds: readonly Fund[], family: Family): boolean {
+  return Object.keys({ ...SHARE_KINDS, ...OTHER_KINDS }).every(kind =>
+    pickFund(funds, family, kind)
+  )
+}
+
 export function standardMix(
   funds: readonly Fund[],
   family: Family,

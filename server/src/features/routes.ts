@@ -1,11 +1,13 @@
 import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
 import { activityRoutes } from './activity/routes.ts'
+import { algorithmRoutes } from './algorithm/routes.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
 import { authRoutes } from './auth/routes.ts'
 import { profileRoutes } from './profile/routes.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
 import { goalRoutes } from './goals/routes.ts'
+import { marketRoutes } from './market/routes.ts'
 import { latePaymentRoutes } from './payments/late.ts'
 import { paymentRoutes } from './payments/routes.ts'
 import { planRoutes } from './plans/routes.ts'
@@ -21,11 +23,13 @@ import { withdrawalRoutes } from './withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
   activityRoutes,
+  algorithmRoutes,
   authRoutes,
   profileRoutes,
   dashboardRoutes,
   goalRoutes,
   latePaymentRoutes,
+  marketRoutes,
   paymentRoutes,
   planRoutes,
   importRoutes,

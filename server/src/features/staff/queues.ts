@@ -1,6 +1,8 @@
 import type { QueueSizes } from '@autoinvest/contract/staff'
 
 import type { Context } from '../../context.ts'
+import { heldPricesWaiting } from '../market/held-prices.ts'
+import { unfitModelsWaiting } from '../market/model-slots.ts'
 import { latePaymentsWaiting } from '../payments/late.ts'
 import { withdrawalQueueSize } from '../payouts/queue.ts'
 import { transferQueueSize } from '../transfers/queue.ts'
@@ -13,6 +15,8 @@ export interface QueueSize {
 
 /** The work that waits for staff, by the name that its console page gives. */
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
+  heldPrices: heldPricesWaiting,
+  models: unfitModelsWaiting,
   latePayments: latePaymentsWaiting,
   transfers: transferQueueSize,
   withdrawals: withdrawalQueueSize,

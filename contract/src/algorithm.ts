@@ -1,0 +1,112 @@
+import { KINDS } from '@autoinvest/core/advice/mix'
+import * as z from 'zod'
+
+import { decimal, money } from './common.ts'
+
+/** A fund, or plain crowns where `isin` is `CASH`. */
+const holding = z.object({
+  isin: z.string(),
+  name: z.string(),
+  exposure: z.string(),
+  kind: z.enum(KINDS),
+})
+export type NamedHolding = z.infer<typeof holding>
+
+export const trade = holding.extend({
+  side: z.enum(['buy', 'sell']),
+  amountCzk: money,
+})
+export type Trade = z.infer<typeof trade>
+
+const mixShift = z.object({
+  kind: z.enum(KINDS),
+  before: decimal,
+  after: decimal,
+})
+export type MixShift = z.infer<typeof mixShift>
+
+/** Where a sale leaves the client's tax year. Sales at other brokers are unknown. */
+const taxOutlook = z.object({
+  year: z.int(),
+  /** The part of this sale that has been held for over three years. */
+  heldLongCzk: money,
+  /** The year's sales in all of the client's goals, without and with this one. */
+  soldBeforeCzk: money,
+  soldAfterCzk: money,
+  limitCzk: money,
+  withinLimit: z.boolean(),
+  /** For the whole year, with this sale. */
+  taxableGainCzk: money,
+})
+export type TaxOutlook = z.infer<typeof taxOutlook>
+
+/** What a step would trade at the latest prices. Nothing is stored. */
+export const tradePreview = z.object({
+  tradeOn: z.string(),
+  valueCzk: money,
+  soldCzk: money,
+  boughtCzk: money,
+  trades: z.array(trade),
+  mix: z.array(mixShift),
+  tax: taxOutlook,
+})
+export type TradePreview = z.infer<typeof tradePreview>
+
+export const withdrawalPreview = tradePreview.extend({
+  payoutCzk: money,
+  /** The accrued fee that comes out of it, when it empties the goal. */
+  feeCzk: money,
+})
+export type WithdrawalPreview = z.infer<typeof withdrawalPreview>
+
+export const decision = z.object({
+  id: z.string(),
+  decidedOn: z.string(),
+  /** Null while its orders are open. */
+  doneOn: z.string().nullable(),
+  cause: z.enum(['drift', 'model', 'brake', 'landing', 'idle_cash']),
+  title: z.string(),
+  text: z.string(),
+  /** The goal as the algorithm saw it, and what it aimed at. */
+  lines: z.array(
+    holding.extend({ valueCzk: money, weight: decimal, targetWeight: decimal })
+  ),
+  trades: z.array(trade),
+  /** The yearly volatility of shares that moved the market brake. */
+  volatility: decimal.nullable(),
+})
+export type Decision = z.infer<typeof decision>
+
+export const checkup = z.object({
+  /** Null before the goal's first daily run. */
+  checkedOn: z.string().nullable(),
+  /** `due`: the next run will trade. `waiting`: other orders must fill first. */
+  state: z.enum([
+    'empty',
+    'closing',
+    'halted',
+    'rebalancing',
+    'waiting',
+    'due',
+    'on_course',
+  ]),
+  /** The largest gap between a fund's weight and its target. */
+  drift: decimal,
+  threshold: decimal,
+  brake: z
+    .object({
+      steps: z.int(),
+      /** Null until there are enough closes. */
+      volatility: decimal.nullable(),
+      stepsDownAbove: decimal.nullable(),
+      stepsBackBelow: decimal.nullable(),
+      /** The target weight of shares now, and with the brake released. */
+      shares: decimal,
+      usualShares: decimal,
+    })
+    .nullable(),
+  landing: z
+    .object({ steps: z.int(), nextStepOn: z.string().nullable() })
+    .nullable(),
+})
+export type Checkup = z.infer<typeof checkup>

@@ -1,0 +1,172 @@
+import { type Page, page } from '@autoinvest/contract/common'
+import {
+  byClose,
+  byIsin,
+  dryRun,
+  dryRunRequest,
+  fundApproval,
+  fundEdit,
+  heldPrice,
+  type modelDraft,
+  modelSlot,
+  newModel,
+  priceVerdict,
+  publishedModel,
+  staffFund,
+} from '@autoinvest/contract/staff-market'
+import type * as z from 'zod'
+
+import type { Routes } from '../../http/api.ts'
+import { audit } from '../staff/audit.ts'
+import { dryRunRange } from './dry-run.ts'
+import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
+import { decideOnPrice, listHeldPrices } from './held-prices.ts'
+import { listSlots, publishAsStaff } from './model-slots.ts'
+import type { ModelDraft } from './publish.ts'
+
+const whole = async <T>(items: Promise<T[]>): Promise<Page<T>> => ({
+  items: await items,
+  nextCursor: null,
+})
+
+const draftOf = ({
+  family,
+  riskLevel,
+  weights,
+}: z.output<typeof modelDraft>): ModelDraft => ({
+  family,
+  riskLevel,
+  weights: weights.map(({ isin, percent }) => ({ isin, weight: percent })),
+})
+
+export const marketRoutes: Routes = (api, ctx) => {
+  const funds = { 200: page(staffFund) }
+  const heldPrices = { 200: page(heldPrice) }
+
+  api.get(
+    '/staff/funds',
+    { schema: { summary: 'Every fund', response: funds } },
+    () => whole(listFunds(ctx))
+  )
+
+  api.post(
+    '/staff/funds/standard',
+    {
+      schema: {
+        summary: 'Add the built-in funds that are missing, unapproved',
+        response: funds,
+      },
+    },
+    async ({ staffId }) => {
+      await addStandardFunds(ctx, staffId)
+      return whole(listFunds(ctx))
+    }
+  )
+
+  api.patch(
+    '/staff/funds/:isin',
+    {
+      schema: {
+        summary: "Edit a fund's details",
+        params: byIsin,
+        body: fundEdit,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await editFund(ctx, staffId, params.isin, body)
+      return whole(listFunds(ctx))
+    }
+  )
+
+  api.post(
+    '/staff/funds/:isin/approval',
+    {
+      schema: {
+        summary: 'Approve a fund, or withdraw its approval',
+        params: byIsin,
+        body: fundApproval,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await setApproval(ctx, staffId, params.isin, body)
+      return whole(listFunds(ctx))
+    }
+  )
+
+  api.get(
+    '/staff/models',
+    {
+      schema: {
+        summary: "Each model's versions, and the picker's proposals",
+        response: { 200: page(modelSlot) },
+      },
+    },
+    () => whole(listSlots(ctx))
+  )
+
+  api.post(
+    '/staff/models/dry-run',
+    {
+      schema: {
+        summary: 'What a draft model would trade, a range of goals at a time',
+        body: dryRunRequest,
+        response: { 200: dryRun },
+      },
+    },
+    async ({ staffId, body }) => {
+      const sums = await dryRunRange(ctx, draftOf(body), body.cursor ?? null)
+      if (!body.cursor)
+        await audit(
+          ctx,
+          staffId,
+          'model.dry-run',
+          `${body.family}/${body.riskLevel}`
+        )
+      return sums
+    }
+  )
+
+  api.post(
+    '/staff/models',
+    {
+      schema: {
+        summary: 'Publish a new version of a model',
+        body: newModel,
+        response: { 200: publishedModel, 201: publishedModel },
+      },
+    },
+    async ({ staffId, body }, reply) => {
+      const published = await publishAsStaff(ctx, staffId, draftOf(body), body)
+      return reply.status(published.added ? 201 : 200).send(published)
+    }
+  )
+
+  api.get(
+    '/staff/held-prices',
+    {
+      schema: {
+        summary: 'Closes that moved more than 25 %',
+        response: heldPrices,
+      },
+    },
+    () => whole(listHeldPrices(ctx))
+  )
+
+  api.post(
+    '/staff/held-prices/:isin/:date',
+    {
+      schema: {
+        summary: 'Confirm a held close, correct it, or record a split',
+        params: byClose,
+        body: priceVerdict,
+        response: heldPrices,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await decideOnPrice(ctx, staffId, params, body)
+      return whole(listHeldPrices(ctx))
+    }
+  )
+}
