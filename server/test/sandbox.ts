@@ -1,3 +1,4 @@
+import type { KyselyPlugin } from 'kysely'
 import { pino } from 'pino'
 import { v7 as uuid } from 'uuid'
 import { afterAll, beforeAll } from 'vitest'
@@ -18,11 +19,13 @@ export async function startSandbox({
   now = MONDAY,
   market = flatMarket(),
   databaseUrl = '',
+  plugin = undefined as KyselyPlugin | undefined,
   log = pino({ level: 'error' }),
 } = {}) {
   const connection = databaseUrl
     ? openPostgres(databaseUrl)
     : await openEmbedded(null)
+  if (plugin) connection.db = connection.db.withPlugin(plugin)
   const sandbox = await createSandbox({
     connection,
     market,

@@ -1,0 +1,87 @@
+import { sql } from 'kysely'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+
+import { verifyBooks } from '../../src/features/books/verify.ts'
+import { type Postgres, startPostgres } from '../postgres.ts'
+import { makeAuditor } from './auditor.ts'
+import { simulate } from './simulate.ts'
+import { makeWorld, type World } from './world.ts'
+
+const seed = Number(process.env.SEED ?? 1)
+const size = process.env.LONG_SIMULATION
+  ? { savers: 250, days: 4 * 365 + 1, busyness: 0.06 }
+  : { savers: 15, days: 130, busyness: 0.4 }
+
+let postgres: Postgres
+let world: World
+beforeAll(async () => {
+  postgres = await startPostgres()
+  world = await makeWorld(seed, postgres.url)
+})
+afterAll(async () => {
+  await world.box.close()
+  await postgres.stop()
+})
+
+test(
+  `${size.savers} savers lose no haléř in ${size.days} days of mishaps (SEED=${seed})`,
+  { timeout: 3_600_000 },
+  async () => {
+    await simulate(world, size)
+    if (process.env.LONG_SIMULATION)
+      process.stdout.write(`${JSON.stringify(world.counts)}\n`)
+    expect((await verifyBooks(world.box.ctx.db)).differences).toEqual([])
+    for (const name of [
+      'payment',
+      'import',
+      'payout',
+      'edit',
+      'plan',
+      'database failure',
+      'missed run',
+      'late prices',
+    ]) {
+      expect(world.counts[name], name).toBeGreaterThan(0)
+    }
+  }
+)
+
+const COPY_ENTRY = (kind: string) =>
+  `insert into ledger (user_id, goal_id, movement_id, amount, date, kind, isin, units)
+   select user_id, goal_id, movement_id, amount, date, kind, isin, units from ledger where kind = '${kind}' order by id desc limit 1`
+const ONE_GOAL = 'goal_id = (select goal_id from books where fees > 0 limit 1)'
+
+test.each([
+  ['a fill booked twice', COPY_ENTRY('buy'), 'is wrong'],
+  [
+    'a deposit credited twice, books and all',
+    `with twice as (${COPY_ENTRY('deposit')} returning *), counted as (
+       update goal_months m set paid_in = paid_in + amount from twice where m.goal_id = twice.goal_id and month = to_char(date, 'YYYY-MM'))
+     update books b set cash = cash + amount, deposited = deposited + amount from twice where b.goal_id = twice.goal_id`,
+    'deposits differ',
+  ],
+  [
+    'a haléř of cash from nowhere',
+    `update books set cash = cash + 1 where ${ONE_GOAL}`,
+    'does not add up',
+  ],
+  [
+    'a haléř of fee too much',
+    `update books set accrued = accrued + 365000000 where ${ONE_GOAL}`,
+    'differ from its accrual',
+  ],
+  [
+    'a statement one haléř off',
+    `update goal_months set closing = closing + 1 where ${ONE_GOAL}`,
+    'the statement of',
+  ],
+])('the auditor catches %s', async (_, fault, finding) => {
+  const planted = await world.box.ctx.db.startTransaction().execute()
+  try {
+    await makeAuditor()(planted, world.outside)
+    await sql.raw(fault).execute(planted)
+    await expect(makeAuditor()(planted, world.outside)).rejects.toThrow(finding)
+  } finally {
+    await planted.rollback().execute()
+  }
+})

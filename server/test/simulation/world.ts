@@ -1,0 +1,64 @@
+import { pino } from 'pino'
+
+import { today } from '../../src/context.ts'
+import { simulatedMarket } from '../../src/sandbox/simulated-market.ts'
+import { startSandbox } from '../sandbox.ts'
+import { makeDice } from './dice.ts'
+import { flakyDatabase, withLatePrices } from './mishaps.ts'
+
+/** The product, and a record of what the checkout and the bank have done to it. */
+export async function makeWorld(seed: number, databaseUrl: string) {
+  const dice = makeDice(seed)
+  const flaky = flakyDatabase()
+  const counts: Record<string, number> = {}
+  const count = (name: string) => void (counts[name] = (counts[name] ?? 0) + 1)
+  let lastLogged = ''
+  const box = await startSandbox({
+    databaseUrl,
+    plugin: flaky.plugin,
+    market: withLatePrices(simulatedMarket(), makeDice(seed + 1), () =>
+      count('late prices')
+    ),
+    log: pino({ level: 'error' }, { write: line => (lastLogged = line) }),
+  })
+
+  /** Sometimes makes the database fail inside a request, which is then retried. */
+  async function call(name: string, request, statements = 12) {
+    const before = flaky.failures
+    if (dice.chance(0.1)) flaky.arm(dice.between(1, statements))
+    let reply = await request().catch(error => ({ status: 500, error }))
+    flaky.disarm()
+    if (flaky.failures > before) {
+      count('database failure')
+      reply = await request()
+    }
+    if (reply.status >= 500)
+      throw new Error(`${name} failed: ${reply.error?.stack ?? lastLogged}`)
+    count(reply.status < 400 ? name : `${name} refused`)
+    return reply.body || {}
+  }
+
+  const transfers = []
+  return {
+    box,
+    dice,
+    call,
+    count,
+    counts,
+    transfers,
+    staff: await box.staff(),
+    savers: [],
+    /** Callbacks that are still on their way. */
+    callbacks: [],
+    halted: false,
+    outside: { byCard: 0n, byBank: 0n, paidOut: 0n },
+    sendTransfer: transfer =>
+      void transfers.push({
+        ...transfer,
+        id: String(transfers.length + 1),
+        date: today(box.ctx),
+      }),
+  }
+}
+
+export type World = Awaited<ReturnType<typeof makeWorld>>
