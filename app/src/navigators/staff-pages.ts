@@ -15,8 +15,20 @@ export interface StaffPage {
 
 /** In the order of the navigation. The console opens on the first. */
 export const STAFF_PAGES: StaffPage[] = [
+  {
+    path: 'today',
+    icon: 'calendar',
+    label: () => i18n.t('staff:today.title'),
+    load: () => import('@/screens/staff/today'),
+  },
   // Queues
   // Clients and the market
+  {
+    path: 'settings',
+    icon: 'sliders',
+    label: () => i18n.t('staff:settings.title'),
+    load: () => import('@/screens/staff/settings'),
+  },
   {
     path: 'audit',
     icon: 'history',

@@ -71,6 +71,7 @@ export async function readCustody(ctx: Context): Promise<Custody> {
     select coalesce(sum(cash), 0) as cash, coalesce(sum(fees), 0) as fees,
       (select coalesce(sum(amount), 0) from transfers
        where kind = 'credit' and currency = 'CZK' and status in ('queued', 'returned')
+         and reason is distinct from 'possible_duplicate'
          and not exists (select from filed_payments where id = transfers.id)) as unmatched
     from books`.execute(db)
   const held = await sql<{ isin: string; ticker: string; units: Units }>`

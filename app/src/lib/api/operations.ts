@@ -1,0 +1,37 @@
+import type { StatedAssumptions } from '@autoinvest/contract/assumptions'
+import type {
+  Custody,
+  NettedOrder,
+  TradingSettings,
+  WorkingDay,
+} from '@autoinvest/contract/operations'
+
+import { staffApi } from './staff'
+
+export const getWorkingDay = (): Promise<WorkingDay> =>
+  staffApi.get('/staff/today')
+
+export const getNettedOrders = (): Promise<{ items: NettedOrder[] }> =>
+  staffApi.get('/staff/orders')
+
+export const getCustody = (): Promise<Custody> => staffApi.get('/staff/custody')
+
+export const setHalted = (halted: boolean, reason: string): Promise<void> =>
+  staffApi.put('/staff/halt', { halted, reason })
+
+export const getTradingSettings = (): Promise<TradingSettings> =>
+  staffApi.get('/staff/settings')
+
+export const scheduleFee = (fee: {
+  validFrom: string
+  rate: string
+}): Promise<void> => staffApi.post('/staff/settings/fee-rates', fee)
+
+export const cancelFee = (validFrom: string): Promise<void> =>
+  staffApi.delete(`/staff/settings/fee-rates/${validFrom}`)
+
+export const saveDrift = (drift: { driftThreshold: string }): Promise<void> =>
+  staffApi.put('/staff/settings/drift', drift)
+
+export const saveAssumptions = (stated: StatedAssumptions): Promise<void> =>
+  staffApi.put('/staff/settings/assumptions', stated)

@@ -1,0 +1,30 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import {
+  getCustody,
+  getNettedOrders,
+  getTradingSettings,
+  getWorkingDay,
+} from '@/lib/api/operations'
+
+export const workingDayQuery = queryOptions({
+  queryKey: ['staff', 'today'],
+  queryFn: getWorkingDay,
+  staleTime: 0,
+})
+
+export const nettedOrdersQuery = queryOptions({
+  queryKey: ['staff', 'orders'],
+  queryFn: getNettedOrders,
+  staleTime: 0,
+})
+
+export const custodyQuery = queryOptions({
+  queryKey: ['staff', 'custody'],
+  queryFn: getCustody,
+})
+
+export const tradingSettingsQuery = queryOptions({
+  queryKey: ['staff', 'settings'],
+  queryFn: getTradingSettings,
+})
