@@ -1,16 +1,21 @@
 import {
   activityFilter,
+  activityOverview as overviewReply,
+  monthsQuery,
+  transactionDetail as detailReply,
   activityTotals,
   exportQuery,
   transaction,
   transactionsQuery,
 } from '@autoinvest/contract/activity'
-import { page } from '@autoinvest/contract/common'
+import { byId, page } from '@autoinvest/contract/common'
 
 import { today } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { csvOf } from './csv.ts'
 import { cursorFrom, cursorText } from './cursor.ts'
+import { transactionDetail } from './detail.ts'
+import { activityOverview } from './overview.ts'
 import { scopeOf } from './scope.ts'
 import { timelinePage, totalsOf } from './timeline.ts'
 
@@ -68,5 +73,29 @@ export const activityRoutes: Routes = (api, ctx) => {
         )
         .send(csvOf(ctx, scope, query.language ?? locale))
     }
+  )
+
+  api.get(
+    '/transactions/months',
+    {
+      schema: {
+        summary: "Each month's sum and statement",
+        querystring: monthsQuery,
+        response: { 200: overviewReply },
+      },
+    },
+    ({ userId, query }) => activityOverview(ctx, userId, query.goalId)
+  )
+
+  api.get(
+    '/transactions/:id',
+    {
+      schema: {
+        summary: 'A row with its reason and its trades',
+        params: byId,
+        response: { 200: detailReply },
+      },
+    },
+    request => transactionDetail(ctx, request, request.params.id)
   )
 }

@@ -1,0 +1,78 @@
+import type { YearlySummary } from './tax.ts'
+import type { Locale, Text } from './text.ts'
+
+// The yearly summary says the same on screen and in its PDF.
+
+export const TAX_WORDS = {
+  sales: { cs: 'Prodeje', en: 'Sales' },
+  proceeds: { cs: 'Příjem z prodeje', en: 'Sale proceeds' },
+  cost: { cs: 'Pořizovací cena', en: 'Purchase cost' },
+  gain: { cs: 'Zisk nebo ztráta', en: 'Gain or loss' },
+  all: { cs: 'Všechny prodeje', en: 'All sales' },
+  exempt: {
+    cs: 'Drženo déle než 3 roky (osvobozeno)',
+    en: 'Held over 3 years (exempt)',
+  },
+  recent: { cs: 'Drženo nejvýše 3 roky', en: 'Held 3 years or less' },
+  taxable: { cs: 'Zisk ke zdanění', en: 'Taxable gain' },
+  elsewhere: {
+    cs: 'Do limitu 100\u00a0000\u00a0Kč se počítají i prodeje cenných papírů u jiných obchodníků. Ty nevidíme, proto je prosím přičtěte.',
+    en: 'Sales of securities at other brokers count towards the 100,000\u00a0Kč limit too. We cannot see them, so please add them.',
+  },
+  lots: { cs: 'Prodeje podle nákupů', en: 'Sales by purchase' },
+  method: {
+    cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli vyrovnání a poplatku. Částky jsou v kurzu ČNB ze dne obchodu.',
+    en: "The oldest units of a fund are sold first, across all your goals. Sales for rebalancing and for the fee count too. Amounts use the Czech National Bank's rate of the trade day.",
+  },
+  costs: { cs: 'Kolik investování stálo', en: 'What investing cost' },
+  fee: { cs: 'Náš poplatek', en: 'Our fee' },
+  funds: { cs: 'Vlastní náklady fondů', en: "The funds' own costs" },
+  total: { cs: 'Celkem', en: 'In total' },
+  fundsInside: {
+    cs: 'Vlastní náklady fondů jsou už zahrnuté v jejich cenách. Nic dalšího vám nestrháváme.',
+    en: "The funds' own costs are already inside their prices. We take nothing else from you.",
+  },
+  running: {
+    cs: 'Rok ještě neskončil, takže se čísla budou měnit.',
+    en: 'The year has not ended, so the figures will still change.',
+  },
+  notAdvice: {
+    cs: 'Přehled platí pro české daňové rezidenty a není daňovou radou.',
+    en: 'This summary is for Czech tax residents and is not tax advice.',
+  },
+} satisfies Record<string, Text>
+
+const VERDICTS = {
+  none: {
+    cs: 'V tomto roce jsme pro vás nic neprodali, takže od nás není co danit.',
+    en: 'We sold nothing for you in this year, so there is nothing here to tax.',
+  },
+  within: {
+    cs: 'Prodeje u nás se vešly do limitu. Pokud ho nepřekročíte ani s prodeji jinde, jsou od daně osvobozené.',
+    en: 'Your sales with us are within the limit. Unless sales elsewhere take you over it, they are free of tax.',
+  },
+  noGain: {
+    cs: 'Prodeje překročily limit, ale nevznikl z nich žádný zisk ke zdanění. Prodeje kusů držených nejvýše 3 roky přesto mohou patřit do daňového přiznání.',
+    en: 'Your sales are over the limit, but they made no taxable gain. Sales of units held 3 years or less may still belong in your tax return.',
+  },
+  taxable: {
+    cs: 'Prodeje překročily limit. Zisk z kusů držených nejvýše 3 roky patří do daňového přiznání.',
+    en: 'Your sales are over the limit. The gain on units held 3 years or less belongs in your tax return.',
+  },
+} satisfies Record<string, Text>
+
+/** What the year's sales mean for the tax return. */
+export function taxVerdict(summary: YearlySummary, locale: Locale): string {
+  if (summary.lots.length === 0) return VERDICTS.none[locale]
+  if (summary.withinLimit) return VERDICTS.within[locale]
+  return VERDICTS[summary.taxableGainCzk === '0.00' ? 'noGain' : 'taxable'][
+    locale
+  ]
+}
+
+/** What the costs' percentages are taken of. */
+export const costBasis = (averageValue: string, locale: Locale): string =>
+  ({
+    cs: `Procenta počítáme z průměrné hodnoty vašich fondů, která byla ${averageValue}.`,
+    en: `Percentages are of your funds' average value, which was ${averageValue}.`,
+  })[locale]

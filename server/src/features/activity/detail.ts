@@ -1,0 +1,70 @@
+import type { TransactionDetail } from '@autoinvest/contract/activity'
+import type { Locale } from '@autoinvest/contract/text'
+import { sql } from 'kysely'
+
+import { type Context, today } from '../../context.ts'
+import { notFound } from '../../problem.ts'
+import { liveMarket } from '../market/live.ts'
+import { TOP } from './cursor.ts'
+import { explain } from './explain.ts'
+import {
+  presentMovement,
+  presentOrder,
+  presentTrade,
+  viewerAt,
+} from './present.ts'
+import { movementRows } from './rows.ts'
+import { scopeOf } from './scope.ts'
+
+/** A movement with its trades, or a single trade with its movement's reason. */
+export async function transactionDetail(
+  ctx: Context,
+  { userId, locale }: { userId: string; locale: Locale },
+  id: string
+): Promise<TransactionDetail> {
+  const single = await ctx.db
+    .selectFrom('orders')
+    .selectAll()
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .executeTakeFirst()
+  const movementId = single?.movementId ?? id
+  const [row] = await movementRows(
+    ctx.db,
+    sql`select id, ${TOP}::date as place from movements
+        where id = ${movementId} and user_id = ${userId}
+      union select id, ${TOP}::date from payments
+        where id = ${movementId} and user_id = ${userId}
+          and status in ('created', 'pending') and method in ('card', 'pay_later')`
+  )
+  if (!row) throw notFound()
+  const orders = await ctx.db
+    .selectFrom('orders')
+    .selectAll()
+    .where('movementId', '=', movementId)
+    .where('status', '<>', 'rejected')
+    .orderBy('side', 'desc')
+    .orderBy('amount', 'desc')
+    .orderBy('id')
+    .execute()
+  const scope = await scopeOf(ctx, userId, { goalId: row.goalId })
+  const viewer = viewerAt(ctx.clock.now(), today(ctx), scope)
+  const { reason } = row
+  return {
+    ...(single ? presentOrder(single, viewer) : presentMovement(row, viewer)),
+    explanation: explain(row, orders, await liveMarket(ctx), locale),
+    variableSymbol: scope.goals.get(row.goalId)!.variableSymbol,
+    fee:
+      reason.type === 'fee' && !single
+        ? {
+            month: reason.month,
+            averageValueCzk: reason.averageValue,
+            rate: reason.rate,
+            days: reason.days,
+          }
+        : null,
+    trades: (single ? [single] : orders).map(order =>
+      presentTrade(order, viewer)
+    ),
+  }
+}

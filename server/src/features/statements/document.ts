@@ -1,0 +1,156 @@
+import { SUM_NAMES } from '@autoinvest/contract/activity-words'
+import {
+  firstDayOf,
+  lastDayOf,
+  type Month,
+} from '@autoinvest/core/calendar/days'
+import { type Money, shareOf } from '@autoinvest/core/money/amounts'
+import { sumBy } from '@autoinvest/core/money/decimal'
+import type { Quotes } from '@autoinvest/core/portfolio/valuation'
+
+import type { Dealer } from '../../config.ts'
+import { figures, letter, table } from '../../files/pdf/blocks.ts'
+import { show as showIn } from '../../files/pdf/show.ts'
+import type { LiveMarket } from '../market/live.ts'
+import type { GoalMonth, StatementFacts } from './facts.ts'
+import {
+  type Draft,
+  fees,
+  holdings,
+  movements,
+  suitability,
+  trades,
+} from './sections.ts'
+import { WORDS } from './words.ts'
+
+/** What all statements of a month share. */
+export interface Issue {
+  month: Month
+  dealer: Dealer
+  market: LiveMarket
+  quotes: Quotes
+  madeAt: Date
+}
+
+type Sum = Record<keyof typeof SUM_NAMES, Money>
+
+function sumOf(goals: GoalMonth[]): Sum {
+  const total = (part: Exclude<keyof Sum, 'market'>): Money =>
+    sumBy(goals, goal => goal[part])
+  const sum = {
+    opening: total('opening'),
+    paidIn: total('paidIn'),
+    takenOut: total('takenOut'),
+    fee: total('fee'),
+    closing: total('closing'),
+  }
+  return {
+    ...sum,
+    market: sum.closing - sum.opening - sum.paidIn + sum.takenOut + sum.fee,
+  }
+}
+
+/** With their signs, so that the first five add up to the last. */
+function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
+  return [
+    [SUM_NAMES.opening[locale], show.money(sum.opening)],
+    [SUM_NAMES.paidIn[locale], show.signed(sum.paidIn)],
+    [SUM_NAMES.takenOut[locale], show.signed(-sum.takenOut)],
+    [SUM_NAMES.fee[locale], show.signed(-sum.fee)],
+    [SUM_NAMES.market[locale], show.signed(sum.market)],
+    [SUM_NAMES.closing[locale], show.money(sum.closing)],
+  ]
+}
+
+function summary(draft: Draft): void {
+  const { paper, facts, words, show } = draft
+  const sum = sumOf(facts.goals)
+  const gain = sum.closing - facts.netDeposits
+  paper.heading(words.month)
+  figures(paper, sumInWords(draft, sum))
+  paper.paragraph(
+    words.performance(
+      show.signed(sum.market - sum.fee),
+      show.signed(gain),
+      facts.netDeposits > 0n
+        ? show.percent(shareOf(gain, facts.netDeposits))
+        : null
+    )
+  )
+}
+
+function goalSection(draft: Draft, goal: GoalMonth): void {
+  const { paper, facts, words, show } = draft
+  const gain = show.signed(goal.closing - goal.netDeposits)
+  paper.heading(draft.goalName(goal.id), 'name')
+  paper.paragraph(
+    `${words.symbol} ${goal.variableSymbol} · ${words.sinceStart} ${gain}`,
+    'quiet'
+  )
+  if (facts.goals.length > 1) {
+    const parts = sumInWords(draft, sumOf([goal]))
+    table(
+      paper,
+      parts.map(([title], index) => ({
+        title,
+        width: index ? 85 : undefined,
+        right: index > 0,
+      })),
+      [{ cells: parts.map(([, value]) => value) }]
+    )
+  }
+  holdings(draft, goal)
+  suitability(draft, goal)
+}
+
+export function statementPdf(
+  { month, dealer, market, quotes, madeAt }: Issue,
+  facts: StatementFacts
+): Promise<Buffer> {
+  const { locale } = facts
+  const [words, show] = [WORDS[locale], showIn(locale)]
+  return letter(
+    {
+      language: locale,
+      title: words.title(show.month(month)),
+      dealer,
+      client: facts,
+      madeAt,
+      facts: [
+        [
+          words.period,
+          `${show.day(firstDayOf(month))} – ${show.day(lastDayOf(month))}`,
+        ],
+        [words.issued, show.day(market.day)],
+        [words.currency, words.crowns],
+      ],
+    },
+    paper => {
+      const names = new Map(
+        facts.goals.map(goal => [
+          goal.id,
+          paper.printable(goal.name) || goal.variableSymbol,
+        ])
+      )
+      const goalName = (goalId: string): string => names.get(goalId) ?? ''
+      const draft = {
+        paper,
+        facts,
+        locale,
+        words,
+        show,
+        market,
+        quotes,
+        goalName,
+      }
+      summary(draft)
+      paper.heading(words.goals)
+      for (const goal of facts.goals) goalSection(draft, goal)
+      paper.paragraph(words.retake, 'quiet')
+      movements(draft)
+      trades(draft)
+      fees(draft)
+      paper.paragraph(words.warning, 'quiet')
+    }
+  )
+}

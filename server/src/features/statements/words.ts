@@ -1,0 +1,106 @@
+import type { Locale } from '@autoinvest/contract/text'
+
+const en = {
+  title: (month: string) => `Statement for ${month}`,
+  period: 'Period',
+  issued: 'Issued on',
+  currency: 'Currency',
+  crowns: 'Czech crowns',
+  month: 'Your month',
+  performance: (month: string, ever: string, share: string | null) =>
+    `After the fee, your money changed by ${month} this month. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
+  goals: 'Your goals',
+  symbol: 'Variable symbol',
+  fund: 'Fund',
+  units: 'Units',
+  price: 'Unit price',
+  rate: (rate: string) => `rate ${rate}`,
+  share: 'Share',
+  value: 'Value',
+  ownCosts: (share: string) => `own costs ${share} a year`,
+  pricedOn: (day: string) => `priced on ${day}`,
+  cash: 'Cash',
+  total: 'In total',
+  sinceStart: 'Result since the start',
+  suits: 'Why this mix still suits you.',
+  level: (level: number, score: number) =>
+    level === score
+      ? `Your answers put you at risk level ${score} of 5, and this goal is at the same level.`
+      : `Your answers put you at risk level ${score} of 5, and this goal is at level ${level}, within the one step that we allow either way.`,
+  until: (day: string) => `You want the money by ${day}.`,
+  noDate: 'It has no date, so it can wait out a fall.',
+  landing: 'The soft landing moves money into plain crowns as that day nears.',
+  retake:
+    'If your income, plans or attitude to risk have changed, please take the questionnaire again. Goals are described as they stood on the day of issue.',
+  movements: 'Movements',
+  date: 'Date',
+  what: 'What happened',
+  goal: 'Goal',
+  amount: 'Amount',
+  forMonth: (month: string) => `for ${month}`,
+  moved: (amount: string) => `${amount} moved within the goal`,
+  splitUnits: (before: string, after: string) =>
+    `${before} units became ${after}`,
+  trades: 'Trades',
+  fee: 'The fee',
+  working: 'Average value × rate × days',
+  feeNote:
+    "This is our only fee; trades cost you nothing. Fractions of a haléř carry over to the next month. The funds' own costs are already inside their prices.",
+  noFee: 'No fee was charged in this month.',
+  warning:
+    "Trades are made at the day's closing price and the Czech National Bank's rate. Investments can fall as well as rise, and past results do not promise future ones.",
+}
+
+export type Words = typeof en
+
+const cs: Words = {
+  title: month => `Výpis za ${month}`,
+  period: 'Období',
+  issued: 'Vystaveno',
+  currency: 'Měna',
+  crowns: 'české koruny',
+  month: 'Váš měsíc',
+  performance: (month, ever, share) =>
+    `Po poplatku se vaše peníze tento měsíc změnily o ${month}. Výsledek od začátku je ${ever}${share ? `, tedy ${share} z toho, co jste vložili a nevybrali` : ''}.`,
+  goals: 'Vaše cíle',
+  symbol: 'Variabilní symbol',
+  fund: 'Fond',
+  units: 'Kusy',
+  price: 'Cena za kus',
+  rate: rate => `kurz ${rate}`,
+  share: 'Podíl',
+  value: 'Hodnota',
+  ownCosts: share => `vlastní náklady ${share} ročně`,
+  pricedOn: day => `cena z ${day}`,
+  cash: 'Hotovost',
+  total: 'Celkem',
+  sinceStart: 'Výsledek od začátku',
+  suits: 'Proč vám toto složení stále vyhovuje.',
+  level: (level, score) =>
+    level === score
+      ? `Podle vašich odpovědí vám odpovídá úroveň rizika ${score} z 5 a tento cíl má právě ji.`
+      : `Podle vašich odpovědí vám odpovídá úroveň rizika ${score} z 5. Tento cíl má úroveň ${level}, tedy v povoleném rozmezí jednoho stupně.`,
+  until: day => `Peníze chcete mít k ${day}.`,
+  noDate: 'Cíl nemá termín, takže může případný pokles přečkat.',
+  landing: 'S blížícím se termínem přesouvá měkké přistání peníze do korun.',
+  retake:
+    'Pokud se změnily vaše příjmy, plány nebo vztah k riziku, vyplňte prosím dotazník znovu. Cíle popisujeme podle stavu v den vystavení.',
+  movements: 'Pohyby',
+  date: 'Datum',
+  what: 'Co se stalo',
+  goal: 'Cíl',
+  amount: 'Částka',
+  forMonth: month => `za ${month}`,
+  moved: amount => `${amount} přesunuto uvnitř cíle`,
+  splitUnits: (before, after) => `počet kusů z ${before} na ${after}`,
+  trades: 'Obchody',
+  fee: 'Poplatek',
+  working: 'Průměrná hodnota × sazba × dny',
+  feeNote:
+    'Toto je náš jediný poplatek; za obchody nic neplatíte. Zlomky haléře přenášíme do dalšího měsíce. Vlastní náklady fondů jsou už zahrnuté v jejich cenách.',
+  noFee: 'V tomto měsíci jsme žádný poplatek nestrhli.',
+  warning:
+    'Obchodujeme za závěrečnou cenu dne a kurz ČNB. Hodnota investic může růst i klesat a minulé výsledky nezaručují budoucí.',
+}
+
+export const WORDS: Record<Locale, Words> = { cs, en }

@@ -1,0 +1,86 @@
+import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
+import {
+  type Money,
+  moneyText,
+  shareOf,
+  shareText,
+  unitsText,
+} from '@autoinvest/core/money/amounts'
+import { costsOfYear } from '@autoinvest/core/tax/costs'
+import { lotsFrom, passesTimeTest } from '@autoinvest/core/tax/lots'
+import {
+  type Outcome,
+  outcomeOf,
+  PROCEEDS_LIMIT,
+  soldIn,
+  taxYear,
+} from '@autoinvest/core/tax/year'
+
+import { type Context, today } from '../../context.ts'
+import { notFound } from '../../problem.ts'
+import { liveMarket } from '../market/live.ts'
+import { thawQuotes } from '../market/run-market.ts'
+import { loadTaxEntries } from './lots.ts'
+
+const present = ({ proceeds, cost, gain }: Outcome): SaleOutcome => ({
+  proceedsCzk: moneyText(proceeds),
+  costCzk: moneyText(cost),
+  gainCzk: moneyText(gain),
+})
+
+export async function yearlySummary(
+  ctx: Context,
+  userId: string,
+  year: number
+): Promise<YearlySummary> {
+  const thisYear = Number(today(ctx).slice(0, 4))
+  if (year > thisYear) throw notFound()
+  const { funds } = await liveMarket(ctx)
+  const entries = await loadTaxEntries(ctx.db, userId, year)
+  const runs = await ctx.db
+    .selectFrom('runDays')
+    .select(['date', 'market'])
+    .where('date', '>=', `${year}-01-01`)
+    .where('date', '<=', `${year}-12-31`)
+    .orderBy('date')
+    .execute()
+  const sold = soldIn(lotsFrom(entries).sold, year)
+  const tax = taxYear(sold)
+  const costs = costsOfYear(
+    year,
+    entries,
+    runs.map(({ date, market }) => ({ date, quotes: thawQuotes(market) })),
+    isin => funds.get(isin)!.ter
+  )
+  const cost = (amount: Money): YearlySummary['costs']['total'] => ({
+    amountCzk: moneyText(amount),
+    share: shareText(shareOf(amount, costs.averageValue)),
+  })
+  return {
+    year,
+    running: year === thisYear,
+    limitCzk: moneyText(PROCEEDS_LIMIT),
+    withinLimit: tax.withinLimit,
+    all: present(tax.all),
+    exempt: present(tax.exempt),
+    recent: present(tax.recent),
+    taxableGainCzk: moneyText(tax.taxableGain),
+    lots: sold.map(lot => ({
+      isin: lot.isin,
+      fundName: funds.get(lot.isin)!.name,
+      boughtOn: lot.boughtOn,
+      soldOn: lot.soldOn,
+      units: unitsText(lot.units),
+      exempt: passesTimeTest(lot),
+      ...present(outcomeOf([lot])),
+    })),
+    costs: {
+      fee: cost(costs.fee),
+      funds: cost(costs.funds),
+      total: cost(costs.fee + costs.funds),
+      averageValueCzk: moneyText(costs.averageValue),
+      days: costs.days,
+    },
+    fileUrl: `/api/yearly-summaries/${year}/file`,
+  }
+}
