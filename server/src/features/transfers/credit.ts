@@ -28,7 +28,7 @@ interface Payment {
   amount: Money
 }
 
-const GOALS_AT_ONCE = 2000
+const CREDITS_AT_ONCE = 2000
 
 /** What keeps this amount out of any goal, even by staff's hand. */
 export function amountFault({
@@ -178,15 +178,20 @@ export async function creditBySymbol(
     .execute()
 
   for (const credit of credits) credit.reason = 'unknown_symbol'
-  const payable: [string, Credit[]][] = []
+  const batches: Map<string, Credit[]>[] = []
+  let room = 0
   for (const { id, variableSymbol, kycStatus } of goals) {
     const own = bySymbol.get(variableSymbol)!
     const approved = kycStatus === 'approved'
     for (const credit of own)
       credit.reason = approved ? null : 'kyc_not_approved'
-    if (approved) payable.push([id, own])
+    if (!approved) continue
+    if (room <= 0) {
+      batches.push(new Map())
+      room = CREDITS_AT_ONCE
+    }
+    batches.at(-1)!.set(id, own)
+    room -= own.length
   }
-  for (let from = 0; from < payable.length; from += GOALS_AT_ONCE) {
-    await creditGoals(ctx, new Map(payable.slice(from, from + GOALS_AT_ONCE)))
-  }
+  for (const batch of batches) await creditGoals(ctx, batch)
 }
