@@ -1,0 +1,54 @@
+/**
+ * Bundles the command line into server/dist, because Node does not run
+ * TypeScript from inside node_modules.
+ */
+import { rmSync, writeFileSync } from 'node:fs'
+import { join } from 'node:path'
+
+import { build } from 'esbuild'
+
+import manifest from '../package.json' with { type: 'json' }
+import server from '../server/package.json' with { type: 'json' }
+
+const root = join(import.meta.dirname, '..')
+const dist = join(root, 'server/dist')
+
+// The package installs only these, which bring native code or data files.
+const external = Object.entries(manifest.dependencies).map(
+  ([name, version]) => {
+    if (
+      server.dependencies[name as keyof typeof server.dependencies] !== version
+    )
+      throw new Error(`The two package.json files differ on ${name}.`)
+    return name
+  }
+)
+
+rmSync(dist, { recursive: true, force: true })
+await build({
+  entryPoints: [join(root, 'server/src/cli/main.ts')],
+  // As deep as the source, so that both find app/dist by the same path.
+  outdir: join(dist, 'cli'),
+  bundle: true,
+  splitting: true,
+  format: 'esm',
+  platform: 'node',
+  target: 'node24',
+  external,
+  banner: {
+    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+  },
+  logLevel: 'warning',
+})
+
+writeFileSync(
+  join(root, manifest.bin),
+  `#!/usr/bin/env node
+if (parseInt(process.versions.node) >= 24) await import('./cli/main.js')
+else {
+  console.error(\`autoinvest: Node 24 is needed, and this is \${process.version}.\`)
+  process.exitCode = 1
+}
+`,
+  { mode: 0o755 }
+)
