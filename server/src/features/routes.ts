@@ -4,6 +4,10 @@ import { activityRoutes } from './activity/routes.ts'
 import { algorithmRoutes } from './algorithm/routes.ts'
 import { readAccessToken } from './auth/access-tokens.ts'
 import { authRoutes } from './auth/routes.ts'
+import { feeRoutes } from './fees/routes.ts'
+import { identityRoutes } from './identity/routes.ts'
+import { staffClientRoutes } from './identity/staff-routes.ts'
+import { noticeRoutes } from './notices/routes.ts'
 import { profileRoutes } from './profile/routes.ts'
 import { dashboardRoutes } from './dashboard/routes.ts'
 import { goalRoutes } from './goals/routes.ts'
@@ -26,6 +30,10 @@ export const ROUTES: Routes[] = [
   algorithmRoutes,
   authRoutes,
   profileRoutes,
+  identityRoutes,
+  staffClientRoutes,
+  noticeRoutes,
+  feeRoutes,
   dashboardRoutes,
   goalRoutes,
   latePaymentRoutes,

@@ -1,5 +1,7 @@
+import { clearExpired } from './clear-expired.ts'
 import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
+import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
 
-export const JOBS: Job[] = [dailyRun, paymentsJob]
+export const JOBS: Job[] = [dailyRun, paymentsJob, mailJob, clearExpired]

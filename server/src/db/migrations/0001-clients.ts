@@ -26,6 +26,10 @@ export const clients: string[] = [
      reviewed_at timestamptz,
      rejection text
    )`,
+  `create function plain_name(name text) returns text language sql immutable
+     return lower(translate(regexp_replace(normalize(name, nfd), '[\\u0300-\\u036f]', '', 'g'), '-''’.đĐłŁ', '    ddll'))`,
+  `create index clients_by_name on kyc_profiles using gin (to_tsvector('simple', plain_name(full_name)))`,
+  `create index clients_by_email on users (email text_pattern_ops)`,
   `create index identities_waiting on kyc_profiles (submitted_at, user_id) where reviewed_at is null`,
   `create table iban_changes (
      id uuid primary key,
@@ -101,6 +105,7 @@ export const clients: string[] = [
      created_at timestamptz not null,
      primary key (user_id, key)
    )`,
+  `create index idempotency_keys_by_age on idempotency_keys (created_at)`,
   `create table notices (
      id uuid primary key,
      user_id uuid not null,

@@ -9,6 +9,7 @@ type Shown =
   | 'name'
   | 'type'
   | 'status'
+  | 'variableSymbol'
   | 'riskLevel'
   | 'targetAmount'
   | 'targetDate'
@@ -35,6 +36,7 @@ export async function standingGoals(
       'name',
       'type',
       'status',
+      'variableSymbol',
       'riskLevel',
       'targetAmount',
       'targetDate',

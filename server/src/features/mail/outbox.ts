@@ -14,6 +14,10 @@ export interface Mail extends Letter {
   to: string
 }
 
+export function hurryMail(ctx: Context): void {
+  if (ctx.config.mail) ctx.wake(MAIL_JOB)
+}
+
 /** Call it in the transaction of what it tells about; a job sends it. */
 export async function queueMail(ctx: Context, mails: Mail[]): Promise<void> {
   const { keys, dealer } = ctx.config
@@ -31,7 +35,7 @@ export async function queueMail(ctx: Context, mails: Mail[]): Promise<void> {
     },
     mails
   )
-  if (queued > 0 && ctx.config.mail) ctx.wake(MAIL_JOB)
+  if (queued > 0) hurryMail(ctx)
 }
 
 export function readMail(

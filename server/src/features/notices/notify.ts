@@ -4,6 +4,7 @@ import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
 import { insertMany } from '../../db/bulk.ts'
+import { hurryMail } from '../mail/outbox.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
 export type NoticeFacts =
@@ -16,6 +17,11 @@ export type NoticeFacts =
   | { kind: 'plan_paused'; goalId: string }
   | { kind: 'statement_ready'; month: Month }
   | { kind: 'fall'; month: Month; percent: string }
+  | { kind: 'identity_approved' }
+  | { kind: 'identity_rejected' | 'iban_rejected'; reason: string }
+  | { kind: 'iban_requested' | 'iban_approved'; maskedIban: string }
+
+export type NoticeKind = NoticeFacts['kind']
 
 /** `key` names its occasion, such as a payment's id: no occasion is told twice. */
 export type Notice = NoticeFacts & { userId: string; key: string }
@@ -23,7 +29,7 @@ export type Notice = NoticeFacts & { userId: string; key: string }
 /** Call it in the transaction of what it tells about. */
 export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
   const now = ctx.clock.now().toISOString()
-  await insertMany(
+  const added = await insertMany(
     ctx.db,
     'notices',
     {
@@ -40,4 +46,5 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
     notices,
     sql`on conflict do nothing`
   )
+  if (added > 0) hurryMail(ctx)
 }

@@ -3,6 +3,11 @@ import type { QueueSizes } from '@autoinvest/contract/staff'
 import type { Context } from '../../context.ts'
 import { heldPricesWaiting } from '../market/held-prices.ts'
 import { unfitModelsWaiting } from '../market/model-slots.ts'
+import {
+  sizeOfReviews,
+  waitingIbanChanges,
+  waitingIdentities,
+} from '../identity/queues.ts'
 import { latePaymentsWaiting } from '../payments/late.ts'
 import { withdrawalQueueSize } from '../payouts/queue.ts'
 import { transferQueueSize } from '../transfers/queue.ts'
@@ -17,6 +22,8 @@ export interface QueueSize {
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
   heldPrices: heldPricesWaiting,
   models: unfitModelsWaiting,
+  identities: sizeOfReviews(waitingIdentities),
+  ibanChanges: sizeOfReviews(waitingIbanChanges),
   latePayments: latePaymentsWaiting,
   transfers: transferQueueSize,
   withdrawals: withdrawalQueueSize,

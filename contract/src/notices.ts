@@ -1,0 +1,44 @@
+import * as z from 'zod'
+
+import { id, instant, page } from './common.ts'
+
+/** What a client can switch off. The law requires the notice of a 10 % fall. */
+export const NOTICE_TOPICS = [
+  'deposits',
+  'failedPayments',
+  'withdrawals',
+  'statements',
+  'identity',
+] as const
+export type NoticeTopic = (typeof NOTICE_TOPICS)[number]
+
+export const NOTICE_CHANNELS = ['email', 'phone'] as const
+
+/** They govern e-mail and phone notifications; the list in the app keeps all. */
+export const noticePreferences = z.record(
+  z.enum([...NOTICE_CHANNELS, ...NOTICE_TOPICS]),
+  z.boolean()
+)
+export type NoticePreferences = z.infer<typeof noticePreferences>
+
+export const noticePreferencesChange = z.partialRecord(
+  noticePreferences.keyType,
+  z.boolean()
+)
+
+export const notice = z.object({
+  id: z.string(),
+  kind: z.string(),
+  title: z.string(),
+  text: z.string(),
+  goalId: z.string().nullable(),
+  createdAt: instant,
+  read: z.boolean(),
+  /** The client wants it as a notification on the phone. */
+  announce: z.boolean(),
+})
+export type ClientNotice = z.infer<typeof notice>
+
+export const noticePage = page(notice)
+
+export const noticesRead = z.object({ throughId: id })

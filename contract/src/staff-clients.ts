@@ -1,0 +1,97 @@
+import * as z from 'zod'
+
+import { instant, money, page } from './common.ts'
+import { KYC_STATUSES } from './profile.ts'
+import { says } from './text.ts'
+
+export const foundClient = z.object({
+  id: z.string(),
+  email: z.string(),
+  fullName: z.string().nullable(),
+  kycStatus: z.enum(KYC_STATUSES),
+})
+export type FoundClient = z.infer<typeof foundClient>
+
+export const MIN_SEARCH_LENGTH = 2
+
+export const clientSearch = z.object({
+  q: z
+    .string()
+    .trim()
+    .min(
+      MIN_SEARCH_LENGTH,
+      says({
+        cs: 'Zadejte aspoň dva znaky.',
+        en: 'Enter at least two characters.',
+      })
+    )
+    .max(254),
+})
+
+/** `more` asks for a narrower search. */
+export const foundClients = z.object({
+  items: z.array(foundClient),
+  more: z.boolean(),
+})
+export type FoundClients = z.infer<typeof foundClients>
+
+/** `id` is what its approve and reject routes take. */
+export const waitingReview = z.object({
+  id: z.string(),
+  userId: z.string(),
+  email: z.string(),
+  fullName: z.string(),
+  submittedAt: instant,
+})
+export type WaitingReview = z.infer<typeof waitingReview>
+
+export const waitingReviews = page(waitingReview)
+
+export const clientFile = z.object({
+  id: z.string(),
+  email: z.string(),
+  phone: z.string(),
+  kycStatus: z.enum(KYC_STATUSES),
+  riskScore: z.int().nullable(),
+  createdAt: instant,
+  identity: z
+    .object({
+      fullName: z.string(),
+      birthNumber: z.string(),
+      /** Null where the number leaves the century in doubt. */
+      birthDate: z.string().nullable(),
+      address: z.string(),
+      idDocNumber: z.string(),
+      iban: z.string(),
+      submittedAt: instant,
+      rejection: z.string().nullable(),
+    })
+    .nullable(),
+  /** The account that waits for a check. */
+  newIban: z.string().nullable(),
+  goals: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      variableSymbol: z.string(),
+      status: z.string(),
+      valueCzk: money,
+    })
+  ),
+})
+export type ClientFile = z.infer<typeof clientFile>
+
+export const approval = z.object({
+  /** Of the details that were looked at, so that newer ones are not decided unseen. */
+  submittedAt: z.iso.datetime().optional(),
+})
+
+const NO_REASON = says({
+  cs: 'Napište důvod, nejvýše 300 znaků. Klient ho uvidí.',
+  en: 'Give a reason of at most 300 characters. The client will see it.',
+})
+
+export const rejection = approval.extend({
+  reason: z.string(NO_REASON).trim().min(1, NO_REASON).max(300, NO_REASON),
+})
+export type Rejection = z.infer<typeof rejection>

@@ -1,0 +1,43 @@
+import {
+  NOTICE_CHANNELS,
+  NOTICE_TOPICS,
+  type NoticePreferences,
+  type NoticeTopic,
+} from '@autoinvest/contract/notices'
+
+import type { NoticeKind } from './notify.ts'
+
+/** Null is always mailed: the law demands it, or the client's safety does. */
+const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
+  deposit_received: 'deposits',
+  payment_failed: 'failedPayments',
+  plan_paused: 'failedPayments',
+  withdrawal_paid: 'withdrawals',
+  withdrawal_rejected: 'withdrawals',
+  statement_ready: 'statements',
+  identity_approved: 'identity',
+  identity_rejected: 'identity',
+  iban_requested: null,
+  iban_approved: null,
+  iban_rejected: null,
+  fall: null,
+}
+
+const ALL_ON = Object.fromEntries(
+  [...NOTICE_CHANNELS, ...NOTICE_TOPICS].map(name => [name, true])
+) as NoticePreferences
+
+export const withDefaults = (
+  chosen: Partial<NoticePreferences>
+): NoticePreferences => ({ ...ALL_ON, ...chosen })
+
+export function wants(
+  chosen: Partial<NoticePreferences>,
+  kind: NoticeKind,
+  channel: (typeof NOTICE_CHANNELS)[number]
+): boolean {
+  const preferences = withDefaults(chosen)
+  const topic = TOPIC_OF[kind]
+  if (topic === null) return channel === 'email' || preferences.phone
+  return preferences[topic] && preferences[channel]
+}
