@@ -59,4 +59,7 @@ export const Card = styled.View`
   background-color: ${({ theme }) => theme.colors.card};
 `
 
-export { Divider } from 'react-native-paper'
+export const Divider = styled.View`
+  height: 1px;
+  background-color: ${({ theme }) => theme.colors.divider};
+`

@@ -8,10 +8,9 @@ import {
 import { useColorScheme } from 'react-native'
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
   type MD3Theme,
   PaperProvider,
+  useTheme as usePaperTheme,
 } from 'react-native-paper'
 import { ThemeProvider } from 'styled-components/native'
 
@@ -31,10 +30,10 @@ const paperSettings = {
     isIconName(name) ? <Icon name={name} size={size} /> : null,
 }
 
-function paperTheme({ scheme, colors }: Theme): MD3Theme {
-  const base = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme
+function paperTheme(base: MD3Theme, { scheme, colors }: Theme): MD3Theme {
   return {
     ...base,
+    dark: scheme === 'dark',
     fonts,
     colors: {
       ...base.colors,
@@ -45,6 +44,8 @@ function paperTheme({ scheme, colors }: Theme): MD3Theme {
       surfaceVariant: colors.card,
       onSurface: colors.text,
       onSurfaceVariant: colors.secondary,
+      surfaceDisabled: colors.chip,
+      onSurfaceDisabled: colors.hint,
       outline: colors.outline,
       outlineVariant: colors.divider,
       error: colors.loss,
@@ -58,7 +59,9 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
   const choice = useAppSelector(state => state.preferences.theme)
   const device = useColorScheme() === 'dark' ? 'dark' : 'light'
   const theme = themes[choice === 'device' ? device : choice]
-  const paper = useMemo(() => paperTheme(theme), [theme])
+  // Importing Paper's own themes by name would bundle the whole library.
+  const base = usePaperTheme()
+  const paper = useMemo(() => paperTheme(base, theme), [base, theme])
   const { language } = useFormat()
 
   useEffect(() => dressHost(theme, language), [theme, language])
