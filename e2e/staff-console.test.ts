@@ -1,0 +1,81 @@
+import { readFile } from 'node:fs/promises'
+
+import { expect, it } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { cutOff, settled } from './support/checks.ts'
+
+const app = useApp('--now', '2027-01-04T08:00:00Z')
+
+async function enter(path: string, width = 1280) {
+  const page = await app.open(path, { width })
+  await page.getByRole('button', { name: 'Enter without a password' }).click()
+  await page.getByText('Staff console').waitFor({ state: 'hidden' })
+  await settled(page)
+  return page
+}
+
+it('refuses a wrong sign-in, and keeps a right one until signing out', async () => {
+  const page = await app.open('/admin/audit', { width: 1280 })
+  await page.getByLabel('Work e-mail').fill('nobody@example.com')
+  await page.getByLabel('Password', { exact: true }).fill('guess')
+  await page.getByLabel('Code from').fill('123456')
+  await page.keyboard.press('Enter')
+  await page.getByText('Each code works only once').waitFor()
+  expect(await app.violations(page)).toEqual([])
+
+  await page.getByRole('button', { name: 'Enter without a password' }).click()
+  await page.getByText('staff.sign_in').first().waitFor()
+  await page.reload()
+  await page.getByRole('button', { name: 'Sign out' }).click()
+  await page.getByText('Staff console').waitFor()
+  await page.reload()
+  await page.getByText('Staff console').waitFor()
+})
+
+it("downloads the day's orders, and halts trading for a reason", async () => {
+  await (await app.sandbox.newClient()).newGoal(10_000)
+  const page = await enter('/admin')
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Download CSV' }).click(),
+  ])
+  expect(await readFile(await download.path(), 'utf8')).toMatch(
+    /^tradeOn,status,isin,.*\n2027-01-04,queued,/
+  )
+  expect(await app.violations(page)).toEqual([])
+
+  await page.getByRole('button', { name: 'Halt' }).click()
+  await page.getByRole('dialog').getByRole('button', { name: 'Halt' }).click()
+  await page.getByText('Give a reason.').waitFor()
+  await page.getByLabel('Reason').fill('A price looks wrong')
+  await page.keyboard.press('Enter')
+  await page.getByRole('button', { name: 'Resume' }).waitFor()
+  await page.getByRole('link', { name: 'Audit trail' }).click()
+  await page.getByText('reason: A price looks wrong').waitFor()
+})
+
+it('schedules a fee and saves the threshold on a narrow window', async () => {
+  const page = await enter('/admin', 390)
+  await page.getByRole('button', { name: 'Menu' }).click()
+  await page.getByRole('button', { name: 'Settings' }).click()
+  await page.getByLabel('New yearly rate').fill('0,79 %')
+  await page.getByLabel('Starts on').fill('2027-03-01')
+  const schedule = { name: 'Schedule the change' }
+  await page.getByRole('button', schedule).click()
+  await page.getByRole('dialog').getByRole('button', schedule).click()
+  await page.getByRole('button', { name: 'Call off' }).waitFor()
+  await page.getByText('0.79% a year', { exact: true }).waitFor()
+
+  const drift = page.getByLabel('Largest drift allowed')
+  await drift.fill('50')
+  await page.keyboard.press('Enter')
+  await page.getByText('Enter a value from 1 % to 25 %.').waitFor()
+  await drift.fill('4,5')
+  await page.keyboard.press('Enter')
+  await page.getByText('Saved.').waitFor()
+  await page.reload()
+  expect(await drift.inputValue()).toBe('4.5')
+  expect(await cutOff(page)).toEqual([])
+  expect(await app.violations(page)).toEqual([])
+})
