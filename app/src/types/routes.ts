@@ -13,8 +13,11 @@ export type AccountParams = {
 
 export type GoalParams = {
   Questionnaire: undefined
-  GoalFlow: { goalId?: string } | undefined
-  GoalDetail: { goalId: string }
+  /** With a goal it edits, starting from a suggested date or target if given. */
+  GoalFlow:
+    { goalId?: string; targetDate?: string; targetAmount?: string } | undefined
+  /** The amounts are those that she planned when she made the goal. */
+  GoalDetail: { goalId: string; initial?: string; monthly?: string }
 }
 
 export type AlgorithmParams = Record<never, never>

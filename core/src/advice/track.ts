@@ -12,7 +12,7 @@ export const TRACKS = [
 export type Track = (typeof TRACKS)[number]
 
 /** Below the fixes' aim, so that an ordinary wobble does not undo a fix. */
-const ON_TRACK = 0.65
+export const ON_TRACK = 0.65
 const OFF_TRACK = 0.35
 
 /** How a goal stands, from its value and plans. Null with nothing to aim at. */

@@ -6,6 +6,7 @@ import type { DashboardGoal } from '@autoinvest/contract/dashboard'
 import { Button } from '@/components/common/button'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { GoalCard } from '@/components/goals/goal-card'
 import { useGo } from '@/hooks/use-go'
 
 interface Props {
@@ -19,7 +20,7 @@ export function GoalList({ goals, offline }: Props): ReactElement {
   const cards = (status: DashboardGoal['status']): ReactElement[] =>
     goals
       .filter(goal => goal.status === status)
-      .map(goal => <Text key={goal.id}>{goal.name}</Text>)
+      .map(goal => <GoalCard key={goal.id} goal={goal} />)
   const open = cards('active')
   const closed = cards('closed')
 

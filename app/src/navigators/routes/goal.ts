@@ -1,3 +1,16 @@
 import type { RouteList } from '@/types/routes'
 
-export const goalRoutes: RouteList = {}
+export const goalRoutes: RouteList = {
+  Questionnaire: {
+    path: 'questionnaire',
+    load: () => import('@/screens/goals/questionnaire'),
+  },
+  GoalFlow: {
+    path: 'goals/plan',
+    load: () => import('@/screens/goals/goal-flow'),
+  },
+  GoalDetail: {
+    path: 'goals/:goalId',
+    load: () => import('@/screens/goals/goal-detail'),
+  },
+}

@@ -2,6 +2,7 @@ import activity from './activity.json'
 import algorithm from './algorithm.json'
 import auth from './auth.json'
 import common from './common.json'
+import funds from './funds.json'
 import goals from './goals.json'
 import home from './home.json'
 import money from './money.json'
@@ -15,6 +16,7 @@ export const texts = {
   auth,
   settings,
   goals,
+  funds,
   questionnaire,
   algorithm,
   money,

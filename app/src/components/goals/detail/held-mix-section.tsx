@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { readWeights } from '@autoinvest/contract/goal-advice'
+import type { GoalDetail } from '@autoinvest/contract/goals'
+import { partsOfHundred } from '@autoinvest/core/advice/mix'
+import { parseMoney } from '@autoinvest/core/money/amounts'
+
+import { Section } from '@/components/common/section'
+
+import { type MixLine, MixView } from '../mix-view'
+
+/** The real mix against the target. */
+export function HeldMixSection({ goal }: { goal: GoalDetail }): ReactElement {
+  const { t } = useTranslation('goals')
+  const waiting = goal.target.map(line => ({
+    ...line,
+    valueCzk: '0',
+    targetWeight: line.weight,
+  }))
+  const funds = (goal.holdings.length > 0 ? goal.holdings : waiting).map(
+    (holding): MixLine => ({
+      isin: holding.isin,
+      kind: holding.assetClass,
+      amount: parseMoney(holding.valueCzk),
+      planned: Number(holding.targetWeight),
+    })
+  )
+  const cash: MixLine = {
+    isin: null,
+    kind: 'cash',
+    amount: parseMoney(goal.cashCzk),
+    planned: partsOfHundred(readWeights(goal.target)).cash / 100,
+  }
+  return (
+    <Section title={t('mix.heldTitle')}>
+      <MixView lines={[...funds, cash]} />
+    </Section>
+  )
+}

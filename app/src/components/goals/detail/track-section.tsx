@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { GoalDetail } from '@autoinvest/contract/goals'
+import { fixesOf, type Plan } from '@autoinvest/core/advice/plan'
+
+import { Banner } from '@/components/common/banner'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useGo } from '@/hooks/use-go'
+import { useGoalWords } from '@/hooks/use-goal-words'
+import { useOnline } from '@/hooks/use-online'
+import { wishOf } from '@/lib/utils/goal-draft'
+
+import { EstimateNote } from '../estimate-note'
+import { FixList } from '../fix-list'
+import { GoalProgress } from '../goal-progress'
+import { OutlookView } from '../outlook-view'
+import { TrackPill } from '../track-pill'
+
+const SMALLEST_PLAN = 100
+
+/** Whether the goal is on track, from its real value and plans. */
+export function TrackSection({
+  goal,
+  plan,
+}: {
+  goal: GoalDetail
+  plan: Plan
+}): ReactElement {
+  const { t } = useTranslation('goals')
+  const go = useGo()
+  const words = useGoalWords()
+  const online = useOnline()
+  const { terms } = useAdvice()
+  const { id: goalId, track, targetAmount, targetDate } = goal
+  const wish = wishOf(goal)
+  const hasPassed = targetDate !== null && targetDate <= terms.today
+  const isBehind = track === 'uncertain' || track === 'offTrack'
+  const fixes = isBehind && fixesOf(wish, plan, terms.today)
+
+  return (
+    <Section
+      title={t(targetAmount ? 'detail.outlookTitle' : 'detail.futureTitle')}
+      action={<TrackPill goal={goal} />}
+    >
+      {targetAmount && (
+        <GoalProgress valueCzk={goal.valueCzk} targetAmount={targetAmount} />
+      )}
+      {track === 'reached' && (
+        <Banner tone="success" message={t('detail.reached')} />
+      )}
+      {hasPassed ? (
+        <Banner icon="calendar" message={t('detail.datePassed')} />
+      ) : (
+        <>
+          <OutlookView
+            plan={plan}
+            target={track === 'reached' ? null : wish.targetAmount}
+            today={terms.today}
+            fromValue
+          />
+          <Text>
+            {wish.monthly > 0
+              ? t('detail.withPlan', { amount: words.crowns(wish.monthly) })
+              : t('detail.withoutPlan')}
+          </Text>
+        </>
+      )}
+      {fixes && (
+        <FixList
+          fixes={{
+            ...fixes,
+            monthly:
+              fixes.monthly &&
+              Math.max(SMALLEST_PLAN, fixes.monthly - wish.monthly),
+          }}
+          isExtra={wish.monthly > 0}
+          disabled={!online}
+          onMonthly={amount =>
+            go.to('Recurring', { goalId, amount: `${amount}` })
+          }
+          onDate={date => go.to('GoalFlow', { goalId, targetDate: date })}
+          onTarget={amount =>
+            go.to('GoalFlow', { goalId, targetAmount: `${amount}` })
+          }
+        />
+      )}
+      {wish.initial > 0 && (
+        <Text>
+          {t('detail.badYear', {
+            amount: words.about(wish.initial * plan.badYearShare),
+          })}
+        </Text>
+      )}
+      <EstimateNote terms={terms} />
+    </Section>
+  )
+}

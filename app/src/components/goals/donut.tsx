@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react'
+import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
+import styled, { useTheme } from 'styled-components/native'
+
+import { Column } from '@/components/common/layout'
+import { Text } from '@/components/common/text'
+
+export interface Slice {
+  key: string
+  label: string
+  hint?: string
+  color: string
+  /** From 0 to 1. */
+  share: number
+  /** The amount, as it is shown. */
+  figure: string
+  /** What the figure is part of. */
+  caption: string
+  /** The share that the slice should have, where that may differ. */
+  planned?: number
+}
+
+interface Props {
+  slices: Slice[]
+  chosen: Slice
+  onChoose: (slice: Slice) => void
+}
+
+const RADIUS = 110
+const LIFT = 6
+const HOLE = 84
+
+/** Its rows say the same in text, so screen readers skip it. */
+export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
+  const { colors } = useTheme()
+  const drawn = slices.filter(slice => slice.share > 0)
+  return (
+    <Frame aria-hidden testID="donut">
+      <PieChart
+        donut
+        data={drawn.map(({ share, color }) => ({ value: share, color }))}
+        radius={RADIUS}
+        innerRadius={HOLE}
+        extraRadius={LIFT}
+        innerCircleColor={colors.section}
+        strokeColor={colors.section}
+        strokeWidth={3}
+        sectionAutoFocus
+        focusedPieIndex={drawn.indexOf(chosen)}
+        onPress={(_: unknown, index: number) => onChoose(drawn[index]!)}
+      />
+      <Column
+        gap="none"
+        justify="center"
+        style={{
+          position: 'absolute',
+          inset: RADIUS + LIFT - HOLE + 12,
+          pointerEvents: 'none',
+        }}
+      >
+        <Text
+          variant="label"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}
+        >
+          {chosen.label}
+        </Text>
+        <Text
+          variant={chosen.figure.length > 8 ? 'heading' : 'balance'}
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {chosen.figure}
+        </Text>
+        <Text
+          variant="small"
+          color="secondary"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
+          {chosen.caption}
+        </Text>
+      </Column>
+    </Frame>
+  )
+}
+
+const Frame = styled.View`
+  align-self: center;
+  user-select: none;
+`

@@ -1,0 +1,131 @@
+import { useMutation } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+
+import type { GoalDetail, NewGoal } from '@autoinvest/contract/goals'
+import type { Saver } from '@autoinvest/core/advice/recommendation'
+
+import { LeaveGuard } from '@/components/common/confirm-dialog'
+import { StepProgress } from '@/components/common/steps'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useProposal } from '@/hooks/data/use-proposal'
+import { useGo } from '@/hooks/use-go'
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
+import { useStepTrail } from '@/hooks/use-step-trail'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { isWorthRetrying, messageOf } from '@/lib/api/errors'
+import { createGoal, editGoal } from '@/lib/api/goals'
+import { queryClient, refreshAll } from '@/lib/queries/client'
+import { goalQuery } from '@/lib/queries/goals'
+import { toast } from '@/lib/toast'
+import { type Draft, draftSchema } from '@/lib/utils/goal-draft'
+
+import { AmountsStep } from './amounts-step'
+import { PlanStep } from './plan-step'
+import type { Step } from './props'
+import { PurposeStep } from './purpose-step'
+import { TargetStep } from './target-step'
+
+/** The steps in order, each with the fields that must be right to leave it. */
+const FIELDS: Record<Step, (keyof Draft)[]> = {
+  purpose: [],
+  target: ['name', 'targetAmount', 'targetDate'],
+  amounts: ['monthly', 'initial'],
+  plan: [],
+}
+const STEPS = Object.keys(FIELDS) as Step[]
+
+interface Props {
+  saver: Saver
+  start: Draft
+  /** The goal that is being edited. */
+  goal?: GoalDetail
+}
+
+/** One form behind all the steps, so going back loses nothing. */
+export function Flow({ saver, start, goal }: Props): ReactElement {
+  const { t } = useTranslation('goals')
+  const go = useGo()
+  const { keyFor } = useIdempotencyKey()
+  const { today } = useAdvice().terms
+  const { step, isFirst, visit } = useStepTrail<Step>(goal ? 'plan' : 'purpose')
+  const form = useZodForm(draftSchema(today, goal?.targetDate), start)
+  const draft = useWatch({ control: form.control }) as Draft
+  const proposal = useProposal(draft, saver, goal)
+  const { initial, monthly, ...choice } = proposal.choice
+
+  const saving = useMutation({
+    mutationFn: (wanted: NewGoal) =>
+      goal ? editGoal(goal.id, wanted) : createGoal(wanted, keyFor(wanted)),
+    onSuccess: saved => {
+      const goalId = saved.id
+      queryClient.setQueryData(goalQuery(goalId).queryKey, saved)
+      void refreshAll()
+      toast.hide()
+      if (!goal)
+        return go.replace('GoalDetail', {
+          goalId,
+          initial: `${initial}`,
+          monthly: `${monthly}`,
+        })
+      toast.success(t('flow.changesSaved'))
+      go.backTo('GoalDetail', { goalId })
+    },
+  })
+
+  function onChange(changes: Partial<Draft>): void {
+    for (const [field, value] of Object.entries(changes) as [
+      keyof Draft,
+      never,
+    ][]) {
+      // A half-typed amount is no mistake yet, but a mended one is cleared at once.
+      form.setValue(field, value, {
+        shouldDirty: true,
+        shouldValidate: form.getFieldState(field).invalid,
+      })
+    }
+  }
+
+  async function onNext(): Promise<void> {
+    if (
+      step !== 'purpose' &&
+      !(await form.trigger(FIELDS[step], { shouldFocus: true }))
+    )
+      return
+    const next = STEPS[STEPS.indexOf(step) + 1]!
+    visit(goal && next === 'amounts' ? 'plan' : next)
+  }
+
+  const onSave = form.handleSubmit(
+    ({ name }) => saving.mutate({ ...choice, name }),
+    errors =>
+      visit(STEPS.find(other => FIELDS[other].some(field => errors[field]))!)
+  )
+
+  const title = t(goal ? 'flow.editTitle' : 'flow.newTitle')
+  const progress = goal ? null : (
+    <StepProgress step={STEPS.indexOf(step) + 1} count={STEPS.length} />
+  )
+  const props = { title, progress, form, draft, onChange, onNext }
+  const failure = isWorthRetrying(saving.error)
+    ? t('flow.notSaved')
+    : saving.error && messageOf(saving.error)
+
+  return (
+    <>
+      {step === 'purpose' && <PurposeStep {...props} isEdit={!!goal} />}
+      {step === 'target' && <TargetStep {...props} />}
+      {step === 'amounts' && <AmountsStep {...props} plan={proposal.plan} />}
+      {step === 'plan' && (
+        <PlanStep
+          {...{ title, goal, proposal, failure, onChange, onSave }}
+          name={draft.name.trim()}
+          saving={saving.isPending || saving.isSuccess}
+          onVisit={visit}
+        />
+      )}
+      <LeaveGuard unsaved={form.formState.isDirty && isFirst} />
+    </>
+  )
+}

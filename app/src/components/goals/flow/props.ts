@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react'
+import type { UseFormReturn } from 'react-hook-form'
+
+import type { Draft } from '@/lib/utils/goal-draft'
+
+export type Step = 'purpose' | 'target' | 'amounts' | 'plan'
+
+/** What each step of the goal flow is given. */
+export interface StepProps {
+  title: string
+  progress: ReactElement | null
+  form: UseFormReturn<Draft, unknown, unknown>
+  draft: Draft
+  onChange: (changes: Partial<Draft>) => void
+  onNext: () => unknown
+}

@@ -1,0 +1,174 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useTheme } from 'styled-components/native'
+
+import { type Kind, KINDS } from '@autoinvest/core/advice/mix'
+import { sumBy } from '@autoinvest/core/money/decimal'
+
+import { Toggle } from '@/components/common/chips'
+import { Icon } from '@/components/common/icon'
+import { Column, Row } from '@/components/common/layout'
+import { ListRow } from '@/components/common/rows'
+import { Text } from '@/components/common/text'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useFormat } from '@/hooks/use-format'
+
+import { Donut, type Slice } from './donut'
+import { exposureOf, FundSheet } from './fund-sheet'
+
+/** A fund or the cash. */
+export interface MixLine {
+  isin: string | null
+  kind: Kind
+  amount: bigint
+  planned?: number
+}
+
+interface Props {
+  lines: MixLine[]
+  /** The lines are parts of 100 Kč, not a goal's real money. */
+  ofHundred?: boolean
+}
+
+/** Funds of one kind are paler and paler shades of its colour. */
+const SHADES = ['', 'BF', '8C', '66', '4D']
+
+export function MixView({ lines, ofHundred }: Props): ReactElement {
+  const { t } = useTranslation(['goals', 'funds'])
+  const { colors, slices: palette } = useTheme()
+  const format = useFormat()
+  const { funds } = useAdvice()
+  const [view, setView] = useState<'kinds' | 'funds'>('kinds')
+  const [chosenKey, setChosenKey] = useState('')
+  const [sheetOpen, setSheetOpen] = useState(false)
+
+  const total = lines.reduce((sum, line) => sum + Number(line.amount), 0)
+  const sliceOf = (kind: Kind, group: MixLine[]): Slice => {
+    const amount = sumBy(group, line => line.amount)
+    const share = Number(amount) / total
+    return {
+      key: kind,
+      label: t(kind === 'cash' && !ofHundred ? 'mix.waiting' : `kind.${kind}`),
+      hint: t(
+        kind === 'cash' && !ofHundred ? 'mix.waitingHint' : `kindHint.${kind}`
+      ),
+      color: kind === 'cash' ? colors.outline : palette[KINDS.indexOf(kind)]!,
+      share,
+      figure: format.money(amount),
+      caption: ofHundred
+        ? t('mix.ofHundred')
+        : t('mix.ofGoal', { share: format.percent(share, { places: 0 }) }),
+      planned: ofHundred
+        ? undefined
+        : group.reduce((sum, line) => sum + (line.planned ?? 0), 0),
+    }
+  }
+  const slices = KINDS.flatMap(kind => {
+    const group = lines.filter(
+      line => line.kind === kind && (line.amount > 0n || line.planned)
+    )
+    if (group.length === 0) return []
+    if (view === 'kinds' || kind === 'cash') return sliceOf(kind, group)
+    return group.map((line, index): Slice => {
+      const slice = sliceOf(kind, [line])
+      const fund = funds.get(line.isin!)!
+      return {
+        ...slice,
+        key: fund.isin,
+        label: t(`funds:exposure.${exposureOf(fund)}.name`),
+        hint: undefined,
+        color: slice.color + SHADES[index % SHADES.length],
+      }
+    })
+  })
+  const chosen =
+    slices.find(slice => slice.key === chosenKey) ??
+    slices.find(slice => slice.share > 0)!
+  const fund = funds.get(chosen.key)
+
+  return (
+    <>
+      <Toggle
+        label={t('mix.view')}
+        options={[
+          { value: 'kinds', label: t('mix.kinds'), icon: 'pie-chart' },
+          { value: 'funds', label: t('mix.funds'), icon: 'layers' },
+        ]}
+        value={view}
+        onChange={setView}
+      />
+      <Donut
+        slices={slices}
+        chosen={chosen}
+        onChoose={slice => setChosenKey(slice.key)}
+      />
+      <Column gap="none">
+        {slices.map(slice => (
+          <SliceRow
+            key={slice.key}
+            slice={slice}
+            opens={funds.has(slice.key)}
+            onPress={() => {
+              setChosenKey(slice.key)
+              setSheetOpen(funds.has(slice.key))
+            }}
+          />
+        ))}
+      </Column>
+      {fund && (
+        <FundSheet
+          fund={fund}
+          share={chosen.share}
+          visible={sheetOpen}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
+    </>
+  )
+}
+
+interface RowProps {
+  slice: Slice
+  opens: boolean
+  onPress: () => void
+}
+
+function SliceRow({ slice, opens, onPress }: RowProps): ReactElement {
+  const { t } = useTranslation('goals')
+  const format = useFormat()
+  const percent = (share: number): string =>
+    format.percent(share, { places: 0 })
+  return (
+    <ListRow
+      label={slice.label}
+      hint={
+        slice.planned
+          ? t('mix.planned', {
+              share: percent(slice.share),
+              planned: percent(slice.planned),
+            })
+          : slice.hint
+      }
+      onPress={onPress}
+      leading={
+        <View
+          style={{
+            width: 12,
+            height: 12,
+            borderRadius: 6,
+            backgroundColor: slice.color,
+          }}
+        />
+      }
+      trailing={
+        <Row gap="xs">
+          <Text variant="strong" style={{ fontVariant: ['tabular-nums'] }}>
+            {slice.figure}
+          </Text>
+          {opens && <Icon name="chevron-right" size={18} color="idle" />}
+        </Row>
+      }
+    />
+  )
+}

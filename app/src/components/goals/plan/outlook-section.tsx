@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { addMonths } from '@autoinvest/core/calendar/days'
+
+import { Column, Row } from '@/components/common/layout'
+import { Section } from '@/components/common/section'
+import { Slider, type SliderProps } from '@/components/common/slider'
+import { Text } from '@/components/common/text'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useGoalWords } from '@/hooks/use-goal-words'
+import { typed } from '@/lib/utils/goal-draft'
+
+import { EstimateNote } from '../estimate-note'
+import { FixList } from '../fix-list'
+import { OutlookView } from '../outlook-view'
+import { StepHeading } from '../step-heading'
+import type { PlanProps } from './props'
+
+const from = (first: number, last: number, step: number): number[] =>
+  Array.from(
+    { length: (last - first) / step + 1 },
+    (_, index) => first + index * step
+  )
+
+/** Fine steps for small amounts, where most savers are. */
+const MONTHLY_STOPS = [
+  ...from(0, 1000, 100),
+  ...from(1250, 3000, 250),
+  ...from(3500, 10_000, 500),
+  ...from(11_000, 20_000, 1000),
+  ...from(25_000, 50_000, 5000),
+]
+const LONGEST_YEARS = 40
+
+interface Props extends PlanProps {
+  name: string
+  isEdit: boolean
+}
+
+export function OutlookSection({
+  proposal,
+  onChange,
+  name,
+  isEdit,
+}: Props): ReactElement {
+  const { t } = useTranslation('goals')
+  const words = useGoalWords()
+  const { terms } = useAdvice()
+  const { choice, plan, fixes, levels } = proposal
+  const years = Math.max(1, Math.round(plan.course.months / 12))
+
+  return (
+    <Section>
+      <StepHeading title={name} />
+      <OutlookView
+        plan={plan}
+        target={choice.targetAmount}
+        today={terms.today}
+        fromValue={isEdit}
+      />
+      {/* Above the fixes, which come and go, so that a slider stays under the finger. */}
+      <Column gap="none">
+        <Dial
+          label={t('sliders.monthly')}
+          valueText={words.crowns(choice.monthly)}
+          value={MONTHLY_STOPS.findLastIndex(stop => stop <= choice.monthly)}
+          min={0}
+          max={MONTHLY_STOPS.length - 1}
+          onChange={index =>
+            onChange({ monthly: typed(MONTHLY_STOPS[index]!) })
+          }
+        />
+        <Dial
+          label={t('sliders.time')}
+          valueText={words.duration(plan.course.months)}
+          value={Math.min(years, LONGEST_YEARS)}
+          min={1}
+          max={LONGEST_YEARS}
+          onChange={count =>
+            onChange({ targetDate: addMonths(terms.today, count * 12) })
+          }
+        />
+        <Dial
+          label={t('sliders.risk')}
+          valueText={words.level(choice.riskLevel)}
+          value={levels.indexOf(choice.riskLevel)}
+          min={0}
+          max={levels.length - 1}
+          onChange={index => onChange({ riskLevel: levels[index] })}
+        />
+        {isEdit && (
+          <Text variant="small" color="secondary">
+            {t('changes.monthlyNote')}
+          </Text>
+        )}
+      </Column>
+      {fixes && (
+        <FixList
+          fixes={fixes}
+          onMonthly={amount => onChange({ monthly: typed(amount) })}
+          // A first date must not switch on a landing that the fix did not count on.
+          onDate={targetDate =>
+            onChange({ targetDate, landing: choice.landing })
+          }
+          onTarget={amount => onChange({ targetAmount: typed(amount) })}
+        />
+      )}
+      <EstimateNote terms={terms} />
+    </Section>
+  )
+}
+
+function Dial(slider: SliderProps): ReactElement {
+  return (
+    <Column gap="none">
+      <Row justify="space-between" aria-hidden style={{ marginBottom: -8 }}>
+        <Text color="secondary">{slider.label}</Text>
+        <Text variant="strong">{slider.valueText}</Text>
+      </Row>
+      <Slider {...slider} />
+    </Column>
+  )
+}

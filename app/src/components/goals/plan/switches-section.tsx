@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import {
+  BRAKE_FROM_LEVEL,
+  suggestsBrake,
+} from '@autoinvest/core/advice/recommendation'
+
+import { Column, Divider } from '@/components/common/layout'
+import { SwitchRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useGoalWords } from '@/hooks/use-goal-words'
+
+import type { PlanProps } from './props'
+
+export function SwitchesSection(props: PlanProps): ReactElement {
+  const { t } = useTranslation('goals')
+  const { saver } = useAdvice()
+  const { choice, recommendation } = props.proposal
+  return (
+    <Section title={t('switches.title')}>
+      <Safeguard
+        {...props}
+        name="brake"
+        isOffered={choice.riskLevel >= BRAKE_FROM_LEVEL}
+        isSuggested={!!saver && suggestsBrake(saver, choice.riskLevel)}
+      />
+      <Divider />
+      <Safeguard
+        {...props}
+        name="landing"
+        isOffered={choice.targetDate !== null}
+        isSuggested={recommendation.landing}
+      />
+    </Section>
+  )
+}
+
+interface SafeguardProps extends PlanProps {
+  name: 'brake' | 'landing'
+  isOffered: boolean
+  isSuggested: boolean
+}
+
+function Safeguard({
+  name,
+  isOffered,
+  isSuggested,
+  proposal,
+  onChange,
+}: SafeguardProps): ReactElement {
+  const { t } = useTranslation('goals')
+  const words = useGoalWords()
+  const middleIf = (on: boolean): number =>
+    proposal.planIf({ [name]: on }).outlook.middle
+  return (
+    <Column gap="xs" style={{ marginTop: -8 }}>
+      <SwitchRow
+        label={t(`switches.${name}.name`)}
+        icon={name === 'brake' ? 'shield' : 'landing'}
+        value={proposal.choice[name]}
+        disabled={!isOffered}
+        onChange={on => onChange({ [name]: on })}
+      />
+      <Text variant="small" color="secondary">
+        {t(`switches.${name}.text`)}
+      </Text>
+      <Text variant="small">
+        {isOffered
+          ? t(`switches.${name}.cost`, {
+              amount: words.about(
+                Math.max(0, middleIf(false) - middleIf(true))
+              ),
+            })
+          : t(`switches.${name}.unavailable`)}
+      </Text>
+      {isSuggested && (
+        <Text variant="small" color="accent">
+          {t(`switches.${name}.why`)}
+        </Text>
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,84 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { plannedAmount } from '@autoinvest/contract/goal-advice'
+import { inCrowns } from '@autoinvest/core/advice/goal'
+import { planOf } from '@autoinvest/core/advice/plan'
+
+import { Button } from '@/components/common/button'
+import { Row } from '@/components/common/layout'
+import { Page } from '@/components/common/page'
+import { HeldMixSection } from '@/components/goals/detail/held-mix-section'
+import { SettingsSection } from '@/components/goals/detail/settings-section'
+import { TrackSection } from '@/components/goals/detail/track-section'
+import { ValueSection } from '@/components/goals/detail/value-section'
+import { MixSection } from '@/components/goals/plan/mix-section'
+import { useAdvice } from '@/hooks/data/use-advice'
+import { useGo } from '@/hooks/use-go'
+import { goalQuery } from '@/lib/queries/goals'
+import { wishOf } from '@/lib/utils/goal-draft'
+import type { ScreenProps } from '@/types/routes'
+
+/** Params come from the address, which anyone can type. */
+const plannedFrom = (param?: string): number =>
+  inCrowns(plannedAmount.safeParse(param).data ?? 0n)
+
+export default function GoalDetail({
+  route,
+}: ScreenProps<'GoalDetail'>): ReactElement {
+  const { t } = useTranslation('goals')
+  const go = useGo()
+  const { goalId, initial, monthly } = route.params
+  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
+  const { terms, modelFor } = useAdvice()
+  const plan = planOf(wishOf(goal), modelFor(goal), terms)
+  const isOpen = goal.status === 'active' && !goal.closing
+  const hasMoney = Number(goal.valueCzk) > 0
+
+  return (
+    <Page
+      title={goal.name}
+      refreshable
+      aside={
+        <>
+          {hasMoney && <HeldMixSection goal={goal} />}
+          {!hasMoney && isOpen && <MixSection plan={plan} />}
+          <SettingsSection goal={goal} />
+        </>
+      }
+      footer={
+        isOpen &&
+        hasMoney && (
+          <Row>
+            <Button
+              label={t('detail.withdraw')}
+              variant="quiet"
+              grow
+              needsNetwork
+              disabled={Number(goal.availableCzk) === 0}
+              onPress={() => go.to('Withdraw', { goalId })}
+            />
+            <Button
+              label={t('detail.invest')}
+              grow
+              needsNetwork
+              onPress={() => go.to('Invest', { goalId })}
+            />
+          </Row>
+        )
+      }
+    >
+      <ValueSection
+        goal={goal}
+        planned={{
+          initial: plannedFrom(initial),
+          monthly: plannedFrom(monthly),
+        }}
+      />
+      {isOpen && goal.track !== 'notStarted' && (
+        <TrackSection goal={goal} plan={plan} />
+      )}
+    </Page>
+  )
+}
