@@ -25,6 +25,7 @@ type Curve = Exclude<keyof Outlook, 'month'>
 /** Room for the end dots, and for a label above the top line. */
 const EDGE = 6
 const HEADROOM = 20
+const LOWEST_TOP = 100
 /** A target further above the fan than this would flatten it, and is left off the scale. */
 const FURTHEST_TARGET = 2.5
 
@@ -44,6 +45,7 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
 
   const end = fan.at(-1)!
   const highest = Math.max(
+    LOWEST_TOP,
     ...fan.map(point => Math.max(point.high, point.paidIn))
   )
   const isOffScale = (target ?? 0) > highest * FURTHEST_TARGET
@@ -81,7 +83,10 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
   const grid = Array.from(
     { length: Math.floor(top / step) },
     (_, index) => (index + 1) * step
-  ).filter(value => !target || Math.abs(y(value) - y(target)) > HEADROOM)
+  ).filter(
+    value =>
+      end.paidIn > 0 && (!target || Math.abs(y(value) - y(target)) > HEADROOM)
+  )
   const dateAt = (months: number): string => {
     const day = addMonths(today, Math.round(months))
     return end.month < 48
@@ -139,6 +144,15 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
               strokeWidth={2}
             />
           </Svg>
+        )}
+        {end.paidIn === 0 && (
+          <Text
+            color="secondary"
+            align="center"
+            style={{ position: 'absolute', top: '40%', width: '100%' }}
+          >
+            {t('outlook.empty')}
+          </Text>
         )}
         {grid.map(value => (
           <Text key={value} variant="caption" color="hint" style={above(value)}>

@@ -32,7 +32,19 @@ interface Props {
 }
 
 /** Funds of one kind are paler and paler shades of its colour. */
-const SHADES = ['', 'BF', '8C', '66', '4D']
+const SHADES = [1, 0.7, 0.45, 0.3, 0.2]
+
+/** Opaque, because the chosen slice is drawn twice. */
+function blend(ink: string, ground: string, strength: number): string {
+  const channel = (color: string, at: number): number =>
+    parseInt(color.slice(at, at + 2), 16)
+  const mixed = [1, 3, 5].map(at =>
+    Math.round(
+      channel(ink, at) * strength + channel(ground, at) * (1 - strength)
+    )
+  )
+  return `#${mixed.map(value => value.toString(16).padStart(2, '0')).join('')}`
+}
 
 export function MixView({ lines, ofHundred }: Props): ReactElement {
   const { t } = useTranslation(['goals', 'funds'])
@@ -78,7 +90,11 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
         key: fund.isin,
         label: t(`funds:exposure.${exposureOf(fund)}.name`),
         hint: undefined,
-        color: slice.color + SHADES[index % SHADES.length],
+        color: blend(
+          slice.color,
+          colors.section,
+          SHADES[index % SHADES.length]!
+        ),
       }
     })
   })

@@ -33,7 +33,6 @@ export function OutlookView({
   const { colors } = useTheme()
   const words = useGoalWords()
   const { outlook, chance } = plan
-  const isDrawn = outlook.paidIn > 0 && outlook.month > 0
 
   return (
     <>
@@ -46,11 +45,8 @@ export function OutlookView({
         <Text variant="balance" testID="middle-outcome">
           {words.about(outlook.middle)}
         </Text>
-        {outlook.paidIn === 0 && (
-          <Text color="secondary">{t('outlook.empty')}</Text>
-        )}
       </Column>
-      {isDrawn && (
+      {outlook.month > 0 && (
         <>
           <FanChart fan={fanOf(plan.course)} target={target} today={today} />
           <Row align="flex-start" gap="sm">

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react'
+import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { type ScrollViewInstance, View, type ViewInstance } from 'react-native'
 
 import type { GoalDetail } from '@autoinvest/contract/goals'
 
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
+import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
@@ -14,7 +16,7 @@ import { useWide } from '@/hooks/use-wide'
 import { ChangesSection } from '../plan/changes-section'
 import { CostSection } from '../plan/cost-section'
 import { FamilySection } from '../plan/family-section'
-import { Glance } from '../plan/glance'
+import { Glance, type Topic } from '../plan/glance'
 import { MixSection } from '../plan/mix-section'
 import { OutlookSection } from '../plan/outlook-section'
 import type { PlanProps } from '../plan/props'
@@ -46,21 +48,41 @@ export function PlanStep({
   const { t } = useTranslation('goals')
   const wide = useWide()
   const online = useOnline()
+  const scroll = useRef<ScrollViewInstance>(null)
+  const anchors = useRef<Partial<Record<Topic, ViewInstance | null>>>({})
   const { proposal } = props
   const { plan } = proposal
-  const mix = <MixSection plan={plan} />
+
+  const anchored = (topic: Topic, section: ReactElement): ReactElement => (
+    <View
+      collapsable={false}
+      ref={view => void (anchors.current[topic] = view)}
+    >
+      {section}
+    </View>
+  )
+  function scrollTo(topic: Topic): void {
+    const content = scroll.current?.getInnerViewRef()
+    if (content)
+      anchors.current[topic]?.measureLayout(content, (_, y) =>
+        scroll.current?.scrollTo({ y })
+      )
+  }
+
+  const mix = anchored('shares', <MixSection plan={plan} />)
   const changes = goal && <ChangesSection {...{ goal, name, proposal }} />
 
   return (
     <Page
       title={title}
+      scrollRef={scroll}
       aside={
         <>
           {wide && changes}
           {wide && mix}
           <FamilySection {...props} />
           <SwitchesSection {...props} />
-          {!wide && <CostSection plan={plan} />}
+          {anchored('cost', <CostSection plan={plan} />)}
           {!wide && changes}
         </>
       }
@@ -68,13 +90,21 @@ export function PlanStep({
         <>
           <OfflineBanner />
           {online && failure && <Banner tone="danger" message={failure} />}
-          <Glance plan={plan} />
-          <Button
-            label={t(goal ? 'flow.saveChanges' : 'flow.save')}
-            needsNetwork
-            busy={saving}
-            onPress={onSave}
-          />
+          <Column
+            gap={wide ? 'lg' : 'xs'}
+            style={wide ? { flexDirection: 'row' } : { marginTop: -6 }}
+          >
+            <View style={wide && { flex: 2 }}>
+              <Glance proposal={proposal} onOpen={scrollTo} />
+            </View>
+            <Button
+              label={t(goal ? 'flow.saveChanges' : 'flow.save')}
+              grow={wide}
+              needsNetwork
+              busy={saving}
+              onPress={onSave}
+            />
+          </Column>
         </>
       }
     >
@@ -92,10 +122,9 @@ export function PlanStep({
           />
         </Section>
       )}
-      <OutlookSection {...props} name={name} isEdit={!!goal} />
+      <OutlookSection {...props} name={name} goal={goal} />
       {!wide && mix}
-      <RiskSection {...props} />
-      {wide && <CostSection plan={plan} />}
+      {anchored('badYear', <RiskSection {...props} />)}
     </Page>
   )
 }

@@ -1,18 +1,32 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useTheme } from 'styled-components/native'
 
-import type { Plan } from '@autoinvest/core/advice/plan'
-
-import { Column, Row } from '@/components/common/layout'
+import { Icon } from '@/components/common/icon'
+import { Row } from '@/components/common/layout'
+import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
+import type { Proposal } from '@/hooks/data/use-proposal'
 import { useFormat } from '@/hooks/use-format'
 import { useGoalWords } from '@/hooks/use-goal-words'
 
 import { firstYearCost } from './cost-section'
 
-/** Stands over the Save button, so that nobody saves without seeing the risk and the cost. */
-export function Glance({ plan }: { plan: Plan }): ReactElement {
+const TOPICS = ['shares', 'badYear', 'cost'] as const
+export type Topic = (typeof TOPICS)[number]
+
+interface Props {
+  proposal: Proposal
+  onOpen: (topic: Topic) => void
+}
+
+/** Stands by the Save button, so that nobody saves without seeing the risk and the cost. */
+export function Glance({
+  proposal: { plan, warnings },
+  onOpen,
+}: Props): ReactElement {
   const { t } = useTranslation('goals')
+  const { radius, size } = useTheme()
   const format = useFormat()
   const words = useGoalWords()
   const figures = {
@@ -21,16 +35,30 @@ export function Glance({ plan }: { plan: Plan }): ReactElement {
     cost: words.crowns(firstYearCost(plan)),
   }
   return (
-    <Row gap="sm" align="flex-end">
-      {(['shares', 'badYear', 'cost'] as const).map(name => (
-        <Column key={name} gap="none" grow>
+    <Row gap="xs" align="stretch">
+      {TOPICS.map(topic => (
+        <Tappable
+          key={topic}
+          feedback="highlight"
+          onPress={() => onOpen(topic)}
+          style={{
+            flex: 1,
+            minHeight: size.touch,
+            justifyContent: 'center',
+            borderRadius: radius.control,
+          }}
+        >
           <Text variant="caption" color="secondary" align="center">
-            {t(`glance.${name}`)}
+            {t(`glance.${topic}`)}
           </Text>
-          <Text variant="strong" align="center">
-            {figures[name]}
-          </Text>
-        </Column>
+          <Row gap="xs" justify="center">
+            {topic === 'badYear' && warnings.length > 0 && (
+              <Icon name="warning" size={15} color="warning" bold />
+            )}
+            <Text variant="strong">{figures[topic]}</Text>
+            <Icon name="chevron-down" size={14} color="accent" bold />
+          </Row>
+        </Tappable>
       ))}
     </Row>
   )

@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { Goal } from '@autoinvest/contract/goals'
 import { addMonths } from '@autoinvest/core/calendar/days'
 
+import { Banner } from '@/components/common/banner'
 import { Column, Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { Slider, type SliderProps } from '@/components/common/slider'
 import { Text } from '@/components/common/text'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useGoalWords } from '@/hooks/use-goal-words'
+import { useWide } from '@/hooks/use-wide'
 import { typed } from '@/lib/utils/goal-draft'
 
 import { EstimateNote } from '../estimate-note'
@@ -32,22 +35,30 @@ const MONTHLY_STOPS = [
   ...from(25_000, 50_000, 5000),
 ]
 const LONGEST_YEARS = 40
+/** The warnings that a slider can bring on, the gravest first. */
+const DRAGGED_INTO = [
+  'dateVeryNear',
+  'riskAboveDate',
+  'riskAboveProfile',
+] as const
 
 interface Props extends PlanProps {
   name: string
-  isEdit: boolean
+  goal?: Goal
 }
 
 export function OutlookSection({
   proposal,
   onChange,
   name,
-  isEdit,
+  goal,
 }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const words = useGoalWords()
   const { terms } = useAdvice()
-  const { choice, plan, fixes, levels } = proposal
+  const wide = useWide()
+  const { choice, plan, fixes, levels, warnings } = proposal
+  const caution = DRAGGED_INTO.find(warning => warnings.includes(warning))
   const years = Math.max(1, Math.round(plan.course.months / 12))
 
   return (
@@ -57,10 +68,14 @@ export function OutlookSection({
         plan={plan}
         target={choice.targetAmount}
         today={terms.today}
-        fromValue={isEdit}
+        fromValue={!!goal}
       />
       {/* Above the fixes, which come and go, so that a slider stays under the finger. */}
-      <Column gap="none">
+      <Column
+        gap={wide ? 'xl' : 'none'}
+        style={wide && { flexDirection: 'row' }}
+      >
+        {' '}
         <Dial
           label={t('sliders.monthly')}
           valueText={words.crowns(choice.monthly)}
@@ -89,12 +104,11 @@ export function OutlookSection({
           max={levels.length - 1}
           onChange={index => onChange({ riskLevel: levels[index] })}
         />
-        {isEdit && (
-          <Text variant="small" color="secondary">
-            {t('changes.monthlyNote')}
-          </Text>
-        )}
       </Column>
+      {caution && <Banner tone="warning" message={t(`warning.${caution}`)} />}
+      {goal && choice.monthly !== Number(goal.monthlyCzk) && (
+        <Banner message={t('changes.monthlyNote')} />
+      )}
       {fixes && (
         <FixList
           fixes={fixes}
@@ -113,10 +127,18 @@ export function OutlookSection({
 
 function Dial(slider: SliderProps): ReactElement {
   return (
-    <Column gap="none">
-      <Row justify="space-between" aria-hidden style={{ marginBottom: -8 }}>
+    <Column gap="none" grow={useWide()}>
+      {' '}
+      <Row
+        gap="xs"
+        justify="space-between"
+        aria-hidden
+        style={{ marginBottom: -8 }}
+      >
         <Text color="secondary">{slider.label}</Text>
-        <Text variant="strong">{slider.valueText}</Text>
+        <Text variant="strong" align="right">
+          {slider.valueText}
+        </Text>
       </Row>
       <Slider {...slider} />
     </Column>
