@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { instant, money } from './common.ts'
-import { staffNote } from './transfers.ts'
+import { staffReason } from './staff.ts'
 
 export const PAYMENT_FORMATS = ['pain001', 'abo'] as const
 export type PaymentFormat = (typeof PAYMENT_FORMATS)[number]
@@ -23,7 +23,7 @@ export const openWithdrawal = z.object({
 export type OpenWithdrawal = z.infer<typeof openWithdrawal>
 
 export const withdrawalRejection = z.object({
-  reason: staffNote,
+  reason: staffReason,
   /** Needed once it is in a payment file: staff have seen the bank refuse it. */
   refusedByBank: z.boolean().default(false),
 })

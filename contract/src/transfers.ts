@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { amount, id, instant, money } from './common.ts'
+import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
 /** Why a transfer waits for staff. */
@@ -40,6 +41,12 @@ export const relatedTransfer = z.object({
 })
 export type RelatedTransfer = z.infer<typeof relatedTransfer>
 
+export const relatedTransfers = z.object({
+  twins: z.array(relatedTransfer),
+  originals: z.array(relatedTransfer),
+})
+export type RelatedTransfers = z.infer<typeof relatedTransfers>
+
 export const queuedTransfer = z.object({
   id: z.string(),
   kind: z.enum(['credit', 'credit_reversal', 'debit_reversal']),
@@ -69,22 +76,10 @@ export const variableSymbol = z
     })
   )
 
-export const staffNote = z
-  .string()
-  .trim()
-  .min(1, says({ cs: 'Napište důvod.', en: 'Give the reason.' }))
-  .max(
-    500,
-    says({
-      cs: 'Důvod může mít nejvýše 500 znaků.',
-      en: 'The reason can have at most 500 characters.',
-    })
-  )
-
 /** A goal is named by its variable symbol, as staff and savers know it. */
 export const transferAssignment = z.object({ variableSymbol })
 export const reversalBooking = z.object({ originalId: id })
-export const transferDismissal = z.object({ reason: staffNote })
+export const transferDismissal = z.object({ reason: staffReason })
 
 export const symbolOwner = z.object({
   clientName: z.string(),

@@ -21,7 +21,33 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staff:today.title'),
     load: () => import('@/screens/staff/today'),
   },
+  {
+    path: 'imports',
+    icon: 'upload',
+    label: () => i18n.t('staffBank:imports.title'),
+    load: () => import('@/screens/staff/imports'),
+  },
   // Queues
+  {
+    path: 'transfers',
+    icon: 'swap',
+    label: () => i18n.t('staffBank:transfers.title'),
+    queues: ['transfers'],
+    load: () => import('@/screens/staff/transfers'),
+  },
+  {
+    path: 'withdrawals',
+    icon: 'withdrawal',
+    label: () => i18n.t('staffBank:withdrawals.title'),
+    queues: ['withdrawals'],
+    load: () => import('@/screens/staff/withdrawals'),
+  },
+  {
+    path: 'payment-files',
+    icon: 'bank',
+    label: () => i18n.t('staffBank:files.title'),
+    load: () => import('@/screens/staff/payment-files'),
+  },
   // Clients and the market
   {
     path: 'settings',

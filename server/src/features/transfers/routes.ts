@@ -1,7 +1,7 @@
 import { byId, id, page, pageQuery } from '@autoinvest/contract/common'
 import {
   queuedTransfer,
-  relatedTransfer,
+  relatedTransfers,
   reversalBooking,
   symbolOwner,
   transferAssignment,
@@ -49,10 +49,7 @@ export const transferRoutes: Routes = (api, ctx) => {
           'The transfers that it may repeat, and those that it may reverse',
         params: byId,
         response: {
-          200: z.object({
-            twins: z.array(relatedTransfer),
-            originals: z.array(relatedTransfer),
-          }),
+          200: relatedTransfers,
         },
       },
     },

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { OpenWithdrawal } from '@autoinvest/contract/payouts'
+
+import { Banner } from '@/components/common/banner'
+import { SwitchRow } from '@/components/common/rows'
+import { ActionButton } from '@/components/staff/action-button'
+import { useFormat } from '@/hooks/use-format'
+import { decideWithdrawal } from '@/lib/api/staff-bank'
+
+export function WithdrawalActions({
+  withdrawal,
+}: {
+  withdrawal: OpenWithdrawal
+}): ReactElement {
+  const { t } = useTranslation('staffBank')
+  const { id, sold, approved, clientName: name } = withdrawal
+  const amount = useFormat().money(withdrawal.amountCzk)
+  const filed = withdrawal.fileNumber !== null
+  const [refusedByBank, setRefusedByBank] = useState(false)
+  return (
+    <>
+      {sold && !approved && (
+        <ActionButton
+          label={t('approve.label')}
+          title={t('approve.title', { amount })}
+          message={t('approve.message', { name })}
+          done={t('approve.done')}
+          action={() => decideWithdrawal(id, 'approve')}
+        />
+      )}
+      {approved && (
+        <ActionButton
+          label={t('paid.label')}
+          title={t('paid.title', { amount })}
+          message={t('paid.message')}
+          done={t('paid.done')}
+          action={() => decideWithdrawal(id, 'paid')}
+        >
+          {!filed && <Banner tone="warning" message={t('paid.unfiled')} />}
+        </ActionButton>
+      )}
+      <ActionButton
+        label={t('reject.label')}
+        variant="dangerLink"
+        title={t('reject.title', { amount })}
+        message={t('reject.message')}
+        done={t('reject.done')}
+        reason={t('reject.reason')}
+        danger
+        action={reason =>
+          decideWithdrawal(id, 'reject', { reason, refusedByBank })
+        }
+      >
+        {filed && (
+          <SwitchRow
+            label={t('reject.refusedByBank')}
+            value={refusedByBank}
+            onChange={setRefusedByBank}
+          />
+        )}
+      </ActionButton>
+    </>
+  )
+}

@@ -1,0 +1,61 @@
+import type { ImportKind } from '@autoinvest/contract/import-kinds'
+import type { ImportReport } from '@autoinvest/contract/imports'
+import type { DuePayments, PaymentFormat } from '@autoinvest/contract/payouts'
+import type {
+  RelatedTransfers,
+  SymbolOwner,
+} from '@autoinvest/contract/transfers'
+
+import { staffApi } from './staff'
+
+/** A large statement takes far longer than an ordinary call may. */
+const LONG_CALL = { timeout: 300_000 }
+
+export const sendImport = (
+  kind: ImportKind,
+  bytes: ArrayBuffer,
+  step: 'preview' | 'apply'
+): Promise<ImportReport> =>
+  staffApi.post(
+    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}`,
+    bytes,
+    {
+      ...LONG_CALL,
+      silent: true,
+      headers: { 'Content-Type': 'application/octet-stream' },
+    }
+  )
+
+export const getRelated = (id: string): Promise<RelatedTransfers> =>
+  staffApi.get(`/staff/transfers/${id}/related`)
+
+export const getOwner = (
+  id: string,
+  variableSymbol: string
+): Promise<SymbolOwner> =>
+  staffApi.get(
+    `/staff/transfers/${id}/owner`,
+    { variableSymbol },
+    { inline: true }
+  )
+
+export const decideTransfer = (
+  id: string,
+  decision: 'assign' | 'return' | 'book' | 'dismiss',
+  body?: object
+): Promise<void> => staffApi.post(`/staff/transfers/${id}/${decision}`, body)
+
+export const decideWithdrawal = (
+  id: string,
+  decision: 'approve' | 'reject' | 'paid',
+  body?: object
+): Promise<void> => staffApi.post(`/staff/withdrawals/${id}/${decision}`, body)
+
+export const getDuePayments = (): Promise<DuePayments> =>
+  staffApi.get('/staff/payment-files/due')
+
+export const makePaymentFile = (format: PaymentFormat): Promise<void> =>
+  staffApi.post('/staff/payment-files', { format }, LONG_CALL)
+
+export const markFilePaid = (id: string): Promise<void> =>
+  staffApi.post(`/staff/payment-files/${id}/paid`, {}, LONG_CALL)

@@ -1,0 +1,110 @@
+import { readFile } from 'node:fs/promises'
+
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+
+import { gpc } from '../server/test/bank-files.ts'
+import { useApp } from './support/app.ts'
+
+const app = useApp('--now', '2027-01-04T08:00:00Z')
+const SANDBOX_ACCOUNT = { iban: 'CZ7801000000000000000123' }
+
+async function openConsole(path: string) {
+  const page = await app.open(`/admin/${path}`, { width: 1280 })
+  await press(page, 'Enter without a password')
+  return page
+}
+
+const press = (scope: Pick<Page, 'getByRole'>, name: string) =>
+  scope.getByRole('button', { name, exact: true }).click()
+
+/** Presses a row's button and confirms its dialog. */
+async function act(
+  page: Page,
+  row: string,
+  name: string,
+  fill?: () => Promise<unknown>
+) {
+  await press(page.getByRole('row').filter({ hasText: row }), name)
+  await fill?.()
+  await press(page.getByRole('dialog'), name)
+  await page.getByRole('dialog').waitFor({ state: 'hidden' })
+}
+
+async function upload(page: Page, text: string) {
+  const chooser = page.waitForEvent('filechooser')
+  await press(page, 'Choose a file')
+  await (
+    await chooser
+  ).setFiles({
+    name: 'day.gpc',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  })
+}
+
+test('staff preview and import a statement, and clear its queue', async () => {
+  const client = await app.sandbox.newClient()
+  const { id, variableSymbol: symbol } = await client.newGoal()
+  const value = async () => (await client.get(`/goals/${id}`)).valueCzk
+  const lines = [
+    { amount: 50_000, symbol },
+    { amount: 70_000, symbol: '12' },
+    { amount: -50_000, symbol, reversal: true },
+  ]
+  const page = await openConsole('imports')
+
+  await upload(page, gpc(lines))
+  await page.getByText('The statement is for another account').waitFor()
+  await upload(page, gpc(lines, SANDBOX_ACCOUNT))
+  await page.getByText('Nothing has been stored yet.').waitFor()
+  expect(await value()).toBe('0.00')
+  expect(await app.violations(page)).toEqual([])
+  await press(page, 'Import')
+  await page.getByText('day.gpc has been imported.').waitFor()
+  expect(await value()).toBe('500.00')
+
+  await page.goto('/admin/transfers')
+  await act(page, 'Unknown symbol', 'Assign', async () => {
+    await page.getByLabel("The goal's variable symbol").fill(symbol)
+    await page.getByText('Střecha').waitFor()
+  })
+  expect(await app.violations(page)).toEqual([])
+  await act(page, 'Reversal', 'Book', () =>
+    page.getByRole('radio').first().click()
+  )
+  await page.getByText('No transfer is waiting').waitFor()
+  await app.sandbox.advance(1)
+  expect(await value()).toBe('700.00')
+})
+
+test('staff approve a withdrawal, download its payment file and mark it paid', async () => {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal(2000)
+  const { confirmation } = await client.post('/auth/confirm', {
+    password: client.password,
+  })
+  await client.post(
+    '/withdrawals',
+    { goalId: goal.id, amountCzk: 1500 },
+    { 'X-Confirmation': confirmation }
+  )
+  await app.sandbox.advance(3)
+
+  const page = await openConsole('withdrawals')
+  await act(page, 'To approve', 'Approve')
+  expect(await app.violations(page)).toEqual([])
+  await page.goto('/admin/payment-files')
+  await press(page, 'Make a file')
+  await press(page.getByRole('dialog'), 'Make a file')
+  const download = page.waitForEvent('download')
+  await press(page, 'Download')
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    '<InstdAmt Ccy="CZK">1500.00<'
+  )
+  await act(page, 'payments-00001.xml', 'Mark paid')
+  expect(await app.violations(page)).toEqual([])
+  expect((await client.get('/withdrawals')).items).toMatchObject([
+    { status: 'paid' },
+  ])
+})
