@@ -1,7 +1,7 @@
 import * as z from 'zod'
 
 import { day, decimal, id, money, pageQuery } from './common.ts'
-import { LOCALES, says } from './text.ts'
+import { LOCALES, says, type Text } from './text.ts'
 
 /** `deposit` also finds the reversals of deposits. */
 export const FILTER_TYPES = [
@@ -22,11 +22,34 @@ const unlessEmpty = <T extends z.ZodType>(
 ): z.ZodType<z.output<T> | undefined> =>
   z.preprocess(value => (value === '' ? undefined : value), schema.optional())
 
+/** A filter comes from an address and not a form, so its refusal names the field. */
+const named = (
+  field: string,
+  schema: z.ZodType,
+  wanted: Text
+): z.ZodType<string | undefined> =>
+  unlessEmpty(
+    z
+      .string()
+      .refine(
+        text => schema.safeParse(text).success,
+        says({
+          cs: `${field}: zadejte ${wanted.cs}.`,
+          en: `${field}: give ${wanted.en}.`,
+        })
+      )
+  )
+
+const A_DAY = {
+  cs: 'platné datum, například 2027-01-31',
+  en: 'a valid date, such as 2027-01-31',
+}
+
 const filterFields = {
   type: unlessEmpty(z.enum(FILTER_TYPES)).optional(),
-  goalId: unlessEmpty(id).optional(),
-  from: unlessEmpty(day).optional(),
-  to: unlessEmpty(day).optional(),
+  goalId: named('goalId', id, { cs: 'ID cíle', en: "a goal's id" }).optional(),
+  from: named('from', day, A_DAY).optional(),
+  to: named('to', day, A_DAY).optional(),
   /** Part of a goal's or a fund's name, an amount or a variable symbol. */
   q: z.string().max(MAX_SEARCH_LENGTH).optional(),
 }
@@ -36,8 +59,8 @@ export const activityFilter = z
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],
     error: says({
-      cs: 'Konec období nesmí být před jeho začátkem.',
-      en: 'The period cannot end before it starts.',
+      cs: 'to: konec období nesmí být před jeho začátkem.',
+      en: 'to: the period cannot end before it starts.',
     }),
   })
 export type ActivityFilter = z.infer<typeof activityFilter>

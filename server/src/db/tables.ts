@@ -7,6 +7,7 @@ import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
 import type { PaymentTables } from './tables/payments.ts'
 import type { StaffTables } from './tables/staff.ts'
+import type { StatementTables } from './tables/statements.ts'
 
 export type Tables = BookTables &
   BankTables &
@@ -14,6 +15,7 @@ export type Tables = BookTables &
   GoalTables &
   MarketTables &
   PaymentTables &
-  StaffTables
+  StaffTables &
+  StatementTables
 
 export type Db = Kysely<Tables>

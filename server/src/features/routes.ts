@@ -21,6 +21,8 @@ import { questionnaireRoutes } from './questionnaire/routes.ts'
 import { settingsRoutes } from './settings/routes.ts'
 import { staffRoutes } from './staff/routes.ts'
 import { staffBehind } from './staff/sessions.ts'
+import { statementRoutes } from './statements/routes.ts'
+import { taxRoutes } from './tax/routes.ts'
 import { todayRoutes } from './today/routes.ts'
 import { transferRoutes } from './transfers/routes.ts'
 import { withdrawalRoutes } from './withdrawals/routes.ts'
@@ -45,6 +47,8 @@ export const ROUTES: Routes[] = [
   questionnaireRoutes,
   settingsRoutes,
   staffRoutes,
+  statementRoutes,
+  taxRoutes,
   todayRoutes,
   transferRoutes,
   withdrawalQueueRoutes,

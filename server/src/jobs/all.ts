@@ -3,5 +3,6 @@ import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
+import { statementsJob } from './statements.ts'
 
-export const JOBS: Job[] = [dailyRun, paymentsJob, mailJob, clearExpired]
+export const JOBS: Job[] = [dailyRun, paymentsJob, statementsJob, mailJob, clearExpired]

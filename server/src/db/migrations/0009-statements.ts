@@ -18,5 +18,6 @@ export const statements: string[] = [
      user_ids uuid[] not null,
      not_before timestamptz not null
    )`,
-  `create index payments_under_way on payments (goal_id) where status in ('created', 'pending')`,
+  `create index payments_under_way on payments (goal_id)
+     where status in ('created', 'pending') and method in ('card', 'pay_later')`,
 ]

@@ -24,6 +24,21 @@ export const METHODS: Record<NonNullable<MovementRow['method']>, Text> = {
   standing_order: { cs: 'trvalým příkazem', en: 'by standing order' },
 }
 
+const DEPOSIT_OUTCOMES = {
+  cash: {
+    cs: 'Zůstaly v cíli jako hotovost.',
+    en: 'It stayed in the goal as cash.',
+  },
+  invested: {
+    cs: 'Rozdělili jsme je do fondů podle složení tohoto cíle.',
+    en: "We spread it over the funds by this goal's mix.",
+  },
+  investing: {
+    cs: 'Už se počítají do hodnoty cíle a fondy za ně koupíme za nejbližší závěrečné ceny.',
+    en: "It already counts in the goal's value, and we will buy funds with it at the next closing prices.",
+  },
+} satisfies Record<string, Text>
+
 function deposit(
   { stage, method, paymentStatus }: MovementRow,
   traded: boolean
@@ -44,20 +59,8 @@ function deposit(
       en: 'This payment did not go through, so we bought nothing and it counts nowhere. Should the money still arrive, we will send it back.',
     }
   const how = (to: Locale): string => (method ? ` ${METHODS[method][to]}` : '')
-  const next = !traded
-    ? {
-        cs: 'Zůstaly v cíli jako hotovost.',
-        en: 'It stayed in the goal as cash.',
-      }
-    : stage === 'done'
-      ? {
-          cs: 'Rozdělili jsme je do fondů podle složení tohoto cíle.',
-          en: "We spread it over the funds by this goal's mix.",
-        }
-      : {
-          cs: 'Už se počítají do hodnoty cíle a fondy za ně koupíme za nejbližší závěrečné ceny.',
-          en: "It already counts in the goal's value, and we will buy funds with it at the next closing prices.",
-        }
+  const outcome = stage === 'done' ? 'invested' : 'investing'
+  const next = DEPOSIT_OUTCOMES[traded ? outcome : 'cash']
   return {
     cs: `Peníze k nám dorazily${how('cs')}. ${next.cs}`,
     en: `Your money arrived${how('en')}. ${next.en}`,
@@ -114,7 +117,7 @@ export function feeFormula(
   const { money, percent } = show(to)
   const [value, yearly] = [money(averageValue), percent(parseShare(rate))]
   return {
-    cs: `${value} × ${yearly} ročně × ${days} ${days === 1 ? 'den' : days < 5 ? 'dny' : 'dní'} ÷ 365`,
+    cs: `${value} × ${yearly} ročně × ${days} ${['dní', 'den', 'dny', 'dny', 'dny'][days] ?? 'dní'} ÷ 365`,
     en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365`,
   }[to]
 }

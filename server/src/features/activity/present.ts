@@ -136,13 +136,14 @@ export function presentTrade(
 export function presentOrder(order: OrderRow, viewer: Viewer): Transaction {
   const trade = presentTrade(order, viewer)
   const buys = order.side === 'buy'
+  const cash = buys ? -order.amount : order.amount
   const open = order.status === 'open'
   return {
     id: order.id,
     type: order.side,
     date: trade.date,
     amountCzk: trade.amountCzk,
-    signedCzk: moneyText(open ? 0n : buys ? -order.amount : order.amount),
+    signedCzk: moneyText(open ? 0n : cash),
     status: trade.status,
     goalId: order.goalId,
     goalName: viewer.goals.get(order.goalId)!.name,

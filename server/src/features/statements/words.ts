@@ -1,33 +1,33 @@
 import type { Locale } from '@autoinvest/contract/text'
 
 const en = {
-  title: (month: string) => `Statement for ${month}`,
+  title: (month: string): string => `Statement for ${month}`,
   period: 'Period',
   issued: 'Issued on',
   currency: 'Currency',
   crowns: 'Czech crowns',
   month: 'Your month',
-  performance: (month: string, ever: string, share: string | null) =>
+  performance: (month: string, ever: string, share: string | null): string =>
     `After the fee, your money changed by ${month} this month. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
   goals: 'Your goals',
   symbol: 'Variable symbol',
   fund: 'Fund',
   units: 'Units',
   price: 'Unit price',
-  rate: (rate: string) => `rate ${rate}`,
+  rate: (rate: string): string => `rate ${rate}`,
   share: 'Share',
   value: 'Value',
-  ownCosts: (share: string) => `own costs ${share} a year`,
-  pricedOn: (day: string) => `priced on ${day}`,
+  ownCosts: (share: string): string => `own costs ${share} a year`,
+  pricedOn: (day: string): string => `priced on ${day}`,
   cash: 'Cash',
   total: 'In total',
   sinceStart: 'Result since the start',
   suits: 'Why this mix still suits you.',
-  level: (level: number, score: number) =>
+  level: (level: number, score: number): string =>
     level === score
       ? `Your answers put you at risk level ${score} of 5, and this goal is at the same level.`
       : `Your answers put you at risk level ${score} of 5, and this goal is at level ${level}, within the one step that we allow either way.`,
-  until: (day: string) => `You want the money by ${day}.`,
+  until: (day: string): string => `You want the money by ${day}.`,
   noDate: 'It has no date, so it can wait out a fall.',
   landing: 'The soft landing moves money into plain crowns as that day nears.',
   retake:
@@ -37,9 +37,9 @@ const en = {
   what: 'What happened',
   goal: 'Goal',
   amount: 'Amount',
-  forMonth: (month: string) => `for ${month}`,
-  moved: (amount: string) => `${amount} moved within the goal`,
-  splitUnits: (before: string, after: string) =>
+  forMonth: (month: string): string => `for ${month}`,
+  moved: (amount: string): string => `${amount} moved within the goal`,
+  splitUnits: (before: string, after: string): string =>
     `${before} units became ${after}`,
   trades: 'Trades',
   fee: 'The fee',
