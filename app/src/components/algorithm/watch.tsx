@@ -1,0 +1,124 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Checkup } from '@autoinvest/contract/algorithm'
+
+import { IconBadge, type IconName } from '@/components/common/icon'
+import { Column, Row } from '@/components/common/layout'
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+import type { Tone } from '@/lib/theme'
+
+interface NoteProps {
+  icon: IconName
+  tone: Tone
+  title: string
+  text: string
+}
+
+function Note({ icon, tone, title, text }: NoteProps): ReactElement {
+  return (
+    <Row align="flex-start">
+      <IconBadge name={icon} tone={tone} />
+      <Column gap="none" grow>
+        <Text variant="strong">{title}</Text>
+        <Text variant="small" color="secondary">
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  )
+}
+
+const LOOKS: Record<Checkup['state'], Pick<NoteProps, 'icon' | 'tone'>> = {
+  on_course: { icon: 'check', tone: 'success' },
+  empty: { icon: 'clock', tone: 'neutral' },
+  closing: { icon: 'withdrawal', tone: 'neutral' },
+  halted: { icon: 'pause', tone: 'warning' },
+  waiting: { icon: 'clock', tone: 'info' },
+  due: { icon: 'clock', tone: 'info' },
+  rebalancing: { icon: 'scale', tone: 'info' },
+}
+
+function BrakeNote({
+  steps,
+  volatility,
+  ...brake
+}: NonNullable<Checkup['brake']>): ReactElement {
+  const { t } = useTranslation('algorithm')
+  const format = useFormat()
+  const percent = (share: string): string =>
+    format.percent(share, { places: 0 })
+  const { shares, usualShares, stepsDownAbove, stepsBackBelow } = brake
+  const sentences = [
+    steps > 0 &&
+      t('brake.holding', {
+        shares: percent(shares),
+        usual: percent(usualShares),
+      }),
+    volatility
+      ? t('brake.swings', { level: percent(volatility) })
+      : t('brake.learning'),
+    stepsBackBelow && t('brake.easesAt', { level: percent(stepsBackBelow) }),
+    stepsDownAbove &&
+      t(steps > 0 ? 'brake.tightensAt' : 'brake.startsAt', {
+        level: percent(stepsDownAbove),
+      }),
+  ]
+  return (
+    <Note
+      icon="shield"
+      tone={steps > 0 ? 'warning' : 'neutral'}
+      title={steps > 0 ? t('brake.on', { step: steps }) : t('brake.ready')}
+      text={sentences.filter(Boolean).join(' ')}
+    />
+  )
+}
+
+function LandingNote({
+  steps,
+  nextStepOn,
+}: NonNullable<Checkup['landing']>): ReactElement {
+  const { t } = useTranslation('algorithm')
+  const format = useFormat()
+  const stage = steps > 0 ? 'first' : 'ahead'
+  return (
+    <Note
+      icon="landing"
+      tone={steps > 0 ? 'info' : 'neutral'}
+      title={steps > 0 ? t('landing.on', { step: steps }) : t('landing.ready')}
+      text={
+        nextStepOn
+          ? t(`landing.${stage}`, { day: format.longDay(nextStepOn) })
+          : t('landing.second')
+      }
+    />
+  )
+}
+
+/** What the algorithm is doing with a goal now, and what comes next. */
+export function Watch({
+  state,
+  drift,
+  threshold,
+  brake,
+  landing,
+}: Checkup): ReactElement {
+  const { t } = useTranslation('algorithm')
+  const format = useFormat()
+  const limits = {
+    drift: format.percent(drift, { places: 1 }),
+    threshold: format.percent(threshold),
+  }
+  return (
+    <Column gap="lg">
+      <Note
+        {...LOOKS[state]}
+        title={t(`state.${state}.title`)}
+        text={t(`state.${state}.text`, limits)}
+      />
+      {brake && state !== 'closing' && <BrakeNote {...brake} />}
+      {landing && state !== 'closing' && <LandingNote {...landing} />}
+    </Column>
+  )
+}

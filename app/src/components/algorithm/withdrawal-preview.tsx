@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+import { withdrawalPreviewQuery } from '@/lib/queries/algorithm'
+
+import { PreviewFrame } from './preview-frame'
+
+interface Props {
+  goalId: string
+  amount: Money | 'all'
+}
+
+/** What a withdrawal would sell. Give it a settled amount: each one is a request. */
+export function WithdrawalPreview({ goalId, amount }: Props): ReactElement {
+  const { t } = useTranslation('algorithm')
+  const format = useFormat()
+  const all = amount === 'all'
+  const query = useQuery(
+    withdrawalPreviewQuery(
+      all ? { goalId, all } : { goalId, amountCzk: moneyText(amount) }
+    )
+  )
+  return (
+    <PreviewFrame title={t('preview.withdrawalTitle')} query={query}>
+      {({ trades, feeCzk, payoutCzk }) => (
+        <Text color="secondary">
+          {[
+            trades.length === 0
+              ? t('preview.fromCash')
+              : t(all ? 'preview.everything' : 'preview.overweight'),
+            Number(feeCzk) > 0 &&
+              t('preview.fee', {
+                fee: format.money(feeCzk),
+                payout: format.money(payoutCzk),
+              }),
+          ]
+            .filter(Boolean)
+            .join(' ')}
+        </Text>
+      )}
+    </PreviewFrame>
+  )
+}
