@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises'
 import { expect, it } from 'vitest'
 
 import { useApp } from './support/app.ts'
-import { cutOff, settled } from './support/checks.ts'
+import { settled } from './support/browser.ts'
+import { cutOff } from './support/checks.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 

@@ -23,7 +23,8 @@ export function useApp(...sandboxFlags: string[]) {
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme })
         await page.waitForFunction(
-          `document.documentElement.style.colorScheme === '${colorScheme}'`
+          wanted => document.documentElement.style.colorScheme === wanted,
+          colorScheme
         )
         found.push(...(await violations(page)))
       }

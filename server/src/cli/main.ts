@@ -80,6 +80,14 @@ staff
   .action(async () => (await staffCommands()).list())
 
 program
+  .command('keys')
+  .description('print a new TOKEN_KEY and DATA_KEYS')
+  .action(async () => (await import('./commands/keys.ts')).generate())
+  .command('rotate')
+  .description('encrypt all stored data with the first key of DATA_KEYS')
+  .action(async () => (await import('./commands/keys.ts')).rotate())
+
+program
   .command('backup')
   .description('copy the whole database, statements included, to a file')
   .argument('[file]', 'a new file; by default named for the time')
