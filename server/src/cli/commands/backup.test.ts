@@ -1,0 +1,40 @@
+import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+
+import { afterAll, expect, it, vi } from 'vitest'
+
+import { openEmbedded } from '../../db/embedded.ts'
+import { migrate } from '../../db/migrate.ts'
+import { readSetting, writeSetting } from '../../db/settings.ts'
+import { DRIFT_THRESHOLD, HALTED } from '../../features/settings/trading.ts'
+import { backup, restore } from './backup.ts'
+
+const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))
+afterAll(() => rm(folder, { recursive: true }))
+const at = (name: string) => join(folder, name)
+
+it('restores the embedded database halted, and overwrites nothing', async () => {
+  vi.spyOn(console, 'log').mockReturnValue()
+  vi.stubEnv('DATABASE_URL', '')
+  vi.stubEnv('DATA_DIR', at('first'))
+  await expect(backup(at('copy'))).rejects.toThrow('no database')
+  const first = await openEmbedded(at('first'))
+  await migrate(first.db)
+  await writeSetting(first.db, DRIFT_THRESHOLD, '0.03')
+  await first.close()
+
+  await backup(at('copy'))
+  expect((await stat(at('copy'))).mode & 0o777).toBe(0o600)
+  await expect(backup(at('copy'))).rejects.toThrow('exists already')
+  await expect(restore(at('copy'))).rejects.toThrow('holds a database')
+
+  vi.stubEnv('DATA_DIR', at('second'))
+  await writeFile(at('notes'), 'not a backup')
+  await expect(restore(at('notes'))).rejects.toThrow('is not a backup')
+  await restore(at('copy'))
+  const { db, close } = await openEmbedded(at('second'))
+  expect(await readSetting(db, DRIFT_THRESHOLD)).toBe('0.03')
+  expect(await readSetting(db, HALTED)).toBe(true)
+  await close()
+})
