@@ -61,6 +61,12 @@ export function usePhoneApp(...sandboxFlags: string[]) {
       setOnline(true)
     })
     phone.keychain.clear()
+    Object.assign(phone, {
+      enrolled: true,
+      cancelsPrompt: false,
+      prompts: [],
+      rooted: false,
+    })
   })
   afterAll(() => app.sandbox?.stop())
   return app

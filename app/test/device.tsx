@@ -18,6 +18,9 @@ jest.mock('react-native-reanimated', () =>
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'))
 jest.mock('@react-native-community/netinfo', () => require('./fakes').netInfo)
 jest.mock('expo-secure-store', () => require('./fakes').secureStore)
+jest.mock('expo-local-authentication', () => require('./fakes').sensors)
+jest.mock('expo-notifications', () => require('./fakes').notifications)
+jest.mock('jail-monkey', () => require('./fakes').jailMonkey)
 jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('expo-haptics')
 jest.mock('expo-localization', () => ({

@@ -2,6 +2,13 @@
 export const phone = {
   online: true,
   keychain: new Map<string, string>(),
+  /** Keys of the keychain that need biometrics. */
+  guarded: new Set<string>(),
+  enrolled: true,
+  cancelsPrompt: false,
+  prompts: [] as string[],
+  rooted: false,
+  notifications: [] as { title: string; body: string }[],
 }
 
 const watchers = new Set<(state: object) => void>()
@@ -20,9 +27,42 @@ export const netInfo = {
   },
 }
 
+/** As on a real phone, it destroys every key that needs biometrics. */
+export function enrolNewFinger() {
+  phone.guarded.forEach(key => phone.keychain.delete(key))
+}
+
 export const secureStore = {
-  getItemAsync: async (key: string) => phone.keychain.get(key) ?? null,
-  setItemAsync: async (key: string, value: string) =>
-    void phone.keychain.set(key, value),
+  canUseBiometricAuthentication: () => phone.enrolled,
+  async getItemAsync(key: string, options?) {
+    if (phone.guarded.has(key) && phone.keychain.has(key)) {
+      phone.prompts.push(options.authenticationPrompt)
+      if (phone.cancelsPrompt) throw new Error('User canceled')
+    }
+    return phone.keychain.get(key) ?? null
+  },
+  async setItemAsync(key: string, value: string, options?) {
+    phone.keychain.set(key, value)
+    if (options?.requireAuthentication) phone.guarded.add(key)
+  },
   deleteItemAsync: async (key: string) => void phone.keychain.delete(key),
+}
+
+export const sensors = {
+  hasHardwareAsync: async () => true,
+  isEnrolledAsync: async () => phone.enrolled,
+}
+
+export const jailMonkey = { isJailBroken: () => phone.rooted }
+
+export const notifications = {
+  AndroidImportance: {},
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: async () => {},
+  getPermissionsAsync: async () => ({ granted: true }),
+  requestPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: async ({ content }) =>
+    void phone.notifications.push(content),
+  addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+  dismissAllNotificationsAsync: async () => void (phone.notifications = []),
 }

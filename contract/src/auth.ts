@@ -45,7 +45,12 @@ export const newPassword = anyPassword.min(
 
 const token = z.string().max(200)
 
-export const credentials = z.object({ email, password })
+export const credentials = z.object({
+  email,
+  password,
+  /** The phone's device, if it has one, so that signing out revokes it. */
+  deviceId: id.optional(),
+})
 export type Credentials = z.infer<typeof credentials>
 
 export const tokens = z.object({

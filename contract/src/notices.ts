@@ -28,7 +28,20 @@ export const noticePreferencesChange = z.partialRecord(
 
 export const notice = z.object({
   id: z.string(),
-  kind: z.string(),
+  kind: z.enum([
+    'deposit_received',
+    'payment_failed',
+    'plan_paused',
+    'withdrawal_paid',
+    'withdrawal_rejected',
+    'statement_ready',
+    'fall',
+    'identity_approved',
+    'identity_rejected',
+    'iban_requested',
+    'iban_approved',
+    'iban_rejected',
+  ]),
   title: z.string(),
   text: z.string(),
   goalId: z.string().nullable(),
@@ -38,6 +51,7 @@ export const notice = z.object({
   announce: z.boolean(),
 })
 export type ClientNotice = z.infer<typeof notice>
+export type NoticeKind = ClientNotice['kind']
 
 export const noticePage = page(notice)
 

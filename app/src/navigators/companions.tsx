@@ -1,11 +1,21 @@
 import { type ComponentType, type ReactElement, Suspense } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 
+import { LanguageSync } from '@/components/account/language-sync'
+import { PasswordDialog } from '@/components/account/password-dialog'
+import { SignUpGuide } from '@/components/account/sign-up-guide'
+import { NoticeWatcher } from '@/components/notices/notice-watcher'
+
 /**
  * Components that run beside the screens while a client is signed in, such as
  * watchers and dialog hosts. List them with `lazy`, to keep the launch light.
  */
-const COMPANIONS: ComponentType[] = []
+const COMPANIONS: ComponentType[] = [
+  SignUpGuide,
+  LanguageSync,
+  NoticeWatcher,
+  PasswordDialog,
+]
 
 export function Companions(): ReactElement[] {
   return COMPANIONS.map((Companion, index) => (

@@ -3,16 +3,22 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 
 import { migrations, STORED_VERSION } from './migrations'
+import { account } from './slices/account'
 import { dashboard } from './slices/dashboard'
 import { preferences } from './slices/preferences'
 import { session } from './slices/session'
 
-const reducer = combineSlices(dashboard, preferences, session)
+const reducer = combineSlices(account, dashboard, preferences, session)
 
 export type AppState = ReturnType<typeof reducer>
 
 /** What survives a restart. Tokens never enter the store. */
-const STORED: (keyof AppState)[] = ['dashboard', 'preferences', 'session']
+const STORED: (keyof AppState)[] = [
+  'account',
+  'dashboard',
+  'preferences',
+  'session',
+]
 
 export const store = configureStore({
   reducer: persistReducer(

@@ -5,7 +5,10 @@ import {
   restoreTokens,
   type TokenPair,
 } from '@/lib/api/tokens'
+import { biometrics } from '@/lib/device/biometrics'
+import { notifications } from '@/lib/device/notifications'
 import { i18n } from '@/lib/lang'
+import { openPasswordPrompt } from '@/lib/password-prompt'
 import { queryClient } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
@@ -13,11 +16,15 @@ import { persistor, restored, store } from './index'
 import { locked, signedIn, signedOut } from './slices/session'
 
 /** What else sign-out removes from the device, such as downloaded files. */
-const CLEAN_UPS: (() => Promise<void> | void)[] = []
+const CLEAN_UPS: (() => Promise<void> | void)[] = [
+  biometrics.remove,
+  notifications.clear,
+  () => openPasswordPrompt()?.answer(null),
+]
 
 export interface NewSession {
   email: string
-  tokens: TokenPair
+  tokens: Partial<TokenPair>
   /** False keeps the refresh token in memory only, as biometrics need. */
   remember?: boolean
 }

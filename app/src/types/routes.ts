@@ -7,8 +7,14 @@ import type { ComponentType } from 'react'
 export type AccountParams = {
   SignIn: undefined
   Register: undefined
+  ForgotPassword: undefined
+  ResetPassword: undefined
   Identity: undefined
   Notices: undefined
+  BankAccount: undefined
+  ChangePassword: undefined
+  NoticePreferences: undefined
+  Fees: undefined
 }
 
 export type GoalParams = {

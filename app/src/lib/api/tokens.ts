@@ -23,7 +23,7 @@ export async function rememberSignIn(remember: boolean): Promise<void> {
 }
 
 export async function keepTokens(
-  { accessToken, refreshToken }: TokenPair,
+  { accessToken, refreshToken }: Partial<TokenPair>,
   remember = current?.remember ?? true
 ): Promise<void> {
   current = { accessToken, refreshToken, remember }

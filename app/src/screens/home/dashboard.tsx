@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { IdentityBanner, RootedBanner } from '@/components/account/banners'
 import { Banner } from '@/components/common/banner'
 import { LoadFailure } from '@/components/common/boundary'
 import { Button } from '@/components/common/button'
@@ -10,6 +11,7 @@ import { FoldedBalance, PerformanceView } from '@/components/common/performance'
 import { Section } from '@/components/common/section'
 import { BalanceSkeleton } from '@/components/common/skeleton'
 import { GoalList } from '@/components/home/goal-list'
+import { NoticesButton } from '@/components/notices/notices-button'
 import { useDashboard } from '@/hooks/data/use-dashboard'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
@@ -19,7 +21,11 @@ export default function Dashboard(): ReactElement {
   const format = useFormat()
   const go = useGo()
   const { dashboard, offline, error, retry, range, setRange } = useDashboard()
-  const page = { title: t('common:tabs.Home'), refreshable: true }
+  const page = {
+    title: t('common:tabs.Home'),
+    refreshable: true,
+    actions: <NoticesButton />,
+  }
 
   if (!dashboard) {
     return (
@@ -45,6 +51,8 @@ export default function Dashboard(): ReactElement {
           message={t('offlineHint')}
         />
       )}
+      <RootedBanner />
+      <IdentityBanner />
     </>
   )
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,7 +14,7 @@ import { Text } from '@/components/common/text'
 import { WelcomePicture } from '@/components/home/welcome-picture'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
-import { useAppDispatch } from '@/hooks/use-store'
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
 import { languageChosen } from '@/store/slices/preferences'
 
@@ -44,6 +44,9 @@ export default function Welcome(): ReactElement | null {
   const wide = useWide()
   const { height } = useWindowDimensions()
   const { bottom } = useSafeAreaInsets()
+  const locked = useAppSelector(state => state.session.email !== null)
+  // A phone with biometrics on starts at their prompt.
+  useEffect(() => void (locked && go.to('SignIn')), [locked, go])
   if (!useIsFocused() && Platform.OS === 'web') return null
 
   const buttons = (

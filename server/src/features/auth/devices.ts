@@ -3,7 +3,7 @@ import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { hashOf, newToken } from './secrets.ts'
-import { endSignIns, startSignIn } from './sign-ins.ts'
+import { endSignIns, readRefreshToken, startSignIn } from './sign-ins.ts'
 
 /** A token for a phone to keep behind its biometrics. It never rotates. */
 export async function enrolDevice(
@@ -72,4 +72,19 @@ export async function revokeDevice(
     signIn.and({ userId, deviceId }).and('id', 'is distinct from', keptSignInId)
   )
   return numDeletedRows > 0n
+}
+
+/** Ends the sign-in of a refresh or access token, and revokes its phone's device token. */
+export async function signOut(
+  ctx: Context,
+  token: string,
+  signInId: string | null
+): Promise<void> {
+  const id = readRefreshToken(ctx, token)?.id ?? signInId
+  const [ended] = await endSignIns(ctx, signIn => signIn('id', '=', id))
+  // A phone that was unlocked offline still holds the device token itself.
+  const device = ended?.deviceId
+    ? { id: ended.deviceId, userId: ended.userId }
+    : await findDevice(ctx, token)
+  if (device) await revokeDevice(ctx, device.userId, device.id, null)
 }

@@ -62,7 +62,7 @@ export async function signIn(
       .where(user => user.and(client))
       .forShare()
       .executeTakeFirstOrThrow(wrongCredentials)
-    return startSignIn(ctx, client.id)
+    return startSignIn(ctx, client.id, credentials.deviceId)
   })
 }
 

@@ -12,9 +12,15 @@ import { inTransaction } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { notFound, Problem, unauthorized } from '../../problem.ts'
 import { issueConfirmation, spendConfirmation } from './confirmations.ts'
-import { enrolDevice, findDevice, revokeDevice, unlock } from './devices.ts'
+import {
+  enrolDevice,
+  findDevice,
+  revokeDevice,
+  signOut,
+  unlock,
+} from './devices.ts'
 import { requirePassword, signIn } from './passwords.ts'
-import { endSignIns, readRefreshToken, rotate } from './sign-ins.ts'
+import { readRefreshToken, rotate } from './sign-ins.ts'
 import { cookieToken, dropCookie, handOver, signInOf } from './transport.ts'
 
 const config = { public: true }
@@ -64,11 +70,7 @@ export const signInRoutes: Routes = (api, ctx) => {
     },
     async (request, reply) => {
       const token = request.body.refreshToken ?? cookieToken(request) ?? ''
-      const id =
-        readRefreshToken(ctx, token)?.id ?? (await signInOf(ctx, request))
-      const [ended] = await endSignIns(ctx, signIn => signIn('id', '=', id))
-      if (ended?.deviceId)
-        await revokeDevice(ctx, ended.userId, ended.deviceId, null)
+      await signOut(ctx, token, await signInOf(ctx, request))
       dropCookie(ctx, reply)
       return reply.code(204).send()
     }

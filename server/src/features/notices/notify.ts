@@ -21,8 +21,6 @@ export type NoticeFacts =
   | { kind: 'identity_rejected' | 'iban_rejected'; reason: string }
   | { kind: 'iban_requested' | 'iban_approved'; maskedIban: string }
 
-export type NoticeKind = NoticeFacts['kind']
-
 /** `key` names its occasion, such as a payment's id: no occasion is told twice. */
 export type Notice = NoticeFacts & { userId: string; key: string }
 

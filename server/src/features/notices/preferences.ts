@@ -1,11 +1,10 @@
 import {
   NOTICE_CHANNELS,
   NOTICE_TOPICS,
+  type NoticeKind,
   type NoticePreferences,
   type NoticeTopic,
 } from '@autoinvest/contract/notices'
-
-import type { NoticeKind } from './notify.ts'
 
 /** Null is always mailed: the law demands it, or the client's safety does. */
 const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {

@@ -1,8 +1,8 @@
+import type { NoticeKind } from '@autoinvest/contract/notices'
 import type { Locale } from '@autoinvest/contract/text'
 import { type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Db, Tables } from '../../db/tables.ts'
-import type { NoticeKind } from './notify.ts'
 import type { StoredNotice } from './wording.ts'
 
 interface AddressedNotice extends StoredNotice {

@@ -1,8 +1,7 @@
+import type { NoticeKind } from '@autoinvest/contract/notices'
 import type { Locale } from '@autoinvest/contract/text'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
-
-import type { NoticeKind } from './notify.ts'
 
 interface Parts {
   amount: string
