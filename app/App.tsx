@@ -8,6 +8,7 @@ import { Launch } from '@/components/frame/launch'
 import { Themed } from '@/components/frame/themed'
 import { queryClient } from '@/lib/queries/client'
 import { Entry } from '@/navigators/entry'
+import { Tabs } from '@/navigators/saver-app'
 import { store } from '@/store'
 
 export function App(): ReactElement {
@@ -16,7 +17,7 @@ export function App(): ReactElement {
       <Provider store={store}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider>
-            <Launch>
+            <Launch beforeSignedIn={Tabs.preload}>
               <Themed>
                 <Entry />
               </Themed>

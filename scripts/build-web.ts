@@ -1,23 +1,22 @@
 /** Exports the web app to app/dist, unless its inputs are unchanged. */
-import { execFileSync } from 'node:child_process'
 import { createHash } from 'node:crypto'
 import fs from 'node:fs'
-import { createRequire } from 'node:module'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import zlib from 'node:zlib'
 
+import { APP_FOLDER, exportApp } from './expo.ts'
+
 const root = path.join(import.meta.dirname, '..')
-const app = path.join(root, 'app')
-const dist = path.join(app, 'dist')
-const staging = path.join(app, '.expo', 'web-export')
+const dist = path.join(APP_FOLDER, 'dist')
+const staging = path.join(APP_FOLDER, '.expo', 'web-export')
 const STAMP = '.inputs'
 
 const INPUTS = [
   'app/*.{ts,tsx,js,json}',
   'app/{src,assets,public}/**/*.*',
   '{core,contract}/src/**/*.ts',
-  'scripts/build-web.ts',
+  'scripts/{build-web,expo}.ts',
   'yarn.lock',
 ]
 
@@ -28,24 +27,6 @@ function fingerprint(): string {
     hash.update(file).update(fs.readFileSync(path.join(root, file)))
   }
   return hash.digest('hex')
-}
-
-function exportWeb(): void {
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli')
-  execFileSync(
-    process.execPath,
-    [expo, 'export', '--platform', 'web', '--output-dir', staging],
-    {
-      cwd: app,
-      env: {
-        ...process.env,
-        NODE_ENV: 'production',
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-      },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    }
-  )
 }
 
 async function compress(file: string): Promise<void> {
@@ -64,7 +45,7 @@ const wanted = fingerprint()
 const stamp = path.join(dist, STAMP)
 if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== wanted) {
   console.error('Building the web app. The first build takes about a minute.')
-  exportWeb()
+  exportApp(staging, '--platform', 'web')
   await Promise.all(
     fs
       .globSync('**/*.{js,html,css,svg}', { cwd: staging })

@@ -29,4 +29,6 @@ jest.mock('expo-localization', () => ({
 jest.mock('@/lib/api/address', () => ({
   SERVER_URL: 'http://phone.invalid',
 }))
+beforeAll(() => require('@/lib/lang').loadAllTexts())
+
 jest.mock('axios', () => require('./network').phoneAxios())

@@ -1,7 +1,8 @@
 import type { Browser, Page } from 'playwright-core'
 import { afterAll, afterEach, beforeAll } from 'vitest'
 
-import { launchChromium, openPage, settled, type Visit } from './browser.ts'
+import { launchChromium } from '../../scripts/chromium.ts'
+import { openPage, settled, type Visit } from './browser.ts'
 import { violations } from './checks.ts'
 import { type Sandbox, startSandbox } from './sandbox.ts'
 

@@ -1,24 +1,6 @@
-import { existsSync } from 'node:fs'
-import path from 'node:path'
-
-import { type Browser, chromium, type Page } from 'playwright-core'
+import type { Browser, Page } from 'playwright-core'
 
 import type { Client } from './sandbox.ts'
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
-
-export function launchChromium(): Promise<Browser> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap(folder => NAMES.map(name => path.join(folder, name)))
-      .find(existsSync)
-  if (!executablePath) {
-    throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.')
-  }
-  return chromium.launch({ executablePath })
-}
 
 export interface Visit {
   /** Opens the page signed in as this client. */

@@ -8,7 +8,7 @@ import { NoticeWatcher } from '@/components/notices/notice-watcher'
 
 /**
  * Components that run beside the screens while a client is signed in, such as
- * watchers and dialog hosts. List them with `lazy`, to keep the launch light.
+ * watchers and dialog hosts. They load after the first screen.
  */
 const COMPANIONS: ComponentType[] = [
   SignUpGuide,
@@ -17,7 +17,7 @@ const COMPANIONS: ComponentType[] = [
   PasswordDialog,
 ]
 
-export function Companions(): ReactElement[] {
+export default function Companions(): ReactElement[] {
   return COMPANIONS.map((Companion, index) => (
     <ErrorBoundary key={index} fallback={null}>
       <Suspense>

@@ -1,10 +1,11 @@
-import { lazy, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 
 import { Boundary } from '@/components/common/boundary'
+import { deferred } from '@/components/common/deferred'
 
 import { SaverApp } from './saver-app'
 
-const StaffConsole = lazy(() => import('./staff-console'))
+const StaffConsole = deferred(() => import('./staff-console'))
 
 export function Entry(): ReactElement {
   return /^\/admin(\/|$)/.test(window.location.pathname) ? (

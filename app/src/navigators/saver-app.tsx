@@ -6,18 +6,21 @@ import { createStackNavigator } from '@react-navigation/stack'
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
 import styled from 'styled-components/native'
 
-import { screenLayout } from '@/components/common/boundary'
+import { Boundary, screenLayout } from '@/components/common/boundary'
+import { deferred } from '@/components/common/deferred'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { SideNavigation } from '@/components/frame/side-navigation'
 import { useSignedIn } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
+import Welcome from '@/screens/home/welcome'
 
-import { Companions } from './companions'
-import { firstScreens } from './routes'
+import { useDestinations } from './destinations'
 import { linkingFor, stackScreens } from './screens'
-import { Tabs, useDestinations } from './tabs'
 
 const Stack = createStackNavigator()
+
+export const Tabs = deferred(() => import('./tabs'))
+const Companions = deferred(() => import('./companions'))
 
 /** Keeps the side navigation in view on every screen of a wide window. */
 function Frame({
@@ -33,7 +36,7 @@ function Frame({
     <Beside>
       {tabs && wide && <SideNavigation destinations={destinations} />}
       <Main role="main">{children}</Main>
-      {tabs && <Companions />}
+      {tabs && <Boundary fallback={null} frame={Unseen}><Companions /></Boundary>}
     </Beside>
   )
 }
@@ -57,7 +60,7 @@ export function SaverApp(): ReactElement {
         {signedIn ? (
           <Stack.Screen name="Tabs" component={Tabs} />
         ) : (
-          <Stack.Screen name="Welcome" component={firstScreens.Welcome} />
+          <Stack.Screen name="Welcome" component={Welcome} />
         )}
         {stackScreens
           .filter(({ access }) => access !== closedTo)
@@ -77,6 +80,11 @@ export function SaverApp(): ReactElement {
 const Beside = styled.View`
   flex: 1;
   flex-direction: row;
+`
+
+/** A failure to load stays out of sight, and is retried on reconnecting. */
+const Unseen = styled.View`
+  display: none;
 `
 
 const Main = styled.View`

@@ -1,6 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native'
-import { type ComponentType, lazy } from 'react'
+import type { ComponentType } from 'react'
 
+import { type Deferred, deferred } from '@/components/common/deferred'
 import { TABS } from '@/hooks/use-go'
 import type { RouteEntry, StackParams } from '@/types/routes'
 
@@ -10,7 +11,7 @@ export interface Screen {
   name: string
   path: string
   access: NonNullable<RouteEntry<never>['access']>
-  component: ComponentType
+  component: Deferred<object>
 }
 
 const screens = Object.entries(routes).map(
@@ -19,7 +20,7 @@ const screens = Object.entries(routes).map(
     path,
     access,
     // Each route list has checked its screens' props against their params.
-    component: lazy(load as () => Promise<{ default: ComponentType }>),
+    component: deferred(load as () => Promise<{ default: ComponentType }>),
   })
 )
 
@@ -27,6 +28,13 @@ const isTab = ({ name }: Screen): boolean => TABS.some(tab => tab === name)
 
 export const tabScreens = screens.filter(isTab)
 export const stackScreens = screens.filter(screen => !isTab(screen))
+
+/** Fetches the screens one by one, so that they open at once, also offline. */
+export async function preloadScreens(): Promise<void> {
+  for (const { component } of [...tabScreens, ...stackScreens]) {
+    await component.preload()
+  }
+}
 
 const pathsOf = (list: Screen[]): Record<string, string> =>
   Object.fromEntries(list.map(({ name, path }) => [name, path]))

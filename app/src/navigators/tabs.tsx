@@ -1,43 +1,34 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
+import { type ReactElement, useEffect } from 'react'
+import { Platform } from 'react-native'
 
 import { screenLayout } from '@/components/common/boundary'
-import type { IconName } from '@/components/common/icon'
-import type { Destination } from '@/components/frame/side-navigation'
 import { TabBar } from '@/components/frame/tab-bar'
-import { TABS, useGo } from '@/hooks/use-go'
 import { useWide } from '@/hooks/use-wide'
-import type { TabParams } from '@/types/routes'
+import { prepareOfflineStart } from '@/lib/device/offline-start'
+import Home from '@/screens/home/dashboard'
 
-import { firstScreens } from './routes'
-import { tabScreens } from './screens'
+import { useDestinations } from './destinations'
+import { preloadScreens, tabScreens } from './screens'
 
 const Tab = createBottomTabNavigator()
 
-const ICONS: Record<keyof TabParams, IconName> = {
-  Home: 'home',
-  Activity: 'list',
-  Settings: 'settings',
-}
-
-export function useDestinations(current: string | undefined): Destination[] {
-  const { t } = useTranslation()
-  const go = useGo()
-  return TABS.map(tab => ({
-    label: t(`tabs.${tab}`),
-    icon: ICONS[tab],
-    current: tab === current,
-    onPress: () => go.to(tab),
-  }))
-}
+/** Lets the dashboard draw and load before anything else is fetched. */
+const PRELOAD_AFTER_MS = 2500
 
 function BottomBar({ current }: { current?: string }): ReactElement | null {
   const destinations = useDestinations(current)
   return useWide() ? null : <TabBar destinations={destinations} />
 }
 
-export function Tabs(): ReactElement {
+export default function Tabs(): ReactElement {
+  useEffect(() => {
+    prepareOfflineStart()
+    if (Platform.OS !== 'web') return
+    const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
@@ -47,7 +38,7 @@ export function Tabs(): ReactElement {
         <BottomBar current={state.routes[state.index]?.name} />
       )}
     >
-      <Tab.Screen name="Home" component={firstScreens.Home} />
+      <Tab.Screen name="Home" component={Home} />
       {tabScreens.map(({ name, component }) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

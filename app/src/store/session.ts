@@ -9,7 +9,7 @@ import { biometrics } from '@/lib/device/biometrics'
 import { notifications } from '@/lib/device/notifications'
 import { i18n } from '@/lib/lang'
 import { openPasswordPrompt } from '@/lib/password-prompt'
-import { queryClient } from '@/lib/queries/client'
+import { forgetReplies } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
 import { persistor, restored, store } from './index'
@@ -31,7 +31,7 @@ export interface NewSession {
 
 async function forgetClient(): Promise<void> {
   store.dispatch(signedOut())
-  queryClient.clear()
+  forgetReplies()
   await Promise.allSettled([
     persistor.flush(),
     ...CLEAN_UPS.map(async cleanUp => cleanUp()),
@@ -56,12 +56,14 @@ export async function endSession(): Promise<void> {
   await Promise.all([dropTokens(), forgetClient()])
 }
 
-/** Runs at launch, and needs no network. */
-export async function resumeSession(): Promise<void> {
+/** Runs at launch, and needs no network. Gives whether a client is signed in. */
+export async function resumeSession(): Promise<boolean> {
   await restored
-  if (!store.getState().session.signedIn) return
+  if (!store.getState().session.signedIn) return false
   // A keychain that cannot be read costs only a sign-in.
-  if (!(await restoreTokens().catch(() => false))) store.dispatch(locked())
+  const resumed = await restoreTokens().catch(() => false)
+  if (!resumed) store.dispatch(locked())
+  return resumed
 }
 
 whenSignInEnds(() => {

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react'
 
 import { translated } from '@autoinvest/contract/text'
 
-import { useFormat } from '@/hooks/use-format'
+import { useLanguage } from '@/hooks/use-language'
 
 import { Column } from './layout'
 import { Text, type TextProps } from './text'
@@ -24,7 +24,7 @@ export function FieldNote({
   error,
   ...rest
 }: NoteProps): ReactElement | null {
-  const { language } = useFormat()
+  const language = useLanguage()
   if (error) {
     return (
       <Text key="error" variant="small" color="loss" role="alert" {...rest}>

@@ -10,16 +10,24 @@ import { watchConnection } from '@/lib/device/connection'
 import { deviceLanguage, i18n } from '@/lib/lang'
 import { resumeSession } from '@/store/session'
 
+interface Props extends PropsWithChildren {
+  /** Loads a returning client's first screen, so that no skeleton flashes. */
+  beforeSignedIn: () => Promise<void>
+}
+
 /** Holds the app back until its stored state and its language are in place. */
-export function Launch({ children }: PropsWithChildren): ReactNode {
+export function Launch({ beforeSignedIn, children }: Props): ReactNode {
   const [resumed, setResumed] = useState(false)
   const [spoken, setSpoken] = useState(false)
   const language = useAppSelector(state => state.preferences.language)
 
   useEffect(() => {
     watchConnection()
-    void resumeSession().then(() => setResumed(true))
-  }, [])
+    void resumeSession().then(async signedIn => {
+      if (signedIn) await beforeSignedIn()
+      setResumed(true)
+    })
+  }, [beforeSignedIn])
 
   useEffect(() => {
     if (!resumed) return

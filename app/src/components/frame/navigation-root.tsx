@@ -9,6 +9,8 @@ import { KeyboardAvoidingView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { useTheme } from 'styled-components/native'
 
+import { SandboxBanner } from '@/components/sandbox/sandbox-banner'
+
 import { SheetHost } from './gestures'
 
 interface Props<Params extends object> extends PropsWithChildren {
@@ -53,6 +55,7 @@ export function NavigationRoot<Params extends object>({
             edges={['top', 'left', 'right']}
             style={{ flex: 1, backgroundColor: colors.section }}
           >
+            <SandboxBanner />
             {children}
           </SafeAreaView>
         </KeyboardAvoidingView>

@@ -16,7 +16,7 @@ import { ThemeProvider } from 'styled-components/native'
 
 import { Icon, isIconName } from '@/components/common/icon'
 import { Toasts } from '@/components/common/toasts'
-import { useFormat } from '@/hooks/use-format'
+import { useLanguage } from '@/hooks/use-language'
 import { useAppSelector } from '@/hooks/use-store'
 import { dressHost } from '@/lib/device/appearance'
 import { type Theme, themes } from '@/lib/theme'
@@ -62,7 +62,7 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
   // Importing Paper's own themes by name would bundle the whole library.
   const base = usePaperTheme()
   const paper = useMemo(() => paperTheme(base, theme), [base, theme])
-  const { language } = useFormat()
+  const language = useLanguage()
 
   useEffect(() => dressHost(theme, language), [theme, language])
 

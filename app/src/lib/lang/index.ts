@@ -4,8 +4,10 @@ import { initReactI18next } from 'react-i18next'
 
 import type { Locale } from '@autoinvest/contract/text'
 
-import { texts as cs } from './cs'
-import { texts as en } from './en'
+import csCommon from './cs/common.json'
+import csHome from './cs/home.json'
+import enCommon from './en/common.json'
+import enHome from './en/home.json'
 
 /** Slovak speakers read Czech more easily than English. */
 export function deviceLanguage(): Locale {
@@ -14,7 +16,11 @@ export function deviceLanguage(): Locale {
 }
 
 void i18next.use(initReactI18next).init({
-  resources: { cs, en },
+  // Only what Welcome needs is in the first bundle.
+  resources: {
+    cs: { common: csCommon, home: csHome },
+    en: { common: enCommon, home: enHome },
+  },
   lng: deviceLanguage(),
   fallbackLng: 'en',
   defaultNS: 'common',
@@ -25,5 +31,18 @@ void i18next.use(initReactI18next).init({
 
 export const currentLanguage = (): Locale =>
   i18next.language === 'cs' ? 'cs' : 'en'
+
+export function addTexts(texts: Record<Locale, Record<string, object>>): void {
+  for (const [locale, areas] of Object.entries(texts)) {
+    for (const [area, words] of Object.entries(areas)) {
+      if (i18next.hasResourceBundle(locale, area)) continue
+      i18next.addResourceBundle(locale, area, words)
+    }
+  }
+}
+
+export async function loadAllTexts(): Promise<void> {
+  addTexts((await import('./all')).allTexts)
+}
 
 export const i18n = i18next

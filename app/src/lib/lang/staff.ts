@@ -1,13 +1,10 @@
-import i18next from 'i18next'
-
-import { LOCALES } from '@autoinvest/contract/text'
-
 import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
 import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
 import enStaff from './en/staff.json'
+import { addTexts } from './index'
 
 export const staffTexts = {
   cs: { staff: csStaff, staffBank: csBank, staffAlgorithm: csAlgorithm },
@@ -15,10 +12,4 @@ export const staffTexts = {
 }
 
 /** Only the console calls this, so savers never download its texts. */
-export function addStaffTexts(): void {
-  for (const locale of LOCALES) {
-    for (const [area, texts] of Object.entries(staffTexts[locale])) {
-      i18next.addResourceBundle(locale, area, texts)
-    }
-  }
-}
+export const addStaffTexts = (): void => addTexts(staffTexts)

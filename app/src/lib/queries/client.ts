@@ -7,6 +7,9 @@ import {
 import { isWorthRetrying } from '@/lib/api/errors'
 import { toast } from '@/lib/toast'
 
+/** Loaded code and the server's mode belong to no client. */
+const LASTING: unknown[] = ['code', 'health']
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // Offline, a call fails at once and the screen says so; nothing queues.
@@ -30,6 +33,14 @@ export const queryClient = new QueryClient({
 
 /** Reads everything on screen again. Call it after a change is saved. */
 export const refreshAll = (): Promise<void> => queryClient.invalidateQueries()
+
+/** Drops all that the server has said about a client. */
+export function forgetReplies(): void {
+  queryClient.getMutationCache().clear()
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => !LASTING.includes(queryKey[0]),
+  })
+}
 
 const waiting = new Set<() => void>()
 

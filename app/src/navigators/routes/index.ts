@@ -1,5 +1,3 @@
-import Home from '@/screens/home/dashboard'
-import Welcome from '@/screens/home/welcome'
 import type { RouteList } from '@/types/routes'
 
 import { accountRoutes } from './account'
@@ -7,9 +5,6 @@ import { activityRoutes } from './activity'
 import { algorithmRoutes } from './algorithm'
 import { goalRoutes } from './goal'
 import { moneyRoutes } from './money'
-
-/** The two first screens are in the first bundle, so they never wait. */
-export const firstScreens = { Welcome, Home }
 
 export const routes: RouteList = {
   ...accountRoutes,

@@ -12,9 +12,9 @@ import { Column, Row } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
 import { WelcomePicture } from '@/components/home/welcome-picture'
-import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
+import { useLanguage } from '@/hooks/use-language'
 import { useWide } from '@/hooks/use-wide'
 import { languageChosen } from '@/store/slices/preferences'
 
@@ -27,7 +27,7 @@ const POINTS = [
 function LanguageSwitch(): ReactElement {
   const { t } = useTranslation('home')
   const dispatch = useAppDispatch()
-  const other = useFormat().language === 'cs' ? 'en' : 'cs'
+  const other = useLanguage() === 'cs' ? 'en' : 'cs'
   return (
     <Button
       label={t('welcome.otherLanguage')}
@@ -124,7 +124,7 @@ export default function Welcome(): ReactElement | null {
           <Column gap="xl">
             {/* The picture takes what the words and the buttons leave. */}
             <WelcomePicture
-              height={Math.min(Math.max(height - 680, 110), 240)}
+              height={Math.min(Math.max(height - 630, 110), 260)}
             />
             {pitch}
           </Column>

@@ -1,0 +1,27 @@
+/* global self, caches */
+// Lets the app start with no network. It keeps only the page: the browser's own
+// cache holds the scripts, and the API's replies never pass through here.
+const CACHE = 'page'
+
+self.addEventListener('install', event => {
+  self.skipWaiting()
+  event.waitUntil(caches.open(CACHE).then(cache => cache.add('/')))
+})
+
+async function page(request) {
+  const cache = await caches.open(CACHE)
+  try {
+    const fresh = await fetch(request)
+    if (fresh.ok) await cache.put('/', fresh.clone())
+    return fresh
+  } catch {
+    return (await cache.match('/')) ?? Response.error()
+  }
+}
+
+self.addEventListener('fetch', event => {
+  const { mode, url } = event.request
+  // Paths with a dot are files, and the console needs the network anyway.
+  const isScreen = !/^\/(api|admin|metrics)\b|\./.test(new URL(url).pathname)
+  if (mode === 'navigate' && isScreen) event.respondWith(page(event.request))
+})

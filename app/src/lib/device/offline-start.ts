@@ -1,0 +1,2 @@
+/** A phone app starts without a network anyway. */
+export function prepareOfflineStart(): void {}

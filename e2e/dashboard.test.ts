@@ -1,0 +1,195 @@
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { settled } from './support/browser.ts'
+import { cutOff } from './support/checks.ts'
+
+const app = useApp('--now', '2027-03-01T09:00:00Z')
+
+const balance = (page: Page) => page.getByTestId('balance')
+const showsBalance = (page: Page, amount: string) =>
+  balance(page).filter({ hasText: amount }).waitFor()
+const button = (page: Page, name: string) =>
+  page.getByRole('button', { name, exact: true })
+
+async function fundedDashboard(visit = {}, days = 0) {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal(5000)
+  await app.sandbox.advance(days)
+  const page = await app.open('/', { client, ...visit })
+  await balance(page).waitFor()
+  return { client, goal, page }
+}
+
+test('acceptance 12: pulling to refresh updates the value and the "as of" time', async () => {
+  const { goal, page } = await fundedDashboard()
+  expect(await page.getByTestId('as-of').innerText()).toMatch(/2027 10:0\d/)
+  await app.sandbox.post('/sandbox/advance', { minutes: 120 })
+  await app.sandbox.payIn(goal, 700)
+
+  const finger = await page.context().newCDPSession(page)
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', y?: number) =>
+    finger.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: y ? [{ x: 200, y }] : [],
+    })
+  await touch('touchStart', 130)
+  for (const y of [170, 230, 290, 350]) await touch('touchMove', y)
+  await touch('touchEnd')
+
+  await showsBalance(page, '5,700.00')
+  expect(await page.getByTestId('as-of').innerText()).toMatch(/2027 12:0\d/)
+})
+
+test('acceptance 10: offline, the cached dashboard shows with its label and Invest is disabled', async () => {
+  const { goal, page } = await fundedDashboard()
+  await page.evaluate('navigator.serviceWorker.ready')
+  await settled(page)
+  const label = page.getByText(/^Offline, as of 1\sMar\s2027 \d\d:\d\d$/)
+
+  await page.context().setOffline(true)
+  await label.waitFor()
+  await page.reload()
+
+  await label.waitFor()
+  await showsBalance(page, '5,000.00')
+  expect(await button(page, 'Invest').isDisabled()).toBe(true)
+
+  await app.sandbox.payIn(goal, 100)
+  await page.context().setOffline(false)
+  await showsBalance(page, '5,100.00')
+  expect(await button(page, 'Invest').isEnabled()).toBe(true)
+})
+
+test('a server error keeps the dashboard, and its toast tries again', async () => {
+  const { goal, page } = await fundedDashboard({ width: 1280 })
+  await app.sandbox.payIn(goal, 300)
+  await page.route(
+    '**/api/dashboard*',
+    route => route.fulfill({ status: 500 }),
+    { times: 1 }
+  )
+
+  await button(page, 'Refresh').click()
+  await page.getByText('Something went wrong on our side').waitFor()
+  expect(await balance(page).innerText()).toContain('5,000.00')
+
+  await button(page, 'Try again').click()
+  await showsBalance(page, '5,300.00')
+})
+
+test('the chart changes its range, and reads the day under the mouse', async () => {
+  const { page } = await fundedDashboard({ width: 1280 }, 40)
+  const chart = page.getByRole('img', { name: /^Chart of the value/ })
+  expect(await chart.getAttribute('aria-label')).toMatch(
+    /from 5,000\sKč on 1\sMar/
+  )
+
+  await page.getByTestId('value-chart').hover({ position: { x: 1, y: 50 } })
+  await page.getByText(/^1\sMarch\s2027$/).waitFor()
+  expect(await balance(page).innerText()).toContain('5,000.00')
+
+  await page.getByRole('radio', { name: /^1M/ }).click()
+  await page.getByText('Gain in the last month').waitFor()
+  expect(await chart.getAttribute('aria-label')).toMatch(/on 10\sMar/)
+  expect(await app.violations(page)).toEqual([])
+})
+
+test('screens have addresses, and Back and reload keep to them', async () => {
+  const { goal, page } = await fundedDashboard({ width: 1280 })
+  const heading = (name: string) =>
+    page.getByRole('heading', { name, level: 1 }).waitFor()
+
+  await page.getByText(goal.name).click()
+  await page.waitForURL(`**/goals/${goal.id}`)
+  await page.reload()
+  await heading(goal.name)
+  expect(await page.title()).toBe(`${goal.name} · Automatic Investing`)
+
+  await page.getByRole('link', { name: 'Settings' }).click()
+  await page.waitForURL('**/settings')
+  await page.getByRole('link', { name: 'Activity' }).click()
+  await page.waitForURL('**/activity')
+  await page.goBack()
+  await heading('Settings')
+  expect(
+    await page.evaluate('JSON.stringify(localStorage) + document.cookie')
+  ).not.toMatch(/token/i)
+})
+
+test('Welcome, an empty dashboard and a full one fit 320 px and pass axe', async () => {
+  const narrow = { width: 320, height: 568, language: 'cs' } as const
+  const pages = [
+    await app.open('/', narrow),
+    await app.open('/', {
+      ...narrow,
+      client: await app.sandbox.newClient({ kycStatus: 'pending_review' }),
+    }),
+    (await fundedDashboard(narrow, 3)).page,
+  ]
+  for (const page of pages) {
+    await settled(page)
+    expect(await cutOff(page)).toEqual([])
+    expect(await app.violations(page)).toEqual([])
+  }
+})
+
+test("the sandbox's panel shows the mailed code", async () => {
+  const email = 'newcomer@example.com'
+  await app.sandbox.post('/auth/register', {
+    email,
+    password: 'a long enough password',
+    phone: '+420601234567',
+  })
+  const { items } = await app.sandbox.get(`/sandbox/outbox?to=${email}`)
+  const page = await app.open('/')
+
+  await page.getByRole('button', { name: /^Sandbox/ }).click()
+
+  await page.getByText(items[0].code, { exact: true }).waitFor()
+  await page.getByText(/^Prices here are simulated/).waitFor()
+})
+
+test("the sandbox's panel plays staff, the bank and time", async () => {
+  const client = await app.sandbox.newClient({ kycStatus: 'pending_review' })
+  const goal = await client.newGoal()
+  const page = await app.open('/', { client })
+  await page.getByRole('button', { name: /^Sandbox/ }).click()
+  const press = async (name: string, outcome: RegExp) => {
+    await button(page, name).click()
+    await page.getByText(outcome).waitFor()
+  }
+
+  await press('Approve', /^The check is approved/)
+  await client.post('/payments', {
+    goalId: goal.id,
+    method: 'bank_order',
+    amountCzk: 900,
+  })
+  await press('A day', /^It is now/)
+  await press('Send', /arrived in your goal/)
+  const { password } = client
+  const { confirmation } = await client.post('/auth/confirm', { password })
+  await client.post(
+    '/withdrawals',
+    { goalId: goal.id, amountCzk: 400 },
+    { 'X-Confirmation': confirmation }
+  )
+  await press('A month', /^It is now/)
+  await press('Pay out withdrawals', /^1 withdrawal was paid/)
+  expect(await app.violations(page)).toEqual([])
+
+  await page.keyboard.press('Escape')
+  await page.getByText('Total withdrawn').waitFor()
+})
+
+test('outside a sandbox there is no banner', async () => {
+  const page = await app.open('/')
+  await page.route('**/api/health', route =>
+    route.fulfill({ json: { mode: 'production' } })
+  )
+  await page.reload()
+  await settled(page)
+  expect(await page.getByText(/^Sandbox/).count()).toBe(0)
+})
