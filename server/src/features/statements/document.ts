@@ -6,7 +6,7 @@ import {
 } from '@autoinvest/core/calendar/days'
 import { type Money, shareOf } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
-import type { Quotes } from '@autoinvest/core/portfolio/valuation'
+import { pricedOn, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import type { Dealer } from '../../config.ts'
 import { figures, letter, table } from '../../files/pdf/blocks.ts'
@@ -82,11 +82,17 @@ function summary(draft: Draft): void {
 function goalSection(draft: Draft, goal: GoalMonth): void {
   const { paper, facts, words, show } = draft
   const gain = show.signed(goal.closing - goal.netDeposits)
-  paper.heading(draft.goalName(goal.id), 'name')
-  paper.paragraph(
-    `${words.symbol} ${goal.variableSymbol} · ${words.sinceStart} ${gain}`,
-    'quiet'
+  const priced = pricedOn(
+    goal.holdings.map(held => held.isin),
+    draft.quotes
   )
+  const about = [
+    `${words.symbol} ${goal.variableSymbol}`,
+    `${words.sinceStart} ${gain}`,
+    priced && words.pricedOn(show.day(priced)),
+  ]
+  paper.heading(draft.goalName(goal.id), 'name')
+  paper.paragraph(about.filter(Boolean).join(' · '), 'quiet')
   if (facts.goals.length > 1) {
     const parts = sumInWords(draft, sumOf([goal]))
     table(

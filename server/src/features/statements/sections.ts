@@ -5,13 +5,14 @@ import {
   type Price,
   priceText,
   shareOf,
+  type Units,
   unitsText,
 } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { explainRebalance } from '@autoinvest/core/portfolio/explain'
 import { holdingValue, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
-import { type Cell, table } from '../../files/pdf/blocks.ts'
+import { type Cell, type Column, table } from '../../files/pdf/blocks.ts'
 import type { Paper } from '../../files/pdf/paper.ts'
 import type { Show } from '../../files/pdf/show.ts'
 import { feeFormula, METHODS } from '../activity/explain.ts'
@@ -33,16 +34,23 @@ export interface Draft {
   goalName: (goalId: string) => string
 }
 
-function priceCell(
-  { market, show, words }: Draft,
+const priceColumns = ({ words }: Draft): Column[] => [
+  { title: words.units, width: 100, right: true },
+  { title: words.price, width: 76, right: true },
+  { title: words.rate, width: 44, right: true },
+]
+
+function priceCells(
+  { market, show }: Draft,
   isin: string,
+  units: Units,
   close: Price,
   rate: Price
-): Cell {
-  const { currency } = market.funds.get(isin)!
+): Cell[] {
   return [
-    `${show.decimal(priceText(close))} ${currency}`,
-    currency === 'CZK' ? '' : words.rate(show.decimal(priceText(rate))),
+    show.decimal(unitsText(units)),
+    `${show.decimal(priceText(close))} ${market.funds.get(isin)!.currency}`,
+    show.decimal(priceText(rate)),
   ]
 }
 
@@ -60,33 +68,30 @@ export function holdings(draft: Draft, goal: GoalMonth): void {
     goal.closing - sumBy(goal.holdings, held => holdingValue(held, quotes))
   const funds = goal.holdings.map(held => {
     const { isin, units } = held
-    const { close, rate, date } = quotes.get(isin)!
+    const { close, rate } = quotes.get(isin)!
     const ownCosts = words.ownCosts(show.percent(market.funds.get(isin)!.ter))
-    const cells: Cell[] = [
-      [
-        fundName(draft, isin),
-        `${isin} · ${ownCosts} · ${words.pricedOn(show.day(date))}`,
+    return {
+      lead: fundName(draft, isin),
+      cells: [
+        ['', `${isin} · ${ownCosts}`] as const,
+        ...priceCells(draft, isin, units, close, rate),
+        ...amounts(holdingValue(held, quotes)),
       ],
-      show.decimal(unitsText(units)),
-      priceCell(draft, isin, close, rate),
-      ...amounts(holdingValue(held, quotes)),
-    ]
-    return { cells }
+    }
   })
   table(
     paper,
     [
       { title: words.fund },
-      { title: words.units, width: 94, right: true },
-      { title: words.price, width: 66, right: true },
+      ...priceColumns(draft),
       { title: words.share, width: 46, right: true },
       { title: words.value, width: 78, right: true },
     ],
     [
       ...funds,
-      { cells: [words.cash, '', '', ...amounts(cash)] },
+      { cells: [words.cash, '', '', '', ...amounts(cash)] },
       {
-        cells: [words.total, '', '', '', show.money(goal.closing)],
+        cells: [words.total, '', '', '', '', show.money(goal.closing)],
         strong: true,
       },
     ]
@@ -100,12 +105,13 @@ export function suitability(
   if (goal.status === 'closed' || goal.deletedAt || facts.riskScore === null)
     return
   const sentences = [
-    words.suits,
     words.level(goal.riskLevel, facts.riskScore),
     goal.targetDate ? words.until(show.day(goal.targetDate)) : words.noDate,
     goal.targetDate && goal.landing && words.landing,
     mixInWords(partsOfHundred(market.targetFor(goal).funds), locale),
   ]
+  paper.makeRoom(50)
+  paper.paragraph(words.suits, 'strong')
   paper.paragraph(sentences.filter(Boolean).join(' '), 'quiet')
 }
 
@@ -148,7 +154,7 @@ export function movements(draft: Draft): void {
     [
       { title: words.date, width: 60 },
       { title: words.what },
-      { title: words.goal, width: 186 },
+      { title: words.goal, width: 170 },
       { title: words.amount, width: 84, right: true },
     ],
     [...rows, { cells: [words.total, '', '', total], strong: true }]
@@ -167,18 +173,15 @@ export function trades(draft: Draft): void {
     table(
       paper,
       [
-        { title: words.date, width: 60 },
-        { title: words.fund },
-        { title: words.units, width: 94, right: true },
-        { title: words.price, width: 66, right: true },
+        { title: words.trade },
+        ...priceColumns(draft),
         { title: words.amount, width: 78, right: true },
       ],
       orders.map(({ filledOn, side, isin, units, close, rate, amount }) => ({
+        lead: `${TYPE_NAMES[side][locale]}: ${fundName(draft, isin)}`,
         cells: [
-          [show.day(filledOn!), TYPE_NAMES[side][locale]],
-          [fundName(draft, isin), isin],
-          show.decimal(unitsText(units!)),
-          priceCell(draft, isin, close!, rate!),
+          ['', `${show.day(filledOn!)} · ${isin}`],
+          ...priceCells(draft, isin, units!, close!, rate!),
           show.signed(side === 'buy' ? -amount : amount),
         ],
       }))

@@ -14,15 +14,15 @@ const en = {
   fund: 'Fund',
   units: 'Units',
   price: 'Unit price',
-  rate: (rate: string): string => `rate ${rate}`,
+  rate: 'Rate',
   share: 'Share',
   value: 'Value',
   ownCosts: (share: string): string => `own costs ${share} a year`,
-  pricedOn: (day: string): string => `priced on ${day}`,
+  pricedOn: (day: string): string => `Prices and rates of ${day}`,
   cash: 'Cash',
   total: 'In total',
   sinceStart: 'Result since the start',
-  suits: 'Why this mix still suits you.',
+  suits: 'Why this mix still suits you',
   level: (level: number, score: number): string =>
     level === score
       ? `Your answers put you at risk level ${score} of 5, and this goal is at the same level.`
@@ -42,6 +42,7 @@ const en = {
   splitUnits: (before: string, after: string): string =>
     `${before} units became ${after}`,
   trades: 'Trades',
+  trade: 'Trade',
   fee: 'The fee',
   working: 'Average value × rate × days',
   feeNote:
@@ -67,19 +68,19 @@ const cs: Words = {
   fund: 'Fond',
   units: 'Kusy',
   price: 'Cena za kus',
-  rate: rate => `kurz ${rate}`,
+  rate: 'Kurz',
   share: 'Podíl',
   value: 'Hodnota',
   ownCosts: share => `vlastní náklady ${share} ročně`,
-  pricedOn: day => `cena z ${day}`,
+  pricedOn: day => `Ceny a kurzy z ${day}`,
   cash: 'Hotovost',
   total: 'Celkem',
   sinceStart: 'Výsledek od začátku',
-  suits: 'Proč vám toto složení stále vyhovuje.',
+  suits: 'Proč vám toto složení stále vyhovuje',
   level: (level, score) =>
     level === score
-      ? `Podle vašich odpovědí vám odpovídá úroveň rizika ${score} z 5 a tento cíl má právě ji.`
-      : `Podle vašich odpovědí vám odpovídá úroveň rizika ${score} z 5. Tento cíl má úroveň ${level}, tedy v povoleném rozmezí jednoho stupně.`,
+      ? `Podle vašich odpovědí je pro vás vhodná úroveň rizika ${score} z 5 a tento cíl má právě ji.`
+      : `Podle vašich odpovědí je pro vás vhodná úroveň rizika ${score} z 5. Tento cíl má úroveň ${level}, tedy v povoleném rozmezí jednoho stupně.`,
   until: day => `Peníze chcete mít k ${day}.`,
   noDate: 'Cíl nemá termín, takže může případný pokles přečkat.',
   landing: 'S blížícím se termínem přesouvá měkké přistání peníze do korun.',
@@ -94,6 +95,7 @@ const cs: Words = {
   moved: amount => `${amount} přesunuto uvnitř cíle`,
   splitUnits: (before, after) => `počet kusů z ${before} na ${after}`,
   trades: 'Obchody',
+  trade: 'Obchod',
   fee: 'Poplatek',
   working: 'Průměrná hodnota × sazba × dny',
   feeNote:

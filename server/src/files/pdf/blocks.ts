@@ -14,6 +14,8 @@ export interface Column {
 export type Cell = string | readonly [text: string, note: string]
 
 export interface TableRow {
+  /** A line across all columns, above the cells: a fund's name needs the width. */
+  lead?: string
   cells: Cell[]
   strong?: boolean
 }
@@ -30,7 +32,7 @@ export function table(paper: Paper, columns: Column[], rows: TableRow[]): void {
   })
 
   function measure(
-    cells: Cell[],
+    { lead, cells }: TableRow,
     style: Style
   ): { height: number; draw: () => void } {
     const parts = cells.map((cell, index) => {
@@ -46,25 +48,26 @@ export function table(paper: Paper, columns: Column[], rows: TableRow[]): void {
       ({ text, note }) =>
         text.length * lineHeight(style) + note.length * lineHeight('note')
     )
-    const height = Math.max(...heights) + 2 * PAD_Y
+    const across = { x: LEFT + PAD_X, width: WIDTH - 2 * PAD_X }
+    const above = lead ? paper.lines(lead, style, across.width) : []
+    const height =
+      above.length * lineHeight(style) + Math.max(...heights) + 2 * PAD_Y
     return {
       height,
       draw() {
+        const top = paper.draw(above, style, { ...across, y: paper.y + PAD_Y })
         for (const { place, text, note } of parts) {
-          const y = paper.draw(text, style, { ...place, y: paper.y + PAD_Y })
-          if (note.length > 0) paper.draw(note, 'note', { ...place, y })
+          const y = paper.draw(text, style, { ...place, y: top })
+          paper.draw(note, 'note', { ...place, y })
         }
         paper.y += height
       },
     }
   }
 
-  const titles = measure(
-    columns.map(column => column.title),
-    'note'
-  )
-  rows.forEach(({ cells, strong }, index) => {
-    const row = measure(cells, strong ? 'strong' : 'body')
+  const titles = measure({ cells: columns.map(column => column.title) }, 'note')
+  rows.forEach((given, index) => {
+    const row = measure(given, given.strong ? 'strong' : 'body')
     const turned = paper.makeRoom(
       row.height + (index === 0 ? titles.height : 0)
     )
@@ -86,14 +89,21 @@ export function figures(
   const [height, pad] = [44, 10]
   paper.makeRoom(height)
   paper.band(paper.y, height, 'accentTint')
-  const width = (WIDTH - 2 * pad) / items.length
-  const fits = items.every(
-    ([, value]) => paper.lines(value, 'name', width - 4).length === 1
-  )
+  const widthsIn = (style: Style): number[] =>
+    items.map(([label, value]) =>
+      Math.max(paper.widthOf(label, 'note'), paper.widthOf(value, style))
+    )
+  const gapOf = (widths: number[]): number =>
+    widths.reduce((left, width) => left - width, WIDTH - 2 * pad) /
+    (items.length - 1)
+  const style = gapOf(widthsIn('name')) >= pad ? 'name' : 'strong'
+  const widths = widthsIn(style)
+  let x = LEFT + pad
   items.forEach(([label, value], index) => {
-    const place = { x: LEFT + pad + index * width, y: paper.y + pad, width }
-    const y = paper.write(label, 'note', place)
-    paper.write(value, fits ? 'name' : 'strong', { ...place, y: y + 2 })
+    const place = { x, y: paper.y + pad, width: widths[index]! }
+    const y = paper.draw([label], 'note', place)
+    paper.draw([value], style, { ...place, y: y + 2 })
+    x += place.width + gapOf(widths)
   })
   paper.y += height + 8
 }

@@ -91,6 +91,10 @@ export class Paper {
     return this.#pdf
   }
 
+  widthOf(text: string, style: Style): number {
+    return this.#use(style).widthOfString(text)
+  }
+
   /** Breaks at spaces, and inside a word that is wider than the line. */
   lines(text: string, style: Style, width: number): string[] {
     const pdf = this.#use(style)
@@ -115,6 +119,7 @@ export class Paper {
 
   /** Draws lines that `lines` gave, and answers where they end. */
   draw(lines: string[], style: Style, { x, y, width, right }: Place): number {
+    if (lines.length === 0) return y
     const pdf = this.#use(style)
     lines.forEach((line, index) => {
       const left = right ? x + width - pdf.widthOfString(line) : x
