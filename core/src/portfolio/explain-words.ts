@@ -134,8 +134,8 @@ const cs: Words = {
     `Podíl ${kind ? CZECH_SHARE_OF[kind] : `fondu ${name}`} v tomto cíli ${grew ? 'vzrostl' : 'klesl'} na ${to}`,
   ],
   risk: (from, to) => [
-    'Nová úroveň rizika',
-    `Úroveň rizika se změnila z ${from} na ${to}`,
+    'Nový stupeň rizika',
+    `Stupeň rizika se změnil z ${from} na ${to}`,
   ],
   family: {
     classic: ['Přechod na klasické fondy', 'Zvolili jste klasické fondy'],
@@ -148,8 +148,8 @@ const cs: Words = {
     'Nový výběr fondů',
     'Aktualizovali jsme výběr fondů ve vaší skladbě',
   ],
-  braking: ['Tržní brzda zabrala', 'Trhy byly neklidné a zabrala tržní brzda'],
-  released: ['Tržní brzda povolila', 'Tržní brzda povolila'],
+  braking: ['Brzda v bouřce zabrala', 'Trhy se rozbouřily a zabrala brzda'],
+  released: ['Brzda v bouřce povolila', 'Brzda v bouřce povolila'],
   landing: steps => [
     `Měkké přistání, krok ${steps} ze 2`,
     `Do termínu cíle ${steps === 1 ? 'zbývaly nejvýš dva roky' : 'zbýval nejvýš rok'}`,

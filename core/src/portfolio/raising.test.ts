@@ -140,3 +140,10 @@ test('a fall is counted in tenths of the month, and a withdrawal is none', () =>
   toy.closes = { A: '60', B: '60' }
   expect(fallSteps([toy.run().book])).toBe(2)
 })
+
+test('a withdrawal that is followed by one of all is paid in full', () => {
+  const toy = fundedGoal(100_000, 10, { fee: '0.0099' })
+  const [part, rest] = [toy.withdraw('60000'), toy.withdraw('all')]
+  toy.run()
+  expect([part.amount, rest.amount]).toEqual([6_000_000n, 3_997_288n])
+})

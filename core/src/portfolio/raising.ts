@@ -8,6 +8,7 @@ import {
   end,
   freeCash,
   freeLines,
+  isClosing,
   post,
 } from './book.ts'
 import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
@@ -113,7 +114,9 @@ export function settle(book: Book, desk: Desk, movement: Movement): void {
   if (movement.orders.length > 0 || (lacks && isInvesting(book))) return
 
   if (movement.reason.type === 'withdrawal') {
-    if (book.holdings.length === 0 && !isInvesting(book)) {
+    // Of two withdrawals that empty a goal together, the closing one pays the fee.
+    const isLast = takesAll(movement) || !isClosing(book)
+    if (isLast && book.holdings.length === 0 && !isInvesting(book)) {
       movement.reason.feeTaken = moneyText(collectLastFee(book, desk, movement))
     }
     movement.amount = takesAll(movement)

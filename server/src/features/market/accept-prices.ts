@@ -33,7 +33,7 @@ export interface AcceptedPrices {
 const keyOf = ({ isin, date }: Pick<Close, 'isin' | 'date'>): string =>
   `${isin} ${date}`
 
-/** Each fund's closes from the last one before its first day in `rows`. */
+/** Each fund's closes from the last sound one before its first day in `rows`. */
 async function closesAround(
   db: Db,
   rows: readonly Pick<Close, 'isin' | 'date'>[]
@@ -48,7 +48,7 @@ async function closesAround(
   const stored = await sql<Close>`
     select prices.* from ${starts}
     cross join lateral (
-      select coalesce(max(date), since) as first from prices where isin = fund and date < since
+      select coalesce(max(date), since) as first from prices where isin = fund and date < since and not held
     ) start
     join prices on isin = fund and date >= first`.execute(db)
   return new Map(stored.rows.map(close => [keyOf(close), close]))
