@@ -13,6 +13,12 @@ export type DuePayment = OutgoingPayment & { id: string }
 const unfiled = (table: string): RawBuilder<boolean> =>
   sql`not exists (select from filed_payments where id = ${sql.id(table, 'id')})`
 
+/** Money that the bank may have taken back already must not be sent back too. */
+const NO_REVERSAL_WAITS = sql<boolean>`not exists (
+  select from transfers r where r.status = 'queued' and r.kind = 'credit_reversal'
+    and r.amount = transfers.amount and r.date >= transfers.date
+    and r.variable_symbol is not distinct from transfers.variable_symbol)`
+
 /**
  * All that waits for a payment file: approved withdrawals, returns, and payouts
  * that the bank reversed. `lock` keeps the withdrawals from being rejected.
@@ -67,6 +73,7 @@ export async function readDue(
       'date',
     ])
     .where('status', '=', sql.lit('returned'))
+    .where(NO_REVERSAL_WAITS)
     .where(unfiled('transfers'))
     .orderBy('id')
     .$narrowType<{ iban: string }>()

@@ -144,3 +144,16 @@ test('a payout that the bank reversed is paid again', async () => {
   )
   expect((await newFile()).body.code).toBe('nothing_due')
 })
+
+test('a transfer that the bank has reversed is not sent back as well', async () => {
+  const line = { amount: 80_000, symbol: '32' }
+  await staff.statement([line, { ...line, amount: -80_000, reversal: true }])
+  const [credit, reversal] = await staff.queued('32')
+  await staff.post(`/staff/transfers/${credit.id}/return`)
+  expect((await newFile()).body.code).toBe('nothing_due')
+  const booked = await staff.post(`/staff/transfers/${reversal.id}/book`, {
+    originalId: credit.id,
+  })
+  expect(booked.status).toBe(204)
+  expect((await newFile()).body.code).toBe('nothing_due')
+})

@@ -151,6 +151,7 @@ export async function findOriginals(
     where t.kind = 'credit' and t.amount = ${reversal.amount}
       and t.currency = ${reversal.currency} and t.date <= ${reversal.date}
       and t.status in ('credited', 'queued', 'returned')
+      and not (t.status = 'queued' and t.reason = 'possible_duplicate')
       and not exists (select from filed_payments f where f.id = t.id)`
   const payouts = sql`
     select m.id, m.posted_on as date, g.variable_symbol, '' as bank_id, m.goal_id, '' as other_name
