@@ -1,3 +1,5 @@
+import type { Text } from '@autoinvest/contract/text'
+
 import { FileError } from './file-error.ts'
 
 const MAX_TEXT_LENGTH = 40_000_000
@@ -12,15 +14,19 @@ export function tooLarge(limit: number): FileError {
   })
 }
 
+export function tooMany(limit: number, things: Text): FileError {
+  return new FileError({
+    cs: `Soubor má více než ${limit} ${things.cs}. Rozdělte ho na kratší období.`,
+    en: `The file has more than ${limit} ${things.en}. Split it into shorter periods.`,
+  })
+}
+
 /** The lines of a text file, whatever ends them, within the size limits. */
 export function splitLines(text: string): string[] {
   if (text.length > MAX_TEXT_LENGTH) throw tooLarge(MAX_TEXT_LENGTH)
   const lines = text.split(/\r\n|\n|\r/, MAX_LINES + 1)
   if (lines.length > MAX_LINES) {
-    throw new FileError({
-      cs: `Soubor má více než ${MAX_LINES} řádků. Rozdělte ho na kratší období.`,
-      en: `The file has more than ${MAX_LINES} lines. Split it into shorter periods.`,
-    })
+    throw tooMany(MAX_LINES, { cs: 'řádků', en: 'lines' })
   }
   const long = lines.findIndex(line => line.length > MAX_LINE_LENGTH)
   if (long >= 0) {

@@ -24,6 +24,7 @@ interface Block {
   items: (Line & { notes: string[] })[]
 }
 
+const MAX_NOTES = 10
 const BALANCES = /^.{39}\d{6}(\d{14})([-+0])(\d{14})([-+0])\d{14}[-+0]/
 const ITEM = /^075\d{32}.{13}\d{13}[\d ]{10}[\d ]{26}/
 const CURRENCIES: Record<string, string> = { '0978': 'EUR', '0840': 'USD' }
@@ -49,13 +50,14 @@ function blocksOf(text: string): Block[] {
   splitLines(text).forEach((content, index) => {
     const line = { number: index + 1, text: content.normalize() }
     const block = blocks.at(-1)
+    const notes = block?.items.at(-1)?.notes
     // Old systems end a file with a control character.
     if (/^[\s\p{Cc}]*$/u.test(content)) return
     if (content.startsWith('074')) blocks.push({ header: line, items: [] })
     else if (block && ITEM.test(content))
       block.items.push({ ...line, notes: [] })
-    else if (/^07[89]/.test(content))
-      block?.items.at(-1)?.notes.push(content.slice(3))
+    else if (/^07[89]/.test(content) && notes && notes.length < MAX_NOTES)
+      notes.push(content.slice(3))
     else if (!content.startsWith('076')) throw strayLine(line, Boolean(block))
   })
   return blocks
@@ -65,8 +67,8 @@ function strayLine(line: Line, underHeader: boolean): FileError {
   return new FileError(
     underHeader
       ? {
-          cs: `„${shown(line.text)}“ není úplný záznam 074 až 079 formátu GPC.`,
-          en: `"${shown(line.text)}" is not a whole GPC record from 074 to 079.`,
+          cs: `„${shown(line.text)}“ není úplný záznam GPC, který sem patří.`,
+          en: `"${shown(line.text)}" is not a whole GPC record that belongs here.`,
         }
       : {
           cs: 'Výpis GPC musí začínat záznamem 074.',

@@ -2,11 +2,14 @@ import { isUtf8 } from 'node:buffer'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import { sum } from '@autoinvest/core/money/decimal'
 import { FileError, shown } from '../file-error.ts'
+import { tooMany } from '../lines.ts'
 import { namesAccount } from './account.ts'
 import { readCamt } from './camt.ts'
 import { readBankCsv } from './csv.ts'
 import { readGpc } from './gpc.ts'
 import { addsUp, signedAmount, type Statement } from './statement.ts'
+
+const MAX_STATEMENTS = 1000
 
 function readAnyFormat(text: string, ownIban?: string): Statement[] {
   const start = text.slice(0, 1000)
@@ -57,6 +60,9 @@ export function readStatements(
     bytes
   )
   const statements = readAnyFormat(text, ownIban)
+  if (statements.length > MAX_STATEMENTS) {
+    throw tooMany(MAX_STATEMENTS, { cs: 'výpisů', en: 'statements' })
+  }
   for (const statement of statements) {
     if (ownIban) checkAccount(statement, ownIban)
     checkBalances(statement)

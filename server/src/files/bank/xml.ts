@@ -3,7 +3,9 @@ import { FileError, shown } from '../file-error.ts'
 
 const MAX_DEPTH = 30
 const MAX_VALUES = 2000
-const MAX_RECORDS = 1_000_000
+const MAX_VALUE_LENGTH = 10_000
+const MAX_ATTRIBUTES = 50
+const MAX_RECORDS = 500_000
 
 /** The values under one element, by path: `BookgDt/Dt`, `Amt@Ccy`. */
 export class XmlRecord {
@@ -16,7 +18,8 @@ export class XmlRecord {
   }
 
   add(path: string, value: string): void {
-    if (++this.#size > MAX_VALUES) throw tooInvolved(this.line)
+    if (++this.#size > MAX_VALUES || value.length > MAX_VALUE_LENGTH)
+      throw tooInvolved(this.line)
     const values = this.#values.get(path)
     if (values) values.push(value)
     else this.#values.set(path, [value])
@@ -39,8 +42,8 @@ export class XmlRecord {
 function tooInvolved(line: number): FileError {
   return new FileError(
     {
-      cs: 'XML má více prvků nebo úrovní, než výpis může mít.',
-      en: 'The XML has more elements or levels than a statement can have.',
+      cs: 'XML má více prvků, úrovní nebo textu, než výpis může mít.',
+      en: 'The XML has more elements, levels or text than a statement can have.',
     },
     line
   )
@@ -60,8 +63,12 @@ export function readXmlRecords(
   const line = (): number => parser.line + skippedLines
   const open: { record?: XmlRecord; path: string; name: string }[] = []
   let records = 0
+  let attributeCount = 0
   let content = ''
 
+  parser.on('attribute', () => {
+    if (++attributeCount > MAX_ATTRIBUTES) throw tooInvolved(line())
+  })
   parser.on('opentag', ({ name: fullName, attributes }) => {
     const name = fullName.slice(fullName.indexOf(':') + 1)
     const parent = open.at(-1)
@@ -69,6 +76,7 @@ export function readXmlRecords(
     if (open.length > MAX_DEPTH || (isRecord && ++records > MAX_RECORDS)) {
       throw tooInvolved(line())
     }
+    attributeCount = 0
     content = ''
     if (isRecord) {
       open.push({ record: new XmlRecord(line()), path: '', name })

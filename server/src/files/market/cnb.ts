@@ -1,7 +1,7 @@
 import type { Price } from '@autoinvest/core/money/amounts'
 import { dayReader } from '../dates.ts'
 import { FileError, shown } from '../file-error.ts'
-import { splitLines } from '../lines.ts'
+import { splitLines, tooLarge } from '../lines.ts'
 import { type Decimal, decimalReader } from '../numbers.ts'
 import { readTable } from '../table.ts'
 import { columnOf, currencyCodeOf, type Lined, priceOf } from '../cells.ts'
@@ -11,6 +11,8 @@ const DAILY_TITLE = /^\W{0,5}(\d[\w. /-]{5,20}?) ?#\d/m
 const YEARLY_HEADER =
   /^\W{0,5}(?:datum|date)[" ]{0,3}([|;,\t])[" ]{0,3}\d+ [a-z]{3}/im
 const RECOGNISED_WITHIN = 2000
+/** A year of the bank's file has about 60,000 characters. */
+const MAX_YEARLY_LENGTH = 3_000_000
 
 const DAILY_HEADINGS = {
   amount: ['množství', 'amount'],
@@ -52,6 +54,7 @@ function readDaily(text: string, title: RegExpExecArray): Lined<RateRow>[] {
 }
 
 function readYearly(text: string, delimiter: string): Lined<RateRow>[] {
+  if (text.length > MAX_YEARLY_LENGTH) throw tooLarge(MAX_YEARLY_LENGTH)
   const lines = splitLines(text).map(line =>
     line.split(delimiter).map(cell => cell.trim().replace(/^"(.*)"$/, '$1'))
   )
