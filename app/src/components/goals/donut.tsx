@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { Platform, View } from 'react-native'
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
 import styled, { useTheme } from 'styled-components/native'
 
@@ -29,26 +30,50 @@ interface Props {
 const RADIUS = 110
 const LIFT = 6
 const HOLE = 84
+/** How far inside the ring a thumb still counts. */
+const REACH = 20
 
-/** Its rows say the same in text, so screen readers skip it. */
+/** The slice under a point of the donut's square. Slices run clockwise from the top. */
+function sliceAt(slices: Slice[], x: number, y: number): Slice | undefined {
+  const [right, up] = [x - RADIUS - LIFT, RADIUS + LIFT - y]
+  if (Math.hypot(right, up) < HOLE - REACH) return undefined
+  let turn = (Math.atan2(right, up) / (2 * Math.PI) + 1) % 1
+  return slices.find(slice => (turn -= slice.share) < 0)
+}
+
+/** The chart has a focusable part that a keyboard cannot use. */
+const UNFOCUSABLE: object = Platform.OS === 'web' ? { inert: true } : {}
+
+/**
+ * Its rows say the same in text, so screen readers skip it. It finds the touched
+ * slice itself, because the library's own search misses once a web page has scrolled.
+ */
 export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
   const { colors } = useTheme()
   const drawn = slices.filter(slice => slice.share > 0)
   return (
-    <Frame aria-hidden testID="donut">
-      <PieChart
-        donut
-        data={drawn.map(({ share, color }) => ({ value: share, color }))}
-        radius={RADIUS}
-        innerRadius={HOLE}
-        extraRadius={LIFT}
-        innerCircleColor={colors.section}
-        strokeColor={colors.section}
-        strokeWidth={3}
-        sectionAutoFocus
-        focusedPieIndex={drawn.indexOf(chosen)}
-        onPress={(_: unknown, index: number) => onChoose(drawn[index]!)}
-      />
+    <Frame
+      aria-hidden
+      testID="donut"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={({ nativeEvent: { locationX, locationY } }) =>
+        onChoose(sliceAt(drawn, locationX, locationY) ?? chosen)
+      }
+    >
+      <View {...UNFOCUSABLE} style={{ pointerEvents: 'none' }}>
+        <PieChart
+          donut
+          data={drawn.map(({ share, color }) => ({ value: share, color }))}
+          radius={RADIUS}
+          innerRadius={HOLE}
+          extraRadius={LIFT}
+          innerCircleColor={colors.section}
+          strokeColor={colors.section}
+          strokeWidth={3}
+          sectionAutoFocus
+          focusedPieIndex={drawn.indexOf(chosen)}
+        />
+      </View>
       <Column
         gap="none"
         justify="center"

@@ -6,6 +6,7 @@ import { plannedAmount } from '@autoinvest/contract/goal-advice'
 import { inCrowns } from '@autoinvest/core/advice/goal'
 import { planOf } from '@autoinvest/core/advice/plan'
 
+import { Decisions } from '@/components/algorithm/decisions'
 import { Button } from '@/components/common/button'
 import { Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
@@ -44,6 +45,7 @@ export default function GoalDetail({
         <>
           {hasMoney && <HeldMixSection goal={goal} />}
           {!hasMoney && isOpen && <MixSection plan={plan} />}
+          {hasMoney && <Decisions goalId={goalId} />}
           <SettingsSection goal={goal} />
         </>
       }

@@ -34,6 +34,7 @@ export default function GoalFlow({
   return (
     <Flow
       saver={saver}
+      firstStep="purpose"
       start={{
         type: 'other',
         name: '',
@@ -63,6 +64,9 @@ function Edit({ goalId, saver, suggested }: EditProps): ReactElement {
   return (
     <Flow
       {...{ saver, goal }}
+      firstStep={
+        suggested.targetDate || suggested.targetAmount ? 'review' : 'plan'
+      }
       start={draftOf({ ...goal, targetDate, targetAmount })}
     />
   )

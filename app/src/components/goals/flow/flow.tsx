@@ -14,7 +14,7 @@ import { useGo } from '@/hooks/use-go'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
 import { useStepTrail } from '@/hooks/use-step-trail'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { isWorthRetrying, messageOf } from '@/lib/api/errors'
+
 import { createGoal, editGoal } from '@/lib/api/goals'
 import { queryClient, refreshAll } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
@@ -25,37 +25,41 @@ import { AmountsStep } from './amounts-step'
 import { PlanStep } from './plan-step'
 import type { Step } from './props'
 import { PurposeStep } from './purpose-step'
+import { ReviewStep } from './review-step'
 import { TargetStep } from './target-step'
 
-/** The steps in order, each with the fields that must be right to leave it. */
-const FIELDS: Record<Step, (keyof Draft)[]> = {
+/** A new goal's steps in order, each with the fields that must be right to leave it. */
+const FIELDS: Record<Exclude<Step, 'review'>, (keyof Draft)[]> = {
   purpose: [],
   target: ['name', 'targetAmount', 'targetDate'],
   amounts: ['monthly', 'initial'],
   plan: [],
 }
-const STEPS = Object.keys(FIELDS) as Step[]
+const STEPS = Object.keys(FIELDS) as (keyof typeof FIELDS)[]
 
 interface Props {
   saver: Saver
   start: Draft
+  firstStep: Step
   /** The goal that is being edited. */
   goal?: GoalDetail
 }
 
 /** One form behind all the steps, so going back loses nothing. */
-export function Flow({ saver, start, goal }: Props): ReactElement {
+export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const go = useGo()
   const { keyFor } = useIdempotencyKey()
   const { today } = useAdvice().terms
-  const { step, isFirst, visit } = useStepTrail<Step>(goal ? 'plan' : 'purpose')
+  const { step, isFirst, visit } = useStepTrail(firstStep)
   const form = useZodForm(draftSchema(today, goal?.targetDate), start)
   const draft = useWatch({ control: form.control }) as Draft
   const proposal = useProposal(draft, saver, goal)
   const { initial, monthly, ...choice } = proposal.choice
 
-  const saving = useMutation({
+  const position = STEPS.findIndex(other => other === step)
+
+  const save = useMutation({
     mutationFn: (wanted: NewGoal) =>
       goal ? editGoal(goal.id, wanted) : createGoal(wanted, keyFor(wanted)),
     onSuccess: saved => {
@@ -88,29 +92,33 @@ export function Flow({ saver, start, goal }: Props): ReactElement {
   }
 
   async function onNext(): Promise<void> {
+    const fields = FIELDS[STEPS[position]!]
     if (
-      step !== 'purpose' &&
-      !(await form.trigger(FIELDS[step], { shouldFocus: true }))
+      fields.length > 0 &&
+      !(await form.trigger(fields, { shouldFocus: true }))
     )
       return
-    const next = STEPS[STEPS.indexOf(step) + 1]!
+    const next = STEPS[position + 1]!
     visit(goal && next === 'amounts' ? 'plan' : next)
   }
 
   const onSave = form.handleSubmit(
-    ({ name }) => saving.mutate({ ...choice, name }),
+    ({ name }) => save.mutate({ ...choice, name }),
     errors =>
       visit(STEPS.find(other => FIELDS[other].some(field => errors[field]))!)
   )
 
   const title = t(goal ? 'flow.editTitle' : 'flow.newTitle')
   const progress = goal ? null : (
-    <StepProgress step={STEPS.indexOf(step) + 1} count={STEPS.length} />
+    <StepProgress step={position + 1} count={STEPS.length} />
   )
   const props = { title, progress, form, draft, onChange, onNext }
-  const failure = isWorthRetrying(saving.error)
-    ? t('flow.notSaved')
-    : saving.error && messageOf(saving.error)
+  const saving = {
+    busy: save.isPending || save.isSuccess,
+    error: save.error,
+    onSave,
+  }
+  const worked = { title, proposal, saving, name: draft.name.trim() }
 
   return (
     <>
@@ -118,13 +126,9 @@ export function Flow({ saver, start, goal }: Props): ReactElement {
       {step === 'target' && <TargetStep {...props} />}
       {step === 'amounts' && <AmountsStep {...props} plan={proposal.plan} />}
       {step === 'plan' && (
-        <PlanStep
-          {...{ title, goal, proposal, failure, onChange, onSave }}
-          name={draft.name.trim()}
-          saving={saving.isPending || saving.isSuccess}
-          onVisit={visit}
-        />
+        <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
       )}
+      {step === 'review' && goal && <ReviewStep {...worked} goal={goal} />}
       <LeaveGuard unsaved={form.formState.isDirty && isFirst} />
     </>
   )

@@ -4,16 +4,14 @@ import { type ScrollViewInstance, View, type ViewInstance } from 'react-native'
 
 import type { GoalDetail } from '@autoinvest/contract/goals'
 
-import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
-import { useOnline } from '@/hooks/use-online'
+
 import { useWide } from '@/hooks/use-wide'
 
-import { ChangesSection } from '../plan/changes-section'
 import { CostSection } from '../plan/cost-section'
 import { FamilySection } from '../plan/family-section'
 import { Glance, type Topic } from '../plan/glance'
@@ -22,16 +20,14 @@ import { OutlookSection } from '../plan/outlook-section'
 import type { PlanProps } from '../plan/props'
 import { RiskSection } from '../plan/risk-section'
 import { SwitchesSection } from '../plan/switches-section'
-import type { Step } from './props'
+import type { Saving, Step } from './props'
+import { SaveTrouble } from './save-trouble'
 
 interface Props extends PlanProps {
   title: string
   name: string
   goal?: GoalDetail
-  saving: boolean
-  /** Why the last try to save failed. */
-  failure: string | null
-  onSave: () => unknown
+  saving: Saving
   onVisit: (step: Step) => void
 }
 
@@ -40,14 +36,12 @@ export function PlanStep({
   name,
   goal,
   saving,
-  failure,
-  onSave,
   onVisit,
   ...props
 }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const wide = useWide()
-  const online = useOnline()
+
   const scroll = useRef<ScrollViewInstance>(null)
   const anchors = useRef<Partial<Record<Topic, ViewInstance | null>>>({})
   const { proposal } = props
@@ -70,7 +64,6 @@ export function PlanStep({
   }
 
   const mix = anchored('shares', <MixSection plan={plan} />)
-  const changes = goal && <ChangesSection {...{ goal, name, proposal }} />
 
   return (
     <Page
@@ -78,18 +71,15 @@ export function PlanStep({
       scrollRef={scroll}
       aside={
         <>
-          {wide && changes}
           {wide && mix}
           <FamilySection {...props} />
           <SwitchesSection {...props} />
           {anchored('cost', <CostSection plan={plan} />)}
-          {!wide && changes}
         </>
       }
       footer={
         <>
-          <OfflineBanner />
-          {online && failure && <Banner tone="danger" message={failure} />}
+          {!goal && <SaveTrouble error={saving.error} />}
           <Column
             gap={wide ? 'lg' : 'xs'}
             style={wide ? { flexDirection: 'row' } : { marginTop: -6 }}
@@ -98,11 +88,11 @@ export function PlanStep({
               <Glance proposal={proposal} onOpen={scrollTo} />
             </View>
             <Button
-              label={t(goal ? 'flow.saveChanges' : 'flow.save')}
+              label={t(goal ? 'flow.review' : 'flow.save')}
               grow={wide}
-              needsNetwork
-              busy={saving}
-              onPress={onSave}
+              needsNetwork={!goal}
+              busy={saving.busy}
+              onPress={goal ? () => onVisit('review') : saving.onSave}
             />
           </Column>
         </>

@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form'
 
 import type { Draft } from '@/lib/utils/goal-draft'
 
-export type Step = 'purpose' | 'target' | 'amounts' | 'plan'
+export type Step = 'purpose' | 'target' | 'amounts' | 'plan' | 'review'
 
 /** What each step of the goal flow is given. */
 export interface StepProps {
@@ -13,4 +13,11 @@ export interface StepProps {
   draft: Draft
   onChange: (changes: Partial<Draft>) => void
   onNext: () => unknown
+}
+
+/** What the step that saves is given. */
+export interface Saving {
+  busy: boolean
+  error: Error | null
+  onSave: () => unknown
 }

@@ -75,7 +75,6 @@ export function OutlookSection({
         gap={wide ? 'xl' : 'none'}
         style={wide && { flexDirection: 'row' }}
       >
-        {' '}
         <Dial
           label={t('sliders.monthly')}
           valueText={words.crowns(choice.monthly)}
@@ -128,7 +127,6 @@ export function OutlookSection({
 function Dial(slider: SliderProps): ReactElement {
   return (
     <Column gap="none" grow={useWide()}>
-      {' '}
       <Row
         gap="xs"
         justify="space-between"

@@ -1,0 +1,211 @@
+import { expect, test } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { cutOff } from './support/checks.ts'
+
+const app = useApp('--now', '2027-01-06T09:00:00Z')
+
+const button = (page, name) => page.getByRole('button', { name })
+const radio = (page, name) => page.getByRole('radio', { name })
+const heading = (page, name) => page.getByRole('heading', { name })
+const goalsOf = async client => (await client.get('/goals')).items
+
+async function openFlow(purpose, visit = {}) {
+  const client = await app.sandbox.newClient()
+  const page = await app.open('/', { client, ...visit })
+  await button(page, 'Create your first goal').click()
+  await radio(page, purpose).click()
+  return { client, page }
+}
+
+async function toPlan(page) {
+  await button(page, 'Continue').click()
+  await button(page, 'Show my plan').click()
+  await page.getByTestId('middle-outcome').waitFor()
+}
+
+test('five taps lead from the dashboard to a saved goal, and on to her monthly plan', async () => {
+  const client = await app.sandbox.newClient()
+  const page = await app.open('/', { client })
+  for (const control of [
+    button(page, 'Create your first goal'),
+    radio(page, /^A home/),
+    button(page, 'Continue'),
+    button(page, 'Show my plan'),
+    button(page, 'Save goal'),
+  ]) {
+    await control.tap()
+  }
+  await heading(page, 'Your goal is ready').waitFor()
+  expect(await goalsOf(client)).toMatchObject([
+    { name: 'My own home', type: 'house', riskLevel: 3 },
+  ])
+  await button(page, 'Set up 1,000 Kč a month').tap()
+  await page.waitForURL(/amount=1000/)
+})
+
+test('the keyboard alone makes a goal', async () => {
+  const client = await app.sandbox.newClient()
+  const page = await app.open('/', { client, width: 1280 })
+  async function use(control, key = 'Enter') {
+    await control.waitFor()
+    for (
+      let tabs = 0;
+      !(await control.evaluate(it => it.matches(':focus')));
+      tabs++
+    ) {
+      expect(tabs).toBeLessThan(60)
+      await page.keyboard.press('Tab')
+    }
+    await page.keyboard.press(key)
+  }
+  await use(button(page, 'Create your first goal'))
+  await use(radio(page, /^Retirement/), 'Space')
+  await use(page.getByLabel('Goal name'))
+  await use(page.getByLabel('Monthly amount'))
+  await use(page.getByRole('slider', { name: 'How boldly' }), 'ArrowRight')
+  await use(button(page, 'Save goal'))
+  await heading(page, 'Your goal is ready').waitFor()
+  expect(await goalsOf(client)).toMatchObject([
+    { type: 'retirement', riskLevel: 4 },
+  ])
+})
+
+test('bad input gets its message and is kept, and going back loses nothing', async () => {
+  const { client, page } = await openFlow(/^Something else/)
+  const [name, amount, date] = ['Goal name', 'Target amount', 'By when'].map(
+    label => page.locator(`input[aria-label^="${label}"]`)
+  )
+  const typedName = 'Chata 🏡 "u lesa" <b>'
+  for (const [field, bad, message, good] of [
+    [name, '', 'Give your goal a name.', typedName],
+    [name, 'x'.repeat(41), 'A name can have at most 40 characters.', typedName],
+    [amount, '0', 'The target must be at least 100 Kč.', '250 000'],
+    [amount, '99999999999', 'at most a billion crowns', '250 000 Kč'],
+    [date, '2020-01-01', 'Choose a date in the future.', '2035-06-30'],
+  ] as const) {
+    await field.fill(bad)
+    await button(page, 'Continue').click()
+    await page.getByRole('alert').getByText(message).waitFor()
+    expect(await field.inputValue()).toBe(bad)
+    await field.fill(good)
+  }
+  await toPlan(page)
+
+  await button(page, 'Back').click()
+  await heading(page, 'How much could you put in?').waitFor()
+  await page.evaluate('history.back()')
+  expect(await name.inputValue()).toBe(typedName)
+  await toPlan(page)
+
+  await page.route('**/api/goals', route => route.abort(), { times: 1 })
+  await button(page, 'Save goal').click()
+  await page.getByText('Everything you entered is still here').waitFor()
+  await button(page, 'Save goal').dblclick()
+  await heading(page, 'Your goal is ready').waitFor()
+  await heading(page, typedName).waitFor()
+  expect(await goalsOf(client)).toMatchObject([
+    {
+      name: typedName,
+      targetAmount: '250000.00',
+      targetDate: '2035-06-30',
+      landing: true,
+    },
+  ])
+})
+
+test('the plan follows the sliders, mends an unlikely goal and opens each fund', async () => {
+  const { page } = await openFlow(/^A home/, { width: 320 })
+  await page.getByLabel('Target amount').fill('300000')
+  await toPlan(page)
+  await page.getByText('you would almost certainly not reach').waitFor()
+  expect(await cutOff(page)).toEqual([])
+  expect(await app.violations(page)).toEqual([])
+
+  await button(page, /^Wait until/).click()
+  await page
+    .getByText('You would reach 300,000 Kč about 8 times in 10.')
+    .waitFor()
+  expect(await heading(page, 'How to improve your chance').count()).toBe(0)
+
+  const before = await page.getByTestId('middle-outcome').textContent()
+  await page.getByRole('slider', { name: 'For how long' }).fill('3')
+  await page.getByText('a lot of risk for so near a date').first().waitFor()
+  expect(await page.getByTestId('middle-outcome').textContent()).not.toBe(
+    before
+  )
+  await button(page, 'Choose “Careful”').click()
+  await page.getByText(/we put 35\sKč into thousands of companies/).waitFor()
+
+  await page.getByTestId('donut').click({ position: { x: 40, y: 180 } })
+  await page.getByTestId('donut').getByText('Loans (bonds)').waitFor()
+  await radio(page, 'Funds').first().click()
+  await button(page, /^American companies/).click()
+  await page.getByText('IE00B5BMR087').waitFor()
+})
+
+test('a goal that is off track is mended, edited with before and after, and an empty one deleted', async () => {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal(50_000, {
+    targetAmount: 200_000,
+    targetDate: '2037-01-06',
+  })
+  await client.newGoal(0, { name: 'Kolo' })
+  await app.sandbox.advance(1)
+  const page = await app.open('/', { client })
+
+  await button(page, /^Střecha.*Off track/).click()
+  await page.getByText('Now 50%, planned 50%').waitFor()
+  expect(await app.violations(page)).toEqual([])
+  await button(page, /^Aim for/).click()
+  await button(page, 'Save changes').click()
+  await page.getByText('On track').locator('visible=true').waitFor()
+
+  await button(page, 'Edit').click()
+  await radio(page, /^Bold/).click()
+  await button(page, 'Review changes').click()
+  await page
+    .getByRole('group', { name: 'Risk: was Balanced, will be Bold' })
+    .waitFor()
+  await page.getByText('We will sell').waitFor()
+  await button(page, 'Save changes').click()
+  await page.getByText('Now 50%, planned 70%').waitFor()
+  expect(await client.get(`/goals/${goal.id}`)).toMatchObject({ riskLevel: 4 })
+
+  await button(page, 'Back').click()
+  await button(page, /^Kolo/).click()
+  await button(page, 'Delete goal').click()
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Delete goal' })
+    .click()
+  await button(page, /^Střecha/).waitFor()
+  await button(page, /^Kolo/).waitFor({ state: 'detached' })
+})
+
+test('a retake points out a contradiction, and moves goals only once she confirms', async () => {
+  const client = await app.sandbox.newClient()
+  await client.newGoal(0, { riskLevel: 4 })
+  const page = await app.open('/questionnaire', { client })
+  for (const answer of [
+    'In more than ten years',
+    'Never, this is my first time',
+    '35,000 to 60,000 Kč',
+    'Three to six months',
+    'I would have to cut back a lot',
+    'By 40,000 Kč',
+    'I wait for prices to recover',
+    'Yes, I want sustainable funds',
+  ]) {
+    await radio(page, answer).click()
+  }
+  await heading(page, 'Take a second look').waitFor()
+  await button(page, /^By 40,000/).click()
+  await radio(page, 'By 25,000 Kč').click()
+  await heading(page, 'A careful investor').waitFor()
+  await page.getByText('From “Bold” to “Balanced”').waitFor()
+  expect(await goalsOf(client)).toMatchObject([{ riskLevel: 4 }])
+  await button(page, 'Confirm and change the goals').click()
+  await page.getByText('Your answers are saved.').waitFor()
+  expect(await goalsOf(client)).toMatchObject([{ riskLevel: 3 }])
+})
