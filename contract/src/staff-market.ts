@@ -160,10 +160,11 @@ const NO_CLOSE = says({
   cs: 'Zadejte cenu vyšší než 0, například 101,25.',
   en: 'Enter a close above 0, such as 101.25.',
 })
-export const typedClose = typedNumber(6, NO_CLOSE).refine(
+const typedClose = typedNumber(6, NO_CLOSE).refine(
   close => close > 0n,
   NO_CLOSE
 )
+export const correction = z.object({ close: typedClose })
 
 const NO_COUNT = says({
   cs: 'Zadejte celé číslo od 1 do 10 000.',
@@ -181,7 +182,7 @@ export const splitRatio = z.object({ oldUnits: unitCount, newUnits: unitCount })
 const seen = { seen: typedClose.optional() }
 export const priceVerdict = z.discriminatedUnion('action', [
   z.object({ action: z.literal('confirm'), ...seen }),
-  z.object({ action: z.literal('correct'), close: typedClose, ...seen }),
+  correction.extend({ action: z.literal('correct'), ...seen }),
   splitRatio.extend({ action: z.literal('split'), ...seen }),
 ])
 export type PriceVerdict = z.input<typeof priceVerdict>

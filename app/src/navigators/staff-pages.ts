@@ -48,7 +48,27 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffBank:files.title'),
     load: () => import('@/screens/staff/payment-files'),
   },
+  {
+    path: 'held-prices',
+    icon: 'line-chart',
+    label: () => i18n.t('staffAlgorithm:prices.title'),
+    queues: ['heldPrices'],
+    load: () => import('@/screens/staff/held-prices'),
+  },
   // Clients and the market
+  {
+    path: 'models',
+    icon: 'pie-chart',
+    label: () => i18n.t('staffAlgorithm:models.title'),
+    queues: ['models'],
+    load: () => import('@/screens/staff/models'),
+  },
+  {
+    path: 'funds',
+    icon: 'layers',
+    label: () => i18n.t('staffAlgorithm:funds.title'),
+    load: () => import('@/screens/staff/funds'),
+  },
   {
     path: 'settings',
     icon: 'sliders',

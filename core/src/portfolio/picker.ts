@@ -14,7 +14,10 @@ const OTHER_KINDS = {
 }
 
 /** No sustainable money-market fund is on offer, so an ordinary one will do. */
-export function fitsFamily(fund: Fund, family: Family): boolean {
+export function fitsFamily(
+  fund: Pick<Fund, 'sustainable' | 'assetClass'>,
+  family: Family
+): boolean {
   return (
     family === 'classic' ||
     fund.sustainable ||

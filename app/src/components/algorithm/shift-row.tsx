@@ -52,7 +52,10 @@ export function ShiftRow({
         </Text>
       </Row>
       <View style={{ paddingVertical: 3 }}>
-        <ShareBar share={Number(before)} color={slices[KINDS.indexOf(kind)]} />
+        <ShareBar
+          share={Number(before)}
+          color={kind === 'cash' ? colors.outline : slices[KINDS.indexOf(kind)]}
+        />
         <View
           style={{
             position: 'absolute',

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import {
+  correction,
+  type HeldPrice,
+  splitRatio,
+} from '@autoinvest/contract/staff-market'
+
+import { TextField } from '@/components/common/text-field'
+import { useFormat } from '@/hooks/use-format'
+import { useZodForm } from '@/hooks/use-zod-form'
+import { decideOnPrice } from '@/lib/api/staff-market'
+
+import { FormDialog } from './form-dialog'
+
+interface Props {
+  price: HeldPrice
+  onClose: () => void
+}
+
+export function CorrectionDialog({ price, onClose }: Props): ReactElement {
+  const { t } = useTranslation('staffAlgorithm')
+  const format = useFormat()
+  const form = useZodForm(correction, { close: '' })
+  return (
+    <FormDialog
+      title={t('prices.correctTitle')}
+      message={t('prices.correctMessage', {
+        name: price.name,
+        day: format.day(price.date),
+        previous: format.decimal(price.previousClose),
+      })}
+      confirmLabel={t('prices.correct')}
+      done={t('prices.corrected')}
+      form={form}
+      action={typed => decideOnPrice(price, { action: 'correct', ...typed })}
+      onClose={onClose}
+    >
+      {submit => (
+        <TextField
+          control={form.control}
+          name="close"
+          label={t('prices.rightClose')}
+          kind="decimal"
+          suffix={price.currency}
+          onSubmit={submit}
+        />
+      )}
+    </FormDialog>
+  )
+}
+
+export function SplitDialog({ price, onClose }: Props): ReactElement {
+  const { t } = useTranslation('staffAlgorithm')
+  const form = useZodForm(splitRatio, { oldUnits: '1', newUnits: '' })
+  return (
+    <FormDialog
+      title={t('prices.splitTitle')}
+      message={t('prices.splitMessage', { name: price.name })}
+      confirmLabel={t('prices.split')}
+      done={t('prices.splitDone')}
+      form={form}
+      action={typed => decideOnPrice(price, { action: 'split', ...typed })}
+      onClose={onClose}
+    >
+      {submit =>
+        (['oldUnits', 'newUnits'] as const).map(name => (
+          <TextField
+            key={name}
+            control={form.control}
+            name={name}
+            label={t(`prices.${name}`)}
+            kind="number"
+            onSubmit={submit}
+          />
+        ))
+      }
+    </FormDialog>
+  )
+}

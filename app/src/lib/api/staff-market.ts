@@ -1,0 +1,53 @@
+import type { Page } from '@autoinvest/contract/common'
+import type {
+  DryRun,
+  FundApproval,
+  FundEdit,
+  HeldPrice,
+  ModelDraft,
+  ModelSlot,
+  NewModel,
+  PriceVerdict,
+  PublishedModel,
+  StaffFund,
+} from '@autoinvest/contract/staff-market'
+
+import { staffApi } from './staff'
+
+const itemsOf = async <Item>(path: string): Promise<Item[]> =>
+  (await staffApi.get<Page<Item>>(path)).items
+
+export const getFunds = (): Promise<StaffFund[]> => itemsOf('/staff/funds')
+export const getModels = (): Promise<ModelSlot[]> => itemsOf('/staff/models')
+export const getHeldPrices = (): Promise<HeldPrice[]> =>
+  itemsOf('/staff/held-prices')
+
+export const addStandardFunds = (): Promise<unknown> =>
+  staffApi.post('/staff/funds/standard')
+
+export const editFund = (isin: string, edit: FundEdit): Promise<unknown> =>
+  staffApi.patch(`/staff/funds/${isin}`, edit)
+
+export const setApproval = (
+  isin: string,
+  approval: FundApproval
+): Promise<unknown> => staffApi.post(`/staff/funds/${isin}/approval`, approval)
+
+export const dryRunRange = (
+  draft: ModelDraft,
+  cursor: string | null,
+  signal: AbortSignal
+): Promise<DryRun> =>
+  staffApi.post('/staff/models/dry-run', { ...draft, cursor }, { signal })
+
+export const publishModel = (model: NewModel): Promise<PublishedModel> =>
+  staffApi.post('/staff/models', model)
+
+export const decideOnPrice = (
+  { isin, date, close }: HeldPrice,
+  verdict: PriceVerdict
+): Promise<unknown> =>
+  staffApi.post(`/staff/held-prices/${isin}/${date}`, {
+    ...verdict,
+    seen: close,
+  })

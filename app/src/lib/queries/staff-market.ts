@@ -1,0 +1,18 @@
+import { queryOptions } from '@tanstack/react-query'
+
+import { getFunds, getHeldPrices, getModels } from '@/lib/api/staff-market'
+
+export const fundsQuery = queryOptions({
+  queryKey: ['staff', 'funds'],
+  queryFn: getFunds,
+})
+
+export const modelsQuery = queryOptions({
+  queryKey: ['staff', 'models'],
+  queryFn: getModels,
+})
+
+export const heldPricesQuery = queryOptions({
+  queryKey: ['staff', 'held-prices'],
+  queryFn: getHeldPrices,
+})

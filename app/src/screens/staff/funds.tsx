@@ -1,0 +1,121 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { StaffFund } from '@autoinvest/contract/staff-market'
+
+import { Pill } from '@/components/common/amount'
+import { Button } from '@/components/common/button'
+import { EmptyState } from '@/components/common/empty-state'
+import { Page } from '@/components/common/page'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { ActionButton } from '@/components/staff/action-button'
+import { FundDialog } from '@/components/staff/market/fund-dialog'
+import { FundName } from '@/components/staff/market/fund-name'
+import { Table } from '@/components/staff/table'
+import { useFormat } from '@/hooks/use-format'
+import { addStandardFunds, setApproval } from '@/lib/api/staff-market'
+import { fundsQuery } from '@/lib/queries/staff-market'
+
+function ApprovalButton({
+  isin,
+  name,
+  approved,
+  models,
+}: StaffFund): ReactElement {
+  const { t } = useTranslation('staffAlgorithm')
+  const step = approved ? 'unapprove' : 'approve'
+  return (
+    <ActionButton
+      label={t(`funds.${step}.label`)}
+      title={t(`funds.${step}.title`)}
+      message={t(`funds.${step}.message`, { name, models })}
+      done={t(`funds.${step}.done`)}
+      reason
+      danger={approved}
+      action={reason => setApproval(isin, { approved: !approved, reason })}
+    />
+  )
+}
+
+export default function Funds(): ReactElement {
+  const { t } = useTranslation('staffAlgorithm')
+  const format = useFormat()
+  const { data: funds } = useSuspenseQuery(fundsQuery)
+  const [editing, setEditing] = useState<StaffFund>()
+  return (
+    <Page title={t('funds.title')} full refreshable>
+      <Section>
+        {funds.length > 0 && <Text color="secondary">{t('funds.hint')}</Text>}
+        <Table
+          label={t('funds.title')}
+          items={funds}
+          keyOf={fund => fund.isin}
+          empty={
+            <EmptyState
+              icon="layers"
+              title={t('funds.empty')}
+              hint={t('funds.emptyHint')}
+            >
+              <ActionButton
+                label={t('funds.standard.label')}
+                title={t('funds.standard.label')}
+                message={t('funds.standard.message')}
+                done={t('funds.standard.done')}
+                action={addStandardFunds}
+              />
+            </EmptyState>
+          }
+          columns={[
+            {
+              title: t('funds.fund'),
+              flex: 2.6,
+              cell: fund => <FundName {...fund} />,
+            },
+            {
+              title: t('funds.exposure'),
+              flex: 1.5,
+              cell: ({ exposure, sustainable }) =>
+                sustainable
+                  ? t('funds.sustainableKind', { exposure })
+                  : exposure,
+            },
+            { title: 'TER', flex: 0.6, cell: ({ ter }) => format.percent(ter) },
+            {
+              title: t('funds.inModels'),
+              flex: 0.7,
+              cell: ({ models }) => models,
+            },
+            {
+              title: t('status'),
+              flex: 1.1,
+              cell: ({ approved }) => (
+                <Pill
+                  label={t(approved ? 'funds.approved' : 'funds.unapproved')}
+                  tone={approved ? 'success' : 'warning'}
+                />
+              ),
+            },
+          ]}
+          actionsFlex={2.2}
+          actions={fund => (
+            <>
+              <Button
+                label={t('edit')}
+                aria-label={`${t('edit')}: ${fund.ticker}`}
+                variant="quiet"
+                compact
+                onPress={() => setEditing(fund)}
+              />
+              <ApprovalButton {...fund} />
+            </>
+          )}
+        />
+      </Section>
+      {editing && (
+        <FundDialog fund={editing} onClose={() => setEditing(undefined)} />
+      )}
+    </Page>
+  )
+}
