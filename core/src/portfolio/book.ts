@@ -24,6 +24,8 @@ export interface Journal {
   entries: Entry[]
   movements: Set<Movement>
   orders: Set<Order>
+  /** Those of `orders` that are new. */
+  placed: Set<Order>
   months: ClosedMonth[]
 }
 
@@ -54,7 +56,13 @@ export function newBook(createdOn: Day): Book {
 }
 
 export function newJournal(): Journal {
-  return { entries: [], movements: new Set(), orders: new Set(), months: [] }
+  return {
+    entries: [],
+    movements: new Set(),
+    orders: new Set(),
+    placed: new Set(),
+    months: [],
+  }
 }
 
 export function post(

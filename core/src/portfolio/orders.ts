@@ -46,6 +46,7 @@ export function place(
     fill: null,
   }
   movement.orders.push(order)
+  desk.journal.placed.add(order)
   desk.journal.orders.add(order)
 }
 

@@ -22,10 +22,15 @@ export type Columns<Row> = Record<
 
 const FREE_TEXT: ReadonlySet<SqlType> = new Set(['text', 'json', 'timestamptz'])
 
+const quoted = (text: string): string =>
+  text.includes('"') || text.includes('\\')
+    ? `"${text.replace(/["\\]/g, '\\$&')}"`
+    : `"${text}"`
+
 /** Written here because the drivers quote and escape every number too. */
 function arrayLiteral(type: SqlType, cells: Cell[]): string {
   const write = FREE_TEXT.has(type)
-    ? (cell: Cell): string => `"${String(cell).replace(/["\\]/g, '\\$&')}"`
+    ? (cell: Cell): string => quoted(String(cell))
     : String
   return `{${cells.map(cell => (cell === null ? 'NULL' : write(cell))).join(',')}}`
 }

@@ -1,8 +1,8 @@
 import { tradeDay } from '@autoinvest/core/calendar/working-days'
 import { type Desk, newBook, newJournal } from '@autoinvest/core/portfolio/book'
-import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction, today } from '../../context.ts'
+import { bulkId } from '../../db/ids.ts'
 import { notFound } from '../../problem.ts'
 import { liveMarket } from '../market/live.ts'
 import { type GoalBook, loadBooks } from './load.ts'
@@ -35,7 +35,7 @@ async function withDesks(ctx: Context, goals: GoalBook[]): Promise<OpenGoal[]> {
       quotes: market.quotesFor(goal.book),
       target: market.targetFor(goal),
       journal: newJournal(),
-      newId: uuid,
+      newId: bulkId,
     },
   }))
 }

@@ -166,11 +166,20 @@ export async function saveBooks(
     MOVEMENT,
     rowsOf(journal => journal.movements)
   )
+  // A plain insert is about a third cheaper than one that may conflict.
+  await insertMany(
+    db,
+    'orders',
+    ORDER,
+    rowsOf(journal => journal.placed)
+  )
   await upsert(
     db,
     'orders',
     ORDER,
-    rowsOf(journal => journal.orders)
+    rowsOf(({ orders, placed }) =>
+      [...orders].filter(order => !placed.has(order))
+    )
   )
   await insertMany(
     db,

@@ -4,10 +4,10 @@ import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { isClosing } from '@autoinvest/core/portfolio/book'
 import { deposit } from '@autoinvest/core/portfolio/investing'
 import { sql } from 'kysely'
-import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
-import { given, insertMany, isAnyOf } from '../../db/bulk.ts'
+import { given, insertMany, isAnyOf, updateMany } from '../../db/bulk.ts'
+import { bulkId } from '../../db/ids.ts'
 import type { Tables } from '../../db/tables.ts'
 import { changeGoals, type OpenGoal } from '../books/operate.ts'
 import { notify } from '../notices/notify.ts'
@@ -26,6 +26,8 @@ interface Payment {
   goalId: string
   method: Tables['payments']['method']
   amount: Money
+  /** It is a bank order that the client announced, and so is stored already. */
+  announced: boolean
 }
 
 const CREDITS_AT_ONCE = 2000
@@ -84,7 +86,14 @@ function paymentsFor(
       !exact[index] && expected.standing.has(`${goalId} ${amount}`)
     const order = standing ? undefined : (exact[index] ?? announced.shift())
     const method = standing ? 'standing_order' : 'bank_order'
-    return { id: order?.id ?? uuid(), userId, goalId, method, amount }
+    return {
+      id: order?.id ?? bulkId(),
+      userId,
+      goalId,
+      method,
+      amount,
+      announced: !!order,
+    }
   })
 }
 
@@ -114,8 +123,17 @@ async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
       status: ['text', () => 'paid'],
       created_at: ['timestamptz', () => now],
     },
-    payments,
-    sql`on conflict (id) do update set status = 'paid', amount = excluded.amount`
+    payments.filter(payment => !payment.announced)
+  )
+  await updateMany(
+    ctx.db,
+    'payments',
+    {
+      id: ['uuid', payment => payment.id],
+      amount: ['bigint', payment => payment.amount],
+      status: ['text', () => 'paid'],
+    },
+    payments.filter(payment => payment.announced)
   )
   await notify(
     ctx,

@@ -1,9 +1,9 @@
 import type { QueueReason } from '@autoinvest/contract/transfers'
 import { sql } from 'kysely'
-import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { type Columns, given, insertMany } from '../../db/bulk.ts'
+import { bulkId } from '../../db/ids.ts'
 import type { Tables } from '../../db/tables.ts'
 import type { Statement } from '../../files/bank/statement.ts'
 import { amountFault, creditBySymbol } from './credit.ts'
@@ -78,7 +78,7 @@ export function receiveStatements(
     const transfers = newArrivals(statements, known).map(
       (arrival): Received => ({
         ...arrival,
-        id: uuid(),
+        id: bulkId(),
         status: 'queued',
         reason: faultOf(arrival),
         goalId: null,

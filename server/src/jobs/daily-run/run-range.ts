@@ -7,10 +7,10 @@ import { type Book, newJournal } from '@autoinvest/core/portfolio/book'
 import { runDay } from '@autoinvest/core/portfolio/day'
 import { fallSteps } from '@autoinvest/core/portfolio/fall'
 import { sql } from 'kysely'
-import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
 import { insertMany, isAnyOf } from '../../db/bulk.ts'
+import { bulkId } from '../../db/ids.ts'
 import type { Db } from '../../db/tables.ts'
 import { type GoalBook, loadBooks } from '../../features/books/load.ts'
 import { type Changed, saveBooks } from '../../features/books/save.ts'
@@ -127,7 +127,7 @@ export async function runRange(
             quotes,
             target: targetFor(goal),
             journal,
-            newId: uuid,
+            newId: bulkId,
           },
           rules
         )
