@@ -45,6 +45,8 @@ export function usePhoneApp(...sandboxFlags: string[]) {
   }
 
   beforeAll(async () => {
+    // Real replies arrive at any moment, so React cannot expect them in `act`.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false
     // Cache timers would keep Jest's process alive.
     const { queries, mutations } = queryClient.getDefaultOptions()
     queryClient.setDefaultOptions({
