@@ -59,12 +59,12 @@ export function fixesFor(course: Course, target: number, today: Day): Fixes {
     count => likelyValue({ ...course, months: count }) >= target
   )
   const likely = likelyValue(course)
+  const modest = likely - (likely % roundingStep(likely))
   return {
     monthly: steps && steps * step,
     targetDate: months === null ? null : addMonths(today, months),
+    // Less than she starts with is nothing to aim for.
     targetAmount:
-      likely < TARGET_LIMITS.min
-        ? null
-        : likely - (likely % roundingStep(likely)),
+      modest >= TARGET_LIMITS.min && modest > course.initial ? modest : null,
   }
 }

@@ -42,7 +42,7 @@ export function GoalCard({ goal }: { goal: DashboardGoal }): ReactElement {
             <Text variant="small" color="secondary">
               {goal.targetDate
                 ? t('card.until', { date: format.day(goal.targetDate) })
-                : t(`type.${goal.type}.name`)}
+                : t('target.noDate')}
             </Text>
           </Column>
           <Column gap="none" align="flex-end">

@@ -32,7 +32,7 @@ interface Props {
 }
 
 /** Funds of one kind are paler and paler shades of its colour. */
-const SHADES = [1, 0.7, 0.45, 0.3, 0.2]
+const SHADES = [1, 0.65, 0.38, 0.22, 0.82]
 
 /** Opaque, because the chosen slice is drawn twice. */
 function blend(ink: string, ground: string, strength: number): string {
@@ -92,7 +92,7 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
         hint: undefined,
         color: blend(
           slice.color,
-          colors.section,
+          colors.onButton,
           SHADES[index % SHADES.length]!
         ),
       }

@@ -92,17 +92,6 @@ export function ResultStep({
           lead={t(`result.about.${level}`)}
         />
         {cappedBy && <Banner message={t(`result.cappedBy.${cappedBy}`)} />}
-        <Column gap="none">
-          <ListRow
-            icon="sliders"
-            label={t('result.range')}
-            hint={allowed.map(words.level).join(' · ')}
-          />
-          {wantsSustainable && (
-            <ListRow icon="leaf" label={t('result.sustainable')} />
-          )}
-          <ListRow icon="refresh" label={t('result.retake')} />
-        </Column>
         {moves.length > 0 && (
           <Column gap="xs">
             <Banner
@@ -123,6 +112,17 @@ export function ResultStep({
             ))}
           </Column>
         )}
+        <Column gap="none">
+          <ListRow
+            icon="sliders"
+            label={t('result.range')}
+            hint={allowed.map(words.level).join(' · ')}
+          />
+          {wantsSustainable && (
+            <ListRow icon="leaf" label={t('result.sustainable')} />
+          )}
+          <ListRow icon="refresh" label={t('result.retake')} />
+        </Column>
       </Section>
     </Page>
   )

@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
+import { usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -17,7 +17,7 @@ import { ValueSection } from '@/components/goals/detail/value-section'
 import { MixSection } from '@/components/goals/plan/mix-section'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useGo } from '@/hooks/use-go'
-import { goalQuery } from '@/lib/queries/goals'
+import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
 import { wishOf } from '@/lib/utils/goal-draft'
 import type { ScreenProps } from '@/types/routes'
 
@@ -31,6 +31,7 @@ export default function GoalDetail({
   const { t } = useTranslation('goals')
   const go = useGo()
   const { goalId, initial, monthly } = route.params
+  usePrefetchQuery(goalChoicesQuery)
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
   const { terms, modelFor } = useAdvice()
   const plan = planOf(wishOf(goal), modelFor(goal), terms)

@@ -47,7 +47,10 @@ export function ReviewStep({
     badYearShare,
     outlook,
   }: Plan): [string, string][] => [
-    [t('glance.shares'), format.percent(parts.equity / 100)],
+    [
+      t(choice.brake ? 'changes.calmShares' : 'glance.shares'),
+      format.percent(parts.equity / 100),
+    ],
     [t('changes.badYear'), words.about(stake * badYearShare)],
     [t('changes.middle'), words.about(outlook.middle)],
   ]

@@ -14,6 +14,11 @@ export function FamilySection({ proposal, onChange }: PlanProps): ReactElement {
   const format = useFormat()
   const { funds } = useAdvice()
   const { choice, plan, families, recommendation, planIf } = proposal
+  const isSameRisk =
+    families.length > 1 &&
+    families.every(
+      family => planIf({ family }).course.shares === plan.course.shares
+    )
   const hasOrdinaryFund =
     choice.family === 'sustainable' &&
     plan.target.funds.some(({ isin }) => !funds.get(isin)?.sustainable)
@@ -36,6 +41,11 @@ export function FamilySection({ proposal, onChange }: PlanProps): ReactElement {
         value={choice.family}
         onChange={family => onChange({ family })}
       />
+      {isSameRisk && (
+        <Text variant="small" color="secondary">
+          {t('family.sameRisk')}
+        </Text>
+      )}
       {hasOrdinaryFund && (
         <Text variant="small" color="secondary">
           {t('family.ordinaryCash')}
