@@ -32,3 +32,6 @@ jest.mock('@/lib/api/address', () => ({
 beforeAll(() => require('@/lib/lang').loadAllTexts())
 
 jest.mock('axios', () => require('./network').phoneAxios())
+jest.mock('expo-file-system', () => require('./files').fileSystem)
+jest.mock('expo-sharing', () => require('./files').sharing)
+jest.mock('react-native-pdf', () => require('./files').pdf)

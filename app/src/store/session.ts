@@ -7,6 +7,7 @@ import {
 } from '@/lib/api/tokens'
 import { biometrics } from '@/lib/device/biometrics'
 import { notifications } from '@/lib/device/notifications'
+import { removeFiles } from '@/lib/device/files'
 import { i18n } from '@/lib/lang'
 import { openPasswordPrompt } from '@/lib/password-prompt'
 import { forgetReplies } from '@/lib/queries/client'
@@ -17,6 +18,7 @@ import { locked, signedIn, signedOut } from './slices/session'
 
 /** What else sign-out removes from the device, such as downloaded files. */
 const CLEAN_UPS: (() => Promise<void> | void)[] = [
+  removeFiles,
   biometrics.remove,
   notifications.clear,
   () => openPasswordPrompt()?.answer(null),

@@ -34,12 +34,26 @@ export type MoneyParams = {
   Withdraw: { goalId: string }
 }
 
-export type ActivityParams = Record<never, never>
+export type ActivityParams = {
+  Statement: { month: string }
+  YearlySummary: { year: string }
+  SummaryFile: { year: string }
+}
 
 export type TabParams = {
   Home: undefined
   Activity:
-    | { goalId?: string; type?: string; from?: string; to?: string; q?: string }
+    | {
+        goalId?: string
+        type?: string
+        from?: string
+        to?: string
+        q?: string
+        /** `statements` shows only the documents. */
+        view?: string
+        /** The open row. */
+        id?: string
+      }
     | undefined
   Settings: undefined
 }

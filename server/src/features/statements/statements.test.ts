@@ -1,5 +1,5 @@
 import { sql } from 'kysely'
-import { beforeAll, describe, expect, it } from 'vitest'
+import { beforeAll, describe, expect, it, vi } from 'vitest'
 
 import { fileOf, pagesOf, withdraw } from '../../../test/activity.ts'
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
@@ -106,14 +106,14 @@ describe('issuing', () => {
   })
 
   it('catches up missed months, once each, and none without activity', async () => {
-    await box.clock.moveTo(new Date('2027-06-05T08:00:00Z'))
-    await statementsJob.run(box.ctx)
+    const down = vi.spyOn(statementsJob, 'run').mockResolvedValue()
+    await box.advance(62)
+    down.mockRestore()
     expect(await monthsOf(ha)).toEqual(['2027-03'])
-    await box.advance(1)
-    await statementsJob.run(box.ctx)
+    await Promise.all([statementsJob.run(box.ctx), statementsJob.run(box.ctx)])
     expect(await monthsOf(ha)).toEqual(['2027-05', '2027-04', '2027-03'])
     expect(await monthsOf(leaver)).toEqual(['2027-04', '2027-03'])
-    expect(await monthsOf(midnight)).toEqual(['2027-04'])
+    expect(await monthsOf(midnight)).toEqual(['2027-05', '2027-04'])
   })
 })
 

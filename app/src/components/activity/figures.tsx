@@ -1,0 +1,122 @@
+import { useQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTheme } from 'styled-components/native'
+
+import type {
+  ActivityFilter,
+  MonthHeading,
+} from '@autoinvest/contract/activity'
+import { SUM_NAMES } from '@autoinvest/contract/activity-words'
+import { parseMoney } from '@autoinvest/core/money/amounts'
+
+import { Amount } from '@/components/common/amount'
+import { Card, Column, Row } from '@/components/common/layout'
+import { DetailRow } from '@/components/common/rows'
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+import { totalsQuery } from '@/lib/queries/activity'
+
+interface FigureProps {
+  label: string
+  value: string | bigint
+  signed?: boolean
+  change?: boolean
+  /** The result of the others. */
+  total?: boolean
+}
+
+/** Three to a line, and fewer when the amounts or the text are large. */
+function Figure({ label, total, ...amount }: FigureProps): ReactElement {
+  const quiet = Number(amount.value) === 0 && !total
+  return (
+    <Column gap="none" style={{ minWidth: '31.5%' }}>
+      <Text variant="caption" color={total ? 'text' : 'secondary'} bold={total}>
+        {label}
+      </Text>
+      <Amount
+        variant={total ? 'label' : 'small'}
+        places="exact"
+        {...amount}
+        {...(quiet && { color: 'secondary' })}
+      />
+    </Column>
+  )
+}
+
+/** Start + paid in − taken out − fee ± market = end. */
+export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
+  const { t } = useTranslation('activity')
+  const { language } = useFormat()
+  const { space } = useTheme()
+  const name = (part: keyof typeof SUM_NAMES): string =>
+    SUM_NAMES[part][language]
+  return (
+    <Card testID={`sum-${heading.month}`} style={{ padding: space.md }}>
+      <Row gap="sm" wrap>
+        <Figure label={name('opening')} value={heading.openingCzk} />
+        <Figure label={name('paidIn')} value={heading.paidInCzk} signed />
+        <Figure
+          label={name('takenOut')}
+          value={-parseMoney(heading.takenOutCzk)}
+        />
+        <Figure label={name('fee')} value={-parseMoney(heading.feeCzk)} />
+        <Figure label={name('market')} value={heading.marketCzk} change />
+        <Figure
+          label={heading.running ? t('now') : name('closing')}
+          value={heading.closingCzk}
+          total
+        />
+      </Row>
+    </Card>
+  )
+}
+
+const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
+const TOTALS = {
+  deposit: 'paidInCzk',
+  withdrawal: 'takenOutCzk',
+  fee: 'feeCzk',
+  rebalance: 'rebalancedCzk',
+  buy: 'boughtCzk',
+  sell: 'soldCzk',
+} as const
+
+export function FilterTotals({
+  filter,
+}: {
+  filter: ActivityFilter
+}): ReactElement | null {
+  const { t } = useTranslation('activity')
+  const { colors, space } = useTheme()
+  const { data } = useQuery(totalsQuery(filter))
+  if (!data?.count) return null
+  return (
+    <Card
+      testID="totals"
+      role="status"
+      style={{
+        gap: space.xs,
+        padding: space.md,
+        backgroundColor: colors.accentTint,
+      }}
+    >
+      <Text variant="label" color="secondary">
+        {t('totals.count', { count: data.count })}
+      </Text>
+      {filter.type ? (
+        <DetailRow
+          strong
+          label={t(`totals.${TOTALS[filter.type]}`)}
+          value={<Amount value={data[TOTALS[filter.type]]} places="exact" />}
+        />
+      ) : (
+        <Row gap="sm" wrap>
+          {FLOWS.map(part => (
+            <Figure key={part} label={t(`totals.${part}`)} value={data[part]} />
+          ))}
+        </Row>
+      )}
+    </Card>
+  )
+}

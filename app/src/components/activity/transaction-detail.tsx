@@ -1,0 +1,168 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import { Fragment, type PropsWithChildren, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { FeeWorking, Progress, Trade } from '@autoinvest/contract/activity'
+import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+
+import { Amount, Pill } from '@/components/common/amount'
+import { Card, Column, Divider, Row } from '@/components/common/layout'
+import { DetailRow } from '@/components/common/rows'
+import { Steps } from '@/components/common/steps'
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+import { transactionQuery } from '@/lib/queries/activity'
+
+import { isVoid, TransactionAmount, TransactionBadge } from './transaction-row'
+
+function Part({
+  title,
+  children,
+}: PropsWithChildren<{ title: string }>): ReactElement {
+  return (
+    <Column>
+      <Text variant="strong" level={3}>
+        {title}
+      </Text>
+      {children}
+    </Column>
+  )
+}
+
+function NextSteps({ steps, expectedOn }: Progress): ReactElement {
+  const { t } = useTranslation('activity')
+  const format = useFormat()
+  const current = steps.findIndex(step => !step.done)
+  const stateOf = (index: number): 'current' | 'next' =>
+    index === current ? 'current' : 'next'
+  return (
+    <Steps
+      steps={steps.map(({ name, done }, index) => ({
+        label: t(`steps.${name}`),
+        state: done ? 'done' : stateOf(index),
+        hint:
+          index === steps.length - 1
+            ? t('expected', { day: format.day(expectedOn) })
+            : undefined,
+      }))}
+    />
+  )
+}
+
+function FeeSum({
+  fee,
+  amount,
+}: {
+  fee: FeeWorking
+  amount: string
+}): ReactElement {
+  const { t } = useTranslation('activity')
+  const format = useFormat()
+  return (
+    <Part title={t('fee.title')}>
+      <Card style={{ gap: 0 }}>
+        <DetailRow
+          label={t('fee.average')}
+          value={format.money(fee.averageValueCzk, { places: 'exact' })}
+        />
+        <DetailRow
+          label={t('fee.rate')}
+          value={`× ${format.percent(fee.rate, { places: 4 })}`}
+        />
+        <DetailRow label={t('fee.days')} value={`× ${fee.days} ÷ 365`} />
+        <Divider style={{ marginVertical: 6 }} />
+        <DetailRow
+          strong
+          label={t('fee.result')}
+          value={format.money(amount, { places: 'exact' })}
+        />
+      </Card>
+      <Text variant="small" color="secondary">
+        {t('fee.note')}
+      </Text>
+    </Part>
+  )
+}
+
+function TradeLine({ trade }: { trade: Trade }): ReactElement {
+  const { t } = useTranslation('activity')
+  const format = useFormat()
+  const { units, price, rate, currency } = trade
+  const filled = units && price && rate
+  const side = TYPE_NAMES[trade.side][format.language]
+  return (
+    <Column gap="xs" testID="trade">
+      <Row align="flex-start">
+        <Text variant="label" grow>
+          {trade.fundName}
+        </Text>
+        <Amount variant="label" places="exact" value={trade.amountCzk} />
+      </Row>
+      <Text variant="small" color="secondary" selectable>
+        {[
+          side,
+          !filled && STATUS_NAMES[trade.status][format.language],
+          format.day(trade.date),
+          trade.isin,
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        {filled &&
+          `\n${t(currency === 'CZK' ? 'trade.inCrowns' : 'trade.abroad', {
+            units: format.decimal(units.replace(/\.?0+$/, '')),
+            price: format.decimal(price),
+            rate: format.decimal(rate),
+            currency,
+          })}`}
+      </Text>
+    </Column>
+  )
+}
+
+/** What a row was, why it happened, and each trade inside it. */
+export function TransactionDetail({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation('activity')
+  const format = useFormat()
+  const { data: row } = useSuspenseQuery(transactionQuery(id, format.language))
+  const settled = row.progress ? 'info' : 'success'
+  return (
+    <Column gap="xl" testID="transaction-detail">
+      <Row>
+        <TransactionBadge row={row} size={52} />
+        <Column gap="none" grow>
+          <Text color="secondary">{TYPE_NAMES[row.type][format.language]}</Text>
+          <TransactionAmount row={row} variant="title" />
+        </Column>
+      </Row>
+      <Text>{row.explanation}</Text>
+      {row.progress && <NextSteps {...row.progress} />}
+      <Column gap="none">
+        <DetailRow
+          label={t('detail.status')}
+          value={
+            <Pill
+              label={STATUS_NAMES[row.status][format.language]}
+              tone={isVoid(row) ? 'danger' : settled}
+            />
+          }
+        />
+        <DetailRow label={t('detail.date')} value={format.longDay(row.date)} />
+        <DetailRow label={t('filter.goal')} value={row.goalName} />
+        {row.type === 'deposit' && (
+          <DetailRow label={t('detail.symbol')} value={row.variableSymbol} />
+        )}
+      </Column>
+      {row.fee && <FeeSum fee={row.fee} amount={row.amountCzk} />}
+      {row.trades.length > 0 && (
+        <Part title={t('trade.title', { count: row.trades.length })}>
+          {row.trades.map((trade, index) => (
+            <Fragment key={trade.id}>
+              {index > 0 && <Divider />}
+              <TradeLine trade={trade} />
+            </Fragment>
+          ))}
+        </Part>
+      )}
+    </Column>
+  )
+}

@@ -1,0 +1,145 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useTheme } from 'styled-components/native'
+
+import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
+import {
+  costBasis,
+  TAX_WORDS,
+  taxVerdict,
+} from '@autoinvest/contract/tax-words'
+
+import { Amount } from '@/components/common/amount'
+import { Banner } from '@/components/common/banner'
+import { Card, Column, Divider, Row } from '@/components/common/layout'
+import { DetailRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
+import { ShareBar } from '@/components/common/share-bar'
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+
+interface Props {
+  summary: YearlySummary
+}
+
+export function useTaxWords(): (word: keyof typeof TAX_WORDS) => string {
+  const { language } = useFormat()
+  return word => TAX_WORDS[word][language]
+}
+
+function Outcome({
+  title,
+  outcome,
+}: {
+  title: string
+  outcome: SaleOutcome
+}): ReactElement {
+  const say = useTaxWords()
+  return (
+    <Card style={{ gap: 0 }}>
+      <Text variant="strong" level={3} style={{ marginBottom: 4 }}>
+        {title}
+      </Text>
+      <DetailRow
+        label={say('proceeds')}
+        value={<Amount value={outcome.proceedsCzk} places="exact" />}
+      />
+      <DetailRow
+        label={say('cost')}
+        value={<Amount value={outcome.costCzk} places="exact" />}
+      />
+      <DetailRow
+        label={say('gain')}
+        value={<Amount value={outcome.gainCzk} places="exact" change />}
+      />
+    </Card>
+  )
+}
+
+export function YearSales({ summary }: Props): ReactElement {
+  const { t } = useTranslation('activity')
+  const format = useFormat()
+  const { colors } = useTheme()
+  const say = useTaxWords()
+  const { all, limitCzk, withinLimit } = summary
+  return (
+    <Section>
+      <Column gap="sm">
+        <Column gap="none">
+          <Text color="secondary">{say('proceeds')}</Text>
+          <Amount
+            value={all.proceedsCzk}
+            variant="balance"
+            places="exact"
+            testID="proceeds"
+          />
+        </Column>
+        <ShareBar
+          share={Number(all.proceedsCzk) / Number(limitCzk)}
+          color={withinLimit ? undefined : colors.warning}
+        />
+        <Text variant="small" color="secondary">
+          {t('summary.limit', { limit: format.money(limitCzk) })}
+        </Text>
+      </Column>
+      <Banner
+        tone={withinLimit ? 'success' : 'warning'}
+        message={taxVerdict(summary, format.language)}
+      />
+      <Text color="secondary">{say('elsewhere')}</Text>
+      {(['recent', 'exempt'] as const).map(
+        part =>
+          Number(summary[part].proceedsCzk) > 0 && (
+            <Outcome key={part} title={say(part)} outcome={summary[part]} />
+          )
+      )}
+      <DetailRow
+        strong
+        label={say('taxable')}
+        value={<Amount value={summary.taxableGainCzk} places="exact" />}
+      />
+      <Text variant="small" color="secondary">
+        {[summary.running && say('running'), say('notAdvice')]
+          .filter(Boolean)
+          .join(' ')}
+      </Text>
+    </Section>
+  )
+}
+
+export function YearCosts({ summary: { costs } }: Props): ReactElement {
+  const format = useFormat()
+  const say = useTaxWords()
+  const line = (part: 'fee' | 'funds' | 'total'): ReactElement => (
+    <DetailRow
+      label={say(part)}
+      strong={part === 'total'}
+      value={
+        <Row gap="sm">
+          <Amount value={costs[part].amountCzk} places="exact" />
+          <Text
+            variant="small"
+            color="secondary"
+            align="right"
+            style={{ minWidth: 48 }}
+          >
+            {format.percent(costs[part].share)}
+          </Text>
+        </Row>
+      }
+    />
+  )
+  return (
+    <Section title={say('costs')}>
+      <Column gap="none">
+        {line('fee')}
+        {line('funds')}
+        <Divider style={{ marginVertical: 6 }} />
+        {line('total')}
+      </Column>
+      <Text variant="small" color="secondary">
+        {`${say('fundsInside')} ${costBasis(format.money(costs.averageValueCzk, { places: 'rounded' }), format.language)}`}
+      </Text>
+    </Section>
+  )
+}
