@@ -14,6 +14,7 @@ const UNCOMPILED = [
   'react-error-boundary',
   'react-redux',
   '@reduxjs',
+  'rodnecislo',
   'standard-navigation',
 ]
 

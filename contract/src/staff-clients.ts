@@ -2,6 +2,7 @@ import * as z from 'zod'
 
 import { instant, money, page } from './common.ts'
 import { KYC_STATUSES } from './profile.ts'
+import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
 export const foundClient = z.object({
@@ -74,7 +75,7 @@ export const clientFile = z.object({
       id: z.string(),
       name: z.string(),
       variableSymbol: z.string(),
-      status: z.string(),
+      status: z.enum(['active', 'closed', 'deleted']),
       valueCzk: money,
     })
   ),
@@ -86,12 +87,4 @@ export const approval = z.object({
   submittedAt: z.iso.datetime().optional(),
 })
 
-const NO_REASON = says({
-  cs: 'Napište důvod, nejvýše 300 znaků. Klient ho uvidí.',
-  en: 'Give a reason of at most 300 characters. The client will see it.',
-})
-
-export const rejection = approval.extend({
-  reason: z.string(NO_REASON).trim().min(1, NO_REASON).max(300, NO_REASON),
-})
-export type Rejection = z.infer<typeof rejection>
+export const rejection = approval.extend({ reason: staffReason })

@@ -29,6 +29,13 @@ export const STAFF_PAGES: StaffPage[] = [
   },
   // Queues
   {
+    path: 'verification',
+    icon: 'id-card',
+    label: () => i18n.t('staffClients:verification'),
+    queues: ['identities', 'ibanChanges'],
+    load: () => import('@/screens/staff/verification'),
+  },
+  {
     path: 'transfers',
     icon: 'swap',
     label: () => i18n.t('staffBank:transfers.title'),
@@ -68,6 +75,12 @@ export const STAFF_PAGES: StaffPage[] = [
     icon: 'layers',
     label: () => i18n.t('staffAlgorithm:funds.title'),
     load: () => import('@/screens/staff/funds'),
+  },
+  {
+    path: 'clients',
+    icon: 'users',
+    label: () => i18n.t('staffClients:clients'),
+    load: () => import('@/screens/staff/clients'),
   },
   {
     path: 'settings',

@@ -1,14 +1,26 @@
 import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
+import csClients from './cs/staff-clients.json'
 import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
+import enClients from './en/staff-clients.json'
 import enStaff from './en/staff.json'
 import { addTexts } from './index'
 
 export const staffTexts = {
-  cs: { staff: csStaff, staffBank: csBank, staffAlgorithm: csAlgorithm },
-  en: { staff: enStaff, staffBank: enBank, staffAlgorithm: enAlgorithm },
+  cs: {
+    staff: csStaff,
+    staffBank: csBank,
+    staffClients: csClients,
+    staffAlgorithm: csAlgorithm,
+  },
+  en: {
+    staff: enStaff,
+    staffBank: enBank,
+    staffClients: enClients,
+    staffAlgorithm: enAlgorithm,
+  },
 }
 
 /** Only the console calls this, so savers never download its texts. */

@@ -1,0 +1,124 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { ClientFile as File } from '@autoinvest/contract/staff-clients'
+
+import { Banner } from '@/components/common/banner'
+import { Boundary } from '@/components/common/boundary'
+import { Page } from '@/components/common/page'
+import { DetailRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
+import { useFormat } from '@/hooks/use-format'
+import { staffApi } from '@/lib/api/staff'
+import { inFours } from '@/lib/utils/iban'
+
+import { Table } from './table'
+
+interface Props {
+  id: string
+  title: string
+  onClose: () => void
+  /** The decision that is asked for, under the identity. */
+  children?: ReactNode
+}
+
+function Identity({ identity, newIban, kycStatus }: File): ReactElement {
+  const { t } = useTranslation('staffClients')
+  const format = useFormat()
+  return (
+    <>
+      <DetailRow label={t('check')} value={t(`kyc.${kycStatus}`)} />
+      {identity && (
+        <>
+          <DetailRow label={t('name')} value={identity.fullName} />
+          <DetailRow
+            label={t('birthNumber')}
+            value={identity.birthNumber.replace(/^\d{6}/, '$&/')}
+          />
+          {identity.birthDate ? (
+            <DetailRow
+              label={t('birthDate')}
+              value={format.day(identity.birthDate)}
+            />
+          ) : (
+            <Banner tone="warning" message={t('doubtfulBirth')} />
+          )}
+          <DetailRow label={t('document')} value={identity.idDocNumber} />
+          <DetailRow label={t('address')} value={identity.address} />
+          <DetailRow label={t('iban')} value={inFours(identity.iban)} />
+          {newIban && (
+            <DetailRow label={t('newIban')} value={inFours(newIban)} strong />
+          )}
+          {identity.rejection && (
+            <DetailRow label={t('rejection')} value={identity.rejection} />
+          )}
+        </>
+      )}
+    </>
+  )
+}
+
+function Sections({
+  id,
+  children,
+}: Pick<Props, 'id' | 'children'>): ReactElement {
+  const { t } = useTranslation('staffClients')
+  const format = useFormat()
+  // Each read is an entry in the audit trail, so there is one for each look.
+  const { data: client } = useSuspenseQuery({
+    queryKey: ['staff', 'client', id],
+    queryFn: () => staffApi.get<File>(`/staff/clients/${id}`),
+    staleTime: 'static',
+    gcTime: 0,
+  })
+  return (
+    <>
+      <Section title={t('identity')} hint={t('audited')} gap="none">
+        <Identity {...client} />
+      </Section>
+      {children}
+      <Section title={t('account')} gap="none">
+        <DetailRow label={t('email')} value={client.email} />
+        <DetailRow label={t('phone')} value={client.phone} />
+        <DetailRow label={t('since')} value={format.day(client.createdAt)} />
+        <DetailRow
+          label={t('riskScore')}
+          value={client.riskScore ?? t('noScore')}
+        />
+      </Section>
+      <Section title={t('goals')}>
+        <Table
+          label={t('goals')}
+          items={client.goals}
+          keyOf={goal => goal.id}
+          empty={t('noGoals')}
+          columns={[
+            { title: t('goal'), cell: goal => goal.name },
+            { title: t('symbol'), cell: goal => goal.variableSymbol },
+            { title: t('state'), cell: goal => t(`goalState.${goal.status}`) },
+            {
+              title: t('value'),
+              right: true,
+              cell: goal => format.money(goal.valueCzk, { places: 'exact' }),
+            },
+          ]}
+        />
+      </Section>
+    </>
+  )
+}
+
+export function ClientFile({
+  title,
+  onClose,
+  ...sections
+}: Props): ReactElement {
+  return (
+    <Page title={title} onBack={onClose}>
+      <Boundary>
+        <Sections {...sections} />
+      </Boundary>
+    </Page>
+  )
+}
