@@ -35,7 +35,8 @@ export interface Words {
   idle: (amount: string) => Cause
   did: Verbs
   doing: Verbs
-  back: (done: boolean, share: string) => string
+  percent: (points: bigint) => string
+  back: (done: boolean, share: string, kind?: Kind) => string
   inShares: (done: boolean, share: string) => string
   inCrowns: (done: boolean, share: string) => string
   calledOff: string
@@ -148,8 +149,8 @@ const cs: Words = {
     'Nový výběr fondů',
     'Aktualizovali jsme výběr fondů ve vaší skladbě',
   ],
-  braking: ['Brzda v bouřce zabrala', 'Trhy se rozbouřily a zabrala brzda'],
-  released: ['Brzda v bouřce povolila', 'Brzda v bouřce povolila'],
+  braking: ['Tržní brzda zabrala', 'Trhy se rozbouřily a zabrala tržní brzda'],
+  released: ['Tržní brzda povolila', 'Tržní brzda povolila'],
   landing: steps => [
     `Měkké přistání, krok ${steps} ze 2`,
     `Do termínu cíle ${steps === 1 ? 'zbývaly nejvýš dva roky' : 'zbýval nejvýš rok'}`,

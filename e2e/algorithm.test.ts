@@ -1,0 +1,97 @@
+import type { Page } from 'playwright-core'
+import { expect, test } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { cutOff } from './support/checks.ts'
+
+const app = useApp('--now', '2027-01-04T08:00:00Z')
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+const dialog = (page: Page) => page.getByRole('dialog')
+
+async function openConsole(path: string) {
+  const page = await app.open(`/admin/${path}`, { width: 1280 })
+  await button(page, 'Enter without a password').click()
+  return page
+}
+
+test('a saver reads why her goal was rebalanced, and what the switches will do', async () => {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal(80_000, {
+    brake: true,
+    landing: true,
+    targetDate: '2032-06-01',
+  })
+  await app.sandbox.advance(1)
+  await app.sandbox.post('/sandbox/market', { assetClass: 'bond', factor: 0.4 })
+  await app.sandbox.advance(2)
+  const page = await app.open(`/goals/${goal.id}`, { client })
+
+  await page.getByText('Last checked on 6 January 2027').waitFor()
+  await page.getByText('Nothing needs doing').waitFor()
+  await page.getByText('On 1 June 2030 we move a third').waitFor()
+  await button(page, /^Back to your mix/).click()
+  await dialog(page)
+    .getByText(/^Shares had grown to 63.% of this goal, so we sold/)
+    .waitFor()
+  await dialog(page)
+    .getByRole('img', { name: /from 38% to 30%/ })
+    .waitFor()
+  expect(await app.violations(page)).toEqual([])
+  expect(await cutOff(page)).toEqual([])
+  await page.keyboard.press('Escape')
+  await dialog(page).waitFor({ state: 'detached' })
+})
+
+test('staff withdraw a fund, then try and publish the proposal', async () => {
+  await (await app.sandbox.newClient()).newGoal(10_000, { riskLevel: 4 })
+  const page = await openConsole('funds')
+  await page
+    .getByRole('row', { name: /SXR8/ })
+    .getByRole('button', { name: 'Unapprove' })
+    .click()
+  await page.getByLabel('Reason').fill('No longer registered')
+  await page.keyboard.press('Enter')
+  await page.getByText('Not approved').waitFor()
+  await button(page, 'Edit: VGEA').click()
+  await page.getByLabel('Yearly cost (TER)').fill('0,06')
+  await page.keyboard.press('Enter')
+  await page.getByRole('row', { name: /VGEA.*0\.06%/ }).waitFor()
+
+  await page.goto(`${app.sandbox.url}/admin/models`)
+  await button(page, 'See proposal: Classic, risk 4').click()
+  await page.getByLabel('Weight of SGAS').fill('40')
+  await page.getByText('Total 98%').waitFor()
+  expect(await button(page, 'Start the dry run').isDisabled()).toBe(true)
+  await button(page, 'Add a fund').click()
+  await button(page, /IUSN/).click()
+  await page.getByLabel('Weight of IUSN').fill('2')
+  await button(page, 'Start the dry run').click()
+  await page.getByText('Goals that would trade: 1 of 1.').waitFor()
+  await page.getByRole('row', { name: /SXR8.*4,200\.00/ }).waitFor()
+  expect(await app.violations(page)).toEqual([])
+  await button(page, 'Publish').click()
+  await dialog(page).getByRole('button', { name: 'Publish' }).click()
+  await page.getByRole('row', { name: /^Risk 4.*v2 from.*In force/ }).waitFor()
+})
+
+test('staff record a held close as a split', async () => {
+  const { accessToken } = await app.sandbox.post('/sandbox/staff')
+  await fetch(`${app.sandbox.url}/api/staff/imports/prices`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${accessToken}`,
+      'content-type': 'text/csv',
+    },
+    body: 'date,isin,close,currency\n2027-01-07,IE00B4L5Y983,25.10,EUR\n2027-01-08,IE00B4L5Y983,25.30,EUR',
+  })
+  const page = await openConsole('held-prices')
+  await button(page, 'Split').click()
+  await page.getByLabel('Units after').fill('2')
+  await page.keyboard.press('Enter')
+  await dialog(page).getByText('the close would be about 50.00').waitFor()
+  await page.getByLabel('Units after').fill('4')
+  await page.keyboard.press('Enter')
+  await page.getByText('No price is held').waitFor()
+})
