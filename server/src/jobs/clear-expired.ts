@@ -7,7 +7,6 @@ const DAY = 24 * 60
 
 export const clearExpired: Job = {
   name: 'clear-expired',
-  dueAt: '23:00',
   everyMinutes: 30,
   async run({ db, clock }) {
     const now = clock.now()

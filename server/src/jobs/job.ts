@@ -6,8 +6,11 @@ import type { Context } from '../context.ts'
  */
 export interface Job {
   name: string
-  /** The Prague time at which a day's work falls due; the sandbox runs it then. */
-  dueAt: string
+  /**
+   * The Prague time at which a day's work falls due. When the sandbox skips
+   * ahead it runs the job then on each day, and every job once at the end.
+   */
+  dueAt?: string
   everyMinutes: number
   /** How many runs one worker makes at once. */
   lanes?: number

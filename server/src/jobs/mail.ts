@@ -6,7 +6,6 @@ import type { Job } from './job.ts'
 /** Notices enter the outbox a batch at a time, so a code never waits behind a month's statements. */
 export const mailJob: Job = {
   name: MAIL_JOB,
-  dueAt: '23:00',
   everyMinutes: 1,
   async run(ctx) {
     const smtp = ctx.config.mail && openSmtp(ctx.config.mail)

@@ -19,7 +19,7 @@ import { type Context, forget } from '../../context.ts'
 import { readSetting } from '../../db/settings.ts'
 import type { Db } from '../../db/tables.ts'
 import type { StoredRunMarket } from '../../db/tables/books.ts'
-import { modelsOn, readCatalogue } from '../../features/market/models.ts'
+import { type Catalogue, modelsOn } from '../../features/market/models.ts'
 import { quotesOn } from '../../features/market/quotes.ts'
 import { freezeQuotes, thawQuotes } from '../../features/market/run-market.ts'
 import {
@@ -27,6 +27,12 @@ import {
   feeRateOn,
   HALTED,
 } from '../../features/settings/trading.ts'
+
+export interface Run {
+  day: Day
+  /** Read no earlier than the day was frozen, so it has that day's models. */
+  catalogue: Catalogue
+}
 
 /** How long into the next day a run waits for its closes and rates. */
 const WAITS_UNTIL = '15:00'
@@ -134,12 +140,12 @@ async function listRanges(db: Db, day: Day): Promise<number> {
  */
 export async function openDay(
   ctx: Context,
-  day: Day,
+  { day, catalogue }: Run,
   previous: StoredRunMarket | undefined,
   patient: boolean
 ): Promise<number | null> {
   const { db } = ctx
-  const models = modelsOn(await readCatalogue(db), day)
+  const models = modelsOn(catalogue, day)
   const quotes = await quotesOn(db, day)
   const mayWait =
     patient && ctx.clock.now() < pragueInstant(addDays(day, 1), WAITS_UNTIL)

@@ -14,9 +14,9 @@ import { bulkId } from '../../db/ids.ts'
 import type { Db } from '../../db/tables.ts'
 import { type GoalBook, loadBooks } from '../../features/books/load.ts'
 import { type Changed, saveBooks } from '../../features/books/save.ts'
-import { readCatalogue } from '../../features/market/models.ts'
 import { type RunMarket, thawMarket } from '../../features/market/run-market.ts'
 import { type Notice, notify } from '../../features/notices/notify.ts'
+import type { Run } from './open-day.ts'
 
 export interface Tally {
   goals: number
@@ -33,9 +33,8 @@ interface Failure {
 async function marketsSince(
   db: Db,
   since: Day,
-  day: Day
+  { day, catalogue }: Run
 ): Promise<[Day, RunMarket][]> {
-  const catalogue = await readCatalogue(db)
   const runs = await db
     .selectFrom('runDays')
     .select(['date', 'market'])
@@ -97,10 +96,11 @@ async function recordFailures(
  */
 export async function runRange(
   ctx: Context,
-  day: Day,
+  run: Run,
   range: { firstUser: string; lastUser: string }
 ): Promise<Tally> {
   const { db } = ctx
+  const { day } = run
   const loaded = await loadBooks(db, { ...range, lock: true })
   const behind = loaded.filter(goal => goal.book.valuedOn < day)
   const yesterday = addDays(day, -1)
@@ -108,7 +108,7 @@ export async function runRange(
     (first, { book }) => (book.valuedOn < first ? book.valuedOn : first),
     yesterday
   )
-  const markets = await marketsSince(db, oldest, day)
+  const markets = await marketsSince(db, oldest, run)
   // Even when catching up, nobody trades at a close that is already known.
   const tradeOn = [tradeDay(ctx.clock.now()), nextTradingDay(day)].sort()[1]!
 

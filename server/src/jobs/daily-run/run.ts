@@ -3,8 +3,9 @@ import { inPrague } from '@autoinvest/core/calendar/prague'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../context.ts'
+import { readCatalogue } from '../../features/market/models.ts'
 import type { Job } from '../job.ts'
-import { openDay } from './open-day.ts'
+import { openDay, type Run } from './open-day.ts'
 import { runRange } from './run-range.ts'
 
 /** Xetra closes at 17:30, which leaves staff time to import the day's prices. */
@@ -25,8 +26,12 @@ export function dueDay(now: Date): Day {
   return time >= RUNS_AT ? day : addDays(day, -1)
 }
 
-/** The day that is under way, or else the next one, which it opens. */
-function nextDay(outer: Context, until: Day | undefined): Promise<Day | null> {
+/** The day that is under way, or else the next one up to `limit`, which it opens. */
+function nextRun(
+  outer: Context,
+  limit: Day,
+  patient: boolean
+): Promise<Run | null> {
   return inTransaction(outer, async ctx => {
     await sql`select pg_advisory_xact_lock(${RUN_LOCK})`.execute(ctx.db)
     const last = await ctx.db
@@ -35,15 +40,18 @@ function nextDay(outer: Context, until: Day | undefined): Promise<Day | null> {
       .orderBy('date', 'desc')
       .limit(1)
       .executeTakeFirst()
-    if (last && last.finishedAt === null) return last.date
-    const limit = until ?? dueDay(ctx.clock.now())
+    if (last && last.finishedAt === null)
+      return { day: last.date, catalogue: await readCatalogue(ctx.db) }
     const before = last?.date ?? (await firstValuedOn(ctx))
     if (before === null || before >= limit) return null
-    const day = addDays(before, 1)
-    const ranges = await openDay(ctx, day, last?.market, until === undefined)
+    const run = {
+      day: addDays(before, 1),
+      catalogue: await readCatalogue(ctx.db),
+    }
+    const ranges = await openDay(ctx, run, last?.market, patient)
     if (ranges === null) return null
     if (ranges > 1) ctx.wake(dailyRun.name, Math.min(ranges - 1, MAX_LANES))
-    return day
+    return run
   })
 }
 
@@ -61,9 +69,10 @@ async function firstValuedOn({ db }: Context): Promise<Day | null> {
  */
 function takeRange(
   outer: Context,
-  day: Day,
+  run: Run,
   wait: boolean
 ): Promise<number | null> {
+  const { day } = run
   return inTransaction(outer, async ctx => {
     const { rows } = await sql<{ firstUser: string; lastUser: string }>`
       delete from run_ranges where date = ${day} and first_user = (
@@ -71,7 +80,7 @@ function takeRange(
         order by first_user limit 1 for update ${wait ? sql`` : sql`skip locked`}
       ) returning first_user, last_user`.execute(ctx.db)
     if (!rows[0]) return null
-    const tally = await runRange(ctx, day, rows[0])
+    const tally = await runRange(ctx, run, rows[0])
     await ctx.db
       .updateTable('runDays')
       .set(row => ({
@@ -99,12 +108,16 @@ export async function runDueDays(
   ctx: Context,
   { until, onRange, onDay }: RunOptions = {}
 ): Promise<void> {
-  for (let day; (day = await nextDay(ctx, until));) {
-    for (const wait of [false, true]) {
-      for (let goals; (goals = await takeRange(ctx, day, wait)) !== null;)
-        onRange?.(day, goals)
-    }
-    if (await finishDay(ctx, day)) onDay?.(day)
+  const limit = until ?? dueDay(ctx.clock.now())
+  let wait = false
+  for (let run; (run = await nextRun(ctx, limit, until === undefined));) {
+    for (let goals; (goals = await takeRange(ctx, run, wait)) !== null;)
+      onRange?.(run.day, goals)
+    // Others still hold ranges: wait for them, in case one of them dies.
+    wait = !(await finishDay(ctx, run.day))
+    if (wait) continue
+    onDay?.(run.day)
+    if (run.day >= limit) return
   }
 }
 
