@@ -34,3 +34,7 @@ export const unauthorized = (): Problem =>
     cs: 'Přihlaste se prosím znovu.',
     en: 'Please sign in again.',
   })
+
+/** The thing is not in a state that allows the request. */
+export const conflict = (code: string, cs: string, en: string): Problem =>
+  new Problem(409, code, { cs, en })

@@ -2,7 +2,7 @@ import { reverseDeposit } from '@autoinvest/core/portfolio/withdrawing'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { plainSymbol } from '../../files/bank/symbol.ts'
-import { Problem } from '../../problem.ts'
+import { conflict } from '../../problem.ts'
 import { changeGoals } from '../books/operate.ts'
 import { audit } from '../staff/audit.ts'
 import { type Credit, creditBySymbol } from './credit.ts'
@@ -24,9 +24,6 @@ export interface Decision {
 
 type Outcome = Pick<Transfer, 'status'> &
   Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
-
-const conflict = (code: string, cs: string, en: string): Problem =>
-  new Problem(409, code, { cs, en })
 
 function decide(
   outer: Context,

@@ -17,19 +17,9 @@ afterAll(async () =>
 const act = (item, action: string, body = {}) =>
   staff.post(`/staff/transfers/${item.id}/${action}`, body)
 
-async function announce(goal, amount: bigint) {
-  const payment = {
-    id: uuid(),
-    userId: goal.userId,
-    goalId: goal.id,
-    amount,
-    createdAt: box.ctx.clock.now(),
-  }
-  await box.ctx.db
-    .insertInto('payments')
-    .values({ ...payment, method: 'bank_order', status: 'pending' })
-    .execute()
-  return payment.id
+async function announce(client, goal) {
+  const order = { goalId: goal.id, method: 'bank_order', amountCzk: 500 }
+  return (await client.post('/payments', order)).body
 }
 
 const paymentsOf = goal =>
@@ -136,11 +126,7 @@ test('symbols compare without leading zeros', async () => {
 describe('what arrives counts', () => {
   test('a bank order is paid by its transfer and shows among the transactions', async () => {
     const { client, goal, symbol } = await saverWithGoal(box)
-    const { body: order } = await client.post('/payments', {
-      goalId: goal.id,
-      method: 'bank_order',
-      amountCzk: 500,
-    })
+    const order = await announce(client, goal)
     expect(order.variableSymbol).toBe(symbol)
     await box.play('transfers', {
       variableSymbol: symbol,
@@ -154,8 +140,8 @@ describe('what arrives counts', () => {
   })
 
   test('announced 500 and received 450 invests 450', async () => {
-    const { goal, symbol, value } = await saverWithGoal(box)
-    const id = await announce(goal, 50_000n)
+    const { client, goal, symbol, value } = await saverWithGoal(box)
+    const { id } = await announce(client, goal)
     expect(await value()).toBe('0.00')
     await staff.statement([{ amount: 45_000, symbol }])
     expect(await paymentsOf(goal)).toMatchObject([
@@ -165,8 +151,8 @@ describe('what arrives counts', () => {
   })
 
   test('an order goes to the transfer of its amount, and the other makes its own payment', async () => {
-    const { goal, symbol } = await saverWithGoal(box)
-    const id = await announce(goal, 50_000n)
+    const { client, goal, symbol } = await saverWithGoal(box)
+    const { id } = await announce(client, goal)
     await staff.statement([
       { amount: 20_000, symbol },
       { amount: 50_000, symbol },
@@ -187,7 +173,7 @@ describe('what arrives counts', () => {
       method: 'standing_order',
     }
     await client.post('/recurring-plans', plan, await client.confirmed())
-    await announce(goal, 50_000n)
+    await announce(client, goal)
     await staff.statement([{ amount: 30_000, symbol }])
     expect(await paymentsOf(goal)).toMatchObject([
       { status: 'pending' },

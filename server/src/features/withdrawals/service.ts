@@ -13,16 +13,13 @@ import { v7 as uuid } from 'uuid'
 import { type Context, inTransaction, today } from '../../context.ts'
 import { readSetting } from '../../db/settings.ts'
 import type { Tables } from '../../db/tables.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { conflict, notFound, Problem } from '../../problem.ts'
 import { changeGoal, type OpenGoal } from '../books/operate.ts'
 import { requireApproved } from '../identity/approval.ts'
 import { notify } from '../notices/notify.ts'
 import { HALTED } from '../settings/trading.ts'
 
 type Status = Tables['withdrawals']['status']
-
-const conflict = (code: string, cs: string, en: string): Problem =>
-  new Problem(409, code, { cs, en })
 
 /** Refuses what the goal cannot give. */
 export function checkWithdrawal(

@@ -53,6 +53,9 @@ function readDaily(text: string, title: RegExpExecArray): Lined<RateRow>[] {
   }))
 }
 
+/** A heading such as `100 HUF`, and not a column that someone has added. */
+const isCurrency = (heading: string): boolean => /^\d/.test(heading)
+
 function readYearly(text: string, delimiter: string): Lined<RateRow>[] {
   if (text.length > MAX_YEARLY_LENGTH) throw tooLarge(MAX_YEARLY_LENGTH)
   const lines = splitLines(text).map(line =>
@@ -74,11 +77,12 @@ function readYearly(text: string, delimiter: string): Lined<RateRow>[] {
     }
     if (!header || (first === '' && values.length === 0)) return
     const date = day(first, line)
-    if (values.length !== header.length) {
+    const currencies = header.findLastIndex(isCurrency) + 1
+    if (values.length < currencies || values.length > header.length) {
       throw new FileError(
         {
-          cs: `Počet kurzů (${values.length}) neodpovídá počtu měn v záhlaví (${header.length}).`,
-          en: `There are ${values.length} rates for the header's ${header.length} currencies.`,
+          cs: `Počet kurzů (${values.length}) neodpovídá počtu měn v záhlaví (${currencies}).`,
+          en: `There are ${values.length} rates for the header's ${currencies} currencies.`,
         },
         line
       )
@@ -87,7 +91,7 @@ function readYearly(text: string, delimiter: string): Lined<RateRow>[] {
     header.forEach((heading, column) => {
       const [amount = '', code = ''] = heading.split(/\s+/)
       const cell = values[column] ?? ''
-      if (cell === '') return
+      if (cell === '' || !isCurrency(heading)) return
       const base = currencyCodeOf(code, line)
       const rate = perUnit(decimal(cell, line), amount, cell, line)
       rates.push({ line, date, base, quote: 'CZK', rate })

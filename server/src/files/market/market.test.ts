@@ -192,4 +192,12 @@ describe('the national bank', () => {
       'Line 3: There are 1 rates'
     )
   })
+
+  test('a column of notes in a yearly file is passed over', () => {
+    const text = 'Datum;1 USD;Poznámka\n1.3.2022;22,8;ok\n2.3.2022;23,3;'
+    expect(rates(text).map(([, , rate]) => rate)).toEqual([
+      22_800_000n,
+      23_300_000n,
+    ])
+  })
 })
