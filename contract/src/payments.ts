@@ -101,6 +101,8 @@ export const paymentOptions = z.object({
   methods: z.array(z.enum(PAYMENT_METHODS)),
   /** A fraction of the funds' value, for a year. */
   annualFeeRate: z.string(),
+  /** The server's Prague day, from which the app works out coming dates. */
+  today: z.string(),
 })
 export type PaymentOptions = z.infer<typeof paymentOptions>
 
@@ -109,7 +111,7 @@ export const latePayment = z.object({
   id: z.string(),
   userId: z.string(),
   email: z.string(),
-  method: z.string(),
+  method: payment.shape.method,
   amountCzk: money,
   providerRef: z.string().nullable(),
   paidLateAt: instant,

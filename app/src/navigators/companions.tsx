@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { LanguageSync } from '@/components/account/language-sync'
 import { PasswordDialog } from '@/components/account/password-dialog'
 import { SignUpGuide } from '@/components/account/sign-up-guide'
+import { CheckoutWatcher } from '@/components/money/checkout-watcher'
 import { NoticeWatcher } from '@/components/notices/notice-watcher'
 
 /**
@@ -14,6 +15,7 @@ const COMPANIONS: ComponentType[] = [
   SignUpGuide,
   LanguageSync,
   NoticeWatcher,
+  CheckoutWatcher,
   PasswordDialog,
 ]
 

@@ -62,6 +62,13 @@ export const STAFF_PAGES: StaffPage[] = [
     queues: ['heldPrices'],
     load: () => import('@/screens/staff/held-prices'),
   },
+  {
+    path: 'late-payments',
+    icon: 'card',
+    label: () => i18n.t('staff:late.title'),
+    queues: ['latePayments'],
+    load: () => import('@/screens/staff/late-payments'),
+  },
   // Clients and the market
   {
     path: 'models',

@@ -4,17 +4,19 @@ import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 
 import { migrations, STORED_VERSION } from './migrations'
 import { account } from './slices/account'
+import { checkouts } from './slices/checkouts'
 import { dashboard } from './slices/dashboard'
 import { preferences } from './slices/preferences'
 import { session } from './slices/session'
 
-const reducer = combineSlices(account, dashboard, preferences, session)
+const reducer = combineSlices(account, checkouts, dashboard, preferences, session)
 
 export type AppState = ReturnType<typeof reducer>
 
 /** What survives a restart. Tokens never enter the store. */
 const STORED: (keyof AppState)[] = [
   'account',
+  'checkouts',
   'dashboard',
   'preferences',
   'session',

@@ -31,7 +31,9 @@ export type AlgorithmParams = Record<never, never>
 export type MoneyParams = {
   Invest: { goalId?: string; amount?: string } | undefined
   Recurring: { goalId: string; amount?: string }
+  Payment: { paymentId: string }
   Withdraw: { goalId: string }
+  Withdrawal: { withdrawalId: string }
 }
 
 export type ActivityParams = {

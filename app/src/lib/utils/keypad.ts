@@ -14,3 +14,7 @@ export function pressKey(typed: string, key: AmountKey, point: string): string {
   const whole = String(Number(match[1])).replace(/\B(?=(\d{3})+$)/g, ' ')
   return whole + (match[2] ?? '')
 }
+
+/** The API's `"1500.00"` as a saver would type it. */
+export const typedAmount = (amount: string): string =>
+  amount.replace(/\.00$/, '')

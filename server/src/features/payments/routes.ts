@@ -47,6 +47,7 @@ export const paymentRoutes: Routes = (api, outer) => {
         method => method === 'bank_order' || outer.config.checkouts[method]
       ),
       annualFeeRate: shareText(await feeRateOn(outer.db, today(outer))),
+      today: today(outer),
     })
   )
 

@@ -1,0 +1,72 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { MIN_PAYMENT } from '@autoinvest/contract/common'
+import { paymentAmount } from '@autoinvest/contract/payments'
+import {
+  crowns,
+  parseShare,
+  WHOLE,
+} from '@autoinvest/core/money/amounts'
+import { divideRounded } from '@autoinvest/core/money/decimal'
+import { readTypedMoney } from '@autoinvest/core/money/typed'
+
+import { AmountEntry } from '@/components/common/amount-entry'
+import { Chip } from '@/components/common/chips'
+import { Row } from '@/components/common/layout'
+import { Text } from '@/components/common/text'
+import { useFormat } from '@/hooks/use-format'
+import { paymentOptionsQuery } from '@/lib/queries/payments'
+
+const USUAL = ['500', '1 000', '5 000'].map(typed => ({
+  typed,
+  amount: crowns(Number(typed.replace(' ', ''))),
+}))
+
+interface Props {
+  label: string
+  value: string
+  onChange: (text: string) => void
+  onSubmit: () => unknown
+}
+
+/** The amount of a payment or a plan, with what it will cost. */
+export function DepositAmount(entry: Props): ReactElement {
+  const { t } = useTranslation('money')
+  const format = useFormat()
+  const { annualFeeRate } = useSuspenseQuery(paymentOptionsQuery).data
+  const { data: amount, error } = paymentAmount.safeParse(entry.value)
+  // Every amount is too low while it is being typed, so that is only a hint.
+  const typed = readTypedMoney(entry.value || '0')
+  const low = typed !== null && typed < MIN_PAYMENT
+  const rate = format.percent(annualFeeRate)
+  const fee =
+    amount && divideRounded(amount * parseShare(annualFeeRate), WHOLE)
+
+  return (
+    <>
+      <AmountEntry
+        {...entry}
+        hint={low ? t('minimum') : undefined}
+        error={low ? undefined : error?.issues[0]?.message}
+      >
+        <Row gap="sm" wrap justify="center" style={{ rowGap: 0 }}>
+          {USUAL.map(usual => (
+            <Chip
+              key={usual.typed}
+              label={format.money(usual.amount)}
+              selected={usual.amount === amount}
+              onPress={() => entry.onChange(usual.typed)}
+            />
+          ))}
+        </Row>
+      </AmountEntry>
+      <Text variant="small" color="secondary" align="center">
+        {fee
+          ? t('costOfAmount', { rate, fee: format.money(fee) })
+          : t('cost', { rate })}
+      </Text>
+    </>
+  )
+}

@@ -1,0 +1,52 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Button } from '@/components/common/button'
+import { EmptyState } from '@/components/common/empty-state'
+import { Page } from '@/components/common/page'
+import { ListRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
+import { useFormat } from '@/hooks/use-format'
+import { useGo } from '@/hooks/use-go'
+import { goalsQuery } from '@/lib/queries/goals'
+
+/** The first step of investing, when no goal was given. */
+export function GoalChoice(): ReactElement {
+  const { t } = useTranslation('money')
+  const format = useFormat()
+  const go = useGo()
+  const goals = useSuspenseQuery(goalsQuery).data.items.filter(
+    goal => goal.status === 'active' && !goal.closing
+  )
+  return (
+    <Page title={t('invest.title')} plain>
+      {goals.length > 0 ? (
+        <Section title={t('invest.whichGoal')} gap="none">
+          {goals.map(goal => (
+            <ListRow
+              key={goal.id}
+              label={goal.name}
+              value={format.money(goal.valueCzk)}
+              onPress={() => go.replace('Invest', { goalId: goal.id })}
+            />
+          ))}
+        </Section>
+      ) : (
+        <Section>
+          <EmptyState
+            icon="sprout"
+            title={t('invest.noGoal')}
+            hint={t('invest.noGoalHint')}
+          >
+            <Button
+              label={t('invest.createGoal')}
+              needsNetwork
+              onPress={() => go.replace('GoalFlow')}
+            />
+          </EmptyState>
+        </Section>
+      )}
+    </Page>
+  )
+}

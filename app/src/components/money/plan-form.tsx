@@ -1,0 +1,147 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import { type ReactElement, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { paymentAmount } from '@autoinvest/contract/payments'
+import {
+  type NewPlan,
+  PLAN_METHODS,
+  type PlanMethod,
+  type RecurringPlan,
+} from '@autoinvest/contract/plans'
+import {
+  nextInstalment,
+  type Schedule,
+} from '@autoinvest/core/calendar/schedule'
+
+import { IdentityBanner } from '@/components/account/banners'
+import { Banner, OfflineBanner } from '@/components/common/banner'
+import { Button } from '@/components/common/button'
+import { ChoiceRows } from '@/components/common/choices'
+import { Field } from '@/components/common/field'
+import { Page } from '@/components/common/page'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
+import { useFormat } from '@/hooks/use-format'
+import { changePlan, createPlan } from '@/lib/api/payments'
+import { paymentOptionsQuery } from '@/lib/queries/payments'
+import { profileQuery } from '@/lib/queries/profile'
+
+import { DepositAmount } from './deposit-amount'
+import { ScheduleFields } from './schedule-fields'
+
+const MID_MONTH: Schedule = { frequency: 'monthly', dayOfPeriod: 15 }
+
+interface Props {
+  goal: { id: string; name: string }
+  /** The plan to change. Without one, the form starts a new plan. */
+  plan?: RecurringPlan
+  amount: string
+  onSaved: (plan: RecurringPlan) => unknown
+  onBack: () => void
+}
+
+/** Two steps: how much, then when and how. */
+export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
+  const { t } = useTranslation(['money', 'common'])
+  const format = useFormat()
+  const { data: profile } = useSuspenseQuery(profileQuery)
+  const { data: options } = useSuspenseQuery(paymentOptionsQuery)
+  const [typed, setTyped] = useState(form.amount)
+  const [schedule, setSchedule] = useState<Schedule>(plan ?? MID_MONTH)
+  const [method, setMethod] = useState<PlanMethod>(
+    plan?.method ?? 'standing_order'
+  )
+  const [amountGiven, setAmountGiven] = useState(false)
+  const { send, busy } = useConfirmedRequest(
+    (asked: NewPlan, call) =>
+      plan ? changePlan(plan.id, asked, call) : createPlan(asked, call),
+    form.onSaved
+  )
+  const { data: amount } = paymentAmount.safeParse(typed)
+  const ready = amount !== undefined && profile.kycStatus === 'approved'
+  const title = t(plan ? 'plan.changeTitle' : 'plan.title')
+
+  if (!amountGiven || !ready) {
+    const next = (): void => setAmountGiven(ready)
+    return (
+      <Page
+        title={title}
+        plain
+        onBack={form.onBack}
+        footer={
+          <Button
+            label={t('common:continue')}
+            disabled={!ready}
+            needsNetwork
+            onPress={next}
+          />
+        }
+      >
+        <Section>
+          <OfflineBanner />
+          <IdentityBanner />
+          <DepositAmount
+            label={t('plan.amount', { goal: goal.name })}
+            value={typed}
+            onChange={setTyped}
+            onSubmit={next}
+          />
+        </Section>
+      </Page>
+    )
+  }
+
+  const { frequency, dayOfPeriod } = schedule
+  const asked = { goalId: goal.id, amountCzk: typed, frequency, dayOfPeriod }
+  const methods = PLAN_METHODS.filter(
+    offered => offered !== 'card' || options.methods.includes('card')
+  )
+  return (
+    <Page
+      title={title}
+      plain
+      onBack={() => setAmountGiven(false)}
+      footer={
+        <>
+          <Text variant="small" color="secondary" align="center">
+            {t(`plan.summary.${frequency}`, {
+              amount: format.money(amount),
+              day: format.longDay(nextInstalment(schedule, options.today)),
+            })}
+          </Text>
+          <Button
+            label={t(plan ? 'common:save' : 'plan.start')}
+            needsNetwork
+            busy={busy}
+            onPress={() => send({ ...asked, method })}
+          />
+        </>
+      }
+    >
+      <Section>
+        <OfflineBanner />
+        <ScheduleFields value={schedule} onChange={setSchedule} />
+        {plan?.method === 'standing_order' && (
+          <Banner message={t('plan.changeAtBank')} />
+        )}
+        {!plan && (
+          <Field label={t('howToPay')}>
+            <ChoiceRows
+              label={t('howToPay')}
+              options={methods.map(value => ({
+                value,
+                icon: value === 'card' ? 'card' : 'bank',
+                label: t(`method.${value}`),
+                hint: t(`plan.methodHint.${value}`),
+              }))}
+              value={method}
+              onChange={setMethod}
+            />
+          </Field>
+        )}
+      </Section>
+    </Page>
+  )
+}

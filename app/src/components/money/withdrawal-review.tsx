@@ -1,0 +1,90 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { Goal } from '@autoinvest/contract/goals'
+import { settlementDay } from '@autoinvest/core/calendar/working-days'
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+
+import { WithdrawalPreview } from '@/components/algorithm/withdrawal-preview'
+import { Amount } from '@/components/common/amount'
+import { Banner, OfflineBanner } from '@/components/common/banner'
+import { Button } from '@/components/common/button'
+import { Column } from '@/components/common/layout'
+import { Page } from '@/components/common/page'
+import { DetailRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
+import { useFormat } from '@/hooks/use-format'
+import { useGo } from '@/hooks/use-go'
+import { createWithdrawal } from '@/lib/api/withdrawals'
+import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
+import { profileQuery } from '@/lib/queries/profile'
+
+interface Props {
+  goal: Goal
+  amount: Money | 'all'
+  onBack: () => void
+}
+
+export function WithdrawalReview({ goal, amount, onBack }: Props): ReactElement {
+  const { t } = useTranslation('money')
+  const format = useFormat()
+  const go = useGo()
+  const goalId = goal.id
+  const { data: profile } = useSuspenseQuery(profileQuery)
+  const { data: options } = useSuspenseQuery(paymentOptionsQuery)
+  const { data: plans } = useSuspenseQuery(plansQuery(goalId))
+  const { send, busy } = useConfirmedRequest(createWithdrawal, ({ id }) =>
+    go.replace('Withdrawal', { withdrawalId: id })
+  )
+  const all = amount === 'all'
+  const wanted = all ? { all } : { amountCzk: moneyText(amount) }
+  const standingOrder = plans.some(plan => plan.method === 'standing_order')
+
+  return (
+    <Page
+      title={t('withdraw.reviewTitle')}
+      plain
+      onBack={onBack}
+      footer={
+        <Button
+          label={t('withdraw.confirm')}
+          icon="lock"
+          needsNetwork
+          busy={busy}
+          onPress={() => send({ goalId, ...wanted })}
+        />
+      }
+    >
+      <Section>
+        <OfflineBanner />
+        <Column gap="xs" align="center">
+          <Text variant="label" color="secondary">
+            {t(all ? 'withdraw.aboutAll' : 'withdraw.youGet')}
+          </Text>
+          <Amount value={all ? goal.availableCzk : amount} variant="balance" />
+        </Column>
+        <Column gap="none">
+          <DetailRow label={t('withdraw.from')} value={goal.name} />
+          <DetailRow label={t('withdraw.to')} value={profile.maskedIban} />
+          <DetailRow
+            label={t('withdraw.expected')}
+            value={format.longDay(settlementDay(options.today))}
+          />
+        </Column>
+        {all && (
+          <Banner
+            tone="warning"
+            title={t('withdraw.closesTitle')}
+            message={t(
+              standingOrder ? 'withdraw.closesWithOrder' : 'withdraw.closes'
+            )}
+          />
+        )}
+        <WithdrawalPreview goalId={goalId} amount={amount} />
+      </Section>
+    </Page>
+  )
+}

@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { useConfirmation } from '@/hooks/use-confirmation'
+import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
+import type { CallOptions } from '@/lib/api/create-api'
+import { haptics } from '@/lib/device/haptics'
+import { refreshAll } from '@/lib/queries/client'
+
+export interface ConfirmedRequest<Request> {
+  /** Asks for biometrics or the password, and then sends. */
+  send: (request: Request) => Promise<void>
+  busy: boolean
+}
+
+/** A money request that needs a confirmation, and is safe to send again. */
+export function useConfirmedRequest<Request, Reply>(
+  call: (request: Request, options: CallOptions) => Promise<Reply>,
+  onDone: (reply: Reply) => unknown
+): ConfirmedRequest<Request> {
+  const confirm = useConfirmation()
+  const keys = useIdempotencyKey()
+  const [asking, setAsking] = useState(false)
+  const { mutate, isPending } = useMutation({
+    mutationFn: ([request, confirmation]: [Request, string]) =>
+      call(request, { confirmation, idempotencyKey: keys.keyFor(request) }),
+    onSuccess: async reply => {
+      keys.reset()
+      haptics.success()
+      await onDone(reply)
+    },
+    // A refusal often means that what is on screen is out of date.
+    onSettled: () => void refreshAll(),
+  })
+  return {
+    async send(request) {
+      setAsking(true)
+      const confirmation = await confirm().finally(() => setAsking(false))
+      if (confirmation) mutate([request, confirmation])
+    },
+    busy: asking || isPending,
+  }
+}

@@ -1,0 +1,19 @@
+import type { Page } from '@autoinvest/contract/common'
+import type {
+  NewWithdrawal,
+  Withdrawal,
+} from '@autoinvest/contract/withdrawals'
+
+import { api } from './client'
+import type { CallOptions } from './create-api'
+
+export const createWithdrawal = (
+  withdrawal: NewWithdrawal,
+  options: CallOptions
+): Promise<Withdrawal> => api.post('/withdrawals', withdrawal, options)
+
+export const getWithdrawals = (goalId: string): Promise<Page<Withdrawal>> =>
+  api.get('/withdrawals', { goalId })
+
+export const getWithdrawal = (id: string): Promise<Withdrawal> =>
+  api.get(`/withdrawals/${encodeURIComponent(id)}`, {}, { silent: true })

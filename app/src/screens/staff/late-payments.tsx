@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import type { LatePayment } from '@autoinvest/contract/payments'
+
+import { Page } from '@/components/common/page'
+import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
+import { ActionButton } from '@/components/staff/action-button'
+import { PagedTable } from '@/components/staff/paged-table'
+import { useFormat } from '@/hooks/use-format'
+import { useWaited } from '@/hooks/use-waited'
+import { staffApi } from '@/lib/api/staff'
+
+export default function LatePayments(): ReactElement {
+  const { t } = useTranslation(['staff', 'money'])
+  const format = useFormat()
+  const waited = useWaited()
+  return (
+    <Page title={t('late.title')} full refreshable>
+      <Section>
+        <Text color="secondary">{t('late.hint')}</Text>
+        <PagedTable<LatePayment>
+          path="/staff/late-payments"
+          label={t('late.title')}
+          keyOf={payment => payment.id}
+          empty={t('late.empty')}
+          columns={[
+            { title: t('late.client'), flex: 2, cell: ({ email }) => email },
+            {
+              title: t('late.payment'),
+              flex: 1.6,
+              cell: ({ method, providerRef, id }) =>
+                `${t(`money:method.${method}`)}\n${providerRef ?? id}`,
+            },
+            {
+              title: t('late.waiting'),
+              cell: ({ paidLateAt }) => waited(paidLateAt),
+            },
+            {
+              title: t('late.asked'),
+              flex: 1.3,
+              cell: ({ refundAskedAt }) =>
+                refundAskedAt
+                  ? format.dateTime(refundAskedAt)
+                  : t('late.notAccepted'),
+            },
+            {
+              title: t('money:amount'),
+              right: true,
+              cell: ({ amountCzk }) => format.money(amountCzk),
+            },
+          ]}
+          actions={({ id, amountCzk, email }) => (
+            <ActionButton
+              label={t('late.ask')}
+              title={t('late.askTitle')}
+              message={t('late.askHint', {
+                amount: format.money(amountCzk),
+                email,
+              })}
+              done={t('late.accepted')}
+              action={() => staffApi.post(`/staff/late-payments/${id}/refund`)}
+            />
+          )}
+        />
+      </Section>
+    </Page>
+  )
+}

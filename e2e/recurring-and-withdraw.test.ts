@@ -1,0 +1,132 @@
+import { expect, test } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { cutOff } from './support/checks.ts'
+
+const app = useApp('--now', '2027-03-23T08:00:00Z')
+
+async function open(screen, crowns = 0) {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal(crowns)
+  if (crowns > 0) await app.sandbox.advance(1)
+  const path = `/goals/${goal.id}/${screen}`
+  const page = await app.open(path, { client, width: 320 })
+  return {
+    page,
+    goal,
+    client,
+    button: name => page.getByRole('button', { name, exact: true }),
+    choose: name => page.getByRole('radio', { name }).click(),
+    async confirm() {
+      const password = page.getByLabel('Password', { exact: true })
+      await password.fill(client.password)
+      await password.press('Enter')
+    },
+    async looksRight() {
+      expect(await cutOff(page)).toEqual([])
+      expect(await app.violations(page)).toEqual([])
+    },
+  }
+}
+
+test('acceptance 7: 2,500 CZK from a goal of 2,000 is refused, and 1,500 is not', async () => {
+  const { page, goal, client, button, ...saver } = await open('withdraw', 2000)
+  const amount = page.getByLabel('Amount from Střecha')
+  await amount.fill('2500')
+  await page.getByText('You can withdraw at most 2,000 Kč.').waitFor()
+  expect(await button('Continue').isDisabled()).toBe(true)
+  await saver.looksRight()
+  const { password } = client
+  const { confirmation } = await client.post('/auth/confirm', { password })
+  await expect(
+    client.post(
+      '/withdrawals',
+      { goalId: goal.id, amountCzk: 2500 },
+      { 'x-confirmation': confirmation }
+    )
+  ).rejects.toThrow('more_than_available')
+
+  await amount.fill('1 500')
+  await amount.press('Enter')
+  // Five working days from 24 March, across Easter.
+  await page.getByText('2 April 2027').waitFor()
+  await saver.looksRight()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+  await saver.looksRight()
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('500.00')
+})
+
+test('acceptance 8: withdrawing all sells, pays and closes the goal', async () => {
+  const { page, goal, client, button, ...saver } = await open('withdraw', 2000)
+  await saver.choose('All')
+  await button('Continue').click()
+  await page.getByText('The goal will close').waitFor()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+
+  await app.sandbox.advance(1)
+  await app.sandbox.post('/sandbox/payouts')
+  await button('Refresh').click()
+  await page.getByText('We have sent your money').waitFor()
+  expect(await client.get(`/goals/${goal.id}`)).toMatchObject({
+    status: 'closed',
+    valueCzk: '0.00',
+  })
+})
+
+test('a standing order is started with a QR code, paused, resumed and cancelled', async () => {
+  const { page, goal, client, button, ...saver } = await open('recurring')
+  await page.getByLabel('Regular amount for Střecha').fill('2 000')
+  await button('Continue').click()
+  await saver.choose('31')
+  await page.getByText('each month, starting on 31 March 2027').waitFor()
+  await saver.looksRight()
+  await button('Start the plan').click()
+  await saver.confirm()
+  await page.getByRole('img', { name: 'QR payment code' }).waitFor()
+  await page.getByText(goal.variableSymbol).waitFor()
+  await button('Close').last().click()
+
+  const reminder = page.getByText('Please also stop the standing order')
+  await button('Pause').click()
+  await saver.confirm()
+  await reminder.waitFor()
+  await saver.looksRight()
+  await button('Resume').click()
+  await saver.confirm()
+  await page.getByText('31 March 2027').waitFor()
+  await button('Cancel the plan').click()
+  await button('Yes, cancel it').click()
+  await saver.confirm()
+  await page.getByText('No recurring payment').waitFor()
+  await reminder.waitFor()
+  expect((await client.get('/recurring-plans')).items).toEqual([])
+})
+
+test('a weekly card plan saves its card at the checkout, is changed, and is charged', async () => {
+  const { page, client, button, ...saver } = await open('recurring')
+  const amount = page.getByLabel('Regular amount for Střecha')
+  await amount.fill('300')
+  await button('Continue').click()
+  await saver.choose('Weekly')
+  await saver.choose('Tuesday')
+  await saver.choose('Card')
+  await button('Start the plan').click()
+  await saver.confirm()
+  await button('Save the card').click()
+  await button('Change the card').waitFor()
+
+  await button('Change').click()
+  await amount.fill('400')
+  await button('Continue').click()
+  await button('Save').click()
+  await saver.confirm()
+  await page.getByText('Every Tuesday').waitFor()
+  await app.sandbox.advance(7)
+  expect((await client.get('/payments')).items).toMatchObject([
+    { status: 'paid', amountCzk: '400.00' },
+  ])
+})
