@@ -7,7 +7,7 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   deposit: { cs: 'Vklad', en: 'Deposit' },
   withdrawal: { cs: 'Výběr', en: 'Withdrawal' },
   fee: { cs: 'Poplatek', en: 'Fee' },
-  rebalance: { cs: 'Vyrovnání', en: 'Rebalance' },
+  rebalance: { cs: 'Úprava složení', en: 'Mix adjustment' },
   buy: { cs: 'Nákup', en: 'Buy' },
   sell: { cs: 'Prodej', en: 'Sell' },
   reversal: { cs: 'Vrácený vklad', en: 'Reversed deposit' },

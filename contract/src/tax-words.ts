@@ -21,8 +21,8 @@ export const TAX_WORDS = {
   },
   lots: { cs: 'Prodeje podle nákupů', en: 'Sales by purchase' },
   method: {
-    cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli vyrovnání a poplatku. Částky jsou v kurzu ČNB ze dne obchodu.',
-    en: "The oldest units of a fund are sold first, across all your goals. Sales for rebalancing and for the fee count too. Amounts use the Czech National Bank's rate of the trade day.",
+    cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli úpravě složení a poplatku. Částky jsou v kurzu ČNB ze dne obchodu.',
+    en: "The oldest units of a fund are sold first, across all your goals. Sales that adjust your mix or pay the fee count too. Amounts use the Czech National Bank's rate of the trade day.",
   },
   costs: { cs: 'Kolik investování stálo', en: 'What investing cost' },
   fee: { cs: 'Náš poplatek', en: 'Our fee' },

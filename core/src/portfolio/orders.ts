@@ -163,7 +163,9 @@ export function fillOrders(
   if (isSelling()) {
     fill('sell', sell)
     if (isSelling()) return
+    const raised = movement.held
     resizeBuys(desk, movement)
+    if (movement.type === 'rebalance') movement.amount = raised
   }
   fill('buy', buy)
 }

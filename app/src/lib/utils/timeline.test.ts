@@ -1,9 +1,9 @@
 import { timelineLines } from './timeline'
 
 const row = (id: string, date: string, progress: object | null = null) =>
-  ({ id, date, progress }) as any
+  ({ id, date, progress }) as never
 const headings = ['2027-04', '2027-03', '2027-02', '2027-01'].map(
-  month => ({ month }) as any
+  month => ({ month }) as never
 )
 const rows = [
   row('a', '2027-04-09'),
