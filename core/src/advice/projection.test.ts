@@ -79,7 +79,7 @@ describe('within 2 % of a simulation of 100,000 paths', () => {
       const [once, monthly] = fresh()
       for (let months = 1; months <= 480; months++) {
         step(once, monthly, factors)
-        if (![1, 2, 5, 10, 20, 30, 40].includes(months / 12)) continue
+        if (months % 12 !== 0) continue
         for (const amounts of [
           { initial: 100_000, monthly: 0 },
           { initial: 0, monthly: 2000 },
