@@ -33,7 +33,7 @@ test('a saver reads why her goal was rebalanced, and what the switches will do',
   await page.getByText('On 1 June 2030 we move a third').waitFor()
   await button(page, /^Back to your mix/).click()
   await dialog(page)
-    .getByText(/^Shares had grown to 63.% of this goal, so we sold/)
+    .getByText(/^Shares had grown to 63% of this goal, so we sold/)
     .waitFor()
   await dialog(page)
     .getByRole('img', { name: /from 38% to 30%/ })

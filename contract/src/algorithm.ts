@@ -48,6 +48,8 @@ export const tradePreview = z.object({
   boughtCzk: money,
   trades: z.array(trade),
   mix: z.array(mixShift),
+  /** The market brake is holding the mix below its usual part of shares. */
+  braked: z.boolean(),
   tax: taxOutlook,
 })
 export type TradePreview = z.infer<typeof tradePreview>

@@ -104,8 +104,9 @@ const en: Words = {
     swap: amount => `so we are moving ${amount} between funds`,
     invest: 'so we are investing it by your mix',
   },
-  back: (done, share) =>
-    `Your mix ${done ? 'is' : 'will be'} back at ${share}.`,
+  percent: points => `${points}%`,
+  back: (done, share, kind) =>
+    `${kind === 'equity' ? 'Your mix' : 'That part'} ${done ? 'is' : 'will be'} back at ${share}.`,
   inShares: (done, share) =>
     `Shares ${done ? 'now' : 'will'} make up ${share} of this goal.`,
   inCrowns: (done, share) =>
@@ -180,6 +181,7 @@ const cs: Words = {
     swap: amount => `proto mezi fondy přesouváme ${amount}`,
     invest: 'proto ji investujeme podle vaší skladby',
   },
+  percent: points => `${points}\u00a0%`,
   back: (done, share) => `Podíl ${done ? 'je' : 'bude'} zpět na ${share}.`,
   inShares: (done, share) =>
     `Akcie ${done ? 'teď tvoří' : 'budou tvořit'} ${share} cíle.`,

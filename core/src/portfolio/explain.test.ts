@@ -47,7 +47,7 @@ test('a drift is told with what was really sold', () => {
     { isin: 'BOND', side: 'buy', amount: 124_012n },
   ] as const
   expect(told('drift', SAME, DRIFTED, { orders })).toEqual({
-    en: 'Shares had grown to 57 % of this goal, so we sold 1,240 Kč of them and bought bonds. Your mix is back at 50 %.',
+    en: 'Shares had grown to 57% of this goal, so we sold 1,240 Kč of them and bought bonds. Your mix is back at 50%.',
     cs: 'Podíl akcií v tomto cíli vzrostl na 57 %, proto jsme prodali akcie za 1 240 Kč a koupili dluhopisy. Podíl je zpět na 50 %.',
   })
 })
@@ -63,12 +63,12 @@ test('an open or cancelled rebalance is not told as done', () => {
 
 test('a fall of shares, and a drift between funds of one kind, name what moved', () => {
   expect(told('drift', SAME, 'US 4300 0.5, BOND 5700 0.5').en).toMatch(
-    /^Shares had shrunk to 43 %.*700 Kč of bonds and bought shares/
+    /^Shares had shrunk to 43%.*700 Kč of bonds and bought shares/
   )
   expect(
     told('drift', SAME, 'US 3600 0.3, EU 1400 0.2, BOND 5000 0.5').en
   ).toMatch(
-    /^The fund America had grown to 36 %.*moved about 600 Kč between funds/
+    /^The fund America had grown to 36%.*moved about 600 Kč between funds/
   )
 })
 
@@ -77,7 +77,7 @@ test.each([
     'model',
     'four/0/0',
     'US 5000 0.7, BOND 5000 0.3',
-    /from risk level 3 to 4, so we sold about 2,000 Kč of bonds and bought shares\. Shares now make up 70 %/,
+    /from risk level 3 to 4, so we sold about 2,000 Kč of bonds and bought shares\. Shares now make up 70%/,
   ],
   [
     'model',
@@ -101,7 +101,7 @@ test.each([
     'landing',
     'three/0/1',
     'US 4500 0.333333, BOND 4500 0.333333, CASH 0 0.333334',
-    /within two years, so we sold about 3,000 Kč of shares and bonds and kept the money in plain crowns\. 33 %/,
+    /within two years, so we sold about 3,000 Kč of shares and bonds and kept the money in plain crowns\. 33%/,
   ],
   ['idle_cash', 'three/0/0', 'US 0 1, CASH 500 0', /^500 Kč was lying idle/],
 ])(

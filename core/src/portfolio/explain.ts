@@ -52,9 +52,6 @@ export const linesBehind = ({ lines }: RebalanceReason): Line[] =>
 export const kindOf = (isin: string, funds: Glossary['funds']): Kind =>
   funds.get(isin)?.assetClass ?? 'cash'
 
-const percent = (share: Share): string =>
-  `${divideRounded(share, 10_000n)}\u00a0%`
-
 interface Part {
   kind?: Kind
   name: string
@@ -169,6 +166,8 @@ export function explainRebalance(
 ): Explanation {
   const { reason, status } = decided
   const words = WORDS[language]
+  const percent = (share: Share): string =>
+    words.percent(divideRounded(share, 10_000n))
   const isDone = status === 'done'
   const tell = (
     [title, cause]: [string, string],
@@ -191,7 +190,7 @@ export function explainRebalance(
     return tell(
       words.drift(part, part.weight > part.target, percent(part.weight)),
       actionOf(decided, glossary, language, part.kind),
-      words.back(isDone, percent(part.target))
+      words.back(isDone, percent(part.target), part.kind)
     )
   }
   const lines = linesBehind(reason)

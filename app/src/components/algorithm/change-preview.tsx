@@ -21,7 +21,7 @@ interface Props {
 
 /** What saving an edit would trade. It draws nothing for an empty goal. */
 export function ChangePreview({ goalId, change }: Props): ReactElement {
-  const { t } = useTranslation('algorithm')
+  const { t } = useTranslation(['algorithm', 'goals'])
   const { riskLevel, family, brake, landing, targetDate } = change
   const query = useQuery(
     changePreviewQuery(goalId, {
@@ -34,7 +34,7 @@ export function ChangePreview({ goalId, change }: Props): ReactElement {
   )
   return (
     <PreviewFrame title={t('preview.changeTitle')} query={query}>
-      {({ trades, mix }) =>
+      {({ trades, mix, braked }) =>
         trades.length === 0 ? (
           <Text color="secondary">{t('preview.nothing')}</Text>
         ) : (
@@ -43,10 +43,15 @@ export function ChangePreview({ goalId, change }: Props): ReactElement {
               <ShiftRow
                 key={shift.kind}
                 {...shift}
-                label={t(`kind.${shift.kind}`)}
+                label={t(`goals:kind.${shift.kind}`)}
                 places={0}
               />
             ))}
+            {braked && (
+              <Text variant="small" color="secondary">
+                {t('preview.braked')}
+              </Text>
+            )}
           </Column>
         )
       }

@@ -37,7 +37,9 @@ export function TaxNote({ tax, soldCzk }: TradePreview): ReactElement {
       <Column gap="sm">
         <Row justify="space-between" wrap gap="xs">
           <Text color="secondary">{t('tax.title', { year: tax.year })}</Text>
-          <Text variant="strong">{t('tax.used', { sold, limit })}</Text>
+          <Text variant="strong">
+            {t(tax.withinLimit ? 'tax.used' : 'tax.over', { sold, limit })}
+          </Text>
         </Row>
         <ShareBar share={used} color={isTaxable ? colors.warning : undefined} />
       </Column>

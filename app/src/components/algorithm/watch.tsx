@@ -50,6 +50,16 @@ function BrakeNote({
   const percent = (share: string): string =>
     format.percent(share, { places: 0 })
   const { shares, usualShares, stepsDownAbove, stepsBackBelow } = brake
+  const level = Number(volatility)
+  const isDue =
+    level > Number(stepsDownAbove ?? Infinity) || level < Number(stepsBackBelow)
+  const triggers = [
+    stepsBackBelow && t('brake.easesAt', { level: percent(stepsBackBelow) }),
+    stepsDownAbove &&
+      t(steps > 0 ? 'brake.tightensAt' : 'brake.startsAt', {
+        level: percent(stepsDownAbove),
+      }),
+  ]
   const sentences = [
     steps > 0 &&
       t('brake.holding', {
@@ -59,11 +69,7 @@ function BrakeNote({
     volatility
       ? t('brake.swings', { level: percent(volatility) })
       : t('brake.learning'),
-    stepsBackBelow && t('brake.easesAt', { level: percent(stepsBackBelow) }),
-    stepsDownAbove &&
-      t(steps > 0 ? 'brake.tightensAt' : 'brake.startsAt', {
-        level: percent(stepsDownAbove),
-      }),
+    ...(isDue ? [t('brake.resting')] : triggers),
   ]
   return (
     <Note
@@ -106,6 +112,7 @@ export function Watch({
 }: Checkup): ReactElement {
   const { t } = useTranslation('algorithm')
   const format = useFormat()
+  const isExact = state === 'on_course' && Number(drift) < 0.0005
   const limits = {
     drift: format.percent(drift, { places: 1 }),
     threshold: format.percent(threshold),
@@ -115,7 +122,10 @@ export function Watch({
       <Note
         {...LOOKS[state]}
         title={t(`state.${state}.title`)}
-        text={t(`state.${state}.text`, limits)}
+        text={t(
+          isExact ? 'state.on_course.exact' : `state.${state}.text`,
+          limits
+        )}
       />
       {brake && state !== 'closing' && <BrakeNote {...brake} />}
       {landing && state !== 'closing' && <LandingNote {...landing} />}

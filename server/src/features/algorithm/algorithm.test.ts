@@ -124,7 +124,7 @@ test('acceptance 6: a goal at 60/40 against a 50/50 model is brought back by the
   const [decision, ...others] = await goal.decisions()
   expect(others).toEqual([])
   expect(plain(decision.text)).toBe(
-    'Shares had grown to 60 % of this goal, so we sold 1,000 Kč of them and bought bonds and near-cash funds. Your mix is back at 50 %.'
+    'Shares had grown to 60% of this goal, so we sold 1,000 Kč of them and bought bonds and near-cash funds. Your mix is back at 50%.'
   )
   expect(decision).toMatchObject({
     decidedOn: addDays(today(box.ctx), -2),

@@ -110,6 +110,7 @@ async function outcomeOf(
     boughtCzk: total('buy'),
     trades: presentTrades(orders, market),
     mix: mixShifts(before, freeLines(book, desk), market),
+    braked: desk.target.brakeSteps > 0,
     tax: await taxOutlook(ctx, goal, movement),
   }
 }
