@@ -2,12 +2,14 @@ import { whenSignInEnds } from '@/lib/api/client'
 import {
   dropTokens,
   keepTokens,
+  reportOwedSignOut,
   restoreTokens,
   type TokenPair,
 } from '@/lib/api/tokens'
 import { biometrics } from '@/lib/device/biometrics'
-import { notifications } from '@/lib/device/notifications'
 import { removeFiles } from '@/lib/device/files'
+import { notifications } from '@/lib/device/notifications'
+import { tellOtherTabs } from '@/lib/device/other-tabs'
 import { i18n } from '@/lib/lang'
 import { openPasswordPrompt } from '@/lib/password-prompt'
 import { forgetReplies } from '@/lib/queries/client'
@@ -51,17 +53,23 @@ export async function startSession({
   if (previous && previous !== owner) await forgetClient()
   await keepTokens(tokens, remember)
   store.dispatch(signedIn(owner))
+  await persistor.flush()
+  tellOtherTabs()
 }
 
 /** Signs out and removes the client's data from the device, also offline. */
 export async function endSession(): Promise<void> {
   await Promise.all([dropTokens(), forgetClient()])
+  tellOtherTabs()
 }
 
 /** Runs at launch, and needs no network. Gives whether a client is signed in. */
 export async function resumeSession(): Promise<boolean> {
   await restored
-  if (!store.getState().session.signedIn) return false
+  if (!store.getState().session.signedIn) {
+    void reportOwedSignOut()
+    return false
+  }
   // A keychain that cannot be read costs only a sign-in.
   const resumed = await restoreTokens().catch(() => false)
   if (!resumed) store.dispatch(locked())

@@ -1,3 +1,7 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { onRecovery } from '@/lib/queries/client'
+
 import { createApi } from './create-api'
 import { tokenVault } from './token-vault'
 
@@ -12,6 +16,9 @@ interface SignIn extends Partial<TokenPair> {
   remember: boolean
   renewal?: Promise<string | null>
 }
+
+/** Only the server can end the web's cookie, so an offline sign-out is noted. */
+const SIGN_OUT_OWED = 'sign-out-owed'
 
 const open = createApi()
 let current: SignIn | null = null
@@ -40,12 +47,30 @@ export async function restoreTokens(): Promise<boolean> {
   return current !== null
 }
 
-/** Forgets the tokens at once, and tells the server if it can be reached. */
+async function reportSignOut(refreshToken?: string): Promise<void> {
+  try {
+    await open.post('/auth/logout', { refreshToken }, { silent: true })
+    await AsyncStorage.removeItem(SIGN_OUT_OWED)
+  } catch {
+    const stop = onRecovery(() => {
+      stop()
+      if (!current) void reportSignOut(refreshToken)
+    })
+  }
+}
+
+/** For a launch with nobody signed in. */
+export async function reportOwedSignOut(): Promise<void> {
+  if (await AsyncStorage.getItem(SIGN_OUT_OWED)) await reportSignOut()
+}
+
+/** Forgets the tokens at once, and tells the server as soon as it can be reached. */
 export async function dropTokens(): Promise<void> {
   const refreshToken = current?.refreshToken
   current = null
   await tokenVault.write(null)
-  open.post('/auth/logout', { refreshToken }, { silent: true }).catch(() => {})
+  if (tokenVault.usesCookie) await AsyncStorage.setItem(SIGN_OUT_OWED, 'yes')
+  void reportSignOut(refreshToken)
 }
 
 async function renew(signIn: SignIn): Promise<string | null> {

@@ -68,7 +68,7 @@ const WORDING: Record<NoticeKind, Wording> = {
   statement_ready: ({ month }) => ({
     cs: [
       'Máte nový výpis',
-      `Výpis za ${month} najdete v aplikaci mezi pohyby.`,
+      `Výpis za ${month} najdete v aplikaci na kartě Aktivita.`,
     ],
     en: [
       'Your statement is ready',

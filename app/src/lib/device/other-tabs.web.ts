@@ -1,0 +1,9 @@
+const channel = new BroadcastChannel('session')
+
+// Tabs share one cookie, so none may go on showing the client who was here before.
+channel.onmessage = () => {
+  if (!location.pathname.startsWith('/admin')) location.reload()
+}
+
+/** Call it once a sign-in or a sign-out is stored. */
+export const tellOtherTabs = (): void => channel.postMessage(null)

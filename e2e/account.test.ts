@@ -1,0 +1,177 @@
+import { expect, test } from 'vitest'
+
+import { useApp } from './support/app.ts'
+import { settled } from './support/browser.ts'
+import { cutOff } from './support/checks.ts'
+
+const app = useApp()
+const PATIENT = { timeout: 30_000 }
+
+const button = (page, name) => page.getByRole('button', { name })
+const field = (page, label) =>
+  page.getByLabel(label, { exact: true }).locator('visible=true')
+const seen = (page, text) =>
+  page.getByText(text).locator('visible=true').first().waitFor()
+const mailTo = async ({ email }) =>
+  (await app.sandbox.get(`/sandbox/outbox?to=${email}`)).items[0]
+
+async function fillIn(page, values) {
+  for (const [label, value] of Object.entries(values))
+    await field(page, label).fill(value)
+  await page.keyboard.press('Enter')
+}
+
+async function expectUsable(page) {
+  await settled(page)
+  expect(await app.violations(page)).toEqual([])
+  expect(await cutOff(page)).toEqual([])
+}
+
+test('a forgotten password is reset by its link, and the lock says when to try again', async () => {
+  const client = await app.sandbox.newClient()
+  const page = await app.open('/sign-in', { width: 320 })
+  await fillIn(page, { 'E-mail': client.email, Password: 'wrong' })
+  await seen(page, 'The e-mail or password is not right.')
+  await expectUsable(page)
+  for (let i = 0; i < 4; i++)
+    await page.request.post('/api/auth/login', {
+      data: { email: client.email, password: 'wrong' },
+    })
+  await fillIn(page, { Password: client.password })
+  await seen(page, 'Try again in 15 min')
+
+  await button(page, 'I forgot my password').click()
+  await seen(page, 'we will send you a link')
+  await fillIn(page, { 'E-mail': client.email })
+  await seen(page, 'the link is on its way')
+  await expectUsable(page)
+  const { link } = await mailTo(client)
+  await page.goto(link)
+  await expectUsable(page)
+  await fillIn(page, { 'New password': 'a brand new one' })
+  await seen(page, 'Your password is set.')
+  await fillIn(page, { 'E-mail': client.email, Password: 'a brand new one' })
+  await seen(page, 'Create your first goal')
+  expect(
+    await page.evaluate('document.cookie + JSON.stringify(localStorage)')
+  ).not.toMatch(/refresh=|eyJ/)
+
+  await page.goto(link)
+  await fillIn(page, { 'New password': 'yet another one' })
+  await button(page, 'Get a new link').waitFor()
+})
+
+test('staff reject an identity, the saver sees why and tries again, and staff approve', async () => {
+  const client = await app.sandbox.newClient({ kycStatus: 'pending_review' })
+  const staff = await app.open('/admin/verification', { width: 1280 })
+  await button(staff, 'Enter without a password').click()
+  await button(staff, 'Review').click()
+  await seen(staff, '900101/0018')
+  await expectUsable(staff)
+  await button(staff, 'Reject').click()
+  await fillIn(staff, { 'Reason for the client': 'The ID has expired.' })
+  await seen(staff, 'Nobody is waiting')
+
+  const page = await app.open('/', { client, width: 320 })
+  await seen(page, 'The ID has expired.')
+  await button(page, 'Correct my details').click()
+  await fillIn(page, {
+    'Birth number': '900101/0018',
+    'ID card or passport number': '207654321',
+    'Your bank account': '19-2000145398/0800',
+  })
+  await seen(page, 'This account number is not valid.')
+  await expectUsable(page)
+  await fillIn(page, { 'Your bank account': '19-2000145399/0800' })
+  await seen(page, 'We are verifying your identity')
+
+  await button(staff, 'Refresh').click()
+  await button(staff, 'Review').click()
+  await seen(staff, '207654321')
+  await button(staff, 'Approve').click()
+  await button(staff.getByRole('dialog'), 'Approve').click()
+  await seen(staff, 'Nobody is waiting')
+  await staff.goto('/admin/clients')
+  await fillIn(staff, { 'Find a client': client.email })
+  await staff.getByRole('row', { name: /Zkušební Klient.*Verified/ }).waitFor()
+  await expectUsable(staff)
+
+  await page.goto('/')
+  await button(page, 'Notices, some are new').click()
+  await seen(page, 'Your identity is verified')
+  await expectUsable(page)
+})
+
+test('settings show and change the bank account behind the password, and keep the other choices', async () => {
+  const client = await app.sandbox.newClient()
+  await client.patch('/me', { locale: 'en' })
+  const page = await app.open('/settings', { client, width: 320 })
+  await expectUsable(page)
+  await button(page, /Account for withdrawals/).click()
+  await button(page, 'Show the whole number').click()
+  await fillIn(page, { Password: 'wrong' })
+  await seen(page, 'The password is not right.')
+  expect(await app.violations(page)).toEqual([])
+  await fillIn(page, { Password: client.password })
+  await seen(page, 'CZ65 0800 0000 1920 0014 5399')
+  await button(page, 'Change the account').click()
+  await fillIn(page, { 'New bank account': '123/0100' })
+  await fillIn(page, { Password: client.password })
+  await seen(page, 'CZ•• •••• 0123 takes over')
+  await expectUsable(page)
+
+  await page.goto('/settings/notifications')
+  await page.getByRole('switch', { name: 'A statement is ready' }).click()
+  await expect
+    .poll(() => client.get('/notices/preferences'), PATIENT)
+    .toMatchObject({ statements: false })
+  await expectUsable(page)
+
+  await page.goto('/fees')
+  await seen(page, '0.99% a year')
+  await expectUsable(page)
+
+  await page.goto('/settings')
+  await button(page, /Language/).click()
+  await page.getByRole('radio', { name: 'Čeština' }).click()
+  await expect
+    .poll(() => client.get('/me'), PATIENT)
+    .toMatchObject({ locale: 'cs' })
+  await button(page, 'Změna hesla').click()
+  await fillIn(page, {
+    'Současné heslo': client.password,
+    'Nové heslo': 'short',
+  })
+  await seen(page, 'Zvolte heslo o nejméně 8 znacích.')
+  await expectUsable(page)
+  await fillIn(page, { 'Nové heslo': 'a brand new one' })
+  await seen(page, 'Heslo je změněné.')
+})
+
+test('signing out offline empties the device and the other tabs, and ends the cookie on reconnecting', async () => {
+  const client = await app.sandbox.newClient()
+  await client.newGoal(4321)
+  const page = await app.open('/', { client })
+  await seen(page, '4,321')
+  await page.getByText('Settings').click()
+  await settled(page)
+  const browser = page.context()
+  const other = await browser.newPage()
+  await other.goto('/')
+  await seen(other, '4,321')
+
+  await page.route('**/api/**', route => route.abort())
+  await other.route('**/api/**', route => route.abort())
+  await button(page, 'Sign out').click()
+  await button(page.getByRole('dialog'), 'Sign out').click()
+  await button(page, 'Sign in').waitFor()
+  await button(other, 'Sign in').waitFor()
+  expect(await page.evaluate('JSON.stringify(localStorage)')).not.toMatch(
+    /4321|saver-/
+  )
+  expect(await browser.cookies()).toHaveLength(1)
+
+  await page.unrouteAll()
+  await page.reload()
+  await expect.poll(() => browser.cookies(), PATIENT).toEqual([])
+})
