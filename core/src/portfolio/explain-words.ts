@@ -150,8 +150,8 @@ const cs: Words = {
     'Nový výběr fondů',
     'Aktualizovali jsme výběr fondů ve vaší skladbě',
   ],
-  braking: ['Tržní brzda zabrala', 'Trhy se rozbouřily a zabrala tržní brzda'],
-  released: ['Tržní brzda povolila', 'Tržní brzda povolila'],
+  braking: ['Brzda v bouřce zabrala', 'Trhy se rozbouřily a zabrala brzda'],
+  released: ['Brzda v bouřce povolila', 'Brzda v bouřce povolila'],
   landing: steps => [
     `Měkké přistání, krok ${steps} ze 2`,
     `Do termínu cíle ${steps === 1 ? 'zbývaly nejvýš dva roky' : 'zbýval nejvýš rok'}`,

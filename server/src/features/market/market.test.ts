@@ -1,7 +1,7 @@
 import { addDays } from '@autoinvest/core/calendar/days'
 import { parsePrice, PRICE_ONE, WHOLE } from '@autoinvest/core/money/amounts'
 import { CATALOGUE } from '@autoinvest/core/portfolio/catalogue'
-import { afterAll, beforeAll, expect, test } from 'vitest'
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { type Postgres, startPostgres } from '../../../test/postgres.ts'
@@ -323,5 +323,32 @@ test('an edit that makes another fund the cheapest is proposed, and every action
       'price.correct',
       'price.split',
     ])
+  )
+})
+
+test('an empty system gets the built-in funds unapproved, and proposals once they are approved', async () => {
+  const market = {
+    kind: 'flat' as const,
+    funds: [],
+    models: [],
+    on: () => ({ prices: [], rates: [] }),
+  }
+  const empty = await startSandbox({
+    market,
+    databaseUrl: await postgres.createDatabase('empty'),
+  })
+  onTestFinished(() => empty.close())
+  const first = await empty.staff()
+  const proposals = async () =>
+    (await first.get('/staff/models')).body.items.filter(slot => slot.proposal)
+  const { body: funds } = await first.post('/staff/funds/standard')
+  expect([funds.items.length, await proposals()]).toEqual([17, []])
+  for (const { isin } of funds.items.filter(fund => !fund.sustainable))
+    await first.post(`/staff/funds/${isin}/approval`, {
+      approved: true,
+      reason: 'Registered',
+    })
+  expect((await proposals()).map(slot => slot.family)).toEqual(
+    new Array(5).fill('classic')
   )
 })
