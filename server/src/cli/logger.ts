@@ -1,7 +1,10 @@
-import { type Logger, pino } from 'pino'
+import { type DestinationStream, type Logger, pino } from 'pino'
 
 /** JSON lines on standard error, so that a command's result stands alone on standard output. */
-export function createLogger(level: string): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination(2)
+): Logger {
   return pino(
     {
       level: process.env.LOG_LEVEL || level,
@@ -10,6 +13,6 @@ export function createLogger(level: string): Logger {
       // An error's other fields can hold a row's values, or a mail's text.
       serializers: { err: (error: Error) => ({ stack: error.stack }) },
     },
-    pino.destination(2)
+    destination
   )
 }

@@ -1,0 +1,94 @@
+/** One route of the OpenAPI document. */
+export interface Operation {
+  method: string
+  /** After `/api`, with its `{placeholders}`. */
+  path: string
+  name: string
+  guard: 'client' | 'staff' | null
+  schemas: { params; query; body? }
+}
+
+export type Parts = { params: object; query: object; body?: unknown }
+
+export function operationsOf(document): Operation[] {
+  return Object.entries(document.paths).flatMap(([url, methods]) =>
+    Object.entries(methods).map(([method, operation]) => {
+      const path = url.slice('/api'.length)
+      const parameters = place => {
+        const own = (operation.parameters ?? []).filter(it => it.in === place)
+        return {
+          type: 'object',
+          properties: Object.fromEntries(own.map(it => [it.name, it.schema])),
+          required: own.filter(it => it.required).map(it => it.name),
+        }
+      }
+      return {
+        method,
+        path,
+        name: `${method.toUpperCase()} ${path}`,
+        guard: Object.keys(operation.security?.[0] ?? {})[0] ?? null,
+        schemas: {
+          params: parameters('path'),
+          query: parameters('query'),
+          body: operation.requestBody?.content['application/json']?.schema,
+        },
+      }
+    })
+  )
+}
+
+const variantsOf = schema => schema.oneOf ?? schema.anyOf ?? [schema]
+
+/** A value that the schema takes. `known` has one for each field that needs care. */
+function sample(schema, known) {
+  const [{ type, ...own }] = variantsOf(schema)
+  if (type !== 'object')
+    return own.const ?? own.enum?.[0] ?? (type === 'boolean' ? false : 1)
+  return Object.fromEntries(
+    Object.entries(own.properties ?? {})
+      .filter(([name]) => own.required?.includes(name) || name in known.always)
+      .map(([name, inner]) => [
+        name,
+        known.always[name] ?? known[name] ?? sample(inner, known),
+      ])
+  )
+}
+
+/** A request that should reach the route's handler. */
+export function validParts({ schemas }: Operation, known): Parts {
+  return {
+    params: sample(schemas.params, known),
+    query: sample(schemas.query, known),
+    body: schemas.body && sample(schemas.body, known),
+  }
+}
+
+/** The path to each field of a request, inside lists and objects too. */
+export function fieldsOf({ schemas }: Operation): (string | number)[][] {
+  const inside = (schema, path) =>
+    variantsOf(schema).flatMap(({ properties = {}, items }) =>
+      (items ? [[0, items]] : Object.entries(properties)).flatMap(
+        ([key, inner]) => [[...path, key], ...inside(inner, [...path, key])]
+      )
+    )
+  const paths = Object.entries(schemas).flatMap(([part, schema]) =>
+    schema ? inside(schema, [part]) : []
+  )
+  return [...new Map(paths.map(path => [path.join(), path])).values()]
+}
+
+export function withField(whole, [key, ...rest], value) {
+  const copy = Array.isArray(whole) ? [...whole] : { ...whole }
+  copy[key] = rest.length > 0 ? withField(copy[key], rest, value) : value
+  return copy
+}
+
+const inUrl = value =>
+  encodeURIComponent(
+    typeof value === 'string' ? value.toWellFormed() : JSON.stringify(value)
+  )
+
+export function urlOf({ path }: Operation, { params, query }: Parts): string {
+  const pairs = Object.entries(query).map(([key, it]) => `${key}=${inUrl(it)}`)
+  return `${path.replace(/{(\w+)}/g, (_, key) => inUrl(params[key]))}?${pairs.join('&')}`
+}
