@@ -3,23 +3,13 @@ import { expect, test } from 'vitest'
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
 import { cutOff } from './support/checks.ts'
+import { button, fillIn, seen } from './support/controls.ts'
 
 const app = useApp()
 const PATIENT = { timeout: 30_000 }
 
-const button = (page, name) => page.getByRole('button', { name })
-const field = (page, label) =>
-  page.getByLabel(label, { exact: true }).locator('visible=true')
-const seen = (page, text) =>
-  page.getByText(text).locator('visible=true').first().waitFor()
 const mailTo = async ({ email }) =>
   (await app.sandbox.get(`/sandbox/outbox?to=${email}`)).items[0]
-
-async function fillIn(page, values) {
-  for (const [label, value] of Object.entries(values))
-    await field(page, label).fill(value)
-  await page.keyboard.press('Enter')
-}
 
 async function expectUsable(page) {
   await settled(page)

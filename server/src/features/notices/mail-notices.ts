@@ -20,6 +20,7 @@ export async function mailNotices(outer: Context): Promise<boolean> {
     .selectFrom('notices')
     .select('id')
     .where('mailed', '=', false)
+    .orderBy('id')
     .limit(1)
     .executeTakeFirst()
   if (!waiting) return false
