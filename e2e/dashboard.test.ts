@@ -79,6 +79,20 @@ test('a server error keeps the dashboard, and its toast tries again', async () =
   await showsBalance(page, '5,300.00')
 })
 
+test('old prices are flagged with their date', async () => {
+  const { client, page } = await fundedDashboard()
+  const json = {
+    ...(await client.get('/dashboard')),
+    stale: true,
+    pricesAsOf: '2027-02-19',
+  }
+  await page.route('**/api/dashboard*', route => route.fulfill({ json }))
+
+  await button(page, 'Refresh').click()
+
+  await page.getByText(/out of date.*19\sFeb\s2027/).waitFor()
+})
+
 test('the chart changes its range, and reads the day under the mouse', async () => {
   const { page } = await fundedDashboard({ width: 1280 }, 40)
   const chart = page.getByRole('img', { name: /^Chart of the value/ })

@@ -18,7 +18,7 @@ export async function violations(page: Page): Promise<string[]> {
 export function cutOff(page: Page): Promise<string[]> {
   return page.evaluate(`[...document.querySelectorAll('[dir=auto]')]
     .filter(text => text.checkVisibility({ opacityProperty: true }))
-    .filter(text => !text.matches('input, textarea'))
+    .filter(text => text.textContent && !text.matches('textarea'))
     .filter(text => {
       const box = text.getBoundingClientRect()
       return box.right > innerWidth + 1 || box.left < -1 ||

@@ -30,6 +30,9 @@ interface FailureProps {
 export function LoadFailure({ error, onRetry }: FailureProps): ReactElement {
   const { t } = useTranslation()
   const online = useOnline()
+  // After a release, an open tab asks for scripts that no longer exist.
+  const outdated =
+    online && error instanceof Error && error.name === 'AsyncRequireError'
   useEffect(() => onRecovery(onRetry), [onRetry])
   return (
     <EmptyState
@@ -38,7 +41,11 @@ export function LoadFailure({ error, onRetry }: FailureProps): ReactElement {
       title={t('trouble.title')}
       hint={online ? messageOf(error) : t('trouble.offline')}
     >
-      <Button label={t('retry')} variant="quiet" onPress={onRetry} />
+      <Button
+        label={t('retry')}
+        variant="quiet"
+        onPress={outdated ? () => window.location.reload() : onRetry}
+      />
     </EmptyState>
   )
 }

@@ -78,6 +78,8 @@ export function Button({
           backgroundColor: ground,
         },
         compact && { alignSelf: 'flex-start' },
+        // A link's words line up with the text around it.
+        compact && !ground && { marginHorizontal: -space.sm },
         grow && { flex: 1 },
         style,
       ]}

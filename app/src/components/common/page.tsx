@@ -80,6 +80,7 @@ export function Page({
   const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && !!aside
   const refresh = useRefresh()
   const [scrolled, setScrolled] = useState(false)
+  const [pastTop, setPastTop] = useState(false)
 
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
@@ -134,11 +135,19 @@ export function Page({
         display: focused || Platform.OS !== 'web' ? 'flex' : 'none',
       }}
     >
-      <View style={!wide && { backgroundColor: colors.section }}>
+      <View
+        style={[
+          {
+            borderBottomWidth: 1,
+            borderColor: scrolled ? colors.divider : 'transparent',
+          },
+          !wide && { backgroundColor: colors.section },
+        ]}
+      >
         <View style={centred}>
           <PageHeader
             title={title}
-            folded={scrolled ? folded : undefined}
+            folded={pastTop ? folded : undefined}
             onBack={onBack === undefined ? goBack : (onBack ?? undefined)}
           >
             {refreshable && Platform.OS === 'web' && (
@@ -161,12 +170,10 @@ export function Page({
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
-          onScroll={
-            folded
-              ? event =>
-                  setScrolled(event.nativeEvent.contentOffset.y > FOLD_AT)
-              : undefined
-          }
+          onScroll={({ nativeEvent: { contentOffset } }) => {
+            setScrolled(contentOffset.y > 0)
+            setPastTop(contentOffset.y > FOLD_AT)
+          }}
           refreshControl={
             refreshable ? <PullToRefresh {...refresh} /> : undefined
           }

@@ -36,7 +36,9 @@ export function Section({
         {
           backgroundColor: colors.section,
           paddingHorizontal: wide ? space.xl + space.xs : space.lg,
-          paddingVertical: gap === 'none' && !title ? space.sm : space.xl,
+          // Rows bring padding of their own.
+          paddingTop: gap === 'none' && !title ? space.sm : space.xl,
+          paddingBottom: gap === 'none' ? space.md : space.xl,
           borderRadius: wide ? radius.card : 0,
         },
         style,

@@ -17,12 +17,25 @@ import type { SeriesPoint } from '@autoinvest/contract/dashboard'
 import { useFormat } from '@/hooks/use-format'
 import { useWide } from '@/hooks/use-wide'
 import { haptics } from '@/lib/device/haptics'
-import { plot } from '@/lib/utils/plot'
+import { extremesOf, plot } from '@/lib/utils/plot'
 
 import { Column, Row } from './layout'
 import { Text } from './text'
 
 const ChartLines = memo(lazy(() => import('./chart-lines')))
+
+function Caption({ children }: { children: string }): ReactElement {
+  return (
+    <Text
+      variant="caption"
+      color="secondary"
+      selectable={false}
+      maxFontSizeMultiplier={1.3}
+    >
+      {children}
+    </Text>
+  )
+}
 
 function Key({
   label,
@@ -44,9 +57,7 @@ function Key({
           strokeDasharray={dashed ? '4 2' : undefined}
         />
       </Svg>
-      <Text variant="small" color="secondary" selectable={false}>
-        {label}
-      </Text>
+      <Caption>{label}</Caption>
     </Row>
   )
 }
@@ -75,6 +86,7 @@ export function ValueChart({
   const last = series.at(-1)
   if (!first || !last) return null
 
+  const extremes = extremesOf(lines.value)
   const step = width / (series.length - 1)
   const readAt = (x: number): void =>
     onRead(Math.min(Math.max(Math.round(x / step), 0), series.length - 1))
@@ -125,6 +137,26 @@ export function ValueChart({
               )}
             </Suspense>
           </ErrorBoundary>
+          {extremes.map(({ index, above }) => (
+            <View
+              key={index}
+              style={[
+                {
+                  position: 'absolute',
+                  top: height - (lines.value[index] ?? 0) + (above ? -17 : 2),
+                },
+                index * step > width / 2
+                  ? { right: width - index * step }
+                  : { left: index * step },
+              ]}
+            >
+              <Caption>
+                {format.money(series[index]?.valueCzk ?? 0n, {
+                  places: 'rounded',
+                })}
+              </Caption>
+            </View>
+          ))}
         </View>
         {reading !== null && (
           <View
@@ -148,16 +180,13 @@ export function ValueChart({
           </View>
         )}
       </View>
-      <Row justify="space-between">
-        {[first, last].map(({ date }, index) => (
-          <Text key={index} variant="caption" color="hint" selectable={false}>
-            {format.day(date)}
-          </Text>
-        ))}
-      </Row>
-      <Row gap="lg" justify="center" wrap>
-        <Key label={t('chart.value')} />
-        <Key label={t('chart.paidIn')} dashed />
+      <Row justify="space-between" gap="xs" wrap>
+        <Caption>{format.day(first.date)}</Caption>
+        <Row>
+          <Key label={t('chart.value')} />
+          <Key label={t('chart.paidIn')} dashed />
+        </Row>
+        <Caption>{format.day(last.date)}</Caption>
       </Row>
     </Column>
   )

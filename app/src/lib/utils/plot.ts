@@ -1,6 +1,6 @@
 import type { SeriesPoint } from '@autoinvest/contract/dashboard'
 
-const MARGIN = 16
+const MARGIN = 20
 /** A move of a few haléře must not fill the chart and look like a crash. */
 const LEAST_SPAN = 0.02
 
@@ -17,4 +17,16 @@ export function plot(
   const place = (crowns: number): number =>
     height / 2 + ((crowns - (low + high) / 2) / span) * (height - 2 * MARGIN)
   return { value: value.map(place), paidIn: paidIn.map(place) }
+}
+
+/** The points that get a figure: the highest, and the lowest unless they are level. */
+export function extremesOf(
+  heights: number[]
+): { index: number; above: boolean }[] {
+  const high = Math.max(...heights)
+  const low = Math.min(...heights)
+  const top = { index: heights.lastIndexOf(high), above: true }
+  return high - low < 1
+    ? [top]
+    : [top, { index: heights.indexOf(low), above: false }]
 }
