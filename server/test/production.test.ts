@@ -238,6 +238,12 @@ describe('production is the default, and has no stand-ins', () => {
 })
 
 describe('operating it', () => {
+  it("refuses to start with another database's keys", async () => {
+    const DATA_KEYS = `other:${site.env.TOKEN_KEY}`
+    const { stderr } = await site.run(['worker'], { DATA_KEYS })
+    expect(stderr).toContain('DATA_KEYS lacks the key')
+  })
+
   it('serves metrics on their own port only', async () => {
     const read = async origin => (await fetch(`${origin}/metrics`)).text()
     const metrics = await read(site.addresses.metrics)

@@ -2,6 +2,7 @@ import { type Context, createContext, systemClock } from '../context.ts'
 import { migrate } from '../db/migrate.ts'
 import { claimDatabase } from '../db/mode.ts'
 import { openPostgres } from '../db/postgres.ts'
+import { checkDataKeys } from '../features/staff/accounts.ts'
 import { JOBS } from '../jobs/all.ts'
 import { type Queue, startQueue } from '../jobs/queue.ts'
 import { checkSettings, productionConfig, setting } from './environment.ts'
@@ -51,6 +52,7 @@ export async function startProcess(role: 'api' | 'worker'): Promise<Process> {
     config: { ...productionConfig(env) },
     wake: (...job) => queue.wake(...job),
   })
+  await checkDataKeys(ctx)
   const onStop = stopOnSignal(ctx)
   onStop(close)
 

@@ -76,9 +76,16 @@ export function limitRequests(
 ): void {
   const anyRequest = allowance(ctx, 'all', all, Math.ceil(all / BATCHES))
   const attempt = allowance(ctx, 'sign-in', signIn, 1)
+  let warned = false
   server.addHook('onRequest', async (request, reply) => {
     const { url, config } = request.routeOptions
     if (!url?.startsWith('/api/') || config.probe) return
+    if (!warned && request.headers['x-forwarded-for'] && !request.ips) {
+      warned = true
+      ctx.log.warn(
+        'TRUST_PROXY is not set, so all clients of a proxy share one rate limit'
+      )
+    }
     const now = ctx.clock.real().getTime()
     const allows = isSignIn(request) ? attempt : anyRequest
     if (await allows(normalizeIP(request.ip), Math.floor(now / MINUTE_MS)))

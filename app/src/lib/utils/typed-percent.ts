@@ -1,15 +1,15 @@
+import { typedPercent } from '@autoinvest/contract/staff-market'
 import { parseShare, shareText } from '@autoinvest/core/money/amounts'
-import { formatScaled, parseScaled } from '@autoinvest/core/money/decimal'
+import { formatScaled } from '@autoinvest/core/money/decimal'
 
 /** A share's six places are a percentage's four. */
 const PLACES = 4
 
 /** `0,79 %` as `0.0079`. Anything else gives an empty text, which no schema takes. */
 export function fractionOfPercent(typed: string): string {
-  const plain = typed.replace(/^\s+|[\s%]+$/g, '').replace(',', '.')
-  return /^-?\d{1,3}(\.\d{1,4})?$/.test(plain)
-    ? shareText(parseScaled(plain, PLACES))
-    : ''
+  const size = typed.replace(/^\s*[-−]/, '')
+  const { data } = typedPercent.safeParse(size)
+  return data === undefined ? '' : shareText(size === typed ? data : -data)
 }
 
 /** `0.0079` as `0,79` or `0.79`, for a field to start from. */

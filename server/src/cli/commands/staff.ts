@@ -1,6 +1,10 @@
 import { staffEmail } from '@autoinvest/contract/staff'
 
-import { addStaff, removeStaff } from '../../features/staff/accounts.ts'
+import {
+  addStaff,
+  checkDataKeys,
+  removeStaff,
+} from '../../features/staff/accounts.ts'
 import { withDatabase } from '../database.ts'
 
 function emailOf(typed: string): string {
@@ -11,7 +15,10 @@ function emailOf(typed: string): string {
 
 export async function add(typed: string): Promise<void> {
   const email = emailOf(typed)
-  const { password, totp } = await withDatabase(ctx => addStaff(ctx, email))
+  const { password, totp } = await withDatabase(async ctx => {
+    await checkDataKeys(ctx)
+    return addStaff(ctx, email)
+  })
   console.log(`Added ${email}. These are shown only once:`)
   console.log(`Password: ${password}`)
   console.log(`Authenticator key: ${totp.secret.base32}`)

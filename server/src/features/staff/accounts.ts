@@ -87,12 +87,31 @@ export function removeStaff(outer: Context, email: string): Promise<void> {
   })
 }
 
+/** Tries the keys on one stored secret, so that wrong ones show at start and not at a sign-in. */
+export async function checkDataKeys(ctx: Context): Promise<void> {
+  const oldest = await ctx.db
+    .selectFrom('staff')
+    .select(['email', 'totpSecret'])
+    .where('removedAt', 'is', null)
+    .orderBy('id')
+    .executeTakeFirst()
+  try {
+    if (oldest) authenticator(ctx, oldest)
+  } catch (cause) {
+    throw new Error(
+      'DATA_KEYS lacks the key that this database is encrypted with.',
+      { cause }
+    )
+  }
+}
+
 /** Encrypts every account's TOTP secret with the current key. */
 export function resealStaff(outer: Context): Promise<number> {
   return inTransaction(outer, async ctx => {
     const accounts = await ctx.db
       .selectFrom('staff')
       .select(['email', 'totpSecret'])
+      .where('removedAt', 'is', null)
       .forUpdate()
       .execute()
     for (const { email, totpSecret } of accounts) {

@@ -70,7 +70,8 @@ export async function readCustody(ctx: Context): Promise<Custody> {
   const crowns = await sql<{ cash: Money; fees: Money; unmatched: Money }>`
     select coalesce(sum(cash), 0) as cash, coalesce(sum(fees), 0) as fees,
       (select coalesce(sum(amount), 0) from transfers
-       where kind = 'credit' and currency = 'CZK' and status in ('queued', 'returned')
+       where currency = 'CZK' and status <> 'credited' and (kind, status) in (
+           ('credit', 'queued'), ('credit', 'returned'), ('debit_reversal', 'queued'), ('debit_reversal', 'booked'))
          and reason is distinct from 'possible_duplicate'
          and not exists (select from filed_payments where id = transfers.id)) as unmatched
     from books`.execute(db)
