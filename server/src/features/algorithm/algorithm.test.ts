@@ -270,3 +270,23 @@ test('the soft landing moves a third into crowns 24 months before the date, and 
   ])
   expect(second.nextCursor).toBeNull()
 })
+
+// Last, as it moves the clock on without the daily run.
+test('a preview tells how much of its sale was held over three years', async () => {
+  const { client, goalId } = await invested(200_000)
+  await box.clock.moveTo(new Date(`${addMonths(today(box.ctx), 37)}T08:00:00Z`))
+  await fund(box, { id: goalId, userId: client.id }, 50_000)
+  await box.clock.moveTo(new Date(`${addDays(today(box.ctx), 7)}T08:00:00Z`))
+  const { body } = await client.post('/withdrawals/preview', {
+    goalId,
+    all: true,
+  })
+  expect(body).toMatchObject({
+    soldCzk: '250000.00',
+    tax: {
+      heldLongCzk: '200000.00',
+      withinLimit: false,
+      taxableGainCzk: '0.00',
+    },
+  })
+})

@@ -7,7 +7,7 @@ import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { type Postgres, startPostgres } from '../../../test/postgres.ts'
 import { startSandbox, type TestSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
-import { madeUpMarket } from '../../sandbox/market-source.ts'
+import { flatMarket, madeUpMarket } from '../../sandbox/market-source.ts'
 import { verifyBooks } from '../books/verify.ts'
 import { loadLots } from '../tax/lots.ts'
 import { acceptPrices } from './accept-prices.ts'
@@ -327,12 +327,7 @@ test('an edit that makes another fund the cheapest is proposed, and every action
 })
 
 test('an empty system gets the built-in funds unapproved, and proposals once they are approved', async () => {
-  const market = {
-    kind: 'flat' as const,
-    funds: [],
-    models: [],
-    on: () => ({ prices: [], rates: [] }),
-  }
+  const market = { ...flatMarket(), funds: [], models: [] }
   const empty = await startSandbox({
     market,
     databaseUrl: await postgres.createDatabase('empty'),
