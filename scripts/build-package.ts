@@ -1,8 +1,8 @@
 /**
- * Bundles the command line into server/dist, because Node does not run
- * TypeScript from inside node_modules.
+ * Puts the web app and the command line into dist. The latter is bundled,
+ * because Node does not run TypeScript from inside node_modules.
  */
-import { rmSync, writeFileSync } from 'node:fs'
+import { cpSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { build } from 'esbuild'
@@ -11,7 +11,7 @@ import manifest from '../package.json' with { type: 'json' }
 import server from '../server/package.json' with { type: 'json' }
 
 const root = join(import.meta.dirname, '..')
-const dist = join(root, 'server/dist')
+const dist = join(root, 'dist')
 
 // The package installs only these, which bring native code or data files.
 const external = Object.entries(manifest.dependencies).map(
@@ -25,9 +25,9 @@ const external = Object.entries(manifest.dependencies).map(
 )
 
 rmSync(dist, { recursive: true, force: true })
+cpSync(join(root, 'app/dist'), join(dist, 'web'), { recursive: true })
 await build({
   entryPoints: [join(root, 'server/src/cli/main.ts')],
-  // As deep as the source, so that both find app/dist by the same path.
   outdir: join(dist, 'cli'),
   bundle: true,
   splitting: true,

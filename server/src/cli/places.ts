@@ -11,8 +11,11 @@ export const dataFolder = (): string =>
     ? typedPath(process.env.DATA_DIR)
     : resolve('.data/sandbox')
 
+/** Beside the bundle in the package, and in the app's folder in a clone. */
+const WEB_FOLDERS = ['../web', '../../../app/dist']
+
 /** The exported web app, if it has been built. */
 export function webFolder(): string | null {
-  const folder = resolve(import.meta.dirname, '../../../app/dist')
-  return existsSync(resolve(folder, 'index.html')) ? folder : null
+  const folders = WEB_FOLDERS.map(path => resolve(import.meta.dirname, path))
+  return folders.find(path => existsSync(resolve(path, 'index.html'))) ?? null
 }
