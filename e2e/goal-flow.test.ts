@@ -41,7 +41,9 @@ test('five taps lead from the dashboard to a saved goal, and on to her monthly p
     { name: 'My own home', type: 'house', riskLevel: 3 },
   ])
   await button(page, 'Set up 1,000 Kč a month').tap()
-  await page.waitForURL(/amount=1000/)
+  expect(
+    await page.getByLabel('Regular amount for My own home').inputValue()
+  ).toBe('1 000')
 })
 
 test('the keyboard alone makes a goal', async () => {
@@ -144,7 +146,7 @@ test('the plan follows the sliders, mends an unlikely goal and opens each fund',
   await page.getByText('IE00B5BMR087').waitFor()
 })
 
-test('a goal that is off track is mended, edited with before and after, and an empty one deleted', async () => {
+test('a goal that is off track is mended, edited with before and after, and an empty one replaced and deleted', async () => {
   const client = await app.sandbox.newClient()
   const goal = await client.newGoal(50_000, {
     targetAmount: 200_000,
@@ -174,6 +176,13 @@ test('a goal that is off track is mended, edited with before and after, and an e
 
   await button(page, 'Back').click()
   await button(page, /^Kolo/).click()
+  await button(page, 'Edit').click()
+  await button(page, 'Replace with another goal').click()
+  await radio(page, /^Retirement/).click()
+  await page.getByLabel('Goal name').fill('Kolo v důchodu')
+  for (const step of ['Continue', 'Review changes', 'Save changes'])
+    await button(page, step).click()
+  await heading(page, 'Kolo v důchodu').waitFor()
   await button(page, 'Delete goal').click()
   await page
     .getByRole('dialog')

@@ -51,7 +51,11 @@ test('acceptance 2: a client who is not verified sees a waiting banner and makes
   })
   await amount.fill('1000')
   await amount.press('Enter')
-  await page.getByRole('status').getByText(/identity/).first().waitFor()
+  await page
+    .getByRole('status')
+    .getByText(/identity/)
+    .first()
+    .waitFor()
   expect(await button('Pay by card').isDisabled()).toBe(true)
   expect(await payments()).toEqual([])
 })
@@ -141,7 +145,9 @@ test('a payment with no answer is polled after the app is closed, and fails afte
   await reopened.goto('/')
   await polled
   await app.sandbox.post('/sandbox/advance', { minutes: 31 })
-  await reopened.getByText('Your payment of 700 Kč did not go through').waitFor()
+  await reopened
+    .getByText('Your payment of 700 Kč did not go through')
+    .waitFor()
 })
 
 test('staff ask again for a late payment, which leaves their list once it is refunded', async () => {

@@ -12,7 +12,7 @@ test('a goal is made on the phone, and waits unchanged through a lost connection
   await app.launch(client)
   await tap('button', 'Create your first goal')
   await tap('radio', /^Rainy-day fund/)
-  await screen.findByText(/Even the most careful choice can fall/)
+  await screen.findByText(/Even our most careful mix can fall/)
   await tap('button', 'Continue')
   await tap('radio', 'Right now')
   for (const key of '5000') await tap('button', key)

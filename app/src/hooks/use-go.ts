@@ -26,6 +26,10 @@ export interface Go {
   back: () => void
 }
 
+/** The header's, the phone's or the browser's Back, as opposed to moving on. */
+export const isGoingBack = (action: NavigationAction): boolean =>
+  ['GO_BACK', 'POP', 'RESET'].includes(action.type)
+
 export function useGo(): Go {
   const navigation = useNavigation()
   return useMemo(() => {

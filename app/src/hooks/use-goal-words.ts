@@ -26,6 +26,7 @@ export function useGoalWords(): GoalWords {
     duration: total => {
       const years = t('years', { count: Math.floor(total / 12) })
       const months = t('months', { count: total % 12 })
+      if (total === 0) return t('underAMonth')
       if (total < 12) return months
       return total % 12 === 0 ? years : t('yearsAndMonths', { years, months })
     },

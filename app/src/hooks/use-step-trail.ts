@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
 
+import { isGoingBack } from './use-go'
+
 export interface StepTrail<Step> {
   step: Step
   isFirst: boolean
@@ -15,8 +17,7 @@ export function useStepTrail<Step>(first: Step): StepTrail<Step> {
   const isFirst = trail.length === 1
 
   usePreventRemove(!isFirst, ({ data: { action } }) => {
-    if (['GO_BACK', 'POP', 'RESET'].includes(action.type))
-      setTrail(trail.slice(0, -1))
+    if (isGoingBack(action)) setTrail(trail.slice(0, -1))
     else navigation.dispatch(action)
   })
 

@@ -6,6 +6,8 @@ import {
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { isGoingBack } from '@/hooks/use-go'
+
 import { Button } from './button'
 import { Dialog } from './dialog'
 import { Column } from './layout'
@@ -63,7 +65,7 @@ export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement {
   const [held, setHeld] = useState<NavigationAction | null>(null)
 
   usePreventRemove(unsaved, ({ data: { action } }) => {
-    if (['GO_BACK', 'POP', 'RESET'].includes(action.type)) setHeld(action)
+    if (isGoingBack(action)) setHeld(action)
     else navigation.dispatch(action)
   })
 

@@ -22,7 +22,7 @@ export function Slider({
         width: '100%',
         height: size.touch,
         margin: 0,
-        accentColor: colors.button,
+        accentColor: colors.accent,
         cursor: 'pointer',
       }}
     />

@@ -110,7 +110,9 @@ function Key({
       <Text variant="small" color="secondary">
         {label}
       </Text>
-      <Text variant="strong">{value}</Text>
+      <Text variant={value.length > 12 ? 'caption' : 'strong'} bold>
+        {value}
+      </Text>
     </Column>
   )
 }

@@ -4,11 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { MIN_PAYMENT } from '@autoinvest/contract/common'
 import { paymentAmount } from '@autoinvest/contract/payments'
-import {
-  crowns,
-  parseShare,
-  WHOLE,
-} from '@autoinvest/core/money/amounts'
+import { crowns, parseShare, WHOLE } from '@autoinvest/core/money/amounts'
 import { divideRounded } from '@autoinvest/core/money/decimal'
 import { readTypedMoney } from '@autoinvest/core/money/typed'
 
@@ -41,8 +37,7 @@ export function DepositAmount(entry: Props): ReactElement {
   const typed = readTypedMoney(entry.value || '0')
   const low = typed !== null && typed < MIN_PAYMENT
   const rate = format.percent(annualFeeRate)
-  const fee =
-    amount && divideRounded(amount * parseShare(annualFeeRate), WHOLE)
+  const fee = amount && divideRounded(amount * parseShare(annualFeeRate), WHOLE)
 
   return (
     <>

@@ -1,4 +1,8 @@
-import { useMutation, usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
+import {
+  useMutation,
+  usePrefetchQuery,
+  useSuspenseQuery,
+} from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'

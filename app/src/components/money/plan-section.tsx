@@ -41,7 +41,11 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
   const active = plan.status === 'active'
   const byCard = method === 'card'
   const cardLabel = t(plan.cardSaved ? 'plan.changeCard' : 'plan.addCard')
-  const action = { variant: 'quiet', needsNetwork: true, disabled: busy } as const
+  const action = {
+    variant: 'quiet',
+    needsNetwork: true,
+    disabled: busy,
+  } as const
 
   return (
     <Section>

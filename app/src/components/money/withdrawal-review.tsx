@@ -28,7 +28,11 @@ interface Props {
   onBack: () => void
 }
 
-export function WithdrawalReview({ goal, amount, onBack }: Props): ReactElement {
+export function WithdrawalReview({
+  goal,
+  amount,
+  onBack,
+}: Props): ReactElement {
   const { t } = useTranslation('money')
   const format = useFormat()
   const go = useGo()

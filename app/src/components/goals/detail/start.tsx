@@ -8,6 +8,7 @@ import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
 import { useGo } from '@/hooks/use-go'
 import { useGoalWords } from '@/hooks/use-goal-words'
+import { typed } from '@/lib/utils/goal-draft'
 
 import { GOAL_ICONS } from '../goal-icons'
 
@@ -27,7 +28,7 @@ const paramsFor = (
   amount: number
 ): { goalId: string; amount?: string } => ({
   goalId: goal.id,
-  ...(amount > 0 && { amount: `${amount}` }),
+  ...(amount > 0 && { amount: typed(amount) }),
 })
 
 /** Leads an empty goal to its first money. */

@@ -11,7 +11,7 @@ import { useAdvice } from '@/hooks/data/use-advice'
 import { useGo } from '@/hooks/use-go'
 import { useGoalWords } from '@/hooks/use-goal-words'
 import { useOnline } from '@/hooks/use-online'
-import { wishOf } from '@/lib/utils/goal-draft'
+import { typed, wishOf } from '@/lib/utils/goal-draft'
 
 import { EstimateNote } from '../estimate-note'
 import { FixList } from '../fix-list'
@@ -79,7 +79,7 @@ export function TrackSection({
           isExtra={wish.monthly > 0}
           disabled={!online}
           onMonthly={amount =>
-            go.to('Recurring', { goalId, amount: `${amount}` })
+            go.to('Recurring', { goalId, amount: typed(amount) })
           }
           onDate={date => go.to('GoalFlow', { goalId, targetDate: date })}
           onTarget={amount =>
@@ -94,7 +94,7 @@ export function TrackSection({
           })}
         </Text>
       )}
-      <EstimateNote terms={terms} />
+      {!hasPassed && <EstimateNote terms={terms} />}
     </Section>
   )
 }

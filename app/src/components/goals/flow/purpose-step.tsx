@@ -30,6 +30,9 @@ export function PurposeStep({
         type,
         name: isHerOwn ? draft.name : t(`suggestedName.${type}`),
       })
+    // A replacement does not inherit the old goal's aim.
+    if (isEdit && type !== chosen)
+      onChange({ targetAmount: '', targetDate: '', landing: null })
     onNext()
   }
 

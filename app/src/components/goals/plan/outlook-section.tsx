@@ -125,19 +125,19 @@ export function OutlookSection({
 }
 
 function Dial(slider: SliderProps): ReactElement {
+  const wide = useWide()
+  const Caption = wide ? Column : Row
   return (
-    <Column gap="none" grow={useWide()}>
-      <Row
-        gap="xs"
+    <Column gap="none" grow={wide}>
+      <Caption
+        gap="none"
         justify="space-between"
         aria-hidden
         style={{ marginBottom: -8 }}
       >
         <Text color="secondary">{slider.label}</Text>
-        <Text variant="strong" align="right">
-          {slider.valueText}
-        </Text>
-      </Row>
+        <Text variant="strong">{slider.valueText}</Text>
+      </Caption>
       <Slider {...slider} />
     </Column>
   )
