@@ -94,7 +94,7 @@ test('acceptance 4: a refused pay-later fails, orders nothing and shows an error
   expect(await payments()).toMatchObject([{ status: 'failed' }])
   expect(await orders()).toEqual([])
   await button('Try again').click()
-  expect(await amount.inputValue()).toBe('1000')
+  expect(await amount.inputValue()).toBe('1 000')
 })
 
 test('acceptance 5: a transfer of 500 CZK by the QR code is paid and appears in Activity', async () => {

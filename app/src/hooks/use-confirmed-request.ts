@@ -8,8 +8,8 @@ import { haptics } from '@/lib/device/haptics'
 import { refreshAll } from '@/lib/queries/client'
 
 export interface ConfirmedRequest<Request> {
-  /** Asks for biometrics or the password, and then sends. */
-  send: (request: Request) => Promise<void>
+  /** Asks for biometrics or the password, saying what for, and then sends. */
+  send: (request: Request, purpose: string) => Promise<void>
   busy: boolean
 }
 
@@ -33,9 +33,11 @@ export function useConfirmedRequest<Request, Reply>(
     onSettled: () => void refreshAll(),
   })
   return {
-    async send(request) {
+    async send(request, purpose) {
       setAsking(true)
-      const confirmation = await confirm().finally(() => setAsking(false))
+      const confirmation = await confirm(purpose).finally(() =>
+        setAsking(false)
+      )
       if (confirmation) mutate([request, confirmation])
     },
     busy: asking || isPending,

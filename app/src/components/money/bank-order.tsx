@@ -11,7 +11,6 @@ import { CopyRow } from '@/components/common/copy-row'
 import { Column } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
-import { typedAmount } from '@/lib/utils/keypad'
 
 const QR_SIZE = 168
 
@@ -58,7 +57,7 @@ export function BankOrder({ order }: Props): ReactElement {
         <CopyRow
           label={t('amount')}
           value={format.money(order.amountCzk)}
-          copyText={typedAmount(order.amountCzk)}
+          copyText={String(Number(order.amountCzk))}
         />
         <CopyRow
           label={t('bank.iban')}

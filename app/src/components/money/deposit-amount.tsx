@@ -14,11 +14,9 @@ import { Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
+import { typedAmount } from '@/lib/utils/keypad'
 
-const USUAL = ['500', '1 000', '5 000'].map(typed => ({
-  typed,
-  amount: crowns(Number(typed.replace(' ', ''))),
-}))
+const USUAL = [500, 1000, 5000]
 
 interface Props {
   label: string
@@ -49,10 +47,10 @@ export function DepositAmount(entry: Props): ReactElement {
         <Row gap="sm" wrap justify="center" style={{ rowGap: 0 }}>
           {USUAL.map(usual => (
             <Chip
-              key={usual.typed}
-              label={format.money(usual.amount)}
-              selected={usual.amount === amount}
-              onPress={() => entry.onChange(usual.typed)}
+              key={usual}
+              label={format.money(crowns(usual))}
+              selected={crowns(usual) === amount}
+              onPress={() => entry.onChange(typedAmount(String(usual)))}
             />
           ))}
         </Row>

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
+import { IconBadge } from '@/components/common/icon'
 import { Page } from '@/components/common/page'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
+import { GOAL_ICONS } from '@/components/goals/goal-icons'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { goalsQuery } from '@/lib/queries/goals'
@@ -26,6 +28,7 @@ export function GoalChoice(): ReactElement {
           {goals.map(goal => (
             <ListRow
               key={goal.id}
+              leading={<IconBadge name={GOAL_ICONS[goal.type]} />}
               label={goal.name}
               value={format.money(goal.valueCzk)}
               onPress={() => go.replace('Invest', { goalId: goal.id })}

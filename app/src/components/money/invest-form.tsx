@@ -28,6 +28,7 @@ import { createPayment } from '@/lib/api/payments'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
+import { typedAmount } from '@/lib/utils/keypad'
 import { checkoutOpened } from '@/store/slices/checkouts'
 
 import { Checkout } from './checkout'
@@ -52,7 +53,7 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
   const { control, formState, getValues } = useZodForm(newPayment, {
     goalId,
     method: options.methods[0],
-    amountCzk: amount,
+    amountCzk: typedAmount(amount),
   })
   const { field: method } = useController({ control, name: 'method' })
   const { field: typed } = useController({ control, name: 'amountCzk' })

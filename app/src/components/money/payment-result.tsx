@@ -11,7 +11,6 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { isWaiting } from '@/lib/queries/payments'
 import type { Tone } from '@/lib/theme'
-import { typedAmount } from '@/lib/utils/keypad'
 
 import { Checkout } from './checkout'
 
@@ -66,7 +65,7 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
             onPress={() =>
               go.replace('Invest', {
                 goalId,
-                amount: typedAmount(payment.amountCzk),
+                amount: payment.amountCzk,
               })
             }
           />

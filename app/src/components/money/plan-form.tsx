@@ -95,6 +95,10 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
 
   const { frequency, dayOfPeriod } = schedule
   const asked = { goalId: goal.id, amountCzk: typed, frequency, dayOfPeriod }
+  const summary = t(`plan.summary.${frequency}`, {
+    amount: format.money(amount),
+    day: format.longDay(nextInstalment(schedule, options.today)),
+  })
   const methods = PLAN_METHODS.filter(
     offered => offered !== 'card' || options.methods.includes('card')
   )
@@ -106,16 +110,13 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
       footer={
         <>
           <Text variant="small" color="secondary" align="center">
-            {t(`plan.summary.${frequency}`, {
-              amount: format.money(amount),
-              day: format.longDay(nextInstalment(schedule, options.today)),
-            })}
+            {summary}
           </Text>
           <Button
             label={t(plan ? 'common:save' : 'plan.start')}
             needsNetwork
             busy={busy}
-            onPress={() => send({ ...asked, method })}
+            onPress={() => send({ ...asked, method }, summary)}
           />
         </>
       }

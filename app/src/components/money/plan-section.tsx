@@ -37,6 +37,8 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
       changePlan(plan.id, { status }, call),
     on.onChanged
   )
+  const turn = (status: RecurringPlan['status']): Promise<void> =>
+    send(status, t(`plan.purpose.${status}`))
   const { dayOfPeriod: day, method, failedCharges } = plan
   const active = plan.status === 'active'
   const byCard = method === 'card'
@@ -101,7 +103,7 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
             label={t(active ? 'plan.pause' : 'plan.resume')}
             icon={active ? 'pause' : 'play'}
             grow
-            onPress={() => send(active ? 'paused' : 'active')}
+            onPress={() => turn(active ? 'paused' : 'active')}
           />
           <Button
             {...action}
@@ -128,7 +130,7 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
         onClose={() => setCancelling(false)}
         onConfirm={() => {
           setCancelling(false)
-          return send('cancelled')
+          return turn('cancelled')
         }}
       />
     </Section>

@@ -45,6 +45,9 @@ export function WithdrawalReview({
   )
   const all = amount === 'all'
   const wanted = all ? { all } : { amountCzk: moneyText(amount) }
+  const purpose = all
+    ? t('withdraw.purposeAll', { goal: goal.name })
+    : t('withdraw.purpose', { amount: format.money(amount) })
   const standingOrder = plans.some(plan => plan.method === 'standing_order')
 
   return (
@@ -58,7 +61,7 @@ export function WithdrawalReview({
           icon="lock"
           needsNetwork
           busy={busy}
-          onPress={() => send({ goalId, ...wanted })}
+          onPress={() => send({ goalId, ...wanted }, purpose)}
         />
       }
     >

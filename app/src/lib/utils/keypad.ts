@@ -3,6 +3,9 @@ export type AmountKey =
 
 const AMOUNT = /^(\d{0,9})([.,]\d{0,2})?$/
 
+const grouped = (digits: string): string =>
+  digits.replace(/\B(?=(\d{3})+$)/g, ' ')
+
 /** The amount after a key of the keypad, with thousands set apart by spaces. */
 export function pressKey(typed: string, key: AmountKey, point: string): string {
   const bare = typed.replace(/\s/g, '')
@@ -11,10 +14,10 @@ export function pressKey(typed: string, key: AmountKey, point: string): string {
   const match = AMOUNT.exec(next)
   if (!match) return key === 'delete' ? typed.slice(0, -1) : typed
   if (next === '') return ''
-  const whole = String(Number(match[1])).replace(/\B(?=(\d{3})+$)/g, ' ')
+  const whole = grouped(String(Number(match[1])))
   return whole + (match[2] ?? '')
 }
 
-/** The API's `"1500.00"` as a saver would type it. */
+/** Whole crowns, such as the API's `"1500.00"`, as the keypad would write them. */
 export const typedAmount = (amount: string): string =>
-  amount.replace(/\.00$/, '')
+  grouped(amount.replace(/\.00$/, ''))

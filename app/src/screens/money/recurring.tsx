@@ -1,4 +1,8 @@
-import { useMutation, usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
+import {
+  useMutation,
+  usePrefetchQuery,
+  useSuspenseQuery,
+} from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -56,7 +60,7 @@ export default function Recurring({
       <PlanForm
         goal={goal}
         plan={plan}
-        amount={plan ? typedAmount(plan.amountCzk) : (amount ?? '')}
+        amount={typedAmount(plan?.amountCzk ?? amount ?? '')}
         onBack={plans.length > 0 ? () => setEditing(null) : go.back}
         onSaved={async saved => {
           navigation.setParams({ amount: undefined })

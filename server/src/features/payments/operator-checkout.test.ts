@@ -85,7 +85,7 @@ test('a late payment is asked back until the checkout accepts, and refunded once
   expect((await eva.latest()).status).toBe('refunded')
 })
 
-test("a plan's charge is pending until its callback", async () => {
+test("a plan's charge is pending until its callback, and keeps its id after a restore", async () => {
   const eva = await saver()
   const terms = { frequency: 'weekly', dayOfPeriod: 2, method: 'card' }
   const { body: plan } = await eva.post(
@@ -97,6 +97,14 @@ test("a plan's charge is pending until its callback", async () => {
   await wait(0)
   expect(received).toMatchObject([{ action: 'charge', planId: plan.id }])
   expect((await eva.latest()).status).toBe('pending')
+
+  // As after restoring a backup that was made before the charge.
+  const { db } = box.ctx
+  await db.deleteFrom('payments').where('planId', '=', plan.id).execute()
+  const { nextRunAt } = plan
+  await db.updateTable('recurringPlans').set({ nextRunAt }).execute()
+  await box.advance(0)
+  expect(received[1].paymentId).toBe(received[0].paymentId)
   await callBack(received[0], 'paid')
   expect((await eva.latest()).status).toBe('paid')
 })

@@ -1,13 +1,32 @@
+import { hash } from 'node:crypto'
+
+import type { Day } from '@autoinvest/core/calendar/days'
+import { pragueInstant } from '@autoinvest/core/calendar/prague'
 import { nextInstalment } from '@autoinvest/core/calendar/schedule'
+import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, today } from '../../context.ts'
 import { insertMany, isAnyOf, updateMany } from '../../db/bulk.ts'
 import { changeGoals } from '../books/operate.ts'
 import { takesDeposits } from '../payments/fundable.ts'
+import type { PlanRow } from './plan.ts'
 
 /** Small enough to reach the checkout long before its charges run out. */
 const BATCH = 200
+
+/**
+ * The id follows from the plan and its latest due day. A database restored from
+ * a backup thus repeats a charge that the checkout knows, and takes no second one.
+ */
+function instalmentId(plan: Omit<PlanRow, 'variableSymbol'>, day: Day): string {
+  let due = plan.nextRunAt
+  while (nextInstalment(plan, due) <= day) due = nextInstalment(plan, due)
+  return uuid({
+    msecs: pragueInstant(due, '00:00').getTime(),
+    random: hash('sha256', `${plan.id} ${due}`, 'buffer'),
+  })
+}
 
 /**
  * Moves a batch of due plans to their next day and opens a payment for each
@@ -51,7 +70,7 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       ctx.db,
       'payments',
       {
-        id: ['uuid', () => uuid()],
+        id: ['uuid', plan => instalmentId(plan, day)],
         user_id: ['uuid', plan => plan.userId],
         goal_id: ['uuid', plan => plan.goalId],
         plan_id: ['uuid', plan => plan.id],
@@ -61,7 +80,8 @@ export async function openInstalments(outer: Context): Promise<boolean> {
         created_at: ['timestamptz', () => now],
         ask_at: ['timestamptz', () => now],
       },
-      charged
+      charged,
+      sql`on conflict do nothing`
     )
   })
   return true
