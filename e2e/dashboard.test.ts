@@ -3,15 +3,14 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
-import { cutOff } from './support/checks.ts'
+import { cutOff, enlargeText } from './support/checks.ts'
+import { button } from './support/controls.ts'
 
 const app = useApp('--now', '2027-03-01T09:00:00Z')
 
 const balance = (page: Page) => page.getByTestId('balance')
 const showsBalance = (page: Page, amount: string) =>
   balance(page).filter({ hasText: amount }).waitFor()
-const button = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true })
 
 async function fundedDashboard(visit = {}, days = 0) {
   const client = await app.sandbox.newClient()
@@ -132,7 +131,24 @@ test('screens have addresses, and Back and reload keep to them', async () => {
   ).not.toMatch(/token/i)
 })
 
-test('Welcome, an empty dashboard and a full one fit 320 px and pass axe', async () => {
+test('a link opened while signed out is followed after signing in with Enter', async () => {
+  const client = await app.sandbox.newClient()
+  const goal = await client.newGoal()
+  const page = await app.open(`/goals/${goal.id}`, { width: 1280 })
+
+  await button(page, 'Sign in').click()
+  await page
+    .locator('[autocomplete=email], [autocomplete=username]')
+    .fill(client.email)
+  await page.locator('[autocomplete=current-password]').fill(client.password)
+  await page.keyboard.press('Enter')
+
+  await page.getByRole('heading', { name: goal.name, level: 1 }).waitFor()
+  await button(page, 'Back').click()
+  await balance(page).waitFor()
+})
+
+test('Welcome, an empty dashboard and a full one pass axe, and fit 320 px also with doubled text', async () => {
   const narrow = { width: 320, height: 568, language: 'cs' } as const
   const pages = [
     await app.open('/', narrow),
@@ -146,6 +162,8 @@ test('Welcome, an empty dashboard and a full one fit 320 px and pass axe', async
     await settled(page)
     expect(await cutOff(page)).toEqual([])
     expect(await app.violations(page)).toEqual([])
+    await enlargeText(page)
+    expect(await cutOff(page)).toEqual([])
   }
 })
 

@@ -26,3 +26,17 @@ export function cutOff(page: Page): Promise<string[]> {
     })
     .map(text => text.textContent)`)
 }
+
+/** Doubles the texts as a phone's setting does: large figures grow by 30 % only. */
+export async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate(`[...document.querySelectorAll('[dir=auto]')]
+    .map(text => {
+      const { fontSize, lineHeight } = getComputedStyle(text)
+      return [text, parseFloat(fontSize), parseFloat(lineHeight)]
+    })
+    .forEach(([text, size, line]) => {
+      const factor = size > 24 ? 1.3 : 2
+      text.style.fontSize = size * factor + 'px'
+      text.style.lineHeight = line * factor + 'px'
+    })`)
+}

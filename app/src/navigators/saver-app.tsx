@@ -10,6 +10,7 @@ import { Boundary, screenLayout } from '@/components/common/boundary'
 import { deferred } from '@/components/common/deferred'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { SideNavigation } from '@/components/frame/side-navigation'
+import { GuestPanel } from '@/components/home/guest-panel'
 import { useSignedIn } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
 import Welcome from '@/screens/home/welcome'
@@ -35,8 +36,15 @@ function Frame({
   return (
     <Beside>
       {tabs && wide && <SideNavigation destinations={destinations} />}
+      {!tabs && wide && state.routes[state.index]?.name !== 'Welcome' && (
+        <GuestPanel />
+      )}
       <Main role="main">{children}</Main>
-      {tabs && <Boundary fallback={null} frame={Unseen}><Companions /></Boundary>}
+      {tabs && (
+        <Boundary fallback={null} frame={Unseen}>
+          <Companions />
+        </Boundary>
+      )}
     </Beside>
   )
 }

@@ -1,6 +1,12 @@
 import { type ReactElement, type ReactNode, useId } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Platform, StyleSheet, TextInput, View } from 'react-native'
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native'
 import { useTheme } from 'styled-components/native'
 
 import { typeScale } from '@autoinvest/contract/tokens'
@@ -50,6 +56,11 @@ export function AmountEntry({
   const { language } = useFormat()
   const noteId = useId()
   const keypad = !useWide()
+  // Tall phones get larger keys, which also brings them nearer the thumb.
+  const keyHeight = Math.min(
+    Math.max(useWindowDimensions().height / 13, size.touch),
+    68
+  )
   const point = language === 'cs' ? ',' : '.'
   const variant = value.length > LONG ? 'balance' : 'amount'
   const names: Partial<Record<AmountKey, string>> = {
@@ -127,7 +138,7 @@ export function AmountEntry({
                 }}
                 style={{
                   width: '33.3%',
-                  minHeight: size.field,
+                  minHeight: keyHeight,
                   alignItems: 'center',
                   justifyContent: 'center',
                   borderRadius: radius.card,

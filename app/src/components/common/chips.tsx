@@ -111,7 +111,7 @@ export function Toggle<Value>({
 }: ChoicesProps<Value>): ReactElement {
   const { colors, radius, size, space } = useTheme()
   return (
-    <Row gap="sm" align="stretch" role="radiogroup" aria-label={label}>
+    <Row gap="sm" wrap align="stretch" role="radiogroup" aria-label={label}>
       {options.map(option => {
         const chosen = option.value === value
         const ink = chosen ? 'text' : 'secondary'
@@ -126,7 +126,10 @@ export function Toggle<Value>({
               onChange(option.value)
             }}
             style={{
-              flex: 1,
+              // Options share the width, and move to a new line if their words need it.
+              flexGrow: 1,
+              minWidth: options.length === 2 ? '48%' : '25%',
+              maxWidth: '100%',
               justifyContent: 'center',
               minHeight: size.touch,
               padding: space.sm,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View, type ViewStyle } from 'react-native'
+import { Pressable, View, type ViewStyle } from 'react-native'
 import { Switch } from 'react-native-paper'
 import { useTheme } from 'styled-components/native'
 
@@ -113,18 +113,24 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme()
   return (
-    <ListRow
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.label}
-          value={value}
-          disabled={disabled}
-          onValueChange={onChange}
-          color={colors.button}
-        />
-      }
-    />
+    <Row>
+      {/* The words widen the touch target; the switch is the one control. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!value)}
+        style={{ flex: 1 }}
+      >
+        <ListRow {...row} />
+      </Pressable>
+      <Switch
+        aria-label={row.label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        color={colors.button}
+      />
+    </Row>
   )
 }
 

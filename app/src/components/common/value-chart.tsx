@@ -143,7 +143,7 @@ export function ValueChart({
               style={[
                 {
                   position: 'absolute',
-                  top: height - (lines.value[index] ?? 0) + (above ? -17 : 2),
+                  bottom: (lines.value[index] ?? 0) + (above ? 2 : -19),
                 },
                 index * step > width / 2
                   ? { right: width - index * step }
