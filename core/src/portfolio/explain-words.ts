@@ -132,7 +132,7 @@ const cs: Words = {
   them: null,
   about: 'zhruba ',
   drift: ({ kind, name }, grew, to) => [
-    'Návrat k vaší skladbě',
+    'Návrat k vašemu složení',
     `Podíl ${kind ? CZECH_SHARE_OF[kind] : `fondu ${name}`} v tomto cíli ${grew ? 'vzrostl' : 'klesl'} na ${to}`,
   ],
   risk: (from, to) => [
@@ -148,7 +148,7 @@ const cs: Words = {
   },
   updated: [
     'Nový výběr fondů',
-    'Aktualizovali jsme výběr fondů ve vaší skladbě',
+    'Aktualizovali jsme výběr fondů ve vašem složení',
   ],
   braking: ['Brzda v bouřce zabrala', 'Trhy se rozbouřily a zabrala brzda'],
   released: ['Brzda v bouřce povolila', 'Brzda v bouřce povolila'],
@@ -171,7 +171,7 @@ const cs: Words = {
     spend: (amount, what) =>
       `proto jsme za ${amount} z hotovosti koupili ${what}`,
     swap: amount => `proto jsme mezi fondy přesunuli ${amount}`,
-    invest: 'proto jsme ji investovali podle vaší skladby',
+    invest: 'proto jsme ji investovali podle vašeho složení',
   },
   doing: {
     sell: (amount, what) => `proto prodáváme ${what} za ${amount}`,
@@ -179,7 +179,7 @@ const cs: Words = {
     keep: 'a peníze necháme stranou v korunách',
     spend: (amount, what) => `proto za ${amount} z hotovosti kupujeme ${what}`,
     swap: amount => `proto mezi fondy přesouváme ${amount}`,
-    invest: 'proto ji investujeme podle vaší skladby',
+    invest: 'proto ji investujeme podle vašeho složení',
   },
   percent: points => `${points}\u00a0%`,
   back: (done, share) => `Podíl ${done ? 'je' : 'bude'} zpět na ${share}.`,
