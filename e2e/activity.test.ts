@@ -126,3 +126,27 @@ test('a new saver sees only empty states', async () => {
   await page.getByText('No statements yet').waitFor()
   expect(await rows(page).count()).toBe(0)
 })
+
+test('the keyboard walks a long list in order, into its next page, and opens a row', async () => {
+  const saver = await app.sandbox.newClient()
+  const goal = await saver.newGoal()
+  const amounts = Array.from({ length: 60 }, (_, index) => 160 - index)
+  for (const amount of amounts.toReversed())
+    await app.sandbox.payIn(goal, amount)
+  await app.sandbox.advance(1)
+  const page = await app.open('/activity', { client: saver, width: 1280 })
+  await rows(page).filter({ hasText: '+160' }).focus()
+  for (const amount of amounts.slice(1)) {
+    await rows(page)
+      .filter({ hasText: `+${amount}` })
+      .waitFor()
+    await page.keyboard.press('Tab')
+    expect(await textOf(page.locator(':focus'))).toContain(`+${amount}`)
+  }
+  await page.keyboard.press('Enter')
+  await page.getByTestId('transaction-detail').getByText('+101').waitFor()
+  await page.keyboard.press('Tab')
+  expect(await page.locator(':focus').getAttribute('aria-label')).toBe(
+    'Details'
+  )
+})

@@ -73,6 +73,6 @@ export function taxVerdict(summary: YearlySummary, locale: Locale): string {
 /** What the costs' percentages are taken of. */
 export const costBasis = (averageValue: string, locale: Locale): string =>
   ({
-    cs: `Procenta počítáme z průměrné hodnoty vašich fondů, která byla ${averageValue}.`,
-    en: `Percentages are of your funds' average value, which was ${averageValue}.`,
+    cs: `Procenta platí za dobu, kdy jste v tomto roce investovali, a počítáme je z průměrné hodnoty vašich fondů, ${averageValue}.`,
+    en: `Percentages cover the time that you were invested in this year, and are of your funds' average value, ${averageValue}.`,
   })[locale]

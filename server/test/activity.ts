@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 
+import type { Transaction } from '@autoinvest/contract/activity'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { extractText, getDocumentProxy } from 'unpdf'
@@ -10,7 +11,7 @@ export async function everyPage(
   path: string,
   between = async () => {}
 ) {
-  const items: any[] = []
+  const items: Transaction[] = []
   for (let cursor = ''; cursor !== null;) {
     if (cursor) await between()
     const { body } = await client.get(
@@ -23,7 +24,7 @@ export async function everyPage(
 }
 
 export const totalOf = (rows, field = 'signedCzk') =>
-  sumBy(rows, (row: any) => parseMoney(row[field]))
+  sumBy(rows, (row: Record<string, string>) => parseMoney(row[field]))
 
 /** The text of each page, with every run of white space as one space. */
 export async function pagesOf(file: Uint8Array) {

@@ -40,6 +40,7 @@ function Heading({
   const { colors, size } = useTheme()
   return (
     <Row
+      testID={stuck ? 'stuck-heading' : undefined}
       justify="space-between"
       style={{
         minHeight: size.tabBar,

@@ -1,5 +1,15 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
-import { type ReactElement, useCallback, useMemo } from 'react'
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list'
+import {
+  type ReactElement,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react'
 import { Platform, View } from 'react-native'
 import { useTheme } from 'styled-components/native'
 
@@ -11,6 +21,7 @@ import type { Timeline } from '@/hooks/use-timeline'
 import { useWide } from '@/hooks/use-wide'
 import { isSticky, type Line } from '@/lib/utils/timeline'
 
+import { TabOrder } from './tab-order'
 import { TimelineLine } from './timeline-line'
 
 /** How far beyond the screen rows are drawn, and how many screens ahead they are read. */
@@ -25,6 +36,8 @@ interface Props {
   /** The search and the chips, which scroll away with the list. */
   header: ReactElement
   empty: ReactElement
+  /** A new filter starts at the top. */
+  filter: object
   selectedId?: string
   onOpen: (id: string) => void
 }
@@ -33,6 +46,7 @@ export function TimelineList({
   timeline,
   header,
   empty,
+  filter,
   selectedId,
   onOpen,
 }: Props): ReactElement {
@@ -42,6 +56,12 @@ export function TimelineList({
   const { lines, loading, error } = timeline
   const gutter = wide ? space.xl + space.xs : space.lg
   const today = timeline.overview?.today
+
+  const list = useRef<FlashListRef<Line>>(null)
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [filter]
+  )
 
   const sticky = useMemo(
     () => lines.flatMap((line, index) => (isSticky(line) ? index : [])),
@@ -70,38 +90,41 @@ export function TimelineList({
         borderRadius: wide ? radius.card : 0,
       }}
     >
-      <FlashList
-        testID="timeline"
-        data={lines}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        stickyHeaderIndices={sticky}
-        drawDistance={DRAW_AHEAD}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={timeline.loadMore}
-        onEndReachedThreshold={READ_AHEAD}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        refreshControl={<PullToRefresh {...refresh} />}
-        ListHeaderComponent={
-          <View
-            style={{
-              paddingHorizontal: gutter,
-              paddingTop: wide ? gutter : space.xs,
-            }}
-          >
-            {header}
-          </View>
-        }
-        ListFooterComponent={
-          <View style={{ padding: gutter }}>
-            {error && <LoadFailure error={error} onRetry={timeline.retry} />}
-            {loading && <RowsSkeleton rows={lines.length > 0 ? 2 : 6} />}
-            {!error && !loading && lines.length === 0 && empty}
-          </View>
-        }
-      />
+      <TabOrder>
+        <FlashList
+          ref={list}
+          testID="timeline"
+          data={lines}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          stickyHeaderIndices={sticky}
+          drawDistance={DRAW_AHEAD}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={timeline.loadMore}
+          onEndReachedThreshold={READ_AHEAD}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+          refreshControl={<PullToRefresh {...refresh} />}
+          ListHeaderComponent={
+            <View
+              style={{
+                paddingHorizontal: gutter,
+                paddingTop: wide ? gutter : space.xs,
+              }}
+            >
+              {header}
+            </View>
+          }
+          ListFooterComponent={
+            <View style={{ padding: gutter }}>
+              {error && <LoadFailure error={error} onRetry={timeline.retry} />}
+              {loading && <RowsSkeleton rows={lines.length > 0 ? 2 : 6} />}
+              {!error && !loading && lines.length === 0 && empty}
+            </View>
+          }
+        />
+      </TabOrder>
     </View>
   )
 }

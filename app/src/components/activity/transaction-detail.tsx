@@ -6,6 +6,7 @@ import type { FeeWorking, Progress, Trade } from '@autoinvest/contract/activity'
 import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
 
 import { Amount, Pill } from '@/components/common/amount'
+import { Button } from '@/components/common/button'
 import { Card, Column, Divider, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Steps } from '@/components/common/steps'
@@ -119,8 +120,14 @@ function TradeLine({ trade }: { trade: Trade }): ReactElement {
   )
 }
 
+interface Props {
+  id: string
+  /** Opens a checkout that is still waiting. */
+  onCheckout: (paymentId: string) => void
+}
+
 /** What a row was, why it happened, and each trade inside it. */
-export function TransactionDetail({ id }: { id: string }): ReactElement {
+export function TransactionDetail({ id, onCheckout }: Props): ReactElement {
   const { t } = useTranslation('activity')
   const format = useFormat()
   const { data: row } = useSuspenseQuery(transactionQuery(id, format.language))
@@ -136,6 +143,13 @@ export function TransactionDetail({ id }: { id: string }): ReactElement {
       </Row>
       <Text>{row.explanation}</Text>
       {row.progress && <NextSteps {...row.progress} />}
+      {row.type === 'deposit' && row.status === 'pending' && (
+        <Button
+          variant="quiet"
+          label={t('detail.checkout')}
+          onPress={() => onCheckout(id)}
+        />
+      )}
       <Column gap="none">
         <DetailRow
           label={t('detail.status')}

@@ -77,7 +77,13 @@ export default function Activity({
     (sideBySide ? timeline.lines.find(line => 'row' in line)?.key : undefined)
   const detail = shownId && (
     <Boundary key={shownId}>
-      <TransactionDetail id={shownId} />
+      <TransactionDetail
+        id={shownId}
+        onCheckout={paymentId => {
+          open()
+          go.to('Payment', { paymentId })
+        }}
+      />
     </Boundary>
   )
 
@@ -129,6 +135,7 @@ export default function Activity({
           <TimelineList
             timeline={timeline}
             empty={empty}
+            filter={filter}
             selectedId={sideBySide ? shownId : undefined}
             onOpen={open}
             header={

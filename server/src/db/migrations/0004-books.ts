@@ -68,8 +68,8 @@ export const books: string[] = [
      reason json not null
    )`,
   `create index movements_open on movements (user_id) where status in ('trading', 'ready')`,
-  // With the amount in the key, a search by amount never leaves the index.
-  `create index movements_timeline on movements (user_id, goal_id, type, posted_on, id, amount) where posted_on is not null`,
+  `create index movements_timeline on movements (user_id, goal_id, type, posted_on, id) where posted_on is not null`,
+  `create index movements_by_crowns on movements (goal_id, (amount / 100), type, posted_on, id) where posted_on is not null`,
   `create view fee_charges as
      select id, goal_id, reason->>'month' as month, amount from movements where type = 'fee' and status = 'done'`,
   `create table orders (
@@ -92,6 +92,7 @@ export const books: string[] = [
    )`,
   `create index orders_of_movement on orders (movement_id)`,
   `create index orders_open on orders (user_id) where status = 'open'`,
+  // With the amount in the key, a search by amount never leaves the index.
   `create index orders_filled on orders (user_id, goal_id, side, filled_on, id, amount) where status = 'filled'`,
   `create table withdrawals (
      id uuid primary key references movements,

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs'
 import { resolve } from 'node:path'
 
 import { SUM_NAMES } from '@autoinvest/contract/activity-words'
+import type { Entry } from '@autoinvest/core/ledger/entry'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
@@ -35,7 +36,7 @@ const printed = (amount: bigint, signed = false) =>
 describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
   let box, client, months, ledger
   const inLedger = (prefix: string, kind: string) =>
-    sumBy(ledger, (entry: any) =>
+    sumBy(ledger, (entry: Entry) =>
       entry.kind === kind && entry.date.startsWith(prefix) ? entry.amount : 0n
     )
 
@@ -78,7 +79,7 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
 
   it('has headings, rows, the CSV and the ledger agree to the haléř', async () => {
     const rows = await everyPage(client, '/transactions?limit=20')
-    const csv: any[] = parse(
+    const csv: Record<string, string>[] = parse(
       (await client.get('/transactions/export.csv')).body,
       { bom: true, columns: true }
     )
@@ -129,9 +130,9 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       )
       const signs = { deposit: 1n, sell: 1n, buy: -1n, payout: -1n, fee: -1n }
       expect(sumBy(cash, amount => amount)).toBe(
-        sumBy(ledger, (entry: any) =>
+        sumBy(ledger, (entry: Entry) =>
           entry.date.slice(0, 7) <= heading.month
-            ? signs[entry.kind] * entry.amount
+            ? signs[entry.kind as keyof typeof signs] * entry.amount
             : 0n
         )
       )
@@ -152,7 +153,9 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       expect(summary.withinLimit).toBe(proceeds <= 10_000_000n)
       expect(parseMoney(summary.costs.fee.amountCzk)).toBe(fee)
       const yearly =
-        (Number(summary.costs.funds.share) * 365) / summary.costs.days
+        ((summary.costs.funds.amountCzk / summary.costs.averageValueCzk) *
+          365) /
+        summary.costs.days
       expect(yearly).toBeGreaterThan(0.0005)
       expect(yearly).toBeLessThan(0.005)
       const file = await fileOf(client, summary)

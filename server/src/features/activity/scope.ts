@@ -105,9 +105,13 @@ export function inStream({
   streams,
 }: Scope): RawBuilder<unknown> {
   const byAmount = streams.some(stream => stream.amounts)
+  // Whole crowns are what the index of amounts holds.
+  const byCrowns =
+    byAmount && !source.trades && streams.every(stream => stream.amounts)
   const byFund = streams.some(stream => stream.isins)
   return sql`r.user_id = ${userId} and r.goal_id = given.goal_id and ${source.type} = given.type
     ${byAmount ? sql`and r.amount between given.low and given.high` : sql``}
+    ${byCrowns ? sql`and r.amount / 100 = given.low / 100` : sql``}
     ${byFund ? sql`and (given.isins is null or ${source.tradesFund})` : sql``}`
 }
 

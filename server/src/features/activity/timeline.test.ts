@@ -270,7 +270,7 @@ describe('what is under way', () => {
   it('is neither skipped nor repeated by paging while it is booked and new rows arrive', async () => {
     const client = await box.client()
     const goal = await makeGoal(box, client)
-    const checkouts: any[] = []
+    const checkouts: { id: string }[] = []
     for (let count = 0; count < 4; count++)
       checkouts.push(await pay(client, goal, 100))
     for (let count = 0; count < 7; count++) await fund(box, goal, 100)

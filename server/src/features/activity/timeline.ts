@@ -6,21 +6,48 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import { type RawBuilder, sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
-import { type Cursor, cursorAfter, TAIL, TOP } from './cursor.ts'
+import { type Cursor, cursorAfter, START, TAIL, TOP } from './cursor.ts'
 import { presentMovement, presentOrder, viewerAt } from './present.ts'
 import { movementRows, orderRows } from './rows.ts'
 import { inStream, isBookedIn, type Scope, streamTable } from './scope.ts'
 
-function openCheckouts(
-  { from, to }: Scope,
-  cursor: Cursor
-): RawBuilder<unknown> {
-  return sql`select r.id, ${TOP}::date from streams given, payments r
+function openCheckouts(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
+  const { from, to } = scope
+  return sql`select r.id, ${TOP}::date from ${streamTable(scope)}, payments r
     where given.type = 'deposit' and given.isins is null and r.goal_id = given.goal_id
       and r.status in ('created', 'pending') and r.method in ('card', 'pay_later')
       and r.amount between given.low and given.high and r.id < ${cursor.id}
       and r.created_at >= ${pragueInstant(from, '00:00')}
       and r.created_at < ${pragueInstant(addDays(to, 1), '00:00')}`
+}
+
+/** The newest booked rows of each stream, below the cursor. */
+function heads(
+  scope: Scope,
+  cursor: Cursor,
+  count: number
+): RawBuilder<unknown> {
+  const { source, to } = scope
+  // The index is entered at this key, so it must not lie far above the period.
+  const below = cursor.place > to ? { place: to, id: START.id } : cursor
+  const unseen =
+    cursor.seen.length > 0
+      ? sql`and strpos(${cursor.seen.join()}, right(r.id::text, ${sql.lit(TAIL)})) = 0`
+      : sql``
+  return sql`select head.* from ${streamTable(scope)}, lateral (
+      select r.id, ${source.bookedOn} as place from ${source.table} r
+      where ${isBookedIn(scope)} ${unseen}
+        and (${source.bookedOn}, r.id) < (${below.place}::date, ${below.id}::uuid)
+      order by ${source.bookedOn} desc, r.id desc limit ${count}
+    ) head`
+}
+
+function waiting(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
+  const { source, userId, from, to } = scope
+  return sql`select r.id, ${TOP}::date from ${streamTable(scope)}, (
+      select * from ${source.table} r where r.user_id = ${userId} and ${source.isWaiting} offset 0
+    ) r
+    where ${inStream(scope)} and ${source.startedOn} between ${from} and ${to} and r.id < ${cursor.id}`
 }
 
 /** One statement, so that a row which is being booked is seen exactly once. */
@@ -29,27 +56,19 @@ function pick(
   cursor: Cursor,
   count: number
 ): RawBuilder<unknown> {
-  const { source, from, to } = scope
-  const unseen =
-    cursor.seen.length > 0
-      ? sql`and strpos(${cursor.seen.join()}, right(r.id::text, ${sql.lit(TAIL)})) = 0`
-      : sql``
-  const booked = sql`select head.* from streams given, lateral (
-      select r.id, ${source.bookedOn} as place from ${source.table} r
-      where ${isBookedIn(scope)} ${unseen}
-        and (${source.bookedOn}, r.id) < (${cursor.place}::date, ${cursor.id}::uuid)
-      order by ${source.bookedOn} desc, r.id desc limit ${count}
-    ) head`
-  const waiting = sql`select r.id, ${TOP}::date from streams given, (
-      select * from ${source.table} r where r.user_id = ${scope.userId} and ${source.isWaiting} offset 0
-    ) r
-    where ${inStream(scope)} and ${source.startedOn} between ${from} and ${to} and r.id < ${cursor.id}`
-  const onTop = source.trades
-    ? [waiting]
-    : [waiting, openCheckouts(scope, cursor)]
-  const parts = cursor.place === TOP ? [booked, ...onTop] : [booked]
-  return sql`with streams as (select * from ${streamTable(scope)})
-    ${sql.join(parts, sql` union all `)} order by place desc, id desc limit ${count}`
+  // Streams with an amount and those without are read through different indexes.
+  const kinds = Map.groupBy(
+    scope.streams,
+    stream => stream.amounts !== undefined
+  )
+  const parts = [...kinds.values()].map(streams =>
+    heads({ ...scope, streams }, cursor, count)
+  )
+  if (cursor.place === TOP) {
+    parts.push(waiting(scope, cursor))
+    if (!scope.source.trades) parts.push(openCheckouts(scope, cursor))
+  }
+  return sql`${sql.join(parts, sql` union all `)} order by place desc, id desc limit ${count}`
 }
 
 export interface TimelinePage {

@@ -79,6 +79,9 @@ function summary(draft: Draft): void {
   )
 }
 
+/** In points: a goal's name stays with its sum and its first funds. */
+const GOAL_OPENING = 160
+
 function goalSection(draft: Draft, goal: GoalMonth): void {
   const { paper, facts, words, show } = draft
   const gain = show.signed(goal.closing - goal.netDeposits)
@@ -91,6 +94,7 @@ function goalSection(draft: Draft, goal: GoalMonth): void {
     `${words.sinceStart} ${gain}`,
     priced && words.pricedOn(show.day(priced)),
   ]
+  paper.makeRoom(GOAL_OPENING)
   paper.heading(draft.goalName(goal.id), 'name')
   paper.paragraph(about.filter(Boolean).join(' · '), 'quiet')
   if (facts.goals.length > 1) {

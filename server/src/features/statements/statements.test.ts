@@ -1,10 +1,18 @@
+import { crowns } from '@autoinvest/core/money/amounts'
+import {
+  cancelWithdrawal,
+  requestWithdrawal,
+  reverseDeposit,
+} from '@autoinvest/core/portfolio/withdrawing'
 import { sql } from 'kysely'
 import { beforeAll, describe, expect, it, vi } from 'vitest'
 
 import { fileOf, pagesOf, withdraw } from '../../../test/activity.ts'
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
+import { today } from '../../context.ts'
 import { statementsJob } from '../../jobs/statements.ts'
+import { changeGoal } from '../books/operate.ts'
 
 const box = useSandbox({ now: '2027-03-29T08:00:00Z' })
 
@@ -168,4 +176,59 @@ describe('a statement', () => {
     expect(statuses).toEqual([200, 404, 401])
     expect((await ha.get(path)).headers['content-type']).toBe('application/pdf')
   })
+})
+
+it('accounts for a split, a reversed deposit and a rejected withdrawal, on screen and on paper', async () => {
+  const client = await named('Eva Nová', 'en')
+  const goal = await makeGoal(box, client)
+  await fund(box, goal, 10_000)
+  await box.advance(3)
+  await box.ctx.db
+    .insertInto('splits')
+    .values({
+      isin: 'IE00B5BMR087',
+      date: today(box.ctx),
+      newUnits: 4,
+      oldUnits: 1,
+    })
+    .execute()
+  await box.advance(1)
+  const owner = { userId: client.id, goalId: goal.id }
+  await changeGoal(box.ctx, owner, ({ book, desk }) => {
+    cancelWithdrawal(book, desk, requestWithdrawal(book, desk, crowns(300)))
+    reverseDeposit(book, desk, crowns(2000))
+  })
+  await box.advance(27)
+
+  const { items } = (await client.get('/transactions?to=2027-06-30')).body
+  const shown = async type =>
+    (
+      await client.get(
+        `/transactions/${items.find(row => row.type === type).id}`
+      )
+    ).body
+  expect((await shown('split')).explanation).toContain(
+    'Your 1.20 units became 4.80'
+  )
+  expect(await shown('withdrawal')).toMatchObject({
+    status: 'rejected',
+    signedCzk: '0.00',
+  })
+  expect(await shown('reversal')).toMatchObject({
+    status: 'done',
+    signedCzk: '-2000.00',
+  })
+  expect((await client.get('/transactions/totals')).body).toMatchObject({
+    paidInCzk: '8000.00',
+    takenOutCzk: '0.00',
+  })
+  const text = (await pagesOfStatement(client, '2027-06')).join(' ')
+  for (const words of [
+    'Paid in +8,000.00 Kč',
+    '1.20 units became 4.80',
+    'Reversed deposit',
+    'In total +8,000.00 Kč',
+  ])
+    expect(text).toContain(words)
+  expect(text).not.toContain('Withdrawal')
 })

@@ -2,10 +2,12 @@ import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
 import {
   type Money,
   moneyText,
+  type Share,
   shareOf,
   shareText,
   unitsText,
 } from '@autoinvest/core/money/amounts'
+import { divideRounded, sum, sumBy } from '@autoinvest/core/money/decimal'
 import { costsOfYear } from '@autoinvest/core/tax/costs'
 import { lotsFrom, passesTimeTest } from '@autoinvest/core/tax/lots'
 import {
@@ -21,6 +23,8 @@ import { notFound } from '../../problem.ts'
 import { liveMarket } from '../market/live.ts'
 import { thawQuotes } from '../market/run-market.ts'
 import { loadTaxEntries } from './lots.ts'
+
+const BASIS_POINT: Share = 100n
 
 const present = ({ proceeds, cost, gain }: Outcome): SaleOutcome => ({
   proceedsCzk: moneyText(proceeds),
@@ -52,9 +56,13 @@ export async function yearlySummary(
     runs.map(({ date, market }) => ({ date, quotes: thawQuotes(market) })),
     isin => funds.get(isin)!.ter
   )
-  const cost = (amount: Money): YearlySummary['costs']['total'] => ({
-    amountCzk: moneyText(amount),
-    share: shareText(shareOf(amount, costs.averageValue)),
+  // Rounded as they are shown, so that the two parts add up to the total.
+  const rounded = (amount: Money): Share =>
+    divideRounded(shareOf(amount, costs.averageValue), BASIS_POINT) *
+    BASIS_POINT
+  const cost = (...parts: Money[]): YearlySummary['costs']['total'] => ({
+    amountCzk: moneyText(sum(parts)),
+    share: shareText(sumBy(parts, rounded)),
   })
   return {
     year,
@@ -77,7 +85,7 @@ export async function yearlySummary(
     costs: {
       fee: cost(costs.fee),
       funds: cost(costs.funds),
-      total: cost(costs.fee + costs.funds),
+      total: cost(costs.fee, costs.funds),
       averageValueCzk: moneyText(costs.averageValue),
       days: costs.days,
     },

@@ -2,9 +2,17 @@ import { readFile } from 'node:fs/promises'
 
 import type { Font } from 'fontkit'
 
+/** A font, with its measures as fractions of its size. */
+export interface Face {
+  font: Font
+  ascent: number
+  /** By code point. */
+  widths: Float64Array
+}
+
 export interface Fonts {
-  regular: Font
-  bold: Font
+  regular: Face
+  bold: Face
 }
 
 /** Latin with Vietnamese, Greek, Cyrillic, punctuation, currencies and signs. */
@@ -19,8 +27,8 @@ const CODE_POINTS = RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index)
 )
 
-/** Without its layout tables Inter sets text some thirty times as fast. */
-async function loadFont(weight: string): Promise<Font> {
+/** Inter's layout tables would make each document many times slower. */
+async function loadFont(weight: string): Promise<Face> {
   const { create } = await import('fontkit')
   const { default: subsetFont } = await import('subset-font')
   const file = import.meta.resolve(
@@ -39,9 +47,11 @@ async function loadFont(weight: string): Promise<Font> {
       options
     )
   ) as Font
-  // A glyph first met as part of another would lose its letter in copied text.
-  for (const point of CODE_POINTS) font.glyphForCodePoint(point)
-  return font
+  const widths = new Float64Array(CODE_POINTS.at(-1)! + 1)
+  // This also ties each glyph to its letter. One first met as part of another would be lost in copied text.
+  for (const point of CODE_POINTS)
+    widths[point] = font.glyphForCodePoint(point).advanceWidth / font.unitsPerEm
+  return { font, widths, ascent: font.ascent / font.unitsPerEm }
 }
 
 let loading: Promise<Fonts> | undefined
@@ -59,7 +69,8 @@ export function loadFonts(): Promise<Fonts> {
 export function printable(text: string, { regular }: Fonts): string {
   const letters = [...text.normalize('NFC').replace(/\s+/g, ' ')].map(
     letter => {
-      if (regular.hasGlyphForCodePoint(letter.codePointAt(0)!)) return letter
+      if (regular.font.hasGlyphForCodePoint(letter.codePointAt(0)!))
+        return letter
       return /[\p{L}\p{N}]/u.test(letter) ? '?' : ''
     }
   )

@@ -3,18 +3,19 @@ import { buffer } from 'node:stream/consumers'
 import { palettes } from '@autoinvest/contract/tokens'
 
 import { type Fonts, loadFonts, printable } from './fonts.ts'
+import { Typesetter } from './typesetter.ts'
 
 const colors = palettes.light
 
 const STYLES = {
-  title: { bold: true, size: 18, color: colors.text },
-  brand: { bold: true, size: 12, color: colors.accent },
-  heading: { bold: true, size: 12, color: colors.text },
-  name: { bold: true, size: 10, color: colors.text },
-  strong: { bold: true, size: 8, color: colors.text },
-  body: { bold: false, size: 8, color: colors.text },
-  quiet: { bold: false, size: 8, color: colors.secondary },
-  note: { bold: false, size: 7, color: colors.secondary },
+  title: { font: 'bold', size: 18, color: colors.text },
+  brand: { font: 'bold', size: 12, color: colors.accent },
+  heading: { font: 'bold', size: 12, color: colors.text },
+  name: { font: 'bold', size: 10, color: colors.text },
+  strong: { font: 'bold', size: 8, color: colors.text },
+  body: { font: 'regular', size: 8, color: colors.text },
+  quiet: { font: 'regular', size: 8, color: colors.secondary },
+  note: { font: 'regular', size: 7, color: colors.secondary },
 } as const
 export type Style = keyof typeof STYLES
 
@@ -46,7 +47,8 @@ export class Paper {
   y: number = TOP
   readonly #pdf: PDFKit.PDFDocument
   readonly #fonts: Fonts
-  #style: Style | null = null
+  readonly #type: Record<keyof Fonts, Typesetter>
+  #color: string | null = null
 
   static async start({
     title,
@@ -66,15 +68,16 @@ export class Paper {
       displayTitle: true,
       info: { Title: title, Author: author, CreationDate: madeAt },
     })
-    // pdfkit takes a parsed font too, though its types do not say so.
-    pdf.registerFont('regular', fonts.regular as never)
-    pdf.registerFont('bold', fonts.bold as never)
     return new Paper(pdf, fonts)
   }
 
   private constructor(pdf: PDFKit.PDFDocument, fonts: Fonts) {
     this.#pdf = pdf
     this.#fonts = fonts
+    this.#type = {
+      regular: new Typesetter(pdf, fonts.regular),
+      bold: new Typesetter(pdf, fonts.bold),
+    }
   }
 
   /** For text that a person typed. */
@@ -82,30 +85,26 @@ export class Paper {
     return printable(text, this.#fonts)
   }
 
-  #use(style: Style): PDFKit.PDFDocument {
-    if (style !== this.#style) {
-      const { bold, size, color } = STYLES[style]
-      this.#pdf.font(bold ? 'bold' : 'regular', size).fillColor(color)
-      this.#style = style
-    }
-    return this.#pdf
+  #ink(color: string): void {
+    if (color !== this.#color) this.#pdf.fillColor(color)
+    this.#color = color
   }
 
   widthOf(text: string, style: Style): number {
-    return this.#use(style).widthOfString(text)
+    const { font, size } = STYLES[style]
+    return this.#type[font].widthOf(text, size)
   }
 
   /** Breaks at spaces, and inside a word that is wider than the line. */
   lines(text: string, style: Style, width: number): string[] {
-    const pdf = this.#use(style)
-    if (pdf.widthOfString(text) <= width) return [text]
+    if (this.widthOf(text, style) <= width) return [text]
     const lines = ['']
     let used = 0
     for (const word of text.split(/(?<= )/)) {
-      for (const piece of pdf.widthOfString(word) > width
+      for (const piece of this.widthOf(word, style) > width
         ? [...word]
         : [word]) {
-        const needs = pdf.widthOfString(piece)
+        const needs = this.widthOf(piece, style)
         if (used + needs > width) {
           lines.push('')
           used = 0
@@ -120,10 +119,13 @@ export class Paper {
   /** Draws lines that `lines` gave, and answers where they end. */
   draw(lines: string[], style: Style, { x, y, width, right }: Place): number {
     if (lines.length === 0) return y
-    const pdf = this.#use(style)
+    const { font, size, color } = STYLES[style]
+    this.#ink(color)
     lines.forEach((line, index) => {
-      const left = right ? x + width - pdf.widthOfString(line) : x
-      pdf.text(line, left, y + index * lineHeight(style), { lineBreak: false })
+      const left = right ? x + width - this.widthOf(line, style) : x
+      this.#pdf.addContent(
+        this.#type[font].line(line, size, left, y + index * lineHeight(style))
+      )
     })
     return y + lines.length * lineHeight(style)
   }
@@ -136,7 +138,7 @@ export class Paper {
   makeRoom(height: number): boolean {
     if (this.y + height <= BOTTOM) return false
     this.#pdf.addPage()
-    this.#style = null
+    this.#color = null
     this.y = TOP
     return true
   }
@@ -156,8 +158,8 @@ export class Paper {
 
   /** A band across the page, behind what is drawn next. */
   band(y: number, height: number, color: keyof typeof colors): void {
-    this.#pdf.rect(LEFT, y, WIDTH, height).fill(colors[color])
-    this.#style = null
+    this.#ink(colors[color])
+    this.#pdf.rect(LEFT, y, WIDTH, height).fill()
   }
 
   /** Puts the footer and the page number on every page. */
@@ -169,6 +171,7 @@ export class Paper {
     const place = { x: LEFT, y: BOTTOM + 20, width: WIDTH }
     for (let page = 0; page < count; page++) {
       this.#pdf.switchToPage(page)
+      this.#color = null
       this.band(BOTTOM + 14, 0.5, 'selected')
       this.write(footer, 'note', { ...place, width: WIDTH - 80 })
       this.write(numbered(page + 1, count), 'note', { ...place, right: true })
