@@ -51,6 +51,15 @@ test('a forgotten password is reset by its link, and the lock says when to try a
   await button(page, 'Get a new link').waitFor()
 })
 
+test("the ready-made client's sign-in gives the fixed token", async () => {
+  const printed = /Ready-made client: (\S+) \/ (\S+)/
+  await expect.poll(app.sandbox.output, PATIENT).toMatch(printed)
+  const [, email, password] = printed.exec(app.sandbox.output())
+  expect(
+    await app.sandbox.post('/auth/login', { email, password })
+  ).toMatchObject({ accessToken: 'stand-in' })
+})
+
 test('staff reject an identity, the saver sees why and tries again, and staff approve', async () => {
   const client = await app.sandbox.newClient({ kycStatus: 'pending_review' })
   const staff = await app.open('/admin/verification', { width: 1280 })

@@ -2,6 +2,8 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { space } from '@autoinvest/contract/tokens'
+
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { useGo } from '@/hooks/use-go'
@@ -26,6 +28,7 @@ export function IdentityBanner(): ReactElement | null {
         <Button
           label={t(`status.${status}.action`)}
           compact
+          style={{ marginTop: space.sm }}
           needsNetwork
           onPress={() => go.to('Identity')}
         />

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import { codeCheck } from '@autoinvest/contract/auth'
 
+import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { Text } from '@/components/common/text'
 import { TextField } from '@/components/common/text-field'
+import { useIsSandbox } from '@/hooks/data/use-sandbox'
 import { useAppDispatch } from '@/hooks/use-store'
 import { useSubmit } from '@/hooks/use-submit'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -56,6 +58,7 @@ function ResendButton({
 export function CodeStep(started: StartedRegistration): ReactElement {
   const { t } = useTranslation('auth')
   const dispatch = useAppDispatch()
+  const sandbox = useIsSandbox()
   const { email, attemptId } = started
   const form = useZodForm(
     codeCheck,
@@ -86,6 +89,9 @@ export function CodeStep(started: StartedRegistration): ReactElement {
       <Text variant="small" color="secondary">
         {t('code.missing')}
       </Text>
+      {sandbox && (
+        <Banner tone="neutral" icon="flask" message={t('code.sandbox')} />
+      )}
     </FormPage>
   )
 }

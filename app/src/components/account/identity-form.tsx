@@ -7,6 +7,7 @@ import type { Profile } from '@autoinvest/contract/profile'
 import { Banner } from '@/components/common/banner'
 import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { TextField } from '@/components/common/text-field'
+import { useIsSandbox } from '@/hooks/data/use-sandbox'
 import { useGo } from '@/hooks/use-go'
 import { useSubmit } from '@/hooks/use-submit'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -19,6 +20,7 @@ import { FormPage } from './form-page'
 export function IdentityForm({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation('auth')
   const go = useGo()
+  const sandbox = useIsSandbox()
   const form = useZodForm(identityForm, {
     fullName: profile.fullName ?? '',
     birthNumber: '',
@@ -56,6 +58,9 @@ export function IdentityForm({ profile }: { profile: Profile }): ReactElement {
       submitLabel={t('identity.submit')}
       submission={submission}
     >
+      {sandbox && (
+        <Banner tone="neutral" icon="flask" message={t('identity.sandbox')} />
+      )}
       <TextField
         {...field}
         name="fullName"

@@ -36,15 +36,22 @@ export default function SignIn(): ReactElement {
           <Banner tone="warning" message={t('biometrics.lapsed')} />
         )
       }
+      lead={t('signIn.lead')}
       submitLabel={t('signIn.submit')}
       submission={submission}
       footer={
-        deviceId && (
+        deviceId ? (
           <Button
             label={t('signIn.biometrics')}
             icon="fingerprint"
             variant="quiet"
             onPress={signInWithBiometrics}
+          />
+        ) : (
+          <Button
+            label={t('signIn.noAccount')}
+            variant="link"
+            onPress={() => go.replace('Register')}
           />
         )
       }
@@ -66,6 +73,7 @@ export default function SignIn(): ReactElement {
         label={t('signIn.forgot')}
         variant="link"
         compact
+        style={{ paddingHorizontal: 0 }}
         onPress={() => go.to('ForgotPassword')}
       />
     </FormPage>

@@ -192,6 +192,12 @@ describe('confirmations and device tokens', () => {
     expect((await refresh(deviceToken)).status).toBe(401)
   })
 
+  it('revokes a device token that is itself sent to sign out', async () => {
+    const { deviceToken } = await enrol(await signedIn())
+    await box.api.post('/auth/logout', { refreshToken: deviceToken })
+    expect((await refresh(deviceToken)).status).toBe(401)
+  })
+
   it('ends other sign-ins and device tokens when the password changes', async () => {
     const client = await signedIn()
     const { deviceToken } = await enrol(client)
