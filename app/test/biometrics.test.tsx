@@ -18,11 +18,22 @@ const home = () =>
 const openSettings = async () =>
   fireEvent.press(await screen.findByText('Settings'))
 
+/** The two platforms' switches name their state differently. */
+async function toggleState() {
+  const {
+    value,
+    on = value,
+    disabled,
+    enabled = !disabled,
+  } = (await toggle()).props
+  return { on, enabled }
+}
+
 async function withBiometrics() {
   const client = await app.sandbox.newClient()
   await app.launch(client)
   await openSettings()
-  await waitFor(async () => expect((await toggle()).props.disabled).toBeFalsy())
+  await waitFor(async () => expect((await toggleState()).enabled).toBe(true))
   await fireEvent(await toggle(), 'valueChange', true)
   await type('Password', client.password)
   await press('Confirm')
@@ -41,7 +52,7 @@ const enabledOnServer = async client =>
 
 test('acceptance 9: after a new fingerprint is enrolled, the next launch asks for the password and the toggle is off', async () => {
   const client = await withBiometrics()
-  expect((await toggle()).props.value).toBe(true)
+  expect((await toggleState()).on).toBe(true)
 
   enrolNewFinger()
   await app.relaunch()
@@ -51,7 +62,7 @@ test('acceptance 9: after a new fingerprint is enrolled, the next launch asks fo
   expect(screen.queryByText('Create your first goal')).toBeNull()
   await signInByPassword(client)
   await openSettings()
-  expect((await toggle()).props.value).toBe(false)
+  expect((await toggleState()).on).toBe(false)
   await waitFor(async () => expect(await enabledOnServer(client)).toBe(false))
 })
 
@@ -97,7 +108,7 @@ test('biometrics cannot be turned on without an enrolled finger, and a rooted ph
   await screen.findByText('This phone is not safe')
   await openSettings()
   await screen.findByText(/First add a fingerprint/)
-  expect((await toggle()).props.disabled).toBe(true)
+  expect((await toggleState()).enabled).toBe(false)
 })
 
 test('a new notice becomes one local notification, unless its topic is off', async () => {
