@@ -77,6 +77,7 @@ export default defineConfig(
   },
   {
     files: ['app/**/*.{ts,tsx}'],
+    ignores: TESTS,
     plugins: { 'react-hooks': hooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',

@@ -23,6 +23,7 @@ jest.mock('expo-notifications', () => require('./fakes').notifications)
 jest.mock('jail-monkey', () => require('./fakes').jailMonkey)
 jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('expo-haptics')
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
