@@ -4,24 +4,18 @@ import { beforeAll, describe, expect, it } from 'vitest'
 
 import { createLogger } from '../src/cli/logger.ts'
 import {
+  BAD_VALUES,
   fieldsOf,
   type Operation,
   operationsOf,
   type Parts,
+  SOME_ID,
   urlOf,
   validParts,
   withField,
 } from './operations.ts'
 import { useSandbox } from './sandbox.ts'
 
-const SOME_ID = '01900000-0000-7000-8000-000000000000'
-const BAD_VALUES = [
-  ...[null, true, [], {}, [[]], '', 'x'.repeat(150), 'ž'.repeat(3000)],
-  ...[0, -1, 1.5, 2 ** 31, 999_999_999_999, 2 ** 53, 1e308, '9'.repeat(25)],
-  ...['a\0b', '\ud800', '\'%_\\"; --', 'a\r\nb: c', '__proto__', '../../x'],
-  ...['1900-01-01', '2199-12-31', '2027-02-30', '0000-00-00T00:00:00Z'],
-  ...[SOME_ID, `2027-02-30_${SOME_ID}`, `${'9'.repeat(25)}_${SOME_ID}`],
-]
 const IDENTITY = {
   fullName: 'Jana Nováková',
   birthNumber: '7360285163',
@@ -130,6 +124,10 @@ const callerFor = ({ name, guard }: Operation) =>
   specialCallers[name] ?? { client: saver, staff }[guard] ?? box.api
 
 let cases = 0
+const unaudited = new Set<string>()
+const lastAudited = async () =>
+  (await sql`select max(id) from audit_trail`.execute(box.ctx.db)).rows[0].max
+
 /** Undoes each request, so that none is refused because of an earlier one. */
 async function send(
   operation: Operation,
@@ -139,12 +137,16 @@ async function send(
 ) {
   cases++
   const writes = operation.method !== 'get'
+  const byStaff = writes && operation.guard === 'staff'
+  const audited = byStaff && (await lastAudited())
   if (writes) await sql`begin`.execute(box.ctx.db)
   const reply = await who[operation.method](
     urlOf(operation, parts),
     Buffer.isBuffer(parts.body) ? parts.body : JSON.stringify(parts.body),
     { 'content-type': 'application/json', ...who.confirmation, ...headers }
   )
+  if (byStaff && reply.status < 300 && audited === (await lastAudited()))
+    unaudited.add(operation.name)
   if (writes) await sql`rollback`.execute(box.ctx.db)
   if (writes && reply.status < 300) box.ctx.memory.clear()
   return reply
@@ -311,6 +313,10 @@ describe('every route', () => {
         if (status >= 500) report(`${status} for ${header}`)
       }
     })
+  })
+
+  it('has audited every change that staff made', () => {
+    expect([...unaudited]).toEqual(['POST /staff/models/dry-run'])
   })
 
   it('has logged no secret, identity number or query string', () => {

@@ -1,3 +1,12 @@
+export const SOME_ID = '01900000-0000-7000-8000-000000000000'
+export const BAD_VALUES = [
+  ...[null, true, [], {}, [[]], '', 'x'.repeat(150), 'ž'.repeat(3000)],
+  ...[0, -1, 1.5, 2 ** 31, 999_999_999_999, 2 ** 53, 1e308, '9'.repeat(25)],
+  ...['a\0b', '\ud800', '\'%_\\"; --', 'a\r\nb: c', '__proto__', '../../x'],
+  ...['1900-01-01', '2199-12-31', '2027-02-30', '0000-00-00T00:00:00Z'],
+  ...[SOME_ID, `2027-02-30_${SOME_ID}`, `${'9'.repeat(25)}_${SOME_ID}`],
+]
+
 /** One route of the OpenAPI document. */
 export interface Operation {
   method: string

@@ -1,5 +1,6 @@
-import { writeFile } from 'node:fs/promises'
-import { readFileSync } from 'node:fs'
+import { once } from 'node:events'
+import { readFile, writeFile } from 'node:fs/promises'
+import { Agent, request } from 'node:http'
 import { join } from 'node:path'
 
 import { QUESTIONS } from '@autoinvest/core/advice/questionnaire'
@@ -258,7 +259,7 @@ describe('operating it', () => {
     const DATABASE_URL = await site.postgres.createDatabase('restored')
     const run = (args, changes = {}) =>
       site.run(args, { DATABASE_URL, ...changes })
-    await writeFile(`${file}.cut`, readFileSync(file).subarray(0, -2000))
+    await writeFile(`${file}.cut`, (await readFile(file)).subarray(0, -2000))
     expect((await run(['restore', `${file}.cut`])).code).toBe(1)
     expect((await site.run(['restore', file])).stderr).toContain('has tables')
     expect(await run(['restore', file])).toMatchObject({ code: 0 })
@@ -296,8 +297,19 @@ describe('operating it', () => {
     expect(replies.filter(({ status }) => status === 429)).toHaveLength(10)
   })
 
-  it('stops cleanly, having logged JSON with no secret in it', async () => {
+  it('answers the request in flight and stops, having logged JSON with no secret in it', async () => {
+    const slow = request(`${site.addresses.api}/api/auth/logout`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json', expect: '100-continue' },
+      agent: new Agent({ keepAlive: true }),
+    })
+    await once(slow, 'continue')
     for (const { child } of site.processes) child.kill('SIGTERM')
+    await eventually(() =>
+      expect(site.processes[0].said.stderr).toContain('stopping')
+    )
+    const [reply] = await once(slow.end('{}'), 'response')
+    expect(reply.resume().statusCode).toBe(204)
     const ends = await Promise.all(site.processes.map(({ ended }) => ended))
     expect(ends.map(({ code }) => code)).toEqual([0, 0, 0])
     const log = ends.map(({ stderr }) => stderr).join('')

@@ -31,7 +31,7 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
       <Top>
         <Brand />
       </Top>
-      <List>
+      <List contentContainerStyle={{ flexGrow: 1 }}>
         {destinations.map(({ label, icon, hint, badge, current, onPress }) => (
           <Tappable
             key={label}
@@ -66,8 +66,8 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
             {badge}
           </Tappable>
         ))}
+        {footer && <Column style={{ marginTop: 'auto' }}>{footer}</Column>}
       </List>
-      {footer}
     </Rail>
   )
 }

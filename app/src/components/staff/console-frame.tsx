@@ -17,7 +17,7 @@ import {
 import { useWaited } from '@/hooks/use-waited'
 import { useWide } from '@/hooks/use-wide'
 import { signOutStaff, staffEmail } from '@/lib/api/staff'
-import { healthQuery, queueSizesQuery } from '@/lib/queries/staff'
+import { queueSizesQuery } from '@/lib/queries/staff'
 
 import { LanguageSwitch } from './language-switch'
 
@@ -28,17 +28,13 @@ export interface ConsoleLink extends Destination {
 
 function Account(): ReactElement {
   const { t } = useTranslation('staff')
-  const sandbox = useQuery(healthQuery).data?.mode === 'sandbox'
   const signOut = useMutation({ mutationFn: signOutStaff })
   return (
     <Column gap="xs">
       <Divider />
-      <Column gap="xs" align="flex-start" style={{ padding: 8 }}>
-        {sandbox && <Pill label={t('sandbox')} tone="warning" />}
-        <Text variant="small" color="secondary" style={{ maxWidth: '100%' }}>
-          {staffEmail()}
-        </Text>
-      </Column>
+      <Text variant="small" color="secondary" style={{ padding: 8 }}>
+        {staffEmail()}
+      </Text>
       <Row gap="none" justify="space-between">
         <Button label={t('signOut')} variant="link" onPress={signOut.mutate} />
         <LanguageSwitch />

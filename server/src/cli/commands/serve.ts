@@ -24,5 +24,10 @@ export async function serve(): Promise<void> {
     host: setting(env, 'HOST'),
     port: setting(env, 'PORT'),
   })
-  onStop(() => server.close())
+  onStop(async () => {
+    // A connection that was busy would be kept alive after its reply, and hold the server open.
+    const sweeper = setInterval(() => server.server.closeIdleConnections(), 100)
+    await server.close()
+    clearInterval(sweeper)
+  })
 }
