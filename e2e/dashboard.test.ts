@@ -136,7 +136,6 @@ test('a link opened while signed out is followed after signing in with Enter', a
   const goal = await client.newGoal()
   const page = await app.open(`/goals/${goal.id}`, { width: 1280 })
 
-  await button(page, 'Sign in').click()
   await page
     .locator('[autocomplete=email], [autocomplete=username]')
     .fill(client.email)

@@ -16,7 +16,8 @@ import { useWide } from '@/hooks/use-wide'
 import Welcome from '@/screens/home/welcome'
 
 import { useDestinations } from './destinations'
-import { linkingFor, stackScreens } from './screens'
+import { linkingFor, useHeldLink } from './linking'
+import { stackScreens } from './screens'
 
 const Stack = createStackNavigator()
 
@@ -33,6 +34,7 @@ function Frame({
   const destinations = useDestinations(
     tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home')
   )
+  useHeldLink(tabs !== undefined)
   return (
     <Beside>
       {tabs && wide && <SideNavigation destinations={destinations} />}
@@ -57,8 +59,6 @@ export function SaverApp(): ReactElement {
   return (
     <NavigationRoot linking={linking}>
       <Stack.Navigator
-        // A link that needed a sign-in opens once the client has signed in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
         screenLayout={screenLayout}
         layout={({ state, children }) => (

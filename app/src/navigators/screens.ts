@@ -1,9 +1,8 @@
-import type { LinkingOptions } from '@react-navigation/native'
 import type { ComponentType } from 'react'
 
 import { type Deferred, deferred } from '@/components/common/deferred'
 import { TABS } from '@/hooks/use-go'
-import type { RouteEntry, StackParams } from '@/types/routes'
+import type { RouteEntry } from '@/types/routes'
 
 import { routes } from './routes'
 
@@ -35,21 +34,3 @@ export async function preloadScreens(): Promise<void> {
     await component.preload()
   }
 }
-
-const pathsOf = (list: Screen[]): Record<string, string> =>
-  Object.fromEntries(list.map(({ name, path }) => [name, path]))
-
-/** Web addresses and phone links. An opened link has the first screen below. */
-export const linkingFor = (signedIn: boolean): LinkingOptions<StackParams> => ({
-  prefixes: ['autoinvest://'],
-  config: {
-    initialRouteName: signedIn ? 'Tabs' : 'Welcome',
-    screens: {
-      Welcome: signedIn ? 'welcome' : '',
-      Tabs: {
-        screens: { Home: signedIn ? '' : 'home', ...pathsOf(tabScreens) },
-      },
-      ...pathsOf(stackScreens),
-    },
-  },
-})

@@ -14,7 +14,7 @@ export function Brand(): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={{ flexShrink: 1 }}>
       <View aria-hidden>
         <Svg width={28} height={28} viewBox={`0 0 ${mark.size} ${mark.size}`}>
           <Rect
