@@ -97,19 +97,19 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
             onPress={on.onSetUp}
           />
         )}
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" wrap>
           <Button
             {...action}
             label={t(active ? 'plan.pause' : 'plan.resume')}
             icon={active ? 'pause' : 'play'}
-            grow
+            style={{ flexGrow: 1 }}
             onPress={() => turn(active ? 'paused' : 'active')}
           />
           <Button
             {...action}
             label={t('plan.change')}
             icon="edit"
-            grow
+            style={{ flexGrow: 1 }}
             onPress={on.onEdit}
           />
         </Row>
