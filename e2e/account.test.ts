@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
-import { cutOff } from './support/checks.ts'
+import { cutOff, enlargeText } from './support/checks.ts'
 import { button, fillIn, seen } from './support/controls.ts'
 
 const app = useApp()
@@ -145,6 +145,31 @@ test('settings show and change the bank account behind the password, and keep th
   await expectUsable(page)
   await fillIn(page, { 'Nové heslo': 'a brand new one' })
   await seen(page, 'Heslo je změněné.')
+})
+
+test('nothing is cut off at 320 px with the text doubled', async () => {
+  const client = await app.sandbox.newClient({ kycStatus: 'rejected' })
+  const guest = await app.open('/', { width: 320, language: 'cs' })
+  const page = await app.open('/', { client, width: 320, language: 'cs' })
+  for (const [visitor, paths] of [
+    [guest, ['register', 'sign-in', 'fees']],
+    [
+      page,
+      [
+        'identity',
+        'settings',
+        'settings/notifications',
+        'settings/bank-account',
+      ],
+    ],
+  ] as const) {
+    for (const path of paths) {
+      await visitor.goto(`/${path}`)
+      await settled(visitor)
+      await enlargeText(visitor)
+      expect(await cutOff(visitor), path).toEqual([])
+    }
+  }
 })
 
 test('signing out offline empties the device and the other tabs, and ends the cookie on reconnecting', async () => {

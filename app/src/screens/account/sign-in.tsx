@@ -73,7 +73,6 @@ export default function SignIn(): ReactElement {
         label={t('signIn.forgot')}
         variant="link"
         compact
-        style={{ paddingHorizontal: 0 }}
         onPress={() => go.to('ForgotPassword')}
       />
     </FormPage>

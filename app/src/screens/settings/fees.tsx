@@ -16,6 +16,10 @@ export default function Fees(): ReactElement {
   const { day, money, percent } = useFormat()
   const { annualFeeRate, nextRate, fundCosts, example } =
     useSuspenseQuery(feesQuery).data
+  const [lowest, highest] = [
+    percent(fundCosts.lowest),
+    percent(fundCosts.highest),
+  ]
   return (
     <Page title={t('fees.title')}>
       <Section>
@@ -37,10 +41,11 @@ export default function Fees(): ReactElement {
       </Section>
       <Section title={t('fees.funds')}>
         <Text>
-          {t('fees.fundsText', {
-            lowest: percent(fundCosts.lowest),
-            highest: percent(fundCosts.highest),
-          })}
+          {t(lowest === highest ? 'fees.fundsSame' : 'fees.fundsText', {
+            lowest,
+            highest,
+          })}{' '}
+          {t('fees.fundsInside')}
         </Text>
       </Section>
       <Section

@@ -35,8 +35,37 @@ export default function Settings(): ReactElement {
   const { data: profile } = useQuery(profileQuery)
   const { data: fees } = useQuery(feesQuery)
 
+  const appSettings = (
+    <>
+      <Section title={t('groups.app')} gap="none">
+        <ListRow
+          icon="bell"
+          label={t('preferences.title')}
+          onPress={() => go.to('NoticePreferences')}
+        />
+        <ChoiceSetting
+          icon="globe"
+          label={t('language')}
+          options={LANGUAGES}
+          value={format.language}
+          onChange={language => dispatch(languageChosen(language))}
+        />
+        <ChoiceSetting
+          icon="moon"
+          label={t('theme.label')}
+          options={THEMES.map(value => ({ value, label: t(`theme.${value}`) }))}
+          value={theme}
+          onChange={chosen => dispatch(themeChosen(chosen))}
+        />
+      </Section>
+      <Section gap="none">
+        <SignOutRow />
+      </Section>
+    </>
+  )
+
   return (
-    <Page title={t('common:tabs.Settings')}>
+    <Page title={t('common:tabs.Settings')} aside={appSettings}>
       <Section gap="md">
         <ListRow
           leading={<IconBadge name="user" size={48} />}
@@ -48,11 +77,11 @@ export default function Settings(): ReactElement {
         <IdentityBanner />
       </Section>
       <Section title={t('groups.investing')} gap="none">
-        {profile?.maskedIban && (
+        {profile?.maskedIban !== null && (
           <ListRow
             icon="bank"
             label={t('account.title')}
-            hint={profile.maskedIban}
+            hint={profile?.maskedIban}
             onPress={() => go.to('BankAccount')}
           />
         )}
@@ -83,30 +112,6 @@ export default function Settings(): ReactElement {
           label={t('password.title')}
           onPress={() => go.to('ChangePassword')}
         />
-      </Section>
-      <Section title={t('groups.app')} gap="none">
-        <ListRow
-          icon="bell"
-          label={t('preferences.title')}
-          onPress={() => go.to('NoticePreferences')}
-        />
-        <ChoiceSetting
-          icon="globe"
-          label={t('language')}
-          options={LANGUAGES}
-          value={format.language}
-          onChange={language => dispatch(languageChosen(language))}
-        />
-        <ChoiceSetting
-          icon="moon"
-          label={t('theme.label')}
-          options={THEMES.map(value => ({ value, label: t(`theme.${value}`) }))}
-          value={theme}
-          onChange={chosen => dispatch(themeChosen(chosen))}
-        />
-      </Section>
-      <Section gap="none">
-        <SignOutRow />
       </Section>
     </Page>
   )
