@@ -33,6 +33,8 @@ declare module 'fastify' {
     public?: boolean
     /** Called by machines all day, so neither logged nor limited. */
     probe?: boolean
+    /** Outside the rate limits. It must refuse a stranger without a query. */
+    unlimited?: boolean
   }
   interface FastifyRequest {
     userId: string

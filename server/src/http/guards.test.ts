@@ -72,6 +72,11 @@ it('writes nothing for ordinary reading, and stops a flood within a batch a proc
   expect((await call('GET', '/api/health', '192.0.2.3')).statusCode).toBe(200)
 })
 
+it("never holds back a checkout's callbacks", async () => {
+  const report = () => call('POST', '/api/payments/callback/card', '192.0.2.4')
+  expect(await passed(150, report)).toBe(150)
+})
+
 it('starts afresh each minute', async () => {
   expect(await passed(4, () => login('192.0.2.1'))).toBe(4)
 })

@@ -79,7 +79,7 @@ export function limitRequests(
   let warned = false
   server.addHook('onRequest', async (request, reply) => {
     const { url, config } = request.routeOptions
-    if (!url?.startsWith('/api/') || config.probe) return
+    if (!url?.startsWith('/api/') || config.probe || config.unlimited) return
     if (!warned && request.headers['x-forwarded-for'] && !request.ips) {
       warned = true
       ctx.log.warn(

@@ -138,7 +138,8 @@ export const paymentRoutes: Routes = (api, outer) => {
   api.post(
     '/payments/callback/:method',
     {
-      config: { public: true },
+      // A checkout reports a plan day's charges all at once, from one address.
+      config: { public: true, unlimited: true },
       schema: {
         summary: "A checkout's signed result",
         params: z.object({ method: z.enum(CHECKOUT_METHODS) }),
