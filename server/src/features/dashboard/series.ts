@@ -68,7 +68,7 @@ function addGoal(
     const { date } = point
     const month = monthOf(date)
     const row = months.get(month)
-    let [net, value] = [0n, 0n]
+    let net: Money, value: Money
     if (month >= openMonth) {
       net = netDepositsOn(date, netDeposits(book), book.flows)
       value =
