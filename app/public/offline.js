@@ -5,6 +5,13 @@ const CACHE = 'page'
 
 self.addEventListener('install', event => {
   self.skipWaiting()
+  // Where the browser can, scripts and API calls skip this worker altogether.
+  event.addRoutes?.(
+    ['/_expo/*', '/api/*'].map(urlPattern => ({
+      condition: { urlPattern },
+      source: 'network',
+    }))
+  )
   event.waitUntil(caches.open(CACHE).then(cache => cache.add('/')))
 })
 
