@@ -27,6 +27,16 @@ const CODE_POINTS = RANGES.flatMap(([first, last]) =>
   Array.from({ length: last - first + 1 }, (_, index) => first + index)
 )
 
+/** fontkit parses a glyph's outline again for each document that embeds it. */
+function rememberOutlines(font: Font): void {
+  for (let id = 0; id < font.numGlyphs; id++) {
+    const glyph = font.getGlyph(id) as unknown as { _decode: () => unknown }
+    const decode = glyph._decode.bind(glyph)
+    let outline: unknown
+    glyph._decode = () => (outline ??= decode())
+  }
+}
+
 /** Inter's layout tables would make each document many times slower. */
 async function loadFont(weight: string): Promise<Face> {
   const { create } = await import('fontkit')
@@ -51,6 +61,7 @@ async function loadFont(weight: string): Promise<Face> {
   // This also ties each glyph to its letter. One first met as part of another would be lost in copied text.
   for (const point of CODE_POINTS)
     widths[point] = font.glyphForCodePoint(point).advanceWidth / font.unitsPerEm
+  rememberOutlines(font)
   return { font, widths, ascent: font.ascent / font.unitsPerEm }
 }
 

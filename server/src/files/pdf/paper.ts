@@ -7,6 +7,16 @@ import { Typesetter } from './typesetter.ts'
 
 const colors = palettes.light
 
+/** The PDF operator that chooses each colour. */
+const INKS = new Map(
+  Object.values(colors).map(hex => {
+    const parts = [...Buffer.from(hex.slice(1, 7), 'hex')].map(part =>
+      (part / 255).toFixed(3)
+    )
+    return [hex, `${parts.join(' ')} rg`]
+  })
+)
+
 const STYLES = {
   title: { font: 'bold', size: 18, color: colors.text },
   brand: { font: 'bold', size: 12, color: colors.accent },
@@ -49,6 +59,8 @@ export class Paper {
   readonly #fonts: Fonts
   readonly #type: Record<keyof Fonts, Typesetter>
   #color: string | null = null
+  /** The current page's drawing, which goes to pdfkit in one piece. */
+  #operators: string[] = []
 
   static async start({
     title,
@@ -85,8 +97,14 @@ export class Paper {
     return printable(text, this.#fonts)
   }
 
+  #leavePage(): void {
+    this.#pdf.page.write(Buffer.from(`${this.#operators.join('\n')}\n`))
+    this.#operators = []
+    this.#color = null
+  }
+
   #ink(color: string): void {
-    if (color !== this.#color) this.#pdf.fillColor(color)
+    if (color !== this.#color) this.#operators.push(INKS.get(color)!)
     this.#color = color
   }
 
@@ -123,7 +141,7 @@ export class Paper {
     this.#ink(color)
     lines.forEach((line, index) => {
       const left = right ? x + width - this.widthOf(line, style) : x
-      this.#pdf.addContent(
+      this.#operators.push(
         this.#type[font].line(line, size, left, y + index * lineHeight(style))
       )
     })
@@ -137,8 +155,8 @@ export class Paper {
   /** Turns the page unless this much is left on it, and says whether it did. */
   makeRoom(height: number): boolean {
     if (this.y + height <= BOTTOM) return false
+    this.#leavePage()
     this.#pdf.addPage()
-    this.#color = null
     this.y = TOP
     return true
   }
@@ -159,7 +177,9 @@ export class Paper {
   /** A band across the page, behind what is drawn next. */
   band(y: number, height: number, color: keyof typeof colors): void {
     this.#ink(colors[color])
-    this.#pdf.rect(LEFT, y, WIDTH, height).fill()
+    this.#operators.push(
+      `${LEFT} ${y.toFixed(1)} ${WIDTH} ${height.toFixed(1)} re f`
+    )
   }
 
   /** Puts the footer and the page number on every page. */
@@ -169,12 +189,13 @@ export class Paper {
   ): Promise<Buffer> {
     const { count } = this.#pdf.bufferedPageRange()
     const place = { x: LEFT, y: BOTTOM + 20, width: WIDTH }
+    this.#leavePage()
     for (let page = 0; page < count; page++) {
       this.#pdf.switchToPage(page)
-      this.#color = null
       this.band(BOTTOM + 14, 0.5, 'selected')
       this.write(footer, 'note', { ...place, width: WIDTH - 80 })
       this.write(numbered(page + 1, count), 'note', { ...place, right: true })
+      this.#leavePage()
     }
     this.#pdf.end()
     return buffer(this.#pdf)
