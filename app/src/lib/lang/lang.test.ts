@@ -1,3 +1,4 @@
+import { JARGON } from '../../../../core/test/jargon'
 import { texts as cs } from './cs'
 import { texts as en } from './en'
 import { staffTexts } from './staff'
@@ -46,15 +47,6 @@ test.each(LANGUAGES)('%s has every plural form', language => {
   expect(needed.filter(key => !keys.includes(key))).toEqual([])
 })
 
-/** Beginnings of words, so that every Czech case is caught. */
-const STEMS =
-  `volatil rebalan aloka alokov allocat equit drift diverzif diversif
-  portfoli benchmark drawdown percentil likvidit liquidity expozic exposure
-  instrument yield asset durac`.split(/\s+/)
-const JARGON = new RegExp(
-  `(?<!\\p{L})(${STEMS.join('|')}|(ETFs?|TER|ISIN|UCITS|ESG|KYC|NAV|aktiv|aktiva)(?!\\p{L}))`,
-  'iu'
-)
 /** Fund details and legal text may name things exactly. */
 const EXACT = /^funds\.|\.legal\./
 
