@@ -4,6 +4,7 @@ import { resolve } from 'node:path'
 import { daysBetween } from '@autoinvest/core/calendar/days'
 import { expect, onTestFinished, test } from 'vitest'
 
+import { settleStart } from '../src/cli/commands/sandbox-start.ts'
 import { verifyBooks } from '../src/features/books/verify.ts'
 import { replayedMarket } from '../src/sandbox/market-source.ts'
 import { startSandbox } from './sandbox.ts'
@@ -53,5 +54,13 @@ test.skipIf(!existsSync(FOLDER))(
       '2021-12-30',
     ])
     expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
+
+    // A history starts at its beginning, and a restart keeps to it.
+    const start = flags => settleStart(box.ctx.db, flags)
+    expect((await start({ market: FOLDER })).now).toEqual(
+      new Date('2014-08-04T07:00:00Z')
+    )
+    expect((await start({})).market.kind).toBe('history')
+    await expect(start({ market: 'flat' })).rejects.toThrow('another DATA_DIR')
   }
 )

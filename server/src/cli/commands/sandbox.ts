@@ -1,14 +1,10 @@
-import {
-  flatMarket,
-  type MarketSource,
-  replayedMarket,
-} from '../../sandbox/market-source.ts'
+import { today } from '../../context.ts'
 import { createSandbox } from '../../sandbox/sandbox.ts'
 import { STAND_IN_TOKEN } from '../../sandbox/stand-in.ts'
-import { simulatedMarket } from '../../sandbox/simulated-market.ts'
 import { connect } from '../database.ts'
 import { createLogger } from '../logger.ts'
-import { typedPath, webFolder } from '../places.ts'
+import { webFolder } from '../places.ts'
+import { settleStart } from './sandbox-start.ts'
 
 export interface SandboxFlags {
   memory?: boolean
@@ -17,28 +13,19 @@ export interface SandboxFlags {
   market?: string
 }
 
-function chooseMarket(
-  market: string | undefined
-): MarketSource | Promise<MarketSource> {
-  if (market === undefined) return simulatedMarket()
-  if (market === 'flat') return flatMarket()
-  return replayedMarket(typedPath(market))
-}
-
 export async function sandbox({
   memory = false,
   port,
-  now,
-  market,
+  ...flags
 }: SandboxFlags): Promise<void> {
-  const source = await chooseMarket(market)
   const connection = memory
     ? await (await import('../../db/embedded.ts')).openEmbedded(null)
     : await connect()
+  const { market, now } = await settleStart(connection.db, flags)
   const webDir = webFolder()
   const running = await createSandbox({
     connection,
-    market: source,
+    market,
     log: createLogger('warn'),
     now,
     webDir,
@@ -53,7 +40,7 @@ export async function sandbox({
   }
 
   console.log(
-    `Sandbox: no real money moves, and prices are ${source.kind === 'history' ? 'replayed' : source.kind}.`
+    `Sandbox: no real money moves, and prices are ${market.span ? `replayed from ${market.span.join(' to ')}` : market.kind}. Its date is ${today(running.ctx)}.`
   )
   console.log(
     `App: ${address}/${webDir ? '' : ' (not built; ./run start builds it)'}`
