@@ -36,6 +36,8 @@ export const notice = z.object({
     'withdrawal_rejected',
     'statement_ready',
     'fall',
+    'fee_change',
+    'fee_change_off',
     'identity_approved',
     'identity_rejected',
     'iban_requested',

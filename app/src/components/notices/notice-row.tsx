@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import type { Tone } from '@/lib/theme'
 
-type Destination = 'Activity' | 'Home' | 'Identity' | 'BankAccount'
+type Destination = 'Activity' | 'Home' | 'Identity' | 'BankAccount' | 'Fees'
 
 const LOOKS: Record<NoticeKind, [IconName, Tone, Destination]> = {
   deposit_received: ['deposit', 'success', 'Activity'],
@@ -22,6 +22,8 @@ const LOOKS: Record<NoticeKind, [IconName, Tone, Destination]> = {
   withdrawal_rejected: ['withdrawal', 'danger', 'Activity'],
   statement_ready: ['document', 'info', 'Activity'],
   fall: ['info', 'warning', 'Home'],
+  fee_change: ['percent', 'info', 'Fees'],
+  fee_change_off: ['percent', 'info', 'Fees'],
   identity_approved: ['shield', 'success', 'Home'],
   identity_rejected: ['id-card', 'warning', 'Identity'],
   iban_requested: ['bank', 'info', 'BankAccount'],

@@ -1,4 +1,4 @@
-import type { Month } from '@autoinvest/core/calendar/days'
+import type { Day, Month } from '@autoinvest/core/calendar/days'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
@@ -17,6 +17,8 @@ export type NoticeFacts =
   | { kind: 'plan_paused'; goalId: string }
   | { kind: 'statement_ready'; month: Month }
   | { kind: 'fall'; month: Month; percent: string }
+  | { kind: 'fee_change'; day: Day; rate: string }
+  | { kind: 'fee_change_off'; day: Day }
   | { kind: 'identity_approved' }
   | { kind: 'identity_rejected' | 'iban_rejected'; reason: string }
   | { kind: 'iban_requested' | 'iban_approved'; maskedIban: string }
@@ -45,4 +47,17 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
     sql`on conflict do nothing`
   )
   if (added > 0) hurryMail(ctx)
+}
+
+/** Tells every client. Each call is an occasion of its own. */
+export async function notifyAll(
+  ctx: Context,
+  facts: NoticeFacts
+): Promise<void> {
+  const key = uuid()
+  const clients = await ctx.db.selectFrom('users').select('id').execute()
+  await notify(
+    ctx,
+    clients.map(({ id }) => ({ ...facts, userId: id, key }))
+  )
 }

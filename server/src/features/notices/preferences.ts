@@ -20,6 +20,8 @@ const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
   iban_approved: null,
   iban_rejected: null,
   fall: null,
+  fee_change: null,
+  fee_change_off: null,
 }
 
 const ALL_ON = Object.fromEntries(

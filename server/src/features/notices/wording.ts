@@ -1,13 +1,17 @@
 import type { NoticeKind } from '@autoinvest/contract/notices'
 import type { Locale } from '@autoinvest/contract/text'
-import { parseMoney } from '@autoinvest/core/money/amounts'
+import { parseMoney, parseShare } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
+
+import { show } from '../../files/pdf/show.ts'
 
 interface Parts {
   amount: string
+  day: string
   goal: string
   month: string
   percent: string
+  rate: string
   reason: string
   maskedIban: string
 }
@@ -85,6 +89,26 @@ const WORDING: Record<NoticeKind, Wording> = {
       `Your investments are worth at least ${percent}\u00a0% less than at the start of ${month}. Falls are part of investing, and you do not have to do anything. The law requires us to tell you.`,
     ],
   }),
+  fee_change: ({ day, rate }) => ({
+    cs: [
+      'Náš poplatek se mění',
+      `Od ${day} bude náš poplatek ${rate} ročně z hodnoty vašich investic. Nemusíte nic dělat a peníze si můžete kdykoli vybrat.`,
+    ],
+    en: [
+      'Our fee is changing',
+      `From ${day}, our fee will be ${rate} a year of the value of your investments. You do not have to do anything, and you can withdraw at any time.`,
+    ],
+  }),
+  fee_change_off: ({ day }) => ({
+    cs: [
+      'Změna poplatku se ruší',
+      `Změnu poplatku, která měla platit od ${day}, jsme zrušili.`,
+    ],
+    en: [
+      'The change of our fee is called off',
+      `We have called off the change of our fee that was to start on ${day}.`,
+    ],
+  }),
   identity_approved: () => ({
     cs: ['Totožnost je ověřená', 'Vše je v pořádku a můžete začít investovat.'],
     en: [
@@ -150,10 +174,20 @@ export function wordNotice(
   { kind, facts, goalName }: StoredNotice,
   locale: Locale
 ): { title: string; text: string } {
-  const { amountCzk, month, percent = '', reason = '', maskedIban = '' } = facts
+  const {
+    amountCzk,
+    day,
+    month,
+    rate,
+    percent = '',
+    reason = '',
+    maskedIban = '',
+  } = facts
   const [title, text] = WORDING[kind]({
     amount: amountCzk ? showMoney(parseMoney(amountCzk), locale) : '',
     month: month ? MONTHS[locale].format(new Date(month)) : '',
+    day: day ? show(locale).day(day) : '',
+    rate: rate ? show(locale).percent(parseShare(rate)) : '',
     goal: goalName ?? '',
     percent,
     reason,

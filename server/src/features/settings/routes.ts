@@ -14,6 +14,7 @@ import { readSetting, type Setting, writeSetting } from '../../db/settings.ts'
 import type { Routes } from '../../http/api.ts'
 import { notFound, Problem } from '../../problem.ts'
 import { ASSUMPTIONS } from '../goals/terms.ts'
+import { notifyAll } from '../notices/notify.ts'
 import { audit } from '../staff/audit.ts'
 import { DRIFT_THRESHOLD, HALTED } from './trading.ts'
 
@@ -85,11 +86,23 @@ export const settingsRoutes: Routes = (api, outer) => {
       inTransaction(outer, async ctx => {
         demandFuture(ctx, body.validFrom)
         const rate = parseShare(body.rate)
-        await ctx.db
+        const changed = await ctx.db
           .insertInto('feeRates')
           .values({ validFrom: body.validFrom, rate })
-          .onConflict(same => same.column('validFrom').doUpdateSet({ rate }))
-          .execute()
+          .onConflict(same =>
+            same
+              .column('validFrom')
+              .doUpdateSet({ rate })
+              .where('feeRates.rate', '<>', rate)
+          )
+          .returning('rate')
+          .executeTakeFirst()
+        if (changed)
+          await notifyAll(ctx, {
+            kind: 'fee_change',
+            day: body.validFrom,
+            rate: shareText(rate),
+          })
         await audit(ctx, staffId, 'fee.schedule', body.validFrom, body)
         return readSettings(ctx)
       })
@@ -112,6 +125,7 @@ export const settingsRoutes: Routes = (api, outer) => {
           .where('validFrom', '=', validFrom)
           .executeTakeFirst()
         if (numDeletedRows === 0n) throw notFound()
+        await notifyAll(ctx, { kind: 'fee_change_off', day: validFrom })
         await audit(ctx, staffId, 'fee.cancel', validFrom)
         return readSettings(ctx)
       })

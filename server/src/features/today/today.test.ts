@@ -109,6 +109,21 @@ describe('settings', () => {
     expect(body.feeRates).toEqual([{ validFrom: null, rate: '0.0099' }])
   })
 
+  it('tells every client once of a new fee rate, and when it is called off', async () => {
+    const saver = await box.client()
+    const change = { validFrom: '2027-03-01', rate: '0.0119' }
+    await staff.post(fees, change)
+    await staff.post(fees, change)
+    await staff.delete(`${fees}/2027-03-01`)
+    const { items } = (await saver.get('/notices')).body
+    expect(items.map(({ text }) => text.replace(/\s/g, ' '))).toEqual([
+      expect.stringContaining('called off the change of our fee'),
+      expect.stringContaining('From 1 Mar 2027, our fee will be 1.19% a year'),
+    ])
+    const mails = await box.api.get(`/sandbox/outbox?to=${saver.email}`)
+    expect(mails.body.items).toHaveLength(2)
+  })
+
   it('refuses a percentage given where a fraction belongs', async () => {
     const fee = await staff.post(fees, {
       validFrom: '2027-03-01',
