@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { day, decimal, id, money, pageQuery } from './common.ts'
+import { day, decimal, id, money, pageQuery, unlessEmpty } from './common.ts'
 import { LOCALES, says, type Text } from './text.ts'
 
 /** `deposit` also finds the reversals of deposits. */
@@ -16,12 +16,6 @@ export type FilterType = (typeof FILTER_TYPES)[number]
 
 export const MAX_SEARCH_LENGTH = 100
 
-/** A form or a link may send a filter that is not in use as an empty value. */
-const unlessEmpty = <T extends z.ZodType>(
-  schema: T
-): z.ZodType<z.output<T> | undefined> =>
-  z.preprocess(value => (value === '' ? undefined : value), schema.optional())
-
 /** A filter comes from an address and not a form, so its refusal names the field. */
 const named = (
   field: string,
@@ -29,15 +23,13 @@ const named = (
   wanted: Text
 ): z.ZodType<string | undefined> =>
   unlessEmpty(
-    z
-      .string()
-      .refine(
-        text => schema.safeParse(text).success,
-        says({
-          cs: `${field}: zadejte ${wanted.cs}.`,
-          en: `${field}: give ${wanted.en}.`,
-        })
-      )
+    z.string().refine(
+      text => schema.safeParse(text).success,
+      says({
+        cs: `${field}: zadejte ${wanted.cs}.`,
+        en: `${field}: give ${wanted.en}.`,
+      })
+    )
   )
 
 const A_DAY = {
@@ -180,6 +172,7 @@ export type ActivityTotals = z.infer<typeof activityTotals>
 
 export const statement = z.object({
   id: z.string(),
+  userId: z.string(),
   month: z.string(),
   fileUrl: z.string(),
   createdAt: z.string(),

@@ -25,6 +25,12 @@ export const id = z.guid(
 )
 export const byId = z.object({ id })
 
+/** A form or a link may send a filter that is not in use as an empty value. */
+export const unlessEmpty = <T extends z.ZodType>(
+  schema: T
+): z.ZodType<z.output<T> | undefined> =>
+  z.preprocess(value => (value === '' ? undefined : value), schema.optional())
+
 const NOT_AN_AMOUNT = says({
   cs: 'Zadejte částku v korunách, například 1 500.',
   en: 'Enter an amount in crowns, such as 1500.',

@@ -1,11 +1,13 @@
 import * as z from 'zod'
 
-import { decimal, instant, money } from './common.ts'
+import { decimal, instant, money, unlessEmpty } from './common.ts'
 
 export const chartRange = z.enum(['1M', '6M', '1Y', 'All'])
 export type ChartRange = z.infer<typeof chartRange>
 
-export const rangeQuery = z.object({ range: chartRange.default('All') })
+export const rangeQuery = z.object({
+  range: unlessEmpty(chartRange).optional(),
+})
 
 const point = z.object({
   date: z.string(),

@@ -95,6 +95,7 @@ export type GoalEdit = z.input<typeof goalEdit>
 
 export const goal = z.object({
   id: z.string(),
+  userId: z.string(),
   name: z.string(),
   type: z.enum(GOAL_TYPES),
   targetAmount: money.nullable(),
@@ -129,7 +130,10 @@ export const goalDetail = goal.extend({
   /** Empty until it holds a fund; then also those that it is yet to buy. */
   holdings: z.array(
     fundWeight.extend({
+      fundId: z.string(),
       units: decimal,
+      /** What one unit has cost this goal on average; 0 with no units. */
+      avgCostCzk: money,
       valueCzk: money,
       targetWeight: decimal,
     })
@@ -144,6 +148,7 @@ export type GoalDetail = z.infer<typeof goalDetail>
 export const goalOrder = z.object({
   id: z.string(),
   goalId: z.string(),
+  fundId: z.string(),
   isin: z.string(),
   side: z.enum(['buy', 'sell']),
   amountCzk: money,

@@ -39,6 +39,11 @@ export function worth(units: Units, price: UnitPrice): Money {
   return divideRounded(units * price, VALUE_SCALE)
 }
 
+/** What one unit cost on average; 0 with no units. */
+export function costPerUnit(cost: Money, units: Units): Money {
+  return units === 0n ? 0n : divideRounded(cost * 10n ** 12n, units)
+}
+
 /** Bought units round down. */
 export function unitsBought(amount: Money, price: UnitPrice): Units {
   return (amount * VALUE_SCALE) / price

@@ -10,7 +10,8 @@ const dashboardOf = async (client, range = 'All') =>
   (await client.get(`/dashboard?range=${range}`)).body
 
 test('a new client sees nothing made up', async () => {
-  expect(await dashboardOf(await box.client())).toMatchObject({
+  expect(await dashboardOf(await box.client(), '')).toMatchObject({
+    range: 'All',
     valueCzk: '0.00',
     gainPercent: null,
     pricesAsOf: null,

@@ -45,7 +45,7 @@ async function overview(
   ctx: Context,
   userId: string,
   goals: StandingGoal[],
-  range: ChartRange
+  range: ChartRange = 'All'
 ): Promise<Dashboard> {
   const market = await liveMarket(ctx)
   const valued = goals.map(goal => {

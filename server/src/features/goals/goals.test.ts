@@ -187,6 +187,11 @@ describe('editing', () => {
     const { holdings } = (await bolder.client.get(bolder.path)).body
     expect(sharesOf(holdings)).toBeCloseTo(0.7)
     expect(sharesOf(holdings, 'targetWeight')).toBeCloseTo(0.7)
+    const { items } = (await bolder.client.get(`${bolder.path}/orders`)).body
+    const { isin, fundId } = items[0]
+    expect(holdings).toContainEqual(
+      expect.objectContaining({ isin, fundId, avgCostCzk: '2500.00' })
+    )
     const reasons = async ({ client, path }) =>
       new Set(
         (await client.get(`${path}/orders`)).body.items.map(
@@ -211,21 +216,19 @@ test('orders come in pages', async () => {
 })
 
 const planOf = (client, goal, amountCzk, frequency) =>
-  client
-    .confirmed()
-    .then(headers =>
-      client.post(
-        '/recurring-plans',
-        {
-          goalId: goal.id,
-          amountCzk,
-          frequency,
-          dayOfPeriod: 1,
-          method: 'standing_order',
-        },
-        headers
-      )
+  client.confirmed().then(headers =>
+    client.post(
+      '/recurring-plans',
+      {
+        goalId: goal.id,
+        amountCzk,
+        frequency,
+        dayOfPeriod: 1,
+        method: 'standing_order',
+      },
+      headers
     )
+  )
 
 test('whether a goal is on track follows its real value and plans', async () => {
   const { client, goal, path, pay } = await withGoal({

@@ -2,6 +2,7 @@ import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
 import type { Terms } from '@autoinvest/core/advice/plan'
 import { trackOf } from '@autoinvest/core/advice/track'
 import {
+  costPerUnit,
   moneyText,
   shareOf,
   shareText,
@@ -34,6 +35,7 @@ export function presentGoal(
   const closing = isClosing(book)
   return {
     id: goal.id,
+    userId: goal.userId,
     name: goal.name,
     type: goal.type,
     targetAmount:
@@ -70,11 +72,15 @@ export function presentHoldings(
   const aims = new Map(target.map(({ isin, weight }) => [isin, weight]))
   return [...new Set([...aims.keys(), ...held.keys()])].map(isin => {
     const holding = held.get(isin)
+    const { cost = 0n, units = 0n } = holding ?? {}
     const value = holding ? holdingValue(holding, quotes) : 0n
+    const { id: fundId, assetClass } = market.funds.get(isin)!
     return {
+      fundId,
       isin,
-      assetClass: market.funds.get(isin)!.assetClass,
-      units: unitsText(holding?.units ?? 0n),
+      assetClass,
+      avgCostCzk: moneyText(costPerUnit(cost, units)),
+      units: unitsText(units),
       valueCzk: moneyText(value),
       weight: shareText(shareOf(value, total)),
       targetWeight: shareText(aims.get(isin) ?? 0n),

@@ -7,7 +7,7 @@ import type { Db } from '../../db/tables.ts'
 export type DatedModel = Model & { validFrom: Day }
 
 export interface Catalogue {
-  funds: ReadonlyMap<string, Fund>
+  funds: ReadonlyMap<string, Fund & { id: string }>
   /** Every version, past and future too, oldest first. */
   versions: DatedModel[]
 }

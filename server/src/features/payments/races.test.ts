@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises'
+
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
@@ -74,6 +76,34 @@ test('one confirmation 20 times at once makes one plan, which five workers charg
   await skipDays(1)
   await atOnce(5, () => paymentsJob.run(box.ctx))
   expect(await eva.payments()).toMatchObject([{ status: 'paid' }])
+})
+
+test('a goal that is deleted while money comes either keeps it or takes none', async () => {
+  const ways = [
+    async eva => (await eva.pay()).status === 201,
+    async ({ goal: { variableSymbol } }) =>
+      (await box.play('transfers', { variableSymbol, amountCzk: 500 }))
+        .status === 'credited',
+  ]
+  await atOnce(12, async index => {
+    const eva = await saver()
+    const [took, deleted] = await Promise.all([
+      ways[index % 2](eva),
+      setTimeout(index).then(() => eva.delete(`/goals/${eva.goal.id}`)),
+    ])
+    expect(deleted.status).toBe(took ? 409 : 200)
+  })
+})
+
+test('goals made at once stop at the limit of 100', async () => {
+  const eva = await saver()
+  await atOnce(96, () => makeGoal(box, eva))
+  const replies = await atOnce(6, () =>
+    eva.post('/goals', { name: 'Auto', type: 'other' })
+  )
+  expect(replies.map(({ status }) => status).sort()).toEqual([
+    201, 201, 201, 409, 409, 409,
+  ])
 })
 
 test('plans that are charged while their goals close lose no money', async () => {

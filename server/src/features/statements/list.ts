@@ -40,6 +40,7 @@ export async function listStatements(
     row => [row.month],
     ({ id, month, createdAt }) => ({
       id,
+      userId,
       month,
       fileUrl: `/api/statements/${id}/file`,
       createdAt: createdAt.toISOString(),
