@@ -84,7 +84,7 @@ test('staff record a held close as a split', async () => {
       authorization: `Bearer ${accessToken}`,
       'content-type': 'text/csv',
     },
-    body: 'date,isin,close,currency\n2027-01-07,IE00B4L5Y983,25.10,EUR\n2027-01-08,IE00B4L5Y983,25.30,EUR',
+    body: 'date,isin,close,currency\n2027-01-07,IE00B4L5Y983,25.10,EUR',
   })
   const page = await openConsole('held-prices')
   await button(page, 'Split').click()
@@ -94,4 +94,12 @@ test('staff record a held close as a split', async () => {
   await page.getByLabel('Units after').fill('4')
   await page.keyboard.press('Enter')
   await page.getByText('No price is held').waitFor()
+})
+
+test('staff announce a small split', async () => {
+  const page = await openConsole('funds')
+  await button(page, 'Split: IUSN').click()
+  await page.getByLabel('First trading day after the split').fill('2027-02-01')
+  await button(page, 'Announce').click()
+  await page.getByRole('row', { name: /IUSN.*Split expected on/ }).waitFor()
 })

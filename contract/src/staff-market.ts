@@ -44,6 +44,7 @@ const line = z
   .regex(/^\P{Cc}{1,200}$/u, NO_TEXT)
 
 export const staffFund = z.object({
+  id: z.string(),
   isin: z.string(),
   ticker: z.string(),
   name: z.string(),
@@ -56,6 +57,8 @@ export const staffFund = z.object({
   /** How many of the newest model versions hold it. */
   models: z.int(),
   lastCloseOn: z.string().nullable(),
+  /** The nearest split that staff have announced and whose close is not in use yet. */
+  splitExpectedOn: z.string().nullable(),
 })
 export type StaffFund = z.infer<typeof staffFund>
 
@@ -177,6 +180,9 @@ const unitCount = z.coerce
   .max(10_000, NO_COUNT)
 /** Each `oldUnits` became `newUnits`. */
 export const splitRatio = z.object({ oldUnits: unitCount, newUnits: unitCount })
+
+/** `date` is the first day that trades at the new scale. */
+export const expectedSplit = z.object({ date: day })
 
 /** `seen` is the close that its author looked at. Another one refuses it. */
 const seen = { seen: typedClose.optional() }

@@ -33,6 +33,9 @@ export const setApproval = (
   approval: FundApproval
 ): Promise<unknown> => staffApi.post(`/staff/funds/${isin}/approval`, approval)
 
+export const expectSplit = (isin: string, date: string): Promise<unknown> =>
+  staffApi.post(`/staff/funds/${isin}/expected-splits`, { date })
+
 export const dryRunRange = (
   draft: ModelDraft,
   cursor: string | null,

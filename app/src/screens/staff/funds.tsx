@@ -7,12 +7,14 @@ import type { StaffFund } from '@autoinvest/contract/staff-market'
 import { Pill } from '@/components/common/amount'
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
+import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { ActionButton } from '@/components/staff/action-button'
 import { FundDialog } from '@/components/staff/market/fund-dialog'
 import { FundName } from '@/components/staff/market/fund-name'
+import { ComingSplitDialog } from '@/components/staff/market/price-dialogs'
 import { Table } from '@/components/staff/table'
 import { useFormat } from '@/hooks/use-format'
 import { addStandardFunds, setApproval } from '@/lib/api/staff-market'
@@ -43,7 +45,10 @@ export default function Funds(): ReactElement {
   const { t } = useTranslation('staffAlgorithm')
   const format = useFormat()
   const { data: funds } = useSuspenseQuery(fundsQuery)
-  const [editing, setEditing] = useState<StaffFund>()
+  const [open, setOpen] = useState<{
+    fund: StaffFund
+    Form: typeof FundDialog
+  }>()
   return (
     <Page title={t('funds.title')} full refreshable>
       <Section>
@@ -71,7 +76,18 @@ export default function Funds(): ReactElement {
             {
               title: t('funds.fund'),
               flex: 2.6,
-              cell: fund => <FundName {...fund} />,
+              cell: fund => (
+                <Column gap="xs">
+                  <FundName {...fund} />
+                  {fund.splitExpectedOn && (
+                    <Text variant="small" color="secondary">
+                      {t('prices.comingOn', {
+                        day: format.day(fund.splitExpectedOn),
+                      })}
+                    </Text>
+                  )}
+                </Column>
+              ),
             },
             {
               title: t('funds.exposure'),
@@ -98,7 +114,7 @@ export default function Funds(): ReactElement {
               ),
             },
           ]}
-          actionsFlex={2.2}
+          actionsFlex={3.1}
           actions={fund => (
             <>
               <Button
@@ -106,15 +122,22 @@ export default function Funds(): ReactElement {
                 aria-label={`${t('edit')}: ${fund.ticker}`}
                 variant="quiet"
                 compact
-                onPress={() => setEditing(fund)}
+                onPress={() => setOpen({ fund, Form: FundDialog })}
+              />
+              <Button
+                label={t('prices.split')}
+                aria-label={`${t('prices.split')}: ${fund.ticker}`}
+                variant="quiet"
+                compact
+                onPress={() => setOpen({ fund, Form: ComingSplitDialog })}
               />
               <ApprovalButton {...fund} />
             </>
           )}
         />
       </Section>
-      {editing && (
-        <FundDialog fund={editing} onClose={() => setEditing(undefined)} />
+      {open && (
+        <open.Form fund={open.fund} onClose={() => setOpen(undefined)} />
       )}
     </Page>
   )

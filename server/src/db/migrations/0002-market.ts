@@ -47,6 +47,11 @@ export const market: string[] = [
      applied_on date,
      primary key (isin, date)
    )`,
+  `create table expected_splits (
+     isin text not null references funds,
+     date date not null,
+     primary key (isin, date)
+   )`,
   `create table fee_rates (valid_from date primary key, rate bigint not null)`,
   `insert into fee_rates values ('1900-01-01', 9900)`,
 ]

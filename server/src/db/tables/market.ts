@@ -30,5 +30,7 @@ export interface MarketTables {
   fxRates: { base: string; quote: string; date: Day; rate: Price }
   /** `date` is the first close at the new scale; the daily run sets `appliedOn`. */
   splits: Split & { date: Day; appliedOn: Day | null }
+  /** The fund's first close from that day on waits for staff, however little it moves. */
+  expectedSplits: { isin: string; date: Day }
   feeRates: { validFrom: Day; rate: Share }
 }

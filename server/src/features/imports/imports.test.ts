@@ -106,6 +106,21 @@ test('prices are harmless to repeat, and a bad tick waits for staff', async () =
   })
 })
 
+test('a close or a rate of a day that has not come refuses its file', async () => {
+  const closeOn = date =>
+    `date,isin,close,currency\n${date},IE00BF4RFH31,100,EUR`
+  const refusal = /^Line 2: 2027-01-05 has not come yet; today is 2027-01-04/
+  expect((await upload('prices', closeOn('2027-01-05'))).message).toMatch(
+    refusal
+  )
+  expect(
+    (await upload('rates', ratesFile('2027-01-05,EUR,CZK,25'))).message
+  ).toMatch(refusal)
+  expect((await upload('prices', closeOn('2027-01-04'))).warnings).toEqual([
+    expect.stringContaining('has not closed yet'),
+  ])
+})
+
 test('models are published once, and an unknown fund names its line', async () => {
   const file = 'family,riskLevel,isin,weight\nclassic,5,IE00B4L5Y983,1'
   expect(await upload('models', file)).toMatchObject({ added: 1 })
@@ -125,7 +140,7 @@ test('rates can be corrected until their day is run, and never jump', async () =
   })
   expect(await upload('rates', rate('21.6'))).toMatchObject({ changed: 1 })
   expect(
-    (await upload('rates', ratesFile('2027-01-05,USD,CZK,216'))).message
+    (await upload('rates', ratesFile('2026-12-31,USD,CZK,216'))).message
   ).toMatch(/^Line 2: The USD rate would jump/)
   await box.advance(1)
   expect(await upload('rates', rate('21.6'))).toMatchObject({ known: 1 })

@@ -7,13 +7,3 @@ export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
   credited?: Money
   warnings?: Text[]
 }
-
-export function warnIfEarly(count: number): Text[] {
-  if (count === 0) return []
-  return [
-    {
-      cs: `Řádky s datem v budoucnosti: ${count}. Zkontrolujte data; použijí se až v daný den.`,
-      en: `Rows dated in the future: ${count}. Check the dates; each is used only from its day.`,
-    },
-  ]
-}

@@ -1,15 +1,16 @@
-import { type Day, daysBetween } from '@autoinvest/core/calendar/days'
+import { daysBetween } from '@autoinvest/core/calendar/days'
 import { priceText } from '@autoinvest/core/money/amounts'
 import { CURRENCIES } from '@autoinvest/core/portfolio/fund'
 import { isSuspect } from '@autoinvest/core/portfolio/ticks'
-import { sql } from 'kysely'
 
-import { type Context, today } from '../../context.ts'
+import type { Context } from '../../context.ts'
 import type { Lined } from '../../files/cells.ts'
 import { FileError } from '../../files/file-error.ts'
 import type { RateRow } from '../../files/market/rates.ts'
+import { refuseFutureRows } from '../market/future-rows.ts'
+import { lockRunDays } from '../market/run-market.ts'
 import { storeRates } from '../market/store.ts'
-import { type Outcome, warnIfEarly } from './outcome.ts'
+import type { Outcome } from './outcome.ts'
 
 const NEEDED: readonly string[] = CURRENCIES.filter(code => code !== 'CZK')
 const COMPARABLE_DAYS = 31
@@ -57,30 +58,25 @@ export async function importRates(
   all: Lined<RateRow>[]
 ): Promise<Outcome> {
   const { db } = ctx
-  await sql`select pg_advisory_xact_lock(hashtext('rates'))`.execute(db)
+  refuseFutureRows(ctx, all)
+  const wasRun = await lockRunDays(db)
   const rows = all.filter(row => NEEDED.includes(row.base))
   const stored = await db.selectFrom('fxRates').selectAll().execute()
   const rates = new Map<string, RateRow>(
     stored.map(rate => [keyOf(rate), rate])
   )
-  const { lastRun } = await db
-    .selectFrom('runDays')
-    .select(db.fn.max<Day | null>('date').as('lastRun'))
-    .executeTakeFirstOrThrow()
 
   const fresh = rows.filter(row => rates.get(keyOf(row))?.rate !== row.rate)
   const changed = fresh.filter(row => rates.has(keyOf(row)))
-  const used = changed.find(row => row.date <= (lastRun ?? ''))
+  const used = changed.find(row => wasRun(row.date))
   if (used) throw alreadyUsed(used, rates.get(keyOf(used))!)
   for (const row of fresh) rates.set(keyOf(row), row)
   refuseJumps(rates)
   await storeRates(ctx, fresh)
-  const day = today(ctx)
   return {
     added: fresh.length - changed.length,
     changed: changed.length,
     known: rows.length - fresh.length,
     ignored: all.length - rows.length,
-    warnings: warnIfEarly(fresh.filter(row => row.date > day).length),
   }
 }

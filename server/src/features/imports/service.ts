@@ -6,12 +6,13 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { type Context, inTransaction } from '../../context.ts'
 import { checkAgainstFunds } from '../../files/market-folder.ts'
 import { acceptPrices } from '../market/accept-prices.ts'
+import { warnOfEarlyCloses } from '../market/future-rows.ts'
 import { publishModels } from '../market/publish.ts'
 import { lockFunds } from '../market/store.ts'
 import { audit } from '../staff/audit.ts'
 import { importStatements } from './bank.ts'
 import { importFunds } from './funds.ts'
-import { type Outcome, warnIfEarly } from './outcome.ts'
+import type { Outcome } from './outcome.ts'
 import { importRates } from './rates.ts'
 import { type ImportFile, plainRows, readImport } from './read.ts'
 
@@ -39,7 +40,7 @@ async function store(ctx: Context, file: ImportFile): Promise<Outcome> {
       return { added, known: models.length - added }
     }
     case 'prices': {
-      const { added, replaced, held, known, early } = await acceptPrices(
+      const { added, replaced, held, known } = await acceptPrices(
         ctx,
         file.rows
       )
@@ -49,7 +50,7 @@ async function store(ctx: Context, file: ImportFile): Promise<Outcome> {
         changed,
         queued: held,
         known,
-        warnings: warnIfEarly(early),
+        warnings: warnOfEarlyCloses(ctx, file.rows),
       }
     }
   }

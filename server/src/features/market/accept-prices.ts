@@ -3,13 +3,15 @@ import { type Price, priceText } from '@autoinvest/core/money/amounts'
 import { releaseSound } from '@autoinvest/core/portfolio/ticks'
 import { sql } from 'kysely'
 
-import { type Context, forget, inTransaction, today } from '../../context.ts'
+import { type Context, forget, inTransaction } from '../../context.ts'
 import { given, insertMany } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import type { Lined } from '../../files/cells.ts'
 import { FileError } from '../../files/file-error.ts'
 import { checkAgainstFunds } from '../../files/market-folder.ts'
 import type { PriceRow } from '../../files/market/prices.ts'
+import { refuseFutureRows } from './future-rows.ts'
+import { lockRunDays } from './run-market.ts'
 import { lockFunds } from './store.ts'
 
 interface Close extends PriceRow {
@@ -26,8 +28,6 @@ export interface AcceptedPrices {
   replaced: number
   /** Of the added and replaced ones, how many wait for staff. */
   held: number
-  /** Dated after today, and unused until then. */
-  early: number
 }
 
 const keyOf = ({ isin, date }: Pick<Close, 'isin' | 'date'>): string =>
@@ -63,8 +63,17 @@ async function storeScreened(
   for (const close of fresh) stored.set(keyOf(close), close)
   const all = [...stored.values()].sort((a, b) => (a.date < b.date ? -1 : 1))
   const changed = new Set([...fresh, ...all.filter(close => close.held)])
-  for (const closes of Map.groupBy(all, close => close.isin).values())
-    releaseSound(closes)
+  const expected = await ctx.db
+    .selectFrom('expectedSplits')
+    .selectAll()
+    .execute()
+  for (const [isin, closes] of Map.groupBy(all, close => close.isin)) {
+    const own = expected.filter(split => split.isin === isin)
+    releaseSound(
+      closes,
+      own.map(split => split.date)
+    )
+  }
   await insertMany(
     ctx.db,
     'prices',
@@ -86,6 +95,20 @@ async function storeScreened(
 /** Stores staff's word on one close, and looks again at the ones behind it. */
 export async function reviseClose(ctx: Context, close: Close): Promise<void> {
   await storeScreened(ctx, await closesAround(ctx.db, [close]), [close])
+}
+
+/** Screens one fund's closes from a day on again, as if they had just arrived. */
+export async function screenAgain(
+  ctx: Context,
+  from: Pick<Close, 'isin' | 'date'>
+): Promise<void> {
+  const stored = await closesAround(ctx.db, [from])
+  const since = [...stored.values()].filter(close => close.date >= from.date)
+  await storeScreened(
+    ctx,
+    stored,
+    since.map(close => ({ ...close, held: true }))
+  )
 }
 
 /** Adds the closes that are new. A `confirmed` one is never held. */
@@ -120,31 +143,26 @@ export function acceptPrices(
 ): Promise<AcceptedPrices> {
   return inTransaction(outer, async ctx => {
     checkAgainstFunds(rows, await lockFunds(ctx.db))
+    refuseFutureRows(ctx, rows)
+    const wasRun = await lockRunDays(ctx.db)
     const stored = await closesAround(ctx.db, rows)
-    const { lastRun } = await ctx.db
-      .selectFrom('runDays')
-      .select(ctx.db.fn.max<Day | null>('date').as('lastRun'))
-      .executeTakeFirstOrThrow()
     const fresh: Close[] = []
     let replaced = 0
     for (const row of rows) {
       const known = stored.get(keyOf(row))
       if (known) {
         if ([known.close, known.correctedFrom].includes(row.close)) continue
-        if (!known.held && row.date <= (lastRun ?? ''))
-          throw alreadyUsed(row, known)
+        if (!known.held && wasRun(row.date)) throw alreadyUsed(row, known)
         replaced += 1
       }
       fresh.push({ ...row, held: true, correctedFrom: null })
     }
     await storeScreened(ctx, stored, fresh)
-    const day = today(ctx)
     return {
       added: fresh.length - replaced,
       known: rows.length - fresh.length,
       replaced,
       held: fresh.filter(close => close.held).length,
-      early: fresh.filter(close => close.date > day).length,
     }
   })
 }

@@ -19,6 +19,11 @@ export async function listFunds(ctx: Context): Promise<StaffFund[]> {
   const catalogue = await readCatalogue(ctx.db)
   const quotes = await quotesOn(ctx.db, today(ctx))
   const held = modelsOn(catalogue, '9999-12-31').flatMap(model => model.weights)
+  const splits = await ctx.db
+    .selectFrom('expectedSplits')
+    .selectAll()
+    .orderBy('date')
+    .execute()
   const order = (fund: Fund): string =>
     `${fund.assetClass !== 'equity'} ${fund.assetClass} ${fund.exposure} ${fund.sustainable}`
   return [...catalogue.funds.values()]
@@ -28,6 +33,11 @@ export async function listFunds(ctx: Context): Promise<StaffFund[]> {
       ter: shareText(fund.ter),
       models: held.filter(({ isin }) => isin === fund.isin).length,
       lastCloseOn: quotes.get(fund.isin)?.date ?? null,
+      splitExpectedOn:
+        splits.find(
+          ({ isin, date }) =>
+            isin === fund.isin && date > (quotes.get(isin)?.date ?? '')
+        )?.date ?? null,
     }))
 }
 

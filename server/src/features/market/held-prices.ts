@@ -4,16 +4,17 @@ import { pragueInstant } from '@autoinvest/core/calendar/prague'
 import { type Price, priceText } from '@autoinvest/core/money/amounts'
 import type { Split } from '@autoinvest/core/portfolio/day'
 import type { Currency } from '@autoinvest/core/portfolio/fund'
-import { isSuspect } from '@autoinvest/core/portfolio/ticks'
+import { fitsSplit } from '@autoinvest/core/portfolio/ticks'
 import { sql } from 'kysely'
 import type * as z from 'zod'
 
 import { type Context, inTransaction } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
-import { Problem } from '../../problem.ts'
+import { notFound, Problem } from '../../problem.ts'
 import { audit } from '../staff/audit.ts'
 import type { QueueSize } from '../staff/queues.ts'
-import { reviseClose } from './accept-prices.ts'
+import { reviseClose, screenAgain } from './accept-prices.ts'
+import { lockRunDays } from './run-market.ts'
 import { lockFunds } from './store.ts'
 
 const XETRA_CLOSES = '17:30'
@@ -68,6 +69,37 @@ export async function heldPricesWaiting({ db }: Context): Promise<QueueSize> {
   }
 }
 
+/** Has a fund's close held on the day of a split that 25 % would not catch. */
+export function expectSplit(
+  outer: Context,
+  staffId: string,
+  split: { isin: string; date: Day }
+): Promise<void> {
+  return inTransaction(outer, async ctx => {
+    const funds = await lockFunds(ctx.db)
+    if (!funds.some(fund => fund.isin === split.isin)) throw notFound()
+    const wasRun = await lockRunDays(ctx.db)
+    if (wasRun(split.date)) {
+      const text = {
+        cs: 'Tento den je už uzavřen. Štěpení je nutné ohlásit před jeho denním během.',
+        en: "That day has been run. A split must be announced before its day's run.",
+      }
+      throw new Problem(409, 'split_too_late', text, { field: 'date' })
+    }
+    const added = await ctx.db
+      .insertInto('expectedSplits')
+      .values(split)
+      .onConflict(same => same.doNothing())
+      .returning('date')
+      .executeTakeFirst()
+    if (!added) return
+    await screenAgain(ctx, split)
+    await audit(ctx, staffId, 'price.expect_split', split.isin, {
+      date: split.date,
+    })
+  })
+}
+
 /** The daily run multiplies the units, on the first day that it uses this close. */
 async function recordSplit(
   db: Db,
@@ -81,7 +113,7 @@ async function recordSplit(
     })
   }
   const expected = (previousClose * BigInt(oldUnits)) / BigInt(newUnits)
-  if (isSuspect(expected, close)) {
+  if (!fitsSplit(previousClose, expected, close)) {
     const text = {
       cs: `Po takovém štěpení by cena byla kolem ${priceText(expected)}, ne ${priceText(close)}.`,
       en: `After such a split the close would be about ${priceText(expected)}, not ${priceText(close)}.`,

@@ -29,7 +29,7 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
   const splits = await db.selectFrom('splits').selectAll().execute()
   const lastRun = await db
     .selectFrom('runDays')
-    .select('market')
+    .select(['date', 'market'])
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst()
@@ -40,12 +40,11 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
     return splits.reduce(
       (scaled, { isin, date, newUnits, oldUnits, appliedOn }) => {
         const quote = scaled.get(isin)
-        if (
-          !quote ||
-          quote.date < date ||
-          (appliedOn !== null && appliedOn <= valuedOn)
-        )
-          return scaled
+        // A run that began after this market was read has applied it too.
+        const applied = appliedOn
+          ? appliedOn <= valuedOn
+          : date <= valuedOn && valuedOn > (lastRun?.date ?? valuedOn)
+        if (!quote || quote.date < date || applied) return scaled
         return new Map(scaled).set(isin, {
           ...quote,
           price: (quote.price * BigInt(newUnits)) / BigInt(oldUnits),

@@ -12,6 +12,7 @@ import { verifyBooks } from '../books/verify.ts'
 import { loadLots } from '../tax/lots.ts'
 import { acceptPrices } from './accept-prices.ts'
 import { dryRunRange } from './dry-run.ts'
+import { liveMarket } from './live.ts'
 
 const ISIN = Object.fromEntries(
   CATALOGUE.map(({ ticker, isin }) => [ticker, isin])
@@ -157,6 +158,41 @@ test('a split of 4:1 makes 10 units at 1,000 into 40 at 250, with the same lots 
   ])
 })
 
+test('a split of 11:10 is held once announced, and no process counts it twice', async () => {
+  const goal = await invested(20_000, { riskLevel: 1 })
+  const date = today(box.ctx)
+  const announce = date =>
+    staff.post(`/staff/funds/${ISIN.EUNL}/expected-splits`, { date })
+  expect((await announce(addDays(date, -1))).body.code).toBe('split_too_late')
+  await importCloses('EUNL', [date, '9.1'])
+  expect(await held()).toEqual([])
+  expect((await announce(date)).body.items).toContainEqual(
+    expect.objectContaining({ isin: ISIN.EUNL, splitExpectedOn: date })
+  )
+  const [suspect] = await held()
+  const split = (newUnits, oldUnits) =>
+    decide(staff, suspect, { action: 'split', newUnits, oldUnits })
+  expect((await split(10, 11)).body.code).toBe('split_mismatch')
+  expect((await split(11, 10)).status).toBe(200)
+  const beforeRun = await liveMarket(box.ctx)
+  closes.EUNL = '9.1'
+  await box.advance(1)
+  expect(await goal.holding('EUNL')).toMatchObject({
+    units: '44.000000000000',
+    valueCzk: '10010.00',
+  })
+  // The API keeps its view of the market for a moment, while the worker moves on.
+  const priceIn = market =>
+    market.quotesFor({ valuedOn: date }).get(ISIN.EUNL).price
+  expect(priceIn(beforeRun)).toBe(priceIn(await liveMarket(box.ctx)))
+
+  await announce(addDays(date, 1))
+  await box.advance(1)
+  await decide(staff, (await held())[0], { action: 'confirm' })
+  await box.advance(1)
+  expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '20010.00'])
+})
+
 test('a close that moves more than 25 % values nothing and fills nothing until staff confirm it', async () => {
   const goal = await invested(20_000, { riskLevel: 1 })
   closes.EUNA = '30'
@@ -174,7 +210,7 @@ test('a close that moves more than 25 % values nothing and fills nothing until s
 })
 
 test('a corrected close releases the ones behind it, and its file is harmless to import again', async () => {
-  const days = [1, 2, 3].map(ahead => addDays(today(box.ctx), 400 + ahead))
+  const days = ['2025-03-03', '2025-03-04', '2025-03-05']
   const file = [
     [days[0], '41'],
     [days[1], '4100'],
@@ -185,7 +221,6 @@ test('a corrected close releases the ones behind it, and its file is harmless to
     known: 0,
     replaced: 0,
     held: 2,
-    early: 3,
   })
   const [suspect] = await held()
   expect(
@@ -212,7 +247,7 @@ test('a corrected close releases the ones behind it, and its file is harmless to
 })
 
 test('a close that a run has used cannot change, and then nothing of its file is stored', async () => {
-  const later = addDays(today(box.ctx), 300)
+  const later = today(box.ctx)
   await expect(
     importCloses('AEGE', [later, '40'], ['2027-01-04', '41'])
   ).rejects.toThrow(/^Line 3: .*already closed at 40.00/)
@@ -326,7 +361,7 @@ test('an edit that makes another fund the cheapest is proposed, and every action
   )
 })
 
-test('an empty system gets the built-in funds unapproved, and proposals once they are approved', async () => {
+test('an empty system gets the built-in funds unapproved, proposals once they are approved, and its first models', async () => {
   const market = { ...flatMarket(), funds: [], models: [] }
   const empty = await startSandbox({
     market,
@@ -346,4 +381,17 @@ test('an empty system gets the built-in funds unapproved, and proposals once the
   expect((await proposals()).map(slot => slot.family)).toEqual(
     new Array(5).fill('classic')
   )
+
+  // A goal may choose a model that is newer than a day which it has yet to go through.
+  const saver = await empty.client()
+  const goals = []
+  for (const riskLevel of [3, 4]) {
+    await first.post('/staff/models', draft(riskLevel, { EUNL: '100' }))
+    goals.push(await makeGoal(empty, saver, { riskLevel }))
+    await fund(empty, goals.at(-1), 1000)
+    await empty.play('advance', { minutes: 12 * 60 })
+  }
+  await empty.advance(1)
+  for (const { id } of goals)
+    expect((await saver.get(`/goals/${id}`)).body.cashCzk).toBe('0.00')
 })

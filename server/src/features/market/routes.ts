@@ -4,6 +4,7 @@ import {
   byIsin,
   dryRun,
   dryRunRequest,
+  expectedSplit,
   fundApproval,
   fundEdit,
   heldPrice,
@@ -20,7 +21,7 @@ import type { Routes } from '../../http/api.ts'
 import { audit } from '../staff/audit.ts'
 import { dryRunRange } from './dry-run.ts'
 import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
-import { decideOnPrice, listHeldPrices } from './held-prices.ts'
+import { decideOnPrice, expectSplit, listHeldPrices } from './held-prices.ts'
 import { listSlots, publishAsStaff } from './model-slots.ts'
 import type { ModelDraft } from './publish.ts'
 
@@ -143,11 +144,28 @@ export const marketRoutes: Routes = (api, ctx) => {
     }
   )
 
+  api.post(
+    '/staff/funds/:isin/expected-splits',
+    {
+      schema: {
+        summary: "Have a fund's close held on the day of a coming split",
+        params: byIsin,
+        body: expectedSplit,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await expectSplit(ctx, staffId, { ...params, ...body })
+      return whole(listFunds(ctx))
+    }
+  )
+
   api.get(
     '/staff/held-prices',
     {
       schema: {
-        summary: 'Closes that moved more than 25 %',
+        summary:
+          'Closes that moved more than 25 %, or where a split was expected',
         response: heldPrices,
       },
     },

@@ -3,7 +3,9 @@ import { parseShare } from '@autoinvest/core/money/amounts'
 import type { DayRules } from '@autoinvest/core/portfolio/day'
 import type { Target } from '@autoinvest/core/portfolio/target'
 import { makeQuote, type Quotes } from '@autoinvest/core/portfolio/valuation'
+import { sql } from 'kysely'
 
+import type { Db } from '../../db/tables.ts'
 import type { StoredRunMarket } from '../../db/tables/books.ts'
 import type { Catalogue } from './models.ts'
 import { type Strategy, targetsOn } from './targets.ts'
@@ -13,6 +15,23 @@ export interface RunMarket {
   quotes: Quotes
   rules: DayRules
   targetFor: (goal: Strategy) => Target
+}
+
+const RUN_LOCK = 1
+
+/** Until this transaction ends, no other can freeze a day's market. */
+export async function lockRuns(db: Db): Promise<void> {
+  await sql`select pg_advisory_xact_lock(${RUN_LOCK})`.execute(db)
+}
+
+/** Tells which days have a frozen market. It stays true until the transaction ends. */
+export async function lockRunDays(db: Db): Promise<(day: Day) => boolean> {
+  await lockRuns(db)
+  const { last } = await db
+    .selectFrom('runDays')
+    .select(db.fn.max<Day | null>('date').as('last'))
+    .executeTakeFirstOrThrow()
+  return day => last !== null && day <= last
 }
 
 export function freezeQuotes(quotes: Quotes): StoredRunMarket['quotes'] {
@@ -40,7 +59,9 @@ export function thawMarket(
   stored: StoredRunMarket,
   { versions }: Catalogue
 ): RunMarket {
-  const models = versions.filter(model => stored.modelIds.includes(model.id))
+  const frozen = versions.filter(model => stored.modelIds.includes(model.id))
+  // A goal may have chosen a mix since that had no model yet. It gets the first one.
+  const models = [...frozen, ...versions]
   return {
     quotes: thawQuotes(stored),
     targetFor: targetsOn(day, models, stored.brake.steps),

@@ -4,13 +4,13 @@ import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { readCatalogue } from '../../features/market/models.ts'
+import { lockRuns } from '../../features/market/run-market.ts'
 import type { Job } from '../job.ts'
 import { openDay, type Run } from './open-day.ts'
 import { runRange } from './run-range.ts'
 
 /** Xetra closes at 17:30, which leaves staff time to import the day's prices. */
 const RUNS_AT = '20:00'
-const RUN_LOCK = 1
 const MAX_LANES = 8
 
 export interface RunOptions {
@@ -33,7 +33,7 @@ function nextRun(
   patient: boolean
 ): Promise<Run | null> {
   return inTransaction(outer, async ctx => {
-    await sql`select pg_advisory_xact_lock(${RUN_LOCK})`.execute(ctx.db)
+    await lockRuns(ctx.db)
     const last = await ctx.db
       .selectFrom('runDays')
       .select(['date', 'market', 'finishedAt'])

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react'
+import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import {
   correction,
+  expectedSplit,
   type HeldPrice,
   splitRatio,
+  type StaffFund,
 } from '@autoinvest/contract/staff-market'
 
+import { DateField } from '@/components/common/date-field'
 import { TextField } from '@/components/common/text-field'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { decideOnPrice } from '@/lib/api/staff-market'
+import { decideOnPrice, expectSplit } from '@/lib/api/staff-market'
 
 import { FormDialog } from './form-dialog'
 
@@ -76,6 +80,42 @@ export function SplitDialog({ price, onClose }: Props): ReactElement {
           />
         ))
       }
+    </FormDialog>
+  )
+}
+
+export function ComingSplitDialog({
+  fund,
+  onClose,
+}: {
+  fund: StaffFund
+  onClose: () => void
+}): ReactElement {
+  const { t } = useTranslation('staffAlgorithm')
+  const form = useZodForm(expectedSplit, { date: '' })
+  return (
+    <FormDialog
+      title={t('prices.comingTitle')}
+      message={t('prices.comingMessage', { name: fund.name })}
+      confirmLabel={t('prices.announce')}
+      done={t('prices.announced')}
+      form={form}
+      action={({ date }) => expectSplit(fund.isin, date)}
+      onClose={onClose}
+    >
+      {() => (
+        <Controller
+          control={form.control}
+          name="date"
+          render={({ field: { value, onChange }, fieldState }) => (
+            <DateField
+              label={t('prices.comingDay')}
+              error={fieldState.error?.message}
+              {...{ value, onChange }}
+            />
+          )}
+        />
+      )}
     </FormDialog>
   )
 }
