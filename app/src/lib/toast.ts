@@ -1,14 +1,21 @@
-import Toast from 'react-native-toast-message'
+import { AccessibilityInfo } from 'react-native'
+import Toast, { type ToastShowParams } from 'react-native-toast-message'
 
 export interface ToastExtras {
   onRetry?: () => void
 }
 
+function show(params: ToastShowParams & { text1: string }): void {
+  Toast.show(params)
+  // A phone's screen reader does not notice a new alert by itself.
+  AccessibilityInfo.announceForAccessibility(params.text1)
+}
+
 export const toast = {
   success: (message: string): void =>
-    Toast.show({ type: 'success', text1: message, visibilityTime: 3000 }),
+    show({ type: 'success', text1: message, visibilityTime: 3000 }),
   error: (message: string, extras: ToastExtras = {}): void =>
-    Toast.show({
+    show({
       type: 'error',
       text1: message,
       visibilityTime: 8000,

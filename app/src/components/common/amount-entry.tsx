@@ -71,7 +71,7 @@ export function AmountEntry({
   return (
     <Column>
       <Column gap="xs" align="center">
-        <Text variant="label" color="secondary">
+        <Text variant="label" color="secondary" align="center">
           {label}
         </Text>
         <Row gap="xs" style={{ minHeight: 64, maxWidth: '100%' }}>

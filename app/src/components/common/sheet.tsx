@@ -21,15 +21,21 @@ function OpenSheet(props: Omit<SheetProps, 'visible'>): ReactElement {
   const { colors, radius } = useTheme()
   const { top, bottom } = useSafeAreaInsets()
   const sheet = useRef<BottomSheetModal>(null)
+  // The library also reports the dismissal that follows the parent's own closing.
+  const wanted = useRef(true)
 
   useEffect(() => {
     const modal = sheet.current
+    wanted.current = true
     modal?.present()
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       modal?.dismiss()
       return true
     })
-    return () => back.remove()
+    return () => {
+      wanted.current = false
+      back.remove()
+    }
   }, [])
 
   return (
@@ -38,7 +44,7 @@ function OpenSheet(props: Omit<SheetProps, 'visible'>): ReactElement {
       accessible={false}
       stackBehavior="push"
       topInset={top}
-      onDismiss={props.onClose}
+      onDismiss={() => wanted.current && props.onClose()}
       backdropComponent={Backdrop}
       backgroundStyle={{
         backgroundColor: colors.section,

@@ -11,6 +11,7 @@ import { toast, type ToastExtras } from '@/lib/toast'
 
 import { Button } from './button'
 import { Icon } from './icon'
+import { Column } from './layout'
 import { Text } from './text'
 
 function Message({
@@ -29,17 +30,20 @@ function Message({
         name={failed ? 'warning' : 'check-circle'}
         color={failed ? 'loss' : 'gain'}
       />
-      <Text grow>{text1}</Text>
-      {retry && (
-        <Button
-          label={t('retry')}
-          variant="link"
-          onPress={() => {
-            toast.hide()
-            retry()
-          }}
-        />
-      )}
+      <Column gap="none" grow>
+        <Text>{text1}</Text>
+        {retry && (
+          <Button
+            label={t('retry')}
+            variant="link"
+            compact
+            onPress={() => {
+              toast.hide()
+              retry()
+            }}
+          />
+        )}
+      </Column>
     </Box>
   )
 }

@@ -22,11 +22,20 @@ export interface DashboardState {
   setRange: (range: ChartRange) => void
 }
 
+const RETRY_MS = 10_000
+
+const isUnreachable = (error: Error | null): boolean =>
+  error instanceof ApiError && error.failure === 'offline'
+
 export function useDashboard(): DashboardState {
   const dispatch = useAppDispatch()
   const stored = useAppSelector(state => state.dashboard.last)
   const [range, setRange] = useState(stored?.range ?? 'All')
-  const { data, error, refetch } = useQuery(dashboardQuery(range))
+  const { data, error, refetch } = useQuery({
+    ...dashboardQuery(range),
+    // No event tells when an unreachable server is back.
+    refetchInterval: query => isUnreachable(query.state.error) && RETRY_MS,
+  })
   const online = useOnline()
 
   useEffect(() => {
@@ -45,8 +54,7 @@ export function useDashboard(): DashboardState {
   const dashboard = data ?? stored
   return {
     dashboard,
-    offline:
-      !online || (error instanceof ApiError && error.failure === 'offline'),
+    offline: !online || isUnreachable(error),
     error,
     retry: useCallback(() => void refetch(), [refetch]),
     // A range that could not be loaded is not shown as chosen.
