@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {
@@ -15,6 +16,7 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/{src,test}/**/*.test.ts'],
+          globalSetup: ['server/test/empty-database.ts'],
           setupFiles: ['core/test/seed.ts'],
           testTimeout: 180_000,
           hookTimeout: 180_000,

@@ -1,7 +1,9 @@
+import { openAsBlob } from 'node:fs'
+
 import type { KyselyPlugin } from 'kysely'
 import { pino } from 'pino'
 import { v7 as uuid } from 'uuid'
-import { afterAll, beforeAll } from 'vitest'
+import { afterAll, beforeAll, inject } from 'vitest'
 
 import { openEmbedded } from '../src/db/embedded.ts'
 import { openPostgres } from '../src/db/postgres.ts'
@@ -24,7 +26,7 @@ export async function startSandbox({
 } = {}) {
   const connection = databaseUrl
     ? openPostgres(databaseUrl)
-    : await openEmbedded(null)
+    : await openEmbedded(null, await openAsBlob(inject('emptyDatabase')))
   if (plugin) connection.db = connection.db.withPlugin(plugin)
   const sandbox = await createSandbox({
     connection,
