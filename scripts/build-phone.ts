@@ -13,7 +13,8 @@ exportApp(
   folder,
   ...PLATFORMS.flatMap(platform => ['--platform', platform]),
   '--no-bytecode',
-  '--source-maps'
+  '--source-maps',
+  ...process.argv.slice(2)
 )
 
 interface SourceMap {
@@ -32,8 +33,12 @@ for (const platform of PLATFORMS) {
   const sources = sourcesOf(JSON.parse(readFileSync(`${bundle}.map`, 'utf8')))
   const leaked = sources.filter(source => STAFF_CODE.test(source))
   if (leaked.length > 0) {
-    throw new Error(`The ${platform} bundle has staff code: ${leaked.join(', ')}`)
+    throw new Error(
+      `The ${platform} bundle has staff code: ${leaked.join(', ')}`
+    )
   }
   const megabytes = (statSync(bundle).size / 1e6).toFixed(1)
-  console.log(`${platform}: ${megabytes} MB from ${sources.length} files, none of the console`)
+  console.log(
+    `${platform}: ${megabytes} MB from ${sources.length} files, none of the console`
+  )
 }

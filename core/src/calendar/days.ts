@@ -5,7 +5,15 @@ export type Month = string
 
 const DAY_MS = 86_400_000
 
-const dayAt = (utcMs: number): Day => new Date(utcMs).toISOString().slice(0, 10)
+const twoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`
+
+// Several times quicker than toISOString, which charts and backtests feel.
+function dayAt(utcMs: number): Day {
+  const date = new Date(utcMs)
+  const year = String(date.getUTCFullYear()).padStart(4, '0')
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+}
 
 export function isDay(text: string): boolean {
   const time = /^\d{4}-\d\d-\d\d$/.test(text) ? Date.parse(text) : NaN
@@ -28,18 +36,21 @@ export function weekday(day: Day): number {
 export const monthOf = (day: Day): Month => day.slice(0, 7)
 export const firstDayOf = (month: Month): Day => `${month}-01`
 
+/** Months since January 1970, of a month or of a day in it. */
+export const monthNumber = (month: Month | Day): number =>
+  (Number(month.slice(0, 4)) - 1970) * 12 + Number(month.slice(5, 7)) - 1
+
 export function shiftMonth(month: Month, count: number): Month {
-  const year = Number(month.slice(0, 4))
-  return monthOf(dayAt(Date.UTC(year, Number(month.slice(5)) - 1 + count)))
+  return monthOf(dayAt(Date.UTC(1970, monthNumber(month) + count)))
 }
 
 export function lastDayOf(month: Month): Day {
-  return addDays(firstDayOf(shiftMonth(month, 1)), -1)
+  return dayAt(Date.UTC(1970, monthNumber(month) + 1, 0))
 }
 
 /** That day of the month, or its last day where the month is shorter. */
 export function dayInMonth(month: Month, dayOfMonth: number): Day {
-  const wanted = `${month}-${String(dayOfMonth).padStart(2, '0')}`
+  const wanted = `${month}-${twoDigits(dayOfMonth)}`
   const last = lastDayOf(month)
   return wanted < last ? wanted : last
 }
@@ -50,8 +61,6 @@ export function addMonths(day: Day, count: number): Day {
 
 /** Whole months from one day to a later one. */
 export function monthsBetween(from: Day, to: Day): number {
-  const index = (day: Day): number =>
-    Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7))
-  const months = index(to) - index(from)
+  const months = monthNumber(to) - monthNumber(from)
   return addMonths(from, months) > to ? months - 1 : months
 }

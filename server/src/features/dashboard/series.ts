@@ -6,17 +6,23 @@ import {
   daysBetween,
   lastDayOf,
   type Month,
+  monthNumber,
   monthOf,
   shiftMonth,
 } from '@autoinvest/core/calendar/days'
 import { pragueDay } from '@autoinvest/core/calendar/prague'
 import { netDeposits } from '@autoinvest/core/ledger/balances'
 import type { Money } from '@autoinvest/core/money/amounts'
-import { gainOn, netDepositsOn } from '@autoinvest/core/portfolio/history'
+import { sumBy } from '@autoinvest/core/money/decimal'
+import type { Book } from '@autoinvest/core/portfolio/book'
+import {
+  type Flow,
+  gainOn,
+  netDepositsOn,
+} from '@autoinvest/core/portfolio/history'
+import type { SelectQueryBuilder } from 'kysely'
 
-import { isAnyOf } from '../../db/bulk.ts'
-import type { Db } from '../../db/tables.ts'
-import type { StoredFlow } from '../../db/tables/books.ts'
+import type { Db, Tables } from '../../db/tables.ts'
 import type { StandingGoal } from '../books/standing.ts'
 import { readFlows } from '../books/stored.ts'
 
@@ -26,14 +32,14 @@ export interface Point {
   net: Money
 }
 
-interface MonthRow {
-  goalId: string
+/** A closed month of one goal, or of several added up. */
+interface Stretch {
   month: Month
-  closing: Money
-  netDeposits: Money
-  gains?: number[]
-  flows?: StoredFlow[]
+  flows: Omit<Flow, 'fee'>[]
+  valueOn: (day: Day) => Money
 }
+
+type ClosedMonths = SelectQueryBuilder<Tables, 'goalMonths', object>
 
 const RANGE_MONTHS = { '1M': 1, '6M': 6, '1Y': 12 }
 const MAX_POINTS = 125
@@ -48,44 +54,44 @@ function stepsBack(count: number): number[] {
   return count > 0 ? [count, ...steps.reverse()] : []
 }
 
-function monthEnds(start: Day, today: Day): Day[] {
-  const index = (day: Day): number =>
-    Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7))
-  return stepsBack(index(today) - index(start)).map(step =>
-    lastDayOf(shiftMonth(monthOf(today), -step))
-  )
+async function byDay(months: ClosedMonths): Promise<Stretch[]> {
+  const rows = await months
+    .select(['month', 'netDeposits', 'gains', 'flows'])
+    .execute()
+  return rows.map(({ month, netDeposits: net, gains, flows: stored }) => {
+    const [flows, lastDay] = [readFlows(stored), lastDayOf(month)]
+    return {
+      month,
+      flows,
+      valueOn: day =>
+        netDepositsOn(day, net, flows) + gainOn(day, lastDay, gains),
+    }
+  })
 }
 
-/** Adds one goal's value and net deposits to each point. */
-function addGoal(
-  points: Point[],
-  { book }: StandingGoal,
-  months: ReadonlyMap<Month, MonthRow>,
-  emptyNet: (month: Month) => Money
-): void {
-  const openMonth = monthOf(book.valuedOn)
-  for (const point of points) {
-    const { date } = point
-    const month = monthOf(date)
-    const row = months.get(month)
-    let net: Money, value: Money
-    if (month >= openMonth) {
-      net = netDepositsOn(date, netDeposits(book), book.flows)
-      value =
-        net +
-        (date >= book.valuedOn
-          ? book.gain
-          : gainOn(date, book.valuedOn, book.gains))
-    } else if (row?.gains && row.flows) {
-      net = netDepositsOn(date, row.netDeposits, readFlows(row.flows))
-      value = net + gainOn(date, lastDayOf(month), row.gains)
-    } else {
-      net = row?.netDeposits ?? emptyNet(month)
-      value = row?.closing ?? 0n
-    }
-    point.net += net
-    point.value += value
-  }
+async function byMonthEnd(months: ClosedMonths): Promise<Stretch[]> {
+  const rows = await months
+    .select(({ fn }) => [
+      'month',
+      fn.sum<Money>('closing').as('closing'),
+      fn.sum<Money>('paidIn').as('paid'),
+      fn.sum<Money>('takenOut').as('taken'),
+    ])
+    .groupBy('month')
+    .execute()
+  return rows.map(({ month, closing, paid, taken }) => ({
+    month,
+    flows: [{ date: `${month}-01`, paidIn: paid, takenOut: taken }],
+    valueOn: () => closing,
+  }))
+}
+
+/** A goal's value on a day that its closed months do not cover. */
+function recentValue(book: Book, day: Day): Money {
+  if (monthOf(day) < monthOf(book.valuedOn)) return 0n
+  const gain =
+    day >= book.valuedOn ? book.gain : gainOn(day, book.valuedOn, book.gains)
+  return gain + netDepositsOn(day, netDeposits(book), book.flows)
 }
 
 /** The chart's points before today. The first is the end of the day before the range. */
@@ -97,12 +103,10 @@ export async function pastPoints(
   today: Day
 ): Promise<Point[]> {
   if (!goals[0]) return []
-  const beginning = addDays(
-    pragueDay(
-      new Date(Math.min(...goals.map(goal => goal.createdAt.getTime())))
-    ),
-    -1
+  const created = new Date(
+    Math.min(...goals.map(goal => goal.createdAt.getTime()))
   )
+  const beginning = addDays(pragueDay(created), -1)
   const wanted =
     range === 'All' ? beginning : addMonths(today, -RANGE_MONTHS[range])
   const start = wanted > beginning ? wanted : beginning
@@ -110,33 +114,47 @@ export async function pastPoints(
   const daily = days <= DAILY_UP_TO_DAYS
   const dates = daily
     ? stepsBack(days).map(step => addDays(today, -step))
-    : monthEnds(start, today)
+    : stepsBack(monthNumber(today) - monthNumber(start)).map(step =>
+        lastDayOf(shiftMonth(monthOf(today), -step))
+      )
 
-  const rows = await db
-    .selectFrom('goalMonths')
-    .select(['goalId', 'month', 'closing', 'netDeposits'])
-    .$if(daily, query => query.select(['gains', 'flows', 'paidIn', 'takenOut']))
-    .where('userId', '=', userId)
-    .where('month', '>=', monthOf(start))
-    .$if(goals.length === 1, query =>
-      query.where(isAnyOf('goalId', [goals[0]!.id]))
-    )
-    .orderBy('month')
-    .execute()
-  const byGoal = Map.groupBy(rows, row => row.goalId)
+  // A month that the run has closed since the books were read is still in them.
+  const closed = await (daily ? byDay : byMonthEnd)(
+    db
+      .selectFrom('goalMonths')
+      .where('userId', '=', userId)
+      .where('month', '>=', monthOf(start))
+      .where(row =>
+        row.or(
+          goals.map(({ id, book }) =>
+            row('goalId', '=', id).and('month', '<', monthOf(book.valuedOn))
+          )
+        )
+      )
+  )
+  const books = goals.map(goal => goal.book)
+  const ofMonth = Map.groupBy(closed, stretch => stretch.month)
+  const flows = [...closed, ...books]
+    .flatMap(part => part.flows)
+    .sort((a, b) => (a.date < b.date ? -1 : 1))
 
-  const points = dates.map(date => ({ date, value: 0n, net: 0n }))
-  for (const goal of goals) {
-    const own = byGoal.get(goal.id) ?? []
-    // A month with no row had no money in it, so net deposits stood still.
-    const emptyNet = (month: Month): Money => {
-      const [earlier, later] = [own.findLast(row => row.month < month), own[0]]
-      if (earlier) return earlier.netDeposits
-      if (start === beginning) return 0n
-      if (later) return later.netDeposits - later.paidIn! + later.takenOut!
-      return netDepositsOn(start, netDeposits(goal.book), goal.book.flows)
-    }
-    addGoal(points, goal, new Map(own.map(row => [row.month, row])), emptyNet)
-  }
-  return points
+  // Net deposits are walked back from today's.
+  let net = sumBy(books, netDeposits)
+  return dates
+    .reverse()
+    .map(date => {
+      while (flows.length > 0 && flows.at(-1)!.date > date) {
+        const { paidIn, takenOut } = flows.pop()!
+        net -= paidIn - takenOut
+      }
+      const past = sumBy(ofMonth.get(monthOf(date)) ?? [], stretch =>
+        stretch.valueOn(date)
+      )
+      return {
+        date,
+        net,
+        value: past + sumBy(books, book => recentValue(book, date)),
+      }
+    })
+    .reverse()
 }
