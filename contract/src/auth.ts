@@ -19,7 +19,10 @@ export const email = z
 export const MIN_PASSWORD_LENGTH = 8
 const MAX_PASSWORD_LENGTH = 200
 
-const NO_PASSWORD = says({ cs: 'Zadejte heslo.', en: 'Enter your password.' })
+export const NO_PASSWORD = says({
+  cs: 'Zadejte heslo.',
+  en: 'Enter your password.',
+})
 
 /** Keyboards encode the same accented letter in different ways. */
 const anyPassword = z

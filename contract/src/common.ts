@@ -51,6 +51,14 @@ export const amount = z
     return z.NEVER
   })
 
+export const positiveAmount = amount.refine(
+  value => value > 0n,
+  says({
+    cs: 'Zadejte částku vyšší než 0 Kč.',
+    en: 'Enter an amount above 0 Kč.',
+  })
+)
+
 export const wholeAmount = amount.refine(
   value => value % CROWN === 0n,
   says({
@@ -66,6 +74,8 @@ export const pageQuery = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number().int().min(1).max(200).default(50),
 })
+
+export type PageQuery = z.output<typeof pageQuery>
 
 export interface Page<T> {
   items: T[]

@@ -1,3 +1,4 @@
+import { GOAL_TYPES } from '@autoinvest/core/advice/goal'
 import * as z from 'zod'
 
 import { decimal, instant, money, unlessEmpty } from './common.ts'
@@ -44,7 +45,7 @@ export type Performance = z.infer<typeof performance>
 export const dashboardGoal = standing.extend({
   id: z.string(),
   name: z.string(),
-  type: z.enum(['reserve', 'house', 'retirement', 'other']),
+  type: z.enum(GOAL_TYPES),
   status: z.enum(['active', 'closed']),
   riskLevel: z.int(),
   targetAmount: money.nullable(),

@@ -85,7 +85,7 @@ export const goalPreview = z.object({
 })
 export type GoalPreview = z.infer<typeof goalPreview>
 
-const describedFund = z.object({
+export const describedFund = z.object({
   isin: z.string(),
   name: z.string(),
   currency: z.enum(CURRENCIES),

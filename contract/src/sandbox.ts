@@ -2,6 +2,7 @@ import { ASSET_CLASSES } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
 import { instant } from './common.ts'
+import { KYC_STATUSES } from './profile.ts'
 import { says } from './text.ts'
 
 export const sandboxState = z.object({
@@ -12,9 +13,7 @@ export type SandboxState = z.infer<typeof sandboxState>
 
 export const newSandboxClient = z.object({
   riskScore: z.int().min(1).max(5).default(3),
-  kycStatus: z
-    .enum(['none', 'pending_review', 'approved', 'rejected'])
-    .default('approved'),
+  kycStatus: z.enum(KYC_STATUSES).default('approved'),
 })
 
 export const sandboxClient = z.object({

@@ -1,12 +1,9 @@
 import { parseScaled } from '@autoinvest/core/money/decimal'
-import {
-  ASSET_CLASSES,
-  CURRENCIES,
-  FAMILIES,
-} from '@autoinvest/core/portfolio/fund'
+import { CURRENCIES, FAMILIES } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
 import { day, decimal, id, money } from './common.ts'
+import { describedFund } from './goal-advice.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
@@ -43,16 +40,9 @@ const line = z
   .trim()
   .regex(/^\P{Cc}{1,200}$/u, NO_TEXT)
 
-export const staffFund = z.object({
+export const staffFund = describedFund.extend({
   id: z.string(),
-  isin: z.string(),
   ticker: z.string(),
-  name: z.string(),
-  currency: z.enum(CURRENCIES),
-  ter: decimal,
-  assetClass: z.enum(ASSET_CLASSES),
-  exposure: z.string(),
-  sustainable: z.boolean(),
   approved: z.boolean(),
   /** How many of the newest model versions hold it. */
   models: z.int(),

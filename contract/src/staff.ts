@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { NO_PASSWORD } from './auth.ts'
 import { instant, page, pageQuery } from './common.ts'
 import { says } from './text.ts'
 
@@ -7,7 +8,7 @@ const NO_EMAIL = says({
   cs: 'Zadejte svůj pracovní e-mail.',
   en: 'Enter your work e-mail address.',
 })
-const NO_PASSWORD = says({ cs: 'Zadejte heslo.', en: 'Enter your password.' })
+
 const NO_CODE = says({
   cs: 'Zadejte šest číslic z ověřovací aplikace.',
   en: 'Enter the six digits from your authenticator app.',

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { amount, id, instant, money } from './common.ts'
+import { id, instant, money, positiveAmount } from './common.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
@@ -91,13 +91,7 @@ export type SymbolOwner = z.infer<typeof symbolOwner>
 
 export const sandboxTransfer = z.object({
   variableSymbol: variableSymbol.nullish(),
-  amountCzk: amount.refine(
-    value => value > 0n,
-    says({
-      cs: 'Zadejte částku vyšší než 0 Kč.',
-      en: 'Enter an amount above 0 Kč.',
-    })
-  ),
+  amountCzk: positiveAmount,
   /** Without one, each call is another transfer. */
   bankId: z.union([z.string().max(100), z.int()]).nullish(),
   /** Plays the bank taking a credit back. */

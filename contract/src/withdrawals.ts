@@ -1,20 +1,12 @@
 import * as z from 'zod'
 
-import { amount, id, instant, money, pageQuery } from './common.ts'
+import { id, instant, money, pageQuery, positiveAmount } from './common.ts'
 import { says } from './text.ts'
 
 export const newWithdrawal = z
   .object({
     goalId: id,
-    amountCzk: amount
-      .refine(
-        value => value > 0n,
-        says({
-          cs: 'Zadejte částku vyšší než 0 Kč.',
-          en: 'Enter an amount above 0 Kč.',
-        })
-      )
-      .nullish(),
+    amountCzk: positiveAmount.nullish(),
     all: z.boolean().default(false),
   })
   .refine(({ amountCzk, all }) => all !== (amountCzk != null), {

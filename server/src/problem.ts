@@ -35,6 +35,9 @@ export const unauthorized = (): Problem =>
     en: 'Please sign in again.',
   })
 
-/** The thing is not in a state that allows the request. */
-export const conflict = (code: string, cs: string, en: string): Problem =>
-  new Problem(409, code, { cs, en })
+export const invalidField = (field: string, text: Text): Problem =>
+  new Problem(400, 'invalid_request', text, { field })
+
+/** Another member of staff got there first. */
+export const alreadyDecided = (text: Text): Problem =>
+  new Problem(409, 'already_decided', text)

@@ -25,3 +25,6 @@ export function pragueInstant(day: Day, time: string): Date {
     ? summer
     : new Date(`${day}T${time}:00+01:00`)
 }
+
+export const minutesAfter = (instant: Date, minutes: number): Date =>
+  new Date(instant.getTime() + minutes * 60_000)

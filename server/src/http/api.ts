@@ -21,6 +21,12 @@ export type Api = FastifyInstance<
 /** One feature's routes, under `/api`. */
 export type Routes = (api: Api, ctx: Context) => void
 
+/** The client behind a request, and the language of its reply. */
+export interface Caller {
+  userId: string
+  locale: Locale
+}
+
 /** Each turns a bearer token into its owner's id, or null. */
 export interface Guards {
   client: (token: string) => Promise<string | null>

@@ -7,7 +7,7 @@ import type {
 } from 'fastify'
 import * as z from 'zod'
 
-import { notFound, Problem } from '../problem.ts'
+import { invalidField, notFound, Problem } from '../problem.ts'
 
 const ZOD_WORDS = {
   cs: z.locales.cs().localeError,
@@ -66,7 +66,7 @@ export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
         cs: `${field}: obsahuje něco, co nelze uložit.`,
         en: `${field}: holds something that cannot be stored.`,
       }
-      return { error: new Problem(400, 'invalid_request', text, { field }) }
+      return { error: invalidField(field, text) }
     }
     const result = schema.safeParse(data)
     if (result.success) return { value: result.data }

@@ -1,7 +1,7 @@
-import type { Page } from '@autoinvest/contract/common'
-import type * as z from 'zod'
+import { id, type Page } from '@autoinvest/contract/common'
+import * as z from 'zod'
 
-import { Problem } from '../problem.ts'
+import { invalidField } from '../problem.ts'
 
 /** Cuts `limit + 1` rows to a page whose cursor is the key of its last row. */
 export function toPage<Row, Item>(
@@ -29,5 +29,28 @@ export function readCursor<Key>(
     cs: 'cursor: neplatná hodnota.',
     en: 'cursor: not a value that we gave out.',
   }
-  throw new Problem(400, 'invalid_request', text, { field: 'cursor' })
+  throw invalidField('cursor', text)
 }
+
+const ID = z.tuple([id])
+const SERIAL = z.tuple([
+  z
+    .string()
+    .regex(/^\d{1,18}$/)
+    .transform(BigInt),
+])
+
+/** For a list in the order of its time-ordered ids. */
+export const readIdCursor = (cursor: string | undefined): string | undefined =>
+  readCursor(cursor, ID)?.[0]
+
+/** For a list in the order of its serial numbers. */
+export const readSerialCursor = (
+  cursor: string | undefined
+): bigint | undefined => readCursor(cursor, SERIAL)?.[0]
+
+/** A short list that needs no second page. */
+export const wholePage = <Item>(items: Item[]): Page<Item> => ({
+  items,
+  nextCursor: null,
+})

@@ -1,6 +1,6 @@
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { sql } from 'kysely'
 
-import { minutesAfter } from '../features/auth/secrets.ts'
 import type { Job } from './job.ts'
 
 const DAY = 24 * 60

@@ -5,6 +5,7 @@ import {
   monthOf,
   shiftMonth,
 } from '@autoinvest/core/calendar/days'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction, today } from '../context.ts'
@@ -14,7 +15,7 @@ import type { Job } from './job.ts'
 
 const BATCH_CLIENTS = 50
 const MAX_LANES = 8
-const RETRY_MS = 3_600_000
+const RETRY_MINUTES = 60
 
 /** The next month that is due and closed, and whether a batch waits. One cheap query. */
 async function whatIsDue(
@@ -70,7 +71,7 @@ function takeBatch(outer: Context): Promise<boolean> {
         .values({
           month,
           userIds,
-          notBefore: new Date(now.getTime() + RETRY_MS),
+          notBefore: minutesAfter(now, RETRY_MINUTES),
         })
         .execute()
     return true

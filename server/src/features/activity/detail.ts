@@ -1,10 +1,11 @@
 import type { TransactionDetail } from '@autoinvest/contract/activity'
-import type { Locale } from '@autoinvest/contract/text'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
+import type { Caller } from '../../http/api.ts'
 import { notFound } from '../../problem.ts'
 import { liveMarket } from '../market/live.ts'
+import { AT_CHECKOUT } from '../payments/payment.ts'
 import { TOP } from './cursor.ts'
 import { explain } from './explain.ts'
 import {
@@ -19,7 +20,7 @@ import { scopeOf } from './scope.ts'
 /** A movement with its trades, or a single trade with its movement's reason. */
 export async function transactionDetail(
   ctx: Context,
-  { userId, locale }: { userId: string; locale: Locale },
+  { userId, locale }: Caller,
   id: string
 ): Promise<TransactionDetail> {
   const single = await ctx.db
@@ -35,7 +36,7 @@ export async function transactionDetail(
         where id = ${movementId} and user_id = ${userId}
       union select id, ${TOP}::date from payments
         where id = ${movementId} and user_id = ${userId}
-          and status in ('created', 'pending') and method in ('card', 'pay_later')`
+          and ${AT_CHECKOUT}`
   )
   if (!row) throw notFound()
   const orders = await ctx.db

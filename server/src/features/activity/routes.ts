@@ -12,6 +12,7 @@ import { byId, page } from '@autoinvest/contract/common'
 
 import { today } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
+import { CSV, sendDownload } from '../../http/replies.ts'
 import { csvOf } from './csv.ts'
 import { cursorFrom, cursorText } from './cursor.ts'
 import { transactionDetail } from './detail.ts'
@@ -65,13 +66,11 @@ export const activityRoutes: Routes = (api, ctx) => {
     },
     async ({ userId, query, locale }, reply) => {
       const scope = await scopeOf(ctx, userId, query)
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header(
-          'content-disposition',
-          `attachment; filename="transactions-${today(ctx)}.csv"`
-        )
-        .send(csvOf(ctx, scope, query.language ?? locale))
+      return sendDownload(reply, {
+        name: `transactions-${today(ctx)}.csv`,
+        type: CSV,
+        content: csvOf(ctx, scope, query.language ?? locale),
+      })
     }
   )
 

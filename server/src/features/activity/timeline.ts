@@ -6,6 +6,7 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import { type RawBuilder, sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
+import { AT_CHECKOUT } from '../payments/payment.ts'
 import { type Cursor, cursorAfter, START, TAIL, TOP } from './cursor.ts'
 import { presentMovement, presentOrder, viewerAt } from './present.ts'
 import { movementRows, orderRows } from './rows.ts'
@@ -13,12 +14,12 @@ import { inStream, isBookedIn, type Scope, streamTable } from './scope.ts'
 
 function openCheckouts(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
   const { from, to } = scope
-  return sql`select r.id, ${TOP}::date from ${streamTable(scope)}, payments r
-    where given.type = 'deposit' and given.isins is null and r.goal_id = given.goal_id
-      and r.status in ('created', 'pending') and r.method in ('card', 'pay_later')
-      and r.amount between given.low and given.high and r.id < ${cursor.id}
-      and r.created_at >= ${pragueInstant(from, '00:00')}
-      and r.created_at < ${pragueInstant(addDays(to, 1), '00:00')}`
+  return sql`select payments.id, ${TOP}::date from ${streamTable(scope)}, payments
+    where given.type = 'deposit' and given.isins is null and payments.goal_id = given.goal_id
+      and ${AT_CHECKOUT}
+      and payments.amount between given.low and given.high and payments.id < ${cursor.id}
+      and payments.created_at >= ${pragueInstant(from, '00:00')}
+      and payments.created_at < ${pragueInstant(addDays(to, 1), '00:00')}`
 }
 
 /** The newest booked rows of each stream, below the cursor. */

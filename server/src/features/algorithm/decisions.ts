@@ -1,6 +1,5 @@
 import type { Decision } from '@autoinvest/contract/algorithm'
-import { day, id, type Page, type pageQuery } from '@autoinvest/contract/common'
-import type { Locale } from '@autoinvest/contract/text'
+import { day, id, type Page, type PageQuery } from '@autoinvest/contract/common'
 import type { Day } from '@autoinvest/core/calendar/days'
 import { moneyText, shareOf, shareText } from '@autoinvest/core/money/amounts'
 import { type Brake, volatility } from '@autoinvest/core/portfolio/brake'
@@ -15,6 +14,7 @@ import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
 import { isAnyOf } from '../../db/bulk.ts'
+import type { Caller } from '../../http/api.ts'
 import { readCursor, toPage } from '../../http/paging.ts'
 import { findGoal } from '../goals/store.ts'
 import { liveMarket } from '../market/live.ts'
@@ -27,9 +27,9 @@ const UNDER_WAY: Day = '2199-12-31'
 /** A goal's rebalances with their reasons and inputs, newest first. */
 export async function listDecisions(
   ctx: Context,
-  { userId, locale }: { userId: string; locale: Locale },
+  { userId, locale }: Caller,
   goalId: string,
-  { cursor, limit }: z.output<typeof pageQuery>
+  { cursor, limit }: PageQuery
 ): Promise<Page<Decision>> {
   const { db } = ctx
   await findGoal(db, userId, goalId)

@@ -1,9 +1,9 @@
 import { subtle, type webcrypto } from 'node:crypto'
 
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { jwtVerify, SignJWT } from 'jose'
 
 import { type Context, remembered } from '../../context.ts'
-import { minutesAfter } from './secrets.ts'
 
 export type Audience = 'client' | 'staff'
 

@@ -1,8 +1,9 @@
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import type { FastifyRequest } from 'fastify'
 
 import type { Context } from '../../context.ts'
 import { Problem } from '../../problem.ts'
-import { hashOf, minutesAfter, newToken } from './secrets.ts'
+import { hashOf, newToken } from './secrets.ts'
 
 const LIFETIME_MINUTES = 5
 

@@ -5,6 +5,7 @@ import {
 } from '@autoinvest/contract/auth'
 
 import type { Routes } from '../../http/api.ts'
+import { sendNothing } from '../../http/replies.ts'
 import { changePassword, resetPassword, sendResetLink } from './passwords.ts'
 import { signInOf } from './transport.ts'
 
@@ -22,7 +23,7 @@ export const passwordRoutes: Routes = (api, ctx) => {
     async (request, reply) => {
       const signInId = await signInOf(ctx, request)
       await changePassword(ctx, request.userId, request.body, signInId)
-      return reply.code(204).send()
+      return sendNothing(reply)
     }
   )
 
@@ -52,7 +53,7 @@ export const passwordRoutes: Routes = (api, ctx) => {
     },
     async ({ body }, reply) => {
       await resetPassword(ctx, body)
-      return reply.code(204).send()
+      return sendNothing(reply)
     }
   )
 }

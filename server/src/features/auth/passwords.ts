@@ -4,13 +4,14 @@ import type {
   PasswordReset,
   Tokens,
 } from '@autoinvest/contract/auth'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { hash, verify } from '@node-rs/argon2'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { Problem, unauthorized } from '../../problem.ts'
 import { queueMail } from '../mail/outbox.ts'
 import { passwordChangedLetter, resetLetter } from './letters.ts'
-import { hashOf, minutesAfter, newToken } from './secrets.ts'
+import { hashOf, newToken } from './secrets.ts'
 import { endSignIns, startSignIn } from './sign-ins.ts'
 import {
   countMail,

@@ -10,6 +10,3 @@ export const hashOf = (token: string): string => hash('sha256', token)
 /** For what is short enough to guess from a plain hash. */
 export const signatureOf = (ctx: Context, text: string): string =>
   createHmac('sha256', ctx.config.keys.token).update(text).digest('base64url')
-
-export const minutesAfter = (instant: Date, minutes: number): Date =>
-  new Date(instant.getTime() + minutes * 60_000)

@@ -10,6 +10,7 @@ import { byId } from '@autoinvest/contract/common'
 
 import { inTransaction } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
+import { sendNothing } from '../../http/replies.ts'
 import { notFound, Problem, unauthorized } from '../../problem.ts'
 import { issueConfirmation, spendConfirmation } from './confirmations.ts'
 import {
@@ -72,7 +73,7 @@ export const signInRoutes: Routes = (api, ctx) => {
       const token = request.body.refreshToken ?? cookieToken(request) ?? ''
       await signOut(ctx, token, await signInOf(ctx, request))
       dropCookie(ctx, reply)
-      return reply.code(204).send()
+      return sendNothing(reply)
     }
   )
 
@@ -123,7 +124,7 @@ export const signInRoutes: Routes = (api, ctx) => {
       const signInId = await signInOf(ctx, request)
       if (!(await revokeDevice(ctx, userId, params.id, signInId)))
         throw notFound()
-      return reply.code(204).send()
+      return sendNothing(reply)
     }
   )
 }

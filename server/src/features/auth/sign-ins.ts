@@ -1,13 +1,14 @@
 import { timingSafeEqual } from 'node:crypto'
 
 import type { Tokens } from '@autoinvest/contract/auth'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
 import type { Tables } from '../../db/tables.ts'
 import { issueAccessToken, noteEndedSignIns } from './access-tokens.ts'
-import { minutesAfter, signatureOf } from './secrets.ts'
+import { signatureOf } from './secrets.ts'
 
 /** A sign-in that is not used for this long ends. */
 export const IDLE_MINUTES = 30 * 24 * 60

@@ -1,8 +1,9 @@
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
 import { Problem } from '../../problem.ts'
-import { minutesAfter, signatureOf } from './secrets.ts'
+import { signatureOf } from './secrets.ts'
 
 const WRONG_PASSWORDS = 5
 const LOCK_MINUTES = 15

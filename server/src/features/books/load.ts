@@ -1,4 +1,4 @@
-import type { Book } from '@autoinvest/core/portfolio/book'
+import { isClosing, type Book } from '@autoinvest/core/portfolio/book'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
 import { type Expression, type Selectable, sql, type SqlBool } from 'kysely'
 
@@ -15,6 +15,10 @@ export interface GoalBook extends Strategy {
   active: boolean
   book: Book
 }
+
+/** Money can still be paid in or taken out, and its choices can change. */
+export const staysOpen = (goal: Pick<GoalBook, 'active' | 'book'>): boolean =>
+  goal.active && !isClosing(goal.book)
 
 /** Which goals to load. `lock` holds them until the transaction ends. */
 export type Selection = (

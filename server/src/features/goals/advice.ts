@@ -4,7 +4,6 @@ import type {
   GoalChoices,
   GoalPreview,
 } from '@autoinvest/contract/goal-advice'
-import type { Locale } from '@autoinvest/contract/text'
 import { estimated } from '@autoinvest/core/advice/goal'
 import { mixInWords } from '@autoinvest/core/advice/mix'
 import { fixesOf, planOf } from '@autoinvest/core/advice/plan'
@@ -13,6 +12,7 @@ import { moneyText, shareText } from '@autoinvest/core/money/amounts'
 import type * as z from 'zod'
 
 import type { Context } from '../../context.ts'
+import type { Caller } from '../../http/api.ts'
 import { readSaver, requireSaver } from '../questionnaire/saver.ts'
 import { choose, modelFor, startingChoices, wishOf } from './choose.ts'
 import { presentWeights } from './present.ts'
@@ -22,7 +22,7 @@ const czk = (amount: number): string => moneyText(estimated(amount))
 
 export async function previewGoal(
   ctx: Context,
-  { userId, locale }: { userId: string; locale: Locale },
+  { userId, locale }: Caller,
   draft: z.output<typeof draftGoal>
 ): Promise<GoalPreview> {
   const saver = await requireSaver(ctx.db, userId)

@@ -1,5 +1,4 @@
 import { type goalEdit, targetDateFault } from '@autoinvest/contract/goals'
-import type { Text } from '@autoinvest/contract/text'
 import {
   allowedLevels,
   type GoalType,
@@ -15,7 +14,7 @@ import type { Money } from '@autoinvest/core/money/amounts'
 import type { Model } from '@autoinvest/core/portfolio/fund'
 import type * as z from 'zod'
 
-import { Problem } from '../../problem.ts'
+import { invalidField } from '../../problem.ts'
 import type { LiveMarket } from '../market/live.ts'
 import type { Strategy } from '../market/targets.ts'
 
@@ -56,9 +55,6 @@ export function wishOf(goal: Choices, initial: Money, monthly: Money): Wish {
   }
 }
 
-const refusal = (field: keyof Choices, text: Text): Problem =>
-  new Problem(400, 'invalid_request', text, { field })
-
 /**
  * Lays what was asked over what stood before. Only what changes is checked, so
  * a goal whose date has passed can still be renamed.
@@ -84,23 +80,23 @@ export function choose(
     targetDate &&
     targetDate !== before.targetDate &&
     targetDateFault(targetDate, market.day)
-  if (dateFault) throw refusal('targetDate', dateFault)
+  if (dateFault) throw invalidField('targetDate', dateFault)
 
   const allowed = allowedLevels(saver.riskScore)
   if (riskLevel !== before.riskLevel && !allowed.includes(riskLevel)) {
-    throw refusal('riskLevel', {
+    throw invalidField('riskLevel', {
       cs: `Podle vašeho dotazníku můžete zvolit stupeň rizika ${allowed[0]} až ${allowed.at(-1)}.`,
       en: `Your questionnaire allows a risk level from ${allowed[0]} to ${allowed.at(-1)}.`,
     })
   }
   if (brake && riskLevel < BRAKE_FROM_LEVEL) {
-    throw refusal('brake', {
+    throw invalidField('brake', {
       cs: `Brzdu nabízíme od ${BRAKE_FROM_LEVEL}. stupně rizika.`,
       en: `The market brake is offered from risk level ${BRAKE_FROM_LEVEL}.`,
     })
   }
   if (landing && targetDate === null) {
-    throw refusal('landing', {
+    throw invalidField('landing', {
       cs: 'Měkké přistání jde zapnout jen u cíle s termínem.',
       en: 'A soft landing needs a goal with a date.',
     })

@@ -1,12 +1,11 @@
-import { id, type Page, type pageQuery } from '@autoinvest/contract/common'
+import { type Page, type PageQuery } from '@autoinvest/contract/common'
 import type { GoalOrder } from '@autoinvest/contract/goals'
 import { tradeDay } from '@autoinvest/core/calendar/working-days'
 import { moneyText, unitsText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
-import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
 import { orderStatus } from '../books/order-status.ts'
 import { findGoal } from './store.ts'
 
@@ -15,10 +14,10 @@ export async function listOrders(
   { db, clock }: Context,
   userId: string,
   goalId: string,
-  { cursor, limit }: z.output<typeof pageQuery>
+  { cursor, limit }: PageQuery
 ): Promise<Page<GoalOrder>> {
   await findGoal(db, userId, goalId)
-  const after = readCursor(cursor, z.tuple([id]))
+  const after = readIdCursor(cursor)
   // Orders are indexed by movement, and movements by these two conditions.
   const movements = db
     .selectFrom('movements')
@@ -34,7 +33,7 @@ export async function listOrders(
     .selectAll('orders')
     .select('funds.id as fundId')
     .where('movementId', 'in', movements)
-    .$if(after !== null, query => query.where('orders.id', '<', after![0]))
+    .$if(after !== undefined, query => query.where('orders.id', '<', after!))
     .orderBy('orders.id', 'desc')
     .limit(limit + 1)
     .execute()

@@ -14,6 +14,7 @@ import {
 
 import type { Routes } from '../../http/api.ts'
 import { once } from '../../http/idempotency.ts'
+import { wholePage } from '../../http/paging.ts'
 import { previewGoal, readChoices } from './advice.ts'
 import { listOrders } from './orders.ts'
 import {
@@ -73,10 +74,7 @@ export const goalRoutes: Routes = (api, ctx) => {
         response: { 200: page(goal) },
       },
     },
-    async ({ userId }) => ({
-      items: await listGoals(ctx, userId),
-      nextCursor: null,
-    })
+    ({ userId }) => listGoals(ctx, userId).then(wholePage)
   )
 
   api.get(

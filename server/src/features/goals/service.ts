@@ -1,13 +1,14 @@
 import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
 import { moneyText } from '@autoinvest/core/money/amounts'
-import { type Book, isClosing } from '@autoinvest/core/portfolio/book'
+import type { Book } from '@autoinvest/core/portfolio/book'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { Problem } from '../../problem.ts'
-import { loadBooks } from '../books/load.ts'
+import { loadBooks, staysOpen } from '../books/load.ts'
 import { changeGoal, openBook, readGoal } from '../books/operate.ts'
 import { liveMarket } from '../market/live.ts'
+import { cancelPlans } from '../plans/service.ts'
 import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
 import { type Asked, choose, startingChoices } from './choose.ts'
 import { presentGoal, presentHoldings, presentWeights } from './present.ts'
@@ -79,9 +80,9 @@ export function editGoal(
 ): Promise<GoalDetail> {
   return inTransaction(outer, async ctx => {
     await lockSaver(ctx.db, userId)
-    await changeGoal(ctx, { userId, goalId }, async ({ active, book }) => {
+    await changeGoal(ctx, { userId, goalId }, async goal => {
       const before = await findGoal(ctx.db, userId, goalId)
-      if (!active || isClosing(book)) {
+      if (!staysOpen(goal)) {
         throw new Problem(409, 'goal_closed', {
           cs: 'Tento cíl se vyplácí nebo už je ukončený, a tak ho nelze měnit.',
           en: 'This goal is being paid out or is closed, so it cannot be changed.',
@@ -117,11 +118,7 @@ export function deleteGoal(
       .set({ status: 'closed', deletedAt: ctx.clock.now() })
       .where('id', '=', goalId)
       .execute()
-    await ctx.db
-      .updateTable('recurringPlans')
-      .set({ status: 'cancelled' })
-      .where('goalId', '=', goalId)
-      .execute()
+    await cancelPlans(ctx, goalId)
     return {
       ...shown,
       status: 'closed',

@@ -9,6 +9,7 @@ import { type Insertable, type Selectable, sql } from 'kysely'
 
 import type { Db, Tables } from '../../db/tables.ts'
 import { notFound } from '../../problem.ts'
+import { AT_CHECKOUT } from '../payments/payment.ts'
 
 export type StoredGoal = Selectable<Tables['goals']> &
   Pick<Selectable<Tables['users']>, 'kycStatus'> & {
@@ -24,7 +25,7 @@ const monthly = sql<Money>`(
 // An unpaid bank order counts nowhere, so it holds nothing up.
 const hasOpenCheckout = sql<boolean>`exists (
   select from payments where goal_id = goals.id
-  and method in ('card', 'pay_later') and status in ('created', 'pending'))`
+  and ${AT_CHECKOUT})`
 
 /** A client's goals that are not deleted, oldest first. */
 export function findGoals(

@@ -3,7 +3,7 @@ import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
 import { ibanOf } from '../../files/bank/account.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { invalidField, notFound, Problem } from '../../problem.ts'
 import { notify } from '../notices/notify.ts'
 import { requireApproved } from './approval.ts'
 import { maskIban } from './masked-iban.ts'
@@ -11,7 +11,7 @@ import { maskIban } from './masked-iban.ts'
 export function checkedIban(typed: string): string {
   const iban = ibanOf(typed)
   if (iban) return iban
-  throw new Problem(400, 'invalid_request', NOT_AN_ACCOUNT, { field: 'iban' })
+  throw invalidField('iban', NOT_AN_ACCOUNT)
 }
 
 export async function readBankAccount(

@@ -1,4 +1,4 @@
-import { id, type Page } from '@autoinvest/contract/common'
+import { id, type Page, type PageQuery } from '@autoinvest/contract/common'
 import type { WaitingReview } from '@autoinvest/contract/staff-clients'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import * as z from 'zod'
@@ -6,6 +6,7 @@ import * as z from 'zod'
 import type { Context } from '../../context.ts'
 import type { Db, Tables } from '../../db/tables.ts'
 import { readCursor, toPage } from '../../http/paging.ts'
+import type { QueueSize } from '../staff/queues.ts'
 
 interface Waiting {
   id: string
@@ -29,7 +30,7 @@ export const waitingIbanChanges: ReviewQueue = db =>
 
 export const sizeOfReviews =
   (queue: ReviewQueue) =>
-  ({ db }: Context): Promise<{ count: number; oldest: Date | null }> =>
+  ({ db }: Context): Promise<QueueSize> =>
     db
       .selectFrom(queue(db).as('waiting'))
       .select(({ fn }) => [
@@ -42,7 +43,7 @@ export const sizeOfReviews =
 export async function listReviews(
   { db }: Context,
   queue: ReviewQueue,
-  { cursor, limit }: { cursor?: string; limit: number }
+  { cursor, limit }: PageQuery
 ): Promise<Page<WaitingReview>> {
   const after = readCursor(cursor, z.tuple([z.iso.datetime(), id]))
   const rows = await db

@@ -1,5 +1,5 @@
 import { type Context, inTransaction } from '../../context.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { alreadyDecided, notFound, type Problem } from '../../problem.ts'
 import { notify } from '../notices/notify.ts'
 import { audit } from '../staff/audit.ts'
 import { lockBankAccount, refuseOpenWithdrawal } from './bank-account.ts'
@@ -12,8 +12,8 @@ export interface Review {
   submittedAt?: string
 }
 
-const alreadyDecided = (): Problem =>
-  new Problem(409, 'already_decided', {
+const noLongerWaiting = (): Problem =>
+  alreadyDecided({
     cs: 'O této žádosti už někdo rozhodl, nebo se mezitím změnila.',
     en: 'Someone has already decided this, or it has changed meanwhile.',
   })
@@ -47,7 +47,7 @@ export function reviewIdentity(
         query.where('submittedAt', '=', new Date(seen!))
       )
       .returning('submittedAt')
-      .executeTakeFirstOrThrow(alreadyDecided)
+      .executeTakeFirstOrThrow(noLongerWaiting)
     await ctx.db
       .updateTable('users')
       .set({ kycStatus })
@@ -83,7 +83,7 @@ export function reviewIbanChange(
       .where('id', '=', id)
       .where('status', '=', 'pending_review')
       .returning('id')
-      .executeTakeFirstOrThrow(alreadyDecided)
+      .executeTakeFirstOrThrow(noLongerWaiting)
     if (!reason) {
       await refuseOpenWithdrawal(ctx, userId)
       await ctx.db

@@ -9,6 +9,7 @@ import {
 } from '@autoinvest/contract/staff-clients'
 
 import type { Routes } from '../../http/api.ts'
+import { sendNothing } from '../../http/replies.ts'
 import { audit } from '../staff/audit.ts'
 import { findClients, readClientFile } from './client-files.ts'
 import { listReviews, waitingIbanChanges, waitingIdentities } from './queues.ts'
@@ -45,7 +46,7 @@ export const staffClientRoutes: Routes = (api, ctx) => {
         },
         async ({ staffId, params, body }, reply) => {
           await review(ctx, params.id, { ...body, staffId })
-          return reply.code(204).send()
+          return sendNothing(reply)
         }
       )
     }

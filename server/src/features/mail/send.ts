@@ -1,8 +1,8 @@
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { createTransport, type Transporter } from 'nodemailer'
 
 import type { Config } from '../../config.ts'
 import type { Context } from '../../context.ts'
-import { minutesAfter } from '../auth/secrets.ts'
 import { readMail } from './outbox.ts'
 
 const BATCH = 100

@@ -9,7 +9,7 @@ import type { Fund } from '@autoinvest/core/portfolio/fund'
 import type * as z from 'zod'
 
 import { type Context, inTransaction, today } from '../../context.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { alreadyDecided, notFound } from '../../problem.ts'
 import { audit } from '../staff/audit.ts'
 import { modelsOn, readCatalogue } from './models.ts'
 import { quotesOn } from './quotes.ts'
@@ -88,7 +88,7 @@ export function setApproval(
   return inTransaction(outer, async ctx => {
     const fund = await lockFund(ctx, isin)
     if (fund.approved === approved) {
-      throw new Problem(409, 'already_decided', {
+      throw alreadyDecided({
         cs: 'O schválení tohoto fondu už takto někdo rozhodl.',
         en: "Someone has already made that decision on this fund's approval.",
       })

@@ -10,7 +10,7 @@ import type * as z from 'zod'
 
 import { type Context, inTransaction } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { alreadyDecided, notFound, Problem } from '../../problem.ts'
 import { audit } from '../staff/audit.ts'
 import type { QueueSize } from '../staff/queues.ts'
 import { reviseClose, screenAgain } from './accept-prices.ts'
@@ -139,7 +139,7 @@ export function decideOnPrice(
       held => held.isin === isin && held.date === date
     )
     if (!suspect || suspect.close !== (verdict.seen ?? suspect.close)) {
-      throw new Problem(409, 'already_decided', {
+      throw alreadyDecided({
         cs: 'Tato cena není na řadě. Možná ji už vyřídil někdo jiný.',
         en: 'This close is not the one that waits. Someone else may have dealt with it.',
       })

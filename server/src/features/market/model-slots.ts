@@ -12,7 +12,7 @@ import {
 } from '@autoinvest/core/portfolio/picker'
 
 import { type Context, inTransaction, today } from '../../context.ts'
-import { Problem } from '../../problem.ts'
+import { alreadyDecided } from '../../problem.ts'
 import { audit } from '../staff/audit.ts'
 import type { QueueSize } from '../staff/queues.ts'
 import { modelsOn, readCatalogue } from './models.ts'
@@ -87,7 +87,7 @@ export function publishAsStaff(
     const newest =
       newestVersion(await readCatalogue(ctx.db), draft)?.version ?? 0
     if (replaces !== undefined && replaces !== newest) {
-      throw new Problem(409, 'already_decided', {
+      throw alreadyDecided({
         cs: `Někdo mezitím zveřejnil verzi ${newest}. Nejdřív si ji prohlédněte.`,
         en: `Someone has published version ${newest} in the meantime. Look at it first.`,
       })

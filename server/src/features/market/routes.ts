@@ -1,4 +1,4 @@
-import { type Page, page } from '@autoinvest/contract/common'
+import { page } from '@autoinvest/contract/common'
 import {
   byClose,
   byIsin,
@@ -18,17 +18,13 @@ import {
 import type * as z from 'zod'
 
 import type { Routes } from '../../http/api.ts'
+import { wholePage } from '../../http/paging.ts'
 import { audit } from '../staff/audit.ts'
 import { dryRunRange } from './dry-run.ts'
 import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
 import { decideOnPrice, expectSplit, listHeldPrices } from './held-prices.ts'
 import { listSlots, publishAsStaff } from './model-slots.ts'
 import type { ModelDraft } from './publish.ts'
-
-const whole = async <T>(items: Promise<T[]>): Promise<Page<T>> => ({
-  items: await items,
-  nextCursor: null,
-})
 
 const draftOf = ({
   family,
@@ -47,7 +43,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/funds',
     { schema: { summary: 'Every fund', response: funds } },
-    () => whole(listFunds(ctx))
+    () => listFunds(ctx).then(wholePage)
   )
 
   api.post(
@@ -60,7 +56,7 @@ export const marketRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId }) => {
       await addStandardFunds(ctx, staffId)
-      return whole(listFunds(ctx))
+      return listFunds(ctx).then(wholePage)
     }
   )
 
@@ -76,7 +72,7 @@ export const marketRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId, params, body }) => {
       await editFund(ctx, staffId, params.isin, body)
-      return whole(listFunds(ctx))
+      return listFunds(ctx).then(wholePage)
     }
   )
 
@@ -92,7 +88,7 @@ export const marketRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId, params, body }) => {
       await setApproval(ctx, staffId, params.isin, body)
-      return whole(listFunds(ctx))
+      return listFunds(ctx).then(wholePage)
     }
   )
 
@@ -104,7 +100,7 @@ export const marketRoutes: Routes = (api, ctx) => {
         response: { 200: page(modelSlot) },
       },
     },
-    () => whole(listSlots(ctx))
+    () => listSlots(ctx).then(wholePage)
   )
 
   api.post(
@@ -156,7 +152,7 @@ export const marketRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId, params, body }) => {
       await expectSplit(ctx, staffId, { ...params, ...body })
-      return whole(listFunds(ctx))
+      return listFunds(ctx).then(wholePage)
     }
   )
 
@@ -169,7 +165,7 @@ export const marketRoutes: Routes = (api, ctx) => {
         response: heldPrices,
       },
     },
-    () => whole(listHeldPrices(ctx))
+    () => listHeldPrices(ctx).then(wholePage)
   )
 
   api.post(
@@ -184,7 +180,7 @@ export const marketRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId, params, body }) => {
       await decideOnPrice(ctx, staffId, params, body)
-      return whole(listHeldPrices(ctx))
+      return listHeldPrices(ctx).then(wholePage)
     }
   )
 }

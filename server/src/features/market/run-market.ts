@@ -27,10 +27,7 @@ export async function lockRuns(db: Db): Promise<void> {
 /** Tells which days have a frozen market. It stays true until the transaction ends. */
 export async function lockRunDays(db: Db): Promise<(day: Day) => boolean> {
   await lockRuns(db)
-  const { last } = await db
-    .selectFrom('runDays')
-    .select(db.fn.max<Day | null>('date').as('last'))
-    .executeTakeFirstOrThrow()
+  const last = await lastRunDay(db)
   return day => last !== null && day <= last
 }
 
@@ -74,4 +71,13 @@ export function thawMarket(
       splits: stored.splits,
     },
   }
+}
+
+/** The latest day whose market a run has frozen. */
+export async function lastRunDay(db: Db): Promise<Day | null> {
+  const { day } = await db
+    .selectFrom('runDays')
+    .select(db.fn.max<Day | null>('date').as('day'))
+    .executeTakeFirstOrThrow()
+  return day
 }

@@ -1,4 +1,4 @@
-import { id, pageQuery } from '@autoinvest/contract/common'
+import { pageQuery } from '@autoinvest/contract/common'
 import {
   noticePage,
   noticePreferences,
@@ -6,10 +6,10 @@ import {
   noticesRead,
 } from '@autoinvest/contract/notices'
 import { sql } from 'kysely'
-import * as z from 'zod'
 
 import type { Routes } from '../../http/api.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
+import { sendNothing } from '../../http/replies.ts'
 import { notFound } from '../../problem.ts'
 import { wants, withDefaults } from './preferences.ts'
 import { selectNotices } from './stored.ts'
@@ -26,11 +26,11 @@ export const noticeRoutes: Routes = (api, { db }) => {
       },
     },
     async ({ userId, locale, query: { cursor, limit } }) => {
-      const before = readCursor(cursor, z.tuple([id]))
+      const before = readIdCursor(cursor)
       const rows = await selectNotices(db)
         .where('userId', '=', userId)
-        .$if(before !== null, query =>
-          query.where('notices.id', '<', before![0])
+        .$if(before !== undefined, query =>
+          query.where('notices.id', '<', before!)
         )
         .orderBy('notices.id', 'desc')
         .limit(limit + 1)
@@ -70,7 +70,7 @@ export const noticeRoutes: Routes = (api, { db }) => {
         .where('notices.id', '=', body.throughId)
         .returning('users.id')
         .executeTakeFirstOrThrow(notFound)
-      return reply.code(204).send()
+      return sendNothing(reply)
     }
   )
 

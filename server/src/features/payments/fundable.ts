@@ -1,13 +1,8 @@
-import { isClosing } from '@autoinvest/core/portfolio/book'
-
 import type { Context } from '../../context.ts'
 import { notFound, Problem } from '../../problem.ts'
-import type { GoalBook } from '../books/load.ts'
+import { staysOpen } from '../books/load.ts'
 import { changeGoal } from '../books/operate.ts'
 import { requireApproved } from '../identity/approval.ts'
-
-export const takesDeposits = (goal: GoalBook): boolean =>
-  goal.active && !isClosing(goal.book)
 
 /**
  * Refuses a goal that may take no new money, and gives its variable symbol.
@@ -18,7 +13,7 @@ export async function lockFundableGoal(
   owned: { userId: string; goalId: string }
 ): Promise<{ variableSymbol: string }> {
   await requireApproved(ctx, owned.userId)
-  const open = await changeGoal(ctx, owned, takesDeposits)
+  const open = await changeGoal(ctx, owned, staysOpen)
   const { variableSymbol, deletedAt } = await ctx.db
     .selectFrom('goals')
     .select(['variableSymbol', 'deletedAt'])

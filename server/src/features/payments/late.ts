@@ -1,19 +1,18 @@
-import { byId, id, page, pageQuery } from '@autoinvest/contract/common'
+import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import { latePayment } from '@autoinvest/contract/payments'
 import { moneyText } from '@autoinvest/core/money/amounts'
-import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
+import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
 import { Problem } from '../../problem.ts'
 import { audit } from '../staff/audit.ts'
+import type { QueueSize } from '../staff/queues.ts'
 import { OWED_BACK } from './payment.ts'
 import { sendRequest } from './requests.ts'
 
-export function latePaymentsWaiting(
-  ctx: Context
-): Promise<{ count: number; oldest: Date | null }> {
+export function latePaymentsWaiting(ctx: Context): Promise<QueueSize> {
   return ctx.db
     .selectFrom('payments')
     .select(({ fn, cast }) => [
@@ -42,7 +41,7 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ query: { cursor, limit } }) => {
-      const [after] = readCursor(cursor, z.tuple([id])) ?? []
+      const after = readIdCursor(cursor)
       let owed = ctx.db
         .selectFrom('payments')
         .innerJoin('users', 'users.id', 'payments.userId')
@@ -73,7 +72,7 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'Ask the checkout again to refund a late payment',
         params: byId,
-        response: { 204: z.null() },
+        response: NO_CONTENT,
       },
     },
     async ({ staffId, params }, reply) => {
@@ -86,7 +85,7 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
       await audit(ctx, staffId, 'payment.refund', payment.id, {
         amountCzk: moneyText(payment.amount),
       })
-      if (await sendRequest(ctx, payment)) return reply.status(204).send(null)
+      if (await sendRequest(ctx, payment)) return sendNothing(reply)
       throw new Problem(424, 'checkout_unavailable', {
         cs: 'Platební brána žádost nepřijala. Zkuste to později.',
         en: 'The checkout did not accept the request. Try again later.',

@@ -3,6 +3,7 @@ import {
   type CheckoutMethod,
   type Payment,
 } from '@autoinvest/contract/payments'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import { type Selectable, sql } from 'kysely'
 
@@ -18,18 +19,16 @@ import {
 
 export type PaymentRow = Selectable<Tables['payments']>
 
-const CHECKOUT_MS = CHECKOUT_MINUTES * 60_000
-
 /** Literal, so that the partial indexes on these conditions are used. */
 export const AT_CHECKOUT = sql<boolean>`payments.status in ('created', 'pending') and payments.method in ('card', 'pay_later')`
 export const OWED_BACK = sql<boolean>`payments.status = 'failed' and paid_late_at is not null`
 
 export const checkoutEnds = (openedAt: Date): Date =>
-  new Date(openedAt.getTime() + CHECKOUT_MS)
+  minutesAfter(openedAt, CHECKOUT_MINUTES)
 
 /** A checkout that was opened at this time or earlier has run out. */
 export const expiryLine = (ctx: Context): Date =>
-  new Date(ctx.clock.now().getTime() - CHECKOUT_MS)
+  minutesAfter(ctx.clock.now(), -CHECKOUT_MINUTES)
 
 export function isAtCheckout(
   payment: PaymentRow

@@ -1,5 +1,6 @@
 import type { CheckoutRequest } from '@autoinvest/contract/checkout'
 import type { CheckoutMethod } from '@autoinvest/contract/payments'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { moneyText } from '@autoinvest/core/money/amounts'
 
 import type { Context } from '../../context.ts'
@@ -7,7 +8,7 @@ import { askCheckout, callbackUrl } from './messages.ts'
 import { checkoutEnds, isOwedBack, type PaymentRow } from './payment.ts'
 
 const AT_ONCE = 20
-const RETRY_MS = 5 * 60_000
+const RETRY_MINUTES = 5
 
 function requestFor(ctx: Context, payment: PaymentRow): CheckoutRequest {
   const method = payment.method as CheckoutMethod
@@ -61,7 +62,7 @@ export async function sendDueRequests(ctx: Context): Promise<void> {
       .skipLocked()
     const claimed = await ctx.db
       .updateTable('payments')
-      .set({ askAt: new Date(now.getTime() + RETRY_MS) })
+      .set({ askAt: minutesAfter(now, RETRY_MINUTES) })
       .where('id', 'in', due)
       .returningAll()
       .execute()

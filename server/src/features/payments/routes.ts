@@ -1,5 +1,5 @@
 import { callbackReply, envelope } from '@autoinvest/contract/checkout'
-import { byId, id, page } from '@autoinvest/contract/common'
+import { byId, page } from '@autoinvest/contract/common'
 import {
   CHECKOUT_METHODS,
   newPayment,
@@ -16,7 +16,7 @@ import * as z from 'zod'
 import { today } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { once } from '../../http/idempotency.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
 import { notFound } from '../../problem.ts'
 import { feeRateOn } from '../settings/trading.ts'
 import { receiveCallback } from './callback.ts'
@@ -96,7 +96,7 @@ export const paymentRoutes: Routes = (api, outer) => {
     },
     async ({ userId, locale, query }) => {
       const { goalId, status, limit, returnTo } = query
-      const [before] = readCursor(query.cursor, z.tuple([id])) ?? []
+      const before = readIdCursor(query.cursor)
       await expirePayments(outer, userId)
       let found = paymentsOf(userId)
       if (goalId) found = found.where('goalId', '=', goalId)

@@ -15,7 +15,7 @@ import {
   writePain001,
 } from '../../files/bank/payment-file.ts'
 import { toPage } from '../../http/paging.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { alreadyDecided, notFound, Problem } from '../../problem.ts'
 import { HALTED } from '../settings/trading.ts'
 import { audit } from '../staff/audit.ts'
 import { lockTransfers } from '../transfers/receive.ts'
@@ -180,7 +180,7 @@ export function markFilePaid(
       .orderBy('goalId')
       .execute()
     if (unpaid.length === 0) {
-      throw new Problem(409, 'already_decided', {
+      throw alreadyDecided({
         cs: 'V tomto souboru už žádný výběr na označení nečeká.',
         en: 'No withdrawal in this file is waiting to be marked paid.',
       })

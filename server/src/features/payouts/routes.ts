@@ -1,4 +1,4 @@
-import { byId, id, page, pageQuery } from '@autoinvest/contract/common'
+import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import {
   duePayments,
   newPaymentFile,
@@ -10,7 +10,8 @@ import * as z from 'zod'
 
 import { inTransaction } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
-import { readCursor } from '../../http/paging.ts'
+import { readCursor, readIdCursor } from '../../http/paging.ts'
+import { NO_CONTENT, sendDownload, sendNothing } from '../../http/replies.ts'
 import { audit } from '../staff/audit.ts'
 import { approveWithdrawal, payWithdrawal } from '../withdrawals/service.ts'
 import { summariseDue } from './due.ts'
@@ -21,8 +22,6 @@ import {
   markFilePaid,
 } from './files.ts'
 import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
-
-const DONE = { 204: z.null() }
 
 const STEPS = [
   [
@@ -50,23 +49,19 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
       },
     },
     ({ query }) =>
-      listOpenWithdrawals(
-        outer,
-        readCursor(query.cursor, z.tuple([id]))?.[0],
-        query.limit
-      )
+      listOpenWithdrawals(outer, readIdCursor(query.cursor), query.limit)
   )
 
   for (const [path, summary, action, take] of STEPS) {
     api.post(
       `/staff/withdrawals/:id/${path}`,
-      { schema: { summary, params: byId, response: DONE } },
+      { schema: { summary, params: byId, response: NO_CONTENT } },
       async ({ params, staffId }, reply) => {
         await inTransaction(outer, async ctx => {
           await take(ctx, params.id)
           await audit(ctx, staffId, action, params.id)
         })
-        return reply.status(204).send(null)
+        return sendNothing(reply)
       }
     )
   }
@@ -78,7 +73,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
         summary: 'Reject a withdrawal and invest its cash again',
         params: byId,
         body: withdrawalRejection,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId, body }, reply) => {
@@ -86,7 +81,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
         await rejectUnlessFiled(ctx, params.id, body)
         await audit(ctx, staffId, 'withdrawal.rejected', params.id, body)
       })
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 }
@@ -138,17 +133,8 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/payment-files/:id/content',
     { schema: { summary: 'Download a payment file', params: byId } },
-    async ({ params, staffId }, reply) => {
-      const { name, type, content } = await downloadPaymentFile(
-        ctx,
-        staffId,
-        params.id
-      )
-      return reply
-        .type(type)
-        .header('content-disposition', `attachment; filename="${name}"`)
-        .send(content)
-    }
+    async ({ params, staffId }, reply) =>
+      sendDownload(reply, await downloadPaymentFile(ctx, staffId, params.id))
   )
 
   api.post(
@@ -157,12 +143,12 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
       schema: {
         summary: "Mark all of a file's withdrawals paid",
         params: byId,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId }, reply) => {
       await markFilePaid(ctx, staffId, params.id)
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 }

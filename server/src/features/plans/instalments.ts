@@ -8,8 +8,8 @@ import { v7 as uuid } from 'uuid'
 
 import { type Context, today } from '../../context.ts'
 import { insertMany, isAnyOf, updateMany } from '../../db/bulk.ts'
+import { staysOpen } from '../books/load.ts'
 import { changeGoals } from '../books/operate.ts'
-import { takesDeposits } from '../payments/fundable.ts'
 import type { PlanRow } from './plan.ts'
 
 /** Small enough to reach the checkout long before its charges run out. */
@@ -63,7 +63,7 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       ({ method, kycStatus, goalId }) =>
         method === 'card' &&
         kycStatus === 'approved' &&
-        takesDeposits(goals.get(goalId)!)
+        staysOpen(goals.get(goalId)!)
     )
     const now = ctx.clock.now().toISOString()
     await insertMany(

@@ -1,4 +1,4 @@
-import { byId, id, page } from '@autoinvest/contract/common'
+import { byId, page } from '@autoinvest/contract/common'
 import { returnQuery, type ReturnTo } from '@autoinvest/contract/payments'
 import {
   newPlan,
@@ -8,12 +8,11 @@ import {
   recurringPlan,
 } from '@autoinvest/contract/plans'
 import type { FastifyRequest } from 'fastify'
-import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { once } from '../../http/idempotency.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
 import { spendConfirmation } from '../auth/confirmations.ts'
 import { type PlanRow, presentPlan } from './plan.ts'
 import { changePlan, createPlan, findPlans, readPlan } from './service.ts'
@@ -58,7 +57,7 @@ export const planRoutes: Routes = (api, outer) => {
       },
     },
     async ({ userId, locale, query: { goalId, cursor, limit, returnTo } }) => {
-      const [before] = readCursor(cursor, z.tuple([id])) ?? []
+      const before = readIdCursor(cursor)
       const { items, nextCursor } = toPage(
         await findPlans(outer, userId, { goalId, before, limit: limit + 1 }),
         limit,

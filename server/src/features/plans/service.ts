@@ -8,7 +8,7 @@ import { v7 as uuid } from 'uuid'
 import type * as z from 'zod'
 
 import { type Context, today } from '../../context.ts'
-import { notFound, Problem } from '../../problem.ts'
+import { invalidField, notFound, Problem } from '../../problem.ts'
 import { changeGoal } from '../books/operate.ts'
 import { lockFundableGoal } from '../payments/fundable.ts'
 import { checkoutFor } from '../payments/messages.ts'
@@ -106,10 +106,8 @@ async function applyChange(
       en: 'This plan is cancelled. Set up a new one.',
     })
   }
-  if (dayOfPeriod > LAST_DAY[frequency]) {
-    const field = 'dayOfPeriod'
-    throw new Problem(400, 'invalid_request', NO_SUCH_DAY, { field })
-  }
+  if (dayOfPeriod > LAST_DAY[frequency])
+    throw invalidField('dayOfPeriod', NO_SUCH_DAY)
   const resumed = status === 'active' && plan.status === 'paused'
   if (resumed) {
     await lockFundableGoal(ctx, plan)
@@ -141,4 +139,16 @@ export async function changePlan(
   return changeGoal(outer, await readPlan(outer, userId, id), async (_, ctx) =>
     applyChange(ctx, await readPlan(ctx, userId, id), change)
   )
+}
+
+/** For a goal that ends. Its lock must be held. */
+export async function cancelPlans(
+  { db }: Context,
+  goalId: string
+): Promise<void> {
+  await db
+    .updateTable('recurringPlans')
+    .set({ status: 'cancelled' })
+    .where('goalId', '=', goalId)
+    .execute()
 }

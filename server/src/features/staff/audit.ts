@@ -1,10 +1,10 @@
 import type { Page } from '@autoinvest/contract/common'
 import type { AuditEntry, auditQuery } from '@autoinvest/contract/staff'
 import { sql } from 'kysely'
-import * as z from 'zod'
+import type * as z from 'zod'
 
 import type { Context } from '../../context.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import { readSerialCursor, toPage } from '../../http/paging.ts'
 
 /** Records a staff action in its own transaction. The command line has no staff id. */
 export async function audit(
@@ -26,19 +26,19 @@ export async function audit(
     .execute()
 }
 
-const CURSOR = z.tuple([z.string().regex(/^\d{1,18}$/)])
-
 export async function listAudit(
   { db }: Context,
   { cursor, limit, q }: z.infer<typeof auditQuery>
 ): Promise<Page<AuditEntry>> {
-  const before = readCursor(cursor, CURSOR)?.[0]
+  const before = readSerialCursor(cursor)
   const rows = await db
     .selectFrom('auditTrail')
     .leftJoin('staff', 'staff.id', 'staffId')
     .select(['auditTrail.id', 'at', 'action', 'subject', 'detail'])
     .select('email as staffEmail')
-    .$if(!!before, query => query.where('auditTrail.id', '<', BigInt(before!)))
+    .$if(before !== undefined, query =>
+      query.where('auditTrail.id', '<', before!)
+    )
     .$if(!!q, query =>
       query.where(
         sql<boolean>`strpos(lower(concat_ws(' ', email, action, subject)), lower(${q})) > 0`

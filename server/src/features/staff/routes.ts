@@ -10,6 +10,7 @@ import type { FastifyReply } from 'fastify'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
+import { sendNothing } from '../../http/replies.ts'
 import { cookieOptions, sendRetryAfter } from '../auth/transport.ts'
 import { listAudit } from './audit.ts'
 import { measureQueues } from './queues.ts'
@@ -66,7 +67,7 @@ export const staffRoutes: Routes = (api, ctx) => {
     { config, schema: { summary: "End the cookie's session" } },
     async ({ cookies }, reply) => {
       await closeSession(ctx, cookies[COOKIE] ?? '')
-      return reply.clearCookie(COOKIE, { path: PATH }).code(204).send()
+      return sendNothing(reply.clearCookie(COOKIE, { path: PATH }))
     }
   )
 

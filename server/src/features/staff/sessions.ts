@@ -1,4 +1,5 @@
 import type { StaffSession, StaffSignIn } from '@autoinvest/contract/staff'
+import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { hash, verify } from '@node-rs/argon2'
 import type { Selectable } from 'kysely'
 import { v7 as uuid } from 'uuid'
@@ -7,7 +8,7 @@ import { type Context, inTransaction } from '../../context.ts'
 import type { Tables } from '../../db/tables.ts'
 import { Problem, unauthorized } from '../../problem.ts'
 import { issueAccessToken, readAccessToken } from '../auth/access-tokens.ts'
-import { hashOf, minutesAfter, newToken } from '../auth/secrets.ts'
+import { hashOf, newToken } from '../auth/secrets.ts'
 import {
   countRightPassword,
   countWrongPassword,

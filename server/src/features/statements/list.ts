@@ -1,5 +1,5 @@
 import type { Statement } from '@autoinvest/contract/activity'
-import type { Page } from '@autoinvest/contract/common'
+import type { Page, PageQuery } from '@autoinvest/contract/common'
 import {
   type Day,
   dayInMonth,
@@ -23,7 +23,7 @@ const monthKey = z.tuple([z.string().regex(/^\d{4}-\d\d$/)])
 export async function listStatements(
   db: Db,
   userId: string,
-  { cursor, limit }: { cursor?: string; limit: number }
+  { cursor, limit }: PageQuery
 ): Promise<Page<Statement>> {
   const [before = '9999'] = readCursor(cursor, monthKey) ?? []
   const rows = await db

@@ -2,7 +2,7 @@ import { statement } from '@autoinvest/contract/activity'
 import { byId, page, pageQuery } from '@autoinvest/contract/common'
 
 import type { Routes } from '../../http/api.ts'
-import { sendPdf } from '../../http/files.ts'
+import { sendPdf } from '../../http/replies.ts'
 import { notFound } from '../../problem.ts'
 import { listStatements } from './list.ts'
 

@@ -11,6 +11,7 @@ import { type Context, today } from '../../context.ts'
 import { type Column, figures, letter, table } from '../../files/pdf/blocks.ts'
 import type { Paper } from '../../files/pdf/paper.ts'
 import { show as showIn } from '../../files/pdf/show.ts'
+import type { Caller } from '../../http/api.ts'
 
 const WORDS = {
   ...TAX_WORDS,
@@ -117,7 +118,7 @@ function writeSummary(
 /** Made anew on each request, as the ledger that it comes from never changes. */
 export async function summaryPdf(
   ctx: Context,
-  { userId, locale }: { userId: string; locale: Locale },
+  { userId, locale }: Caller,
   summary: YearlySummary
 ): Promise<Buffer> {
   const { fullName, address, email } = await ctx.db

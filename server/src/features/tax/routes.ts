@@ -1,7 +1,7 @@
 import { byYear, yearlySummary as summaryReply } from '@autoinvest/contract/tax'
 
 import type { Routes } from '../../http/api.ts'
-import { sendPdf } from '../../http/files.ts'
+import { sendPdf } from '../../http/replies.ts'
 import { summaryPdf } from './document.ts'
 import { yearlySummary } from './summary.ts'
 

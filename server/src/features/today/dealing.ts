@@ -12,9 +12,9 @@ import {
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
-import type { Db } from '../../db/tables.ts'
-import { type LiveMarket, liveMarket } from '../market/live.ts'
+import { liveMarket } from '../market/live.ts'
 import { quotesOn } from '../market/quotes.ts'
+import { lastRunDay } from '../market/run-market.ts'
 
 interface Totals {
   tradeOn: Day
@@ -52,18 +52,6 @@ export async function netOrders(
   })
 }
 
-/** The split that the last run applied is the last that the books know of. */
-async function bookedQuotes(
-  db: Db,
-  market: LiveMarket
-): Promise<ReturnType<LiveMarket['quotesFor']>> {
-  const { last } = await db
-    .selectFrom('runDays')
-    .select(db.fn.max<Day | null>('date').as('last'))
-    .executeTakeFirstOrThrow()
-  return market.quotesFor({ valuedOn: last ?? market.day })
-}
-
 /** What the bank and the custodian should hold for clients. */
 export async function readCustody(ctx: Context): Promise<Custody> {
   const { db } = ctx
@@ -79,7 +67,11 @@ export async function readCustody(ctx: Context): Promise<Custody> {
     select isin, ticker, units
     from (select isin, sum(units) as units from holdings group by isin) totals
     join funds using (isin) order by ticker`.execute(db)
-  const quotes = await bookedQuotes(db, await liveMarket(ctx))
+  const market = await liveMarket(ctx)
+  // The split that the last run applied is the last that the books know of.
+  const quotes = market.quotesFor({
+    valuedOn: (await lastRunDay(db)) ?? market.day,
+  })
   const { cash, fees, unmatched } = crowns.rows[0]!
   return {
     goalCashCzk: moneyText(cash),

@@ -9,6 +9,7 @@ import { stringify } from 'csv-stringify/sync'
 
 import { today } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
+import { CSV, sendDownload } from '../../http/replies.ts'
 import { audit } from '../staff/audit.ts'
 import { netOrders, readCustody } from './dealing.ts'
 import { readWorkingDay } from './working-day.ts'
@@ -53,13 +54,11 @@ export const todayRoutes: Routes = (api, ctx) => {
             column === 'ticker' ? text.replace(/^[=+@-]/, "'$&") : text,
         },
       })
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header(
-          'content-disposition',
-          `attachment; filename="orders-${day}.csv"`
-        )
-        .send(csv)
+      return sendDownload(reply, {
+        name: `orders-${day}.csv`,
+        type: CSV,
+        content: csv,
+      })
     }
   )
 

@@ -1,7 +1,6 @@
 import { MAX_PAYMENT, MIN_PAYMENT } from '@autoinvest/contract/common'
 import type { QueueReason } from '@autoinvest/contract/transfers'
 import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
-import { isClosing } from '@autoinvest/core/portfolio/book'
 import { deposit } from '@autoinvest/core/portfolio/investing'
 import { sql } from 'kysely'
 
@@ -9,6 +8,7 @@ import type { Context } from '../../context.ts'
 import { given, insertMany, isAnyOf, updateMany } from '../../db/bulk.ts'
 import { bulkId } from '../../db/ids.ts'
 import type { Tables } from '../../db/tables.ts'
+import { staysOpen } from '../books/load.ts'
 import { changeGoals, type OpenGoal } from '../books/operate.ts'
 import { notify } from '../notices/notify.ts'
 
@@ -156,7 +156,7 @@ async function creditGoals(
     const expected = await readExpected(ctx, goalIds)
     const paid = [...goals.values()].flatMap(goal => {
       const credits = creditsOf.get(goal.goalId)!
-      if (!goal.active || isClosing(goal.book)) {
+      if (!staysOpen(goal)) {
         for (const credit of credits) credit.reason = 'goal_closed'
         return []
       }

@@ -2,7 +2,7 @@ import { reverseDeposit } from '@autoinvest/core/portfolio/withdrawing'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { plainSymbol } from '../../files/bank/symbol.ts'
-import { conflict } from '../../problem.ts'
+import { alreadyDecided, Problem } from '../../problem.ts'
 import { changeGoals } from '../books/operate.ts'
 import { audit } from '../staff/audit.ts'
 import { type Credit, creditBySymbol } from './credit.ts'
@@ -34,11 +34,10 @@ function decide(
     await lockTransfers(ctx)
     const transfer = await readTransfer(ctx, id)
     if (transfer.status !== 'queued') {
-      throw conflict(
-        'already_decided',
-        'Tuto platbu už někdo vyřídil.',
-        'Someone has already dealt with this transfer.'
-      )
+      throw alreadyDecided({
+        cs: 'Tuto platbu už někdo vyřídil.',
+        en: 'Someone has already dealt with this transfer.',
+      })
     }
     const outcome = await work(transfer, ctx)
     await ctx.db
@@ -58,29 +57,26 @@ export function assignTransfer(
 ): Promise<void> {
   return decide(outer, decision, async (transfer, ctx) => {
     if (!canAssign(transfer)) {
-      throw conflict(
-        'not_assignable',
-        'K cíli lze přiřadit jen příchozí platbu v celých korunách od 100 do 1 000 000 Kč.',
-        'Only a credit in whole crowns from 100 to 1,000,000 Kč can be assigned to a goal.'
-      )
+      throw new Problem(409, 'not_assignable', {
+        cs: 'K cíli lze přiřadit jen příchozí platbu v celých korunách od 100 do 1 000 000 Kč.',
+        en: 'Only a credit in whole crowns from 100 to 1,000,000 Kč can be assigned to a goal.',
+      })
     }
     const credit: Credit = { ...transfer, variableSymbol: plainSymbol(symbol) }
     await creditBySymbol(ctx, [credit])
     const { status, reason, goalId, paymentId } = credit
     if (reason === 'unknown_symbol') throw unknownSymbol()
     if (reason === 'kyc_not_approved') {
-      throw conflict(
-        reason,
-        'Totožnost tohoto klienta ještě není schválená.',
-        "This client's identity has not been approved."
-      )
+      throw new Problem(409, reason, {
+        cs: 'Totožnost tohoto klienta ještě není schválená.',
+        en: "This client's identity has not been approved.",
+      })
     }
     if (reason) {
-      throw conflict(
-        reason,
-        'Tento cíl se uzavírá, je uzavřený nebo smazaný.',
-        'This goal is closing, closed or deleted.'
-      )
+      throw new Problem(409, reason, {
+        cs: 'Tento cíl se uzavírá, je uzavřený nebo smazaný.',
+        en: 'This goal is closing, closed or deleted.',
+      })
     }
     return { status, goalId, paymentId }
   })
@@ -93,11 +89,10 @@ export function returnTransfer(
 ): Promise<void> {
   return decide(ctx, decision, transfer => {
     if (canReturn(transfer)) return { status: 'returned' }
-    throw conflict(
-      'not_returnable',
-      'Vrátit lze jen příchozí platbu, u které výpis uvádí platný účet odesílatele.',
-      "Only a credit whose statement gives the sender's valid account can be returned."
-    )
+    throw new Problem(409, 'not_returnable', {
+      cs: 'Vrátit lze jen příchozí platbu, u které výpis uvádí platný účet odesílatele.',
+      en: "Only a credit whose statement gives the sender's valid account can be returned.",
+    })
   })
 }
 
@@ -142,11 +137,10 @@ export function bookReversal(
         ? []
         : await findOriginals(ctx, reversal, originalId)
     if (!original) {
-      throw conflict(
-        'not_its_original',
-        'Storno lze zaúčtovat jen proti dřívější platbě o stejné částce, která ještě nebyla stornována ani vrácena.',
-        'A reversal can be booked only against an earlier payment of its amount that has been neither reversed nor returned.'
-      )
+      throw new Problem(409, 'not_its_original', {
+        cs: 'Storno lze zaúčtovat jen proti dřívější platbě o stejné částce, která ještě nebyla stornována ani vrácena.',
+        en: 'A reversal can be booked only against an earlier payment of its amount that has been neither reversed nor returned.',
+      })
     }
     const { goalId } = original
     if (reversal.kind === 'credit_reversal') {

@@ -1,4 +1,4 @@
-import { byId, id, page, pageQuery } from '@autoinvest/contract/common'
+import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import {
   queuedTransfer,
   relatedTransfers,
@@ -7,10 +7,10 @@ import {
   transferAssignment,
   transferDismissal,
 } from '@autoinvest/contract/transfers'
-import * as z from 'zod'
 
 import type { Routes } from '../../http/api.ts'
-import { readCursor } from '../../http/paging.ts'
+import { readIdCursor } from '../../http/paging.ts'
+import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
 import {
   assignTransfer,
   bookReversal,
@@ -25,8 +25,6 @@ import {
   readTransfer,
 } from './queue.ts'
 
-const DONE = { 204: z.null() }
-
 export const transferRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/transfers',
@@ -37,8 +35,7 @@ export const transferRoutes: Routes = (api, ctx) => {
         response: { 200: page(queuedTransfer) },
       },
     },
-    ({ query }) =>
-      listQueued(ctx, readCursor(query.cursor, z.tuple([id]))?.[0], query.limit)
+    ({ query }) => listQueued(ctx, readIdCursor(query.cursor), query.limit)
   )
 
   api.get(
@@ -84,12 +81,12 @@ export const transferRoutes: Routes = (api, ctx) => {
         summary: 'Pay a transfer into a goal',
         params: byId,
         body: transferAssignment,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId, body }, reply) => {
       await assignTransfer(ctx, { staffId, ...params }, body.variableSymbol)
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 
@@ -99,12 +96,12 @@ export const transferRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'Send a transfer back in the next payment file',
         params: byId,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId }, reply) => {
       await returnTransfer(ctx, { staffId, ...params })
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 
@@ -115,12 +112,12 @@ export const transferRoutes: Routes = (api, ctx) => {
         summary: 'Book a reversal against its original',
         params: byId,
         body: reversalBooking,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId, body }, reply) => {
       await bookReversal(ctx, { staffId, ...params }, body.originalId)
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 
@@ -131,12 +128,12 @@ export const transferRoutes: Routes = (api, ctx) => {
         summary: "Set aside what is no client's money",
         params: byId,
         body: transferDismissal,
-        response: DONE,
+        response: NO_CONTENT,
       },
     },
     async ({ params, staffId, body }, reply) => {
       await dismissTransfer(ctx, { staffId, ...params }, body.reason)
-      return reply.status(204).send(null)
+      return sendNothing(reply)
     }
   )
 }

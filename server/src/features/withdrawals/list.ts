@@ -1,4 +1,4 @@
-import { id as anId, type Page } from '@autoinvest/contract/common'
+import type { Page } from '@autoinvest/contract/common'
 import type { Locale, Text } from '@autoinvest/contract/text'
 import type { Withdrawal } from '@autoinvest/contract/withdrawals'
 import type { Day } from '@autoinvest/core/calendar/days'
@@ -13,10 +13,10 @@ import type {
   MovementStatus,
   Reason,
 } from '@autoinvest/core/portfolio/movement'
-import * as z from 'zod'
 
 import type { Context } from '../../context.ts'
-import { readCursor, toPage } from '../../http/paging.ts'
+import type { Caller } from '../../http/api.ts'
+import { readIdCursor, toPage } from '../../http/paging.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
 
@@ -69,10 +69,10 @@ interface Filter {
 /** A client's withdrawals, newest first. */
 export async function listWithdrawals(
   ctx: Context,
-  { userId, locale }: { userId: string; locale: Locale },
+  { userId, locale }: Caller,
   { id, goalId, cursor, limit }: Filter
 ): Promise<Page<Withdrawal>> {
-  const [before] = readCursor(cursor, z.tuple([anId])) ?? []
+  const before = readIdCursor(cursor)
   let query = ctx.db
     .selectFrom('withdrawals as w')
     .innerJoin('movements as m', 'm.id', 'w.id')

@@ -1,7 +1,7 @@
 import { settlementDay } from '@autoinvest/core/calendar/working-days'
 import { showMoney } from '@autoinvest/core/money/display'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
-import { available, isClosing } from '@autoinvest/core/portfolio/book'
+import { available } from '@autoinvest/core/portfolio/book'
 import { type Movement, takesAll } from '@autoinvest/core/portfolio/movement'
 import {
   cancelWithdrawal,
@@ -13,10 +13,13 @@ import { v7 as uuid } from 'uuid'
 import { type Context, inTransaction, today } from '../../context.ts'
 import { readSetting } from '../../db/settings.ts'
 import type { Tables } from '../../db/tables.ts'
-import { conflict, notFound, Problem } from '../../problem.ts'
+import { alreadyDecided, notFound, Problem } from '../../problem.ts'
+import { staysOpen } from '../books/load.ts'
 import { changeGoal, type OpenGoal } from '../books/operate.ts'
 import { requireApproved } from '../identity/approval.ts'
 import { notify } from '../notices/notify.ts'
+import { AT_CHECKOUT } from '../payments/payment.ts'
+import { cancelPlans } from '../plans/service.ts'
 import { HALTED } from '../settings/trading.ts'
 
 type Status = Tables['withdrawals']['status']
@@ -26,19 +29,17 @@ export function checkWithdrawal(
   { active, book, desk }: OpenGoal,
   wanted: Money | 'all'
 ): void {
-  if (!active || isClosing(book)) {
-    throw conflict(
-      'goal_closed',
-      'Z tohoto cíle už je vybráno vše.',
-      'Everything has already been withdrawn from this goal.'
-    )
+  if (!staysOpen({ active, book })) {
+    throw new Problem(409, 'goal_closed', {
+      cs: 'Z tohoto cíle už je vybráno vše.',
+      en: 'Everything has already been withdrawn from this goal.',
+    })
   }
   if (wanted === 'all' && book.cash === 0n && book.holdings.length === 0) {
-    throw conflict(
-      'goal_empty',
-      'V tomto cíli nejsou žádné peníze.',
-      'There is no money in this goal.'
-    )
+    throw new Problem(409, 'goal_empty', {
+      cs: 'V tomto cíli nejsou žádné peníze.',
+      en: 'There is no money in this goal.',
+    })
   }
   const most = available(book, desk.quotes)
   if (wanted === 'all' || wanted <= most) return
@@ -77,13 +78,7 @@ export function createWithdrawal(
         settlesOn: settlementDay(today(ctx)),
       })
       .execute()
-    if (wanted === 'all') {
-      await ctx.db
-        .updateTable('recurringPlans')
-        .set({ status: 'cancelled' })
-        .where('goalId', '=', owner.goalId)
-        .execute()
-    }
+    if (wanted === 'all') await cancelPlans(ctx, owner.goalId)
     return id
   })
 }
@@ -114,11 +109,10 @@ async function decide(
       .executeTakeFirst()
     const movement = goal.book.movements.find(open => open.id === id)
     if (numUpdatedRows === 0n || !movement) {
-      throw conflict(
-        'already_decided',
-        'Tento výběr není ve stavu, který to dovoluje. Možná ho už vyřídil někdo jiný.',
-        'This withdrawal is not in a state that allows that. Someone else may have dealt with it.'
-      )
+      throw alreadyDecided({
+        cs: 'Tento výběr není ve stavu, který to dovoluje. Možná ho už vyřídil někdo jiný.',
+        en: 'This withdrawal is not in a state that allows that. Someone else may have dealt with it.',
+      })
     }
     await work(goal, movement, ctx)
   })
@@ -132,8 +126,7 @@ async function hasOpenCheckout(
     .selectFrom('payments')
     .select('id')
     .where('goalId', '=', goalId)
-    .where('method', 'in', ['card', 'pay_later'])
-    .where('status', 'in', ['created', 'pending'])
+    .where(AT_CHECKOUT)
     .executeTakeFirst()
   return open !== undefined
 }
@@ -146,26 +139,23 @@ export function approveWithdrawal(outer: Context, id: string): Promise<void> {
     { from: ['requested'], to: 'approved' },
     async ({ book, goalId }, movement, ctx) => {
       if (await readSetting(ctx.db, HALTED))
-        throw conflict(
-          'halted',
-          'Obchodování a výplaty jsou zastaveny.',
-          'Trading and payouts are halted.'
-        )
+        throw new Problem(409, 'halted', {
+          cs: 'Obchodování a výplaty jsou zastaveny.',
+          en: 'Trading and payouts are halted.',
+        })
       if (movement.status !== 'ready')
-        throw conflict(
-          'not_sold',
-          'Prodeje tohoto výběru ještě neproběhly.',
-          "This withdrawal's sales have not filled yet."
-        )
+        throw new Problem(409, 'not_sold', {
+          cs: 'Prodeje tohoto výběru ještě neproběhly.',
+          en: "This withdrawal's sales have not filled yet.",
+        })
       if (
         takesAll(movement) &&
         (book.movements.length > 1 || (await hasOpenCheckout(ctx, goalId)))
       ) {
-        throw conflict(
-          'goal_busy',
-          'Výběr všeho čeká, až u cíle skončí rozpracovaná platba nebo dřívější výběr.',
-          "Withdrawing all waits for the goal's open payment or earlier withdrawal to end."
-        )
+        throw new Problem(409, 'goal_busy', {
+          cs: 'Výběr všeho čeká, až u cíle skončí rozpracovaná platba nebo dřívější výběr.',
+          en: "Withdrawing all waits for the goal's open payment or earlier withdrawal to end.",
+        })
       }
     }
   )
@@ -215,11 +205,10 @@ export function rejectWithdrawal(
     step,
     async ({ book, desk, goalId, userId }, movement, ctx) => {
       if (!cancelWithdrawal(book, desk, movement)) {
-        throw conflict(
-          'being_sold',
-          'Prodeje už jsou odeslané. Zamítněte výběr, až proběhnou.',
-          'Its sales have been sent. Reject it once they have filled.'
-        )
+        throw new Problem(409, 'being_sold', {
+          cs: 'Prodeje už jsou odeslané. Zamítněte výběr, až proběhnou.',
+          en: 'Its sales have been sent. Reject it once they have filled.',
+        })
       }
       await notify(ctx, [
         { kind: 'withdrawal_rejected', userId, key: id, goalId, reason },
