@@ -5,6 +5,7 @@ import { pino } from 'pino'
 import { v7 as uuid } from 'uuid'
 import { afterAll, beforeAll, inject } from 'vitest'
 
+import type { Connection } from '../src/db/connection.ts'
 import { openEmbedded } from '../src/db/embedded.ts'
 import { openPostgres } from '../src/db/postgres.ts'
 import { issueAccessToken } from '../src/features/auth/access-tokens.ts'
@@ -21,10 +22,11 @@ export async function startSandbox({
   now = MONDAY,
   market = flatMarket(),
   databaseUrl = '',
+  connection = undefined as Connection | undefined,
   plugin = undefined as KyselyPlugin | undefined,
   log = pino({ level: 'error' }),
 } = {}) {
-  const connection = databaseUrl
+  connection ??= databaseUrl
     ? openPostgres(databaseUrl)
     : await openEmbedded(null, await openAsBlob(inject('emptyDatabase')))
   if (plugin) connection.db = connection.db.withPlugin(plugin)
