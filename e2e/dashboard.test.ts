@@ -207,12 +207,27 @@ test("the sandbox's panel plays staff, the bank and time", async () => {
     { goalId: goal.id, amountCzk: 400 },
     { 'X-Confirmation': confirmation }
   )
+  const again = await client.post('/auth/confirm', { password })
+  await client.post(
+    '/recurring-plans',
+    {
+      goalId: goal.id,
+      amountCzk: 300,
+      frequency: 'monthly',
+      dayOfPeriod: 20,
+      method: 'standing_order',
+    },
+    { 'X-Confirmation': again.confirmation }
+  )
   await press('A month', /^It is now/)
   await press('Pay out withdrawals', /^1 withdrawal was paid/)
   expect(await app.violations(page)).toEqual([])
 
   await page.keyboard.press('Escape')
   await page.getByText('Total withdrawn').waitFor()
+  expect(await client.get('/dashboard')).toMatchObject({
+    depositedCzk: '1200.00',
+  })
 })
 
 test('outside a sandbox there is no banner', async () => {

@@ -40,6 +40,7 @@ test('five taps lead from the dashboard to a saved goal, and on to her monthly p
   expect(await goalsOf(client)).toMatchObject([
     { name: 'My own home', type: 'house', riskLevel: 3 },
   ])
+  await page.reload()
   await button(page, 'Set up 1,000 Kč a month').tap()
   expect(
     await page.getByLabel('Regular amount for My own home').inputValue()
@@ -114,6 +115,23 @@ test('bad input gets its message and is kept, and going back loses nothing', asy
       landing: true,
     },
   ])
+})
+
+test('the side navigation asks before it drops a half-made goal', async () => {
+  const { page } = await openFlow(/^A home/, { width: 1280 })
+  const target = page.getByLabel('Target amount')
+  await target.pressSequentially('300000')
+  await page.getByRole('link', { name: 'Settings' }).click()
+  await button(page, 'Stay').click()
+  expect(await target.inputValue()).toBe('300 000')
+
+  await button(page, 'Continue').click()
+  await radio(page, /^For the target/).click()
+  await button(page, 'Show my plan').click()
+  await page.getByText(/about 8 times in 10/).waitFor()
+  await page.getByRole('link', { name: 'Settings' }).click()
+  await button(page, 'Leave').click()
+  await heading(page, 'Security').waitFor()
 })
 
 test('the plan follows the sliders, mends an unlikely goal and opens each fund', async () => {

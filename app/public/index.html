@@ -27,6 +27,33 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
+      /* The switch is drawn 40 by 20, and its unseen input takes the touch. */
+      input[role='switch'] {
+        inset: -12px -4px !important;
+        width: 48px !important;
+        height: 44px !important;
+      }
+      input[type='range'] {
+        appearance: none;
+        background: var(--track) center / 100% 4px no-repeat;
+        border-radius: 9px;
+        cursor: pointer;
+      }
+      input[type='range']::-webkit-slider-thumb {
+        appearance: none;
+        width: 24px;
+        height: 24px;
+        border: 6px solid var(--accent);
+        border-radius: 50%;
+        background: white;
+      }
+      input[type='range']::-moz-range-thumb {
+        width: 12px;
+        height: 12px;
+        border: 6px solid var(--accent);
+        border-radius: 50%;
+        background: white;
+      }
     </style>
   </head>
   <body>

@@ -63,9 +63,9 @@ export const palettes: Record<Scheme, Palette> = { light, dark }
 
 /** Chart slices, each above 3:1 on both section colours. */
 export const sliceColors = [
-  '#0071E9',
+  '#3861FB',
   '#2EA577',
-  '#A05A00',
+  '#D47A00',
   '#FF007B',
   '#8D9B00',
   '#8B6A62',

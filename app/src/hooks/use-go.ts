@@ -24,11 +24,19 @@ export interface Go {
   /** Returns to that screen if it is open below, or else replaces this one. */
   backTo: Open
   back: () => void
+  /** Opens a tab because the saver chose it, which a half-filled form may question. */
+  byMenu: (tab: keyof TabParams) => void
 }
 
 /** The header's, the phone's or the browser's Back, as opposed to moving on. */
 export const isGoingBack = (action: NavigationAction): boolean =>
   ['GO_BACK', 'POP', 'RESET'].includes(action.type)
+
+export const isByMenu = (action: NavigationAction): boolean =>
+  'byMenu' in action
+
+const toTab = (screen: string, params?: object): NavigationAction =>
+  StackActions.popTo('Tabs', { screen, params })
 
 export function useGo(): Go {
   const navigation = useNavigation()
@@ -38,7 +46,7 @@ export function useGo(): Go {
       (...[name, params]) =>
         navigation.dispatch(
           TABS.some(tab => tab === name)
-            ? StackActions.popTo('Tabs', { screen: name, params })
+            ? toTab(name, params)
             : action(name, params)
         )
     return {
@@ -46,6 +54,8 @@ export function useGo(): Go {
       replace: opener(StackActions.replace),
       backTo: opener(StackActions.popTo),
       back: () => navigation.goBack(),
+      byMenu: tab =>
+        navigation.dispatch(Object.assign(toTab(tab), { byMenu: true })),
     }
   }, [navigation])
 }

@@ -1,29 +1,19 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useState } from 'react'
-
-import { isGoingBack } from './use-go'
 
 export interface StepTrail<Step> {
   step: Step
-  isFirst: boolean
   /** Goes on to a step, or back to it if it is on the way here. */
   visit: (step: Step) => void
+  /** For a `LeaveGuard`. The first step has none. */
+  stepBack?: () => void
 }
 
-/** The steps of one screen. Every kind of Back retraces them before it leaves. */
+/** The steps of one screen, in the order in which they were visited. */
 export function useStepTrail<Step>(first: Step): StepTrail<Step> {
-  const navigation = useNavigation()
   const [trail, setTrail] = useState([first])
-  const isFirst = trail.length === 1
-
-  usePreventRemove(!isFirst, ({ data: { action } }) => {
-    if (isGoingBack(action)) setTrail(trail.slice(0, -1))
-    else navigation.dispatch(action)
-  })
-
   return {
     step: trail.at(-1)!,
-    isFirst,
+    stepBack: trail.length > 1 ? () => setTrail(trail.slice(0, -1)) : undefined,
     visit: step =>
       setTrail(steps =>
         steps.includes(step)

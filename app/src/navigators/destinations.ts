@@ -18,6 +18,6 @@ export function useDestinations(current: string | undefined): Destination[] {
     label: t(`tabs.${tab}`),
     icon: ICONS[tab],
     current: tab === current,
-    onPress: () => go.to(tab),
+    onPress: () => go.byMenu(tab),
   }))
 }

@@ -6,10 +6,18 @@ import { migrations, STORED_VERSION } from './migrations'
 import { account } from './slices/account'
 import { checkouts } from './slices/checkouts'
 import { dashboard } from './slices/dashboard'
+import { planned } from './slices/planned'
 import { preferences } from './slices/preferences'
 import { session } from './slices/session'
 
-const reducer = combineSlices(account, checkouts, dashboard, preferences, session)
+const reducer = combineSlices(
+  account,
+  checkouts,
+  dashboard,
+  planned,
+  preferences,
+  session
+)
 
 export type AppState = ReturnType<typeof reducer>
 
@@ -18,6 +26,7 @@ const STORED: (keyof AppState)[] = [
   'account',
   'checkouts',
   'dashboard',
+  'planned',
   'preferences',
   'session',
 ]

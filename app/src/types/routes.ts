@@ -22,8 +22,7 @@ export type GoalParams = {
   /** With a goal it edits, starting from a suggested date or target if given. */
   GoalFlow:
     { goalId?: string; targetDate?: string; targetAmount?: string } | undefined
-  /** The amounts are those that she planned when she made the goal. */
-  GoalDetail: { goalId: string; initial?: string; monthly?: string }
+  GoalDetail: { goalId: string }
 }
 
 export type AlgorithmParams = Record<never, never>

@@ -22,8 +22,8 @@ program
   .option('--port <number>', 'port on 127.0.0.1', wholeArgument(0, 65535), 4000)
   .option('--now <time>', "where a new sandbox's clock starts", instantArgument)
   .option(
-    '--market <flat|folder>',
-    'hold prices still, or replay a market folder'
+    '--market <simulated|flat|folder>',
+    'make prices up (the default), hold them still, or replay a market folder'
   )
   .action(async flags => (await import('./commands/sandbox.ts')).sandbox(flags))
 

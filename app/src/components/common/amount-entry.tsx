@@ -14,7 +14,7 @@ import { typeScale } from '@autoinvest/contract/tokens'
 import { useFormat } from '@/hooks/use-format'
 import { useWide } from '@/hooks/use-wide'
 import { haptics } from '@/lib/device/haptics'
-import { type AmountKey, pressKey } from '@/lib/utils/keypad'
+import { type AmountKey, groupAsTyped, pressKey } from '@/lib/utils/keypad'
 
 import { FieldNote, type FieldProps } from './field'
 import { Icon } from './icon'
@@ -90,7 +90,7 @@ export function AmountEntry({
               aria-invalid={!!error}
               aria-describedby={error || hint ? noteId : undefined}
               value={value}
-              onChangeText={onChange}
+              onChangeText={text => onChange(groupAsTyped(value, text))}
               onSubmitEditing={() => void onSubmit?.()}
               placeholder="0"
               placeholderTextColor={colors.hint}

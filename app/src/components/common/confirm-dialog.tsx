@@ -6,7 +6,7 @@ import {
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { isGoingBack } from '@/hooks/use-go'
+import { isByMenu, isGoingBack } from '@/hooks/use-go'
 
 import { Button } from './button'
 import { Dialog } from './dialog'
@@ -55,17 +55,25 @@ export function ConfirmDialog({
   )
 }
 
+interface GuardProps {
+  unsaved?: boolean
+  /** Takes the place of every kind of Back, in a screen with steps. */
+  stepBack?: () => void
+}
+
 /**
- * Asks before Back throws away a form's unsaved text. Moving on with
- * `go.replace`, `go.backTo` or to a tab is never held up.
+ * Asks before Back or the side navigation throws away a form's unsaved text.
+ * Moving on with `go.to`, `go.replace` or `go.backTo` is never held up.
  */
-export function LeaveGuard({ unsaved }: { unsaved: boolean }): ReactElement {
+export function LeaveGuard({ unsaved, stepBack }: GuardProps): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [held, setHeld] = useState<NavigationAction | null>(null)
 
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    if (isGoingBack(action)) setHeld(action)
+  usePreventRemove(unsaved || !!stepBack, ({ data: { action } }) => {
+    if (stepBack && isGoingBack(action)) stepBack()
+    else if (unsaved && (isGoingBack(action) || isByMenu(action)))
+      setHeld(action)
     else navigation.dispatch(action)
   })
 

@@ -31,7 +31,7 @@ export function DateField({
           borderRadius: radius.control,
           background: colors.card,
           color: value ? colors.text : colors.hint,
-          font: '16px system-ui, sans-serif',
+          font: '16px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
         }}
       />
     </Field>

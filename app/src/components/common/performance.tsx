@@ -116,10 +116,12 @@ export function PerformanceView({
           />
           {!point && <GainPill fraction={gainOf(data)} large />}
         </Row>
-        <Row gap="sm" wrap style={{ rowGap: 0 }}>
-          <Amount value={gain} places="exact" change />
-          <Text color="secondary">{t('performance.gain.All')}</Text>
-        </Row>
+        {Number(data.depositedCzk) > 0 && (
+          <Row gap="sm" wrap style={{ rowGap: 0 }}>
+            <Amount value={gain} places="exact" change />
+            <Text color="secondary">{t('performance.gain.All')}</Text>
+          </Row>
+        )}
       </Column>
       {data.stale && data.pricesAsOf && (
         <Banner

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react'
+import type { CSSProperties, ReactElement } from 'react'
 import { useTheme } from 'styled-components/native'
 
 import type { SliderProps } from './slider'
 
-/** The browser's own slider, which the keyboard can move. */
+/** The browser's own slider, which the keyboard can move. public/index.html draws it. */
 export function Slider({
   label,
   valueText,
@@ -11,6 +11,8 @@ export function Slider({
   ...range
 }: SliderProps): ReactElement {
   const { colors, size } = useTheme()
+  const filled =
+    (100 * (range.value - range.min)) / (range.max - range.min || 1)
   return (
     <input
       type="range"
@@ -18,13 +20,14 @@ export function Slider({
       aria-valuetext={valueText}
       {...range}
       onChange={event => onChange(event.target.valueAsNumber)}
-      style={{
-        width: '100%',
-        height: size.touch,
-        margin: 0,
-        accentColor: colors.accent,
-        cursor: 'pointer',
-      }}
+      style={
+        {
+          width: '100%',
+          height: size.touch,
+          margin: 0,
+          '--track': `linear-gradient(to right, ${colors.accent} ${filled}%, ${colors.selected} ${filled}%)`,
+        } as CSSProperties
+      }
     />
   )
 }

@@ -56,7 +56,7 @@ const config: ToastConfig = {
 /** Draws what `lib/toast` shows. */
 export function Toasts(): ReactElement {
   const { top } = useSafeAreaInsets()
-  return <Toast config={config} topOffset={top + 12} />
+  return <Toast config={config} topOffset={top + 4} />
 }
 
 const Box = styled.View`
@@ -65,7 +65,7 @@ const Box = styled.View`
   gap: 12px;
   width: 92%;
   max-width: 480px;
-  min-height: 56px;
+  min-height: 48px;
   padding: 8px 16px;
   border-width: 1px;
   border-color: ${({ theme }) => theme.colors.selected};

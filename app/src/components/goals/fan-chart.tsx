@@ -84,8 +84,12 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
     { length: Math.floor(top / step) },
     (_, index) => (index + 1) * step
   ).filter(
+    // A label must not stand on the target's, or where the lines begin.
     value =>
-      end.paidIn > 0 && (!target || Math.abs(y(value) - y(target)) > HEADROOM)
+      end.paidIn > 0 &&
+      [target, fan[0]!.middle].every(
+        taken => !taken || Math.abs(y(value) - y(taken)) > HEADROOM
+      )
   )
   const dateAt = (months: number): string => {
     const day = addMonths(today, Math.round(months))

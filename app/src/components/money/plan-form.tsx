@@ -18,6 +18,7 @@ import { IdentityBanner } from '@/components/account/banners'
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { ChoiceRows } from '@/components/common/choices'
+import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { Field } from '@/components/common/field'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
@@ -106,7 +107,6 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
     <Page
       title={title}
       plain
-      onBack={() => setAmountGiven(false)}
       footer={
         <>
           <Text variant="small" color="secondary" align="center">
@@ -143,6 +143,7 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
           </Field>
         )}
       </Section>
+      <LeaveGuard stepBack={() => setAmountGiven(false)} />
     </Page>
   )
 }

@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
+import { useQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -10,6 +10,7 @@ import { WithdrawalPreview } from '@/components/algorithm/withdrawal-preview'
 import { Amount } from '@/components/common/amount'
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
+import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
@@ -19,6 +20,7 @@ import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { createWithdrawal } from '@/lib/api/withdrawals'
+import { withdrawalPreviewQuery } from '@/lib/queries/algorithm'
 import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
 
@@ -45,6 +47,10 @@ export function WithdrawalReview({
   )
   const all = amount === 'all'
   const wanted = all ? { all } : { amountCzk: moneyText(amount) }
+  // Taking everything also settles the fee so far.
+  const { data: preview } = useQuery(
+    withdrawalPreviewQuery({ goalId, ...wanted })
+  )
   const purpose = all
     ? t('withdraw.purposeAll', { goal: goal.name })
     : t('withdraw.purpose', { amount: format.money(amount) })
@@ -54,7 +60,6 @@ export function WithdrawalReview({
     <Page
       title={t('withdraw.reviewTitle')}
       plain
-      onBack={onBack}
       footer={
         <Button
           label={t('withdraw.confirm')}
@@ -71,7 +76,10 @@ export function WithdrawalReview({
           <Text variant="label" color="secondary">
             {t(all ? 'withdraw.aboutAll' : 'withdraw.youGet')}
           </Text>
-          <Amount value={all ? goal.availableCzk : amount} variant="balance" />
+          <Amount
+            value={all ? (preview?.payoutCzk ?? goal.availableCzk) : amount}
+            variant="balance"
+          />
         </Column>
         <Column gap="none">
           <DetailRow label={t('withdraw.from')} value={goal.name} />
@@ -92,6 +100,7 @@ export function WithdrawalReview({
         )}
         <WithdrawalPreview goalId={goalId} amount={amount} />
       </Section>
+      <LeaveGuard stepBack={onBack} />
     </Page>
   )
 }

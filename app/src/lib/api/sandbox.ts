@@ -1,5 +1,6 @@
 import type { Page } from '@autoinvest/contract/common'
 import type { Payment } from '@autoinvest/contract/payments'
+import type { RecurringPlan } from '@autoinvest/contract/plans'
 import type { SandboxState } from '@autoinvest/contract/sandbox'
 import type { SandboxMail } from '@autoinvest/contract/sandbox-accounts'
 import type { TransferOutcome } from '@autoinvest/contract/transfers'
@@ -34,6 +35,9 @@ export const sendTransfer = (
 export const payWithdrawals = (): Promise<{ paid: number }> =>
   api.post('/sandbox/payouts', {}, open)
 
+export const getPlans = (): Promise<Page<RecurringPlan>> =>
+  api.get('/recurring-plans')
+
 export const skipDays = (days: number): Promise<SandboxState> =>
   api.post('/sandbox/advance', { days }, { ...open, timeout: SKIP_TIMEOUT_MS })
 
@@ -50,7 +54,7 @@ type Listed = Page<Pick<Payment, 'id' | 'amountCzk' | 'variableSymbol'>>
 export async function getExpectedTransfers(): Promise<ExpectedTransfer[]> {
   const [orders, plans] = await Promise.all([
     api.get<Listed>('/payments', { status: 'pending' }),
-    api.get<Listed>('/recurring-plans'),
+    getPlans(),
   ])
   const payable = (
     { items }: Listed,

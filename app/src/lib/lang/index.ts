@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization'
-import i18next from 'i18next'
+import i18next, { type PostProcessorModule } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
 import type { Locale } from '@autoinvest/contract/text'
@@ -15,19 +15,36 @@ export function deviceLanguage(): Locale {
   return code === 'cs' || code === 'sk' ? 'cs' : 'en'
 }
 
-void i18next.use(initReactI18next).init({
-  // Only what Welcome needs is in the first bundle.
-  resources: {
-    cs: { common: csCommon, home: csHome },
-    en: { common: enCommon, home: enHome },
-  },
-  lng: deviceLanguage(),
-  fallbackLng: 'en',
-  defaultNS: 'common',
-  initAsync: false,
-  // React escapes what it draws.
-  interpolation: { escapeValue: false },
-})
+/** Czech never leaves a one-letter word at the end of a line. */
+const czechSpaces: PostProcessorModule = {
+  type: 'postProcessor',
+  name: 'czechSpaces',
+  process: text =>
+    i18next.language === 'cs'
+      ? text.replace(
+          /\s[aikosuvz](?: [aikosuvz])? /gi,
+          words => words[0] + words.slice(1).replaceAll(' ', '\u00a0')
+        )
+      : text,
+}
+
+void i18next
+  .use(initReactI18next)
+  .use(czechSpaces)
+  .init({
+    // Only what Welcome needs is in the first bundle.
+    resources: {
+      cs: { common: csCommon, home: csHome },
+      en: { common: enCommon, home: enHome },
+    },
+    lng: deviceLanguage(),
+    fallbackLng: 'en',
+    defaultNS: 'common',
+    initAsync: false,
+    postProcess: czechSpaces.name,
+    // React escapes what it draws.
+    interpolation: { escapeValue: false },
+  })
 
 export const currentLanguage = (): Locale =>
   i18next.language === 'cs' ? 'cs' : 'en'

@@ -1,7 +1,7 @@
 import type { SeriesPoint } from '@autoinvest/contract/dashboard'
 
 import { formats } from './format'
-import { type AmountKey, pressKey } from './keypad'
+import { type AmountKey, groupAsTyped, pressKey } from './keypad'
 import { plot } from './plot'
 
 const plain = (text: string) => text.replaceAll('\u00a0', ' ')
@@ -51,4 +51,15 @@ test('a loss of a few haléře stays flat in the chart', () => {
   const [before, after] = plot(series, 200).value
   expect(before - after).toBeGreaterThan(0)
   expect(before - after).toBeLessThan(1)
+})
+
+test.each([
+  ['2 000', '2 0000', '20 000'],
+  ['1 000', '1 00', '100'],
+  ['1 500', '1 500,5', '1 500,5'],
+  ['1', '1.500', '1.500'],
+  ['15 000', '125 000', '125 000'],
+  ['150 000', '1250 000', '1250 000'],
+])('typing over "%s" turns "%s" into "%s"', (before, typed, shown) => {
+  expect(groupAsTyped(before, typed)).toBe(shown)
 })

@@ -18,6 +18,17 @@ export function pressKey(typed: string, key: AmountKey, point: string): string {
   return whole + (match[2] ?? '')
 }
 
+/**
+ * Sets thousands apart as whole crowns are typed. A change inside the text is
+ * left alone, since rewriting it would throw the caret to the end.
+ */
+export function groupAsTyped(before: string, typed: string): string {
+  const isAtEnd = typed.startsWith(before) || before.startsWith(typed)
+  return isAtEnd && /^[\d ]+$/.test(typed)
+    ? grouped(typed.replaceAll(' ', ''))
+    : typed
+}
+
 /** Whole crowns, such as the API's `"1500.00"`, as the keypad would write them. */
 export const typedAmount = (amount: string): string =>
   grouped(amount.replace(/\.00$/, ''))

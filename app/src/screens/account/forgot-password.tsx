@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next'
 import { resetRequest } from '@autoinvest/contract/auth'
 
 import { FormPage } from '@/components/account/form-page'
+import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { TextField } from '@/components/common/text-field'
+import { useIsSandbox } from '@/hooks/data/use-sandbox'
 import { useGo } from '@/hooks/use-go'
 import { useAppSelector, useSignedIn } from '@/hooks/use-store'
 import { useSubmit } from '@/hooks/use-submit'
@@ -19,6 +21,7 @@ export default function ForgotPassword(): ReactElement {
   const { t } = useTranslation(['auth', 'common'])
   const go = useGo()
   const signedIn = useSignedIn()
+  const sandbox = useIsSandbox()
   const known = useAppSelector(state => state.session.email)
   const [sentTo, setSentTo] = useState<string>()
   const form = useZodForm(
@@ -50,6 +53,9 @@ export default function ForgotPassword(): ReactElement {
               onPress={() => setSentTo(undefined)}
             />
           </EmptyState>
+          {sandbox && (
+            <Banner tone="neutral" icon="flask" message={t('forgot.sandbox')} />
+          )}
         </Section>
       </Page>
     )

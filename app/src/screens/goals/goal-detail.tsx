@@ -2,8 +2,6 @@ import { usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { plannedAmount } from '@autoinvest/contract/goal-advice'
-import { inCrowns } from '@autoinvest/core/advice/goal'
 import { planOf } from '@autoinvest/core/advice/plan'
 
 import { Decisions } from '@/components/algorithm/decisions'
@@ -21,22 +19,19 @@ import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
 import { wishOf } from '@/lib/utils/goal-draft'
 import type { ScreenProps } from '@/types/routes'
 
-/** Params come from the address, which anyone can type. */
-const plannedFrom = (param?: string): number =>
-  inCrowns(plannedAmount.safeParse(param).data ?? 0n)
-
 export default function GoalDetail({
   route,
 }: ScreenProps<'GoalDetail'>): ReactElement {
   const { t } = useTranslation('goals')
   const go = useGo()
-  const { goalId, initial, monthly } = route.params
+  const { goalId } = route.params
   usePrefetchQuery(goalChoicesQuery)
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
   const { terms, modelFor } = useAdvice()
   const plan = planOf(wishOf(goal), modelFor(goal), terms)
   const isOpen = goal.status === 'active' && !goal.closing
   const hasMoney = Number(goal.valueCzk) > 0
+  const hasFunds = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0)
 
   return (
     <Page
@@ -44,8 +39,10 @@ export default function GoalDetail({
       refreshable
       aside={
         <>
-          {hasMoney && <HeldMixSection goal={goal} />}
-          {!hasMoney && isOpen && <MixSection plan={plan} />}
+          {hasFunds && <HeldMixSection goal={goal} />}
+          {!hasFunds && isOpen && (
+            <MixSection plan={plan} isWaiting={hasMoney} />
+          )}
           {hasMoney && <Decisions goalId={goalId} />}
           <SettingsSection goal={goal} />
         </>
@@ -72,13 +69,7 @@ export default function GoalDetail({
         )
       }
     >
-      <ValueSection
-        goal={goal}
-        planned={{
-          initial: plannedFrom(initial),
-          monthly: plannedFrom(monthly),
-        }}
-      />
+      <ValueSection goal={goal} />
       {isOpen && goal.track !== 'notStarted' && (
         <TrackSection goal={goal} plan={plan} />
       )}

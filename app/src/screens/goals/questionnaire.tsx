@@ -9,10 +9,11 @@ import {
   QUESTIONS,
 } from '@autoinvest/core/advice/questionnaire'
 
+import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { QuestionStep } from '@/components/questionnaire/question-step'
 import { ResultStep } from '@/components/questionnaire/result-step'
 import { SecondLookStep } from '@/components/questionnaire/second-look-step'
-import { useStepTrail } from '@/hooks/use-step-trail'
+import { type StepTrail, useStepTrail } from '@/hooks/use-step-trail'
 import { questionnaireQuery } from '@/lib/queries/goals'
 
 type Step = Question | `again:${Question}` | 'secondLook' | 'result'
@@ -23,8 +24,32 @@ export default function Questionnaire(): ReactElement {
   const [given, setGiven] = useState<Partial<Answers>>(
     nameAnswers(saved.answers) ?? {}
   )
-  const { step, visit } = useStepTrail<Step>(QUESTIONS[0]!)
+  const [firstGiven] = useState(given)
+  const { stepBack, ...trail } = useStepTrail<Step>(QUESTIONS[0]!)
+  return (
+    <>
+      <CurrentStep {...trail} {...{ given, setGiven, isRetake }} />
+      <LeaveGuard
+        unsaved={QUESTIONS.some(name => given[name] !== firstGiven[name])}
+        stepBack={stepBack}
+      />
+    </>
+  )
+}
 
+interface StepProps extends StepTrail<Step> {
+  given: Partial<Answers>
+  setGiven: (answers: Partial<Answers>) => void
+  isRetake: boolean
+}
+
+function CurrentStep({
+  step,
+  visit,
+  given,
+  setGiven,
+  isRetake,
+}: StepProps): ReactElement {
   // Both are reached only once every question has an answer.
   if (step === 'result')
     return <ResultStep answers={given as Answers} isRetake={isRetake} />

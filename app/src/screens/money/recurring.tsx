@@ -23,11 +23,13 @@ import { PlanSection } from '@/components/money/plan-section'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { useOnline } from '@/hooks/use-online'
+import { useAppDispatch } from '@/hooks/use-store'
 import { getPlan } from '@/lib/api/payments'
 import { refreshAll } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
 import { typedAmount } from '@/lib/utils/keypad'
+import { plannedSettled } from '@/store/slices/planned'
 import type { ScreenProps } from '@/types/routes'
 
 export default function Recurring({
@@ -37,6 +39,7 @@ export default function Recurring({
   const { t } = useTranslation('money')
   const format = useFormat()
   const go = useGo()
+  const dispatch = useAppDispatch()
   const online = useOnline()
   const { goalId, amount } = route.params
   usePrefetchQuery(paymentOptionsQuery)
@@ -65,6 +68,7 @@ export default function Recurring({
         onSaved={async saved => {
           navigation.setParams({ amount: undefined })
           await refreshAll()
+          dispatch(plannedSettled(goalId))
           setEditing(null)
           if (!plan || saved.account) setSettingUp(saved)
         }}

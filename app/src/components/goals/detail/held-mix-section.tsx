@@ -13,19 +13,12 @@ import { type MixLine, MixView } from '../mix-view'
 /** The real mix against the target. */
 export function HeldMixSection({ goal }: { goal: GoalDetail }): ReactElement {
   const { t } = useTranslation('goals')
-  const waiting = goal.target.map(line => ({
-    ...line,
-    valueCzk: '0',
-    targetWeight: line.weight,
+  const funds = goal.holdings.map((holding): MixLine => ({
+    isin: holding.isin,
+    kind: holding.assetClass,
+    amount: parseMoney(holding.valueCzk),
+    planned: Number(holding.targetWeight),
   }))
-  const funds = (goal.holdings.length > 0 ? goal.holdings : waiting).map(
-    (holding): MixLine => ({
-      isin: holding.isin,
-      kind: holding.assetClass,
-      amount: parseMoney(holding.valueCzk),
-      planned: Number(holding.targetWeight),
-    })
-  )
   const cash: MixLine = {
     isin: null,
     kind: 'cash',

@@ -6,22 +6,23 @@ import type { Goal } from '@autoinvest/contract/goals'
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
+import { Row } from '@/components/common/layout'
 import { useGo } from '@/hooks/use-go'
 import { useGoalWords } from '@/hooks/use-goal-words'
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
 import { typed } from '@/lib/utils/goal-draft'
+import { type Planned, plannedSettled } from '@/store/slices/planned'
 
 import { GOAL_ICONS } from '../goal-icons'
 
-/** The amounts that she tried when she made the goal, or 0. */
-export interface Planned {
-  initial: number
-  monthly: number
-}
-
 interface Props {
   goal: Goal
-  planned: Planned
 }
+
+const NOTHING: Planned = { initial: 0, monthly: 0 }
+
+const usePlanned = (goal: Goal): Planned =>
+  useAppSelector(state => state.planned[goal.id] ?? NOTHING)
 
 const paramsFor = (
   goal: Goal,
@@ -32,13 +33,11 @@ const paramsFor = (
 })
 
 /** Leads an empty goal to its first money. */
-export function Start({
-  goal,
-  planned: { initial, monthly },
-}: Props): ReactElement {
+export function Start({ goal }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const go = useGo()
   const words = useGoalWords()
+  const { initial, monthly } = usePlanned(goal)
   const hasPlan = Number(goal.monthlyCzk) > 0
   const isMonthlyFirst = !hasPlan && initial === 0 && monthly > 0
   const buttons = [
@@ -79,22 +78,29 @@ export function Start({
 }
 
 /** After the first deposit, the half of her plan that is still to set up. */
-export function PlannedMonthly({
-  goal,
-  planned: { monthly },
-}: Props): ReactElement | null {
+export function PlannedMonthly({ goal }: Props): ReactElement | null {
   const { t } = useTranslation('goals')
   const go = useGo()
   const words = useGoalWords()
+  const dispatch = useAppDispatch()
+  const { monthly } = usePlanned(goal)
   if (monthly === 0 || Number(goal.monthlyCzk) > 0) return null
   return (
     <Banner icon="repeat" message={t('start.monthlyLeft')}>
-      <Button
-        label={t('start.monthly', { amount: words.crowns(monthly) })}
-        compact
-        needsNetwork
-        onPress={() => go.to('Recurring', paramsFor(goal, monthly))}
-      />
+      <Row gap="sm" wrap>
+        <Button
+          label={t('start.monthly', { amount: words.crowns(monthly) })}
+          compact
+          needsNetwork
+          onPress={() => go.to('Recurring', paramsFor(goal, monthly))}
+        />
+        <Button
+          label={t('start.notNow')}
+          variant="link"
+          compact
+          onPress={() => dispatch(plannedSettled(goal.id))}
+        />
+      </Row>
     </Banner>
   )
 }

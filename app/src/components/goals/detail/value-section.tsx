@@ -13,15 +13,9 @@ import { BalanceSkeleton } from '@/components/common/skeleton'
 import { goalPerformanceQuery } from '@/lib/queries/goals'
 
 import { GoalActions } from './goal-actions'
-import { type Planned, PlannedMonthly, Start } from './start'
+import { PlannedMonthly, Start } from './start'
 
-export function ValueSection({
-  goal,
-  planned,
-}: {
-  goal: GoalDetail
-  planned: Planned
-}): ReactElement {
+export function ValueSection({ goal }: { goal: GoalDetail }): ReactElement {
   const { t } = useTranslation('goals')
   const isClosed = goal.status === 'closed'
   const isUnfunded = !isClosed && !goal.closing && Number(goal.valueCzk) === 0
@@ -30,13 +24,9 @@ export function ValueSection({
       <OfflineBanner />
       {isClosed && <Banner tone="neutral" message={t('detail.closed')} />}
       {goal.closing && <Banner message={t('detail.closing')} />}
-      {isUnfunded ? (
-        <Start goal={goal} planned={planned} />
-      ) : (
-        <Value goalId={goal.id} />
-      )}
+      {isUnfunded ? <Start goal={goal} /> : <Value goalId={goal.id} />}
       {Number(goal.valueCzk) > 0 && !goal.closing && (
-        <PlannedMonthly goal={goal} planned={planned} />
+        <PlannedMonthly goal={goal} />
       )}
       <GoalActions goal={goal} />
     </Section>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { Plan } from '@autoinvest/core/advice/plan'
+import { fixesOf } from '@autoinvest/core/advice/plan'
 
 import { AmountEntry } from '@/components/common/amount-entry'
 import { Button } from '@/components/common/button'
@@ -10,6 +10,8 @@ import { ChoiceChips, Toggle } from '@/components/common/chips'
 import { Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
+import { useAdvice } from '@/hooks/data/use-advice'
+import type { Proposal } from '@/hooks/data/use-proposal'
 import { useGoalWords } from '@/hooks/use-goal-words'
 import { typed } from '@/lib/utils/goal-draft'
 
@@ -29,13 +31,31 @@ export function AmountsStep({
   draft,
   onChange,
   onNext,
-  plan,
-}: StepProps & { plan: Plan }): ReactElement {
+  proposal: { plan, choice, planIf },
+}: StepProps & { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('goals')
   const words = useGoalWords()
   const { errors } = useFormState({ control: form.control })
   const [field, setField] = useState<(typeof FIELDS)[number]>('monthly')
   const { outlook } = plan
+  const { today } = useAdvice().terms
+  // Worked out from nothing, so that it stays on offer whatever she types.
+  const needed =
+    field === 'monthly' &&
+    fixesOf({ ...choice, monthly: 0 }, planIf({ monthly: 0 }), today)?.monthly
+  const usual = USUAL[field].map(amount => ({
+    value: typed(amount),
+    label: amount ? words.crowns(amount) : t('amounts.nothing'),
+  }))
+  const options = needed
+    ? [
+        ...usual.filter(({ value }) => value !== typed(needed)).slice(0, 2),
+        {
+          value: typed(needed),
+          label: t('amounts.needed', { amount: words.crowns(needed) }),
+        },
+      ]
+    : usual
   const setAmount = (text: string): void => onChange({ [field]: text })
 
   async function next(): Promise<void> {
@@ -81,10 +101,7 @@ export function AmountsStep({
           <Row justify="center">
             <ChoiceChips
               label={t('amounts.usual')}
-              options={USUAL[field].map(amount => ({
-                value: typed(amount),
-                label: amount ? words.crowns(amount) : t('amounts.nothing'),
-              }))}
+              options={options}
               value={draft[field]}
               onChange={setAmount}
             />

@@ -13,13 +13,14 @@ import { useProposal } from '@/hooks/data/use-proposal'
 import { useGo } from '@/hooks/use-go'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
 import { useStepTrail } from '@/hooks/use-step-trail'
+import { useAppDispatch } from '@/hooks/use-store'
 import { useZodForm } from '@/hooks/use-zod-form'
-
 import { createGoal, editGoal } from '@/lib/api/goals'
 import { queryClient, refreshAll } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
 import { toast } from '@/lib/toast'
 import { type Draft, draftSchema } from '@/lib/utils/goal-draft'
+import { amountsPlanned } from '@/store/slices/planned'
 
 import { AmountsStep } from './amounts-step'
 import { PlanStep } from './plan-step'
@@ -49,9 +50,10 @@ interface Props {
 export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const go = useGo()
+  const dispatch = useAppDispatch()
   const { keyFor } = useIdempotencyKey()
   const { today } = useAdvice().terms
-  const { step, isFirst, visit } = useStepTrail(firstStep)
+  const { step, visit, stepBack } = useStepTrail(firstStep)
   const form = useZodForm(draftSchema(today, goal?.targetDate), start)
   const draft = useWatch({ control: form.control }) as Draft
   const proposal = useProposal(draft, saver, goal)
@@ -67,12 +69,10 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
       queryClient.setQueryData(goalQuery(goalId).queryKey, saved)
       void refreshAll()
       toast.hide()
-      if (!goal)
-        return go.replace('GoalDetail', {
-          goalId,
-          initial: `${initial}`,
-          monthly: `${monthly}`,
-        })
+      if (!goal) {
+        dispatch(amountsPlanned({ goalId, initial, monthly }))
+        return go.replace('GoalDetail', { goalId })
+      }
       toast.success(t('flow.changesSaved'))
       go.backTo('GoalDetail', { goalId })
     },
@@ -110,7 +110,7 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
 
   const title = t(goal ? 'flow.editTitle' : 'flow.newTitle')
   const progress = goal ? null : (
-    <StepProgress step={position + 1} count={STEPS.length} />
+    <StepProgress step={position + 1} count={STEPS.indexOf('plan')} />
   )
   const props = { title, progress, form, draft, onChange, onNext }
   const saving = {
@@ -124,12 +124,12 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
     <>
       {step === 'purpose' && <PurposeStep {...props} isEdit={!!goal} />}
       {step === 'target' && <TargetStep {...props} />}
-      {step === 'amounts' && <AmountsStep {...props} plan={proposal.plan} />}
+      {step === 'amounts' && <AmountsStep {...props} proposal={proposal} />}
       {step === 'plan' && (
         <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
       )}
       {step === 'review' && goal && <ReviewStep {...worked} goal={goal} />}
-      <LeaveGuard unsaved={form.formState.isDirty && isFirst} />
+      <LeaveGuard unsaved={form.formState.isDirty} stepBack={stepBack} />
     </>
   )
 }

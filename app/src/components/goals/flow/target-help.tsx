@@ -10,6 +10,7 @@ import { Card } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { Input } from '@/components/common/text-field'
 import { typed } from '@/lib/utils/goal-draft'
+import { groupAsTyped } from '@/lib/utils/keypad'
 
 /** A target is an amount that she knows, times a count, times `unit`. */
 const SUMS = {
@@ -57,7 +58,9 @@ export function TargetHelp({ type, onTarget }: Props): ReactElement {
         suffix="Kč"
         autoFocus
         value={sum.known}
-        onChangeText={known => change({ ...sum, known })}
+        onChangeText={text =>
+          change({ ...sum, known: groupAsTyped(sum.known, text) })
+        }
       />
       <ChoiceChips
         label={t('target.help.title')}

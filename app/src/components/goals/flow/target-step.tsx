@@ -15,6 +15,7 @@ import { Section } from '@/components/common/section'
 import { TextField } from '@/components/common/text-field'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useGoalWords } from '@/hooks/use-goal-words'
+import { groupAsTyped } from '@/lib/utils/keypad'
 
 import { StepHeading } from '../step-heading'
 import type { StepProps } from './props'
@@ -64,6 +65,9 @@ export function TargetStep({
             label={t('target.amount')}
             kind="number"
             suffix="Kč"
+            onChangeText={text =>
+              onChange({ targetAmount: groupAsTyped(draft.targetAmount, text) })
+            }
             onSubmit={onNext}
           />
           {draft.type !== 'other' && (

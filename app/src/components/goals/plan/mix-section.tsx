@@ -7,6 +7,7 @@ import { CROWN, crowns } from '@autoinvest/core/money/amounts'
 import { split } from '@autoinvest/core/money/split'
 import { ASSET_CLASSES } from '@autoinvest/core/portfolio/fund'
 
+import { Banner } from '@/components/common/banner'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
@@ -30,11 +31,18 @@ function linesOf({ target, parts }: Plan): MixLine[] {
   return [...funds, { isin: null, kind: 'cash', amount: crowns(parts.cash) }]
 }
 
-export function MixSection({ plan }: { plan: Plan }): ReactElement {
+interface Props {
+  plan: Plan
+  /** The money has come, and its funds are not bought yet. */
+  isWaiting?: boolean
+}
+
+export function MixSection({ plan, isWaiting }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const { language } = useFormat()
   return (
     <Section title={t('mix.title')}>
+      {isWaiting && <Banner icon="clock" message={t('mix.notBought')} />}
       <Text>{mixInWords(plan.parts, language)}</Text>
       <MixView lines={linesOf(plan)} ofHundred />
     </Section>

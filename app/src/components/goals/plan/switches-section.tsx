@@ -65,9 +65,7 @@ function Safeguard({
         onChange={on => onChange({ [name]: on })}
       />
       <Text variant="small" color="secondary">
-        {t(`switches.${name}.text`)}
-      </Text>
-      <Text variant="small">
+        {t(`switches.${name}.text`)}{' '}
         {isOffered
           ? t(`switches.${name}.cost`, {
               amount: words.about(
@@ -76,11 +74,7 @@ function Safeguard({
             })
           : t(`switches.${name}.unavailable`)}
       </Text>
-      {isSuggested && (
-        <Text variant="small" color="accent">
-          {t(`switches.${name}.why`)}
-        </Text>
-      )}
+      {isSuggested && <Text variant="small">{t(`switches.${name}.why`)}</Text>}
     </Column>
   )
 }
