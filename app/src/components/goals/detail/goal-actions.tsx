@@ -17,7 +17,7 @@ export function GoalActions({ goal }: { goal: Goal }): ReactElement {
   const disabled = !useOnline()
   const params = { goalId: goal.id }
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" wrap>
       {goal.status === 'active' && !goal.closing && (
         <>
           <Action
@@ -56,7 +56,9 @@ function Action({ icon, label, ...rest }: ActionProps): ReactElement {
     <Tappable
       {...rest}
       style={{
-        flex: 1,
+        flexGrow: 1,
+        minWidth: '30%',
+        paddingHorizontal: space.sm,
         alignItems: 'center',
         gap: space.xs,
         paddingVertical: space.md,

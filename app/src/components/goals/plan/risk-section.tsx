@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { useWindowDimensions } from 'react-native'
 import { useTheme } from 'styled-components/native'
 
 import { Banner } from '@/components/common/banner'
@@ -78,6 +79,7 @@ function LevelCard({
 }: PlanProps & { riskLevel: number }): ReactElement {
   const { t } = useTranslation('goals')
   const { colors, radius, slices, space } = useTheme()
+  const { fontScale } = useWindowDimensions()
   const format = useFormat()
   const words = useGoalWords()
   const { parts, outlook, badYearShare, fundsRate, course } = proposal.planIf({
@@ -96,7 +98,7 @@ function LevelCard({
       }}
       style={{
         flexGrow: 1,
-        flexBasis: 88,
+        flexBasis: 88 * fontScale,
         gap: space.md,
         padding: space.sm + 2,
         borderWidth: 1.5,
