@@ -101,6 +101,7 @@ export const paymentOptions = z.object({
   methods: z.array(z.enum(PAYMENT_METHODS)),
   /** A fraction of the funds' value, for a year. */
   annualFeeRate: z.string(),
+  minInvestmentCzk: money,
   /** The server's Prague day, from which the app works out coming dates. */
   today: z.string(),
 })

@@ -105,7 +105,7 @@ export default function Funds(): ReactElement {
             },
             {
               title: t('status'),
-              flex: 1.1,
+              flex: 1.3,
               cell: ({ approved }) => (
                 <Pill
                   label={t(approved ? 'funds.approved' : 'funds.unapproved')}

@@ -27,7 +27,7 @@ async function run(ctx: Context, date: Day | undefined): Promise<void> {
 
   if (!finished[0])
     console.log(
-      `Nothing was run up to ${until}: it is done already, or its prices are still awaited.`
+      `Nothing was run up to ${until}: it is done already, its prices are still awaited, or there was no goal yet.`
     )
   else {
     const days = await ctx.db

@@ -112,7 +112,10 @@ test("a plan's charge is pending until its callback, and keeps its id after a re
 test('a method is offered only once its checkout is configured', async () => {
   const eva = await saver()
   const methods = async () => (await eva.get('/payment-options')).body.methods
-  expect(await methods()).toEqual(['card', 'bank_order'])
+  expect((await eva.get('/payment-options')).body).toMatchObject({
+    methods: ['card', 'bank_order'],
+    minInvestmentCzk: '100.00',
+  })
   expect((await eva.pay('pay_later')).body.code).toBe('method_not_offered')
   offer({})
   expect(await methods()).toEqual(['bank_order'])

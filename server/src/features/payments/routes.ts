@@ -1,5 +1,5 @@
 import { callbackReply, envelope } from '@autoinvest/contract/checkout'
-import { byId, page } from '@autoinvest/contract/common'
+import { byId, MIN_PAYMENT, page } from '@autoinvest/contract/common'
 import {
   CHECKOUT_METHODS,
   newPayment,
@@ -9,7 +9,7 @@ import {
   paymentsQuery,
   returnQuery,
 } from '@autoinvest/contract/payments'
-import { shareText } from '@autoinvest/core/money/amounts'
+import { moneyText, shareText } from '@autoinvest/core/money/amounts'
 import { v7 as uuid } from 'uuid'
 import * as z from 'zod'
 
@@ -47,6 +47,7 @@ export const paymentRoutes: Routes = (api, outer) => {
         method => method === 'bank_order' || outer.config.checkouts[method]
       ),
       annualFeeRate: shareText(await feeRateOn(outer.db, today(outer))),
+      minInvestmentCzk: moneyText(MIN_PAYMENT),
       today: today(outer),
     })
   )
