@@ -1,20 +1,8 @@
 import * as z from 'zod'
 
+import { FILTER_TYPES, MAX_SEARCH_LENGTH } from './activity-filters.ts'
 import { day, decimal, id, money, pageQuery, unlessEmpty } from './common.ts'
 import { LOCALES, says, type Text } from './text.ts'
-
-/** `deposit` also finds the reversals of deposits. */
-export const FILTER_TYPES = [
-  'deposit',
-  'withdrawal',
-  'fee',
-  'rebalance',
-  'buy',
-  'sell',
-] as const
-export type FilterType = (typeof FILTER_TYPES)[number]
-
-export const MAX_SEARCH_LENGTH = 100
 
 /** A filter comes from an address and not a form, so its refusal names the field. */
 const named = (

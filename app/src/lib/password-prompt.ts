@@ -1,3 +1,5 @@
+import { watched } from '@/lib/utils/watched'
+
 export interface PasswordPrompt {
   /** What is being confirmed, as a sentence. */
   purpose?: string
@@ -5,28 +7,18 @@ export interface PasswordPrompt {
   answer: (confirmation: string | null) => void
 }
 
-let open: PasswordPrompt | null = null
-const listeners = new Set<() => void>()
+const open = watched<PasswordPrompt | null>(null)
 
-function show(prompt: PasswordPrompt | null): void {
-  open = prompt
-  listeners.forEach(listener => listener())
-}
-
-export const openPasswordPrompt = (): PasswordPrompt | null => open
-
-export function watchPasswordPrompt(listener: () => void): () => void {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
-}
+export const openPasswordPrompt = open.get
+export const watchPasswordPrompt = open.watch
 
 export function askForPassword(purpose?: string): Promise<string | null> {
-  open?.answer(null)
+  open.get()?.answer(null)
   return new Promise(resolve =>
-    show({
+    open.set({
       purpose,
       answer(confirmation) {
-        show(null)
+        open.set(null)
         resolve(confirmation)
       },
     })

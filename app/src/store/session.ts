@@ -1,10 +1,10 @@
+import type { Tokens } from '@autoinvest/contract/auth'
 import { whenSignInEnds } from '@/lib/api/client'
 import {
   dropTokens,
   keepTokens,
   reportOwedSignOut,
   restoreTokens,
-  type TokenPair,
 } from '@/lib/api/tokens'
 import { biometrics } from '@/lib/device/biometrics'
 import { removeFiles } from '@/lib/device/files'
@@ -28,7 +28,7 @@ const CLEAN_UPS: (() => Promise<void> | void)[] = [
 
 export interface NewSession {
   email: string
-  tokens: Partial<TokenPair>
+  tokens: Partial<Tokens>
   /** False keeps the refresh token in memory only, as biometrics need. */
   remember?: boolean
 }

@@ -25,8 +25,6 @@ export type GoalParams = {
   GoalDetail: { goalId: string }
 }
 
-export type AlgorithmParams = Record<never, never>
-
 export type MoneyParams = {
   Invest: { goalId?: string; amount?: string } | undefined
   Recurring: { goalId: string; amount?: string }
@@ -64,7 +62,6 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined
 } & AccountParams &
   GoalParams &
-  AlgorithmParams &
   MoneyParams &
   ActivityParams
 

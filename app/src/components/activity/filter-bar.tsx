@@ -1,10 +1,13 @@
+import {
+  FILTER_TYPES,
+  type FilterType,
+} from '@autoinvest/contract/activity-filters'
 import { type ReactElement, useCallback, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type {
   ActivityFilter,
   ActivityOverview,
-  FilterType,
 } from '@autoinvest/contract/activity'
 
 import { Chip, ChipRow } from '@/components/common/chips'
@@ -16,15 +19,6 @@ import { useFormat } from '@/hooks/use-format'
 import { FilterTotals } from './figures'
 import { PeriodDialog, periodName } from './period-dialog'
 import { SearchBox } from './search-box'
-
-export const TYPES: FilterType[] = [
-  'deposit',
-  'withdrawal',
-  'fee',
-  'rebalance',
-  'buy',
-  'sell',
-]
 
 /** A change to the address. Undefined removes a part of it. */
 export type FilterChange = ActivityFilter & { view?: 'statements' }
@@ -103,7 +97,10 @@ export function FilterBar({
           value={type ?? ''}
           options={[
             { value: '', label: t('types.all') },
-            ...TYPES.map(value => ({ value, label: t(`types.${value}`) })),
+            ...FILTER_TYPES.map(value => ({
+              value,
+              label: t(`types.${value}`),
+            })),
           ]}
           onChange={value => choose({ type: value || undefined })}
         />

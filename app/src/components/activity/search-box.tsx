@@ -1,11 +1,10 @@
+import { MAX_SEARCH_LENGTH } from '@autoinvest/contract/activity-filters'
 import { type ReactElement, useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Input } from '@/components/common/text-field'
 
 const PAUSE_MS = 250
-/** As much as the server takes. */
-const MAX_LENGTH = 100
 
 interface Props {
   value: string
@@ -31,7 +30,7 @@ export function SearchBox({ value, onChange }: Props): ReactElement {
       icon="search"
       label={t('filter.search')}
       placeholder={t('filter.searchHint')}
-      maxLength={MAX_LENGTH}
+      maxLength={MAX_SEARCH_LENGTH}
       value={typed ?? value}
       onChangeText={setTyped}
     />

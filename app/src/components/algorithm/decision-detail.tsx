@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/use-format'
 
 import { ShiftRow } from './shift-row'
 import { TradeList } from './trade-list'
-import { useHoldingName } from './use-holding-name'
+import { useHoldingName } from '@/hooks/use-holding-name'
 
 /** One decision with its inputs: the goal before it, its target and the trades. */
 export function DecisionDetail({

@@ -6,7 +6,7 @@ import { Amount } from '@/components/common/amount'
 import { Column, Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 
-import { useHoldingName } from './use-holding-name'
+import { useHoldingName } from '@/hooks/use-holding-name'
 
 interface Props {
   trades: Trade[]

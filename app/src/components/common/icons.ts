@@ -28,7 +28,6 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import FileText from 'lucide-react-native/icons/file-text'
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
-import Funnel from 'lucide-react-native/icons/funnel'
 import Globe from 'lucide-react-native/icons/globe'
 import House from 'lucide-react-native/icons/house'
 import IdCard from 'lucide-react-native/icons/id-card'
@@ -51,12 +50,10 @@ import PlaneLanding from 'lucide-react-native/icons/plane-landing'
 import Play from 'lucide-react-native/icons/play'
 import Plus from 'lucide-react-native/icons/plus'
 import QrCode from 'lucide-react-native/icons/qr-code'
-import Receipt from 'lucide-react-native/icons/receipt'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Repeat from 'lucide-react-native/icons/repeat'
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock'
 import Scale from 'lucide-react-native/icons/scale'
-import ScanFace from 'lucide-react-native/icons/scan-face'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
 import Share from 'lucide-react-native/icons/share'
@@ -67,8 +64,6 @@ import Star from 'lucide-react-native/icons/star'
 import Target from 'lucide-react-native/icons/target'
 import Trash from 'lucide-react-native/icons/trash'
 import TreePalm from 'lucide-react-native/icons/tree-palm'
-import TrendingDown from 'lucide-react-native/icons/trending-down'
-import TrendingUp from 'lucide-react-native/icons/trending-up'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Umbrella from 'lucide-react-native/icons/umbrella'
 import Upload from 'lucide-react-native/icons/upload'
@@ -102,8 +97,6 @@ export const ICONS = {
   'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
-  face: ScanFace,
-  filter: Funnel,
   fingerprint: FingerprintPattern,
   flask: FlaskConical,
   globe: Globe,
@@ -131,7 +124,6 @@ export const ICONS = {
   play: Play,
   plus: Plus,
   'qr-code': QrCode,
-  receipt: Receipt,
   refresh: RefreshCw,
   repeat: Repeat,
   scale: Scale,
@@ -147,8 +139,6 @@ export const ICONS = {
   swap: ArrowLeftRight,
   target: Target,
   trash: Trash,
-  'trending-down': TrendingDown,
-  'trending-up': TrendingUp,
   umbrella: Umbrella,
   upload: Upload,
   user: User,

@@ -11,6 +11,7 @@ import { CopyRow } from '@/components/common/copy-row'
 import { Column } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
+import { inFours } from '@/lib/utils/iban'
 
 const QR_SIZE = 168
 
@@ -61,7 +62,7 @@ export function BankOrder({ order }: Props): ReactElement {
         />
         <CopyRow
           label={t('bank.iban')}
-          value={account.replace(/.{4}(?=.)/g, '$& ')}
+          value={inFours(account)}
           copyText={account}
         />
       </Column>

@@ -12,15 +12,14 @@ import { GOAL_ICONS } from '@/components/goals/goal-icons'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { goalsQuery } from '@/lib/queries/goals'
+import { staysOpen } from '@/lib/utils/goal-state'
 
 /** The first step of investing, when no goal was given. */
 export function GoalChoice(): ReactElement {
   const { t } = useTranslation('money')
   const format = useFormat()
   const go = useGo()
-  const goals = useSuspenseQuery(goalsQuery).data.items.filter(
-    goal => goal.status === 'active' && !goal.closing
-  )
+  const goals = useSuspenseQuery(goalsQuery).data.items.filter(staysOpen)
   return (
     <Page title={t('invest.title')} plain>
       {goals.length > 0 ? (

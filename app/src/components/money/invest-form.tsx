@@ -28,6 +28,7 @@ import { createPayment } from '@/lib/api/payments'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
+import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
 import { checkoutOpened } from '@/store/slices/checkouts'
 
@@ -71,8 +72,7 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
     },
   })
 
-  if (goal.status === 'closed' || goal.closing)
-    return <ClosedGoal title={t('invest.title')} />
+  if (!staysOpen(goal)) return <ClosedGoal title={t('invest.title')} />
 
   const busy = isPending || opened !== null
   const ready = formState.isValid && profile.kycStatus === 'approved' && online

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -7,8 +6,7 @@ import { staffReason } from '@autoinvest/contract/staff'
 import { Button, type ButtonProps } from '@/components/common/button'
 import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { Input } from '@/components/common/text-field'
-import { refreshAll } from '@/lib/queries/client'
-import { toast } from '@/lib/toast'
+import { useStaffAction } from '@/hooks/use-staff-action'
 
 export interface ActionProps {
   title: string
@@ -39,27 +37,22 @@ export function ActionDialog({
   const [reason, setReason] = useState('')
   const [tried, setTried] = useState(false)
   const fault = asks ? staffReason.safeParse(reason).error : undefined
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => action(reason.trim()),
-    onSuccess: () => {
-      onClose()
-      // After the dialog has gone, as it takes its own toasts with it.
-      setTimeout(() => toast.success(done))
-    },
-    // A refusal often means that a colleague was quicker.
-    onSettled: () => void refreshAll(),
-  })
+  const { run, busy } = useStaffAction(
+    () => action(reason.trim()),
+    done,
+    onClose
+  )
 
   function confirm(): void {
     setTried(true)
-    if (!fault && !isPending) mutate()
+    if (!fault) run()
   }
 
   return (
     <ConfirmDialog
       {...dialog}
       visible
-      busy={isPending}
+      busy={busy}
       onConfirm={confirm}
       onClose={onClose}
     >

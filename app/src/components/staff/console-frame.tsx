@@ -10,6 +10,7 @@ import { Column, Divider, Row } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Sheet } from '@/components/common/sheet'
 import { Text } from '@/components/common/text'
+import { LanguageSwitch } from '@/components/frame/language-switch'
 import {
   type Destination,
   SideNavigation,
@@ -18,8 +19,6 @@ import { useWaited } from '@/hooks/use-waited'
 import { useWide } from '@/hooks/use-wide'
 import { signOutStaff, staffEmail } from '@/lib/api/staff'
 import { queueSizesQuery } from '@/lib/queries/staff'
-
-import { LanguageSwitch } from './language-switch'
 
 export interface ConsoleLink extends Destination {
   /** The queues whose items it counts. */

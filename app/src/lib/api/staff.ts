@@ -5,29 +5,26 @@ import type {
   StaffSignIn,
 } from '@autoinvest/contract/staff'
 
+import { saveFile } from '@/lib/device/files'
 import { queryClient } from '@/lib/queries/client'
 
+import { watched } from '@/lib/utils/watched'
 import { createApi } from './create-api'
 import { asApiError } from './errors'
 
 const QUIETLY = { anonymous: true, inline: true }
 
 /** In memory only. Its HttpOnly cookie brings it back after a reload. */
-let session: StaffSession | null = null
-const listeners = new Set<() => void>()
+const session = watched<StaffSession | null>(null)
 
 function setSession(next: StaffSession | null): void {
-  if (session && !next) queryClient.clear()
-  session = next
-  listeners.forEach(listener => listener())
+  if (session.get() && !next) queryClient.clear()
+  session.set(next)
 }
 
-export const staffEmail = (): string | null => session?.email ?? null
+export const staffEmail = (): string | null => session.get()?.email ?? null
 
-export function watchStaffSession(listener: () => void): () => void {
-  listeners.add(listener)
-  return () => listeners.delete(listener)
-}
+export const watchStaffSession = session.watch
 
 /** Gives a fresh access token, or null if nobody is signed in. */
 export async function resumeStaffSession(): Promise<string | null> {
@@ -37,12 +34,12 @@ export async function resumeStaffSession(): Promise<string | null> {
     if (asApiError(error).status !== 401) throw error
     setSession(null)
   }
-  return session?.accessToken ?? null
+  return session.get()?.accessToken ?? null
 }
 
 /** The console's API client. */
 export const staffApi = createApi({
-  token: () => session?.accessToken ?? null,
+  token: () => session.get()?.accessToken ?? null,
   renew: resumeStaffSession,
   onEnded: () => setSession(null),
 })
@@ -69,10 +66,8 @@ export async function downloadFile(
   name: string,
   params?: object
 ): Promise<void> {
-  const blob = await staffApi.get<Blob>(path, params, { responseType: 'blob' })
-  const link = document.createElement('a')
-  link.href = URL.createObjectURL(blob)
-  link.download = name
-  link.click()
-  URL.revokeObjectURL(link.href)
+  const bytes = await staffApi.get<ArrayBuffer>(path, params, {
+    responseType: 'arraybuffer',
+  })
+  await saveFile({ name, type: 'application/octet-stream', bytes })
 }

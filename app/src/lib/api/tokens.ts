@@ -1,3 +1,4 @@
+import type { Tokens } from '@autoinvest/contract/auth'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
 import { onRecovery } from '@/lib/queries/client'
@@ -5,13 +6,7 @@ import { onRecovery } from '@/lib/queries/client'
 import { createApi } from './create-api'
 import { tokenVault } from './token-vault'
 
-/** On the web, replies carry no refresh token. */
-export interface TokenPair {
-  accessToken: string
-  refreshToken?: string
-}
-
-interface SignIn extends Partial<TokenPair> {
+interface SignIn extends Partial<Tokens> {
   /** Whether the refresh token is stored for the next launch. */
   remember: boolean
   renewal?: Promise<string | null>
@@ -30,7 +25,7 @@ export async function rememberSignIn(remember: boolean): Promise<void> {
 }
 
 export async function keepTokens(
-  { accessToken, refreshToken }: Partial<TokenPair>,
+  { accessToken, refreshToken }: Partial<Tokens>,
   remember = current?.remember ?? true
 ): Promise<void> {
   current = { accessToken, refreshToken, remember }
@@ -74,7 +69,7 @@ export async function dropTokens(): Promise<void> {
 }
 
 async function renew(signIn: SignIn): Promise<string | null> {
-  const tokens = await open.post<TokenPair>(
+  const tokens = await open.post<Tokens>(
     '/auth/refresh',
     { refreshToken: signIn.refreshToken },
     { silent: true }

@@ -3,13 +3,14 @@ import { shareAsync } from 'expo-sharing'
 
 export interface NamedFile {
   name: string
-  type: 'application/pdf' | 'text/csv'
+  type: keyof typeof UTIS
   bytes: ArrayBuffer
 }
 
 const UTIS = {
   'application/pdf': 'com.adobe.pdf',
   'text/csv': 'public.comma-separated-values-text',
+  'application/octet-stream': 'public.data',
 }
 
 const folder = (): Directory => new Directory(Paths.cache, 'documents')

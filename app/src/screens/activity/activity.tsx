@@ -1,3 +1,4 @@
+import { FILTER_TYPES } from '@autoinvest/contract/activity-filters'
 import { type ReactElement, useCallback, useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
@@ -6,11 +7,7 @@ import { useTheme } from 'styled-components/native'
 import type { ActivityFilter } from '@autoinvest/contract/activity'
 
 import { ExportSheet } from '@/components/activity/export-sheet'
-import {
-  FilterBar,
-  type FilterChange,
-  TYPES,
-} from '@/components/activity/filter-bar'
+import { FilterBar, type FilterChange } from '@/components/activity/filter-bar'
 import { TimelineList } from '@/components/activity/timeline-list'
 import { TransactionDetail } from '@/components/activity/transaction-detail'
 import { Boundary } from '@/components/common/boundary'
@@ -50,7 +47,13 @@ export default function Activity({
   const { type, goalId, from, to, q, view, id } = route.params ?? {}
   const documents = view === 'statements'
   const filter = useMemo<ActivityFilter>(
-    () => ({ type: TYPES.find(known => known === type), goalId, from, to, q }),
+    () => ({
+      type: FILTER_TYPES.find(known => known === type),
+      goalId,
+      from,
+      to,
+      q,
+    }),
     [type, goalId, from, to, q]
   )
   const filtered = Object.values(filter).some(Boolean)

@@ -17,6 +17,7 @@ import { useAdvice } from '@/hooks/data/use-advice'
 import { useGo } from '@/hooks/use-go'
 import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
 import { wishOf } from '@/lib/utils/goal-draft'
+import { staysOpen } from '@/lib/utils/goal-state'
 import type { ScreenProps } from '@/types/routes'
 
 export default function GoalDetail({
@@ -29,7 +30,7 @@ export default function GoalDetail({
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
   const { terms, modelFor } = useAdvice()
   const plan = planOf(wishOf(goal), modelFor(goal), terms)
-  const isOpen = goal.status === 'active' && !goal.closing
+  const isOpen = staysOpen(goal)
   const hasMoney = Number(goal.valueCzk) > 0
   const hasFunds = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0)
 

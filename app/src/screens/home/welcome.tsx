@@ -11,31 +11,17 @@ import { IconBadge } from '@/components/common/icon'
 import { Column, Row } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
+import { LanguageSwitch } from '@/components/frame/language-switch'
 import { WelcomePicture } from '@/components/home/welcome-picture'
 import { useGo } from '@/hooks/use-go'
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
-import { useLanguage } from '@/hooks/use-language'
+import { useAppSelector } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
-import { languageChosen } from '@/store/slices/preferences'
 
 const POINTS = [
   { point: 'small', icon: 'piggy-bank' },
   { point: 'spread', icon: 'globe' },
   { point: 'fee', icon: 'wallet' },
 ] as const
-
-function LanguageSwitch(): ReactElement {
-  const { t } = useTranslation('home')
-  const dispatch = useAppDispatch()
-  const other = useLanguage() === 'cs' ? 'en' : 'cs'
-  return (
-    <Button
-      label={t('welcome.otherLanguage')}
-      variant="link"
-      onPress={() => dispatch(languageChosen(other))}
-    />
-  )
-}
 
 export default function Welcome(): ReactElement | null {
   const { t } = useTranslation('home')

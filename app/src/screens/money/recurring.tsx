@@ -28,6 +28,7 @@ import { getPlan } from '@/lib/api/payments'
 import { refreshAll } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
+import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
 import { plannedSettled } from '@/store/slices/planned'
 import type { ScreenProps } from '@/types/routes'
@@ -54,8 +55,7 @@ export default function Recurring({
   // A checkout's link lasts 30 minutes, so a fresh one is fetched.
   const cardLink = useMutation({ mutationFn: getPlan, onSuccess: setSettingUp })
 
-  if (goal.status === 'closed' || goal.closing)
-    return <ClosedGoal title={t('plan.title')} />
+  if (!staysOpen(goal)) return <ClosedGoal title={t('plan.title')} />
 
   if (editing) {
     const plan = editing === 'new' ? undefined : editing

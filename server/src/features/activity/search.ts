@@ -1,8 +1,8 @@
 import type {
   ActivityFilter,
-  FilterType,
   TransactionType,
 } from '@autoinvest/contract/activity'
+import type { FilterType } from '@autoinvest/contract/activity-filters'
 import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
 import { CROWN, type Money } from '@autoinvest/core/money/amounts'
 import { readTypedMoney } from '@autoinvest/core/money/typed'

@@ -10,6 +10,7 @@ import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
 import { useGo } from '@/hooks/use-go'
 import { useOnline } from '@/hooks/use-online'
+import { staysOpen } from '@/lib/utils/goal-state'
 
 export function GoalActions({ goal }: { goal: Goal }): ReactElement {
   const { t } = useTranslation('goals')
@@ -18,7 +19,7 @@ export function GoalActions({ goal }: { goal: Goal }): ReactElement {
   const params = { goalId: goal.id }
   return (
     <Row gap="sm" align="stretch" wrap>
-      {goal.status === 'active' && !goal.closing && (
+      {staysOpen(goal) && (
         <>
           <Action
             icon="repeat"

@@ -10,8 +10,8 @@ import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { editFund } from '@/lib/api/staff-market'
 
-import { FormDialog } from './form-dialog'
-import { percentText } from './weights'
+import { FormDialog } from '@/components/staff/form-dialog'
+import { percentToType } from '@/lib/utils/typed-percent'
 
 interface Props {
   fund: StaffFund
@@ -27,7 +27,7 @@ export function FundDialog({ fund, onClose }: Props): ReactElement {
     ticker,
     exposure,
     sustainable,
-    terPercent: format.decimal(percentText(fund.ter)),
+    terPercent: percentToType(fund.ter, format.language),
   }
   const form = useZodForm(fundDetails, before)
   // Only what was changed, so that a colleague's edit of another field stands.

@@ -27,11 +27,12 @@ import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { publishModel } from '@/lib/api/staff-market'
 
+import { percentToType } from '@/lib/utils/typed-percent'
 import { FundName } from './fund-name'
-import { useDryRun } from './use-dry-run'
+import { useDryRun } from '@/hooks/data/use-dry-run'
 import { Versions } from './versions'
 import { WeightFields } from './weight-fields'
-import { type Funds, percentText } from './weights'
+import { type Funds } from './weights'
 
 interface Props {
   /** As it stood when the editor opened. */
@@ -57,7 +58,7 @@ export function ModelEditor({
     riskLevel,
     weights: start.map(({ isin, weight }) => ({
       isin,
-      percent: format.decimal(percentText(weight)),
+      percent: percentToType(weight, format.language),
     })),
   })
   const draft: ModelDraft = {

@@ -16,7 +16,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { decideOnPrice, expectSplit } from '@/lib/api/staff-market'
 
-import { FormDialog } from './form-dialog'
+import { FormDialog } from '@/components/staff/form-dialog'
 
 interface Props {
   price: HeldPrice

@@ -2,14 +2,8 @@ import type {
   StaffFund,
   StatedWeights,
 } from '@autoinvest/contract/staff-market'
-import { parseShare } from '@autoinvest/core/money/amounts'
-import { formatScaled } from '@autoinvest/core/money/decimal'
 
 export type Funds = ReadonlyMap<string, StaffFund>
-
-/** A fraction as an exact number of per cent: `0.125` is `12.5`. */
-export const percentText = (fraction: string): string =>
-  formatScaled(parseShare(fraction), 4, 0)
 
 /** The weighted mean of some figure of each fund. */
 export function weighted(

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/button'
-import { useFormat } from '@/hooks/use-format'
+import { useLanguage } from '@/hooks/use-language'
 import { useAppDispatch } from '@/hooks/use-store'
 import { languageChosen } from '@/store/slices/preferences'
 
 export function LanguageSwitch(): ReactElement {
   const dispatch = useAppDispatch()
-  const czech = useFormat().language === 'cs'
+  const czech = useLanguage() === 'cs'
   return (
     <Button
       label={czech ? 'English' : 'Čeština'}

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
 import { ConfirmDialog } from '@/components/common/confirm-dialog'
-import { refreshAll } from '@/lib/queries/client'
-import { toast } from '@/lib/toast'
+import { useStaffAction } from '@/hooks/use-staff-action'
 
 interface Props<Input extends FieldValues, Output> {
   title: string
@@ -27,17 +25,14 @@ export function FormDialog<Input extends FieldValues, Output>({
   children,
   ...dialog
 }: Props<Input, Output>): ReactElement {
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => action(form.getValues()),
-    onSuccess: () => {
-      dialog.onClose()
-      setTimeout(() => toast.success(done))
-    },
-    onSettled: () => void refreshAll(),
-  })
-  const submit = form.handleSubmit(() => isPending || mutate())
+  const { run, busy } = useStaffAction(
+    () => action(form.getValues()),
+    done,
+    dialog.onClose
+  )
+  const submit = form.handleSubmit(run)
   return (
-    <ConfirmDialog {...dialog} visible busy={isPending} onConfirm={submit}>
+    <ConfirmDialog {...dialog} visible busy={busy} onConfirm={submit}>
       {children(submit)}
     </ConfirmDialog>
   )

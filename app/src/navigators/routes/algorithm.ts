@@ -1,3 +1,0 @@
-import type { RouteList } from '@/types/routes'
-
-export const algorithmRoutes: RouteList = {}

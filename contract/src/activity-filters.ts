@@ -1,0 +1,14 @@
+// Apart from the schemas, so that the Activity tab loads without zod.
+
+/** `deposit` also finds the reversals of deposits. */
+export const FILTER_TYPES = [
+  'deposit',
+  'withdrawal',
+  'fee',
+  'rebalance',
+  'buy',
+  'sell',
+] as const
+export type FilterType = (typeof FILTER_TYPES)[number]
+
+export const MAX_SEARCH_LENGTH = 100
