@@ -78,6 +78,30 @@ test('a server error keeps the dashboard, and its toast tries again', async () =
   await showsBalance(page, '5,300.00')
 })
 
+test('a fall gets a calming word, and no -100% once all is withdrawn', async () => {
+  const { page } = await fundedDashboard()
+  async function show(standing) {
+    await page.route('**/api/dashboard*', async route =>
+      route.fulfill({
+        json: { ...(await (await route.fetch()).json()), ...standing },
+      })
+    )
+    await button(page, 'Refresh').click()
+  }
+  await show({ valueCzk: '4500.00', gainCzk: '-500.00', gainPercent: '-10.00' })
+  await page.getByText(/^Falls are part of investing/).waitFor()
+  await page.getByText(/10(\.00)?%/).waitFor()
+
+  await show({
+    valueCzk: '0.00',
+    netDepositsCzk: '500.00',
+    gainCzk: '-500.00',
+    gainPercent: '-100.00',
+  })
+  await page.getByText('Total withdrawn').waitFor()
+  expect(await page.getByText(/100(\.00)?%|^Falls are/).count()).toBe(0)
+})
+
 test('old prices are flagged with their date', async () => {
   const { client, page } = await fundedDashboard()
   const json = {

@@ -7,7 +7,7 @@ import { launchChromium } from '../scripts/chromium.ts'
 import { openPage, settled } from './support/browser.ts'
 import { startSandbox } from './support/sandbox.ts'
 
-const SCREEN = { width: 390, height: 800 }
+const SCREEN = { width: 412, height: 830 }
 /** The sandbox's banner, which the pictures leave out. */
 const BANNER = 44
 const FONT = readFileSync(
@@ -16,8 +16,9 @@ const FONT = readFileSync(
 )
 const STYLE = `
   @font-face { font-family: Inter; src: url(data:font/ttf;base64,${FONT}) }
-  main { display: inline-grid; grid-auto-flow: column; gap: 36px; padding: 40px 55px; background: #eef2ff }
+  main { display: inline-grid; grid-auto-flow: column; gap: 24px; padding: 40px 34px; position: relative; background: #eef2ff }
   h2 { margin: 0 0 24px; font: 25px/33px Inter; text-align: center; color: #0a0a0a }
+  main::after { content: 'The web app at a phone’s size, in the sandbox. Prices are simulated.'; position: absolute; inset: auto 0 12px; font: 13px sans-serif; text-align: center; color: #58667e }
   em { font-style: normal; color: #3861fb }
   img { display: block; padding-top: 12px; border: 8px solid #16181d; border-radius: 40px; background: white }`
 
@@ -33,6 +34,7 @@ const screens: string[] = []
 const open = (path: string, client) =>
   openPage(browser, sandbox.url + path, {
     client,
+    width: SCREEN.width,
     height: SCREEN.height + BANNER,
   })
 

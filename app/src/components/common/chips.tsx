@@ -82,7 +82,7 @@ export function ChoiceChips<Value>({
       wrap
       role="radiogroup"
       aria-label={label}
-      style={{ rowGap: 0 }}
+      style={{ rowGap: 0, maxWidth: '100%' }}
     >
       {options.map(option => (
         <Chip

@@ -22,8 +22,14 @@ import { ValueChart } from './value-chart'
 
 const RANGES: ChartRange[] = ['1M', '6M', '1Y', 'All']
 
-const gainOf = ({ gainPercent }: Standing): number | null =>
-  gainPercent === null ? null : Number(gainPercent) / 100
+/** A loss of this share of all deposits gets a calming word. */
+const WORRYING_LOSS = 0.05
+
+/** Once all is withdrawn at a loss, the formula gives -100 %, which would read as ruin. */
+const gainOf = ({ gainPercent, valueCzk }: Standing): number | null =>
+  gainPercent === null || Number(valueCzk) === 0
+    ? null
+    : Number(gainPercent) / 100
 
 /** The balance as a page's `folded` header. */
 export function FoldedBalance({
@@ -99,6 +105,9 @@ export function PerformanceView({
     : data.gainCzk
   const withdrawn =
     parseMoney(data.depositedCzk) - parseMoney(data.netDepositsCzk)
+  const isDown =
+    Number(data.valueCzk) > 0 &&
+    -Number(data.gainCzk) > WORRYING_LOSS * Number(data.depositedCzk)
   const updated = format.dateTime(data.refreshedAt)
 
   return (
@@ -144,6 +153,7 @@ export function PerformanceView({
           {t('chart.tooShort')}
         </Text>
       )}
+      {isDown && <Banner tone="neutral" message={t('performance.down')} />}
       <Divider />
       <Column gap="none">
         <DetailRow

@@ -144,6 +144,8 @@ export function ValueChart({
                 {
                   position: 'absolute',
                   bottom: (lines.value[index] ?? 0) + (above ? 2 : -19),
+                  // After a fall, the dashed line runs behind the top figure.
+                  backgroundColor: above ? colors.section : undefined,
                 },
                 index * step > width / 2
                   ? { right: width - index * step }

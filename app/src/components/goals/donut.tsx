@@ -83,12 +83,7 @@ export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
           pointerEvents: 'none',
         }}
       >
-        <Text
-          variant="label"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.2}
-        >
+        <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
           {chosen.label}
         </Text>
         <Text
