@@ -24,7 +24,7 @@ export const STATUS_NAMES: Record<TransactionStatus, Text> = {
   approved: { cs: 'Schváleno', en: 'Approved' },
   rejected: { cs: 'Zamítnuto', en: 'Rejected' },
   done: { cs: 'Hotovo', en: 'Done' },
-  queued: { cs: 'Ve frontě', en: 'Queued' },
+  queued: { cs: 'Čeká na burzu', en: 'Queued' },
   sent: { cs: 'Odesláno na burzu', en: 'Sent to market' },
   filled: { cs: 'Provedeno', en: 'Completed' },
 }

@@ -101,6 +101,8 @@ export const trade = z.object({
   date: z.string(),
   isin: z.string(),
   fundName: z.string(),
+  /** What the fund holds, such as `us`. */
+  exposure: z.string(),
   amountCzk: money,
   /** Null, like the price and the rate, until it has filled. */
   units: decimal.nullable(),

@@ -1,3 +1,6 @@
+import { parseMoney } from '@autoinvest/core/money/amounts'
+import { showMoney } from '@autoinvest/core/money/display'
+
 import type { YearlySummary } from './tax.ts'
 import type { Locale, Text } from './text.ts'
 
@@ -21,7 +24,7 @@ export const TAX_WORDS = {
   },
   lots: { cs: 'Prodeje podle nákupů', en: 'Sales by purchase' },
   method: {
-    cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli úpravě složení a poplatku. Částky jsou v kurzu ČNB ze dne obchodu.',
+    cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli úpravě složení a poplatku. Částky jsou přepočtené kurzem ČNB ze dne obchodu.',
     en: "The oldest units of a fund are sold first, across all your goals. Sales that adjust your mix or pay the fee count too. Amounts use the Czech National Bank's rate of the trade day.",
   },
   costs: { cs: 'Kolik investování stálo', en: 'What investing cost' },
@@ -37,7 +40,7 @@ export const TAX_WORDS = {
     en: 'The year has not ended, so the figures will still change.',
   },
   notAdvice: {
-    cs: 'Přehled platí pro české daňové rezidenty a není daňovou radou.',
+    cs: 'Přehled platí pro české daňové rezidenty a nenahrazuje daňové poradenství.',
     en: 'This summary is for Czech tax residents and is not tax advice.',
   },
 } satisfies Record<string, Text>
@@ -55,24 +58,30 @@ const VERDICTS = {
     cs: 'Prodeje překročily limit, ale nevznikl z nich žádný zisk ke zdanění. Prodeje kusů držených nejvýše 3 roky přesto mohou patřit do daňového přiznání.',
     en: 'Your sales are over the limit, but they made no taxable gain. Sales of units held 3 years or less may still belong in your tax return.',
   },
-  taxable: {
-    cs: 'Prodeje překročily limit. Zisk z kusů držených nejvýše 3 roky patří do daňového přiznání.',
-    en: 'Your sales are over the limit. The gain on units held 3 years or less belongs in your tax return.',
-  },
 } satisfies Record<string, Text>
 
 /** What the year's sales mean for the tax return. */
 export function taxVerdict(summary: YearlySummary, locale: Locale): string {
   if (summary.lots.length === 0) return VERDICTS.none[locale]
   if (summary.withinLimit) return VERDICTS.within[locale]
-  return VERDICTS[summary.taxableGainCzk === '0.00' ? 'noGain' : 'taxable'][
-    locale
-  ]
+  if (summary.taxableGainCzk === '0.00') return VERDICTS.noGain[locale]
+  const exact = (amount: string): string =>
+    showMoney(parseMoney(amount), locale, { places: 'exact' })
+  const { proceedsCzk, costCzk } = summary.recent
+  const [gain, income, cost] = [
+    summary.taxableGainCzk,
+    proceedsCzk,
+    costCzk,
+  ].map(exact)
+  return {
+    cs: `Prodeje překročily limit, ale daní se jen zisk z kusů držených nejvýše 3 roky: ${gain}. Do přiznání (ostatní příjmy, §\u00a010) za ně patří příjem ${income} a výdaj ${cost}.`,
+    en: `Your sales are over the limit, but only the gain on units held 3 years or less is taxed: ${gain}. For them your tax return (other income, §\u00a010) takes an income of ${income} and an expense of ${cost}.`,
+  }[locale]
 }
 
 /** What the costs' percentages are taken of. */
 export const costBasis = (averageValue: string, locale: Locale): string =>
   ({
-    cs: `Procenta platí za dobu, kdy jste v tomto roce investovali, a počítáme je z průměrné hodnoty vašich fondů, ${averageValue}.`,
-    en: `Percentages cover the time that you were invested in this year, and are of your funds' average value, ${averageValue}.`,
+    cs: `Procenta počítáme z průměrné hodnoty vašich fondů (${averageValue}) za dobu, kdy jste v tomto roce investovali. Poplatek platíte až v dalším měsíci, proto se jeho podíl může lišit od roční sazby.`,
+    en: `Percentages cover the time that you were invested in this year, and are of your funds' average value, ${averageValue}. The fee is paid in the following month, so its share can differ from the yearly rate.`,
   })[locale]

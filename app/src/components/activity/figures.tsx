@@ -98,6 +98,7 @@ export function FilterTotals({
       style={{
         gap: space.xs,
         padding: space.md,
+        marginBottom: space.sm,
         backgroundColor: colors.accentTint,
       }}
     >

@@ -1,11 +1,11 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
-import { Fragment, type PropsWithChildren, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { FeeWorking, Progress, Trade } from '@autoinvest/contract/activity'
+import type { FeeWorking, Progress } from '@autoinvest/contract/activity'
 import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
 
-import { Amount, Pill } from '@/components/common/amount'
+import { Pill } from '@/components/common/amount'
 import { Button } from '@/components/common/button'
 import { Card, Column, Divider, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
@@ -14,21 +14,13 @@ import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { transactionQuery } from '@/lib/queries/activity'
 
-import { isVoid, TransactionAmount, TransactionBadge } from './transaction-row'
-
-function Part({
-  title,
-  children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
-  return (
-    <Column>
-      <Text variant="strong" level={3}>
-        {title}
-      </Text>
-      {children}
-    </Column>
-  )
-}
+import { TradeGroups } from './trade-groups'
+import {
+  isUnpaid,
+  isVoid,
+  TransactionAmount,
+  TransactionBadge,
+} from './transaction-row'
 
 function NextSteps({ steps, expectedOn }: Progress): ReactElement {
   const { t } = useTranslation('activity')
@@ -60,7 +52,10 @@ function FeeSum({
   const { t } = useTranslation('activity')
   const format = useFormat()
   return (
-    <Part title={t('fee.title')}>
+    <Column>
+      <Text variant="strong" level={3}>
+        {t('fee.title')}
+      </Text>
       <Card style={{ gap: 0 }}>
         <DetailRow
           label={t('fee.average')}
@@ -81,53 +76,18 @@ function FeeSum({
       <Text variant="small" color="secondary">
         {t('fee.note')}
       </Text>
-    </Part>
-  )
-}
-
-function TradeLine({ trade }: { trade: Trade }): ReactElement {
-  const { t } = useTranslation('activity')
-  const format = useFormat()
-  const { units, price, rate, currency } = trade
-  const filled = units && price && rate
-  const side = TYPE_NAMES[trade.side][format.language]
-  return (
-    <Column gap="xs" testID="trade">
-      <Row align="flex-start">
-        <Text variant="label" grow>
-          {trade.fundName}
-        </Text>
-        <Amount variant="label" places="exact" value={trade.amountCzk} />
-      </Row>
-      <Text variant="small" color="secondary" selectable>
-        {[
-          side,
-          !filled && STATUS_NAMES[trade.status][format.language],
-          format.day(trade.date),
-          trade.isin,
-        ]
-          .filter(Boolean)
-          .join(' · ')}
-        {filled &&
-          `\n${t(currency === 'CZK' ? 'trade.inCrowns' : 'trade.abroad', {
-            units: format.decimal(units.replace(/\.?0+$/, '')),
-            price: format.decimal(price),
-            rate: format.decimal(rate),
-            currency,
-          })}`}
-      </Text>
     </Column>
   )
 }
 
 interface Props {
   id: string
-  /** Opens a checkout that is still waiting. */
-  onCheckout: (paymentId: string) => void
+  /** Opens the screen of a payment or a withdrawal that is under way. */
+  onFollow: (type: 'deposit' | 'withdrawal') => void
 }
 
 /** What a row was, why it happened, and each trade inside it. */
-export function TransactionDetail({ id, onCheckout }: Props): ReactElement {
+export function TransactionDetail({ id, onFollow }: Props): ReactElement {
   const { t } = useTranslation('activity')
   const format = useFormat()
   const { data: row } = useSuspenseQuery(transactionQuery(id, format.language))
@@ -143,11 +103,18 @@ export function TransactionDetail({ id, onCheckout }: Props): ReactElement {
       </Row>
       <Text>{row.explanation}</Text>
       {row.progress && <NextSteps {...row.progress} />}
-      {row.type === 'deposit' && row.status === 'pending' && (
+      {isUnpaid(row) && (
         <Button
           variant="quiet"
           label={t('detail.checkout')}
-          onPress={() => onCheckout(id)}
+          onPress={() => onFollow('deposit')}
+        />
+      )}
+      {row.type === 'withdrawal' && row.progress && (
+        <Button
+          variant="quiet"
+          label={t('detail.follow')}
+          onPress={() => onFollow('withdrawal')}
         />
       )}
       <Column gap="none">
@@ -167,16 +134,7 @@ export function TransactionDetail({ id, onCheckout }: Props): ReactElement {
         )}
       </Column>
       {row.fee && <FeeSum fee={row.fee} amount={row.amountCzk} />}
-      {row.trades.length > 0 && (
-        <Part title={t('trade.title', { count: row.trades.length })}>
-          {row.trades.map((trade, index) => (
-            <Fragment key={trade.id}>
-              {index > 0 && <Divider />}
-              <TradeLine trade={trade} />
-            </Fragment>
-          ))}
-        </Part>
-      )}
+      <TradeGroups trades={row.trades} />
     </Column>
   )
 }

@@ -27,8 +27,8 @@ const LOOKS: Record<
   withdrawal: { icon: 'withdrawal', tone: 'info', sign: -1n },
   fee: { icon: 'percent', tone: 'neutral', sign: -1n },
   rebalance: { icon: 'scale', tone: 'neutral', sign: 0n },
-  buy: { icon: 'plus', tone: 'info', sign: -1n },
-  sell: { icon: 'minus', tone: 'info', sign: 1n },
+  buy: { icon: 'plus', tone: 'info', sign: 0n },
+  sell: { icon: 'minus', tone: 'info', sign: 0n },
   reversal: { icon: 'history', tone: 'warning', sign: -1n },
   split: { icon: 'layers', tone: 'neutral', sign: 0n },
 }
@@ -36,6 +36,10 @@ const LOOKS: Record<
 /** It came to nothing, and counts nowhere. */
 export const isVoid = ({ status }: Transaction): boolean =>
   status === 'failed' || status === 'refunded' || status === 'rejected'
+
+/** A checkout that nobody has paid yet. */
+export const isUnpaid = ({ type, status }: Transaction): boolean =>
+  type === 'deposit' && status === 'pending'
 
 export function TransactionBadge({
   row,
@@ -45,6 +49,8 @@ export function TransactionBadge({
   size?: number
 }): ReactElement {
   const { icon, tone } = LOOKS[row.type]
+  if (isUnpaid(row))
+    return <IconBadge name="clock" tone="neutral" size={size} />
   return isVoid(row) ? (
     <IconBadge name="close" tone="danger" size={size} />
   ) : (
@@ -61,7 +67,7 @@ export function TransactionAmount({
   variant?: TextVariant
 }): ReactElement | null {
   if (row.type === 'split') return null
-  const sign = isVoid(row) ? 0n : LOOKS[row.type].sign
+  const sign = isVoid(row) || isUnpaid(row) ? 0n : LOOKS[row.type].sign
   return (
     <Amount
       variant={variant}
@@ -75,11 +81,9 @@ export function TransactionAmount({
 
 function StepBar({
   steps,
-  expectedOn,
-  today,
-}: Progress & { today?: string }): ReactElement {
+  note,
+}: Pick<Progress, 'steps'> & { note: string }): ReactElement {
   const { t } = useTranslation('activity')
-  const format = useFormat()
   const { colors, radius } = useTheme()
   const current = steps.findIndex(step => !step.done)
   return (
@@ -107,9 +111,7 @@ function StepBar({
         ))}
       </Row>
       <Text variant="small" color="accent">
-        {expectedOn === today
-          ? t('expectedToday')
-          : t('expected', { day: format.day(expectedOn) })}
+        {note}
       </Text>
     </Column>
   )
@@ -130,6 +132,14 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
   const format = useFormat()
   const { colors, space } = useTheme()
   const { language } = format
+
+  function outlook({ expectedOn }: Progress): string {
+    if (isUnpaid(row)) return t('unpaid')
+    return expectedOn === today
+      ? t('expectedToday')
+      : t('expected', { day: format.day(expectedOn) })
+  }
+
   return (
     <Tappable
       testID="transaction"
@@ -174,7 +184,7 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
       </Row>
       {row.progress && (
         <View style={{ paddingLeft: BADGE + space.md }}>
-          <StepBar {...row.progress} today={today} />
+          <StepBar steps={row.progress.steps} note={outlook(row.progress)} />
         </View>
       )}
     </Tappable>

@@ -24,7 +24,6 @@ import Download from 'lucide-react-native/icons/download'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet'
 import FileText from 'lucide-react-native/icons/file-text'
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern'
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
@@ -133,7 +132,6 @@ export const ICONS = {
   shield: ShieldCheck,
   'sign-out': LogOut,
   sliders: SlidersHorizontal,
-  spreadsheet: FileSpreadsheet,
   sprout: Sprout,
   star: Star,
   swap: ArrowLeftRight,

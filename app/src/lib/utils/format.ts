@@ -26,6 +26,8 @@ export interface Format {
   percent: (fraction: string | number, style?: PercentStyle) => string
   /** A decimal string with the language's separators. */
   decimal: (text: string) => string
+  /** Units of a fund, without their trailing zeros. */
+  units: (text: string) => string
   /** A day or an instant as `6. 1. 2027` or `6 Jan 2027`. */
   day: (when: string) => string
   /** `6. ledna 2027` or `6 January 2027`. */
@@ -70,6 +72,7 @@ function formatIn(language: Locale): Format {
       return `${sign}${showDecimal(String(points), language)}${unit}`
     },
     decimal: text => showDecimal(text, language),
+    units: text => showDecimal(text.replace(/\.?0+$/, ''), language),
     day,
     longDay: dated(PATTERNS[language].longDay),
     shortDay: dated(PATTERNS[language].shortDay),

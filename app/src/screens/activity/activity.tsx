@@ -11,7 +11,7 @@ import { FilterBar, type FilterChange } from '@/components/activity/filter-bar'
 import { TimelineList } from '@/components/activity/timeline-list'
 import { TransactionDetail } from '@/components/activity/transaction-detail'
 import { Boundary } from '@/components/common/boundary'
-import { Button, IconButton } from '@/components/common/button'
+import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
 import { Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
@@ -82,9 +82,10 @@ export default function Activity({
     <Boundary key={shownId}>
       <TransactionDetail
         id={shownId}
-        onCheckout={paymentId => {
+        onFollow={kind => {
           open()
-          go.to('Payment', { paymentId })
+          if (kind === 'deposit') go.to('Payment', { paymentId: shownId })
+          else go.to('Withdrawal', { withdrawalId: shownId })
         }}
       />
     </Boundary>
@@ -120,9 +121,11 @@ export default function Activity({
       actions={
         !documents &&
         timeline.lines.length > 0 && (
-          <IconButton
-            icon="spreadsheet"
-            label={t('export.title')}
+          <Button
+            icon="download"
+            variant="link"
+            label="CSV"
+            aria-label={t('export.title')}
             onPress={() => setExporting(true)}
           />
         )

@@ -34,7 +34,7 @@ const DEPOSIT_OUTCOMES = {
     en: "We spread it over the funds by this goal's mix.",
   },
   investing: {
-    cs: 'Už se počítají do hodnoty cíle a fondy za ně koupíme za nejbližší závěrečné ceny.',
+    cs: 'Už se počítají do hodnoty cíle a fondy koupíme při nejbližším uzavření burzy.',
     en: "It already counts in the goal's value, and we will buy funds with it at the next closing prices.",
   },
 } satisfies Record<string, Text>
@@ -45,7 +45,7 @@ function deposit(
 ): Text {
   if (stage === 'checkout')
     return {
-      cs: 'Čekáme, až poskytovatel platbu potvrdí. Do té doby se nikam nepočítá.',
+      cs: 'Tato platba ještě není dokončená nebo potvrzená. Do té doby ji do hodnoty cíle nepočítáme.',
       en: 'We are waiting for the provider to confirm this payment. Until then it counts nowhere.',
     }
   if (stage === 'failed' && paymentStatus === 'refunded')
@@ -55,7 +55,7 @@ function deposit(
     }
   if (stage === 'failed')
     return {
-      cs: 'Platba neproběhla, takže jsme nic nekoupili a nikam se nepočítá. Pokud by peníze přesto dorazily, vrátíme je.',
+      cs: 'Platba neproběhla, takže jsme nic nekoupili a do součtů ji nepočítáme. Pokud by peníze přesto dorazily, vrátíme je.',
       en: 'This payment did not go through, so we bought nothing and it counts nowhere. Should the money still arrive, we will send it back.',
     }
   const how = (to: Locale): string => (method ? ` ${METHODS[method][to]}` : '')
@@ -129,7 +129,7 @@ function fee({ month, final }: ReasonOf<'fee'>): Text {
       en: 'No funds were left in the goal, so we settled the fee for the last days at once.',
     }
   return {
-    cs: `Náš jediný poplatek, za ${show('cs').month(month)}. Počítá se každý den z hodnoty vašich fondů a jednou měsíčně se platí přímo z cíle.`,
+    cs: `Toto je poplatek za ${show('cs').month(month)}, jediný, který nám platíte. Počítáme ho každý den z hodnoty vašich fondů a jednou měsíčně ho strháváme přímo z cíle.`,
     en: `Our only fee, for ${show('en').month(month)}. It is counted each day on the value of your funds, and paid once a month out of the goal.`,
   }
 }

@@ -125,6 +125,7 @@ export function presentTrade(
     date: filledOn ?? order.tradeOn,
     isin,
     fundName: fund?.name ?? isin,
+    exposure: fund?.exposure ?? '',
     amountCzk: moneyText(order.amount),
     units: filledOn && units !== null ? unitsText(units) : null,
     price: close === null ? null : priceText(close),

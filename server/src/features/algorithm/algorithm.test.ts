@@ -2,7 +2,7 @@ import { addDays, addMonths, weekday } from '@autoinvest/core/calendar/days'
 import { PRICE_ONE } from '@autoinvest/core/money/amounts'
 import { afterAll, expect, test } from 'vitest'
 
-import { fund } from '../../../test/funded-goal.ts'
+import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
 import { madeUpMarket } from '../../sandbox/market-source.ts'
@@ -228,6 +228,26 @@ test("a withdrawal's preview counts open sales towards the tax limit, and tells 
     tax: { taxableGainCzk: '10000.00' },
   })
   expect((await read()).availableCzk).toBe('150000.00')
+})
+
+test("a preview's tax counts sales that are still open in another goal", async () => {
+  const { client, goalId } = await invested(50_000)
+  const other = await makeGoal(box, client)
+  await fund(box, { id: other.id, userId: client.id }, 90_000)
+  await client.post(
+    '/withdrawals',
+    { goalId: other.id, amountCzk: 80_000 },
+    await client.confirmed()
+  )
+  const { body } = await client.post('/withdrawals/preview', {
+    goalId,
+    amountCzk: 30_000,
+  })
+  expect(body.tax).toMatchObject({
+    soldBeforeCzk: '80000.00',
+    soldAfterCzk: '110000.00',
+    withinLimit: false,
+  })
 })
 
 test('a preview counts a deposit that is still being invested', async () => {

@@ -31,7 +31,7 @@ import { PROCEEDS_LIMIT, soldIn, taxYear } from '@autoinvest/core/tax/year'
 
 import type { Context } from '../../context.ts'
 import { readSetting } from '../../db/settings.ts'
-import { type OpenGoal, readGoal } from '../books/operate.ts'
+import { type OpenGoal, readBusyGoals, readGoal } from '../books/operate.ts'
 import { type Asked, choose } from '../goals/choose.ts'
 import { findGoal } from '../goals/store.ts'
 import { liveMarket } from '../market/live.ts'
@@ -42,16 +42,21 @@ import { loadTaxEntries } from '../tax/lots.ts'
 import { checkWithdrawal } from '../withdrawals/service.ts'
 import { presentTrades } from './present.ts'
 
-/** The goal's other open orders count as filled, since they come first. */
+/** The client's other open orders, in any goal, count as filled: they come first. */
 async function taxOutlook(
-  { db }: Context,
-  { userId, desk }: OpenGoal,
+  ctx: Context,
+  { userId, goalId, desk }: OpenGoal,
   movement: Movement | null
 ): Promise<TaxOutlook> {
   const year = Number(desk.tradeOn.slice(0, 4))
   const { entries } = desk.journal
+  const others = (await readBusyGoals(ctx, userId)).filter(
+    other => other.goalId !== goalId
+  )
+  for (const other of others) fillAtOnce(other.book, other.desk)
   const { lots, sold } = lotsFrom([
-    ...(await loadTaxEntries(db, userId, year)),
+    ...(await loadTaxEntries(ctx.db, userId, year)),
+    ...others.flatMap(other => other.desk.journal.entries),
     ...entries.filter(entry => entry.movementId !== movement?.id),
   ])
   const sales = entries.flatMap(({ movementId, kind, isin, ...sale }) =>

@@ -54,6 +54,18 @@ export async function readGoal(
   return goal
 }
 
+/** All of a client's goals that have something under way. Nothing is stored. */
+export async function readBusyGoals(
+  ctx: Context,
+  userId: string
+): Promise<OpenGoal[]> {
+  const goals = await loadBooks(ctx.db, { firstUser: userId, lastUser: userId })
+  return withDesks(
+    ctx,
+    goals.filter(({ book }) => book.movements.length > 0)
+  )
+}
+
 /** Locks goals, lets `work` apply core's operations to them, and stores the result. */
 export function changeGoals<T>(
   outer: Context,

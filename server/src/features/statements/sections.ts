@@ -104,11 +104,13 @@ export function suitability(
 ): void {
   if (goal.status === 'closed' || goal.deletedAt || facts.riskScore === null)
     return
+  const target = market.targetFor(goal)
   const sentences = [
     words.level(goal.riskLevel, facts.riskScore),
     goal.targetDate ? words.until(show.day(goal.targetDate)) : words.noDate,
     goal.targetDate && goal.landing && words.landing,
-    mixInWords(partsOfHundred(market.targetFor(goal).funds), locale),
+    target.brakeSteps > 0 && words.braked,
+    mixInWords(partsOfHundred(target.funds), locale),
   ]
   paper.makeRoom(50)
   paper.paragraph(words.suits, 'strong')

@@ -8,7 +8,7 @@ const en = {
   crowns: 'Czech crowns',
   month: 'Your month',
   performance: (month: string, ever: string, share: string | null): string =>
-    `After the fee, your money changed by ${month} this month. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
+    `This month's result, the market's change less the fee, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
   goals: 'Your goals',
   symbol: 'Variable symbol',
   fund: 'Fund',
@@ -30,6 +30,7 @@ const en = {
   until: (day: string): string => `You want the money by ${day}.`,
   noDate: 'It has no date, so it can wait out a fall.',
   landing: 'The soft landing moves money into plain crowns as that day nears.',
+  braked: 'The market brake is on, so it holds fewer shares than usual.',
   retake:
     'If your income, plans or attitude to risk have changed, please take the questionnaire again. Goals are described as they stood on the day of issue.',
   movements: 'Movements',
@@ -62,7 +63,7 @@ const cs: Words = {
   crowns: 'české koruny',
   month: 'Váš měsíc',
   performance: (month, ever, share) =>
-    `Po poplatku se vaše peníze tento měsíc změnily o ${month}. Výsledek od začátku je ${ever}${share ? `, tedy ${share} z toho, co jste vložili a nevybrali` : ''}.`,
+    `Výsledek za tento měsíc, tedy vývoj trhu po odečtení poplatku, je ${month}. Výsledek od začátku je ${ever}${share ? `, což je ${share} z toho, co jste vložili a nevybrali` : ''}.`,
   goals: 'Vaše cíle',
   symbol: 'Variabilní symbol',
   fund: 'Fond',
@@ -79,11 +80,12 @@ const cs: Words = {
   suits: 'Proč vám toto složení stále vyhovuje',
   level: (level, score) =>
     level === score
-      ? `Podle vašich odpovědí je pro vás vhodná úroveň rizika ${score} z 5 a tento cíl má právě ji.`
-      : `Podle vašich odpovědí je pro vás vhodná úroveň rizika ${score} z 5. Tento cíl má úroveň ${level}, tedy v povoleném rozmezí jednoho stupně.`,
+      ? `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5 a tento cíl mu odpovídá.`
+      : `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5. Tento cíl má stupeň ${level}; odchylku o jeden stupeň připouštíme.`,
   until: day => `Peníze chcete mít k ${day}.`,
   noDate: 'Cíl nemá termín, takže může případný pokles přečkat.',
   landing: 'S blížícím se termínem přesouvá měkké přistání peníze do korun.',
+  braked: 'Právě zabírá brzda v bouřce, takže cíl drží méně akcií než obvykle.',
   retake:
     'Pokud se změnily vaše příjmy, plány nebo vztah k riziku, vyplňte prosím dotazník znovu. Cíle popisujeme podle stavu v den vystavení.',
   movements: 'Pohyby',

@@ -14,7 +14,7 @@ import {
 import escapeHtml from 'escape-html'
 
 import { type Chart, drawChart } from './chart.ts'
-import { CAVEAT, comparison, describe, nameOf } from './summary.ts'
+import { CAVEAT, comparison, describe, legend, nameOf } from './summary.ts'
 
 const colours = ({
   page,
@@ -88,6 +88,9 @@ export function backtestReport(replays: Replay[], glossary: Glossary): string {
 <h1>${title}</h1><p>${terms} ${CAVEAT}</p>
 <section tabindex="0"><table>${comparison(replays)
     .map((cells, index) => row(cells, index === 0))
+    .join('')}</table></section>
+<section><h2>What is compared</h2><table class="reasons">${legend(replays)
+    .map(cells => row(cells))
     .join('')}</table></section>
 ${chart(
   'Value',

@@ -11,6 +11,30 @@ export function nameOf({ strategy, brake, landing }: Trial): string {
     .join(' + ')
 }
 
+/** Each name in the comparison, beside what it means. */
+export function legend(replays: Replay[]): string[][] {
+  const { brake, landing } = replays[0]!.trial
+  return [
+    [
+      'Band',
+      'What the product does: it rebalances only when a fund has left its target by more than the band.',
+    ],
+    brake && [
+      '+ brake',
+      'Holds fewer shares while markets are stormy, and goes back when they calm.',
+    ],
+    landing && [
+      '+ landing',
+      'Moves a third into crowns 24 months before the last day, and two thirds at 12 months.',
+    ],
+    ['Hold', 'Never rebalances, so the mix drifts with the markets.'],
+    [
+      'Quarterly',
+      'Puts every fund back at its target each quarter, however small the drift.',
+    ],
+  ].filter(line => line !== false)
+}
+
 const crownsOf = (amount: bigint): string =>
   showMoney(amount, 'en', { places: 'rounded' })
 const percent = (fraction: number, places = 1): string =>
