@@ -26,7 +26,7 @@ it('refuses a wrong sign-in, and keeps a right one until signing out', async () 
   expect(await app.violations(page)).toEqual([])
 
   await page.getByRole('button', { name: 'Enter without a password' }).click()
-  await page.getByText('staff.sign_in').first().waitFor()
+  await page.getByText('Signed in').first().waitFor()
   await page.reload()
   await page.getByRole('button', { name: 'Sign out' }).click()
   await page.getByText('Staff console').waitFor()
@@ -53,7 +53,7 @@ it("downloads the day's orders, and halts trading for a reason", async () => {
   await page.keyboard.press('Enter')
   await page.getByRole('button', { name: 'Resume' }).waitFor()
   await page.getByRole('link', { name: 'Audit trail' }).click()
-  await page.getByText('reason: A price looks wrong').waitFor()
+  await page.getByText('Reason: A price looks wrong').waitFor()
 })
 
 it('schedules a fee and saves the threshold on a narrow window', async () => {

@@ -56,7 +56,7 @@ export const queueSizes = z.record(
 export type QueueSizes = z.infer<typeof queueSizes>
 
 export const auditQuery = pageQuery.extend({
-  /** Part of a staff address, an action or a subject. */
+  /** Part of a staff address, an action's code or name, a subject, or whom it is about. */
   q: z.string().trim().max(254).optional(),
 })
 
@@ -67,6 +67,14 @@ export const auditEntry = z.object({
   staffEmail: z.string().nullable(),
   action: z.string(),
   subject: z.string(),
+  /** The client, sender, fund or file that the subject stands for. */
+  about: z
+    .object({
+      name: z.string(),
+      amount: z.string().nullable(),
+      currency: z.string().nullable(),
+    })
+    .nullable(),
   detail: z.record(z.string(), z.unknown()),
 })
 export type AuditEntry = z.infer<typeof auditEntry>

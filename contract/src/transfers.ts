@@ -44,6 +44,14 @@ export type RelatedTransfer = z.infer<typeof relatedTransfer>
 export const relatedTransfers = z.object({
   twins: z.array(relatedTransfer),
   originals: z.array(relatedTransfer),
+  /** The open goals of clients whose verified account sent it. */
+  senderGoals: z.array(
+    z.object({
+      variableSymbol: z.string(),
+      goalName: z.string(),
+      clientName: z.string(),
+    })
+  ),
 })
 export type RelatedTransfers = z.infer<typeof relatedTransfers>
 

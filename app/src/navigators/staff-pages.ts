@@ -53,6 +53,7 @@ export const STAFF_PAGES: StaffPage[] = [
     path: 'payment-files',
     icon: 'bank',
     label: () => i18n.t('staffBank:files.title'),
+    queues: ['duePayments'],
     load: () => import('@/screens/staff/payment-files'),
   },
   {

@@ -1,22 +1,18 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { AUDIT_ACTIONS } from '@autoinvest/contract/audit-words'
 import type { AuditEntry } from '@autoinvest/contract/staff'
+import type { Text } from '@autoinvest/contract/text'
 
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
-import { Text } from '@/components/common/text'
 import { Input } from '@/components/common/text-field'
+import { AuditDetail } from '@/components/staff/audit-detail'
 import { PagedTable } from '@/components/staff/paged-table'
 import { useFormat } from '@/hooks/use-format'
 
-const detailLines = ({ subject, detail }: AuditEntry): string[] => [
-  subject,
-  ...Object.entries(detail).map(
-    ([name, value]) =>
-      `${name}: ${typeof value === 'string' ? value : JSON.stringify(value)}`
-  ),
-]
+const NAMES: Partial<Record<string, Text>> = AUDIT_ACTIONS
 
 export default function Audit(): ReactElement {
   const { t } = useTranslation('staff')
@@ -52,20 +48,15 @@ export default function Audit(): ReactElement {
               flex: 1.4,
               cell: ({ staffEmail }) => staffEmail ?? t('audit.commandLine'),
             },
-            { title: t('audit.what'), flex: 1.2, cell: ({ action }) => action },
+            {
+              title: t('audit.what'),
+              flex: 1.4,
+              cell: ({ action }) => NAMES[action]?.[format.language] ?? action,
+            },
             {
               title: t('audit.detail'),
               flex: 2.4,
-              cell: entry => (
-                <Text
-                  variant="small"
-                  color="secondary"
-                  selectable
-                  style={{ maxWidth: '100%' }}
-                >
-                  {detailLines(entry).join('\n')}
-                </Text>
-              ),
+              cell: entry => <AuditDetail {...entry} />,
             },
           ]}
         />

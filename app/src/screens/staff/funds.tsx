@@ -42,7 +42,7 @@ function ApprovalButton({
 }
 
 export default function Funds(): ReactElement {
-  const { t } = useTranslation('staffAlgorithm')
+  const { t } = useTranslation(['staffAlgorithm', 'funds'])
   const format = useFormat()
   const { data: funds } = useSuspenseQuery(fundsQuery)
   const [open, setOpen] = useState<{
@@ -92,10 +92,14 @@ export default function Funds(): ReactElement {
             {
               title: t('funds.exposure'),
               flex: 1.5,
-              cell: ({ exposure, sustainable }) =>
-                sustainable
+              cell: ({ exposure: code, sustainable }) => {
+                const exposure = t(`funds:exposure.${code}.name`, {
+                  defaultValue: code,
+                })
+                return sustainable
                   ? t('funds.sustainableKind', { exposure })
-                  : exposure,
+                  : exposure
+              },
             },
             { title: 'TER', flex: 0.6, cell: ({ ter }) => format.percent(ter) },
             {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { HeldPrice } from '@autoinvest/contract/staff-market'
 
-import { GainPill } from '@/components/common/amount'
+import { Pill } from '@/components/common/amount'
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
@@ -58,19 +58,26 @@ export default function HeldPrices(): ReactElement {
             },
             {
               title: t('prices.before'),
+              flex: 1.2,
               cell: price =>
                 `${priced(price.previousClose, price)}\n${format.day(price.previousDate)}`,
             },
             {
               title: t('prices.held'),
+              flex: 1.2,
               cell: price =>
                 `${priced(price.close, price)}\n${format.day(price.date)}`,
             },
             {
               title: t('prices.move'),
+              flex: 0.9,
               cell: ({ close, previousClose }) => (
-                <GainPill
-                  fraction={Number(close) / Number(previousClose) - 1}
+                <Pill
+                  tone="warning"
+                  label={format.percent(
+                    Number(close) / Number(previousClose) - 1,
+                    { places: 1, signed: true }
+                  )}
                 />
               ),
             },
@@ -82,7 +89,7 @@ export default function HeldPrices(): ReactElement {
                   : '–',
             },
           ]}
-          actionsFlex={2.8}
+          actionsFlex={3.3}
           actions={price => (
             <>
               <ActionButton

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { LatePayment } from '@autoinvest/contract/payments'
 
+import { EmptyState } from '@/components/common/empty-state'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
@@ -24,12 +25,19 @@ export default function LatePayments(): ReactElement {
           path="/staff/late-payments"
           label={t('late.title')}
           keyOf={payment => payment.id}
-          empty={t('late.empty')}
+          empty={
+            <EmptyState
+              icon="check-circle"
+              tone="success"
+              title={t('late.empty')}
+              hint={t('late.emptyHint')}
+            />
+          }
           columns={[
-            { title: t('late.client'), flex: 2, cell: ({ email }) => email },
+            { title: t('late.client'), flex: 2.4, cell: ({ email }) => email },
             {
               title: t('late.payment'),
-              flex: 1.6,
+              flex: 1.9,
               cell: ({ method, providerRef, id }) =>
                 `${t(`money:method.${method}`)}\n${providerRef ?? id}`,
             },
@@ -48,9 +56,11 @@ export default function LatePayments(): ReactElement {
             {
               title: t('money:amount'),
               right: true,
-              cell: ({ amountCzk }) => format.money(amountCzk),
+              cell: ({ amountCzk }) =>
+                format.money(amountCzk, { places: 'exact' }),
             },
           ]}
+          actionsFlex={1.5}
           actions={({ id, amountCzk, email }) => (
             <ActionButton
               label={t('late.ask')}

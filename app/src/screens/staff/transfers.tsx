@@ -17,6 +17,9 @@ import { useWaited } from '@/hooks/use-waited'
 const needsCare = ({ reason }: QueuedTransfer): boolean =>
   reason === 'reversal' || reason === 'possible_duplicate'
 
+const reasonOf = ({ reason, variableSymbol }: QueuedTransfer) =>
+  reason === 'unknown_symbol' && !variableSymbol ? 'no_symbol' : reason
+
 export default function Transfers(): ReactElement {
   const { t } = useTranslation('staffBank')
   const format = useFormat()
@@ -80,7 +83,7 @@ export default function Transfers(): ReactElement {
               flex: 1.3,
               cell: transfer => (
                 <Pill
-                  label={t(`transfers.reasons.${transfer.reason}`)}
+                  label={t(`transfers.reasons.${reasonOf(transfer)}`)}
                   tone={needsCare(transfer) ? 'warning' : 'neutral'}
                 />
               ),

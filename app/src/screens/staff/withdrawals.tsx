@@ -58,7 +58,7 @@ export default function Withdrawals(): ReactElement {
             {
               title: t('amount'),
               cell: ({ amountCzk, sold, all }) => {
-                const amount = format.money(amountCzk)
+                const amount = format.money(amountCzk, { places: 'exact' })
                 return (
                   <Lines
                     main={sold ? amount : t('withdrawals.estimate', { amount })}

@@ -39,8 +39,7 @@ function change<T>(
   outer: Context,
   staffId: string,
   setting: Setting<T>,
-  to: T,
-  reason?: string
+  to: T
 ): Promise<void> {
   return inTransaction(outer, async ctx => {
     const from = await readSetting(ctx.db, setting)
@@ -48,7 +47,6 @@ function change<T>(
     await audit(ctx, staffId, 'settings.change', setting.key, {
       from,
       to,
-      reason,
     })
     forget(ctx)
   })
@@ -103,7 +101,9 @@ export const settingsRoutes: Routes = (api, outer) => {
             day: body.validFrom,
             rate: shareText(rate),
           })
-        await audit(ctx, staffId, 'fee.schedule', body.validFrom, body)
+        await audit(ctx, staffId, 'fee.schedule', body.validFrom, {
+          rate: body.rate,
+        })
         return readSettings(ctx)
       })
   )
@@ -171,7 +171,17 @@ export const settingsRoutes: Routes = (api, outer) => {
       },
     },
     async ({ body: { halted, reason }, staffId }) => {
-      await change(outer, staffId, HALTED, halted, reason)
+      await inTransaction(outer, async ctx => {
+        await writeSetting(ctx.db, HALTED, halted)
+        await audit(
+          ctx,
+          staffId,
+          halted ? 'trading.halt' : 'trading.resume',
+          HALTED.key,
+          { reason }
+        )
+        forget(ctx)
+      })
       return { halted }
     }
   )

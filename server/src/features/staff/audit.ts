@@ -1,6 +1,11 @@
+import {
+  AUDIT_ACTIONS,
+  type AuditAction,
+} from '@autoinvest/contract/audit-words'
 import type { Page } from '@autoinvest/contract/common'
 import type { AuditEntry, auditQuery } from '@autoinvest/contract/staff'
-import { sql } from 'kysely'
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { type RawBuilder, sql } from 'kysely'
 import type * as z from 'zod'
 
 import type { Context } from '../../context.ts'
@@ -10,7 +15,7 @@ import { readSerialCursor, toPage } from '../../http/paging.ts'
 export async function audit(
   ctx: Context,
   staffId: string | null,
-  action: string,
+  action: AuditAction,
   subject: string,
   detail: Record<string, unknown> = {}
 ): Promise<void> {
@@ -26,6 +31,42 @@ export async function audit(
     .execute()
 }
 
+interface About {
+  name: string
+  amount: Money | null
+  currency: string | null
+}
+
+const SUBJECT_ID = sql`case when subject ~ '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$'
+  then subject::uuid end`
+
+const ABOUT = sql<About>`lateral (
+  select concat_ws(', ', k.full_name, u.email) as name,
+      null::bigint as amount, null::text as currency
+    from users u left join kyc_profiles k on k.user_id = u.id
+    where u.id = ${SUBJECT_ID}
+  union all select concat_ws(', ', k.full_name, u.email), m.amount, 'CZK'
+    from movements m join users u on u.id = m.user_id
+    left join kyc_profiles k on k.user_id = u.id
+    where m.id = ${SUBJECT_ID}
+  union all select other_name, amount, currency
+    from transfers t where t.id = ${SUBJECT_ID}
+  union all select '#' || number, null, null
+    from payment_files p where p.id = ${SUBJECT_ID}
+  union all select ticker || ' · ' || isin, null, null
+    from funds where isin = subject
+  limit 1)`.as('about')
+
+const ACTION_NAMES = JSON.stringify(AUDIT_ACTIONS)
+
+function mentions(typed: string): RawBuilder<boolean> {
+  const within = (text: RawBuilder<unknown>): RawBuilder<boolean> =>
+    sql`strpos(lower(plain_name(${text})), lower(plain_name(${typed}))) > 0`
+  return sql`(${within(sql`concat_ws(' ', staff.email, action, subject, about.name)`)}
+    or action in (select key from json_each(${ACTION_NAMES}::text::json)
+      where ${within(sql`concat_ws(' ', value->>'cs', value->>'en')`)}))`
+}
+
 export async function listAudit(
   { db }: Context,
   { cursor, limit, q }: z.infer<typeof auditQuery>
@@ -34,16 +75,14 @@ export async function listAudit(
   const rows = await db
     .selectFrom('auditTrail')
     .leftJoin('staff', 'staff.id', 'staffId')
+    .leftJoin(ABOUT, join => join.onTrue())
     .select(['auditTrail.id', 'at', 'action', 'subject', 'detail'])
+    .select(['about.name', 'about.amount', 'about.currency'])
     .select('email as staffEmail')
     .$if(before !== undefined, query =>
       query.where('auditTrail.id', '<', before!)
     )
-    .$if(!!q, query =>
-      query.where(
-        sql<boolean>`strpos(lower(concat_ws(' ', email, action, subject)), lower(${q})) > 0`
-      )
-    )
+    .$if(!!q, query => query.where(mentions(q!)))
     .orderBy('auditTrail.id', 'desc')
     .limit(limit + 1)
     .execute()
@@ -51,6 +90,18 @@ export async function listAudit(
     rows,
     limit,
     row => [String(row.id)],
-    row => ({ ...row, id: String(row.id), at: row.at.toISOString() })
+    ({ name, amount, currency, ...row }) => ({
+      ...row,
+      id: String(row.id),
+      at: row.at.toISOString(),
+      about:
+        name === null
+          ? null
+          : {
+              name,
+              currency,
+              amount: amount === null ? null : moneyText(amount),
+            },
+    })
   )
 }

@@ -9,6 +9,7 @@ import {
   waitingIdentities,
 } from '../identity/queues.ts'
 import { latePaymentsWaiting } from '../payments/late.ts'
+import { readDue } from '../payouts/due.ts'
 import { withdrawalQueueSize } from '../payouts/queue.ts'
 import { transferQueueSize } from '../transfers/queue.ts'
 
@@ -20,6 +21,10 @@ export interface QueueSize {
 
 /** The work that waits for staff, by the name that its console page gives. */
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
+  duePayments: async ctx => ({
+    count: (await readDue(ctx, false)).length,
+    oldest: null,
+  }),
   heldPrices: heldPricesWaiting,
   models: unfitModelsWaiting,
   identities: sizeOfReviews(waitingIdentities),

@@ -128,6 +128,20 @@ describe('the audit trail', () => {
     expect(rest.nextCursor).toBeNull()
   })
 
+  it("says whom an entry is about, and finds it by her address or the action's name", async () => {
+    const [client, staff] = [await box.client(), await box.staff()]
+    await staff.get(`/staff/clients/${client.id}`)
+    for (const q of [client.email, 'ZOBRAZENI%20klienta', 'client%20viewed'])
+      expect((await staff.get(`/staff/audit?q=${q}`)).body.items).toMatchObject(
+        [
+          {
+            action: 'identity.viewed',
+            about: { name: `Zkušební Klient, ${client.email}` },
+          },
+        ]
+      )
+  })
+
   it.each([
     `update audit_trail set action = 'none'`,
     'delete from audit_trail',

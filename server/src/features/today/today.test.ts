@@ -62,7 +62,8 @@ describe("a dealer's day", () => {
     const [latest] = (await read('audit?q=halted')).items
     expect(latest).toMatchObject({
       staffEmail: staff.email,
-      detail: { from: true, to: false, reason: 'It was right' },
+      action: 'trading.resume',
+      detail: { reason: 'It was right' },
     })
   })
 

@@ -22,8 +22,9 @@ export interface Decision {
   id: string
 }
 
-type Outcome = Pick<Transfer, 'status'> &
-  Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
+type Outcome = {
+  status: 'credited' | 'returned' | 'dismissed' | 'booked'
+} & Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
 
 function decide(
   outer: Context,
@@ -64,7 +65,7 @@ export function assignTransfer(
     }
     const credit: Credit = { ...transfer, variableSymbol: plainSymbol(symbol) }
     await creditBySymbol(ctx, [credit])
-    const { status, reason, goalId, paymentId } = credit
+    const { reason, goalId, paymentId } = credit
     if (reason === 'unknown_symbol') throw unknownSymbol()
     if (reason === 'kyc_not_approved') {
       throw new Problem(409, reason, {
@@ -78,7 +79,7 @@ export function assignTransfer(
         en: 'This goal is closing, closed or deleted.',
       })
     }
-    return { status, goalId, paymentId }
+    return { status: 'credited', goalId, paymentId }
   })
 }
 

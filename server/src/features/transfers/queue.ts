@@ -2,6 +2,7 @@ import type { Page } from '@autoinvest/contract/common'
 import type {
   QueuedTransfer,
   RelatedTransfer,
+  RelatedTransfers,
   SymbolOwner,
 } from '@autoinvest/contract/transfers'
 import { moneyText } from '@autoinvest/core/money/amounts'
@@ -115,6 +116,28 @@ export async function findOwner(
     fromVerifiedAccount:
       owner.iban !== null && owner.iban === transfer.otherIban,
   }
+}
+
+export function findSenderGoals(
+  { db }: Context,
+  { otherIban }: Transfer
+): Promise<RelatedTransfers['senderGoals']> {
+  return db
+    .selectFrom('kycProfiles')
+    .innerJoin('users', 'users.id', 'kycProfiles.userId')
+    .innerJoin('goals', 'goals.userId', 'users.id')
+    .select([
+      'variableSymbol',
+      'goals.name as goalName',
+      'fullName as clientName',
+    ])
+    .where('iban', '=', otherIban ?? '')
+    .where('kycStatus', '=', 'approved')
+    .where('goals.status', '=', 'active')
+    .where('goals.deletedAt', 'is', null)
+    .orderBy('goals.id')
+    .limit(RELATED_SHOWN)
+    .execute()
 }
 
 /** Known transfers of the same day, amount and symbol. */

@@ -20,6 +20,7 @@ import {
 import {
   findOriginals,
   findOwner,
+  findSenderGoals,
   findTwins,
   listQueued,
   readTransfer,
@@ -43,7 +44,7 @@ export const transferRoutes: Routes = (api, ctx) => {
     {
       schema: {
         summary:
-          'The transfers that it may repeat, and those that it may reverse',
+          "The transfers that it may repeat or reverse, and its sender's goals",
         params: byId,
         response: {
           200: relatedTransfers,
@@ -54,6 +55,7 @@ export const transferRoutes: Routes = (api, ctx) => {
       const transfer = await readTransfer(ctx, params.id)
       return {
         twins: await findTwins(ctx, transfer),
+        senderGoals: await findSenderGoals(ctx, transfer),
         originals:
           transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
       }

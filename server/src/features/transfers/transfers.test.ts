@@ -30,6 +30,22 @@ const paymentsOf = goal =>
     .orderBy('id')
     .execute()
 
+test("a transfer with no symbol is offered the goals of its sender's verified account", async () => {
+  const [own, other] = [await saverWithGoal(box), await saverWithGoal(box)]
+  await box.ctx.db
+    .updateTable('kycProfiles')
+    .set({ iban: SENDER_IBAN })
+    .where('userId', '=', own.client.id)
+    .execute()
+  await staff.statement([{ amount: 77_700, id: '777' }])
+  const [item] = await staff.queued(null)
+  const { body } = await staff.get(`/staff/transfers/${item.id}/related`)
+  const symbols = body.senderGoals.map(goal => goal.variableSymbol)
+  expect(symbols).toContain(own.symbol)
+  expect(symbols).not.toContain(other.symbol)
+  await act(item, 'assign', { variableSymbol: own.symbol })
+})
+
 describe('imported twice is not paid twice', () => {
   test('two equal transfers count twice, and their statement once', async () => {
     const { symbol, value } = await saverWithGoal(box)

@@ -10,6 +10,7 @@ import type {
 import { Banner } from '@/components/common/banner'
 import { Boundary } from '@/components/common/boundary'
 import { ChoiceRows } from '@/components/common/choices'
+import { Field } from '@/components/common/field'
 import { Input } from '@/components/common/text-field'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
@@ -72,8 +73,23 @@ function GoalPicker({
     queryFn: () => getOwner(transfer.id, symbol),
     enabled: symbol.length >= SYMBOL_LENGTH,
   })
+  const goals = useQuery(relatedQuery(transfer.id)).data?.senderGoals ?? []
   return (
     <>
+      {goals.length > 0 && (
+        <Field label={t('assign.suggested')}>
+          <ChoiceRows
+            label={t('assign.suggested')}
+            value={symbol}
+            onChange={onChange}
+            options={goals.map(goal => ({
+              value: goal.variableSymbol,
+              label: goal.goalName,
+              hint: `${goal.clientName} · ${t('symbol', { symbol: goal.variableSymbol })}`,
+            }))}
+          />
+        </Field>
+      )}
       <Input
         kind="number"
         label={t('assign.symbol')}

@@ -33,7 +33,7 @@ export function CorrectionDialog({ price, onClose }: Props): ReactElement {
       message={t('prices.correctMessage', {
         name: price.name,
         day: format.day(price.date),
-        previous: format.decimal(price.previousClose),
+        previous: `${format.decimal(price.previousClose)}\u00a0${price.currency}`,
       })}
       confirmLabel={t('prices.correct')}
       done={t('prices.corrected')}
@@ -48,6 +48,7 @@ export function CorrectionDialog({ price, onClose }: Props): ReactElement {
           label={t('prices.rightClose')}
           kind="decimal"
           suffix={price.currency}
+          autoFocus
           onSubmit={submit}
         />
       )}
@@ -62,7 +63,7 @@ export function SplitDialog({ price, onClose }: Props): ReactElement {
     <FormDialog
       title={t('prices.splitTitle')}
       message={t('prices.splitMessage', { name: price.name })}
-      confirmLabel={t('prices.split')}
+      confirmLabel={t('prices.record')}
       done={t('prices.splitDone')}
       form={form}
       action={typed => decideOnPrice(price, { action: 'split', ...typed })}

@@ -37,7 +37,7 @@ export function CustodyTotals(): ReactElement {
           {
             title: t('custody.units'),
             right: true,
-            cell: ({ units }) => format.decimal(units),
+            cell: ({ units }) => format.units(units),
           },
           {
             title: t('custody.value'),

@@ -1,0 +1,51 @@
+import type { Text } from './text.ts'
+
+const named = (cs: string, en: string): Text => ({ cs, en })
+
+/** What the audit trail can record. The console shows these names, and searches them. */
+export const AUDIT_ACTIONS = {
+  'staff.add': named('Přidání zaměstnance', 'Staff account added'),
+  'staff.remove': named('Odebrání zaměstnance', 'Staff account removed'),
+  'staff.sign_in': named('Přihlášení', 'Signed in'),
+  'staff.sign_in_refused': named('Odmítnuté přihlášení', 'Sign-in refused'),
+  'keys.rotate': named('Výměna klíčů', 'Keys rotated'),
+  'client.searched': named('Hledání klienta', 'Clients searched'),
+  'identity.viewed': named('Zobrazení klienta', 'Client viewed'),
+  'identity.approved': named('Schválení totožnosti', 'Identity approved'),
+  'identity.rejected': named('Zamítnutí totožnosti', 'Identity rejected'),
+  'iban.approved': named('Schválení nového účtu', 'New account approved'),
+  'iban.rejected': named('Zamítnutí nového účtu', 'New account rejected'),
+  'import.applied': named('Import souboru', 'File imported'),
+  'transfer.credited': named('Přiřazení převodu', 'Transfer assigned'),
+  'transfer.returned': named('Vrácení převodu', 'Transfer returned'),
+  'transfer.dismissed': named('Vyřazení převodu', 'Transfer dismissed'),
+  'transfer.booked': named('Zaúčtování storna', 'Reversal booked'),
+  'withdrawal.approved': named('Schválení výběru', 'Withdrawal approved'),
+  'withdrawal.rejected': named('Zamítnutí výběru', 'Withdrawal rejected'),
+  'withdrawal.paid': named('Vyplacení výběru', 'Withdrawal paid'),
+  'payment_file.created': named('Nový platební soubor', 'Payment file made'),
+  'payment_file.downloaded': named(
+    'Stažení platebního souboru',
+    'Payment file downloaded'
+  ),
+  'payment_file.paid': named('Vyplacení souboru', 'Payment file paid'),
+  'payment.refund': named('Žádost o vrácení platby', 'Refund asked for'),
+  'orders.export': named('Stažení pokynů', 'Orders downloaded'),
+  'price.confirm': named('Potvrzení ceny', 'Price confirmed'),
+  'price.correct': named('Oprava ceny', 'Price corrected'),
+  'price.split': named('Zápis štěpení', 'Split recorded'),
+  'price.expect_split': named('Ohlášení štěpení', 'Split announced'),
+  'fund.add': named('Přidání katalogu fondů', 'Fund catalogue added'),
+  'fund.edit': named('Úprava fondu', 'Fund edited'),
+  'fund.approve': named('Schválení fondu', 'Fund approved'),
+  'fund.unapprove': named('Vyřazení fondu', 'Fund unapproved'),
+  'model.dry-run': named('Zkouška modelu', 'Model tried'),
+  'model.publish': named('Zveřejnění modelu', 'Model published'),
+  'fee.schedule': named('Změna poplatku', 'Fee change scheduled'),
+  'fee.cancel': named('Odvolání změny poplatku', 'Fee change called off'),
+  'settings.change': named('Změna nastavení', 'Setting changed'),
+  'trading.halt': named('Zastavení provozu', 'Trading halted'),
+  'trading.resume': named('Obnovení provozu', 'Trading resumed'),
+} satisfies Record<string, Text>
+
+export type AuditAction = keyof typeof AUDIT_ACTIONS
