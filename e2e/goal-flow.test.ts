@@ -2,10 +2,10 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { cutOff } from './support/checks.ts'
+import { button } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-06T09:00:00Z')
 
-const button = (page, name) => page.getByRole('button', { name })
 const radio = (page, name) => page.getByRole('radio', { name })
 const heading = (page, name) => page.getByRole('heading', { name })
 const goalsOf = async client => (await client.get('/goals')).items

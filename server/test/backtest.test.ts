@@ -1,9 +1,7 @@
-import { execFile } from 'node:child_process'
 import { existsSync } from 'node:fs'
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { promisify } from 'node:util'
 
 import { fallsOf, figuresOf } from '@autoinvest/core/backtest/figures'
 import { replay, type Trial } from '@autoinvest/core/backtest/replay'
@@ -14,8 +12,10 @@ import { RISK_LEVELS } from '@autoinvest/core/portfolio/fund'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 import { readMarketFolder } from '../src/files/market-folder.ts'
+import { runCommand } from './command.ts'
+import { publicData } from './public-data.ts'
 
-const DATA = join(import.meta.dirname, '../../../shared/data')
+const DATA = publicData()
 const USUAL: Trial = {
   family: 'classic',
   riskLevel: 4,
@@ -65,12 +65,7 @@ describe('the command', () => {
   afterAll(() => rm(folder, { recursive: true }))
 
   const run = (flags: string) =>
-    promisify(execFile)(process.execPath, [
-      join(import.meta.dirname, '../src/cli/main.ts'),
-      'backtest',
-      folder,
-      ...flags.split(' '),
-    ]).catch(error => error)
+    runCommand(['backtest', folder, ...flags.split(' ')])
 
   test('prints figures that can be worked out by hand, with deposits left out of growth', async () => {
     const { stdout, stderr } = await run(

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs'
-import { resolve } from 'node:path'
 
 import { daysBetween } from '@autoinvest/core/calendar/days'
 import { expect, onTestFinished, test } from 'vitest'
@@ -7,12 +6,10 @@ import { expect, onTestFinished, test } from 'vitest'
 import { settleStart } from '../src/cli/commands/sandbox-start.ts'
 import { verifyBooks } from '../src/features/books/verify.ts'
 import { replayedMarket } from '../src/sandbox/market-source.ts'
+import { publicData } from './public-data.ts'
 import { startSandbox } from './sandbox.ts'
 
-const FOLDER = resolve(
-  import.meta.dirname,
-  '../../../shared/data/history-ucits-2015-2021'
-)
+const FOLDER = publicData('history-ucits-2015-2021')
 
 test.skipIf(!existsSync(FOLDER))(
   '100,000 crowns at risk 3 live through June 2015 to December 2021',

@@ -2,11 +2,12 @@ import { existsSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { moneyText, priceText } from '@autoinvest/core/money/amounts'
 import { describe, expect, test } from 'vitest'
+import { publicData } from '../../test/public-data.ts'
 import { readStatements } from './bank/statements.ts'
 import { readMarketFolder } from './market-folder.ts'
 import { readRates } from './market/rates.ts'
 
-const DATA = join(import.meta.dirname, '../../../../shared/data')
+const DATA = publicData()
 const sample = (path: string) => readFileSync(join(DATA, path))
 
 describe.skipIf(!existsSync(DATA))('files from real banks', () => {

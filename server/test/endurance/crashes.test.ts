@@ -1,11 +1,9 @@
-import { execFile, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
-import { join, resolve } from 'node:path'
+import { join } from 'node:path'
 import { createInterface } from 'node:readline'
 import { setTimeout as sleep } from 'node:timers/promises'
-import { promisify } from 'node:util'
 
 import { addDays } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
@@ -19,13 +17,14 @@ import { verifyBooks } from '../../src/features/books/verify.ts'
 import { runDueDays } from '../../src/jobs/daily-run/run.ts'
 import { flatMarket } from '../../src/sandbox/market-source.ts'
 import { revealPrices } from '../../src/sandbox/market.ts'
+import { runCommand, startCommand } from '../command.ts'
 import { makeGoal } from '../funded-goal.ts'
 import { startPostgres } from '../postgres.ts'
 import { startSandbox } from '../sandbox.ts'
 import { keepPaying, post } from './http.ts'
 
 const KILLS = Number(process.env.KILLS ?? 2)
-const CLI = resolve(import.meta.dirname, '../../src/cli/main.ts')
+
 const options = { timeout: 60_000 + KILLS * 60_000 }
 
 async function onPostgres(settings?: string[]) {
@@ -123,19 +122,17 @@ test(
   options,
   async () => {
     const folder = await mkdtemp(join(tmpdir(), 'autoinvest-data-'))
-    const env = { ...process.env, DATA_DIR: folder, DATABASE_URL: '' }
-    const verify = () =>
-      promisify(execFile)(process.execPath, [CLI, 'verify'], { env })
+    const env = { DATA_DIR: folder }
+    const verify = () => runCommand(['verify'], env)
     let child
     async function kill() {
       if (child.kill('SIGKILL')) await once(child, 'exit')
     }
     async function start() {
-      child = spawn(
-        process.execPath,
-        [CLI, 'sandbox', '--port', '0', '--market', 'flat'],
-        { env, stdio: ['ignore', 'pipe', 'inherit'] }
-      )
+      child = startCommand(
+        ['sandbox', '--port', '0', '--market', 'flat'],
+        env
+      ).child
       for await (const line of createInterface(child.stdout)) {
         if (line.startsWith('App: ')) return new URL(line.split(' ')[1]).origin
       }
@@ -144,9 +141,10 @@ test(
     onTestFinished(() => kill().then(() => rm(folder, { recursive: true })))
 
     let address = await start()
-    await expect(verify()).rejects.toThrow(
-      'Another process is using the database'
-    )
+    expect(await verify()).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Another process is using the database'),
+    })
     const { accessToken } = (
       await post(
         address,
@@ -181,8 +179,9 @@ test(
       expect(await deposited()).toBe(payments * 100)
     }
     await kill()
-    expect((await verify()).stdout).toBe(
-      `The books agree with the ledger: 1 goals, ${payments} entries.\n`
-    )
+    expect(await verify()).toMatchObject({
+      code: 0,
+      stdout: `The books agree with the ledger: 1 goals, ${payments} entries.\n`,
+    })
   }
 )

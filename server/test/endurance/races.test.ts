@@ -8,6 +8,7 @@ import { today } from '../../src/context.ts'
 import { verifyBooks } from '../../src/features/books/verify.ts'
 import { flatMarket } from '../../src/sandbox/market-source.ts'
 import { revealPrices } from '../../src/sandbox/market.ts'
+import { atOnce } from '../at-once.ts'
 import { gpc } from '../bank-files.ts'
 import { fund, makeGoal } from '../funded-goal.ts'
 import { type Postgres, startPostgres } from '../postgres.ts'
@@ -42,12 +43,8 @@ afterAll(async () => {
 const tellTime = () =>
   Promise.all(apis.map(api => api.ask('set-clock', box.clock.now())))
 /** The same request so many times at once, taking turns between the two API processes. */
-const atOnce = (times: number, send) =>
-  Promise.all(
-    Array.from({ length: times }, (_, index) =>
-      send(addresses[index % 2], index)
-    )
-  )
+const onBothServers = (times: number, send) =>
+  atOnce(times, index => send(addresses[index % 2], index))
 const show = async (client, goal) =>
   (await client.get(`/goals/${goal.id}`)).body
 
@@ -62,8 +59,8 @@ test('of 50 withdrawals at once, only those that the goal can pay succeed', asyn
   const { client, goal } = await saverWith(10_000)
   await box.advance(1)
   await tellTime()
-  const confirmations = await atOnce(50, client.confirmed)
-  const replies = await atOnce(50, (address, index) =>
+  const confirmations = await onBothServers(50, client.confirmed)
+  const replies = await onBothServers(50, (address, index) =>
     post(
       address,
       '/withdrawals',
@@ -101,10 +98,12 @@ test('one callback and one statement, each delivered 20 times at once, count onc
   )
   const { token } = await box.staff()
   const replies = await Promise.all([
-    atOnce(20, address =>
+    onBothServers(20, address =>
       post(address, `/sandbox/payments/${payment.id}`, { outcome: 'paid' })
     ),
-    atOnce(20, address => post(address, '/staff/imports/bank', file, token)),
+    onBothServers(20, address =>
+      post(address, '/staff/imports/bank', file, token)
+    ),
   ])
   expect(new Set(replies.flat().map(reply => reply.status))).toEqual(
     new Set([200])
@@ -114,7 +113,7 @@ test('one callback and one statement, each delivered 20 times at once, count onc
 
 test('withdrawals, deposits and edits during a run on two workers lose nothing', async () => {
   await box.ctx.db.updateTable('feeRates').set({ rate: 0n }).execute()
-  const savers = await atOnce(10, () => saverWith(100_000))
+  const savers = await onBothServers(10, () => saverWith(100_000))
   const day = today(box.ctx)
   await box.clock.moveTo(pragueInstant(day, '20:00'))
   await revealPrices(flatMarket()).run(box.ctx)
@@ -124,7 +123,7 @@ test('withdrawals, deposits and edits during a run on two workers lose nothing',
   const run = Promise.all(
     workers.map(worker => worker.ask('run', box.clock.now()))
   ).finally(() => (running = false))
-  const rounds = await atOnce(savers.length, async (address, index) => {
+  const rounds = await onBothServers(savers.length, async (address, index) => {
     const { client, goal } = savers[index]
     let round = 0
     do {

@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs'
-import { resolve } from 'node:path'
 
 import { SUM_NAMES } from '@autoinvest/contract/activity-words'
 import type { Entry } from '@autoinvest/core/ledger/entry'
@@ -17,13 +16,11 @@ import {
   withdraw,
 } from '../../../test/activity.ts'
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
+import { publicData } from '../../../test/public-data.ts'
 import { startSandbox } from '../../../test/sandbox.ts'
 import { replayedMarket } from '../../sandbox/market-source.ts'
 
-const HISTORY = resolve(
-  import.meta.dirname,
-  '../../../../../shared/data/history-ucits-2015-2021'
-)
+const HISTORY = publicData('history-ucits-2015-2021')
 
 /** The crash of 2020, or with `FULL_HISTORY=1` all six and a half years. */
 const { start, months: MONTHS } = process.env.FULL_HISTORY

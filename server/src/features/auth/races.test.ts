@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, it } from 'vitest'
 
+import { atOnce } from '../../../test/at-once.ts'
 import { startPostgres } from '../../../test/postgres.ts'
 import { startSandbox } from '../../../test/sandbox.ts'
 
@@ -14,10 +15,8 @@ afterAll(async () => {
 })
 
 /** The statuses of calls made at once, in rising order. */
-async function atOnce(count, call) {
-  const replies = await Promise.all(
-    Array.from({ length: count }, (_, i) => call(i))
-  )
+async function statusesOf(count, call) {
+  const replies = await atOnce(count, call)
   return replies.map(reply => reply.status).sort()
 }
 const times = (count, status) => Array(count).fill(status)
@@ -25,8 +24,8 @@ const times = (count, status) => Array(count).fill(status)
 it('tells only five of many wrong passwords sent at once that they are wrong', async () => {
   const { email, password } = await box.play('clients', {})
   const login = password => box.api.post('/auth/login', { email, password })
-  expect(await atOnce(8, () => login(password))).toEqual(times(8, 200))
-  expect(await atOnce(12, () => login('wrong'))).toEqual([
+  expect(await statusesOf(8, () => login(password))).toEqual(times(8, 200))
+  expect(await statusesOf(12, () => login('wrong'))).toEqual([
     ...times(5, 401),
     ...times(7, 423),
   ])
@@ -42,7 +41,9 @@ it('makes one client of a code sent several times at once', async () => {
   const [{ code }] = (await box.api.get(`/sandbox/outbox?to=${email}`)).body
     .items
   expect(
-    await atOnce(4, () => box.api.post('/auth/verify-code', { email, code }))
+    await statusesOf(4, () =>
+      box.api.post('/auth/verify-code', { email, code })
+    )
   ).toEqual([200, ...times(3, 400)])
 })
 
@@ -51,16 +52,18 @@ it('keeps a sign-in that many tabs refresh at once', async () => {
     '/auth/login',
     await box.play('clients', {})
   )
-  expect(await atOnce(10, () => box.api.post('/auth/refresh', body))).toEqual(
-    times(10, 200)
-  )
+  expect(
+    await statusesOf(10, () => box.api.post('/auth/refresh', body))
+  ).toEqual(times(10, 200))
 })
 
 it('spends a confirmation once', async () => {
   const client = await box.client()
   const confirmed = await client.confirmed()
   expect(
-    await atOnce(8, () => client.post('/bank-account/reveal', {}, confirmed))
+    await statusesOf(8, () =>
+      client.post('/bank-account/reveal', {}, confirmed)
+    )
   ).toEqual([200, ...times(7, 403)])
 })
 
@@ -78,6 +81,6 @@ it('lets only one of the staff decide an identity check or an IBAN change', asyn
       staff.post(`${queue}/${id}/${i % 2 ? 'approve' : 'reject'}`, {
         reason: 'No',
       })
-    expect(await atOnce(6, decide)).toEqual([204, ...times(5, 409)])
+    expect(await statusesOf(6, decide)).toEqual([204, ...times(5, 409)])
   }
 })

@@ -1,10 +1,10 @@
 import { existsSync, readFileSync } from 'node:fs'
-import { join } from 'node:path'
 
 import { beforeAll, expect, test } from 'vitest'
 
 import { backOffice, saverWithGoal } from '../../../test/back-office.ts'
 import { gpc } from '../../../test/bank-files.ts'
+import { publicData } from '../../../test/public-data.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
 import { ibanOf } from '../../files/bank/account.ts'
 import { applyImport } from './service.ts'
@@ -149,10 +149,7 @@ test('rates can be corrected until their day is run, and never jump', async () =
   )
 })
 
-const FIO = join(
-  import.meta.dirname,
-  '../../../../../shared/data/bank/fio-2017-masked.gpc'
-)
+const FIO = publicData('bank/fio-2017-masked.gpc')
 
 test.skipIf(!existsSync(FIO))(
   'a real statement adds its 8 credits once',

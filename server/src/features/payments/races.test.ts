@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises'
 
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
+import { atOnce } from '../../../test/at-once.ts'
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { startPostgres } from '../../../test/postgres.ts'
 import { startSandbox } from '../../../test/sandbox.ts'
@@ -18,9 +19,6 @@ afterAll(async () => {
   await box?.close()
   await postgres?.stop()
 })
-
-const atOnce = (count, work) =>
-  Promise.all(Array.from({ length: count }, (_, index) => work(index)))
 
 async function saver() {
   const client = await box.client()

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
+import { atOnce } from '../../../test/at-once.ts'
 import { backOffice, saverWithGoal } from '../../../test/back-office.ts'
 import { type Postgres, startPostgres } from '../../../test/postgres.ts'
 import { startSandbox, type TestSandbox } from '../../../test/sandbox.ts'
@@ -18,13 +19,14 @@ afterAll(async () => {
   await postgres.stop()
 })
 
-const atOnce = <T>(times: number, work: (index: number) => Promise<T>) =>
-  Promise.all(Array.from({ length: times }, (_, index) => work(index)))
 const succeeded = replies => replies.filter(reply => reply.status < 300)
 
 test('one statement delivered 20 times at once pays once', async () => {
   const { symbol, value } = await saverWithGoal(box)
-  const lines = [{ amount: 50_000, symbol }, { amount: 50_000, symbol }]
+  const lines = [
+    { amount: 50_000, symbol },
+    { amount: 50_000, symbol },
+  ]
   const reports = await atOnce(20, () => staff.statement(lines))
   expect(reports.filter(report => report.added > 0)).toHaveLength(1)
   expect(await value()).toBe('1000.00')
@@ -35,9 +37,14 @@ test('of many people assigning and returning one transfer, one succeeds', async 
   await staff.statement([{ amount: 50_000, symbol: '5' }])
   const [{ id }] = await staff.queued('5')
   const replies = await atOnce(10, index =>
-    staff.post(`/staff/transfers/${id}/${index % 2 ? 'return' : 'assign'}`, { variableSymbol: symbol })
+    staff.post(`/staff/transfers/${id}/${index % 2 ? 'return' : 'assign'}`, {
+      variableSymbol: symbol,
+    })
   )
-  expect(replies.map(reply => reply.status).sort()).toEqual([204, ...Array(9).fill(409)])
+  expect(replies.map(reply => reply.status).sort()).toEqual([
+    204,
+    ...Array(9).fill(409),
+  ])
 })
 
 test('a withdrawal ends up in one payment file or rejected, never both', async () => {
@@ -51,13 +58,21 @@ test('a withdrawal ends up in one payment file or rejected, never both', async (
 
   const [files, rejections] = await Promise.all([
     atOnce(3, () => staff.post('/staff/payment-files')),
-    atOnce(6, index => staff.post(`/staff/withdrawals/${ids[index]}/reject`, { reason: 'No' })),
+    atOnce(6, index =>
+      staff.post(`/staff/withdrawals/${ids[index]}/reject`, { reason: 'No' })
+    ),
   ])
-  expect([...files, ...rejections].every(reply => reply.status < 500)).toBe(true)
+  expect([...files, ...rejections].every(reply => reply.status < 500)).toBe(
+    true
+  )
   let content = ''
   for (const { body } of succeeded(files)) {
     content += (await staff.get(`/staff/payment-files/${body.id}/content`)).body
   }
-  const timesFiled = ids.map(id => content.split(`<InstrId>${id.replaceAll('-', '')}`).length - 1)
-  expect(timesFiled).toEqual(rejections.map(reply => (reply.status === 204 ? 0 : 1)))
+  const timesFiled = ids.map(
+    id => content.split(`<InstrId>${id.replaceAll('-', '')}`).length - 1
+  )
+  expect(timesFiled).toEqual(
+    rejections.map(reply => (reply.status === 204 ? 0 : 1))
+  )
 })
