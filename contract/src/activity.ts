@@ -93,7 +93,7 @@ const progress = z.object({
 })
 export type Progress = z.infer<typeof progress>
 
-export const trade = z.object({
+const trade = z.object({
   id: z.string(),
   side: z.enum(['buy', 'sell']),
   status,
@@ -170,7 +170,7 @@ export const statement = z.object({
 export type Statement = z.infer<typeof statement>
 
 /** opening + paid in − taken out − fee + market = closing. */
-export const monthHeading = z.object({
+const monthHeading = z.object({
   month: z.string(),
   openingCzk: money,
   paidInCzk: money,

@@ -12,7 +12,7 @@ const holding = z.object({
 })
 export type NamedHolding = z.infer<typeof holding>
 
-export const trade = holding.extend({
+const trade = holding.extend({
   side: z.enum(['buy', 'sell']),
   amountCzk: money,
 })

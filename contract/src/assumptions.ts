@@ -1,28 +1,18 @@
 import type { Assumptions } from '@autoinvest/core/advice/assumptions'
 import * as z from 'zod'
 
-import { says } from './text.ts'
-
-function fraction(from: number, to: number): z.ZodString {
-  return z.string().refine(
-    text => /^-?\d(\.\d{1,6})?$/.test(text) && +text >= from && +text <= to,
-    says({
-      cs: `Zadejte hodnotu od ${from * 100} % do ${to * 100} %.`,
-      en: `Enter a value from ${from * 100} % to ${to * 100} %.`,
-    })
-  )
-}
+import { fractionBetween } from './common.ts'
 
 /** What projections assume, as yearly fractions such as `"0.065"`. */
 export const assumptions = z.object({
-  sharesReturn: fraction(-0.05, 0.15),
-  sharesVolatility: fraction(0.01, 0.3),
-  restReturn: fraction(-0.05, 0.1),
-  restVolatility: fraction(0.01, 0.2),
-  correlation: fraction(-1, 1),
-  brakeCost: fraction(0, 0.05),
-  sharesBadYear: fraction(0, 1),
-  restBadYear: fraction(0, 1),
+  sharesReturn: fractionBetween(-5, 15),
+  sharesVolatility: fractionBetween(1, 30),
+  restReturn: fractionBetween(-5, 10),
+  restVolatility: fractionBetween(1, 20),
+  correlation: fractionBetween(-100, 100),
+  brakeCost: fractionBetween(0, 5),
+  sharesBadYear: fractionBetween(0, 100),
+  restBadYear: fractionBetween(0, 100),
 })
 export type StatedAssumptions = z.infer<typeof assumptions>
 

@@ -36,7 +36,7 @@ const anyPassword = z
   )
   .normalize('NFKC')
 
-export const password = anyPassword.min(1, NO_PASSWORD)
+const password = anyPassword.min(1, NO_PASSWORD)
 
 export const newPassword = anyPassword.min(
   MIN_PASSWORD_LENGTH,

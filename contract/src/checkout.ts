@@ -56,7 +56,7 @@ const providerRef = z
     })
   )
 
-export const OUTCOMES = ['paid', 'failed', 'pending', 'refunded'] as const
+const OUTCOMES = ['paid', 'failed', 'pending', 'refunded'] as const
 export type Outcome = (typeof OUTCOMES)[number]
 
 /** What the checkout posts to the server. Other claims are dropped unread. */

@@ -67,6 +67,24 @@ export const wholeAmount = amount.refine(
   })
 )
 
+/** In requests: a decimal fraction, such as `"0.065"`, between two percentages. */
+export function fractionBetween(from: number, to: number): z.ZodString {
+  const message = says({
+    cs: `Zadejte hodnotu od ${from} % do ${to} %.`,
+    en: `Enter a value from ${from} % to ${to} %.`,
+  })
+  const shape = from < 0 ? /^-?\d(\.\d{1,6})?$/ : /^\d(\.\d{1,6})?$/
+  return z
+    .string(message)
+    .refine(
+      text =>
+        shape.test(text) &&
+        Number(text) >= from / 100 &&
+        Number(text) <= to / 100,
+      message
+    )
+}
+
 export const MIN_PAYMENT: Money = crowns(100)
 export const MAX_PAYMENT: Money = crowns(1_000_000)
 
@@ -97,7 +115,6 @@ export const errorReply = z.looseObject({
   /** The request's field that is at fault. */
   field: z.string().optional(),
 })
-export type ErrorReply = z.infer<typeof errorReply>
 
 export const health = z.object({
   mode: z.enum(['production', 'sandbox']),

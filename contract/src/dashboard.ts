@@ -3,7 +3,7 @@ import * as z from 'zod'
 
 import { decimal, instant, money, unlessEmpty } from './common.ts'
 
-export const chartRange = z.enum(['1M', '6M', '1Y', 'All'])
+const chartRange = z.enum(['1M', '6M', '1Y', 'All'])
 export type ChartRange = z.infer<typeof chartRange>
 
 export const rangeQuery = z.object({
@@ -42,7 +42,7 @@ export const performance = standing.extend({
 })
 export type Performance = z.infer<typeof performance>
 
-export const dashboardGoal = standing.extend({
+const dashboardGoal = standing.extend({
   id: z.string(),
   name: z.string(),
   type: z.enum(GOAL_TYPES),

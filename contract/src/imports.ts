@@ -6,7 +6,7 @@ import { IMPORT_KINDS } from './import-kinds.ts'
 export const importParams = z.object({ kind: z.enum(IMPORT_KINDS) })
 
 /** What an import did, or in a preview would do. The counts add up to `read`. */
-export const importCounts = z.object({
+const importCounts = z.object({
   read: z.number(),
   added: z.number(),
   changed: z.number(),

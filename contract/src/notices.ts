@@ -26,7 +26,7 @@ export const noticePreferencesChange = z.partialRecord(
   z.boolean()
 )
 
-export const notice = z.object({
+const notice = z.object({
   id: z.string(),
   kind: z.enum([
     'deposit_received',

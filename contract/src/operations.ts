@@ -1,9 +1,8 @@
 import * as z from 'zod'
 
 import { assumptions } from './assumptions.ts'
-import { day, decimal, instant, money } from './common.ts'
+import { day, decimal, fractionBetween, instant, money } from './common.ts'
 import { staffReason } from './staff.ts'
-import { says } from './text.ts'
 
 const latest = z.object({
   /** An ISIN, or a currency. */
@@ -82,25 +81,11 @@ export type Custody = z.infer<typeof custody>
 
 export const haltChange = z.object({ halted: z.boolean(), reason: staffReason })
 
-/** A decimal fraction between two percentages. */
-function fraction(from: number, to: number): z.ZodString {
-  const message = says({
-    cs: `Zadejte hodnotu od ${from} % do ${to} %.`,
-    en: `Enter a value from ${from} % to ${to} %.`,
-  })
-  return z
-    .string(message)
-    .refine(
-      text =>
-        /^0(\.\d{1,6})?$/.test(text) &&
-        Number(text) >= from / 100 &&
-        Number(text) <= to / 100,
-      message
-    )
-}
-
-export const newFeeRate = z.object({ validFrom: day, rate: fraction(0, 5) })
-export const driftChange = z.object({ driftThreshold: fraction(1, 25) })
+export const newFeeRate = z.object({
+  validFrom: day,
+  rate: fractionBetween(0, 5),
+})
+export const driftChange = z.object({ driftThreshold: fractionBetween(1, 25) })
 
 export const tradingSettings = z.object({
   today: day,

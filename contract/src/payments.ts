@@ -15,7 +15,6 @@ export const CHECKOUT_METHODS = ['card', 'pay_later'] as const
 export type CheckoutMethod = (typeof CHECKOUT_METHODS)[number]
 
 export const PAYMENT_METHODS = ['card', 'bank_order', 'pay_later'] as const
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number]
 
 /** How long a card or pay-later payment waits for its checkout's answer. */
 export const CHECKOUT_MINUTES = 30

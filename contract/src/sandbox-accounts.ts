@@ -5,7 +5,7 @@ import { instant, page, pageQuery } from './common.ts'
 
 export const outboxQuery = pageQuery.extend({ to: email.optional() })
 
-export const sandboxMail = z.object({
+const sandboxMail = z.object({
   to: z.string(),
   subject: z.string(),
   text: z.string(),
@@ -24,6 +24,5 @@ export const identityVerdict = z.object({
   outcome: z.enum(['approved', 'rejected']).default('approved'),
   reason: z.string().min(1).max(300).default('Číslo dokladu nesouhlasí.'),
 })
-export type IdentityVerdict = z.input<typeof identityVerdict>
 
 export const identitiesDecided = z.object({ decided: z.int() })

@@ -5,7 +5,7 @@ import { KYC_STATUSES } from './profile.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
-export const foundClient = z.object({
+const foundClient = z.object({
   id: z.string(),
   email: z.string(),
   fullName: z.string().nullable(),
@@ -37,7 +37,7 @@ export const foundClients = z.object({
 export type FoundClients = z.infer<typeof foundClients>
 
 /** `id` is what its approve and reject routes take. */
-export const waitingReview = z.object({
+const waitingReview = z.object({
   id: z.string(),
   userId: z.string(),
   email: z.string(),

@@ -1,5 +1,5 @@
 import { parseScaled } from '@autoinvest/core/money/decimal'
-import { CURRENCIES, FAMILIES } from '@autoinvest/core/portfolio/fund'
+import { CURRENCIES, FAMILIES, MAX_TER } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
 import { day, decimal, id, money } from './common.ts'
@@ -57,7 +57,7 @@ export const fundDetails = z.object({
   ticker: line,
   name: line,
   terPercent: typedPercent.refine(
-    ter => ter <= 30_000n,
+    ter => ter <= MAX_TER,
     says({
       cs: 'Náklady fondu mohou být nejvýše 3 %.',
       en: "A fund's costs can be at most 3 %.",

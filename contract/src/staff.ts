@@ -60,7 +60,7 @@ export const auditQuery = pageQuery.extend({
   q: z.string().trim().max(254).optional(),
 })
 
-export const auditEntry = z.object({
+const auditEntry = z.object({
   id: z.string(),
   at: instant,
   /** Null for the command line. */

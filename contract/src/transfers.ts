@@ -5,7 +5,7 @@ import { staffReason } from './staff.ts'
 import { says } from './text.ts'
 
 /** Why a transfer waits for staff. */
-export const QUEUE_REASONS = [
+const QUEUE_REASONS = [
   'reversal',
   'possible_duplicate',
   'foreign_currency',
@@ -31,7 +31,7 @@ export const TRANSFER_STATUSES = [
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number]
 
 /** Something earlier that a reversal may undo, or that a transfer may repeat. */
-export const relatedTransfer = z.object({
+const relatedTransfer = z.object({
   id: z.string(),
   date: z.string(),
   variableSymbol: z.string().nullable(),
@@ -73,7 +73,7 @@ export const queuedTransfer = z.object({
 })
 export type QueuedTransfer = z.infer<typeof queuedTransfer>
 
-export const variableSymbol = z
+const variableSymbol = z
   .union([z.string().max(30), z.int()])
   .transform(typed => String(typed).replace(/\s/g, ''))
   .refine(
@@ -105,7 +105,6 @@ export const sandboxTransfer = z.object({
   /** Plays the bank taking a credit back. */
   reversal: z.boolean().default(false),
 })
-export type SandboxTransfer = z.input<typeof sandboxTransfer>
 
 export const transferOutcome = z.object({
   status: z.enum(['credited', 'queued', 'duplicate']),

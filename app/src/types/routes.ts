@@ -4,7 +4,7 @@ import type { ComponentType } from 'react'
 
 // Params become part of the web address, so they are all text.
 
-export type AccountParams = {
+type AccountParams = {
   SignIn: undefined
   Register: undefined
   ForgotPassword: undefined
@@ -17,7 +17,7 @@ export type AccountParams = {
   Fees: undefined
 }
 
-export type GoalParams = {
+type GoalParams = {
   Questionnaire: undefined
   /** With a goal it edits, starting from a suggested date or target if given. */
   GoalFlow:
@@ -25,7 +25,7 @@ export type GoalParams = {
   GoalDetail: { goalId: string }
 }
 
-export type MoneyParams = {
+type MoneyParams = {
   Invest: { goalId?: string; amount?: string } | undefined
   Recurring: { goalId: string; amount?: string }
   Payment: { paymentId: string }
@@ -33,7 +33,7 @@ export type MoneyParams = {
   Withdrawal: { withdrawalId: string }
 }
 
-export type ActivityParams = {
+type ActivityParams = {
   Statement: { month: string }
   YearlySummary: { year: string }
   SummaryFile: { year: string }

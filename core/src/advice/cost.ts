@@ -16,7 +16,7 @@ export interface Cost {
   lostGrowth: number
 }
 
-export const middleOf = (course: Course): number =>
+const middleOf = (course: Course): number =>
   outcomesAfter(course, course.months)(0)
 
 export function costOf(course: Course, fundsRate: number): Cost {

@@ -17,7 +17,7 @@ export interface Course {
 export type Outcomes = (z: number) => number
 
 /** Standard deviations from the middle to the 90th percentile. */
-export const TENTH = 1.281551565545
+const TENTH = 1.281551565545
 
 /** The fraction in funds during a month, counted from 0. */
 export function investedIn(course: Course, month: number): number {

@@ -55,7 +55,7 @@ function nthAfter(day: Day, count: number, counts: (day: Day) => boolean): Day {
 
 export const nextTradingDay = (day: Day): Day => nthAfter(day, 1, isTradingDay)
 
-export function addWorkingDays(day: Day, count: number): Day {
+function addWorkingDays(day: Day, count: number): Day {
   return nthAfter(day, count, isWorkingDay)
 }
 

@@ -1,7 +1,7 @@
 import { CROWN, type Money } from './amounts.ts'
 import { abs, divideRounded, formatScaled } from './decimal.ts'
 
-type Language = 'cs' | 'en'
+export type Language = 'cs' | 'en'
 
 const NBSP = '\u00a0'
 

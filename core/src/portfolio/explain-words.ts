@@ -1,7 +1,6 @@
 import type { Kind } from '../advice/mix.ts'
+import type { Language } from '../money/display.ts'
 import type { Family } from './fund.ts'
-
-export type Language = 'cs' | 'en'
 
 /** A row's title, and the clause that opens the sentence. */
 type Cause = [title: string, clause: string]

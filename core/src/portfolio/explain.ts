@@ -7,8 +7,8 @@ import {
   shareOf,
 } from '../money/amounts.ts'
 import { abs, descending, divideRounded, sumBy } from '../money/decimal.ts'
-import { showMoney } from '../money/display.ts'
-import { type Language, WORDS, type Words } from './explain-words.ts'
+import { showMoney, type Language } from '../money/display.ts'
+import { WORDS, type Words } from './explain-words.ts'
 import type { Fund, Model } from './fund.ts'
 import type { MovementStatus, Order, Reason } from './movement.ts'
 import {

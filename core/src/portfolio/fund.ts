@@ -40,3 +40,6 @@ export interface Model {
   version: number
   weights: Weight[]
 }
+
+/** Anything dearer is a percentage that lost its sign, such as 0.07. */
+export const MAX_TER: Share = 30_000n

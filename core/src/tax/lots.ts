@@ -41,7 +41,7 @@ export function passesTimeTest({
 }
 
 /** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
-export function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
+function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
   const { isin, date } = sale
   const held = lots.get(isin) ?? []
   const taken: Lot[] = []

@@ -1,6 +1,7 @@
 import { MAX_CURSOR_LENGTH } from '@autoinvest/contract/activity'
 import { day, id } from '@autoinvest/contract/common'
 import type { Day } from '@autoinvest/core/calendar/days'
+import { MAX } from 'uuid'
 import * as z from 'zod'
 
 import { readCursor } from '../../http/paging.ts'
@@ -25,7 +26,7 @@ const MOST_SEEN = Math.floor((MAX_CURSOR_LENGTH - 100) / (TAIL + 1))
 
 export const START: Cursor = {
   place: TOP,
-  id: 'ffffffff-ffff-ffff-ffff-ffffffffffff',
+  id: MAX,
   since: TOP,
   seen: [],
 }

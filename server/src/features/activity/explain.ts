@@ -109,6 +109,9 @@ function withdrawal(
     .join(' ')
 }
 
+const czechPlural = new Intl.PluralRules('cs')
+const CZECH_DAYS: Record<string, string> = { one: 'den', few: 'dny' }
+
 /** `100,000.00 Kč × 0.99% a year × 31 days ÷ 365` */
 export function feeFormula(
   { averageValue, rate, days }: ReasonOf<'fee'>,
@@ -117,7 +120,7 @@ export function feeFormula(
   const { money, percent } = show(to)
   const [value, yearly] = [money(averageValue), percent(parseShare(rate))]
   return {
-    cs: `${value} × ${yearly} ročně × ${days} ${['dní', 'den', 'dny', 'dny', 'dny'][days] ?? 'dní'} ÷ 365`,
+    cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365`,
     en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365`,
   }[to]
 }

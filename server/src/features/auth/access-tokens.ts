@@ -13,7 +13,7 @@ interface Claims {
   sid?: string
 }
 
-export const ACCESS_MINUTES = 15
+const ACCESS_MINUTES = 15
 const ENDED = 'endedSignIns'
 
 const imported = new WeakMap<Uint8Array, Promise<webcrypto.CryptoKey>>()

@@ -21,6 +21,19 @@ export interface MonthSum {
   closing: Money
 }
 
+type Sum = Omit<MonthSum, 'month'>
+
+/** One month of several goals. What their flows leave unexplained is the market's doing. */
+export function addUp(goals: readonly Omit<Sum, 'market'>[]): Sum {
+  const opening = sumBy(goals, goal => goal.opening)
+  const paidIn = sumBy(goals, goal => goal.paidIn)
+  const takenOut = sumBy(goals, goal => goal.takenOut)
+  const fee = sumBy(goals, goal => goal.fee)
+  const closing = sumBy(goals, goal => goal.closing)
+  const market = closing - opening - paidIn + takenOut + fee
+  return { opening, paidIn, takenOut, fee, market, closing }
+}
+
 /** A client's months from `from` to `to`, newest first. Months with no money in them are left out. */
 export async function monthSums(
   ctx: Context,
@@ -64,24 +77,5 @@ export async function monthSums(
   )
   return [...Map.groupBy([...closed, ...open], part => part.month)]
     .sort(([a], [b]) => b.localeCompare(a))
-    .map(([month, parts]) => {
-      const [opening, paidIn, takenOut, fee, closing] = (
-        ['opening', 'paidIn', 'takenOut', 'fee', 'closing'] as const
-      ).map(name => sumBy(parts, part => part[name])) as [
-        Money,
-        Money,
-        Money,
-        Money,
-        Money,
-      ]
-      return {
-        month,
-        opening,
-        paidIn,
-        takenOut,
-        fee,
-        closing,
-        market: closing - opening - paidIn + takenOut + fee,
-      }
-    })
+    .map(([month, parts]) => ({ month, ...addUp(parts) }))
 }

@@ -10,6 +10,7 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import { type Book, freeCash } from '@autoinvest/core/portfolio/book'
 import { sql } from 'kysely'
 
+import { NIL } from 'uuid'
 import { isAnyOf } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import { loadBooks } from './load.ts'
@@ -111,7 +112,7 @@ export function verifyBooks(outer: Db): Promise<Verdict> {
         entries: 0,
         differences: await misbooked(db),
       }
-      for (let after = '00000000-0000-0000-0000-000000000000'; ;) {
+      for (let after: string = NIL; ;) {
         const clients = await db
           .selectFrom('users')
           .select('id')

@@ -8,7 +8,7 @@ import { profile } from '@autoinvest/contract/profile'
 import { inTransaction } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { spendConfirmation } from '../auth/confirmations.ts'
-import { readProfile } from '../profile/routes.ts'
+import { readProfile } from '../profile/profile.ts'
 import { readBankAccount, requestIbanChange } from './bank-account.ts'
 import { submitIdentity } from './submit.ts'
 

@@ -1,6 +1,7 @@
 import { addDays } from '@autoinvest/core/calendar/days'
 import { parsePrice, PRICE_ONE, WHOLE } from '@autoinvest/core/money/amounts'
 import { CATALOGUE } from '@autoinvest/core/portfolio/catalogue'
+import { lotsFrom } from '@autoinvest/core/tax/lots'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
 
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
@@ -9,7 +10,7 @@ import { startSandbox, type TestSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
 import { flatMarket, madeUpMarket } from '../../sandbox/market-source.ts'
 import { verifyBooks } from '../books/verify.ts'
-import { loadLots } from '../tax/lots.ts'
+import { loadTaxEntries } from '../tax/lots.ts'
 import { acceptPrices } from './accept-prices.ts'
 import { dryRunRange } from './dry-run.ts'
 import { liveMarket } from './live.ts'
@@ -152,7 +153,9 @@ test('a split of 4:1 makes 10 units at 1,000 into 40 at 250, with the same lots 
   })
   expect((await goal.client.get('/dashboard')).body.gainCzk).toBe('0.00')
   expect((await goal.read('/decisions')).items).toEqual([])
-  const { lots } = await loadLots(box.ctx.db, goal.client.id, 2027)
+  const { lots } = lotsFrom(
+    await loadTaxEntries(box.ctx.db, goal.client.id, 2027)
+  )
   expect(lots.get(ISIN.EUNL)).toEqual([
     { boughtOn, units: 40n * 10n ** 12n, cost: 1_000_000n },
   ])

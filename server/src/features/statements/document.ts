@@ -5,12 +5,12 @@ import {
   type Month,
 } from '@autoinvest/core/calendar/days'
 import { type Money, shareOf } from '@autoinvest/core/money/amounts'
-import { sumBy } from '@autoinvest/core/money/decimal'
 import { pricedOn, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import type { Dealer } from '../../config.ts'
 import { figures, letter, table } from '../../files/pdf/blocks.ts'
 import { show as showIn } from '../../files/pdf/show.ts'
+import { addUp } from '../books/months.ts'
 import type { LiveMarket } from '../market/live.ts'
 import type { GoalMonth, StatementFacts } from './facts.ts'
 import {
@@ -34,22 +34,6 @@ export interface Issue {
 
 type Sum = Record<keyof typeof SUM_NAMES, Money>
 
-function sumOf(goals: GoalMonth[]): Sum {
-  const total = (part: Exclude<keyof Sum, 'market'>): Money =>
-    sumBy(goals, goal => goal[part])
-  const sum = {
-    opening: total('opening'),
-    paidIn: total('paidIn'),
-    takenOut: total('takenOut'),
-    fee: total('fee'),
-    closing: total('closing'),
-  }
-  return {
-    ...sum,
-    market: sum.closing - sum.opening - sum.paidIn + sum.takenOut + sum.fee,
-  }
-}
-
 /** With their signs, so that the first five add up to the last. */
 function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
   return [
@@ -64,7 +48,7 @@ function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
 
 function summary(draft: Draft): void {
   const { paper, facts, words, show } = draft
-  const sum = sumOf(facts.goals)
+  const sum = addUp(facts.goals)
   const gain = sum.closing - facts.netDeposits
   paper.heading(words.month)
   figures(paper, sumInWords(draft, sum))
@@ -98,7 +82,7 @@ function goalSection(draft: Draft, goal: GoalMonth): void {
   paper.heading(draft.goalName(goal.id), 'name')
   paper.paragraph(about.filter(Boolean).join(' · '), 'quiet')
   if (facts.goals.length > 1) {
-    const parts = sumInWords(draft, sumOf([goal]))
+    const parts = sumInWords(draft, addUp([goal]))
     table(
       paper,
       parts.map(([title], index) => ({

@@ -1,10 +1,4 @@
-import {
-  type LotEntry,
-  type Lots,
-  lotsFrom,
-  type SoldLot,
-} from '@autoinvest/core/tax/lots'
-import { soldIn } from '@autoinvest/core/tax/year'
+import type { LotEntry } from '@autoinvest/core/tax/lots'
 
 import type { Db } from '../../db/tables.ts'
 
@@ -23,14 +17,4 @@ export function loadTaxEntries(
     .orderBy('date')
     .orderBy('id')
     .execute()
-}
-
-/** The lots that a client holds, and those that were sold in that year. */
-export async function loadLots(
-  db: Db,
-  userId: string,
-  year: number
-): Promise<{ lots: Lots; sold: SoldLot[] }> {
-  const { lots, sold } = lotsFrom(await loadTaxEntries(db, userId, year))
-  return { lots, sold: soldIn(sold, year) }
 }

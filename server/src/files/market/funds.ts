@@ -1,7 +1,7 @@
-import type { Share } from '@autoinvest/core/money/amounts'
 import {
   ASSET_CLASSES,
   CURRENCIES,
+  MAX_TER,
   type Fund,
 } from '@autoinvest/core/portfolio/fund'
 import { FileError, shown } from '../file-error.ts'
@@ -27,8 +27,6 @@ const HEADINGS = {
   sustainable: ['sustainable'],
 }
 
-/** Anything dearer is a percentage that lost its sign, such as 0.07. */
-const MAX_TER: Share = 30_000n
 const MAX_TEXT_LENGTH = 200
 const YES = ['true', 'pravda', 'yes', 'ano', '1']
 const NO = ['false', 'nepravda', 'no', 'ne', '0']
