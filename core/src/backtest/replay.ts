@@ -1,3 +1,4 @@
+import { fractionOf } from '../advice/mix.ts'
 import { addDays, addMonths, type Day } from '../calendar/days.ts'
 import { type Money, type Share, WHOLE } from '../money/amounts.ts'
 import { sumBy } from '../money/decimal.ts'
@@ -137,7 +138,7 @@ function pointOf(book: Book, desk: Desk, before: Point, sold: Money): Point {
   const total = Number(totalOf(lines))
   const part = (amount: Money): number => (total ? Number(amount) / total : 0)
   const gaps = lines.map(line =>
-    Math.abs(part(line.value) - Number(line.weight) / Number(WHOLE))
+    Math.abs(part(line.value) - fractionOf(line.weight))
   )
   const shares = lines.filter(
     (_, index) => desk.target.funds[index]?.assetClass === 'equity'

@@ -30,12 +30,8 @@ export interface Timeline {
   days: MarketDay[]
 }
 
-function byDay<Row extends { date: Day }>(rows: Row[]): Map<Day, Row[]> {
-  const days = new Map<Day, Row[]>()
-  for (const row of rows)
-    if (!days.get(row.date)?.push(row)) days.set(row.date, [row])
-  return days
-}
+const byDay = <Row extends { date: Day }>(rows: Row[]): Map<Day, Row[]> =>
+  Map.groupBy(rows, row => row.date)
 
 /** Walks a history forwards, so that no day can see a later price. */
 export function timelineOf(history: History): Timeline {

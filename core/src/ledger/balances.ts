@@ -23,6 +23,9 @@ export function emptyBalances(): Balances {
   return { cash: 0n, holdings: [], deposited: 0n, withdrawn: 0n, fees: 0n }
 }
 
+export const holdsNothing = ({ cash, holdings }: Balances): boolean =>
+  cash === 0n && holdings.length === 0
+
 export function unitsHeld(balances: Balances, isin: string): Units {
   return balances.holdings.find(holding => holding.isin === isin)?.units ?? 0n
 }

@@ -2,6 +2,8 @@ import type { AssetClass, Fund } from './fund.ts'
 
 type Listing = [isin: string, ticker: string, basisPoints: number, name: string]
 
+// Names, ISINs and costs of June 2026 are from github.com/albertored/etfdb.
+
 /** For each kind of holding: its class, the ordinary fund and the sustainable one. */
 const LISTINGS: Record<string, [AssetClass, Listing, Listing?]> = {
   world: [

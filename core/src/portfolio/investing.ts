@@ -1,3 +1,4 @@
+import { holdsNothing } from '../ledger/balances.ts'
 import {
   type Money,
   moneyText,
@@ -44,8 +45,7 @@ export function deposit(
   amount: Money,
   id?: string
 ): Movement {
-  if (book.cash === 0n && book.holdings.length === 0)
-    book.alignedTo = desk.target.key
+  if (holdsNothing(book)) book.alignedTo = desk.target.key
   const movement = begin(
     book,
     desk,

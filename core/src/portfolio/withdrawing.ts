@@ -1,3 +1,4 @@
+import { holdsNothing } from '../ledger/balances.ts'
 import { type Money, moneyText } from '../money/amounts.ts'
 import {
   available,
@@ -90,8 +91,7 @@ export function reverseDeposit(
     id
   )
   // An empty goal may be one that the daily run no longer visits.
-  if (book.cash === 0n && book.holdings.length === 0)
-    settle(book, desk, movement)
+  if (holdsNothing(book)) settle(book, desk, movement)
   else raise(book, desk, movement)
   return movement
 }

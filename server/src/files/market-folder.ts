@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import type { History } from '@autoinvest/core/backtest/timeline'
 import type { Day } from '@autoinvest/core/calendar/days'
-import type { Share } from '@autoinvest/core/money/amounts'
-import type { Family, Fund } from '@autoinvest/core/portfolio/fund'
+import type { Fund } from '@autoinvest/core/portfolio/fund'
 import { FileError } from './file-error.ts'
 import type { Lined } from './cells.ts'
 import { readFunds } from './market/funds.ts'
@@ -10,13 +10,7 @@ import { readModels } from './market/models.ts'
 import { type PriceRow, readPrices } from './market/prices.ts'
 import { type RateRow, readRates } from './market/rates.ts'
 
-export interface MarketData {
-  funds: Fund[]
-  models: {
-    family: Family
-    riskLevel: number
-    weights: { isin: string; weight: Share }[]
-  }[]
+export interface MarketData extends History {
   /** Oldest first, as are the rates. */
   prices: PriceRow[]
   rates: RateRow[]

@@ -1,5 +1,6 @@
 import type { Checkup } from '@autoinvest/contract/algorithm'
 import { sharesIn } from '@autoinvest/core/advice/mix'
+import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import {
   parseShare,
   type Share,
@@ -29,7 +30,7 @@ function stateOf(
   halted: boolean
 ): Checkup['state'] {
   if (isClosing(book)) return 'closing'
-  if (book.cash === 0n && book.holdings.length === 0) return 'empty'
+  if (holdsNothing(book)) return 'empty'
   if (halted) return 'halted'
   const open = book.movements.filter(({ status }) => status === 'trading')
   if (open.some(({ type }) => type === 'rebalance')) return 'rebalancing'

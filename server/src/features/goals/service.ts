@@ -1,4 +1,5 @@
 import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
+import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
 import { v7 as uuid } from 'uuid'
@@ -18,10 +19,7 @@ import { currentTerms } from './terms.ts'
 const MAX_GOALS = 100
 
 const isEmpty = (goal: StoredGoal, book: Book): boolean =>
-  book.cash === 0n &&
-  book.holdings.length === 0 &&
-  book.movements.length === 0 &&
-  !goal.hasOpenCheckout
+  holdsNothing(book) && book.movements.length === 0 && !goal.hasOpenCheckout
 
 export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
   const goals = await findGoals(ctx.db, userId)

@@ -1,4 +1,5 @@
 import { settlementDay } from '@autoinvest/core/calendar/working-days'
+import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { showMoney } from '@autoinvest/core/money/display'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { available } from '@autoinvest/core/portfolio/book'
@@ -35,7 +36,7 @@ export function checkWithdrawal(
       en: 'Everything has already been withdrawn from this goal.',
     })
   }
-  if (wanted === 'all' && book.cash === 0n && book.holdings.length === 0) {
+  if (wanted === 'all' && holdsNothing(book)) {
     throw new Problem(409, 'goal_empty', {
       cs: 'V tomto cíli nejsou žádné peníze.',
       en: 'There is no money in this goal.',

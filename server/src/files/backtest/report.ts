@@ -4,6 +4,7 @@ import {
   radius,
   sliceColors,
 } from '@autoinvest/contract/tokens'
+import { inCrowns } from '@autoinvest/core/advice/goal'
 import { fallsOf } from '@autoinvest/core/backtest/figures'
 import type { Point, Replay } from '@autoinvest/core/backtest/replay'
 import { showDecimal } from '@autoinvest/core/money/display'
@@ -96,7 +97,7 @@ ${chart(
   'Value',
   'What the goal was worth, in crowns.',
   value => showDecimal(value.toFixed(0), 'en'),
-  run => invested(run).map(point => Number(point.value) / 100)
+  run => invested(run).map(point => inCrowns(point.value))
 )}
 ${chart('Falls', 'How far the goal stood below its highest point so far, with deposits left out.', percent, run => fallsOf(run.points).slice(1))}
 ${chart('Mix', 'The part of the goal that was in shares.', percent, run => invested(run).map(point => point.shares))}
