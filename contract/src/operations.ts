@@ -68,6 +68,14 @@ export const custody = z.object({
   bankCzk: money,
   /** Fees charged so far, which are the dealer's own. */
   feesCzk: money,
+  /** Clients whose goal could not cover a deposit that the bank took back. */
+  debtors: z.array(
+    z.object({
+      email: z.string(),
+      fullName: z.string().nullable(),
+      owedCzk: money,
+    })
+  ),
   funds: z.array(
     z.object({
       isin: z.string(),

@@ -70,6 +70,8 @@ export const clientFile = z.object({
     .nullable(),
   /** The account that waits for a check. */
   newIban: z.string().nullable(),
+  /** What the bank took back and her goals could not cover. */
+  owedCzk: money,
   goals: z.array(
     z.object({
       id: z.string(),

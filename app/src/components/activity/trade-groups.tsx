@@ -31,7 +31,7 @@ function TradeLine({ trade }: { trade: Trade }): ReactElement {
         <Text variant="label">{name}</Text>
         <Amount variant="label" places="exact" value={trade.amountCzk} />
       </Row>
-      <Text variant="small" color="secondary" selectable>
+      <Text variant="caption" color="secondary" selectable>
         {name === fundName ? trade.isin : `${fundName} · ${trade.isin}`}
       </Text>
       <Text variant="small" color="secondary" selectable>

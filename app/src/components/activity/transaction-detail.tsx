@@ -94,9 +94,9 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
   const settled = row.progress ? 'info' : 'success'
   return (
     <Column gap="xl" testID="transaction-detail">
-      <Row>
+      <Row wrap>
         <TransactionBadge row={row} size={52} />
-        <Column gap="none" grow>
+        <Column gap="none" style={{ maxWidth: '100%' }}>
           <Text color="secondary">{TYPE_NAMES[row.type][format.language]}</Text>
           <TransactionAmount row={row} variant="title" />
         </Column>

@@ -115,7 +115,7 @@ export function YearCosts({ summary: { costs } }: Props): ReactElement {
       label={say(part)}
       strong={part === 'total'}
       value={
-        <Row gap="sm">
+        <Row gap="sm" justify="flex-end" wrap style={{ flexShrink: 1 }}>
           <Amount value={costs[part].amountCzk} places="exact" />
           <Text
             variant="small"

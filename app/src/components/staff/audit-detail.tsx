@@ -13,6 +13,9 @@ const DAY = /^\d{4}-\d\d-\d\d$/
 const FRACTIONS = ['rate', 'ter', 'weight', 'from', 'to']
 const PRICES = ['close', 'correctedTo']
 
+/** Ids, and what the heading says already. */
+const LEFT_OUT = /Id$|^number$|^amountCzk$/
+
 const isFields = (value: unknown): value is Fields =>
   typeof value === 'object' && value !== null
 
@@ -82,7 +85,7 @@ export function AuditDetail({
 
   const { from, to, before = from, after = to, ...rest } = detail
   const facts = Object.entries(rest)
-    .filter(([name, value]) => value && !name.endsWith('Id'))
+    .filter(([name, value]) => value && !LEFT_OUT.test(name))
     .map(([name, value]) => `${labelOf(name)}: ${show(name, value)}`)
   return (
     <Lines

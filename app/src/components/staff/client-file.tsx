@@ -9,6 +9,7 @@ import { Boundary } from '@/components/common/boundary'
 import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { staffApi } from '@/lib/api/staff'
 import { inFours } from '@/lib/utils/iban'
@@ -79,7 +80,19 @@ function Sections({
       </Section>
       {children}
       <Section title={t('account')} gap="none">
-        <DetailRow label={t('email')} value={client.email} />
+        <DetailRow
+          label={t('email')}
+          value={
+            <Text
+              variant="strong"
+              align="right"
+              selectable
+              style={{ minWidth: 0 }}
+            >
+              {client.email}
+            </Text>
+          }
+        />
         <DetailRow label={t('phone')} value={client.phone} />
         <DetailRow label={t('since')} value={format.day(client.createdAt)} />
         <DetailRow
@@ -88,6 +101,12 @@ function Sections({
         />
       </Section>
       <Section title={t('goals')}>
+        {Number(client.owedCzk) > 0 && (
+          <Banner
+            tone="warning"
+            message={t('owed', { amount: format.money(client.owedCzk) })}
+          />
+        )}
         <Table
           label={t('goals')}
           items={client.goals}

@@ -124,6 +124,7 @@ export default function Activity({
           <Button
             icon="download"
             variant="link"
+            style={{ marginRight: space.xs }}
             label="CSV"
             aria-label={t('export.title')}
             onPress={() => setExporting(true)}

@@ -53,6 +53,7 @@ export const books: string[] = [
      units numeric not null
    )`,
   `create index ledger_of_client on ledger (user_id, date)`,
+  `create index ledger_shortfalls on ledger (user_id) where kind = 'shortfall'`,
   `create trigger ledger_never_changes before update or delete or truncate on ledger
      for each statement execute function refuse_change()`,
   `create table movements (

@@ -12,6 +12,7 @@ import {
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
+import { readDebtors } from '../books/shortfalls.ts'
 import { liveMarket } from '../market/live.ts'
 import { quotesOn } from '../market/quotes.ts'
 import { lastRunDay } from '../market/run-market.ts'
@@ -78,6 +79,7 @@ export async function readCustody(ctx: Context): Promise<Custody> {
     unmatchedCzk: moneyText(unmatched),
     bankCzk: moneyText(cash + unmatched),
     feesCzk: moneyText(fees),
+    debtors: await readDebtors(db),
     funds: held.rows.map(({ units, ...fund }) => {
       const price = quotes.get(fund.isin)?.price
       return {

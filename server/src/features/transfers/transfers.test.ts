@@ -340,7 +340,7 @@ describe('a reversal', () => {
   })
 
   test('of money that was withdrawn long ago is owed by the client', async () => {
-    const { goal, symbol, withdraw } = await saverWithGoal(box)
+    const { client, goal, symbol, withdraw } = await saverWithGoal(box)
     await staff.statement([{ amount: 40_300, symbol }])
     await withdraw({ all: true })
     await box.advance(1)
@@ -350,5 +350,12 @@ describe('a reversal', () => {
     await act(reversal, 'book', { originalId })
     await box.advance(1)
     expect(await ledgerOf(goal, 'shortfall')).toEqual([{ amount: 40_300n }])
+    const owed = { email: client.email, owedCzk: '403.00' }
+    expect((await staff.get(`/staff/clients/${client.id}`)).body).toMatchObject(
+      owed
+    )
+    expect((await staff.get('/staff/custody')).body.debtors).toMatchObject([
+      owed,
+    ])
   })
 })

@@ -61,10 +61,9 @@ export function ImportSample({
 }): ReactElement {
   const { t } = useTranslation('staffBank')
   const format = useFormat()
-  const titles: Record<string, string> =
-    report.creditedCzk === null
-      ? {}
-      : t('imports.columns', { returnObjects: true })
+  const titles: Record<string, string> = t('imports.columns', {
+    returnObjects: true,
+  })
 
   function show(column: string, value: unknown): string {
     if (value === null) return '–'
