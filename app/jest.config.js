@@ -40,5 +40,6 @@ const phone = platform => ({
 
 module.exports = {
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [phone('ios'), phone('android')],
 }

@@ -1,13 +1,9 @@
 import { type Browser, chromium } from 'playwright-core'
 
-import { findProgram } from './programs.ts'
-
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+import { findChromium } from './programs.ts'
 
 export function chromiumPath(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    NAMES.map(name => findProgram(name)).find(Boolean)
+  const executablePath = findChromium()
   if (!executablePath) {
     throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.')
   }

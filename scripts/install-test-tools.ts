@@ -1,7 +1,12 @@
 // Makes sure of the two programs that tests and benchmarks need.
 import { execFileSync } from 'node:child_process'
 
-import { findProgram, POSTGRES_PREFIX, postgresFolder } from './programs.ts'
+import {
+  findChromium,
+  findProgram,
+  POSTGRES_PREFIX,
+  postgresFolder,
+} from './programs.ts'
 
 const run = (program: string, ...args: string[]): void =>
   void execFileSync(program, args, {
@@ -40,7 +45,7 @@ if (!postgresFolder()) {
   else missing('Install PostgreSQL 15 or later, and put initdb on the PATH.')
 }
 
-if (!process.env.CHROMIUM_PATH && !findProgram('chromium')) {
+if (!findChromium()) {
   if (hasApt) aptInstall('chromium')
   else missing('Install Chromium, or set CHROMIUM_PATH to Chrome or Chromium.')
 }

@@ -23,3 +23,12 @@ export function postgresFolder(): string | undefined {
   ])
   return initdb && dirname(realpathSync(initdb))
 }
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+export function findChromium(): string | undefined {
+  return (
+    process.env.CHROMIUM_PATH ??
+    CHROMIUM_NAMES.map(name => findProgram(name)).find(Boolean)
+  )
+}
