@@ -142,7 +142,7 @@ interface DetailRowProps {
   strong?: boolean
 }
 
-/** A name at the left and its value at the right. */
+/** A name at the left and its value at the right, or below if it is long. */
 export function DetailRow({
   label,
   value,
@@ -150,15 +150,16 @@ export function DetailRow({
 }: DetailRowProps): ReactElement {
   return (
     <Row
-      justify="space-between"
+      justify="flex-end"
       align="flex-start"
       gap="lg"
-      style={{ paddingVertical: 6 }}
+      wrap
+      style={{ paddingVertical: 6, rowGap: 0 }}
     >
       <Text
         color={strong ? 'text' : 'secondary'}
         bold={strong}
-        style={{ flexShrink: 3 }}
+        style={{ flexGrow: 1, flexBasis: '30%' }}
       >
         {label}
       </Text>
