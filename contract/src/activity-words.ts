@@ -10,7 +10,7 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   rebalance: { cs: 'Úprava složení', en: 'Mix adjustment' },
   buy: { cs: 'Nákup', en: 'Buy' },
   sell: { cs: 'Prodej', en: 'Sell' },
-  reversal: { cs: 'Vrácený vklad', en: 'Reversed deposit' },
+  reversal: { cs: 'Storno vkladu', en: 'Reversed deposit' },
   split: { cs: 'Štěpení fondu', en: 'Fund split' },
 }
 

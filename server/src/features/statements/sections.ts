@@ -2,6 +2,7 @@ import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
 import type { Locale } from '@autoinvest/contract/text'
 import { mixInWords, partsOfHundred } from '@autoinvest/core/advice/mix'
 import {
+  parseMoney,
   type Price,
   priceText,
   shareOf,
@@ -131,6 +132,10 @@ function noteOn(
       return `${reason.isin} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
     case 'rebalance':
       return `${explainRebalance({ reason, amount, status: 'done' }, market, locale).title} · ${words.moved(show.money(amount))}`
+    case 'reversal': {
+      const owed = parseMoney(reason.asked) - amount
+      return owed > 0n ? words.owed(show.money(owed)) : ''
+    }
     default:
       return ''
   }
