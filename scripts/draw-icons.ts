@@ -25,7 +25,9 @@ const PICTURES: Record<string, Picture> = {
 function svg({ scale, corner }: Picture): string {
   const { button, onButton } = palettes.light
   const ground =
-    corner === undefined ? '' : `<rect width="100%" height="100%" rx="${corner}" fill="${button}"/>`
+    corner === undefined
+      ? ''
+      : `<rect width="100%" height="100%" rx="${corner}" fill="${button}"/>`
   return `<svg viewBox="0 0 ${mark.size} ${mark.size}" style="display:block">${ground}
     <path d="${mark.path}" fill="${onButton}" transform-origin="center" transform="scale(${scale})"/></svg>`
 }

@@ -46,10 +46,11 @@ test.skipIf(!existsSync(FOLDER))(
     expect(Number(valueCzk)).toBeGreaterThan(123_000)
     expect(Number(valueCzk)).toBeLessThan(132_000)
     expect([series.length, series[0].date, series.at(-1).date]).toEqual([
-      79,
-      '2015-06-30',
+      80,
+      '2015-06-01',
       '2021-12-30',
     ])
+    expect(series[0].valueCzk).toBe('100000.00')
     expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
 
     // A history starts at its beginning, and a restart keeps to it.

@@ -5,4 +5,10 @@ import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
 import { statementsJob } from './statements.ts'
 
-export const JOBS: Job[] = [dailyRun, paymentsJob, statementsJob, mailJob, clearExpired]
+export const JOBS: Job[] = [
+  dailyRun,
+  paymentsJob,
+  statementsJob,
+  mailJob,
+  clearExpired,
+]

@@ -42,4 +42,5 @@ export const changePlan = (
   id: string,
   change: PlanChange,
   options: CallOptions
-): Promise<RecurringPlan> => api.patch(`/recurring-plans/${id}`, change, options)
+): Promise<RecurringPlan> =>
+  api.patch(`/recurring-plans/${id}`, change, options)

@@ -20,9 +20,10 @@ import {
   gainOn,
   netDepositsOn,
 } from '@autoinvest/core/portfolio/history'
-import type { SelectQueryBuilder } from 'kysely'
+import { type SelectQueryBuilder, sql } from 'kysely'
 
 import type { Db, Tables } from '../../db/tables.ts'
+import type { StoredFlow } from '../../db/tables/books.ts'
 import type { StandingGoal } from '../books/standing.ts'
 import { readFlows } from '../books/stored.ts'
 
@@ -76,14 +77,30 @@ async function byMonthEnd(months: ClosedMonths): Promise<Stretch[]> {
       fn.sum<Money>('closing').as('closing'),
       fn.sum<Money>('paidIn').as('paid'),
       fn.sum<Money>('takenOut').as('taken'),
+      sql<
+        StoredFlow[] | null
+      >`json_agg(flows->0) filter (where opening = 0)`.as('firsts'),
     ])
     .groupBy('month')
     .execute()
-  return rows.map(({ month, closing, paid, taken }) => ({
-    month,
-    flows: [{ date: `${month}-01`, paidIn: paid, takenOut: taken }],
-    valueOn: () => closing,
-  }))
+  return rows.map(({ month, closing, paid, taken, firsts }) => {
+    // Each goal's first deposit keeps its day, so that the chart can begin with it.
+    const starts = readFlows(firsts ?? []).map(flow => ({
+      ...flow,
+      takenOut: 0n,
+    }))
+    const paidBy = (day: Day): Money =>
+      sumBy(starts, flow => (flow.date <= day ? flow.paidIn : 0n))
+    const lastDay = lastDayOf(month)
+    return {
+      month,
+      flows: [
+        ...starts,
+        { date: lastDay, paidIn: paid - paidBy(lastDay), takenOut: taken },
+      ],
+      valueOn: day => (day === lastDay ? closing : paidBy(day)),
+    }
+  })
 }
 
 /** A goal's value on a day that its closed months do not cover. */
@@ -137,6 +154,11 @@ export async function pastPoints(
   const flows = [...closed, ...books]
     .flatMap(part => part.flows)
     .sort((a, b) => (a.date < b.date ? -1 : 1))
+  const first = flows[0]?.date
+  if (!daily && first && !dates.includes(first) && first < today) {
+    dates.push(first)
+    dates.sort()
+  }
 
   // Net deposits are walked back from today's.
   let net = sumBy(books, netDeposits)

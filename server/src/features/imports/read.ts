@@ -74,12 +74,10 @@ export function plainRows(
         .slice(0, limit)
         .map(plainItem)
     case 'funds':
-      return file.rows
-        .slice(0, limit)
-        .map(({ line, approved, ...fund }) => ({
-          ...fund,
-          ter: shareText(fund.ter),
-        }))
+      return file.rows.slice(0, limit).map(({ line, approved, ...fund }) => ({
+        ...fund,
+        ter: shareText(fund.ter),
+      }))
     case 'models':
       return file.rows
         .flatMap(({ family, riskLevel, weights }) =>
