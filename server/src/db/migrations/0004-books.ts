@@ -93,8 +93,8 @@ export const books: string[] = [
    )`,
   `create index orders_of_movement on orders (movement_id)`,
   `create index orders_open on orders (user_id) where status = 'open'`,
-  // With the amount in the key, a search by amount never leaves the index.
-  `create index orders_filled on orders (user_id, goal_id, side, filled_on, id, amount) where status = 'filled'`,
+  `create index orders_filled on orders (user_id, goal_id, side, filled_on, id) where status = 'filled'`,
+  `create index orders_by_crowns on orders (goal_id, (amount / 100), side, filled_on, id) where status = 'filled'`,
   `create table withdrawals (
      id uuid primary key references movements,
      user_id uuid not null references users,

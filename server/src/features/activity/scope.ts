@@ -106,8 +106,7 @@ export function inStream({
 }: Scope): RawBuilder<unknown> {
   const byAmount = streams.some(stream => stream.amounts)
   // Whole crowns are what the index of amounts holds.
-  const byCrowns =
-    byAmount && !source.trades && streams.every(stream => stream.amounts)
+  const byCrowns = byAmount && streams.every(stream => stream.amounts)
   const byFund = streams.some(stream => stream.isins)
   return sql`r.user_id = ${userId} and r.goal_id = given.goal_id and ${source.type} = given.type
     ${byAmount ? sql`and r.amount between given.low and given.high` : sql``}
