@@ -169,6 +169,6 @@ test('staff ask again for a late payment, which leaves their list once it is ref
   const ask = { name: 'Ask again' }
   await page.getByRole('button', ask).click()
   await page.getByRole('dialog').getByRole('button', ask).click()
-  await page.getByText('Nothing is owed back.').waitFor()
+  await page.getByText('No payment waits for a refund').waitFor()
   expect((await client.get(`/payments/${id}`)).status).toBe('refunded')
 })
