@@ -30,14 +30,15 @@ test.runIf(NEW_FIXTURE)(
   }
 )
 
-test.each(globSync('*.backup', { cwd: import.meta.dirname }))(
-  '%s opens whole, and life goes on',
+test.each(globSync('*.json', { cwd: import.meta.dirname }))(
+  'the database of %s opens whole, and life goes on',
   async name => {
-    const { now, signIn, seen } = JSON.parse(
-      await readFile(at(name.replace('.backup', '.json')), 'utf8')
-    )
+    const { now, signIn, seen } = JSON.parse(await readFile(at(name), 'utf8'))
     const box = await startSandbox({
-      connection: await openEmbedded(null, await openAsBlob(at(name))),
+      connection: await openEmbedded(
+        null,
+        await openAsBlob(at(name.replace('.json', '.backup')))
+      ),
     })
     onTestFinished(box.close)
     await box.clock.moveTo(new Date(now))
