@@ -6,6 +6,8 @@ export interface ToastExtras {
 }
 
 function show(params: ToastShowParams & { text1: string }): void {
+  // The last message's timer runs until the next render, and would hide this one.
+  Toast.hide()
   Toast.show(params)
   // A phone's screen reader does not notice a new alert by itself.
   AccessibilityInfo.announceForAccessibility(params.text1)
