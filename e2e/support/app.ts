@@ -73,7 +73,14 @@ export function useApp(...sandboxFlags: string[]) {
       launchChromium(),
     ])
   })
-  afterEach(async () => {
+  afterEach(async ({ task }) => {
+    // A timeout alone does not say what happened instead.
+    const [error] = task.result?.errors ?? []
+    if (error) {
+      error.message += `\n\nThe server said:\n${app.sandbox.output().slice(-1500)}`
+      for (const page of browser.contexts().flatMap(each => each.pages()))
+        error.message += `\n${page.url()} shows:\n${await page.locator('body').ariaSnapshot()}`
+    }
     await Promise.all(browser.contexts().map(context => context.close()))
   })
   afterAll(async () => {
