@@ -4,17 +4,11 @@ import { deposit } from '@autoinvest/core/portfolio/investing'
 import { pino } from 'pino'
 import { v7 as uuid } from 'uuid'
 
-import type { Context } from '../../server/src/context.ts'
-import { openPostgres } from '../../server/src/db/postgres.ts'
-import {
-  changeGoals,
-  openBook,
-} from '../../server/src/features/books/operate.ts'
-import {
-  createSandbox,
-  type Sandbox,
-} from '../../server/src/sandbox/sandbox.ts'
-import { simulatedMarket } from '../../server/src/sandbox/simulated-market.ts'
+import type { Context } from '../../src/context.ts'
+import { openPostgres } from '../../src/db/postgres.ts'
+import { changeGoals, openBook } from '../../src/features/books/operate.ts'
+import { createSandbox, type Sandbox } from '../../src/sandbox/sandbox.ts'
+import { simulatedMarket } from '../../src/sandbox/simulated-market.ts'
 
 /** A sandbox on PostgreSQL with simulated prices. No job runs by itself. */
 export function openWorld(

@@ -1,15 +1,15 @@
 // An API process or a worker, as production has them, told by messages what to do.
 import { pino } from 'pino'
 
-import { createContext } from '../../server/src/context.ts'
-import { openPostgres } from '../../server/src/db/postgres.ts'
-import { guardsFor, ROUTES } from '../../server/src/features/routes.ts'
-import type { Routes } from '../../server/src/http/api.ts'
-import { buildServer } from '../../server/src/http/server.ts'
-import { dailyRun } from '../../server/src/jobs/daily-run/run.ts'
-import { statementsJob } from '../../server/src/jobs/statements.ts'
-import { providerRoutes } from '../../server/src/sandbox/checkout/routes.ts'
-import { sandboxConfig } from '../../server/src/sandbox/config.ts'
+import { createContext } from '../../src/context.ts'
+import { openPostgres } from '../../src/db/postgres.ts'
+import { guardsFor, ROUTES } from '../../src/features/routes.ts'
+import type { Routes } from '../../src/http/api.ts'
+import { buildServer } from '../../src/http/server.ts'
+import { dailyRun } from '../../src/jobs/daily-run/run.ts'
+import { statementsJob } from '../../src/jobs/statements.ts'
+import { providerRoutes } from '../../src/sandbox/checkout/routes.ts'
+import { sandboxConfig } from '../../src/sandbox/config.ts'
 import type { Answer, Task } from './processes.ts'
 
 const { db } = openPostgres(process.argv[2]!)

@@ -1,8 +1,8 @@
 import { sql } from 'kysely'
 
-import type { Db } from '../../server/src/db/tables.ts'
-import { makeClient } from '../../server/src/sandbox/clients.ts'
-import type { Sandbox } from '../../server/src/sandbox/sandbox.ts'
+import type { Db } from '../../src/db/tables.ts'
+import { makeClient } from '../../src/sandbox/clients.ts'
+import type { Sandbox } from '../../src/sandbox/sandbox.ts'
 import { addGoal, payInto, skipDays } from './world.ts'
 
 export const ORIGINALS = 100
