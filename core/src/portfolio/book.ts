@@ -8,7 +8,7 @@ import { type ClosedMonth, type OpenMonth, recordFlow } from './history.ts'
 import { type Movement, type Order, takesAll, takesMoney } from './movement.ts'
 import { type Line, linesOf } from './planner.ts'
 import type { Target } from './target.ts'
-import { goalValue, holdingValue, type Quotes } from './valuation.ts'
+import { goalValue, holdingValues, type Quotes } from './valuation.ts'
 
 /** Everything that the rules need to know of one goal's money. */
 export interface Book extends Balances, OpenMonth {
@@ -47,7 +47,7 @@ export function newBook(createdOn: Day): Book {
     valuedOn: addDays(createdOn, -1),
     opening: 0n,
     gain: 0n,
-    gains: [],
+    gains: '',
     flows: [],
     accrual: newAccrual(),
     alignedTo: '',
@@ -64,6 +64,9 @@ export function newJournal(): Journal {
     months: [],
   }
 }
+
+export const isBlank = ({ movements, orders, months }: Journal): boolean =>
+  movements.size + orders.size + months.length === 0
 
 export function post(
   book: Book,
@@ -139,11 +142,11 @@ export function available(book: Book, quotes: Quotes): Money {
 /** The goal's lines, without what open orders will sell or spend. */
 export function freeLines(
   book: Book,
-  { quotes, target }: Pick<Desk, 'quotes' | 'target'>
+  { quotes, target }: Pick<Desk, 'quotes' | 'target'>,
+  worths: readonly Money[] = holdingValues(book, quotes)
 ): Line[] {
   const values = new Map<string, Money>()
-  for (const holding of book.holdings)
-    values.set(holding.isin, holdingValue(holding, quotes))
+  book.holdings.forEach(({ isin }, index) => values.set(isin, worths[index]!))
   for (const { orders } of book.movements) {
     for (const { side, isin, amount, whole } of orders) {
       const value = values.get(isin)

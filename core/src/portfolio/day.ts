@@ -1,13 +1,14 @@
 import { netDeposits } from '../ledger/balances.ts'
 import { type Share, unitsText } from '../money/amounts.ts'
+import { sum } from '../money/decimal.ts'
 import { begin, type Book, type Desk, end, post } from './book.ts'
 import { accrue } from './fee.ts'
-import { closeMonth } from './history.ts'
+import { closeMonth, recordGain } from './history.ts'
 import { finishInvesting, rebalance } from './investing.ts'
 import { type Movement, takesMoney } from './movement.ts'
 import { fillOrders } from './orders.ts'
 import { chargeMonthlyFee, settle } from './raising.ts'
-import { fundsValue } from './valuation.ts'
+import { holdingValues } from './valuation.ts'
 
 /** Each `oldUnits` of the fund become `newUnits`. */
 export interface Split {
@@ -89,12 +90,11 @@ export function runDay(book: Book, desk: Desk, rules: DayRules): void {
   if (!rules.halted && book.movements.length > 0)
     trade(book, desk, rules.tradeCost)
 
-  const funds = fundsValue(book, desk.quotes)
+  const worths = holdingValues(book, desk.quotes)
+  const funds = sum(worths)
   accrue(book.accrual, funds, rules.feeRate)
-  book.gain = funds + book.cash - netDeposits(book)
-  book.gains.push(Number(book.gain))
-  book.valuedOn = desk.day
+  recordGain(book, desk.day, funds + book.cash - netDeposits(book))
 
-  if (!rules.halted) rebalance(book, desk, rules.driftThreshold)
+  if (!rules.halted) rebalance(book, desk, rules.driftThreshold, worths)
   if (rules.endsMonth) chargeMonthlyFee(book, desk)
 }

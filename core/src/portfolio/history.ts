@@ -20,6 +20,12 @@ export interface Flow {
 }
 
 /**
+ * Each day's gain in haléře, with commas between. Only charts read it, so it
+ * stays text and the daily run never parses it.
+ */
+export type DailyGains = string
+
+/**
  * A goal's month so far. Each day stores its gain, not its value, because a
  * deposit or a payout leaves the gain alone: one booked before or after that
  * day's run cannot spoil it.
@@ -29,8 +35,8 @@ export interface OpenMonth {
   valuedOn: Day
   opening: Money
   gain: Money
-  /** In haléře, for charts only; the last one belongs to `valuedOn`. */
-  gains: number[]
+  /** The last one belongs to `valuedOn`. */
+  gains: DailyGains
   /** May reach past `valuedOn`, and past its month. */
   flows: Flow[]
 }
@@ -45,7 +51,7 @@ export interface ClosedMonth {
   closing: Money
   /** All deposits less all payouts, up to the month's end. */
   netDeposits: Money
-  gains: number[]
+  gains: DailyGains
   flows: Flow[]
   holdings: Holding[]
 }
@@ -83,15 +89,20 @@ export function netDepositsOn(
   )
 }
 
-/** The gain on a day of the month whose last known day is `lastDay`. */
-export function gainOn(
-  day: Day,
-  lastDay: Day,
-  gains: readonly number[]
-): Money {
-  return BigInt(
-    gains[gains.length - 1 - Math.max(0, daysBetween(day, lastDay))] ?? 0
-  )
+export function recordGain(open: OpenMonth, day: Day, gain: Money): void {
+  open.gains += open.gains === '' ? gain : `,${gain}`
+  open.gain = gain
+  open.valuedOn = day
+}
+
+/** Gives the gain on any day of the month whose last known day is `lastDay`. */
+export function gainsByDay(
+  gains: DailyGains,
+  lastDay: Day
+): (day: Day) => Money {
+  const each = gains.split(',')
+  return day =>
+    BigInt(each[each.length - 1 - Math.max(0, daysBetween(day, lastDay))] ?? 0)
 }
 
 export function sumFlows(flows: readonly Flow[]): Omit<Flow, 'date'> {
@@ -109,7 +120,7 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
   const net = netDepositsOn(valuedOn, netDeposits(book), book.flows)
   const closing = book.gain + net
   book.flows = book.flows.filter(flow => flow.date > valuedOn)
-  book.gains = []
+  book.gains = ''
   book.opening = closing
   if (opening === 0n && closing === 0n && flows.length === 0) return null
   return {

@@ -112,11 +112,13 @@ function causeOf(book: Book, { target }: Desk): RebalanceCause {
 /**
  * The daily check. It trades only if the target has changed or a line has
  * drifted past the threshold, and never while other orders are open.
+ * A caller that has just valued the holdings passes on their `worths`.
  */
 export function rebalance(
   book: Book,
   desk: Desk,
-  threshold: Share
+  threshold: Share,
+  worths?: readonly Money[]
 ): Movement | null {
   if (
     book.movements.some(movement => movement.status === 'trading') ||
@@ -128,7 +130,7 @@ export function rebalance(
     reinvest(book, desk, freeCash(book))
     return null
   }
-  const lines = freeLines(book, desk)
+  const lines = freeLines(book, desk, worths)
   if (aligned && !hasDrifted(lines, threshold)) return null
 
   const changes = planRebalance(lines)

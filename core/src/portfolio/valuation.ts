@@ -6,7 +6,7 @@ import {
   type UnitPrice,
   worth,
 } from '../money/amounts.ts'
-import { divideRounded, sumBy } from '../money/decimal.ts'
+import { divideRounded, sum } from '../money/decimal.ts'
 
 /** A fund's latest close and the latest rate of its currency. */
 export interface Quote {
@@ -38,18 +38,19 @@ export function holdingValue(
   return worth(holding.units, quote.price)
 }
 
-export function fundsValue(
+/** What each holding is worth, in their order. */
+export function holdingValues(
   balances: Pick<Balances, 'holdings'>,
   quotes: Quotes
-): Money {
-  return sumBy(balances.holdings, holding => holdingValue(holding, quotes))
+): Money[] {
+  return balances.holdings.map(holding => holdingValue(holding, quotes))
 }
 
 export function goalValue(
   balances: Pick<Balances, 'holdings' | 'cash'>,
   quotes: Quotes
 ): Money {
-  return fundsValue(balances, quotes) + balances.cash
+  return sum(holdingValues(balances, quotes)) + balances.cash
 }
 
 /** The day of the oldest close or rate behind the value of these funds. */

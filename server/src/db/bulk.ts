@@ -29,25 +29,31 @@ const quoted = (text: string): string =>
 
 /** Written here because the drivers quote and escape every number too. */
 function arrayLiteral(type: SqlType, cells: Cell[]): string {
-  const write = FREE_TEXT.has(type)
-    ? (cell: Cell): string => quoted(String(cell))
-    : String
-  return `{${cells.map(cell => (cell === null ? 'NULL' : write(cell))).join(',')}}`
+  const texts = FREE_TEXT.has(type)
+    ? cells.map(cell => (cell === null ? null : quoted(String(cell))))
+    : cells
+  return `{${(texts.includes(null) ? texts.map(text => text ?? 'NULL') : texts).join()}}`
 }
 
 const names = (columns: object): RawBuilder<unknown> =>
   sql.join(Object.keys(columns).map(name => sql.id(name)))
 
-/** Any number of rows as a table named `given`, at one parameter a column. */
+/**
+ * Any number of rows as a table named `given`, at one parameter a column. A
+ * value that all rows share is sent once, but the first column sets their number.
+ */
 export function given<Row>(
   columns: Columns<Row>,
   rows: readonly Row[]
 ): RawBuilder<unknown> {
-  const arrays = Object.values(columns).map(
-    ([type, pick]) =>
-      sql`${arrayLiteral(type, rows.map(pick))}::text::${sql.raw(type)}[]`
-  )
-  return sql`unnest(${sql.join(arrays)}) as given(${names(columns)})`
+  const values = Object.values(columns).map(([type, pick], index) => {
+    const cells = rows.map(pick)
+    const [first = null] = cells
+    return index > 0 && cells.every(cell => cell === first)
+      ? sql`${first === null ? null : String(first)}::text::${sql.raw(type)}`
+      : sql`unnest(${arrayLiteral(type, cells)}::text::${sql.raw(type)}[])`
+  })
+  return sql`(select ${sql.join(values)}) as given(${names(columns)})`
 }
 
 const assignments = (columns: string[], source: string): RawBuilder<unknown> =>

@@ -1,4 +1,4 @@
-import { CamelCasePlugin, type Dialect, Kysely } from 'kysely'
+import { CamelCasePlugin, type Dialect, Kysely, type UnknownRow } from 'kysely'
 import type { ConstructorOptions } from 'pg-boss'
 
 import type { Db, Tables } from './tables.ts'
@@ -20,9 +20,18 @@ export const PARSERS: Record<number, (text: string) => bigint | string> = {
   [DATE]: text => text,
 }
 
+/** Renames a row's columns only. The library also walks through every value. */
+class CamelCaseColumns extends CamelCasePlugin {
+  protected override mapRow(row: UnknownRow): UnknownRow {
+    const renamed: UnknownRow = {}
+    for (const name in row) renamed[this.camelCase(name)] = row[name]
+    return renamed
+  }
+}
+
 export function queryBuilder(dialect: Dialect): Db {
   return new Kysely<Tables>({
     dialect,
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumns()],
   })
 }

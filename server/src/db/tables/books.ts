@@ -3,7 +3,10 @@ import type { Entry } from '@autoinvest/core/ledger/entry'
 import type { Money, Price, Units } from '@autoinvest/core/money/amounts'
 import type { Brake } from '@autoinvest/core/portfolio/brake'
 import type { Split } from '@autoinvest/core/portfolio/day'
-import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
+import type {
+  ClosedMonth,
+  DailyGains,
+} from '@autoinvest/core/portfolio/history'
 import type {
   Movement,
   Order,
@@ -26,7 +29,7 @@ export type StoredFlow = [Day, string, string, string]
 interface StoredMonth {
   holdings: Json<StoredHolding[]>
   flows: Json<StoredFlow[]>
-  gains: Json<number[]>
+  gains: DailyGains
 }
 
 /** What a day's run used, frozen when it began. */

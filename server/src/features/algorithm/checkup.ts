@@ -70,7 +70,7 @@ export async function checkUp(
   )
   const steps = desk.target.landingSteps
   return {
-    checkedOn: book.gains.length > 0 ? book.valuedOn : null,
+    checkedOn: book.gains === '' ? null : book.valuedOn,
     drift: shareText(total > 0n ? gaps.reduce(max) : 0n),
     threshold,
     brake: goal.brake ? brakeOf(goal, await liveMarket(ctx)) : null,

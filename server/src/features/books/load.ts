@@ -1,11 +1,11 @@
 import { isClosing, type Book } from '@autoinvest/core/portfolio/book'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
-import { type Expression, type Selectable, sql, type SqlBool } from 'kysely'
+import { type Expression, sql, type SqlBool } from 'kysely'
 
 import { isAnyOf } from '../../db/bulk.ts'
-import type { Db, Tables } from '../../db/tables.ts'
+import type { Db } from '../../db/tables.ts'
 import type { Strategy } from '../market/targets.ts'
-import { readFlows, readHoldings } from './stored.ts'
+import { BOOK_LINE, readBook } from './stored.ts'
 
 /** A goal's book, with whose it is and the choices that decide its mix. */
 export interface GoalBook extends Strategy {
@@ -24,29 +24,6 @@ export const staysOpen = (goal: Pick<GoalBook, 'active' | 'book'>): boolean =>
 export type Selection = (
   { goalIds: readonly string[] } | { firstUser: string; lastUser: string }
 ) & { lock?: boolean }
-
-export function bookFrom(row: Selectable<Tables['books']>): Book {
-  return {
-    cash: row.cash,
-    holdings: readHoldings(row.holdings),
-    deposited: row.deposited,
-    withdrawn: row.withdrawn,
-    fees: row.fees,
-    valuedOn: row.valuedOn,
-    opening: row.opening,
-    gain: row.gain,
-    gains: row.gains,
-    flows: readFlows(row.flows),
-    accrual: {
-      exact: row.accrued,
-      carried: row.carried,
-      valueDays: row.valueDays,
-      days: row.feeDays,
-    },
-    alignedTo: row.alignedTo,
-    movements: [],
-  }
-}
 
 async function attachMovements(
   db: Db,
@@ -101,7 +78,7 @@ export async function loadBooks(
   const rows = await db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
-    .selectAll('books')
+    .select(['goalId', 'books.userId', BOOK_LINE])
     .select(['family', 'riskLevel', 'brake', 'landing', 'targetDate'])
     .select(sql<boolean>`status = 'active' and deleted_at is null`.as('active'))
     .where(
@@ -125,7 +102,7 @@ export async function loadBooks(
     brake: row.brake,
     landing: row.landing,
     targetDate: row.targetDate,
-    book: bookFrom(row),
+    book: readBook(row.line),
   }))
   if (goals.length === 0) return goals
   const ofClients =

@@ -1,5 +1,5 @@
 import type { Entry } from '@autoinvest/core/ledger/entry'
-import type { Journal } from '@autoinvest/core/portfolio/book'
+import { isBlank, type Journal } from '@autoinvest/core/portfolio/book'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
@@ -29,7 +29,7 @@ const QUIET_BOOK: Columns<Owned> = {
   goal_id: ['uuid', goal => goal.goalId],
   valued_on: ['date', ({ book }) => book.valuedOn],
   gain: ['bigint', ({ book }) => book.gain],
-  gains: ['json', ({ book }) => JSON.stringify(book.gains)],
+  gains: ['text', ({ book }) => book.gains],
   accrued: ['bigint', ({ book }) => book.accrual.exact],
   carried: ['bigint', ({ book }) => book.accrual.carried],
   value_days: ['bigint', ({ book }) => book.accrual.valueDays],
@@ -70,15 +70,9 @@ const MOVEMENT: Columns<Row<Movement>> = {
   reason: ['json', ([, movement]) => JSON.stringify(movement.reason)],
 }
 
-const ORDER: Columns<Row<Order>> = {
+/** All that changes in an order once it is placed. */
+const ORDER_OUTCOME: Columns<Row<Order>> = {
   id: ['uuid', ([, order]) => order.id],
-  ...OWNER,
-  movement_id: ['uuid', ([, order]) => order.movementId],
-  isin: ['text', ([, order]) => order.isin],
-  side: ['text', ([, order]) => order.side],
-  reason: ['text', ([, order]) => order.reason],
-  whole: ['boolean', ([, order]) => order.whole],
-  trade_on: ['date', ([, order]) => order.tradeOn],
   status: ['text', ([, order]) => order.status],
   amount: ['bigint', ([, order]) => order.amount],
   units: ['numeric', ([, order]) => order.units],
@@ -86,6 +80,17 @@ const ORDER: Columns<Row<Order>> = {
   close: ['bigint', ([, order]) => order.fill?.close ?? null],
   rate: ['bigint', ([, order]) => order.fill?.rate ?? null],
   rate_date: ['date', ([, order]) => order.fill?.rateDate ?? null],
+}
+
+const ORDER: Columns<Row<Order>> = {
+  ...ORDER_OUTCOME,
+  ...OWNER,
+  movement_id: ['uuid', ([, order]) => order.movementId],
+  isin: ['text', ([, order]) => order.isin],
+  side: ['text', ([, order]) => order.side],
+  reason: ['text', ([, order]) => order.reason],
+  whole: ['boolean', ([, order]) => order.whole],
+  trade_on: ['date', ([, order]) => order.tradeOn],
 }
 
 const MONTH: Columns<Row<ClosedMonth>> = {
@@ -99,28 +104,12 @@ const MONTH: Columns<Row<ClosedMonth>> = {
   net_deposits: ['bigint', ([, month]) => month.netDeposits],
   holdings: ['json', ([, month]) => holdingsJson(month.holdings)],
   flows: ['json', ([, month]) => flowsJson(month.flows)],
-  gains: ['json', ([, month]) => JSON.stringify(month.gains)],
+  gains: ['text', ([, month]) => month.gains],
 }
 
-/** Inserts new rows, and rewrites the columns from `status` on in known ones. */
-function upsert<T>(
-  db: Db,
-  table: string,
-  columns: Columns<T>,
-  rows: T[]
-): Promise<number> {
-  const names = Object.keys(columns)
-  const changing = names
-    .slice(names.indexOf('status'))
-    .map(name => `${name} = excluded.${name}`)
-  return insertMany(
-    db,
-    table,
-    columns,
-    rows,
-    sql.raw(`on conflict (id) do update set ${changing.join()}`)
-  )
-}
+const IF_MOVEMENT_IS_KNOWN = sql`on conflict (id) do update set
+  (status, posted_on, amount, held, reason) =
+  (excluded.status, excluded.posted_on, excluded.amount, excluded.held, excluded.reason)`
 
 export async function insertBooks(
   db: Db,
@@ -139,18 +128,19 @@ export async function saveBooks(
   db: Db,
   changes: readonly Changed[]
 ): Promise<void> {
-  const rowsOf = <T>(pick: (journal: Journal) => Iterable<T>): Row<T>[] => {
-    const rows: Row<T>[] = []
-    for (const { goal, journal } of changes) {
-      for (const item of pick(journal)) rows.push([goal, item])
-    }
-    return rows
-  }
   const [quiet, busy]: [Owned[], Owned[]] = [[], []]
   for (const { goal, journal } of changes) {
     const group =
       journal.entries.length + journal.months.length === 0 ? quiet : busy
     group.push(goal)
+  }
+  const written = changes.filter(({ journal }) => !isBlank(journal))
+  const rowsOf = <T>(pick: (journal: Journal) => Iterable<T>): Row<T>[] => {
+    const rows: Row<T>[] = []
+    for (const { goal, journal } of written) {
+      for (const item of pick(journal)) rows.push([goal, item])
+    }
+    return rows
   }
   await updateMany(db, 'books', QUIET_BOOK, quiet)
   await updateMany(db, 'books', BOOK, busy)
@@ -160,23 +150,23 @@ export async function saveBooks(
     ENTRY,
     rowsOf(journal => journal.entries)
   )
-  await upsert(
+  await insertMany(
     db,
     'movements',
     MOVEMENT,
-    rowsOf(journal => journal.movements)
+    rowsOf(journal => journal.movements),
+    IF_MOVEMENT_IS_KNOWN
   )
-  // A plain insert is about a third cheaper than one that may conflict.
   await insertMany(
     db,
     'orders',
     ORDER,
     rowsOf(journal => journal.placed)
   )
-  await upsert(
+  await updateMany(
     db,
     'orders',
-    ORDER,
+    ORDER_OUTCOME,
     rowsOf(({ orders, placed }) =>
       [...orders].filter(order => !placed.has(order))
     )

@@ -2,7 +2,7 @@ import type { Book } from '@autoinvest/core/portfolio/book'
 import type { Selectable } from 'kysely'
 
 import type { Db, Tables } from '../../db/tables.ts'
-import { bookFrom } from './load.ts'
+import { BOOK_LINE, readBook } from './stored.ts'
 
 type Shown =
   | 'id'
@@ -30,8 +30,8 @@ export async function standingGoals(
   const rows = await db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
-    .selectAll('books')
     .select([
+      BOOK_LINE,
       'id',
       'name',
       'type',
@@ -47,5 +47,5 @@ export async function standingGoals(
     .$if(goalId !== undefined, query => query.where('goalId', '=', goalId!))
     .orderBy('goalId')
     .execute()
-  return rows.map(row => ({ ...row, book: bookFrom(row) }))
+  return rows.map(({ line, ...goal }) => ({ ...goal, book: readBook(line) }))
 }

@@ -1,5 +1,7 @@
 import type { Holding } from '@autoinvest/core/ledger/balances'
+import type { Book } from '@autoinvest/core/portfolio/book'
 import type { Flow } from '@autoinvest/core/portfolio/history'
+import { type AliasedRawBuilder, sql } from 'kysely'
 
 import type { StoredFlow, StoredHolding } from '../../db/tables/books.ts'
 
@@ -32,3 +34,36 @@ export const flowsJson = (flows: Flow[]): string =>
       String(fee),
     ])
   )
+
+/** A row of `books` for `readBook`. The driver takes far longer over fifteen columns. */
+export const BOOK_LINE: AliasedRawBuilder<string, 'line'> =
+  sql<string>`concat_ws('|',
+  cash, deposited, withdrawn, fees, opening, gain, accrued, carried, value_days,
+  fee_days, valued_on, aligned_to, holdings, flows, gains)`.as('line')
+
+/** The book without its open movements. */
+export function readBook(line: string): Book {
+  const cells = line.split('|')
+  let column = 0
+  const next = (): string => cells[column++]!
+  return {
+    cash: BigInt(next()),
+    deposited: BigInt(next()),
+    withdrawn: BigInt(next()),
+    fees: BigInt(next()),
+    opening: BigInt(next()),
+    gain: BigInt(next()),
+    accrual: {
+      exact: BigInt(next()),
+      carried: BigInt(next()),
+      valueDays: BigInt(next()),
+      days: Number(next()),
+    },
+    valuedOn: next(),
+    alignedTo: next(),
+    holdings: readHoldings(JSON.parse(next())),
+    flows: readFlows(JSON.parse(next())),
+    gains: next(),
+    movements: [],
+  }
+}

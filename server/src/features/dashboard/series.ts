@@ -17,7 +17,7 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import type { Book } from '@autoinvest/core/portfolio/book'
 import {
   type Flow,
-  gainOn,
+  gainsByDay,
   netDepositsOn,
 } from '@autoinvest/core/portfolio/history'
 import { type SelectQueryBuilder, sql } from 'kysely'
@@ -60,12 +60,12 @@ async function byDay(months: ClosedMonths): Promise<Stretch[]> {
     .select(['month', 'netDeposits', 'gains', 'flows'])
     .execute()
   return rows.map(({ month, netDeposits: net, gains, flows: stored }) => {
-    const [flows, lastDay] = [readFlows(stored), lastDayOf(month)]
+    const flows = readFlows(stored)
+    const gainOn = gainsByDay(gains, lastDayOf(month))
     return {
       month,
       flows,
-      valueOn: day =>
-        netDepositsOn(day, net, flows) + gainOn(day, lastDay, gains),
+      valueOn: day => netDepositsOn(day, net, flows) + gainOn(day),
     }
   })
 }
@@ -107,7 +107,9 @@ async function byMonthEnd(months: ClosedMonths): Promise<Stretch[]> {
 function recentValue(book: Book, day: Day): Money {
   if (monthOf(day) < monthOf(book.valuedOn)) return 0n
   const gain =
-    day >= book.valuedOn ? book.gain : gainOn(day, book.valuedOn, book.gains)
+    day >= book.valuedOn
+      ? book.gain
+      : gainsByDay(book.gains, book.valuedOn)(day)
   return gain + netDepositsOn(day, netDeposits(book), book.flows)
 }
 
