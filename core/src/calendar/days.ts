@@ -8,11 +8,13 @@ const DAY_MS = 86_400_000
 const twoDigits = (value: number): string =>
   value < 10 ? `0${value}` : `${value}`
 
+const monthText = (year: number, fromJanuary: number): Month =>
+  `${String(year).padStart(4, '0')}-${twoDigits(fromJanuary + 1)}`
+
 // Several times quicker than toISOString, which charts and backtests feel.
 function dayAt(utcMs: number): Day {
   const date = new Date(utcMs)
-  const year = String(date.getUTCFullYear()).padStart(4, '0')
-  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
+  return `${monthText(date.getUTCFullYear(), date.getUTCMonth())}-${twoDigits(date.getUTCDate())}`
 }
 
 export function isDay(text: string): boolean {
@@ -41,11 +43,14 @@ export const monthNumber = (month: Month | Day): number =>
   (Number(month.slice(0, 4)) - 1970) * 12 + Number(month.slice(5, 7)) - 1
 
 export function shiftMonth(month: Month, count: number): Month {
-  return monthOf(dayAt(Date.UTC(1970, monthNumber(month) + count)))
+  const months = 1970 * 12 + monthNumber(month) + count
+  return monthText(Math.floor(months / 12), months % 12)
 }
 
 export function lastDayOf(month: Month): Day {
-  return dayAt(Date.UTC(1970, monthNumber(month) + 1, 0))
+  const number = monthNumber(month)
+  const length = Date.UTC(1970, number + 1) - Date.UTC(1970, number)
+  return `${month}-${length / DAY_MS}`
 }
 
 /** That day of the month, or its last day where the month is shorter. */

@@ -23,7 +23,9 @@ export function formatScaled(
     .toString()
     .padStart(places + 1, '0')
   const point = digits.length - places
-  const fraction = digits.slice(point).replace(/0+$/, '').padEnd(minPlaces, '0')
+  let end = digits.length
+  while (end > point + minPlaces && digits[end - 1] === '0') end--
+  const fraction = digits.slice(point, end)
   return `${value < 0n ? '-' : ''}${digits.slice(0, point)}${fraction && '.'}${fraction}`
 }
 

@@ -9,7 +9,7 @@ import { payments } from './migrations/0005-payments.ts'
 import { staff } from './migrations/0006-staff.ts'
 import { bank } from './migrations/0007-bank.ts'
 import { statements } from './migrations/0008-statements.ts'
-import { gains } from './migrations/0009-gains.ts'
+import { charts } from './migrations/0009-charts.ts'
 import type { Db } from './tables.ts'
 
 /** One string a statement, because the embedded database takes no more. */
@@ -29,7 +29,7 @@ const STEPS: Record<string, Migration> = {
   '0006-staff': step(staff),
   '0007-bank': step(bank),
   '0008-statements': step(statements),
-  '0009-gains': step(gains),
+  '0009-charts': step(charts),
 }
 
 export async function migrate(db: Db): Promise<void> {

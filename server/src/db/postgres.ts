@@ -2,12 +2,24 @@ import { PostgresDialect } from 'kysely'
 import pg from 'pg'
 
 import { type Connection, PARSERS, queryBuilder } from './connection.ts'
+import { statementName } from './prepared.ts'
+
+/** Kysely cannot name a statement, and only a named one keeps its plan. */
+class PreparingClient extends pg.Client {
+  override query(text: unknown, values?: unknown): never {
+    return super.query(
+      { text: text as string, name: statementName(text as string) },
+      values as unknown[]
+    ) as never
+  }
+}
 
 export function openPostgres(connectionString: string): Connection {
   const types = new pg.TypeOverrides()
   for (const [oid, parse] of Object.entries(PARSERS))
     types.setTypeParser(Number(oid), parse)
   const pool = new pg.Pool({
+    Client: PreparingClient,
     connectionString,
     types,
     connectionTimeoutMillis: 10_000,

@@ -1,5 +1,5 @@
 import type { Readable } from 'node:stream'
-import type { FastifyReply } from 'fastify'
+import type { FastifyReply, FastifySerializerCompiler } from 'fastify'
 import * as z from 'zod'
 
 /** The `response` schema of a route that ends in `sendNothing`. */
@@ -29,4 +29,13 @@ export function sendPdf(
     .type('application/pdf')
     .header('content-disposition', `inline; filename="${name}.pdf"`)
     .send(Buffer.from(file))
+}
+
+/** Checks a reply against its schema, and drops whatever that does not name. */
+export const serializerCompiler: FastifySerializerCompiler<z.ZodType> = ({
+  schema,
+}) => {
+  // Compiled at first use, which keeps the start quick.
+  let compiled: z.ZodType | undefined
+  return reply => JSON.stringify((compiled ??= z.compile(schema)).parse(reply))
 }

@@ -3,10 +3,7 @@ import type { Locale } from '@autoinvest/contract/text'
 import cookie from '@fastify/cookie'
 import swagger from '@fastify/swagger'
 import Fastify, { type FastifyBaseLogger, type FastifyRequest } from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 
 import type { Context } from '../context.ts'
 import { notFound, unauthorized } from '../problem.ts'
@@ -14,6 +11,7 @@ import type { Api, Guards, Routes } from './api.ts'
 import { sendError, validatorCompiler } from './errors.ts'
 import { probeRoutes } from './probes.ts'
 import { limitRequests, type RateLimits } from './rate-limits.ts'
+import { serializerCompiler } from './replies.ts'
 import { RequestLog } from './request-log.ts'
 import { addSecurityHeaders } from './security-headers.ts'
 import { serveWebApp } from './web-app.ts'

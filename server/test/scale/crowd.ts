@@ -12,6 +12,7 @@ const COPIED = [
   'goals',
   'books',
   'goal_months',
+  'goal_trails',
   'ledger',
   'movements',
   'orders',

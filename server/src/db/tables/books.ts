@@ -65,6 +65,8 @@ export interface BookTables {
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }
   goalMonths: OfGoal & Omit<ClosedMonth, keyof StoredMonth> & StoredMonth
+  /** `goalMonths` in short; see `features/books/trail.ts`. */
+  goalTrails: { goalId: string; trail: string }
   ledger: OfGoal & Entry & { id: Generated<bigint> }
   movements: OfGoal &
     Omit<Movement, 'orders' | 'reason'> & { reason: Json<Reason> }

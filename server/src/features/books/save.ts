@@ -8,6 +8,7 @@ import { type Columns, insertMany, updateMany } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import type { GoalBook } from './load.ts'
 import { flowsJson, holdingsJson } from './stored.ts'
+import { trailText } from './trail.ts'
 
 type Owned = Pick<GoalBook, 'goalId' | 'userId' | 'book'>
 
@@ -107,6 +108,11 @@ const MONTH: Columns<Row<ClosedMonth>> = {
   gains: ['text', ([, month]) => month.gains],
 }
 
+const TRAIL: Columns<Changed> = {
+  goal_id: ['uuid', ({ goal }) => goal.goalId],
+  trail: ['text', ({ journal }) => trailText(journal.months)],
+}
+
 const IF_MOVEMENT_IS_KNOWN = sql`on conflict (id) do update set
   (status, posted_on, amount, held, reason) =
   (excluded.status, excluded.posted_on, excluded.amount, excluded.held, excluded.reason)`
@@ -176,5 +182,12 @@ export async function saveBooks(
     'goal_months',
     MONTH,
     rowsOf(journal => journal.months)
+  )
+  await insertMany(
+    db,
+    'goal_trails',
+    TRAIL,
+    written.filter(({ journal }) => journal.months.length > 0),
+    sql`on conflict (goal_id) do update set trail = goal_trails.trail || excluded.trail`
   )
 }

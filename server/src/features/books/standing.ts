@@ -1,25 +1,42 @@
 import type { Book } from '@autoinvest/core/portfolio/book'
-import type { Selectable } from 'kysely'
+import { type Selectable, sql } from 'kysely'
 
+import { prepared } from '../../db/prepared.ts'
 import type { Db, Tables } from '../../db/tables.ts'
 import { BOOK_LINE, readBook } from './stored.ts'
 
-type Shown =
-  | 'id'
-  | 'name'
-  | 'type'
-  | 'status'
-  | 'variableSymbol'
-  | 'riskLevel'
-  | 'targetAmount'
-  | 'targetDate'
-  | 'createdAt'
-  | 'deletedAt'
+const SHOWN = [
+  'id',
+  'name',
+  'type',
+  'status',
+  'variableSymbol',
+  'riskLevel',
+  'targetAmount',
+  'targetDate',
+  'createdAt',
+  'deletedAt',
+] as const
 
 /** A goal with its balances, but not its open movements. */
-export interface StandingGoal extends Pick<Selectable<Tables['goals']>, Shown> {
+export interface StandingGoal extends Pick<
+  Selectable<Tables['goals']>,
+  (typeof SHOWN)[number]
+> {
   book: Book
+  /** Null until a month of it has closed. */
+  trail: string | null
 }
+
+const readStanding = prepared(db =>
+  db
+    .selectFrom('books')
+    .innerJoin('goals', 'goals.id', 'books.goalId')
+    .leftJoin('goalTrails', 'goalTrails.goalId', 'goals.id')
+    .select([BOOK_LINE, ...SHOWN, 'trail'])
+    .where('books.userId', '=', sql<string>`$1`)
+    .orderBy('id')
+)
 
 /** All of a client's goals, closed and deleted too, or just one. Oldest first. */
 export async function standingGoals(
@@ -27,25 +44,8 @@ export async function standingGoals(
   userId: string,
   goalId?: string
 ): Promise<StandingGoal[]> {
-  const rows = await db
-    .selectFrom('books')
-    .innerJoin('goals', 'goals.id', 'books.goalId')
-    .select([
-      BOOK_LINE,
-      'id',
-      'name',
-      'type',
-      'status',
-      'variableSymbol',
-      'riskLevel',
-      'targetAmount',
-      'targetDate',
-      'createdAt',
-      'deletedAt',
-    ])
-    .where('books.userId', '=', userId)
-    .$if(goalId !== undefined, query => query.where('goalId', '=', goalId!))
-    .orderBy('goalId')
-    .execute()
-  return rows.map(({ line, ...goal }) => ({ ...goal, book: readBook(line) }))
+  const rows = await readStanding(db, userId)
+  return rows
+    .filter(({ id }) => goalId === undefined || id === goalId.toLowerCase())
+    .map(({ line, ...goal }) => ({ ...goal, book: readBook(line) }))
 }

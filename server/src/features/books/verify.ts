@@ -14,6 +14,8 @@ import { NIL } from 'uuid'
 import { isAnyOf } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import { loadBooks } from './load.ts'
+import { readFlows } from './stored.ts'
+import { trailText } from './trail.ts'
 
 export interface Verdict {
   goals: number
@@ -128,11 +130,13 @@ export function verifyBooks(outer: Db): Promise<Verdict> {
         after = clients.at(-1)!.id
         const owned = await db
           .selectFrom('books')
-          .select('goalId')
+          .leftJoin('goalTrails', 'goalTrails.goalId', 'books.goalId')
+          .select(['books.goalId', 'trail'])
           .where(ofClients)
           .execute()
+        const trails = new Map(owned.map(row => [row.goalId, row.trail ?? '']))
         const goals = await loadBooks(db, {
-          goalIds: owned.map(row => row.goalId),
+          goalIds: [...trails.keys()],
         })
         const entries = await db
           .selectFrom('ledger')
@@ -142,8 +146,10 @@ export function verifyBooks(outer: Db): Promise<Verdict> {
           .execute()
         const months = await db
           .selectFrom('goalMonths')
-          .select(['goalId', 'month', 'paidIn', 'takenOut', 'fee'])
+          .select(['goalId', 'month', 'opening', 'closing', 'flows'])
+          .select(['paidIn', 'takenOut', 'fee'])
           .where(ofClients)
+          .orderBy('month')
           .execute()
         const [entriesOf, monthsOf] = [
           Map.groupBy(entries, row => row.goalId),
@@ -151,10 +157,13 @@ export function verifyBooks(outer: Db): Promise<Verdict> {
         ]
         for (const { goalId, book } of goals) {
           const own = entriesOf.get(goalId) ?? []
-          const found = [
-            ...compare(book, own),
-            ...compareMonths(monthsOf.get(goalId) ?? [], own),
-          ]
+          const closed = (monthsOf.get(goalId) ?? []).map(row => ({
+            ...row,
+            flows: readFlows(row.flows),
+          }))
+          const found = [...compare(book, own), ...compareMonths(closed, own)]
+          if (trails.get(goalId) !== trailText(closed))
+            found.push('its chart differs from its months')
           verdict.differences.push(
             ...found.map(difference => `Goal ${goalId}: ${difference}`)
           )

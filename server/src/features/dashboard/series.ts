@@ -4,8 +4,8 @@ import {
   addMonths,
   type Day,
   daysBetween,
+  firstDayOf,
   lastDayOf,
-  type Month,
   monthNumber,
   monthOf,
   shiftMonth,
@@ -14,33 +14,17 @@ import { pragueDay } from '@autoinvest/core/calendar/prague'
 import { netDeposits } from '@autoinvest/core/ledger/balances'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
-import type { Book } from '@autoinvest/core/portfolio/book'
-import {
-  type Flow,
-  gainsByDay,
-  netDepositsOn,
-} from '@autoinvest/core/portfolio/history'
-import { type SelectQueryBuilder, sql } from 'kysely'
+import { gainsByDay, netDepositsOn } from '@autoinvest/core/portfolio/history'
 
-import type { Db, Tables } from '../../db/tables.ts'
-import type { StoredFlow } from '../../db/tables/books.ts'
+import type { Db } from '../../db/tables.ts'
 import type { StandingGoal } from '../books/standing.ts'
-import { readFlows } from '../books/stored.ts'
+import { byDay, byMonthEnd, changesOf, type Stretch } from './closed-months.ts'
 
 export interface Point {
   date: Day
   value: Money
   net: Money
 }
-
-/** A closed month of one goal, or of several added up. */
-interface Stretch {
-  month: Month
-  flows: Omit<Flow, 'fee'>[]
-  valueOn: (day: Day) => Money
-}
-
-type ClosedMonths = SelectQueryBuilder<Tables, 'goalMonths', object>
 
 const RANGE_MONTHS = { '1M': 1, '6M': 6, '1Y': 12 }
 const MAX_POINTS = 125
@@ -55,62 +39,18 @@ function stepsBack(count: number): number[] {
   return count > 0 ? [count, ...steps.reverse()] : []
 }
 
-async function byDay(months: ClosedMonths): Promise<Stretch[]> {
-  const rows = await months
-    .select(['month', 'netDeposits', 'gains', 'flows'])
-    .execute()
-  return rows.map(({ month, netDeposits: net, gains, flows: stored }) => {
-    const flows = readFlows(stored)
-    const gainOn = gainsByDay(gains, lastDayOf(month))
-    return {
-      month,
-      flows,
-      valueOn: day => netDepositsOn(day, net, flows) + gainOn(day),
-    }
-  })
-}
-
-async function byMonthEnd(months: ClosedMonths): Promise<Stretch[]> {
-  const rows = await months
-    .select(({ fn }) => [
-      'month',
-      fn.sum<Money>('closing').as('closing'),
-      fn.sum<Money>('paidIn').as('paid'),
-      fn.sum<Money>('takenOut').as('taken'),
-      sql<
-        StoredFlow[] | null
-      >`json_agg(flows->0) filter (where opening = 0)`.as('firsts'),
-    ])
-    .groupBy('month')
-    .execute()
-  return rows.map(({ month, closing, paid, taken, firsts }) => {
-    // Each goal's first deposit keeps its day, so that the chart can begin with it.
-    const starts = readFlows(firsts ?? []).map(flow => ({
-      ...flow,
-      takenOut: 0n,
-    }))
-    const paidBy = (day: Day): Money =>
-      sumBy(starts, flow => (flow.date <= day ? flow.paidIn : 0n))
-    const lastDay = lastDayOf(month)
-    return {
-      month,
-      flows: [
-        ...starts,
-        { date: lastDay, paidIn: paid - paidBy(lastDay), takenOut: taken },
-      ],
-      valueOn: day => (day === lastDay ? closing : paidBy(day)),
-    }
-  })
-}
-
-/** A goal's value on a day that its closed months do not cover. */
-function recentValue(book: Book, day: Day): Money {
-  if (monthOf(day) < monthOf(book.valuedOn)) return 0n
-  const gain =
-    day >= book.valuedOn
-      ? book.gain
-      : gainsByDay(book.gains, book.valuedOn)(day)
-  return gain + netDepositsOn(day, netDeposits(book), book.flows)
+/** The days of a goal that its closed months do not cover. */
+function recent({ book }: StandingGoal): Stretch {
+  const since = firstDayOf(monthOf(book.valuedOn))
+  const gainOn = gainsByDay(book.gains, book.valuedOn)
+  return {
+    changes: changesOf(book.flows),
+    valueOn: day =>
+      day < since
+        ? 0n
+        : (day >= book.valuedOn ? book.gain : gainOn(day)) +
+          netDepositsOn(day, netDeposits(book), book.flows),
+  }
 }
 
 /** The chart's points before today. The first is the end of the day before the range. */
@@ -137,48 +77,28 @@ export async function pastPoints(
         lastDayOf(shiftMonth(monthOf(today), -step))
       )
 
-  // A month that the run has closed since the books were read is still in them.
-  const closed = await (daily ? byDay : byMonthEnd)(
-    db
-      .selectFrom('goalMonths')
-      .where('userId', '=', userId)
-      .where('month', '>=', monthOf(start))
-      .where(row =>
-        row.or(
-          goals.map(({ id, book }) =>
-            row('goalId', '=', id).and('month', '<', monthOf(book.valuedOn))
-          )
-        )
-      )
-  )
-  const books = goals.map(goal => goal.book)
-  const ofMonth = Map.groupBy(closed, stretch => stretch.month)
-  const flows = [...closed, ...books]
-    .flatMap(part => part.flows)
+  const stretches = [
+    daily ? await byDay(db, userId, goals, monthOf(start)) : byMonthEnd(goals),
+    ...goals.map(recent),
+  ]
+  const changes = stretches
+    .flatMap(stretch => stretch.changes)
     .sort((a, b) => (a.date < b.date ? -1 : 1))
-  const first = flows[0]?.date
+  const first = changes[0]?.date
   if (!daily && first && !dates.includes(first) && first < today) {
     dates.push(first)
     dates.sort()
   }
 
   // Net deposits are walked back from today's.
-  let net = sumBy(books, netDeposits)
+  let net = sumBy(goals, goal => netDeposits(goal.book))
   return dates
     .reverse()
     .map(date => {
-      while (flows.length > 0 && flows.at(-1)!.date > date) {
-        const { paidIn, takenOut } = flows.pop()!
-        net -= paidIn - takenOut
-      }
-      const past = sumBy(ofMonth.get(monthOf(date)) ?? [], stretch =>
-        stretch.valueOn(date)
-      )
-      return {
-        date,
-        net,
-        value: past + sumBy(books, book => recentValue(book, date)),
-      }
+      while (changes.length > 0 && changes.at(-1)!.date > date)
+        net -= changes.pop()!.added
+      const value = sumBy(stretches, stretch => stretch.valueOn(date))
+      return { date, net, value }
     })
     .reverse()
 }
