@@ -77,6 +77,7 @@ test('staff withdraw a fund, then try and publish the proposal', async () => {
 })
 
 test('staff record a held close as a split', async () => {
+  await app.sandbox.post('/sandbox/advance', { minutes: 9 * 60 })
   const { accessToken } = await app.sandbox.post('/sandbox/staff')
   await fetch(`${app.sandbox.url}/api/staff/imports/prices`, {
     method: 'POST',

@@ -27,7 +27,10 @@ const external = Object.entries(manifest.dependencies).map(
 rmSync(dist, { recursive: true, force: true })
 cpSync(join(root, 'app/dist'), join(dist, 'web'), { recursive: true })
 await build({
-  entryPoints: [join(root, 'server/src/cli/main.ts')],
+  entryPoints: ['cli/main.ts', 'features/imports/read-thread.ts'].map(path =>
+    join(root, 'server/src', path)
+  ),
+  entryNames: '[name]',
   outdir: join(dist, 'cli'),
   bundle: true,
   splitting: true,

@@ -5,6 +5,11 @@ import { IMPORT_KINDS } from './import-kinds.ts'
 
 export const importParams = z.object({ kind: z.enum(IMPORT_KINDS) })
 
+export const importQuery = z.object({
+  /** `queue` hands a statement's lookalikes to staff, as possible duplicates. */
+  lookalikes: z.enum(['known', 'queue']).default('known'),
+})
+
 /** What an import did, or in a preview would do. The counts add up to `read`. */
 const importCounts = z.object({
   read: z.number(),
@@ -22,6 +27,8 @@ export type ImportCounts = z.infer<typeof importCounts>
 export const importReport = importCounts.extend({
   /** What a statement pays into goals; null for other files. */
   creditedCzk: money.nullable(),
+  /** Lines that equal a known transfer, with nothing to prove them the same. */
+  lookalikes: z.number(),
   warnings: z.array(z.string()),
   /** The first rows, as they were understood. */
   sample: z.array(

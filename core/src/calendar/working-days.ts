@@ -16,6 +16,8 @@ const GOOD_FRIDAY_SINCE = '2016'
 
 /** Orders made from this Prague time on trade a day later. */
 export const CUT_OFF = '16:00'
+/** Xetra's closing auction has ended by this Prague time. */
+export const CLOSES_KNOWN = '17:35'
 const SETTLEMENT_DAYS = 5
 const FRESH_DAYS = 3
 

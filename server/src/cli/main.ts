@@ -46,6 +46,10 @@ program
     'CSV; for bank also GPC or camt.053, for rates a CNB file'
   )
   .option('--dry-run', 'only read the file, without a database')
+  .option(
+    '--queue-lookalikes',
+    'let staff decide bank lines that only look like known ones'
+  )
   .option('--json', 'print JSON')
   .action(async (kind, file, flags) =>
     (await import('./commands/import.ts')).importCommand(kind, file, flags)

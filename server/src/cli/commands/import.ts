@@ -75,7 +75,11 @@ function showReport(report: ImportReport): void {
 export async function importCommand(
   kind: ImportKind,
   path: string,
-  { dryRun, json }: { dryRun?: boolean; json?: boolean }
+  {
+    dryRun,
+    json,
+    queueLookalikes,
+  }: Partial<Record<'dryRun' | 'json' | 'queueLookalikes', boolean>>
 ): Promise<void> {
   const bytes = await readBytes(path)
   if (dryRun) {
@@ -87,10 +91,13 @@ export async function importCommand(
   const { withDatabase } = await import('../database.ts')
   const { applyImport } = await import('../../features/imports/service.ts')
   const report = await withDatabase(ctx =>
-    applyImport(ctx, { kind, bytes, locale: 'en' }, null)
+    applyImport(ctx, { kind, bytes, locale: 'en', queueLookalikes }, null)
   )
   const { sample, ...summary } = report
-  return json
-    ? console.log(JSON.stringify(summary, null, 2))
-    : showReport(report)
+  if (json) return console.log(JSON.stringify(summary, null, 2))
+  showReport(report)
+  if (report.lookalikes > 0 && !queueLookalikes)
+    console.error(
+      'If they may be new, import the file again with --queue-lookalikes.'
+    )
 }

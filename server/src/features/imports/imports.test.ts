@@ -18,6 +18,7 @@ const fundsFile = (rest: string) =>
   `isin,ticker,name,currency,ter,assetClass,exposure,sustainable\n${ISIN},SXRT,${rest},equity,europe,false`
 const ratesFile = (...rows: string[]) =>
   ['date,base,quote,rate', ...rows].join('\n')
+const closeOn = date => `date,isin,close,currency\n${date},IE00BF4RFH31,100,EUR`
 const upload = async (kind: string, text: string) =>
   (await staff.upload(kind, text)).body
 
@@ -107,8 +108,6 @@ test('prices are harmless to repeat, and a bad tick waits for staff', async () =
 })
 
 test('a close or a rate of a day that has not come refuses its file', async () => {
-  const closeOn = date =>
-    `date,isin,close,currency\n${date},IE00BF4RFH31,100,EUR`
   const refusal = /^Line 2: 2027-01-05 has not come yet; today is 2027-01-04/
   expect((await upload('prices', closeOn('2027-01-05'))).message).toMatch(
     refusal
@@ -116,9 +115,17 @@ test('a close or a rate of a day that has not come refuses its file', async () =
   expect(
     (await upload('rates', ratesFile('2027-01-05,EUR,CZK,25'))).message
   ).toMatch(refusal)
-  expect((await upload('prices', closeOn('2027-01-04'))).warnings).toEqual([
-    expect.stringContaining('has not closed yet'),
-  ])
+})
+
+test("today's close is refused until the exchange has closed", async () => {
+  await box.play('advance', { minutes: 8 * 60 + 34 })
+  expect((await upload('prices', closeOn('2027-01-04'))).message).toMatch(
+    /^Line 2: The exchange has not closed yet.*after 17:35/
+  )
+  await box.play('advance', { minutes: 1 })
+  expect(await upload('prices', closeOn('2027-01-04'))).toMatchObject({
+    added: 1,
+  })
 })
 
 test('models are published once, and an unknown fund names its line', async () => {
@@ -172,3 +179,17 @@ test.skipIf(!existsSync(FIO))(
     expect(stored).toEqual([{ total: 55_094_800n }])
   }
 )
+
+test('a large upload, which another thread reads, is reported and refused like a small one', async () => {
+  const debits = new Array(2000).fill({ amount: -100 })
+  const file = gpc([...debits, { amount: 5000 }], box.ctx.config.dealer)
+  expect(await upload('bank/preview', file)).toMatchObject({
+    ignored: 2000,
+    queued: 1,
+    sample: [{ amount: '50.00' }],
+  })
+  expect(await upload('bank/preview', `${file}075 cut short`)).toMatchObject({
+    code: 'bad_file',
+    message: expect.stringMatching(/^Line 2003: /),
+  })
+})

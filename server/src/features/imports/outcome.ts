@@ -5,5 +5,6 @@ import type { Money } from '@autoinvest/core/money/amounts'
 /** What storing one kind of file did. A count that is left out is 0. */
 export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
   credited?: Money
+  lookalikes?: number
   warnings?: Text[]
 }

@@ -6,7 +6,6 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { type Context, inTransaction } from '../../context.ts'
 import { checkAgainstFunds } from '../../files/market-folder.ts'
 import { acceptPrices } from '../market/accept-prices.ts'
-import { warnOfEarlyCloses } from '../market/future-rows.ts'
 import { publishModels } from '../market/publish.ts'
 import { lockFunds } from '../market/store.ts'
 import { audit } from '../staff/audit.ts'
@@ -14,20 +13,28 @@ import { importStatements } from './bank.ts'
 import { importFunds } from './funds.ts'
 import type { Outcome } from './outcome.ts'
 import { importRates } from './rates.ts'
+import { readAside } from './read-aside.ts'
 import { type ImportFile, plainRows, readImport } from './read.ts'
 
 export interface Upload {
   kind: ImportKind
   bytes: Uint8Array
   locale: Locale
+  queueLookalikes?: boolean
+  /** Read in another thread, so that this one goes on answering requests. */
+  aside?: boolean
 }
 
 const SAMPLE_ROWS = 20
 
-async function store(ctx: Context, file: ImportFile): Promise<Outcome> {
+async function store(
+  ctx: Context,
+  file: ImportFile,
+  { queueLookalikes = false }: Upload
+): Promise<Outcome> {
   switch (file.kind) {
     case 'bank':
-      return importStatements(ctx, file.statements)
+      return importStatements(ctx, file.statements, queueLookalikes)
     case 'funds':
       return importFunds(ctx, file.rows)
     case 'rates':
@@ -50,14 +57,16 @@ async function store(ctx: Context, file: ImportFile): Promise<Outcome> {
         changed,
         queued: held,
         known,
-        warnings: warnOfEarlyCloses(ctx, file.rows),
       }
     }
   }
 }
 
-function read(ctx: Context, { kind, bytes }: Upload): ImportFile {
-  return readImport(
+async function read(
+  ctx: Context,
+  { kind, bytes, aside }: Upload
+): Promise<ImportFile> {
+  return (aside ? readAside : readImport)(
     kind,
     bytes,
     kind === 'bank' ? ctx.config.dealer.iban : undefined
@@ -79,6 +88,7 @@ function report(
     ignored,
     creditedCzk:
       outcome.credited === undefined ? null : moneyText(outcome.credited),
+    lookalikes: outcome.lookalikes ?? 0,
     warnings: (outcome.warnings ?? []).map(warning => warning[locale]),
     sample: plainRows(file, SAMPLE_ROWS),
   }
@@ -90,10 +100,10 @@ export async function applyImport(
   upload: Upload,
   staffId: string | null
 ): Promise<ImportReport> {
-  const file = read(outer, upload)
+  const file = await read(outer, upload)
   return inTransaction(outer, async ctx => {
-    const result = report(file, await store(ctx, file), upload.locale)
-    const { sample, warnings, ...counts } = result
+    const result = report(file, await store(ctx, file, upload), upload.locale)
+    const { sample, warnings, lookalikes, ...counts } = result
     await audit(ctx, staffId, 'import.applied', upload.kind, counts)
     return result
   })
@@ -104,7 +114,7 @@ export async function previewImport(
   ctx: Context,
   upload: Upload
 ): Promise<ImportReport> {
-  const file = read(ctx, upload)
+  const file = await read(ctx, upload)
   const db = await ctx.db.startTransaction().execute()
   const nothing = (): void => {}
   try {
@@ -115,7 +125,7 @@ export async function previewImport(
       wake: nothing,
       afterCommit: nothing,
     }
-    return report(file, await store(trial, file), upload.locale)
+    return report(file, await store(trial, file, upload), upload.locale)
   } finally {
     await db.rollback().execute()
   }

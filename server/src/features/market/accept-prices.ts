@@ -10,7 +10,7 @@ import type { Lined } from '../../files/cells.ts'
 import { FileError } from '../../files/file-error.ts'
 import { checkAgainstFunds } from '../../files/market-folder.ts'
 import type { PriceRow } from '../../files/market/prices.ts'
-import { refuseFutureRows } from './future-rows.ts'
+import { refuseEarlyCloses, refuseFutureRows } from './future-rows.ts'
 import { lockRunDays } from './run-market.ts'
 import { lockFunds } from './store.ts'
 
@@ -144,6 +144,7 @@ export function acceptPrices(
   return inTransaction(outer, async ctx => {
     checkAgainstFunds(rows, await lockFunds(ctx.db))
     refuseFutureRows(ctx, rows)
+    refuseEarlyCloses(ctx, rows)
     const wasRun = await lockRunDays(ctx.db)
     const stored = await closesAround(ctx.db, rows)
     const fresh: Close[] = []

@@ -1,7 +1,6 @@
-import type { Text } from '@autoinvest/contract/text'
 import type { Day } from '@autoinvest/core/calendar/days'
 import { inPrague } from '@autoinvest/core/calendar/prague'
-import { CUT_OFF } from '@autoinvest/core/calendar/working-days'
+import { CLOSES_KNOWN } from '@autoinvest/core/calendar/working-days'
 
 import { type Context, today } from '../../context.ts'
 import { FileError } from '../../files/file-error.ts'
@@ -23,17 +22,19 @@ export function refuseFutureRows(
   )
 }
 
-/** Today's close can still be replaced, so one that comes before the cut-off gets only a warning. */
-export function warnOfEarlyCloses(
+/** A price from the middle of the day must not become the close that orders fill at. */
+export function refuseEarlyCloses(
   ctx: Context,
-  rows: readonly { date: Day }[]
-): Text[] {
+  rows: readonly { date: Day; line: number }[]
+): void {
   const { day, time } = inPrague(ctx.clock.now())
-  if (time >= CUT_OFF || !rows.some(row => row.date === day)) return []
-  return [
+  const early = time < CLOSES_KNOWN && rows.find(row => row.date === day)
+  if (!early) return
+  throw new FileError(
     {
-      cs: 'Soubor obsahuje dnešní ceny, ale burza ještě nezavřela. Skutečné závěrečné ceny nahrajte před večerním během.',
-      en: "The file has closes for today, but the exchange has not closed yet. Import the real ones before this evening's run.",
+      cs: `Burza dnes ještě nezavřela, takže cena pro ${day} není závěrečná. Stáhněte soubor znovu po ${CLOSES_KNOWN} pražského času, nebo z něj dnešní řádky odstraňte.`,
+      en: `The exchange has not closed yet, so the price for ${day} is not its close. Download the file again after ${CLOSES_KNOWN} Prague time, or take today's rows out.`,
     },
-  ]
+    early.line
+  )
 }

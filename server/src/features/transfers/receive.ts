@@ -7,7 +7,12 @@ import { bulkId } from '../../db/ids.ts'
 import type { Tables } from '../../db/tables.ts'
 import type { Statement } from '../../files/bank/statement.ts'
 import { amountFault, creditBySymbol } from './credit.ts'
-import { type Arrival, newArrivals, type Sighting } from './recognise.ts'
+import {
+  type Arrival,
+  type Lookalike,
+  newArrivals,
+  type Sighting,
+} from './recognise.ts'
 
 export type Received = Arrival &
   Pick<Tables['transfers'], 'id' | 'status' | 'reason' | 'goalId' | 'paymentId'>
@@ -70,12 +75,13 @@ function readKnown(ctx: Context, statements: Statement[]): Promise<Sighting[]> {
  */
 export function receiveStatements(
   outer: Context,
-  statements: Statement[]
+  statements: Statement[],
+  doubts?: Lookalike
 ): Promise<Received[]> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
     const known = await readKnown(ctx, statements)
-    const transfers = newArrivals(statements, known).map(
+    const transfers = newArrivals(statements, known, doubts).map(
       (arrival): Received => ({
         ...arrival,
         id: bulkId(),

@@ -30,6 +30,9 @@ export type Arrival = StatementItem &
     doubtful: boolean
   }
 
+/** Asked about each line that only looks like a known one: should staff decide? */
+export type Lookalike = (line: Arrival) => boolean
+
 /** A shorter id may be only a line's number within its statement. */
 const TELLING_ID_LENGTH = 6
 
@@ -66,12 +69,13 @@ function overlap(a: Sighting, b: Sighting): boolean | null {
   return a.dayOpening === b.dayOpening || a.dayClosing === b.dayClosing
 }
 
-function isSame(known: Sighting, arrival: Sighting): boolean {
+/** Null where neither ids nor balances can tell. */
+function isSame(known: Sighting, arrival: Sighting): boolean | null {
   const { otherIban, bankId } = known
   if (otherIban && arrival.otherIban && otherIban !== arrival.otherIban) {
     return false
   }
-  return bankId.length >= TELLING_ID_LENGTH || overlap(known, arrival) !== false
+  return bankId.length >= TELLING_ID_LENGTH || overlap(known, arrival)
 }
 
 /** Two ids prove two transfers only if they are of one kind and were not renumbered. */
@@ -105,23 +109,31 @@ const sourceOf = (t: Sighting): string =>
  * Pairs equal-looking lines with known transfers, one to one, and gives the
  * rest. Piles of interchangeable transfers keep the search short.
  */
-function unpaired(arrivals: Arrival[], known: Sighting[]): Arrival[] {
+function unpaired(
+  arrivals: Arrival[],
+  known: Sighting[],
+  doubts: Lookalike
+): Arrival[] {
   const knownIds = new Map(
     [...Map.groupBy(known, old => old.bankId)].map(([bankId, group]) => [
       bankId,
       Map.groupBy(group, old => `${old.otherIban} ${sourceOf(old)}`),
     ])
   )
-  const fresh = arrivals.filter(
-    line => !takeOne(knownIds.get(line.bankId), old => isSame(old, line))
-  )
+  const fresh = arrivals.filter(line => {
+    const piles = knownIds.get(line.bankId)
+    if (takeOne(piles, old => isSame(old, line) === true)) return false
+    if (!takeOne(piles, old => isSame(old, line) === null)) return true
+    line.doubtful = doubts(line)
+    return line.doubtful
+  })
   const left = [...knownIds.values()].flatMap(piles =>
     [...piles.values()].flat()
   )
   const leftIds = new Set(left.map(old => old.bankId))
   const sources = Map.groupBy(left, sourceOf)
   for (const line of fresh) {
-    line.doubtful =
+    line.doubtful ||=
       takeOne(sources, old => mayBeSame(old, line)) ||
       (line.bankId !== '' && leftIds.has(line.bankId))
   }
@@ -134,7 +146,8 @@ function unpaired(arrivals: Arrival[], known: Sighting[]): Arrival[] {
  */
 export function newArrivals(
   statements: readonly Statement[],
-  stored: readonly Sighting[]
+  stored: readonly Sighting[],
+  doubts: Lookalike = () => false
 ): Arrival[] {
   const known = Map.groupBy(stored, likenessOf)
   return statements.flatMap(statement => {
@@ -142,7 +155,7 @@ export function newArrivals(
     const fresh = new Set<Arrival>()
     for (const [likeness, group] of Map.groupBy(arrivals, likenessOf)) {
       const earlier = known.get(likeness)
-      const added = earlier ? unpaired(group, earlier) : group
+      const added = earlier ? unpaired(group, earlier, doubts) : group
       known.set(likeness, [...(earlier ?? []), ...added])
       for (const arrival of added) fresh.add(arrival)
     }
