@@ -108,3 +108,33 @@ test('staff approve a withdrawal, download its payment file and mark it paid', a
     { status: 'paid' },
   ])
 })
+
+test("staff count a client's two equal transfers towards her debt, and close the rest", async () => {
+  const client = await app.sandbox.newClient()
+  const { variableSymbol } = await client.newGoal()
+  const transfer = { variableSymbol, amountCzk: 900 }
+  await app.sandbox.post('/sandbox/transfers', transfer)
+  await app.sandbox.advance(5)
+  for (const assetClass of ['equity', 'bond'])
+    await app.sandbox.post('/sandbox/market', { assetClass, factor: 0.5 })
+  await app.sandbox.post('/sandbox/transfers', { ...transfer, reversal: true })
+  const page = await openConsole('transfers')
+  const pick = () => page.getByRole('radio').first().click()
+  await act(page, 'Reversal', 'Book', pick)
+  await app.sandbox.advance(5)
+
+  await page.goto('/admin/imports')
+  for (const again of [false, true]) {
+    await upload(page, 'Datum;Objem;VS\n11.1.2027;60;77')
+    if (again) await page.getByRole('switch', { name: /look alike/ }).click()
+    await press(page, 'Import')
+    await page.getByText('day.gpc has been imported.').waitFor()
+  }
+  await page.goto('/admin/transfers')
+  await act(page, 'Possible duplicate', 'Repayment', pick)
+  await page.goto('/admin')
+  await act(page, client.email, 'Close the debt', () =>
+    page.getByLabel('Reason').fill('Borne by the dealer')
+  )
+  await page.getByText(client.email).waitFor({ state: 'hidden' })
+})

@@ -20,6 +20,8 @@ export const AUDIT_ACTIONS = {
   'transfer.returned': named('Vrácení převodu', 'Transfer returned'),
   'transfer.dismissed': named('Vyřazení převodu', 'Transfer dismissed'),
   'transfer.booked': named('Zaúčtování storna', 'Reversal booked'),
+  'transfer.repaid': named('Splátka dluhu', 'Debt repaid'),
+  'debt.closed': named('Uzavření dluhu', 'Debt closed'),
   'withdrawal.approved': named('Schválení výběru', 'Withdrawal approved'),
   'withdrawal.rejected': named('Zamítnutí výběru', 'Withdrawal rejected'),
   'withdrawal.paid': named('Vyplacení výběru', 'Withdrawal paid'),

@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { assumptions } from './assumptions.ts'
 import { day, decimal, fractionBetween, instant, money } from './common.ts'
 import { staffReason } from './staff.ts'
+import { debtor } from './transfers.ts'
 
 const latest = z.object({
   /** An ISIN, or a currency. */
@@ -68,14 +69,7 @@ export const custody = z.object({
   bankCzk: money,
   /** Fees charged so far, which are the dealer's own. */
   feesCzk: money,
-  /** Clients whose goal could not cover a deposit that the bank took back. */
-  debtors: z.array(
-    z.object({
-      email: z.string(),
-      fullName: z.string().nullable(),
-      owedCzk: money,
-    })
-  ),
+  debtors: z.array(debtor),
   funds: z.array(
     z.object({
       isin: z.string(),

@@ -25,6 +25,7 @@ export const TRANSFER_STATUSES = [
   'queued',
   'returned',
   'booked',
+  'repaid',
   'reversed',
   'dismissed',
 ] as const
@@ -41,9 +42,20 @@ const relatedTransfer = z.object({
 })
 export type RelatedTransfer = z.infer<typeof relatedTransfer>
 
+/** A client whose goal could not cover a deposit that the bank took back. */
+export const debtor = z.object({
+  id: z.string(),
+  email: z.string(),
+  fullName: z.string().nullable(),
+  owedCzk: money,
+})
+export type Debtor = z.infer<typeof debtor>
+
 export const relatedTransfers = z.object({
   twins: z.array(relatedTransfer),
   originals: z.array(relatedTransfer),
+  /** The clients whose debt it could repay. */
+  debtors: z.array(debtor),
   /** The open goals of clients whose verified account sent it. */
   senderGoals: z.array(
     z.object({
@@ -70,6 +82,7 @@ export const queuedTransfer = z.object({
   importedAt: instant,
   canAssign: z.boolean(),
   canReturn: z.boolean(),
+  canRepay: z.boolean(),
 })
 export type QueuedTransfer = z.infer<typeof queuedTransfer>
 
@@ -87,6 +100,8 @@ const variableSymbol = z
 /** A goal is named by its variable symbol, as staff and savers know it. */
 export const transferAssignment = z.object({ variableSymbol })
 export const reversalBooking = z.object({ originalId: id })
+export const debtRepayment = z.object({ clientId: id })
+export const debtClosing = z.object({ reason: staffReason })
 export const transferDismissal = z.object({ reason: staffReason })
 
 export const symbolOwner = z.object({

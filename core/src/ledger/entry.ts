@@ -10,6 +10,7 @@ const ROUTES = {
   payout: ['goal', 'bank'],
   reversal: ['goal', 'bank'],
   shortfall: ['owed', 'bank'],
+  repayment: ['bank', 'owed'],
   fee: ['goal', 'fees'],
   buy: ['goal', 'market'],
   sell: ['market', 'goal'],

@@ -10,6 +10,7 @@ import { staff } from './migrations/0006-staff.ts'
 import { bank } from './migrations/0007-bank.ts'
 import { statements } from './migrations/0008-statements.ts'
 import { charts } from './migrations/0009-charts.ts'
+import { debts } from './migrations/0010-debts.ts'
 import type { Db } from './tables.ts'
 
 /** One string a statement, because the embedded database takes no more. */
@@ -30,6 +31,7 @@ const STEPS: Record<string, Migration> = {
   '0007-bank': step(bank),
   '0008-statements': step(statements),
   '0009-charts': step(charts),
+  '0010-debts': step(debts),
 }
 
 export async function migrate(db: Db): Promise<void> {

@@ -14,10 +14,11 @@ const LONG_CALL = { timeout: 300_000 }
 export const sendImport = (
   kind: ImportKind,
   bytes: ArrayBuffer,
-  step: 'preview' | 'apply'
+  step: 'preview' | 'apply',
+  queueLookalikes: boolean
 ): Promise<ImportReport> =>
   staffApi.post(
-    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}`,
+    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}${queueLookalikes ? '?lookalikes=queue' : ''}`,
     bytes,
     {
       ...LONG_CALL,
@@ -41,9 +42,12 @@ export const getOwner = (
 
 export const decideTransfer = (
   id: string,
-  decision: 'assign' | 'return' | 'book' | 'dismiss',
+  decision: 'assign' | 'return' | 'book' | 'repay' | 'dismiss',
   body?: object
 ): Promise<void> => staffApi.post(`/staff/transfers/${id}/${decision}`, body)
+
+export const closeDebt = (clientId: string, reason: string): Promise<void> =>
+  staffApi.post(`/staff/clients/${clientId}/close-debt`, { reason })
 
 export const decideWithdrawal = (
   id: string,

@@ -11,8 +11,9 @@ import {
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { ChoiceChips } from '@/components/common/chips'
-import { Row } from '@/components/common/layout'
+import { Column, Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
+import { SwitchRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import {
@@ -33,8 +34,10 @@ function chooseFile(onChosen: (file: File) => void): void {
 export default function Imports(): ReactElement {
   const { t } = useTranslation('staffBank')
   const [kind, setKind] = useState<ImportKind>('bank')
+  const [queueLookalikes, setQueueLookalikes] = useState(false)
   const apply = useMutation({
-    mutationFn: (bytes: ArrayBuffer) => sendImport(kind, bytes, 'apply'),
+    mutationFn: (bytes: ArrayBuffer) =>
+      sendImport(kind, bytes, 'apply', queueLookalikes),
     onSuccess: () => void refreshAll(),
   })
   const preview = useMutation({
@@ -45,9 +48,12 @@ export default function Imports(): ReactElement {
       }
       // Kept, so that what is imported is what was previewed.
       const bytes = await file.arrayBuffer()
-      return { bytes, report: await sendImport(kind, bytes, 'preview') }
+      return { bytes, report: await sendImport(kind, bytes, 'preview', false) }
     },
-    onMutate: () => apply.reset(),
+    onMutate() {
+      apply.reset()
+      setQueueLookalikes(false)
+    },
   })
 
   function changeKind(next: ImportKind): void {
@@ -60,8 +66,13 @@ export default function Imports(): ReactElement {
   const name = preview.variables?.name
   const error = apply.error ?? preview.error
   const previewed = apply.data ? undefined : preview.data
-  const { added = 0, changed = 0, queued = 0 } = previewed?.report ?? {}
-  const hasNews = added + changed + queued > 0
+  const {
+    added = 0,
+    changed = 0,
+    queued = 0,
+    lookalikes = 0,
+  } = previewed?.report ?? {}
+  const hasNews = added + changed + queued > 0 || queueLookalikes
 
   return (
     <Page title={t('imports.title')} full>
@@ -109,6 +120,16 @@ export default function Imports(): ReactElement {
             hint={t(hasNews ? 'imports.notYet' : 'imports.nothingNew')}
           >
             <ImportCounts report={previewed.report} />
+            {lookalikes > 0 && (
+              <Column style={{ maxWidth: 520 }}>
+                <SwitchRow
+                  label={t('imports.lookalikes', { number: lookalikes })}
+                  hint={t('imports.lookalikesHint')}
+                  value={queueLookalikes}
+                  onChange={setQueueLookalikes}
+                />
+              </Column>
+            )}
             {hasNews && (
               <Row>
                 <Button

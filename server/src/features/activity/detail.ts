@@ -4,6 +4,7 @@ import { sql } from 'kysely'
 import { type Context, today } from '../../context.ts'
 import type { Caller } from '../../http/api.ts'
 import { notFound } from '../../problem.ts'
+import { owedBy } from '../books/shortfalls.ts'
 import { liveMarket } from '../market/live.ts'
 import { AT_CHECKOUT } from '../payments/payment.ts'
 import { TOP } from './cursor.ts'
@@ -51,9 +52,10 @@ export async function transactionDetail(
   const scope = await scopeOf(ctx, userId, { goalId: row.goalId })
   const viewer = viewerAt(ctx.clock.now(), today(ctx), scope)
   const { reason } = row
+  const debt = row.type === 'reversal' ? await owedBy(ctx.db, userId) : 0n
   return {
     ...(single ? presentOrder(single, viewer) : presentMovement(row, viewer)),
-    explanation: explain(row, orders, await liveMarket(ctx), locale),
+    explanation: explain(row, orders, await liveMarket(ctx), locale, debt),
     variableSymbol: scope.goals.get(row.goalId)!.variableSymbol,
     fee:
       reason.type === 'fee' && !single

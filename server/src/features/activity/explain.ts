@@ -4,6 +4,7 @@ import {
   parseMoney,
   parseShare,
 } from '@autoinvest/core/money/amounts'
+import { min } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
 import {
   explainRebalance,
@@ -140,6 +141,7 @@ function fee({ month, final }: ReasonOf<'fee'>): Text {
 function reversal(
   { stage, amount }: MovementRow,
   asked: Money,
+  debt: Money,
   to: Locale
 ): string {
   const cause = {
@@ -147,7 +149,12 @@ function reversal(
     en: `The bank took back a deposit of ${showMoney(asked, to)}, so it comes out of the goal.`,
   }[to]
   if (stage !== 'done' || amount === asked) return cause
-  const owed = showMoney(asked - amount, to)
+  if (debt === 0n)
+    return {
+      cs: `${cause} V cíli tolik nebylo, ale rozdíl už je vyrovnaný.`,
+      en: `${cause} The goal did not hold that much, and the rest has been settled.`,
+    }[to]
+  const owed = showMoney(min(asked - amount, debt), to)
   return {
     cs: `${cause} V cíli tolik nebylo, a proto zbývá doplatit ${owed}.`,
     en: `${cause} The goal did not hold that much, so ${owed} is still owed.`,
@@ -169,12 +176,13 @@ function split(
   }[to]
 }
 
-/** Why a movement happened, in plain words. */
+/** Why a movement happened, in plain words. `debt` is what its client owes now. */
 export function explain(
   row: MovementRow,
   orders: readonly OrderRow[],
   glossary: Glossary,
-  to: Locale
+  to: Locale,
+  debt: Money
 ): string {
   const { reason, stage, amount } = row
   switch (reason.type) {
@@ -185,7 +193,7 @@ export function explain(
     case 'fee':
       return fee(reason)[to]
     case 'reversal':
-      return reversal(row, parseMoney(reason.asked), to)
+      return reversal(row, parseMoney(reason.asked), debt, to)
     case 'split':
       return split(reason, glossary, to)
     case 'rebalance': {

@@ -1,26 +1,65 @@
-import type { Custody } from '@autoinvest/contract/operations'
+import type { Debtor } from '@autoinvest/contract/transfers'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
+import { type Context, today } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
 
-/** Who owes what after reversed deposits: everyone, or one client. */
+const IS_DEBT = sql<boolean>`kind in ('shortfall', 'repayment')`
+const OWED = sql<Money>`coalesce(sum(case kind when 'shortfall' then amount else -amount end), 0)::bigint`
+
+/** What a client still owes after reversed deposits. */
+export async function owedBy(db: Db, userId: string): Promise<Money> {
+  const { owed } = await db
+    .selectFrom('ledger')
+    .select(OWED.as('owed'))
+    .where(IS_DEBT)
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow()
+  return owed
+}
+
+/** The clients who owe at least this much. */
 export async function readDebtors(
   db: Db,
-  userId?: string
-): Promise<Custody['debtors']> {
+  least: Money = 1n
+): Promise<Debtor[]> {
   const rows = await db
     .selectFrom('ledger')
     .innerJoin('users', 'users.id', 'ledger.userId')
     .leftJoin('kycProfiles', 'kycProfiles.userId', 'users.id')
-    .select(['email', 'fullName', sql<Money>`sum(amount)::bigint`.as('owed')])
-    .where('kind', '=', sql.lit('shortfall'))
-    .where(row => row.and({ 'ledger.userId': userId }))
-    .groupBy(['email', 'fullName'])
+    .select(['users.id', 'email', 'fullName', OWED.as('owed')])
+    .where(IS_DEBT)
+    .groupBy(['users.id', 'fullName'])
+    .having(OWED, '>=', least)
     .orderBy('email')
     .execute()
   return rows.map(({ owed, ...client }) => ({
     ...client,
     owedCzk: moneyText(owed),
   }))
+}
+
+/**
+ * Changes what a client owes, under the reversal that last left her short, and
+ * gives its goal. No goal's balance moves. Call it with the transfers locked.
+ */
+export async function postDebt(
+  ctx: Context,
+  userId: string,
+  kind: 'shortfall' | 'repayment',
+  amount: Money
+): Promise<string> {
+  const cause = await ctx.db
+    .selectFrom('ledger')
+    .select(['userId', 'goalId', 'movementId'])
+    .where(IS_DEBT)
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .executeTakeFirstOrThrow()
+  await ctx.db
+    .insertInto('ledger')
+    .values({ ...cause, kind, amount, date: today(ctx), isin: null, units: 0n })
+    .execute()
+  return cause.goalId
 }

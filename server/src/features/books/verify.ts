@@ -88,7 +88,7 @@ function compareMonths(months: MonthRow[], entries: Entry[]): string[] {
 async function misbooked(db: Db): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
     select id from (
-      select movement_id as id, kind, amount, units from ledger where kind not in ('shortfall', 'split')
+      select movement_id as id, kind, amount, units from ledger where kind not in ('shortfall', 'repayment', 'split')
       union all
       select movement_id, side, -amount, -units from orders where status = 'filled'
       union all

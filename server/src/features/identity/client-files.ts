@@ -9,7 +9,7 @@ import { type RawBuilder, sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
 import { notFound } from '../../problem.ts'
-import { readDebtors } from '../books/shortfalls.ts'
+import { owedBy } from '../books/shortfalls.ts'
 import { standingGoals } from '../books/standing.ts'
 import { liveMarket } from '../market/live.ts'
 import { unsealNumbers } from './sealed-numbers.ts'
@@ -98,10 +98,9 @@ export async function readClientFile(
     .select(['createdAt', 'iban as newIban'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(notFound)
-  const [debt] = await readDebtors(ctx.db, userId)
   return {
     ...client,
-    owedCzk: debt?.owedCzk ?? moneyText(0n),
+    owedCzk: moneyText(await owedBy(ctx.db, userId)),
     createdAt: client.createdAt.toISOString(),
     identity: await readIdentity(ctx, userId),
     goals: await readGoals(ctx, userId),

@@ -60,7 +60,7 @@ export async function clientsBehind(
 
 /**
  * The facts of those clients who had activity and have no statement yet.
- * Activity is any entry in the ledger, which a price change never makes.
+ * Activity is any entry of a goal in the ledger, which a price change never makes.
  */
 export async function loadFacts(
   db: Db,
@@ -77,7 +77,7 @@ export async function loadFacts(
         where user_id = u.id and month <= ${month}) as net_deposits
     from users u left join kyc_profiles k on k.user_id = u.id
     where ${isAnyOf('u.id', userIds)}
-      and (select true from ledger where user_id = u.id and date between ${first} and ${last} limit 1)
+      and (select true from ledger where user_id = u.id and kind <> 'repayment' and date between ${first} and ${last} limit 1)
       and not exists (select from statements where user_id = u.id and month = ${month})`.execute(
     db
   )

@@ -40,7 +40,7 @@ const en = {
   amount: 'Amount',
   forMonth: (month: string): string => `for ${month}`,
   moved: (amount: string): string => `${amount} moved within the goal`,
-  owed: (amount: string): string => `${amount} is still owed`,
+  owed: (amount: string): string => `the goal was ${amount} short`,
   splitUnits: (before: string, after: string): string =>
     `${before} units became ${after}`,
   trades: 'Trades',
@@ -96,7 +96,7 @@ const cs: Words = {
   amount: 'Částka',
   forMonth: month => `za ${month}`,
   moved: amount => `${amount} přesunuto uvnitř cíle`,
-  owed: amount => `zbývá doplatit ${amount}`,
+  owed: amount => `v cíli chybělo ${amount}`,
   splitUnits: (before, after) => `počet kusů z ${before} na ${after}`,
   trades: 'Obchody',
   trade: 'Obchod',

@@ -1,29 +1,32 @@
+import { moneyText } from '@autoinvest/core/money/amounts'
 import { reverseDeposit } from '@autoinvest/core/portfolio/withdrawing'
 
 import { type Context, inTransaction } from '../../context.ts'
 import { plainSymbol } from '../../files/bank/symbol.ts'
 import { alreadyDecided, Problem } from '../../problem.ts'
 import { changeGoals } from '../books/operate.ts'
+import { owedBy, postDebt } from '../books/shortfalls.ts'
 import { audit } from '../staff/audit.ts'
 import { type Credit, creditBySymbol } from './credit.ts'
 import {
   canAssign,
   canReturn,
   findOriginals,
+  mayRepay,
   readTransfer,
   type Transfer,
   unknownSymbol,
 } from './queue.ts'
 import { lockTransfers } from './receive.ts'
 
-/** Who decides, and on which transfer. */
+/** Who decides, and on which transfer or client. */
 export interface Decision {
   staffId: string
   id: string
 }
 
 type Outcome = {
-  status: 'credited' | 'returned' | 'dismissed' | 'booked'
+  status: 'credited' | 'returned' | 'dismissed' | 'booked' | 'repaid'
 } & Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
 
 function decide(
@@ -106,6 +109,47 @@ export function dismissTransfer(
   return decide(ctx, decision, () => ({ status: 'dismissed', note }))
 }
 
+/** The transfer pays off what a client owes after a reversal, or a part of it. */
+export function repayDebt(
+  outer: Context,
+  decision: Decision,
+  clientId: string
+): Promise<void> {
+  return decide(outer, decision, async (transfer, ctx) => {
+    const { amount } = transfer
+    if (!mayRepay(transfer) || amount > (await owedBy(ctx.db, clientId))) {
+      throw new Problem(409, 'not_a_repayment', {
+        cs: 'Dluh může splatit jen příchozí platba v korunách, která není vyšší než to, co klient dluží.',
+        en: 'Only a credit in crowns, of no more than the client owes, can repay a debt.',
+      })
+    }
+    const goalId = await postDebt(ctx, clientId, 'repayment', amount)
+    return { status: 'repaid', goalId }
+  })
+}
+
+/** The dealer has made the rest good, so the bank holds all that it should again. */
+export function closeDebt(
+  outer: Context,
+  { staffId, id }: Decision,
+  reason: string
+): Promise<void> {
+  return inTransaction(outer, async ctx => {
+    await lockTransfers(ctx)
+    const owed = await owedBy(ctx.db, id)
+    if (owed === 0n)
+      throw alreadyDecided({
+        cs: 'Tento klient už nic nedluží.',
+        en: 'This client no longer owes anything.',
+      })
+    await postDebt(ctx, id, 'repayment', owed)
+    await audit(ctx, staffId, 'debt.closed', id, {
+      reason,
+      owedCzk: moneyText(owed),
+    })
+  })
+}
+
 async function takeBack(
   outer: Context,
   goalId: string,
@@ -125,7 +169,8 @@ async function takeBack(
 
 /**
  * A reversed credit comes out of the goal that got it, or cancels a credit that
- * no goal got. A reversed payout is owed again, and goes into the next file.
+ * no goal got, or revives the debt that it repaid. A reversed payout is owed
+ * again, and goes into the next file.
  */
 export function bookReversal(
   outer: Context,
@@ -143,14 +188,17 @@ export function bookReversal(
         en: 'A reversal can be booked only against an earlier payment of its amount that has been neither reversed nor returned.',
       })
     }
-    const { goalId } = original
+    const { goalId, userId } = original
     if (reversal.kind === 'credit_reversal') {
+      const { status } = await readTransfer(ctx, originalId)
       await ctx.db
         .updateTable('transfers')
         .set({ status: 'reversed' })
         .where('id', '=', originalId)
         .execute()
-      if (goalId) await takeBack(ctx, goalId, reversal)
+      if (status === 'repaid')
+        await postDebt(ctx, userId!, 'shortfall', reversal.amount)
+      else if (goalId) await takeBack(ctx, goalId, reversal)
     }
     return { status: 'booked', originalId, goalId }
   })

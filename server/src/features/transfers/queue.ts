@@ -5,7 +5,11 @@ import type {
   RelatedTransfers,
   SymbolOwner,
 } from '@autoinvest/contract/transfers'
-import { moneyText } from '@autoinvest/core/money/amounts'
+import {
+  type Money,
+  moneyText,
+  parseMoney,
+} from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
@@ -13,10 +17,13 @@ import type { Tables } from '../../db/tables.ts'
 import { plainSymbol } from '../../files/bank/symbol.ts'
 import { toPage } from '../../http/paging.ts'
 import { notFound, Problem } from '../../problem.ts'
+import { readDebtors } from '../books/shortfalls.ts'
 import type { QueueSize } from '../staff/queues.ts'
 import { amountFault } from './credit.ts'
 
 export type Transfer = Tables['transfers']
+
+type Original = RelatedTransfer & Record<'goalId' | 'userId', string | null>
 
 const RELATED_SHOWN = 20
 
@@ -25,6 +32,9 @@ export const canAssign = (transfer: Transfer): boolean =>
 
 export const canReturn = (transfer: Transfer): boolean =>
   transfer.kind === 'credit' && transfer.otherIban !== null
+
+export const mayRepay = (transfer: Transfer): boolean =>
+  transfer.kind === 'credit' && transfer.currency === 'CZK'
 
 export const unknownSymbol = (): Problem =>
   new Problem(
@@ -37,7 +47,7 @@ export const unknownSymbol = (): Problem =>
     { field: 'variableSymbol' }
   )
 
-function present(transfer: Transfer): QueuedTransfer {
+function present(transfer: Transfer, debts: Money[]): QueuedTransfer {
   const { id, kind, date, currency, variableSymbol, bankId, message } = transfer
   return {
     id,
@@ -54,6 +64,7 @@ function present(transfer: Transfer): QueuedTransfer {
     importedAt: transfer.importedAt.toISOString(),
     canAssign: canAssign(transfer),
     canReturn: canReturn(transfer),
+    canRepay: mayRepay(transfer) && debts.some(owed => owed >= transfer.amount),
   }
 }
 
@@ -71,7 +82,15 @@ export async function listQueued(
     .orderBy('id')
     .limit(limit + 1)
     .execute()
-  return toPage(rows, limit, row => [row.id], present)
+  const debts = (await readDebtors(db)).map(({ owedCzk }) =>
+    parseMoney(owedCzk)
+  )
+  return toPage(
+    rows,
+    limit,
+    row => [row.id],
+    row => present(row, debts)
+  )
 }
 
 export function transferQueueSize({ db }: Context): Promise<QueueSize> {
@@ -167,13 +186,13 @@ export async function findOriginals(
   { db }: Context,
   reversal: Transfer,
   only: string | null = null
-): Promise<(RelatedTransfer & { goalId: string | null })[]> {
+): Promise<Original[]> {
   const credits = sql`
     select t.id, t.date, t.variable_symbol, t.bank_id, t.goal_id, t.other_name
     from transfers t
     where t.kind = 'credit' and t.amount = ${reversal.amount}
       and t.currency = ${reversal.currency} and t.date <= ${reversal.date}
-      and t.status in ('credited', 'queued', 'returned')
+      and t.status in ('credited', 'repaid', 'queued', 'returned')
       and not (t.status = 'queued' and t.reason = 'possible_duplicate')
       and not exists (select from filed_payments f where f.id = t.id)`
   const payouts = sql`
@@ -184,8 +203,8 @@ export async function findOriginals(
     select t.id, t.date, t.variable_symbol, '', t.goal_id, ''
     from transfers t join filed_payments using (id)
     where t.status = 'booked' and t.amount = ${reversal.amount} and t.currency = ${reversal.currency}`
-  const { rows } = await sql<RelatedTransfer & { goalId: string | null }>`
-    select o.id, o.date, o.variable_symbol, o.bank_id, o.goal_id,
+  const { rows } = await sql<Original>`
+    select o.id, o.date, o.variable_symbol, o.bank_id, o.goal_id, g.user_id,
       coalesce(k.full_name, o.other_name) as name
     from (${reversal.kind === 'credit_reversal' ? credits : payouts}) o
     left join goals g on g.id = o.goal_id

@@ -1,5 +1,7 @@
 import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import {
+  debtClosing,
+  debtRepayment,
   queuedTransfer,
   relatedTransfers,
   reversalBooking,
@@ -11,10 +13,13 @@ import {
 import type { Routes } from '../../http/api.ts'
 import { readIdCursor } from '../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
+import { readDebtors } from '../books/shortfalls.ts'
 import {
   assignTransfer,
   bookReversal,
+  closeDebt,
   dismissTransfer,
+  repayDebt,
   returnTransfer,
 } from './decisions.ts'
 import {
@@ -23,6 +28,7 @@ import {
   findSenderGoals,
   findTwins,
   listQueued,
+  mayRepay,
   readTransfer,
 } from './queue.ts'
 
@@ -55,6 +61,9 @@ export const transferRoutes: Routes = (api, ctx) => {
       const transfer = await readTransfer(ctx, params.id)
       return {
         twins: await findTwins(ctx, transfer),
+        debtors: mayRepay(transfer)
+          ? await readDebtors(ctx.db, transfer.amount)
+          : [],
         senderGoals: await findSenderGoals(ctx, transfer),
         originals:
           transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
@@ -119,6 +128,38 @@ export const transferRoutes: Routes = (api, ctx) => {
     },
     async ({ params, staffId, body }, reply) => {
       await bookReversal(ctx, { staffId, ...params }, body.originalId)
+      return sendNothing(reply)
+    }
+  )
+
+  api.post(
+    '/staff/transfers/:id/repay',
+    {
+      schema: {
+        summary: "Count a transfer towards a client's debt",
+        params: byId,
+        body: debtRepayment,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params, staffId, body }, reply) => {
+      await repayDebt(ctx, { staffId, ...params }, body.clientId)
+      return sendNothing(reply)
+    }
+  )
+
+  api.post(
+    '/staff/clients/:id/close-debt',
+    {
+      schema: {
+        summary: 'Close a debt that the dealer has made good',
+        params: byId,
+        body: debtClosing,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params, staffId, body }, reply) => {
+      await closeDebt(ctx, { staffId, ...params }, body.reason)
       return sendNothing(reply)
     }
   )

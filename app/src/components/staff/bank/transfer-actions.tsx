@@ -1,144 +1,27 @@
-import { useQuery, useSuspenseQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type {
-  QueuedTransfer,
-  RelatedTransfer,
-} from '@autoinvest/contract/transfers'
+import type { QueuedTransfer } from '@autoinvest/contract/transfers'
 
-import { Banner } from '@/components/common/banner'
 import { Boundary } from '@/components/common/boundary'
-import { ChoiceRows } from '@/components/common/choices'
-import { Field } from '@/components/common/field'
-import { Input } from '@/components/common/text-field'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
-import { messageOf } from '@/lib/api/errors'
-import { decideTransfer, getOwner, getRelated } from '@/lib/api/staff-bank'
+import { decideTransfer } from '@/lib/api/staff-bank'
 import { toast } from '@/lib/toast'
 
 import { showSum } from './cells'
+import {
+  DebtorPicker,
+  GoalPicker,
+  OriginalPicker,
+  Twins,
+} from './transfer-pickers'
 
-interface Props {
+export function TransferActions({
+  transfer,
+}: {
   transfer: QueuedTransfer
-}
-
-interface Picking<Value> extends Props {
-  value: Value
-  onChange: (value: Value) => void
-}
-
-const SYMBOL_LENGTH = 10
-
-const relatedQuery = (id: string) => ({
-  queryKey: ['staff', 'related', id],
-  queryFn: () => getRelated(id),
-  staleTime: 0,
-})
-
-function useDescription(): (related: RelatedTransfer) => string {
-  const { t } = useTranslation('staffBank')
-  const format = useFormat()
-  return ({ date, variableSymbol: symbol, bankId: id }) =>
-    [
-      format.day(date),
-      symbol && t('symbol', { symbol }),
-      id && t('bankId', { id }),
-    ]
-      .filter(Boolean)
-      .join(' · ')
-}
-
-/** Warns before money that may be known already is moved again. */
-function Twins({ transfer }: Props): ReactElement | null {
-  const { t } = useTranslation('staffBank')
-  const describe = useDescription()
-  const doubtful = transfer.reason === 'possible_duplicate'
-  const { data } = useQuery({ ...relatedQuery(transfer.id), enabled: doubtful })
-  if (!doubtful) return null
-  const lines = [t('transfers.twins'), ...(data?.twins.map(describe) ?? [])]
-  return <Banner tone="warning" message={lines.join('\n')} />
-}
-
-function GoalPicker({
-  transfer,
-  value,
-  onChange,
-}: Picking<string>): ReactElement {
-  const { t } = useTranslation('staffBank')
-  const symbol = value.replace(/\s/g, '')
-  const { data: owner, error } = useQuery({
-    queryKey: ['staff', 'owner', transfer.id, symbol],
-    queryFn: () => getOwner(transfer.id, symbol),
-    enabled: symbol.length >= SYMBOL_LENGTH,
-  })
-  const goals = useQuery(relatedQuery(transfer.id)).data?.senderGoals ?? []
-  return (
-    <>
-      {goals.length > 0 && (
-        <Field label={t('assign.suggested')}>
-          <ChoiceRows
-            label={t('assign.suggested')}
-            value={symbol}
-            onChange={onChange}
-            options={goals.map(goal => ({
-              value: goal.variableSymbol,
-              label: goal.goalName,
-              hint: `${goal.clientName} · ${t('symbol', { symbol: goal.variableSymbol })}`,
-            }))}
-          />
-        </Field>
-      )}
-      <Input
-        kind="number"
-        label={t('assign.symbol')}
-        hint={t('assign.hint')}
-        maxLength={20}
-        value={value}
-        error={error ? messageOf(error) : undefined}
-        onChangeText={onChange}
-      />
-      {owner && (
-        <Banner
-          tone={owner.fromVerifiedAccount ? 'success' : 'warning'}
-          title={`${owner.clientName} · ${owner.goalName}`}
-          message={t(
-            owner.fromVerifiedAccount
-              ? 'assign.ownAccount'
-              : 'assign.otherAccount'
-          )}
-        />
-      )}
-    </>
-  )
-}
-
-function OriginalPicker({
-  transfer,
-  value,
-  onChange,
-}: Picking<string>): ReactElement {
-  const { t } = useTranslation('staffBank')
-  const describe = useDescription()
-  const { originals } = useSuspenseQuery(relatedQuery(transfer.id)).data
-  if (originals.length === 0)
-    return <Banner tone="warning" message={t('book.none')} />
-  return (
-    <ChoiceRows
-      label={t('book.original')}
-      value={value}
-      onChange={onChange}
-      options={originals.map(original => ({
-        value: original.id,
-        label: original.name || t('transfers.unnamed'),
-        hint: describe(original),
-      }))}
-    />
-  )
-}
-
-export function TransferActions({ transfer }: Props): ReactElement {
+}): ReactElement {
   const { t } = useTranslation('staffBank')
   const { id, kind } = transfer
   const amount = showSum(useFormat(), transfer)
@@ -146,11 +29,16 @@ export function TransferActions({ transfer }: Props): ReactElement {
     transfer.variableSymbol ?? ''
   )
   const [originalId, setOriginalId] = useState('')
+  const [clientId, setClientId] = useState('')
 
-  async function book(): Promise<void> {
-    if (originalId) return decideTransfer(id, 'book', { originalId })
-    toast.error(t('book.choose'))
-    throw new Error('No original is chosen')
+  async function decideOn(
+    decision: 'book' | 'repay',
+    chosen: Record<string, string>
+  ): Promise<void> {
+    if (Object.values(chosen).every(Boolean))
+      return decideTransfer(id, decision, chosen)
+    toast.error(t(`${decision}.choose`))
+    throw new Error('Nothing is chosen')
   }
 
   return (
@@ -171,6 +59,24 @@ export function TransferActions({ transfer }: Props): ReactElement {
           />
         </ActionButton>
       )}
+      {transfer.canRepay && (
+        <ActionButton
+          label={t('repay.label')}
+          title={t('repay.title', { amount })}
+          message={t('repay.message')}
+          done={t('repay.done')}
+          action={() => decideOn('repay', { clientId })}
+        >
+          <Twins transfer={transfer} />
+          <Boundary>
+            <DebtorPicker
+              transfer={transfer}
+              value={clientId}
+              onChange={setClientId}
+            />
+          </Boundary>
+        </ActionButton>
+      )}
       {transfer.canReturn && (
         <ActionButton
           label={t('return.label')}
@@ -188,7 +94,7 @@ export function TransferActions({ transfer }: Props): ReactElement {
           title={t('book.title', { amount })}
           message={t(`book.${kind}`)}
           done={t('book.done')}
-          action={book}
+          action={() => decideOn('book', { originalId })}
         >
           <Twins transfer={transfer} />
           <Boundary>

@@ -2,14 +2,11 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { parseMoney } from '@autoinvest/core/money/amounts'
-import { sumBy } from '@autoinvest/core/money/decimal'
-
-import { Banner } from '@/components/common/banner'
 import { Table } from '@/components/staff/table'
 import { useFormat } from '@/hooks/use-format'
 import { custodyQuery } from '@/lib/queries/operations'
 
+import { Debtors } from './debtors'
 import { Figures } from './figures'
 
 const TOTALS = ['bankCzk', 'goalCashCzk', 'unmatchedCzk', 'feesCzk'] as const
@@ -28,22 +25,7 @@ export function CustodyTotals(): ReactElement {
           exact(custody[name]),
         ])}
       />
-      {custody.debtors.length > 0 && (
-        <Banner
-          tone="warning"
-          title={t('custody.owed', {
-            amount: format.money(
-              sumBy(custody.debtors, ({ owedCzk }) => parseMoney(owedCzk))
-            ),
-          })}
-          message={[
-            t('custody.owedHint'),
-            ...custody.debtors.map(({ fullName, email, owedCzk }) =>
-              [exact(owedCzk), fullName, email].filter(Boolean).join(' · ')
-            ),
-          ].join('\n')}
-        />
-      )}
+      {custody.debtors.length > 0 && <Debtors debtors={custody.debtors} />}
       <Table
         label={t('custody.units')}
         items={custody.funds}
