@@ -2,15 +2,13 @@ import { once } from 'node:events'
 import { mkdtemp, rename, rm, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
-import { parseEnv } from 'node:util'
 
 import { simpleParser } from 'mailparser'
 import { SMTPServer } from 'smtp-server'
 import { vi } from 'vitest'
 
 import { postgresFolder } from '../../scripts/programs.ts'
-import { OWN_IBAN } from './bank-files.ts'
-import { runCommand, startCommand } from './command.ts'
+import { productionSettings, runCommand, startCommand } from './command.ts'
 import { startPostgres } from './postgres.ts'
 
 export const eventually = <T>(check: () => T | Promise<T>) =>
@@ -35,26 +33,16 @@ async function startSmtp() {
 
 /** Two API processes and a worker in production mode, with PostgreSQL and SMTP. */
 export async function deploy(start: string) {
-  const [postgres, smtp, folder, keys] = await Promise.all([
+  const [postgres, smtp, folder] = await Promise.all([
     startPostgres(),
     startSmtp(),
     mkdtemp(join(tmpdir(), 'autoinvest-deployment-')),
-    runCommand(['keys']),
   ])
   const env = {
-    ...parseEnv(keys.stdout),
+    ...(await productionSettings(postgres.url, smtp.url)),
     PATH: [postgresFolder(), process.env.PATH].join(delimiter),
     NODE_OPTIONS: `--import ${import.meta.resolve('./shifted-clock.ts')}`,
     CLOCK_FILE: join(folder, 'clock'),
-    DATABASE_URL: postgres.url,
-    PUBLIC_URL: 'https://invest.example.com',
-    SMTP_URL: smtp.url,
-    MAIL_FROM: 'mail@example.com',
-    DEALER_NAME: 'Obchodník a.s.',
-    DEALER_ADDRESS: 'Zkušební 1, 110 00 Praha 1',
-    DEALER_ID: '12345678',
-    DEALER_IBAN: OWN_IBAN,
-    PORT: '0',
     METRICS_PORT: '0',
   }
 
