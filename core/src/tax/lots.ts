@@ -1,4 +1,4 @@
-import { addMonths, type Day } from '../calendar/days.ts'
+import type { Day } from '../calendar/days.ts'
 import type { Entry } from '../ledger/entry.ts'
 import type { Money, Units } from '../money/amounts.ts'
 import { abs, divideRounded, min } from '../money/decimal.ts'
@@ -30,14 +30,16 @@ export interface SoldLot extends Lot {
 
 export type LotEntry = Omit<Entry, 'movementId'>
 
-const TIME_TEST_MONTHS = 36
+const TIME_TEST_YEARS = 3
 
 /** The time test: held for three years and at least a day. */
 export function passesTimeTest({
   boughtOn,
   soldOn,
 }: Pick<SoldLot, 'boughtOn' | 'soldOn'>): boolean {
-  return soldOn > addMonths(boughtOn, TIME_TEST_MONTHS)
+  // As text, a 29 February that does not exist still sorts before 1 March.
+  const year = Number(boughtOn.slice(0, 4)) + TIME_TEST_YEARS
+  return soldOn > `${year}${boughtOn.slice(4)}`
 }
 
 /** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
@@ -64,8 +66,10 @@ function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
     sale.amount,
     taken.map(lot => lot.units)
   )
-  return taken.map((lot, index) => ({
-    ...lot,
+  return taken.map(({ boughtOn, units, cost }, index) => ({
+    boughtOn,
+    units,
+    cost,
     isin,
     soldOn: date,
     proceeds: proceeds[index]!,
@@ -113,7 +117,10 @@ export function lotsFrom(entries: readonly LotEntry[]): {
 /** What these sales would take, leaving the lots as they are. */
 export function wouldSell(lots: Lots, sales: readonly Sale[]): SoldLot[] {
   const copy: Lots = new Map(
-    [...lots].map(([isin, held]) => [isin, held.map(lot => ({ ...lot }))])
+    sales.map(({ isin }) => [
+      isin,
+      (lots.get(isin) ?? []).map(lot => ({ ...lot })),
+    ])
   )
   return sales.flatMap(sale => sellOldestFirst(copy, sale))
 }

@@ -37,7 +37,12 @@ async function succeed({ failure }: Running): Promise<void> {
 
 /** A consistent copy of a live database. The job queue rebuilds itself. */
 export function dumpPostgres(databaseUrl: string, file: string): Promise<void> {
-  const args = ['--format=custom', '--exclude-schema=pgboss', `--file=${file}`]
+  const args = [
+    '--format=custom',
+    '--compress=1',
+    '--exclude-schema=pgboss',
+    `--file=${file}`,
+  ]
   return succeed(start('pg_dump', args, databaseUrl))
 }
 

@@ -17,6 +17,10 @@ const DIALECTS = {
 }
 const ROWS_AT_ONCE = 1000
 
+const HARMLESS = /^[\p{L}\d][^,;\r\n]*$/u
+/** The other region's Excel must not find a formula after its own delimiter. */
+const KEPT_AS_TEXT = { quoted_match: /[,;\r\n]/, escape_formulas: true }
+
 interface Figure {
   decimal: string
 }
@@ -58,15 +62,11 @@ async function* chunks(
       bom,
       delimiter,
       record_delimiter: 'windows',
-      // The other region's Excel must not find a formula after its own delimiter.
-      quoted_match: /[,;\r\n]/,
-      escape_formulas: true,
+      // Options for one cell are slow, so only the rare text that needs them gets any.
       cast: {
-        object: cell => ({
-          value: String(cell.decimal).replace('.', point),
-          escape_formulas: false,
-          quoted_match: null,
-        }),
+        object: cell => String(cell.decimal).replace('.', point),
+        string: value =>
+          HARMLESS.test(value) ? value : { value, ...KEPT_AS_TEXT },
       },
     })
   yield write([columns.map(([name]) => name[language])], true)

@@ -17,11 +17,14 @@ import { unsealNumbers } from './sealed-numbers.ts'
 const MOST_FOUND = 50
 
 /** Each way of matching has its own index. */
-function matchingIds(typed: string): RawBuilder<string> {
+export function matchingIds(
+  typed: string,
+  most: number | null
+): RawBuilder<string> {
   const words = typed.normalize().match(/[\p{L}\d]+/gu) ?? []
   const beginnings = words.map(word => `${word}:*`).join(' & ')
   const symbol = typed.replace(/\s/g, '').replace(/^0+/, '')
-  const enough = sql`limit ${MOST_FOUND + 1}`
+  const enough = sql`limit ${most}`
   return sql`(
     (select id from users where email ^@ ${typed.toLowerCase()} ${enough})
     union (select user_id from goals where variable_symbol = ${symbol})
@@ -39,7 +42,7 @@ export async function findClients(
     .selectFrom('users')
     .leftJoin('kycProfiles', 'kycProfiles.userId', 'users.id')
     .select(['id', 'email', 'fullName', 'kycStatus'])
-    .where('id', 'in', matchingIds(typed))
+    .where('id', 'in', matchingIds(typed, MOST_FOUND + 1))
     .orderBy('fullName')
     .orderBy('email')
     .execute()

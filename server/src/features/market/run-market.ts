@@ -42,7 +42,9 @@ export function freezeQuotes(quotes: Quotes): StoredRunMarket['quotes'] {
 }
 
 /** The quotes behind that day's stored values, whatever was imported later. */
-export function thawQuotes({ quotes }: StoredRunMarket): Quotes {
+export function thawQuotes({
+  quotes,
+}: Pick<StoredRunMarket, 'quotes'>): Quotes {
   return new Map(
     quotes.map(([isin, date, close, rateDate, rate]) => [
       isin,

@@ -49,15 +49,17 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
   if (added > 0) hurryMail(ctx)
 }
 
-/** Tells every client. Each call is an occasion of its own. */
+/** Tells every client, in one statement. Each call is an occasion of its own. */
 export async function notifyAll(
   ctx: Context,
-  facts: NoticeFacts
+  { kind, ...facts }: NoticeFacts
 ): Promise<void> {
   const key = uuid()
-  const clients = await ctx.db.selectFrom('users').select('id').execute()
-  await notify(
-    ctx,
-    clients.map(({ id }) => ({ ...facts, userId: id, key }))
-  )
+  // Each id starts as the key does, with the time, since lists are ordered by it.
+  await sql`
+    insert into notices (id, user_id, key, kind, facts, created_at)
+    select (${key.slice(0, 28)} || lpad(to_hex(row_number() over ()), 8, '0'))::uuid, id,
+      ${`${kind}:${key}`}, ${kind}, ${JSON.stringify(facts)}::text::json, ${ctx.clock.now()}
+    from users`.execute(ctx.db)
+  hurryMail(ctx)
 }

@@ -10,6 +10,7 @@ import type * as z from 'zod'
 
 import type { Context } from '../../context.ts'
 import { readSerialCursor, toPage } from '../../http/paging.ts'
+import { matchingIds } from '../identity/client-files.ts'
 
 /** Records a staff action in its own transaction. The command line has no staff id. */
 export async function audit(
@@ -57,14 +58,30 @@ const ABOUT = sql<About>`lateral (
     from funds where isin = subject
   limit 1)`.as('about')
 
-const ACTION_NAMES = JSON.stringify(AUDIT_ACTIONS)
+const plain = (text: string): string =>
+  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase()
 
+/** Finds who and what is meant first, so that each entry costs only a few comparisons. */
 function mentions(typed: string): RawBuilder<boolean> {
   const within = (text: RawBuilder<unknown>): RawBuilder<boolean> =>
-    sql`strpos(lower(plain_name(${text})), lower(plain_name(${typed}))) > 0`
-  return sql`(${within(sql`concat_ws(' ', staff.email, action, subject, about.name)`)}
-    or action in (select key from json_each(${ACTION_NAMES}::text::json)
-      where ${within(sql`concat_ws(' ', value->>'cs', value->>'en')`)}))`
+    sql`strpos(plain_name(${text}), plain_name(${typed})) > 0`
+  const actions = Object.entries(AUDIT_ACTIONS)
+    .filter(([action, { cs, en }]) =>
+      plain(`${action} ${cs} ${en}`).includes(plain(typed))
+    )
+    .map(([action]) => action)
+  return sql`(action = any(${actions}::text[])
+    or strpos(lower(subject), ${typed.toLowerCase()}) > 0
+    or staff_id in (select id from staff where ${within(sql`email`)})
+    or subject in (
+      with clients(id) as ${matchingIds(typed, null)}
+      select id::text from clients
+      union all select id::text from withdrawals where user_id in (table clients)
+      union all select id::text from payments where paid_late_at is not null and user_id in (table clients)
+      union all select subject from audit_trail where action ^@ 'transfer.'
+        and (select ${within(sql`other_name`)} from transfers where id = ${SUBJECT_ID})
+      union all select id::text from payment_files where '#' || number = ${typed}
+      union all select isin from funds where ${within(sql`ticker`)}))`
 }
 
 export async function listAudit(

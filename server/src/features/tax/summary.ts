@@ -17,8 +17,10 @@ import {
   soldIn,
   taxYear,
 } from '@autoinvest/core/tax/year'
+import { sql } from 'kysely'
 
 import { type Context, today } from '../../context.ts'
+import type { StoredRunMarket } from '../../db/tables/books.ts'
 import { notFound } from '../../problem.ts'
 import { liveMarket } from '../market/live.ts'
 import { thawQuotes } from '../market/run-market.ts'
@@ -40,20 +42,31 @@ export async function yearlySummary(
   const thisYear = Number(today(ctx).slice(0, 4))
   if (year > thisYear) throw notFound()
   const { funds } = await liveMarket(ctx)
-  const entries = await loadTaxEntries(ctx.db, userId, year)
-  const runs = await ctx.db
+  const days = ctx.db
     .selectFrom('runDays')
-    .select(['date', 'market'])
+    .select([
+      'date',
+      sql<StoredRunMarket['quotes']>`market->'quotes'`.as('quotes'),
+    ])
     .where('date', '>=', `${year}-01-01`)
     .where('date', '<=', `${year}-12-31`)
     .orderBy('date')
-    .execute()
+  const [entries, runs] = await Promise.all([
+    loadTaxEntries(ctx.db, userId, year),
+    days.execute(),
+  ])
+  const traded = new Set(entries.map(entry => entry.isin))
   const sold = soldIn(lotsFrom(entries).sold, year)
   const tax = taxYear(sold)
   const costs = costsOfYear(
     year,
     entries,
-    runs.map(({ date, market }) => ({ date, quotes: thawQuotes(market) })),
+    runs.map(({ date, quotes }) => ({
+      date,
+      quotes: thawQuotes({
+        quotes: quotes.filter(([isin]) => traded.has(isin)),
+      }),
+    })),
     isin => funds.get(isin)!.ter
   )
   // Rounded as they are shown, so that the two parts add up to the total.
