@@ -13,6 +13,10 @@ export function showDecimal(text: string, language: Language): string {
   return fraction ? `${grouped}${point}${fraction}` : grouped
 }
 
+/** Percentage points as `0,99 %` in Czech and `0.99%` in English. */
+export const showPercent = (points: string, language: Language): string =>
+  `${showDecimal(points, language)}${language === 'cs' ? NBSP : ''}%`
+
 export interface MoneyStyle {
   /** `exact` always shows haléře, `auto` only when there are some. */
   places?: 'exact' | 'auto' | 'rounded'

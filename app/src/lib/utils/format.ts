@@ -1,15 +1,13 @@
-import { format } from 'date-fns/format'
-import { cs } from 'date-fns/locale/cs'
-import { enGB } from 'date-fns/locale/en-GB'
-
 import type { Locale } from '@autoinvest/contract/text'
 import type { Day, Month } from '@autoinvest/core/calendar/days'
+import { type DateStyle, showDate } from '@autoinvest/core/calendar/display'
 import { inPrague } from '@autoinvest/core/calendar/prague'
 import { type Money, parseMoney } from '@autoinvest/core/money/amounts'
 import {
   type MoneyStyle,
   showDecimal,
   showMoney,
+  showPercent,
 } from '@autoinvest/core/money/display'
 
 export interface PercentStyle {
@@ -41,21 +39,17 @@ export interface Format {
   dateTime: (instant: string) => string
 }
 
-const PATTERNS = {
-  cs: { day: 'd. M. yyyy', longDay: 'd. MMMM yyyy', shortDay: 'd. M.' },
-  en: { day: 'd MMM yyyy', longDay: 'd MMMM yyyy', shortDay: 'd MMM' },
-}
-
 /** Local noon stays on its day in every time zone. */
 export const noonOf = (day: Day): Date => new Date(`${day}T12:00:00`)
 
 function formatIn(language: Locale): Format {
-  const locale = language === 'cs' ? cs : enGB
-  const dated = (pattern: string) => (when: string) => {
-    const day = when.includes('T') ? inPrague(new Date(when)).day : when
-    return format(noonOf(day), pattern.replaceAll(' ', '\u00a0'), { locale })
-  }
-  const day = dated(PATTERNS[language].day)
+  const dated = (style: DateStyle) => (when: string) =>
+    showDate(
+      when.includes('T') ? inPrague(new Date(when)).day : when,
+      language,
+      style
+    )
+  const day = dated('day')
   const time = (instant: string): string => inPrague(new Date(instant)).time
   return {
     language,
@@ -68,15 +62,14 @@ function formatIn(language: Locale): Format {
     percent: (fraction, { places = 2, signed = false } = {}) => {
       const points = Number((Number(fraction) * 100).toFixed(places))
       const sign = signed && points > 0 ? '+' : ''
-      const unit = language === 'cs' ? '\u00a0%' : '%'
-      return `${sign}${showDecimal(String(points), language)}${unit}`
+      return sign + showPercent(String(points), language)
     },
     decimal: text => showDecimal(text, language),
     units: text => showDecimal(text.replace(/\.?0+$/, ''), language),
     day,
-    longDay: dated(PATTERNS[language].longDay),
-    shortDay: dated(PATTERNS[language].shortDay),
-    month: month => format(noonOf(`${month}-01`), 'LLLL yyyy', { locale }),
+    longDay: dated('longDay'),
+    shortDay: dated('shortDay'),
+    month: dated('month'),
     time,
     dateTime: instant => `${day(instant)} ${time(instant)}`,
   }

@@ -69,7 +69,7 @@ it("mails in the client's language what she prefers, and a 10 % fall always", as
   await tell(choosy)
   await tell(silent)
   expect(await subjectsFor(choosy)).toEqual([
-    'Your investments have fallen by 10\u00a0%',
+    'Your investments have fallen by 10%',
     'Your deposit has arrived',
   ])
   expect(await subjectsFor(silent)).toEqual([

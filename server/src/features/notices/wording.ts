@@ -85,8 +85,8 @@ const WORDING: Record<NoticeKind, Wording> = {
       `Hodnota vašich investic je nejméně o ${percent}\u00a0% nižší než na začátku měsíce (${month}). Poklesy k investování patří a nemusíte nic dělat. Dáváme vám o nich vědět, jak ukládá zákon.`,
     ],
     en: [
-      `Your investments have fallen by ${percent}\u00a0%`,
-      `Your investments are worth at least ${percent}\u00a0% less than at the start of ${month}. Falls are part of investing, and you do not have to do anything. The law requires us to tell you.`,
+      `Your investments have fallen by ${percent}%`,
+      `Your investments are worth at least ${percent}% less than at the start of ${month}. Falls are part of investing, and you do not have to do anything. The law requires us to tell you.`,
     ],
   }),
   fee_change: ({ day, rate }) => ({
@@ -155,14 +155,6 @@ const WORDING: Record<NoticeKind, Wording> = {
   }),
 }
 
-const monthNames = (locale: Locale): Intl.DateTimeFormat =>
-  new Intl.DateTimeFormat(locale, {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  })
-const MONTHS = { cs: monthNames('cs'), en: monthNames('en') }
-
 export interface StoredNotice {
   kind: NoticeKind
   facts: Record<string, string>
@@ -185,7 +177,7 @@ export function wordNotice(
   } = facts
   const [title, text] = WORDING[kind]({
     amount: amountCzk ? showMoney(parseMoney(amountCzk), locale) : '',
-    month: month ? MONTHS[locale].format(new Date(month)) : '',
+    month: month ? show(locale).month(month) : '',
     day: day ? show(locale).day(day) : '',
     rate: rate ? show(locale).percent(parseShare(rate)) : '',
     goal: goalName ?? '',

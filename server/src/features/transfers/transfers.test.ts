@@ -272,6 +272,8 @@ describe('to the staff queue, whole', () => {
     )
     expect((await act(item, 'return')).body.code).toBe('already_decided')
     expect(await value()).toBe('700.00')
+    const bySender = await staff.get('/staff/audit?q=Nov%C3%A1kov%C3%A1')
+    expect(bySender.body.items[0].subject).toBe(item.id)
   })
 
   test('two different symbols fund neither goal', async () => {

@@ -1,12 +1,17 @@
 import type { Locale } from '@autoinvest/contract/text'
 import type { Day, Month } from '@autoinvest/core/calendar/days'
+import { showDate } from '@autoinvest/core/calendar/display'
 import {
   type Money,
   parseMoney,
   type Share,
 } from '@autoinvest/core/money/amounts'
 import { divideRounded, formatScaled } from '@autoinvest/core/money/decimal'
-import { showDecimal, showMoney } from '@autoinvest/core/money/display'
+import {
+  showDecimal,
+  showMoney,
+  showPercent,
+} from '@autoinvest/core/money/display'
 
 /** How documents and explanations write figures in one language. */
 export interface Show {
@@ -20,19 +25,6 @@ export interface Show {
 }
 
 function showIn(language: Locale): Show {
-  const dated = (
-    options: Intl.DateTimeFormatOptions
-  ): ((day: Day) => string) => {
-    const { format } = new Intl.DateTimeFormat(
-      language === 'cs' ? 'cs' : 'en-GB',
-      {
-        timeZone: 'UTC',
-        year: 'numeric',
-        ...options,
-      }
-    )
-    return day => format(new Date(day)).replaceAll(' ', '\u00a0')
-  }
   const money = (signed: boolean) => (amount: Money | string) =>
     showMoney(
       typeof amount === 'string' ? parseMoney(amount) : amount,
@@ -48,13 +40,9 @@ function showIn(language: Locale): Show {
     decimal: text =>
       showDecimal(text.replace(/(\.\d\d\d*?)0+$/, '$1'), language),
     percent: share =>
-      showDecimal(formatScaled(divideRounded(share, 100n), 2), language) +
-      (language === 'cs' ? '\u00a0%' : '%'),
-    day: dated({
-      day: 'numeric',
-      month: language === 'cs' ? 'numeric' : 'short',
-    }),
-    month: dated({ month: 'long' }),
+      showPercent(formatScaled(divideRounded(share, 100n), 2), language),
+    day: day => showDate(day, language, 'day'),
+    month: month => showDate(month, language, 'month'),
   }
 }
 
