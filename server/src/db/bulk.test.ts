@@ -1,8 +1,9 @@
 import { sql } from 'kysely'
 import { afterAll, expect, test } from 'vitest'
 
-import { given } from './bulk.ts'
+import { given, twoAtOnce } from './bulk.ts'
 import { openEmbedded } from './embedded.ts'
+import { bulkId } from './ids.ts'
 
 const { db, close } = await openEmbedded(null)
 afterAll(close)
@@ -25,4 +26,29 @@ test.each([
   const { rows } = await sql`select * from ${table}`.execute(db)
 
   expect(rows.map(Object.values)).toEqual(cells)
+})
+
+test('ids that come in runs keep their rows', async () => {
+  const [a, b] = [bulkId(), bulkId()]
+  const ids = [a, a, a, b, b, b, a, a]
+  const table = given({ at: ['int', at => at], id: ['uuid', at => ids[at]] }, [
+    ...ids.keys(),
+  ])
+
+  const { rows } = await sql`select id from ${table} order by at`.execute(db)
+
+  expect(rows.map(row => row.id)).toEqual(ids)
+})
+
+test('a failed batch stops the rest, once the one under way has ended', async () => {
+  const ended = []
+
+  const all = twoAtOnce([1, 2, 3], async batch => {
+    if (batch === 1) throw new Error('refused')
+    await sql`select 1`.execute(db)
+    ended.push(batch)
+  })
+
+  await expect(all).rejects.toThrow('refused')
+  expect(ended).toEqual([2])
 })

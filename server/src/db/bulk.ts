@@ -38,21 +38,35 @@ function arrayLiteral(type: SqlType, cells: Cell[]): string {
 const names = (columns: object): RawBuilder<unknown> =>
   sql.join(Object.keys(columns).map(name => sql.id(name)))
 
-/**
- * Any number of rows as a table named `given`, at one parameter a column. A
- * value that all rows share is sent once, but the first column sets their number.
- */
+const array = (type: SqlType, cells: Cell[]): RawBuilder<unknown> =>
+  sql`${arrayLiteral(type, cells)}::${sql.raw(type)}[]`
+
+/** A column with its repeats sent once, since parsing them takes much of a write. */
+function shortened(type: SqlType, cells: Cell[]): RawBuilder<unknown> {
+  const runs: Cell[] = []
+  const places = cells.map(cell =>
+    cell === runs.at(-1) ? runs.length : runs.push(cell)
+  )
+  if (runs.length === 1) return sql`${runs[0]}::${sql.raw(type)}`
+  // PostgreSQL finds an element at once only among those of one size.
+  return type === 'uuid' &&
+    runs.length * 2 < cells.length &&
+    !runs.includes(null)
+    ? sql`(${array(type, runs)})[unnest(${array('int', places)})]`
+    : sql`unnest(${array(type, cells)})`
+}
+
+/** Any number of rows as a table named `given`, at one or two parameters a column. */
 export function given<Row>(
   columns: Columns<Row>,
   rows: readonly Row[]
 ): RawBuilder<unknown> {
-  const values = Object.values(columns).map(([type, pick], index) => {
-    const cells = rows.map(pick)
-    const [first = null] = cells
-    return index > 0 && cells.every(cell => cell === first)
-      ? sql`${first === null ? null : String(first)}::text::${sql.raw(type)}`
-      : sql`unnest(${arrayLiteral(type, cells)}::text::${sql.raw(type)}[])`
-  })
+  const values = Object.values(columns).map(([type, pick], index) =>
+    // The first column sets the number of rows.
+    index === 0
+      ? sql`unnest(${array(type, rows.map(pick))})`
+      : shortened(type, rows.map(pick))
+  )
   return sql`(select ${sql.join(values)}) as given(${names(columns)})`
 }
 
@@ -95,5 +109,24 @@ export function isAnyOf(
   column: string,
   ids: readonly string[]
 ): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} = any(${arrayLiteral('uuid', [...ids])}::text::uuid[])`
+  return sql`${sql.ref(column)} = any(${array('uuid', [...ids])})`
+}
+
+/**
+ * Starts the batches of one transaction in order, two at a time, so that one is
+ * worked out while the database stores the other.
+ */
+export async function twoAtOnce<Batch>(
+  batches: readonly Batch[],
+  work: (batch: Batch) => Promise<void>
+): Promise<void> {
+  const waiting = [...batches]
+  const errors: unknown[] = []
+  // Both must end before an error does, or the other would outlive the transaction.
+  const lane = async (): Promise<void> => {
+    while (waiting.length > 0 && errors.length === 0)
+      await work(waiting.shift()!).catch(error => errors.push(error))
+  }
+  await Promise.all([lane(), lane()])
+  if (errors.length > 0) throw errors[0]
 }

@@ -4,6 +4,7 @@ import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../context.ts'
 import { insertMany } from '../../db/bulk.ts'
+import { bulkId } from '../../db/ids.ts'
 import { hurryMail } from '../mail/outbox.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
@@ -33,7 +34,7 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
     ctx.db,
     'notices',
     {
-      id: ['uuid', () => uuid()],
+      id: ['uuid', bulkId],
       user_id: ['uuid', notice => notice.userId],
       key: ['text', notice => `${notice.kind}:${notice.key}`],
       kind: ['text', notice => notice.kind],

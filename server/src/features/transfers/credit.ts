@@ -5,7 +5,13 @@ import { deposit } from '@autoinvest/core/portfolio/investing'
 import { sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
-import { given, insertMany, isAnyOf, updateMany } from '../../db/bulk.ts'
+import {
+  given,
+  insertMany,
+  isAnyOf,
+  twoAtOnce,
+  updateMany,
+} from '../../db/bulk.ts'
 import { bulkId } from '../../db/ids.ts'
 import type { Tables } from '../../db/tables.ts'
 import { staysOpen } from '../books/load.ts'
@@ -30,7 +36,7 @@ interface Payment {
   announced: boolean
 }
 
-const CREDITS_AT_ONCE = 2000
+const CREDITS_AT_ONCE = 500
 
 /** What keeps this amount out of any goal, even by staff's hand. */
 export function amountFault({
@@ -211,5 +217,5 @@ export async function creditBySymbol(
     batches.at(-1)!.set(id, own)
     room -= own.length
   }
-  for (const batch of batches) await creditGoals(ctx, batch)
+  await twoAtOnce(batches, batch => creditGoals(ctx, batch))
 }

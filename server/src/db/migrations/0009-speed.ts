@@ -1,4 +1,4 @@
-export const charts: string[] = [
+export const speed: string[] = [
   ...['books', 'goal_months'].map(
     table =>
       `alter table ${table} alter gains type text using translate(gains::text, '[] ', '')`
@@ -17,4 +17,11 @@ export const charts: string[] = [
        ((month || '-01')::date + interval '1 month - 1 day')::date::text) f(first_day, first_paid, last_day),
      lateral (select opening = 0 and first_day < last_day) s(starts)
    group by goal_id`,
+  // One check in place of two, which also says that the goal is this client's.
+  `drop index goals_of_client`,
+  `create unique index goals_of_client on goals (user_id, id)`,
+  `alter table payments
+     drop constraint payments_user_id_fkey,
+     drop constraint payments_goal_id_fkey,
+     add foreign key (user_id, goal_id) references goals (user_id, id)`,
 ]
