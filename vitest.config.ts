@@ -8,6 +8,7 @@ export default defineConfig({
         test: {
           name: 'core',
           include: ['{core,contract}/src/**/*.test.ts'],
+          isolate: false,
           setupFiles: ['core/test/seed.ts'],
           testTimeout: 60_000,
         },
@@ -16,6 +17,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['server/{src,test}/**/*.test.ts'],
+          // Compiling the embedded database anew for each file took a third of the time.
+          isolate: false,
           globalSetup: ['server/test/empty-database.ts'],
           setupFiles: ['core/test/seed.ts'],
           testTimeout: 180_000,

@@ -13,13 +13,14 @@ export const statementName = (text: string): string | undefined =>
  * a connection. `build` writes the values that each call brings as `$1`, `$2`…
  */
 export function prepared<Row>(
+  name: string,
   build: (db: Db) => Compilable<Row>
 ): (db: Db, ...parameters: unknown[]) => Promise<Row[]> {
   let query: CompiledQuery<Row> | undefined
   return async (db, ...parameters) => {
     if (!query) {
       query = build(db).compile()
-      names.set(query.sql, `prepared_${names.size}`)
+      names.set(query.sql, name)
     }
     return (await db.executeQuery<Row>({ ...query, parameters })).rows
   }

@@ -11,7 +11,11 @@ import { DRIFT_THRESHOLD, HALTED } from '../../features/settings/trading.ts'
 import { backup, restore } from './backup.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))
-afterAll(() => rm(folder, { recursive: true }))
+afterAll(async () => {
+  vi.unstubAllEnvs()
+  vi.restoreAllMocks()
+  await rm(folder, { recursive: true })
+})
 const at = (name: string) => join(folder, name)
 
 it('restores the embedded database halted, and overwrites nothing', async () => {

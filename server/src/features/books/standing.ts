@@ -28,7 +28,7 @@ export interface StandingGoal extends Pick<
   trail: string | null
 }
 
-const readStanding = prepared(db =>
+const readStanding = prepared('standing', db =>
   db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')

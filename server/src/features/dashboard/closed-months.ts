@@ -32,7 +32,7 @@ export const changesOf = (flows: readonly Flow[]): Stretch['changes'] =>
   }))
 
 // A month that the run has closed since the books were read is still in them.
-const readMonths = prepared(db =>
+const readMonths = prepared('months', db =>
   db
     .selectFrom('goalMonths')
     .select(['month', 'netDeposits', 'gains', 'flows'])
