@@ -8,7 +8,6 @@ import { Launch } from '@/components/frame/launch'
 import { Themed } from '@/components/frame/themed'
 import { queryClient } from '@/lib/queries/client'
 import { Entry } from '@/navigators/entry'
-import { Tabs } from '@/navigators/saver-app'
 import { store } from '@/store'
 
 export function App(): ReactElement {
@@ -17,7 +16,7 @@ export function App(): ReactElement {
       <Provider store={store}>
         <QueryClientProvider client={queryClient}>
           <SafeAreaProvider>
-            <Launch beforeSignedIn={Tabs.preload}>
+            <Launch>
               <Themed>
                 <Entry />
               </Themed>

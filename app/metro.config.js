@@ -8,7 +8,16 @@ const ICON_FONTS = /^(@expo\/|@react-native-|react-native-)vector-icons/
 const UNUSED_ON_WEB = [
   /react-native-web.*\/Animated(Flat|Section)List\.js$/,
   /axios\/lib\/adapters\/fetch\.js$/,
-  /react-i18next\/.*\/IcuTrans(WithoutContext)?\.js$/,
+  /react-i18next\/.*\/(Icu)?Trans(WithoutContext)?\.js$/,
+  // The app draws its own headers, tab bar and messages.
+  /@react-navigation\/elements\/.*\/(Badge|Button|Label|MissingIcon|PlatformPressable)\.js$/,
+  /@react-navigation\/.*\/Header(BackButton|Background|Button|Segment|Title)?\.js$/,
+  /@react-navigation\/bottom-tabs\/.*\/BottomTabItem\.js$/,
+  /react-native-toast-message\/.*\/(Base|Error|Info|Success)Toast\.js$/,
+  /react-native-paper\/.*\/v2\/(Dark|Light)Theme\.js$/,
+  /react-native-screens\/.*\/ScreenStackItem\.js$/,
+  // The browser parses SVG itself.
+  /react-native-svg\/.*\/(extract\/transform(ToRn)?|xml)\.js$/,
 ]
 const ALL_OF_REACT_NATIVE = /^react-native(-web(\/dist\/index)?)?$/
 const GREEDY = /styled-components|@react-navigation.stack/

@@ -3,10 +3,9 @@ import { expect, test } from 'vitest'
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
 import { cutOff, enlargeText } from './support/checks.ts'
-import { button, fillIn, seen } from './support/controls.ts'
+import { button, fillIn, seen, told } from './support/controls.ts'
 
-const app = useApp()
-const PATIENT = { timeout: 30_000 }
+const app = useApp('--now', '2027-01-04T08:00:00Z')
 
 const mailTo = async ({ email }) =>
   (await app.sandbox.get(`/sandbox/outbox?to=${email}`)).items[0]
@@ -32,14 +31,17 @@ test('a forgotten password is reset by its link, and the lock says when to try a
 
   await button(page, 'I forgot my password').click()
   await seen(page, 'we will send you a link')
-  await fillIn(page, { 'E-mail': client.email })
+  await page.waitForURL('**/forgot-password')
+  const email = page.getByRole('textbox', { name: 'E-mail' })
+  expect(await email.inputValue()).toBe(client.email)
+  await email.press('Enter')
   await seen(page, 'the link is on its way')
   await expectUsable(page)
   const { link } = await mailTo(client)
   await page.goto(link)
   await expectUsable(page)
   await fillIn(page, { 'New password': 'a brand new one' })
-  await seen(page, 'Your password is set.')
+  await told(page, 'Your password is set.')
   await fillIn(page, { 'E-mail': client.email, Password: 'a brand new one' })
   await seen(page, 'Create your first goal')
   expect(
@@ -53,7 +55,7 @@ test('a forgotten password is reset by its link, and the lock says when to try a
 
 test("the ready-made client's sign-in gives the fixed token", async () => {
   const printed = /Ready-made client: (\S+) \/ (\S+)/
-  await expect.poll(app.sandbox.output, PATIENT).toMatch(printed)
+  await expect.poll(app.sandbox.output).toMatch(printed)
   const [, email, password] = printed.exec(app.sandbox.output())
   expect(
     await app.sandbox.post('/auth/login', { email, password })
@@ -122,7 +124,7 @@ test('settings show and change the bank account behind the password, and keep th
   await page.goto('/settings/notifications')
   await page.getByRole('switch', { name: 'A statement is ready' }).click()
   await expect
-    .poll(() => client.get('/notices/preferences'), PATIENT)
+    .poll(() => client.get('/notices/preferences'))
     .toMatchObject({ statements: false })
   await expectUsable(page)
 
@@ -133,9 +135,7 @@ test('settings show and change the bank account behind the password, and keep th
   await page.goto('/settings')
   await button(page, /Language/).click()
   await page.getByRole('radio', { name: 'Čeština' }).click()
-  await expect
-    .poll(() => client.get('/me'), PATIENT)
-    .toMatchObject({ locale: 'cs' })
+  await expect.poll(() => client.get('/me')).toMatchObject({ locale: 'cs' })
   await button(page, 'Změna hesla').click()
   await fillIn(page, {
     'Současné heslo': client.password,
@@ -144,7 +144,7 @@ test('settings show and change the bank account behind the password, and keep th
   await seen(page, 'Zvolte heslo o nejméně 8 znacích.')
   await expectUsable(page)
   await fillIn(page, { 'Nové heslo': 'a brand new one' })
-  await seen(page, 'Heslo je změněné.')
+  await told(page, 'Heslo je změněné.')
 })
 
 test('nothing is cut off at 320 px with the text doubled', async () => {
@@ -197,5 +197,5 @@ test('signing out offline empties the device and the other tabs, and ends the co
 
   await page.unrouteAll()
   await page.reload()
-  await expect.poll(() => browser.cookies(), PATIENT).toEqual([])
+  await expect.poll(() => browser.cookies()).toEqual([])
 })

@@ -115,6 +115,12 @@ test('the Statements chip leads to a statement and to the yearly summary', async
   expect(await textOf(page.getByTestId('proceeds'))).toBe('5.50 Kč')
   await page.getByText('at other brokers count').waitFor()
   expect(await app.violations(page)).toEqual([])
+
+  await page.setViewportSize({ width: 1280, height: 844 })
+  await page.reload()
+  await page.locator('[aria-current=page]', { hasText: 'Activity' }).waitFor()
+  await page.getByRole('button', { name: 'Back' }).click()
+  await rows(page).filter({ hasText: '+700' }).waitFor()
 })
 
 test('a new saver sees only empty states', async () => {

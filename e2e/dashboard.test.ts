@@ -4,7 +4,7 @@ import { expect, test } from 'vitest'
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
 import { cutOff, enlargeText } from './support/checks.ts'
-import { button } from './support/controls.ts'
+import { button, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-03-01T09:00:00Z')
 
@@ -64,28 +64,23 @@ test('acceptance 10: offline, the cached dashboard shows with its label and Inve
 test('a server error keeps the dashboard, and its toast tries again', async () => {
   const { goal, page } = await fundedDashboard({ width: 1280 })
   await app.sandbox.payIn(goal, 300)
-  await page.route(
-    '**/api/dashboard*',
-    route => route.fulfill({ status: 500 }),
-    { times: 1 }
-  )
+  // Every read fails, since the deposit's notice causes another.
+  await page.route('**/api/dashboard*', route => route.fulfill({ status: 500 }))
 
   await button(page, 'Refresh').click()
   await page.getByText('Something went wrong on our side').waitFor()
   expect(await balance(page).innerText()).toContain('5,000.00')
 
+  await page.unrouteAll({ behavior: 'wait' })
   await button(page, 'Try again').click()
   await showsBalance(page, '5,300.00')
 })
 
 test('a fall gets a calming word, and no -100% once all is withdrawn', async () => {
-  const { page } = await fundedDashboard()
+  const { client, page } = await fundedDashboard()
   async function show(standing) {
-    await page.route('**/api/dashboard*', async route =>
-      route.fulfill({
-        json: { ...(await (await route.fetch()).json()), ...standing },
-      })
-    )
+    const json = { ...(await client.get('/dashboard')), ...standing }
+    await page.route('**/api/dashboard*', route => route.fulfill({ json }))
     await button(page, 'Refresh').click()
   }
   await show({ valueCzk: '4500.00', gainCzk: '-500.00', gainPercent: '-10.00' })
@@ -100,6 +95,18 @@ test('a fall gets a calming word, and no -100% once all is withdrawn', async () 
   })
   await page.getByText('Total withdrawn').waitFor()
   expect(await page.getByText(/100(\.00)?%|^Falls are/).count()).toBe(0)
+})
+
+test('the dashboard and all its words come with the first script', async () => {
+  const client = await app.sandbox.newClient({ kycStatus: 'pending_review' })
+  await client.newGoal(0, { targetAmount: 9000, targetDate: '2037-01-06' })
+  const page = await app.open('/', { client })
+  await page.route(/_expo.*\/(?!index-|__expo-)[^/]+$/, route => route.abort())
+  await page.reload()
+
+  await page.getByText('We are verifying your identity').waitFor()
+  await button(page, /By 6\sJan.*0% of 9,000.*Waiting for a first/).waitFor()
+  await button(page, /^Notices/).waitFor()
 })
 
 test('old prices are flagged with their date', async () => {
@@ -211,19 +218,19 @@ test("the sandbox's panel plays staff, the bank and time", async () => {
   const goal = await client.newGoal()
   const page = await app.open('/', { client })
   await page.getByRole('button', { name: /^Sandbox/ }).click()
-  const press = async (name: string, outcome: RegExp) => {
+  const press = async (name: string, outcome: string) => {
     await button(page, name).click()
-    await page.getByText(outcome).waitFor()
+    await told(page, outcome)
   }
 
-  await press('Approve', /^The check is approved/)
+  await press('Approve', 'The check is approved')
   await client.post('/payments', {
     goalId: goal.id,
     method: 'bank_order',
     amountCzk: 900,
   })
-  await press('A day', /^It is now/)
-  await press('Send', /arrived in your goal/)
+  await press('A day', 'It is now')
+  await press('Send', 'The transfer has arrived in your goal')
   const { password } = client
   const { confirmation } = await client.post('/auth/confirm', { password })
   await client.post(
@@ -243,8 +250,8 @@ test("the sandbox's panel plays staff, the bank and time", async () => {
     },
     { 'X-Confirmation': again.confirmation }
   )
-  await press('A month', /^It is now/)
-  await press('Pay out withdrawals', /^1 withdrawal was paid/)
+  await press('A month', 'It is now')
+  await press('Pay out withdrawals', '1 withdrawal was paid')
   expect(await app.violations(page)).toEqual([])
 
   await page.keyboard.press('Escape')

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { cutOff } from './support/checks.ts'
-import { button } from './support/controls.ts'
+import { button, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-06T09:00:00Z')
 
@@ -233,6 +233,6 @@ test('a retake points out a contradiction, and moves goals only once she confirm
   await page.getByText('From “Bold” to “Balanced”').waitFor()
   expect(await goalsOf(client)).toMatchObject([{ riskLevel: 4 }])
   await button(page, 'Confirm and change the goals').click()
-  await page.getByText('Your answers are saved.').waitFor()
+  await told(page, 'Your answers are saved.')
   expect(await goalsOf(client)).toMatchObject([{ riskLevel: 3 }])
 })

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { cutOff } from './support/checks.ts'
+import { told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 
@@ -119,6 +120,7 @@ test('acceptance 5: a transfer of 500 CZK by the QR code is paid and appears in 
   })
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write'])
   await button('Copy: Account number').click()
+  await told(page, 'Copied')
   expect(await page.evaluate('navigator.clipboard.readText()')).toBe('123/0100')
   expect(await cutOff(page)).toEqual([])
   expect(await app.violations(page)).toEqual([])
@@ -145,9 +147,7 @@ test('a payment with no answer is polled after the app is closed, and fails afte
   await reopened.goto('/')
   await polled
   await app.sandbox.post('/sandbox/advance', { minutes: 31 })
-  await reopened
-    .getByText('Your payment of 700 Kč did not go through')
-    .waitFor()
+  await told(reopened, 'Your payment of 700\u00a0Kč did not go through')
 })
 
 test('staff ask again for a late payment, which leaves their list once it is refunded', async () => {

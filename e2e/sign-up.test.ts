@@ -2,7 +2,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { cutOff } from './support/checks.ts'
-import { button, fillIn, seen } from './support/controls.ts'
+import { button, fillIn, seen, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 
@@ -74,7 +74,7 @@ test('a newcomer goes from Welcome to a funded goal with holdings, and can stop 
   await seen(page, 'We are verifying your identity')
   await inPanel(async panel => {
     await button(panel, 'Approve').click()
-    await seen(page, 'The check is approved.')
+    await told(page, 'The check is approved.')
   })
   await button(page, /^Invest$/).click()
   await fillIn(page, { 'Amount for My own home': '2 000' })
@@ -82,7 +82,7 @@ test('a newcomer goes from Welcome to a funded goal with holdings, and can stop 
   await seen(page, 'We have received 2,000 Kč')
   await inPanel(async panel => {
     await button(panel, 'A day').click()
-    await seen(page, /It is now 5/)
+    await told(page, 'It is now 5')
   })
 
   await page.goto('/')

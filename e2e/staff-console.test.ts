@@ -5,6 +5,7 @@ import { expect, it } from 'vitest'
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
 import { cutOff } from './support/checks.ts'
+import { told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 
@@ -74,7 +75,7 @@ it('schedules a fee and saves the threshold on a narrow window', async () => {
   await page.getByText('Enter a value from 1 % to 25 %.').waitFor()
   await drift.fill('4,5')
   await page.keyboard.press('Enter')
-  await page.getByText('Saved.').waitFor()
+  await told(page, 'Saved.')
   await page.reload()
   expect(await drift.inputValue()).toBe('4.5')
   expect(await cutOff(page)).toEqual([])

@@ -15,14 +15,17 @@ self.addEventListener('install', event => {
   event.waitUntil(caches.open(CACHE).then(cache => cache.add('/')))
 })
 
-async function page(request) {
-  const cache = await caches.open(CACHE)
+async function keep(reply) {
+  await (await caches.open(CACHE)).put('/', reply)
+}
+
+async function page(event) {
   try {
-    const fresh = await fetch(request)
-    if (fresh.ok) await cache.put('/', fresh.clone())
+    const fresh = await fetch(event.request)
+    if (fresh.ok) event.waitUntil(keep(fresh.clone()))
     return fresh
   } catch {
-    return (await cache.match('/')) ?? Response.error()
+    return (await caches.match('/')) ?? Response.error()
   }
 }
 
@@ -30,5 +33,5 @@ self.addEventListener('fetch', event => {
   const { mode, url } = event.request
   // Paths with a dot are files, and the console needs the network anyway.
   const isScreen = !/^\/(api|admin|metrics)\b|\./.test(new URL(url).pathname)
-  if (mode === 'navigate' && isScreen) event.respondWith(page(event.request))
+  if (mode === 'navigate' && isScreen) event.respondWith(page(event))
 })

@@ -6,7 +6,7 @@ import { store } from '@/store'
 import { usePhoneApp } from './app'
 import { enrolNewFinger, phone } from './fakes'
 
-const app = usePhoneApp()
+const app = usePhoneApp('--now', '2027-03-01T09:00:00Z')
 
 const press = async (name: string | RegExp, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }))

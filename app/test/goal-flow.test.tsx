@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { usePhoneApp } from './app'
 
-const app = usePhoneApp()
+const app = usePhoneApp('--now', '2027-03-01T09:00:00Z')
 
 const tap = async (role: 'button' | 'radio', name: string | RegExp) =>
   fireEvent.press(await screen.findByRole(role, { name }))

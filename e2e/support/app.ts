@@ -21,6 +21,8 @@ export function useApp(...sandboxFlags: string[]) {
     /** axe's serious findings on the page, in the light and the dark theme. */
     async violations(page: Page) {
       const found: string[] = []
+      // Halfway through a fade, a button has neither theme's colour.
+      await page.addStyleTag({ content: '* { transition: none !important }' })
       for (const colorScheme of ['dark', 'light'] as const) {
         await page.emulateMedia({ colorScheme })
         await page.waitForFunction(
@@ -78,8 +80,10 @@ export function useApp(...sandboxFlags: string[]) {
     const [error] = task.result?.errors ?? []
     if (error) {
       error.message += `\n\nThe server said:\n${app.sandbox.output().slice(-1500)}`
-      for (const page of browser.contexts().flatMap(each => each.pages()))
+      for (const page of browser.contexts().flatMap(each => each.pages())) {
         error.message += `\n${page.url()} shows:\n${await page.locator('body').ariaSnapshot()}`
+        error.message += `\nIts alerts were: ${await page.evaluate('JSON.stringify(window.alerts)')}`
+      }
     }
     await Promise.all(browser.contexts().map(context => context.close()))
   })

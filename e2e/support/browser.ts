@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core'
 
+import { NOTE_ALERTS } from './controls.ts'
 import type { Client } from './sandbox.ts'
 
 export interface Visit {
@@ -45,6 +46,7 @@ export async function openPage(
     },
   })
   context.setDefaultTimeout(30_000)
+  await context.addInitScript(NOTE_ALERTS)
   if (client) {
     await context.request.post('/api/auth/login', {
       headers: { 'X-Client': 'web' },

@@ -7,6 +7,26 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 export const seen = (page: Page, text: string | RegExp) =>
   page.getByText(text).locator('visible=true').first().waitFor()
 
+declare const alerts: string[]
+
+/** Runs in each page, and notes the text of every alert as it appears. */
+export const NOTE_ALERTS = `{
+  window.alerts = []
+  let shown = []
+  new MutationObserver(() => {
+    const now = [...document.querySelectorAll('[role=alert]')].map(alert => alert.textContent)
+    alerts.push(...now.filter(text => !shown.includes(text)))
+    shown = now
+  }).observe(document, { subtree: true, childList: true, characterData: true })
+}`
+
+/** Waits for a toast, also one that has gone again. Each counts once, in order. */
+export const told = (page: Page, start: string) =>
+  page.waitForFunction(wanted => {
+    const at = alerts.findIndex(text => text.startsWith(wanted))
+    return alerts.splice(0, at + 1).length
+  }, start)
+
 /** Fills fields by their labels, and submits with Enter. */
 export async function fillIn(page: Page, values: Record<string, string>) {
   for (const [label, value] of Object.entries(values))

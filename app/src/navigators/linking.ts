@@ -1,4 +1,5 @@
 import {
+  getPathFromState,
   getStateFromPath,
   type LinkingOptions,
   useNavigation,
@@ -30,6 +31,16 @@ const needsSignIn = (name: string): boolean =>
     screen => screen.name === name && screen.access === 'client'
   )
 
+/** The screens that a client's link opens, over the tab that they belong to. */
+function clientState(path: string): ReturnType<typeof getStateFromPath> {
+  const state = getStateFromPath(path, configFor(true))
+  const opened = state?.routes[1]
+  const tab = stackScreens.find(({ name }) => name === opened?.name)?.tab
+  if (!opened || !tab) return state
+  const tabs = { name: 'Tabs', state: { routes: [{ name: tab }] } }
+  return { index: 1, routes: [tabs, opened] }
+}
+
 let heldPath: string | null = null
 
 /** Web addresses and phone links. A guest's link to a client's screen waits. */
@@ -37,12 +48,15 @@ export const linkingFor = (signedIn: boolean): Linking => ({
   prefixes: ['autoinvest://'],
   config: configFor(signedIn),
   getStateFromPath: (path, config) => {
+    if (signedIn) return clientState(path)
     const state = getStateFromPath(path, config)
-    if (signedIn || !state?.routes.some(({ name }) => needsSignIn(name)))
-      return state
+    if (!state?.routes.some(({ name }) => needsSignIn(name))) return state
     heldPath = path
     return { routes: [{ name: 'Welcome' }, { name: 'SignIn' }] }
   },
+  // An e-mail address stays out of the browser's history.
+  getPathFromState: (state, config) =>
+    getPathFromState(state, config).replace(/\?email=.*/, ''),
 })
 
 /** Opens the link that had to wait, once the client's screens exist. */
@@ -50,7 +64,7 @@ export function useHeldLink(ready: boolean): void {
   const navigation = useNavigation()
   useEffect(() => {
     if (!ready || !heldPath) return
-    const state = getStateFromPath(heldPath, configFor(true))
+    const state = clientState(heldPath)
     heldPath = null
     navigation.dispatch({ type: 'RESET', payload: state })
   }, [ready, navigation])

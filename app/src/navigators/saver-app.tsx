@@ -11,6 +11,7 @@ import { deferred } from '@/components/common/deferred'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { SideNavigation } from '@/components/frame/side-navigation'
 import { GuestPanel } from '@/components/home/guest-panel'
+import { useDrawn } from '@/hooks/use-drawn'
 import { useSignedIn } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
 import Welcome from '@/screens/home/welcome'
@@ -18,10 +19,10 @@ import Welcome from '@/screens/home/welcome'
 import { useDestinations } from './destinations'
 import { linkingFor, useHeldLink } from './linking'
 import { stackScreens } from './screens'
+import { Tabs } from './tabs'
 
 const Stack = createStackNavigator()
 
-export const Tabs = deferred(() => import('./tabs'))
 const Companions = deferred(() => import('./companions'))
 
 /** Keeps the side navigation in view on every screen of a wide window. */
@@ -35,6 +36,7 @@ function Frame({
     tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home')
   )
   useHeldLink(tabs !== undefined)
+  const drawn = useDrawn()
   return (
     <Beside>
       {tabs && wide && <SideNavigation destinations={destinations} />}
@@ -42,7 +44,7 @@ function Frame({
         <GuestPanel />
       )}
       <Main role="main">{children}</Main>
-      {tabs && (
+      {tabs && drawn && (
         <Boundary fallback={null} frame={Unseen}>
           <Companions />
         </Boundary>

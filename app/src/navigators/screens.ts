@@ -10,14 +10,16 @@ export interface Screen {
   name: string
   path: string
   access: NonNullable<RouteEntry<never>['access']>
+  tab?: string
   component: Deferred<object>
 }
 
 const screens = Object.entries(routes).map(
-  ([name, { path, access = 'client', load }]): Screen => ({
+  ([name, { path, access = 'client', tab, load }]): Screen => ({
     name,
     path,
     access,
+    tab,
     // Each route list has checked its screens' props against their params.
     component: deferred(load as () => Promise<{ default: ComponentType }>),
   })

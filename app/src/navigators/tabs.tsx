@@ -21,7 +21,7 @@ function BottomBar({ current }: { current?: string }): ReactElement | null {
   return useWide() ? null : <TabBar destinations={destinations} />
 }
 
-export default function Tabs(): ReactElement {
+export function Tabs(): ReactElement {
   useEffect(() => {
     prepareOfflineStart()
     if (Platform.OS !== 'web') return

@@ -7,7 +7,7 @@ import type { ComponentType } from 'react'
 type AccountParams = {
   SignIn: undefined
   Register: undefined
-  ForgotPassword: undefined
+  ForgotPassword: { email?: string } | undefined
   ResetPassword: undefined
   Identity: undefined
   Notices: undefined
@@ -78,6 +78,8 @@ export interface RouteEntry<Name extends keyof ScreenParams> {
   path: string
   /** Who may open it. Signed-in clients, unless stated. */
   access?: 'guest' | 'client' | 'anyone'
+  /** The tab that lies below it when a link opens it. Home, unless stated. */
+  tab?: keyof TabParams
   load: () => Promise<{ default: ComponentType<ScreenProps<Name>> }>
 }
 

@@ -12,7 +12,7 @@ import { profileQuery } from '@/lib/queries/profile'
 
 /** Says why the client cannot pay yet, and what to do. Nothing once approved. */
 export function IdentityBanner(): ReactElement | null {
-  const { t } = useTranslation('auth')
+  const { t } = useTranslation('home')
   const go = useGo()
   const { data: profile } = useQuery(profileQuery)
   if (!profile || profile.kycStatus === 'approved') return null
@@ -21,12 +21,14 @@ export function IdentityBanner(): ReactElement | null {
     <Banner
       tone={status === 'rejected' ? 'warning' : 'info'}
       icon={status === 'pending_review' ? 'clock' : 'id-card'}
-      title={t(`status.${status}.title`)}
-      message={t(`status.${status}.message`, { reason: profile.kycRejection })}
+      title={t(`identity.${status}.title`)}
+      message={t(`identity.${status}.message`, {
+        reason: profile.kycRejection,
+      })}
     >
       {status !== 'pending_review' && (
         <Button
-          label={t(`status.${status}.action`)}
+          label={t(`identity.${status}.action`)}
           compact
           style={{ marginTop: space.sm }}
           needsNetwork
@@ -38,7 +40,7 @@ export function IdentityBanner(): ReactElement | null {
 }
 
 export function RootedBanner(): ReactElement | null {
-  const { t } = useTranslation('auth')
+  const { t } = useTranslation('home')
   return useRooted() ? (
     <Banner
       tone="danger"

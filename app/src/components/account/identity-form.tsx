@@ -18,7 +18,7 @@ import { profileQuery } from '@/lib/queries/profile'
 import { FormPage } from './form-page'
 
 export function IdentityForm({ profile }: { profile: Profile }): ReactElement {
-  const { t } = useTranslation('auth')
+  const { t } = useTranslation(['auth', 'home'])
   const go = useGo()
   const sandbox = useIsSandbox()
   const form = useZodForm(identityForm, {
@@ -47,8 +47,8 @@ export function IdentityForm({ profile }: { profile: Profile }): ReactElement {
         profile.kycRejection && (
           <Banner
             tone="warning"
-            title={t('status.rejected.title')}
-            message={t('status.rejected.message', {
+            title={t('home:identity.rejected.title')}
+            message={t('home:identity.rejected.message', {
               reason: profile.kycRejection,
             })}
           />

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react'
-import { Pressable, View, type ViewStyle } from 'react-native'
-import { Switch } from 'react-native-paper'
+import { View, type ViewStyle } from 'react-native'
 import { useTheme } from 'styled-components/native'
 
 import { size, space } from '@autoinvest/contract/tokens'
@@ -18,7 +17,7 @@ const ROW: ViewStyle = {
   paddingVertical: space.sm,
 }
 
-interface ListRowProps {
+export interface ListRowProps {
   label: string
   hint?: string
   icon?: IconName
@@ -94,43 +93,6 @@ export function ListRow({
     <View testID={testID} style={ROW}>
       {content}
     </View>
-  )
-}
-
-interface SwitchRowProps extends Pick<
-  ListRowProps,
-  'label' | 'hint' | 'icon' | 'disabled'
-> {
-  value: boolean
-  onChange: (value: boolean) => void
-}
-
-export function SwitchRow({
-  value,
-  onChange,
-  disabled,
-  ...row
-}: SwitchRowProps): ReactElement {
-  const { colors } = useTheme()
-  return (
-    <Row>
-      {/* The words widen the touch target; the switch is the one control. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => !disabled && onChange(!value)}
-        style={{ flex: 1 }}
-      >
-        <ListRow {...row} />
-      </Pressable>
-      <Switch
-        aria-label={row.label}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        color={colors.button}
-      />
-    </Row>
   )
 }
 

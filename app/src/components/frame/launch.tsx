@@ -10,24 +10,16 @@ import { watchConnection } from '@/lib/device/connection'
 import { deviceLanguage, i18n } from '@/lib/lang'
 import { resumeSession } from '@/store/session'
 
-interface Props extends PropsWithChildren {
-  /** Loads a returning client's first screen, so that no skeleton flashes. */
-  beforeSignedIn: () => Promise<void>
-}
-
 /** Holds the app back until its stored state and its language are in place. */
-export function Launch({ beforeSignedIn, children }: Props): ReactNode {
+export function Launch({ children }: PropsWithChildren): ReactNode {
   const [resumed, setResumed] = useState(false)
   const [spoken, setSpoken] = useState(false)
   const language = useAppSelector(state => state.preferences.language)
 
   useEffect(() => {
     watchConnection()
-    void resumeSession().then(async signedIn => {
-      if (signedIn) await beforeSignedIn()
-      setResumed(true)
-    })
-  }, [beforeSignedIn])
+    void resumeSession().then(() => setResumed(true))
+  }, [])
 
   useEffect(() => {
     if (!resumed) return

@@ -19,7 +19,7 @@ import { TrackPill } from './track-pill'
 
 /** Draws from the dashboard's data, so it works offline; "on track" follows. */
 export function GoalCard({ goal }: { goal: DashboardGoal }): ReactElement {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation('home')
   const format = useFormat()
   const go = useGo()
   const { data: goals } = useQuery(goalsQuery)
@@ -42,7 +42,7 @@ export function GoalCard({ goal }: { goal: DashboardGoal }): ReactElement {
             <Text variant="small" color="secondary">
               {goal.targetDate
                 ? t('card.until', { date: format.day(goal.targetDate) })
-                : t('target.noDate')}
+                : t('card.noDate')}
             </Text>
           </Column>
           <Column gap="none" align="flex-end">

@@ -18,7 +18,7 @@ export function GoalProgress({
   targetAmount,
   children,
 }: Props): ReactElement {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation('home')
   const format = useFormat()
   const share = Number(valueCzk) / Number(targetAmount)
   return (

@@ -22,7 +22,7 @@ export function TrackPill({
 }: {
   goal: Pick<Goal, 'status'> & Partial<Goal>
 }): ReactElement | null {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation('home')
   const ending = goal.closing ? 'closing' : goal.track
   const state = goal.status === 'closed' ? 'closed' : ending
   return state ? (

@@ -9,7 +9,7 @@ import { useGo } from '@/hooks/use-go'
 import { latestNoticesQuery } from '@/lib/queries/notices'
 
 export function NoticesButton(): ReactElement {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation('home')
   const go = useGo()
   const unread = useQuery(latestNoticesQuery).data?.items.some(
     notice => !notice.read
@@ -18,7 +18,7 @@ export function NoticesButton(): ReactElement {
     <View>
       <IconButton
         icon="bell"
-        label={t(unread ? 'notices.someNew' : 'notices.title')}
+        label={t(unread ? 'bell.someNew' : 'bell.quiet')}
         onPress={() => go.to('Notices')}
       />
       {unread && <Dot />}

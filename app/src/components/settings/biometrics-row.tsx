@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { useConfirmation } from '@/hooks/use-confirmation'
 import { useOnline } from '@/hooks/use-online'
 import { useAppSelector } from '@/hooks/use-store'

@@ -1,8 +1,9 @@
-import { getLocales } from 'expo-localization'
 import i18next, { type PostProcessorModule } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 
 import type { Locale } from '@autoinvest/contract/text'
+
+import { preferredLanguage } from '@/lib/device/language'
 
 import csCommon from './cs/common.json'
 import csHome from './cs/home.json'
@@ -11,7 +12,7 @@ import enHome from './en/home.json'
 
 /** Slovak speakers read Czech more easily than English. */
 export function deviceLanguage(): Locale {
-  const code = getLocales()[0]?.languageCode
+  const code = preferredLanguage()
   return code === 'cs' || code === 'sk' ? 'cs' : 'en'
 }
 
@@ -32,7 +33,7 @@ void i18next
   .use(initReactI18next)
   .use(czechSpaces)
   .init({
-    // Only what Welcome needs is in the first bundle.
+    // Only what Welcome and Home need is in the first bundle.
     resources: {
       cs: { common: csCommon, home: csHome },
       en: { common: enCommon, home: enHome },

@@ -32,14 +32,17 @@ export const accountRoutes: RouteList = {
   },
   BankAccount: {
     path: 'settings/bank-account',
+    tab: 'Settings',
     load: () => import('@/screens/settings/bank-account'),
   },
   ChangePassword: {
     path: 'settings/password',
+    tab: 'Settings',
     load: () => import('@/screens/settings/change-password'),
   },
   NoticePreferences: {
     path: 'settings/notifications',
+    tab: 'Settings',
     load: () => import('@/screens/settings/notice-preferences'),
   },
   Fees: {

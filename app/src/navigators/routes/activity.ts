@@ -7,14 +7,17 @@ export const activityRoutes: RouteList = {
   },
   Statement: {
     path: 'statements/:month',
+    tab: 'Activity',
     load: () => import('@/screens/activity/statement'),
   },
   YearlySummary: {
     path: 'summaries/:year',
+    tab: 'Activity',
     load: () => import('@/screens/activity/yearly-summary'),
   },
   SummaryFile: {
     path: 'summaries/:year/pdf',
+    tab: 'Activity',
     load: () => import('@/screens/activity/summary-file'),
   },
 }

@@ -16,8 +16,11 @@ import { useAppSelector, useSignedIn } from '@/hooks/use-store'
 import { useSubmit } from '@/hooks/use-submit'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { askForResetLink } from '@/lib/api/auth'
+import type { ScreenProps } from '@/types/routes'
 
-export default function ForgotPassword(): ReactElement {
+export default function ForgotPassword({
+  route,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation(['auth', 'common'])
   const go = useGo()
   const signedIn = useSignedIn()
@@ -26,7 +29,7 @@ export default function ForgotPassword(): ReactElement {
   const [sentTo, setSentTo] = useState<string>()
   const form = useZodForm(
     resetRequest,
-    { email: known ?? '' },
+    { email: route.params?.email ?? known ?? '' },
     { mode: 'onSubmit' }
   )
   const submission = useSubmit(form, async values => {

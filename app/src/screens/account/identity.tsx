@@ -11,7 +11,7 @@ import { useGo } from '@/hooks/use-go'
 import { profileQuery } from '@/lib/queries/profile'
 
 export default function Identity(): ReactElement {
-  const { t } = useTranslation(['auth', 'common'])
+  const { t } = useTranslation(['auth', 'common', 'home'])
   const go = useGo()
   const { data: profile } = useSuspenseQuery(profileQuery)
   const status = profile.kycStatus
@@ -22,8 +22,8 @@ export default function Identity(): ReactElement {
       <Section>
         <EmptyState
           icon={status === 'approved' ? 'shield' : 'clock'}
-          title={t(`status.${status}.title`)}
-          hint={t(`status.${status}.message`)}
+          title={t(`home:identity.${status}.title`)}
+          hint={t(`home:identity.${status}.message`)}
         >
           <Button
             label={t('common:continue')}

@@ -73,7 +73,9 @@ export default function SignIn(): ReactElement {
         label={t('signIn.forgot')}
         variant="link"
         compact
-        onPress={() => go.to('ForgotPassword')}
+        onPress={() =>
+          go.to('ForgotPassword', { email: form.getValues('email') })
+        }
       />
     </FormPage>
   )

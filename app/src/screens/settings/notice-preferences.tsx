@@ -9,7 +9,7 @@ import {
 
 import { OfflineBanner } from '@/components/common/banner'
 import { Page } from '@/components/common/page'
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { useOnline } from '@/hooks/use-online'

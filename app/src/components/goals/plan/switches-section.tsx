@@ -7,7 +7,7 @@ import {
 } from '@autoinvest/core/advice/recommendation'
 
 import { Column, Divider } from '@/components/common/layout'
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { useAdvice } from '@/hooks/data/use-advice'

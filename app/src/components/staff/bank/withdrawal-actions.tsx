@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { OpenWithdrawal } from '@autoinvest/contract/payouts'
 
 import { Banner } from '@/components/common/banner'
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
 import { decideWithdrawal } from '@/lib/api/staff-bank'

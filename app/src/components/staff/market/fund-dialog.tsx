@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { fundDetails, type StaffFund } from '@autoinvest/contract/staff-market'
 
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { TextField } from '@/components/common/text-field'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
