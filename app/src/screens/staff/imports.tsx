@@ -13,7 +13,7 @@ import { Button } from '@/components/common/button'
 import { ChoiceChips } from '@/components/common/chips'
 import { Column, Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
-import { SwitchRow } from '@/components/common/rows'
+import { SwitchRow } from '@/components/common/switch-row'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import {
