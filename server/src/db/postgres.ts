@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely'
+import { CompiledQuery, type DatabaseConnection, PostgresDialect } from 'kysely'
 import pg from 'pg'
 
 import { type Connection, PARSERS, queryBuilder } from './connection.ts'
@@ -14,6 +14,13 @@ class PreparingClient extends pg.Client {
   }
 }
 
+/** On large tables PostgreSQL's JIT compiles a query for longer than it runs. */
+async function onCreateConnection(
+  connection: DatabaseConnection
+): Promise<void> {
+  await connection.executeQuery(CompiledQuery.raw('set jit = off'))
+}
+
 export function openPostgres(connectionString: string): Connection {
   const types = new pg.TypeOverrides()
   for (const [oid, parse] of Object.entries(PARSERS))
@@ -27,7 +34,7 @@ export function openPostgres(connectionString: string): Connection {
   // A lost connection fails its own query; unheard, it would end the process.
   pool.on('error', () => {})
   pool.on('connect', client => client.on('error', () => {}))
-  const db = queryBuilder(new PostgresDialect({ pool }))
+  const db = queryBuilder(new PostgresDialect({ pool, onCreateConnection }))
   return {
     db,
     bossOptions: { connectionString, max: 3 },
