@@ -38,12 +38,11 @@ function spread(book: Book, desk: Desk, movement: Movement): void {
   if (movement.orders.length === 0) end(book, desk, movement, 'done')
 }
 
-/** Credits money that has arrived and orders funds for it by the target. */
-export function deposit(
+function credit(
   book: Book,
   desk: Desk,
-  amount: Money,
-  id?: string
+  { amount, id }: { amount: Money; id?: string },
+  closing: boolean
 ): Movement {
   if (holdsNothing(book)) book.alignedTo = desk.target.key
   const movement = begin(
@@ -54,13 +53,33 @@ export function deposit(
   )
   movement.postedOn = desk.day
   post(book, desk, movement, { kind: 'deposit', amount })
-  if (isClosing(book)) {
+  if (closing) {
     end(book, desk, movement, 'done')
     sweepIntoClosing(book, desk)
   } else {
     spread(book, desk, movement)
   }
   return movement
+}
+
+/** Credits money that has arrived and orders funds for it by the target. */
+export function deposit(
+  book: Book,
+  desk: Desk,
+  amount: Money,
+  id?: string
+): Movement {
+  return credit(book, desk, { amount, id }, isClosing(book))
+}
+
+/** `deposit` for thousands at once: it looks through the open movements only once. */
+export function depositAll(
+  book: Book,
+  desk: Desk,
+  deposits: readonly { amount: Money; id: string }[]
+): void {
+  const closing = isClosing(book)
+  for (const each of deposits) credit(book, desk, each, closing)
 }
 
 function beginRebalance(

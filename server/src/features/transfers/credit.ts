@@ -1,7 +1,7 @@
 import { MAX_PAYMENT, MIN_PAYMENT } from '@autoinvest/contract/common'
 import type { QueueReason } from '@autoinvest/contract/transfers'
 import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
-import { deposit } from '@autoinvest/core/portfolio/investing'
+import { depositAll } from '@autoinvest/core/portfolio/investing'
 import { sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
@@ -103,18 +103,6 @@ function paymentsFor(
   })
 }
 
-function depositAll({ book, desk }: OpenGoal, payments: Payment[]): void {
-  // A deposit looks through the open movements only for a closing one. There is
-  // none, and looking again for each line would cost their number squared.
-  const open = book.movements
-  for (const { amount, id } of payments) {
-    book.movements = []
-    deposit(book, desk, amount, id)
-    open.push(...book.movements)
-  }
-  book.movements = open
-}
-
 async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
   const now = ctx.clock.now().toISOString()
   await insertMany(
@@ -167,7 +155,7 @@ async function creditGoals(
         return []
       }
       const payments = paymentsFor(goal, credits, expected)
-      depositAll(goal, payments)
+      depositAll(goal.book, goal.desk, payments)
       credits.forEach((credit, index) => {
         credit.status = 'credited'
         credit.goalId = goal.goalId
