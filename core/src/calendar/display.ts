@@ -1,21 +1,15 @@
 import type { Language } from '../money/display.ts'
 import type { Day, Month } from './days.ts'
 
-const STYLES = {
-  /** `6. 1. 2027` or `6 Jan 2027`. */
-  day: { day: 'numeric', month: 'short', year: 'numeric' },
-  /** `6. ledna 2027` or `6 January 2027`. */
-  longDay: { day: 'numeric', month: 'long', year: 'numeric' },
-  /** `6. 1.` or `6 Jan`. */
-  shortDay: { day: 'numeric', month: 'short' },
-  /** `leden 2027` or `January 2027`. */
-  month: { month: 'long', year: 'numeric' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>
+// `Intl` knows these, but its first formatter holds a browser's start up for 20 ms or more.
+const NAMES = {
+  cs: 'leden únor březen duben květen červen červenec srpen září říjen listopad prosinec',
+  csOf: 'ledna února března dubna května června července srpna září října listopadu prosince',
+  en: 'January February March April May June July August September October November December',
+  enShort: 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec',
+}
 
-export type DateStyle = keyof typeof STYLES
-
-/** Each is made when first needed, since that takes milliseconds. */
-const formatters: Record<string, Intl.DateTimeFormat> = {}
+export type DateStyle = 'day' | 'longDay' | 'shortDay' | 'month'
 
 /** How the app, documents and mail write a date. A day never breaks across lines. */
 export function showDate(
@@ -23,16 +17,13 @@ export function showDate(
   language: Language,
   style: DateStyle
 ): string {
-  const options = STYLES[style]
-  const formatter = (formatters[language + style] ??= new Intl.DateTimeFormat(
-    language === 'cs' ? 'cs' : 'en-GB',
-    {
-      ...options,
-      ...(language === 'cs' &&
-        options.month === 'short' && { month: 'numeric' }),
-      timeZone: 'UTC',
-    }
-  ))
-  const text = formatter.format(new Date(date))
-  return style === 'month' ? text : text.replaceAll(' ', '\u00a0')
+  const [year, month = 1, day = 1] = date.split('-').map(Number)
+  const name = (list: keyof typeof NAMES) => NAMES[list].split(' ')[month - 1]
+  if (style === 'month') return `${name(language)} ${year}`
+  const long = style === 'longDay'
+  const parts =
+    language === 'cs'
+      ? [`${day}.`, long ? name('csOf') : `${month}.`]
+      : [day, name(long ? 'en' : 'enShort')]
+  return (style === 'shortDay' ? parts : [...parts, year]).join('\u00a0')
 }
