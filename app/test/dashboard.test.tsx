@@ -30,7 +30,7 @@ test('acceptance 10: offline, the cached dashboard shows with its label and Inve
   await screen.findByText(/^Offline, as of 1 Mar 2027 10:0\d$/)
   expect(balance()).toHaveTextContent(/^5,000.00/)
   expect(invest()).toBeDisabled()
-  expect(await screen.findByRole('button', { name: 'New goal' })).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'New goal' })).toBeDisabled()
 
   await app.setOnline(true)
   await waitFor(() => expect(invest()).toBeEnabled())

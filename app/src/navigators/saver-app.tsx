@@ -3,7 +3,13 @@ import {
   type NavigationState,
 } from '@react-navigation/native'
 import { createStackNavigator } from '@react-navigation/stack'
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react'
 import styled from 'styled-components/native'
 
 import { Boundary, screenLayout } from '@/components/common/boundary'
@@ -11,7 +17,6 @@ import { deferred } from '@/components/common/deferred'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { SideNavigation } from '@/components/frame/side-navigation'
 import { GuestPanel } from '@/components/home/guest-panel'
-import { useDrawn } from '@/hooks/use-drawn'
 import { useSignedIn } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
 import Welcome from '@/screens/home/welcome'
@@ -24,6 +29,8 @@ import { Tabs } from './tabs'
 const Stack = createStackNavigator()
 
 const Companions = deferred(() => import('./companions'))
+/** Lets the first screen draw before their scripts are fetched. */
+const COMPANIONS_AFTER_MS = 100
 
 /** Keeps the side navigation in view on every screen of a wide window. */
 function Frame({
@@ -36,7 +43,11 @@ function Frame({
     tabs && (getFocusedRouteNameFromRoute(tabs) ?? 'Home')
   )
   useHeldLink(tabs !== undefined)
-  const drawn = useDrawn()
+  const [drawn, setDrawn] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawn(true), COMPANIONS_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [])
   return (
     <Beside>
       {tabs && wide && <SideNavigation destinations={destinations} />}

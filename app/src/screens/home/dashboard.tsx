@@ -13,7 +13,6 @@ import { BalanceSkeleton } from '@/components/common/skeleton'
 import { GoalList } from '@/components/home/goal-list'
 import { NoticesButton } from '@/components/notices/notices-button'
 import { useDashboard } from '@/hooks/data/use-dashboard'
-import { useDrawn } from '@/hooks/use-drawn'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 
@@ -22,7 +21,6 @@ export default function Dashboard(): ReactElement {
   const format = useFormat()
   const go = useGo()
   const { dashboard, offline, error, retry, range, setRange } = useDashboard()
-  const drawn = useDrawn()
   const page = {
     title: t('common:tabs.Home'),
     refreshable: true,
@@ -86,9 +84,7 @@ export default function Dashboard(): ReactElement {
     <Page
       {...page}
       folded={<FoldedBalance standing={dashboard} />}
-      aside={
-        <>{drawn && <GoalList goals={dashboard.goals} offline={offline} />}</>
-      }
+      aside={<GoalList goals={dashboard.goals} offline={offline} />}
     >
       <Section>
         {banners}
