@@ -9,8 +9,6 @@ import { payments } from './migrations/0005-payments.ts'
 import { staff } from './migrations/0006-staff.ts'
 import { bank } from './migrations/0007-bank.ts'
 import { statements } from './migrations/0008-statements.ts'
-import { speed } from './migrations/0009-speed.ts'
-import { debts } from './migrations/0010-debts.ts'
 import type { Db } from './tables.ts'
 
 /** One string a statement, because the embedded database takes no more. */
@@ -30,8 +28,6 @@ const STEPS: Record<string, Migration> = {
   '0006-staff': step(staff),
   '0007-bank': step(bank),
   '0008-statements': step(statements),
-  '0009-speed': step(speed),
-  '0010-debts': step(debts),
 }
 
 export async function migrate(db: Db): Promise<void> {

@@ -22,5 +22,5 @@ export const goals: string[] = [
      created_at timestamptz not null,
      deleted_at timestamptz
    )`,
-  `create index goals_of_client on goals (user_id)`,
+  `create unique index goals_of_client on goals (user_id, id)`,
 ]

@@ -20,7 +20,7 @@ export const books: string[] = [
      aligned_to text not null,
      holdings json not null,
      flows json not null,
-     gains json not null
+     gains text not null
    ) with (fillfactor = 45)`,
   `create index books_of_client on books (user_id)`,
   `create view holdings as
@@ -38,9 +38,13 @@ export const books: string[] = [
      month text collate "C" not null,
      holdings json not null,
      flows json not null,
-     gains json not null,
+     gains text not null,
      primary key (user_id, month, goal_id)
    )`,
+  `create table goal_trails (
+     goal_id uuid primary key,
+     trail text not null
+   ) with (fillfactor = 70)`,
   `create table ledger (
      id bigint generated always as identity primary key,
      user_id uuid not null,
@@ -53,7 +57,7 @@ export const books: string[] = [
      units numeric not null
    )`,
   `create index ledger_of_client on ledger (user_id, date)`,
-  `create index ledger_shortfalls on ledger (user_id) where kind = 'shortfall'`,
+  `create index ledger_debts on ledger (user_id) where kind in ('shortfall', 'repayment')`,
   `create trigger ledger_never_changes before update or delete or truncate on ledger
      for each statement execute function refuse_change()`,
   `create table movements (

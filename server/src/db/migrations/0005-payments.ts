@@ -1,8 +1,8 @@
 export const payments: string[] = [
   `create table payments (
      id uuid primary key,
-     user_id uuid not null references users,
-     goal_id uuid not null references goals,
+     user_id uuid not null,
+     goal_id uuid not null,
      method text not null,
      amount bigint not null check (amount > 0),
      status text not null,
@@ -12,7 +12,8 @@ export const payments: string[] = [
      ask_at timestamptz,
      paid_late_at timestamptz,
      refund_asked_at timestamptz,
-     created_at timestamptz not null
+     created_at timestamptz not null,
+     foreign key (user_id, goal_id) references goals (user_id, id)
    )`,
   `create index payments_of_goal on payments (goal_id)`,
   `create index payments_of_client on payments (user_id, id)`,
