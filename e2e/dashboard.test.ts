@@ -41,6 +41,25 @@ test('acceptance 12: pulling to refresh updates the value and the "as of" time',
   expect(await page.getByTestId('as-of').innerText()).toMatch(/2027 12:0\d/)
 })
 
+test('a pull that ends before the page has drawn it still refreshes', async () => {
+  const { goal, page } = await fundedDashboard()
+  await settled(page)
+  await app.sandbox.payIn(goal, 700)
+
+  await balance(page).evaluate(target => {
+    const finger = { touchstart: 130, touchmove: 350, touchend: 350 }
+    for (const [type, clientY] of Object.entries(finger)) {
+      const changedTouches = [new Touch({ identifier: 1, target, clientY })]
+      const touches = type === 'touchend' ? [] : changedTouches
+      target.dispatchEvent(
+        new TouchEvent(type, { bubbles: true, touches, changedTouches })
+      )
+    }
+  })
+
+  await showsBalance(page, '5,700.00')
+})
+
 test('acceptance 10: offline, the cached dashboard shows with its label and Invest is disabled', async () => {
   const { goal, page } = await fundedDashboard()
   await page.evaluate('navigator.serviceWorker.ready')

@@ -14,7 +14,8 @@ export function PullToRefresh({
   const { t } = useTranslation()
   const start = useRef<number | null>(null)
   const [pull, setPull] = useState(0)
-  const heightOf = (event: TouchEvent): number => event.touches[0]?.clientY ?? 0
+  const heightOf = (event: TouchEvent): number =>
+    event.changedTouches[0]?.clientY ?? 0
 
   function begin(event: TouchEvent): void {
     const scroller = event.currentTarget.lastElementChild
@@ -24,14 +25,16 @@ export function PullToRefresh({
     start.current = atTop ? heightOf(event) : null
   }
 
+  const distanceOf = (event: TouchEvent): number =>
+    start.current === null ? 0 : (heightOf(event) - start.current) / 2
+
   function move(event: TouchEvent): void {
-    if (start.current === null) return
-    const distance = (heightOf(event) - start.current) / 2
-    setPull(Math.min(Math.max(distance, 0), TRIGGER * 1.5))
+    setPull(Math.min(Math.max(distanceOf(event), 0), TRIGGER * 1.5))
   }
 
-  function end(): void {
-    if (pull >= TRIGGER && !refreshing) onRefresh?.()
+  function end(event: TouchEvent): void {
+    // On a busy device, `pull` is still behind the finger.
+    if (distanceOf(event) >= TRIGGER && !refreshing) onRefresh?.()
     start.current = null
     setPull(0)
   }
