@@ -1,7 +1,7 @@
 import type { Language } from '../money/display.ts'
 import type { Day, Month } from './days.ts'
 
-// `Intl` knows these, but its first formatter holds a browser's start up for 20 ms or more.
+// Building an `Intl` formatter for each style would hold the first screen up.
 const NAMES = {
   cs: 'leden únor březen duben květen červen červenec srpen září říjen listopad prosinec',
   csOf: 'ledna února března dubna května června července srpna září října listopadu prosince',

@@ -1,27 +1,17 @@
 import type { Day } from './days.ts'
 
-const ZONE = 'Europe/Prague'
-
-let clock: Intl.DateTimeFormat | undefined
+const clock = new Intl.DateTimeFormat('en-GB', {
+  timeZone: 'Europe/Prague',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+})
 
 /** What a wall clock in Prague shows; `time` is `HH:MM`. */
 export function inPrague(instant: Date): { day: Day; time: string } {
-  // A browser's first `Intl` formatter holds its first screen up for 20 ms or more.
-  if (typeof Temporal !== 'undefined') {
-    const shown = Temporal.Instant.fromEpochMilliseconds(instant.getTime())
-      .toZonedDateTimeISO(ZONE)
-      .toString()
-    return { day: shown.slice(0, 10), time: shown.slice(11, 16) }
-  }
-  clock ??= new Intl.DateTimeFormat('en-GB', {
-    timeZone: ZONE,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  })
   const [day, month, year, hour, minute] = clock.format(instant).split(/\D+/)
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` }
 }
