@@ -60,7 +60,7 @@ export async function notifyAll(
   await sql`
     insert into notices (id, user_id, key, kind, facts, created_at)
     select (${key.slice(0, 28)} || lpad(to_hex(row_number() over ()), 8, '0'))::uuid, id,
-      ${`${kind}:${key}`}, ${kind}, ${JSON.stringify(facts)}::text::json, ${ctx.clock.now()}
+      ${`${kind}:${key}`}, ${kind}, ${JSON.stringify(facts)}::json, ${ctx.clock.now()}
     from users`.execute(ctx.db)
   hurryMail(ctx)
 }
