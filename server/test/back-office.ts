@@ -30,6 +30,8 @@ export async function backOffice(box: TestSandbox) {
       if (status !== 200) throw new Error(body.message)
       return body
     },
+    decide: (transfer: { id: string }, action: string, body = {}) =>
+      staff.post(`/staff/transfers/${transfer.id}/${action}`, body),
     /** The queue's items with one symbol. */
     queued: async (symbol: string | null) =>
       (await queue()).filter(item => item.variableSymbol === symbol),

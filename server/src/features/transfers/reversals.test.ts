@@ -12,9 +12,6 @@ afterAll(async () =>
   expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
 )
 
-const act = (item, action: string, body = {}) =>
-  staff.post(`/staff/transfers/${item.id}/${action}`, body)
-
 describe('a reversal', () => {
   async function reverse(symbol: string, amount: number) {
     await staff.statement([{ amount: -amount, symbol, reversal: true }])
@@ -41,14 +38,17 @@ describe('a reversal', () => {
     ])
     await box.advance(1)
     const { reversal, originalId } = await reverse(symbol, 40_100)
-    expect((await act(reversal, 'return')).status).toBe(409)
+    expect((await staff.decide(reversal, 'return')).status).toBe(409)
     expect(
-      (await act(reversal, 'assign', { variableSymbol: symbol })).status
+      (await staff.decide(reversal, 'assign', { variableSymbol: symbol }))
+        .status
     ).toBe(409)
     expect(
-      (await act(reversal, 'book', { originalId: uuid() })).body.code
+      (await staff.decide(reversal, 'book', { originalId: uuid() })).body.code
     ).toBe('not_its_original')
-    expect((await act(reversal, 'book', { originalId })).status).toBe(204)
+    expect((await staff.decide(reversal, 'book', { originalId })).status).toBe(
+      204
+    )
     await box.advance(1)
     expect(await ledgerOf(goal, 'reversal')).toEqual([{ amount: 40_100n }])
     expect(await value()).toBe('1000.00')
@@ -57,7 +57,7 @@ describe('a reversal', () => {
       { amount: -40_100, symbol, reversal: true, date: '2027-01-05' },
     ])
     const [second] = await staff.queued(symbol)
-    expect((await act(second, 'book', { originalId })).body.code).toBe(
+    expect((await staff.decide(second, 'book', { originalId })).body.code).toBe(
       'not_its_original'
     )
   })
@@ -65,7 +65,7 @@ describe('a reversal', () => {
   test('of a transfer that no goal got takes both off the queue', async () => {
     await staff.statement([{ amount: 40_200, symbol: '77' }])
     const { reversal, originalId } = await reverse('77', 40_200)
-    await act(reversal, 'book', { originalId })
+    await staff.decide(reversal, 'book', { originalId })
     expect(await staff.queued('77')).toEqual([])
   })
 
@@ -77,7 +77,7 @@ describe('a reversal', () => {
     await box.play('payouts', {})
     await box.advance(30)
     const { reversal, originalId } = await reverse(symbol, 40_300)
-    await act(reversal, 'book', { originalId })
+    await staff.decide(reversal, 'book', { originalId })
     await box.advance(1)
     expect(await ledgerOf(goal, 'shortfall')).toEqual([{ amount: 40_300n }])
     toldToDebtor = async () =>
@@ -102,11 +102,11 @@ describe('a reversal', () => {
     )
     const [part, tooMuch] = await staff.queued('88')
     expect([part.canRepay, tooMuch.canRepay]).toEqual([true, false])
-    expect((await act(tooMuch, 'repay', { clientId })).body.code).toBe(
+    expect((await staff.decide(tooMuch, 'repay', { clientId })).body.code).toBe(
       'not_a_repayment'
     )
-    await act(tooMuch, 'dismiss', { reason: 'Not ours' })
-    expect((await act(part, 'repay', { clientId })).status).toBe(204)
+    await staff.decide(tooMuch, 'dismiss', { reason: 'Not ours' })
+    expect((await staff.decide(part, 'repay', { clientId })).status).toBe(204)
     expect(await custody()).toMatchObject({
       bankCzk,
       debtors: [{ owedCzk: '302.50' }],
@@ -114,7 +114,7 @@ describe('a reversal', () => {
     expect(await toldToDebtor()).toContain('302.50')
 
     const { reversal, originalId } = await reverse('88', 10_050)
-    await act(reversal, 'book', { originalId })
+    await staff.decide(reversal, 'book', { originalId })
     expect(await custody()).toMatchObject({
       bankCzk,
       debtors: [{ owedCzk: '403.00' }],

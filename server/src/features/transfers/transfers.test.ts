@@ -13,9 +13,6 @@ afterAll(async () =>
   expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
 )
 
-const act = (item, action: string, body = {}) =>
-  staff.post(`/staff/transfers/${item.id}/${action}`, body)
-
 async function announce(client, goal) {
   const order = { goalId: goal.id, method: 'bank_order', amountCzk: 500 }
   return (await client.post('/payments', order)).body
@@ -42,7 +39,7 @@ test("a transfer with no symbol is offered the goals of its sender's verified ac
   const symbols = body.senderGoals.map(goal => goal.variableSymbol)
   expect(symbols).toContain(own.symbol)
   expect(symbols).not.toContain(other.symbol)
-  await act(item, 'assign', { variableSymbol: own.symbol })
+  await staff.decide(item, 'assign', { variableSymbol: own.symbol })
 })
 
 describe('imported twice is not paid twice', () => {
@@ -102,9 +99,9 @@ describe('imported twice is not paid twice', () => {
     expect(
       (await staff.get(`/staff/transfers/${doubt.id}/related`)).body.twins
     ).toMatchObject([{ bankId: '11' }])
-    expect((await act(doubt, 'dismiss', { reason: 'Same as 11' })).status).toBe(
-      204
-    )
+    expect(
+      (await staff.decide(doubt, 'dismiss', { reason: 'Same as 11' })).status
+    ).toBe(204)
     expect(await again()).toMatchObject({ queued: 0, known: 1 })
     expect(await value()).toBe('500.00')
   })
@@ -124,7 +121,7 @@ describe('imported twice is not paid twice', () => {
     expect(body).toMatchObject({ added: 0, known: 0, queued: 1 })
     const [second] = await staff.queued(symbol)
     expect(second.reason).toBe('possible_duplicate')
-    await act(second, 'assign', { variableSymbol: symbol })
+    await staff.decide(second, 'assign', { variableSymbol: symbol })
     const wholeDay = `${file}\n4.1.2027;500;${symbol}`
     expect((await staff.upload('bank', wholeDay)).body.known).toBe(2)
     expect(await value()).toBe('1000.00')
@@ -242,10 +239,13 @@ describe('to the staff queue, whole', () => {
       ['foreign_currency', '500.00', false],
     ])
     expect(
-      (await act(queued[0], 'assign', { variableSymbol: symbol })).body.code
+      (await staff.decide(queued[0], 'assign', { variableSymbol: symbol })).body
+        .code
     ).toBe('not_assignable')
-    expect((await act(queued[0], 'return')).status).toBe(204)
-    expect((await act(queued[3], 'return')).body.code).toBe('not_returnable')
+    expect((await staff.decide(queued[0], 'return')).status).toBe(204)
+    expect((await staff.decide(queued[3], 'return')).body.code).toBe(
+      'not_returnable'
+    )
     expect(await value()).toBe('1000100.00')
   })
 
@@ -265,12 +265,14 @@ describe('to the staff queue, whole', () => {
       ).body.goalName
     ).toBe('Střecha')
     expect(
-      (await act(item, 'assign', { variableSymbol: '98' })).body.code
+      (await staff.decide(item, 'assign', { variableSymbol: '98' })).body.code
     ).toBe('unknown_symbol')
-    expect((await act(item, 'assign', { variableSymbol: symbol })).status).toBe(
-      204
+    expect(
+      (await staff.decide(item, 'assign', { variableSymbol: symbol })).status
+    ).toBe(204)
+    expect((await staff.decide(item, 'return')).body.code).toBe(
+      'already_decided'
     )
-    expect((await act(item, 'return')).body.code).toBe('already_decided')
     expect(await value()).toBe('700.00')
     const bySender = await staff.get('/staff/audit?q=Nov%C3%A1kov%C3%A1')
     expect(bySender.body.items[0].subject).toBe(item.id)
@@ -303,7 +305,8 @@ describe('to the staff queue, whole', () => {
       const [item] = await staff.queued(symbol)
       expect(item.reason).toBe(reason)
       expect(
-        (await act(item, 'assign', { variableSymbol: symbol })).body.code
+        (await staff.decide(item, 'assign', { variableSymbol: symbol })).body
+          .code
       ).toBe(reason)
     }
   })
