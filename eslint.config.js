@@ -6,6 +6,25 @@ import ts from 'typescript-eslint'
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**']
 
+const SERVER_LAYERS = [
+  'cli',
+  'sandbox',
+  'jobs',
+  'features',
+  'http',
+  'files',
+  'db',
+]
+const WINGS = [
+  'office',
+  'reports',
+  'saving',
+  'books',
+  'market',
+  'people',
+  'messages',
+]
+
 /** Forbids imports that match `regex` in `files`, tests aside. */
 const forbid = (files, regex, message) => ({
   files,
@@ -121,11 +140,13 @@ export default defineConfig(
     '^(node:|@autoinvest/(app|server))',
     'The contract imports only core.'
   ),
+  layered('server/src', '(\\.\\./)+', SERVER_LAYERS, '^@autoinvest/app'),
+  // A wing's rule replaces that of `features`, so it repeats the layers above.
   layered(
-    'server/src',
+    'server/src/features',
     '(\\.\\./)+',
-    ['cli', 'sandbox', 'jobs', 'features', 'http', 'files', 'db'],
-    '^@autoinvest/app'
+    WINGS,
+    '^@autoinvest/app|^(\\.\\./)+(cli|sandbox|jobs)/'
   ),
   layered(
     'app/src',

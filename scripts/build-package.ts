@@ -27,8 +27,8 @@ const external = Object.entries(manifest.dependencies).map(
 rmSync(dist, { recursive: true, force: true })
 cpSync(join(root, 'app/dist'), join(dist, 'web'), { recursive: true })
 await build({
-  entryPoints: ['cli/main.ts', 'features/imports/read-thread.ts'].map(path =>
-    join(root, 'server/src', path)
+  entryPoints: ['cli/main.ts', 'features/office/imports/read-thread.ts'].map(
+    path => join(root, 'server/src', path)
   ),
   entryNames: '[name]',
   outdir: join(dist, 'cli'),

@@ -11,7 +11,7 @@ const ROOT = join(import.meta.dirname, '../..')
 const FOR_STAFF = [
   'contract/src/{assumptions,operations,staff,staff-*,transfers}.ts',
   'server/src/cli/**',
-  'server/src/features/{imports,market,payouts,settings,staff,today,transfers}/**',
+  'server/src/features/{office,market,people/staff}/**',
   'server/src/files/{*.ts,backtest/**,bank/**,market/**}',
 ]
 

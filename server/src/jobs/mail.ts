@@ -1,6 +1,6 @@
-import { MAIL_JOB } from '../features/mail/outbox.ts'
-import { openSmtp, sendDueMail } from '../features/mail/send.ts'
-import { mailNotices } from '../features/notices/mail-notices.ts'
+import { MAIL_JOB } from '../features/messages/mail/outbox.ts'
+import { openSmtp, sendDueMail } from '../features/messages/mail/send.ts'
+import { mailNotices } from '../features/messages/notices/mail-notices.ts'
 import type { Job } from './job.ts'
 
 /** Notices enter the outbox a batch at a time, so a code never waits behind a month's statements. */

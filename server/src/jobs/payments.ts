@@ -1,11 +1,11 @@
 import { sql } from 'kysely'
 
 import { type Context, today } from '../context.ts'
-import { PAYMENTS_JOB } from '../features/payments/callback.ts'
-import { expirePayments } from '../features/payments/failing.ts'
-import { AT_CHECKOUT, expiryLine } from '../features/payments/payment.ts'
-import { sendDueRequests } from '../features/payments/requests.ts'
-import { openInstalments } from '../features/plans/instalments.ts'
+import { PAYMENTS_JOB } from '../features/saving/payments/callback.ts'
+import { expirePayments } from '../features/saving/payments/failing.ts'
+import { AT_CHECKOUT, expiryLine } from '../features/saving/payments/payment.ts'
+import { sendDueRequests } from '../features/saving/payments/requests.ts'
+import { openInstalments } from '../features/saving/plans/instalments.ts'
 import type { Job } from './job.ts'
 
 /** Three index look-ups in one query, which is all that an idle run costs. */

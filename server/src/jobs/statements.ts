@@ -9,8 +9,8 @@ import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction, today } from '../context.ts'
-import { issueStatements } from '../features/statements/issue.ts'
-import { statementDay } from '../features/statements/list.ts'
+import { issueStatements } from '../features/reports/statements/issue.ts'
+import { statementDay } from '../features/reports/statements/list.ts'
 import type { Job } from './job.ts'
 
 const BATCH_CLIENTS = 50

@@ -2,7 +2,7 @@ import { addDays } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
 
 import { today } from '../../src/context.ts'
-import { issueAccessToken } from '../../src/features/auth/access-tokens.ts'
+import { issueAccessToken } from '../../src/features/people/auth/access-tokens.ts'
 import { runDueDays } from '../../src/jobs/daily-run/run.ts'
 import { makeAuditor } from './auditor.ts'
 import { callBack, createGoal, payByCard, SAVER_ACTIONS } from './savers.ts'

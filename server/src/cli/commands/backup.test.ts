@@ -7,7 +7,7 @@ import { afterAll, expect, it, vi } from 'vitest'
 import { openEmbedded } from '../../db/embedded.ts'
 import { migrate } from '../../db/migrate.ts'
 import { readSetting, writeSetting } from '../../db/settings.ts'
-import { DRIFT_THRESHOLD, HALTED } from '../../features/settings/trading.ts'
+import { DRIFT_THRESHOLD, HALTED } from '../../features/market/trading.ts'
 import { backup, restore } from './backup.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))

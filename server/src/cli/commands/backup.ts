@@ -7,7 +7,7 @@ import { sql } from 'kysely'
 import { dumpPostgres, loadPostgres } from '../../db/dump.ts'
 import { openEmbedded } from '../../db/embedded.ts'
 import { openPostgres } from '../../db/postgres.ts'
-import { HALTED } from '../../features/settings/trading.ts'
+import { HALTED } from '../../features/market/trading.ts'
 import { dataFolder, typedPath } from '../places.ts'
 
 const OWNER_ONLY = 0o600

@@ -12,7 +12,7 @@ import {
   plainItem,
   plainRows,
   readImport,
-} from '../../features/imports/read.ts'
+} from '../../features/office/imports/read.ts'
 import { tooLarge } from '../../files/lines.ts'
 import { typedPath } from '../places.ts'
 
@@ -89,7 +89,8 @@ export async function importCommand(
       : showReading(file)
   }
   const { withDatabase } = await import('../database.ts')
-  const { applyImport } = await import('../../features/imports/service.ts')
+  const { applyImport } =
+    await import('../../features/office/imports/service.ts')
   const report = await withDatabase(ctx =>
     applyImport(ctx, { kind, bytes, locale: 'en', queueLookalikes }, null)
   )

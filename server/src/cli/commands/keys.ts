@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto'
 
 import { currentKeyId } from '../../db/encryption.ts'
-import { reencrypt } from '../../features/identity/reencrypt.ts'
-import { resealStaff } from '../../features/staff/accounts.ts'
-import { audit } from '../../features/staff/audit.ts'
+import { reencrypt } from '../../features/people/identity/reencrypt.ts'
+import { resealStaff } from '../../features/people/staff/accounts.ts'
+import { audit } from '../../features/people/staff/audit.ts'
 import { withDatabase } from '../database.ts'
 import { KEY_BYTES } from '../environment.ts'
 

@@ -4,7 +4,7 @@ import {
   addStaff,
   checkDataKeys,
   removeStaff,
-} from '../../features/staff/accounts.ts'
+} from '../../features/people/staff/accounts.ts'
 import { withDatabase } from '../database.ts'
 
 function emailOf(typed: string): string {

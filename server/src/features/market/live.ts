@@ -6,7 +6,7 @@ import type { Target } from '@autoinvest/core/portfolio/target'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { type Context, remembered, today } from '../../context.ts'
-import { feeRateOn } from '../settings/trading.ts'
+import { feeRateOn } from './trading.ts'
 import { type Catalogue, modelsOn, readCatalogue } from './models.ts'
 import { quotesOn } from './quotes.ts'
 import { type Strategy, targetsOn } from './targets.ts'

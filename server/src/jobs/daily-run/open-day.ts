@@ -26,7 +26,7 @@ import {
   DRIFT_THRESHOLD,
   feeRateOn,
   HALTED,
-} from '../../features/settings/trading.ts'
+} from '../../features/market/trading.ts'
 
 export interface Run {
   day: Day

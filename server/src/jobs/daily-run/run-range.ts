@@ -15,7 +15,7 @@ import type { Db } from '../../db/tables.ts'
 import { type GoalBook, loadBooks } from '../../features/books/load.ts'
 import { type Changed, saveBooks } from '../../features/books/save.ts'
 import { type RunMarket, thawMarket } from '../../features/market/run-market.ts'
-import { type Notice, notify } from '../../features/notices/notify.ts'
+import { type Notice, notify } from '../../features/messages/notices/notify.ts'
 import type { Run } from './open-day.ts'
 
 export interface Tally {

@@ -1,0 +1,126 @@
+import { once } from 'node:events'
+
+import { SMTPServer } from 'smtp-server'
+import { expect, it, onTestFinished } from 'vitest'
+
+import { useSandbox } from '../../../../test/sandbox.ts'
+import { mailJob } from '../../../jobs/mail.ts'
+import { queueMail } from '../mail/outbox.ts'
+import { notify } from './notify.ts'
+
+const box = useSandbox()
+
+const subjectsFor = async ({ email }) =>
+  (await box.api.get(`/sandbox/outbox?to=${email}`)).body.items.map(
+    mail => mail.subject
+  )
+
+async function tell(client) {
+  const goalId = (
+    await client.post('/goals', { name: 'Chata <3', type: 'house' })
+  ).body.id
+  const userId = client.id
+  await notify(box.ctx, [
+    {
+      kind: 'deposit_received',
+      userId,
+      key: '1',
+      goalId,
+      amountCzk: '1500.00',
+    },
+    { kind: 'statement_ready', userId, key: '1', month: '2027-03' },
+    { kind: 'fall', userId, key: '1', month: '2027-03', percent: '10' },
+    { kind: 'fall', userId, key: '1', month: '2027-03', percent: '10' },
+  ])
+}
+
+it("lists each occasion once, in the caller's language, and remembers what was read", async () => {
+  const [client, other] = [await box.client(), await box.client()]
+  await tell(client)
+  const list = async (query = '', headers = {}) =>
+    (await client.get(`/notices${query}`, undefined, headers)).body
+  const { items, nextCursor } = await list('?limit=2')
+  expect(items[1].text).toContain('March 2027')
+  const [deposit] = (
+    await list(`?cursor=${nextCursor}`, { 'accept-language': 'cs' })
+  ).items
+  expect(deposit.text).toContain('„Chata <3“ jsme připsali 1\u00a0500\u00a0Kč')
+  expect(
+    (await other.post('/notices/read', { throughId: items[0].id })).status
+  ).toBe(404)
+  await client.post('/notices/read', { throughId: items[1].id })
+  await client.post('/notices/read', { throughId: deposit.id })
+  expect((await list()).items.map(notice => notice.read)).toEqual([
+    false,
+    true,
+    true,
+  ])
+  expect((await other.get('/notices')).body.items).toEqual([])
+})
+
+it("mails in the client's language what she prefers, and a 10 % fall always", async () => {
+  const [choosy, silent] = [await box.client(), await box.client()]
+  await choosy.patch('/me', { locale: 'en' })
+  await choosy.patch('/notices/preferences', { statements: false })
+  await silent.patch('/notices/preferences', { email: false })
+  expect(
+    (await silent.patch('/notices/preferences', { phone: false })).body
+  ).toMatchObject({ email: false, phone: false, deposits: true })
+  await tell(choosy)
+  await tell(silent)
+  expect(await subjectsFor(choosy)).toEqual([
+    'Your investments have fallen by 10%',
+    'Your deposit has arrived',
+  ])
+  expect(await subjectsFor(silent)).toEqual([
+    'Vaše investice klesly o 10\u00a0%',
+  ])
+  expect(
+    (await choosy.get('/notices')).body.items.map(notice => notice.announce)
+  ).toEqual([true, false, true])
+})
+
+it('sends by SMTP once, retries a busy mailbox later and drops an unknown one', async () => {
+  const received = []
+  const refusals = { 'busy@example.com': 451, 'gone@example.com': 550 }
+  const smtp = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(
+        refusals[address] &&
+          Object.assign(new Error('No'), { responseCode: refusals[address] })
+      ),
+    onData(stream, { envelope }, done) {
+      received.push(envelope.rcptTo[0].address)
+      stream.on('end', done).resume()
+    },
+  })
+  await once(smtp.listen(0, '127.0.0.1'), 'listening')
+  onTestFinished(() => smtp.close())
+  const mail = {
+    smtpUrl: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    from: 'dealer@example.com',
+  }
+  const ctx = { ...box.ctx, config: { ...box.ctx.config, mail } }
+  await mailJob.run(box.ctx)
+  await ctx.db.deleteFrom('outbox').execute()
+  await queueMail(
+    ctx,
+    ['fine', 'busy', 'gone'].map(name => ({
+      to: `${name}@example.com`,
+      subject: 'Hello',
+      text: 'Hello',
+    }))
+  )
+
+  await mailJob.run(ctx)
+  delete refusals['busy@example.com']
+  await mailJob.run(ctx)
+  expect(received).toEqual(['fine@example.com'])
+  await box.play('advance', { minutes: 1 })
+  await mailJob.run(ctx)
+  expect(received).toEqual(['fine@example.com', 'busy@example.com'])
+  expect(await ctx.db.selectFrom('outbox').selectAll().execute()).toEqual([])
+})

@@ -1,0 +1,189 @@
+import type { NoticeKind } from '@autoinvest/contract/notices'
+import type { Locale } from '@autoinvest/contract/text'
+import { parseMoney, parseShare } from '@autoinvest/core/money/amounts'
+import { showMoney } from '@autoinvest/core/money/display'
+
+import { show } from '../../../files/pdf/show.ts'
+
+interface Parts {
+  amount: string
+  day: string
+  goal: string
+  month: string
+  percent: string
+  rate: string
+  reason: string
+  maskedIban: string
+}
+
+type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
+
+const WORDING: Record<NoticeKind, Wording> = {
+  deposit_received: ({ amount, goal }) => ({
+    cs: [
+      'Vklad dorazil',
+      `Na cíl „${goal}“ jsme připsali ${amount}. O zbytek se postaráme my.`,
+    ],
+    en: [
+      'Your deposit has arrived',
+      `We have added ${amount} to “${goal}”, and will take it from here.`,
+    ],
+  }),
+  payment_failed: ({ amount, goal }) => ({
+    cs: [
+      'Platba neproběhla',
+      `Platba ${amount} na cíl „${goal}“ neproběhla, takže jsme nic neinvestovali. Můžete to zkusit znovu.`,
+    ],
+    en: [
+      'A payment did not go through',
+      `The payment of ${amount} to “${goal}” did not go through, so nothing was invested. You can try again.`,
+    ],
+  }),
+  plan_paused: ({ goal }) => ({
+    cs: [
+      'Pravidelné investování je pozastavené',
+      `Platba kartou na cíl „${goal}“ třikrát po sobě neprošla. Zkontrolujte kartu a plán v aplikaci obnovte.`,
+    ],
+    en: [
+      'Your recurring plan is paused',
+      `The card payment to “${goal}” failed three times in a row. Check your card and resume the plan in the app.`,
+    ],
+  }),
+  withdrawal_paid: ({ amount, goal }) => ({
+    cs: [
+      'Peníze jsou na cestě',
+      `Z cíle „${goal}“ jsme na váš bankovní účet poslali ${amount}.`,
+    ],
+    en: [
+      'Your money is on its way',
+      `We have sent ${amount} from “${goal}” to your bank account.`,
+    ],
+  }),
+  withdrawal_rejected: ({ goal, reason }) => ({
+    cs: [
+      'Výběr jsme nemohli vyplatit',
+      `Peníze zůstávají v cíli „${goal}“. Důvod: ${reason}`,
+    ],
+    en: [
+      'We could not pay your withdrawal',
+      `The money stays in “${goal}”. The reason: ${reason}`,
+    ],
+  }),
+  statement_ready: ({ month }) => ({
+    cs: [
+      'Máte nový výpis',
+      `Výpis za ${month} najdete v aplikaci na kartě Aktivita.`,
+    ],
+    en: [
+      'Your statement is ready',
+      `Your statement for ${month} is in the app, under Activity.`,
+    ],
+  }),
+  fall: ({ month, percent }) => ({
+    cs: [
+      `Vaše investice klesly o ${percent}\u00a0%`,
+      `Hodnota vašich investic je nejméně o ${percent}\u00a0% nižší než na začátku měsíce (${month}). Poklesy k investování patří a nemusíte nic dělat. Dáváme vám o nich vědět, jak ukládá zákon.`,
+    ],
+    en: [
+      `Your investments have fallen by ${percent}%`,
+      `Your investments are worth at least ${percent}% less than at the start of ${month}. Falls are part of investing, and you do not have to do anything. The law requires us to tell you.`,
+    ],
+  }),
+  fee_change: ({ day, rate }) => ({
+    cs: [
+      'Náš poplatek se mění',
+      `Od ${day} bude náš poplatek ${rate} ročně z hodnoty vašich investic. Nemusíte nic dělat a peníze si můžete kdykoli vybrat.`,
+    ],
+    en: [
+      'Our fee is changing',
+      `From ${day}, our fee will be ${rate} a year of the value of your investments. You do not have to do anything, and you can withdraw at any time.`,
+    ],
+  }),
+  fee_change_off: ({ day }) => ({
+    cs: [
+      'Změna poplatku se ruší',
+      `Změnu poplatku, která měla platit od ${day}, jsme zrušili.`,
+    ],
+    en: [
+      'The change of our fee is called off',
+      `We have called off the change of our fee that was to start on ${day}.`,
+    ],
+  }),
+  identity_approved: () => ({
+    cs: ['Totožnost je ověřená', 'Vše je v pořádku a můžete začít investovat.'],
+    en: [
+      'Your identity is verified',
+      'All is in order, and you can start investing.',
+    ],
+  }),
+  identity_rejected: ({ reason }) => ({
+    cs: [
+      'Totožnost se nepodařilo ověřit',
+      `Opravte prosím údaje v aplikaci a pošlete je znovu. Důvod: ${reason}`,
+    ],
+    en: [
+      'We could not verify your identity',
+      `Please correct your details in the app and send them again. The reason: ${reason}`,
+    ],
+  }),
+  iban_requested: ({ maskedIban }) => ({
+    cs: [
+      'Žádost o změnu účtu',
+      `Přijali jsme žádost, ať výběry posíláme na účet ${maskedIban}. Pokud o ní nevíte, hned si změňte heslo a ozvěte se nám.`,
+    ],
+    en: [
+      'A change of bank account was asked for',
+      `We were asked to pay your withdrawals to ${maskedIban}. If this was not you, change your password now and contact us.`,
+    ],
+  }),
+  iban_approved: ({ maskedIban }) => ({
+    cs: ['Nový účet je ověřený', `Výběry teď posíláme na účet ${maskedIban}.`],
+    en: [
+      'Your new bank account is verified',
+      `Withdrawals now go to ${maskedIban}.`,
+    ],
+  }),
+  iban_rejected: ({ reason }) => ({
+    cs: [
+      'Nový účet se nepodařilo ověřit',
+      `Výběry dál posíláme na původní účet. Důvod: ${reason}`,
+    ],
+    en: [
+      'We could not verify your new bank account',
+      `Withdrawals still go to your earlier account. The reason: ${reason}`,
+    ],
+  }),
+}
+
+export interface StoredNotice {
+  kind: NoticeKind
+  facts: Record<string, string>
+  goalName: string | null
+}
+
+/** Worded when read, so that the list follows the client's language. */
+export function wordNotice(
+  { kind, facts, goalName }: StoredNotice,
+  locale: Locale
+): { title: string; text: string } {
+  const {
+    amountCzk,
+    day,
+    month,
+    rate,
+    percent = '',
+    reason = '',
+    maskedIban = '',
+  } = facts
+  const [title, text] = WORDING[kind]({
+    amount: amountCzk ? showMoney(parseMoney(amountCzk), locale) : '',
+    month: month ? show(locale).month(month) : '',
+    day: day ? show(locale).day(day) : '',
+    rate: rate ? show(locale).percent(parseShare(rate)) : '',
+    goal: goalName ?? '',
+    percent,
+    reason,
+    maskedIban,
+  })[locale]
+  return { title, text }
+}

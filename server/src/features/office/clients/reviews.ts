@@ -1,0 +1,107 @@
+import { type Context, inTransaction } from '../../../context.ts'
+import { alreadyDecided, notFound, type Problem } from '../../../problem.ts'
+import { notify } from '../../messages/notices/notify.ts'
+import { audit } from '../../people/staff/audit.ts'
+import {
+  lockBankAccount,
+  refuseOpenWithdrawal,
+} from '../../people/identity/bank-account.ts'
+import { maskIban } from '../../people/identity/masked-iban.ts'
+
+export interface Review {
+  staffId: string | null
+  /** A reason makes it a rejection. */
+  reason?: string
+  submittedAt?: string
+}
+
+const noLongerWaiting = (): Problem =>
+  alreadyDecided({
+    cs: 'O této žádosti už někdo rozhodl, nebo se mezitím změnila.',
+    en: 'Someone has already decided this, or it has changed meanwhile.',
+  })
+
+function signed(
+  ctx: Context,
+  { staffId, reason }: Review
+): { reviewedBy: string | null; reviewedAt: Date; rejection: string | null } {
+  return {
+    reviewedBy: staffId,
+    reviewedAt: ctx.clock.now(),
+    rejection: reason ?? null,
+  }
+}
+
+/** The update takes only a waiting check, so of two people one succeeds. */
+export function reviewIdentity(
+  outer: Context,
+  userId: string,
+  review: Review
+): Promise<void> {
+  const { staffId, reason, submittedAt: seen } = review
+  const kycStatus = reason ? 'rejected' : 'approved'
+  return inTransaction(outer, async ctx => {
+    const { submittedAt } = await ctx.db
+      .updateTable('kycProfiles')
+      .set(signed(ctx, review))
+      .where('userId', '=', userId)
+      .where('reviewedAt', 'is', null)
+      .$if(seen !== undefined, query =>
+        query.where('submittedAt', '=', new Date(seen!))
+      )
+      .returning('submittedAt')
+      .executeTakeFirstOrThrow(noLongerWaiting)
+    await ctx.db
+      .updateTable('users')
+      .set({ kycStatus })
+      .where('id', '=', userId)
+      .execute()
+    await audit(ctx, staffId, `identity.${kycStatus}`, userId, { reason })
+    const occasion = { userId, key: submittedAt.toISOString() }
+    await notify(ctx, [
+      reason
+        ? { kind: 'identity_rejected', reason, ...occasion }
+        : { kind: 'identity_approved', ...occasion },
+    ])
+  })
+}
+
+export function reviewIbanChange(
+  outer: Context,
+  id: string,
+  review: Review
+): Promise<void> {
+  const { staffId, reason } = review
+  const status = reason ? 'rejected' : 'approved'
+  return inTransaction(outer, async ctx => {
+    const { userId, iban } = await ctx.db
+      .selectFrom('ibanChanges')
+      .select(['userId', 'iban'])
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(notFound)
+    await lockBankAccount(ctx, userId)
+    await ctx.db
+      .updateTable('ibanChanges')
+      .set({ status, ...signed(ctx, review) })
+      .where('id', '=', id)
+      .where('status', '=', 'pending_review')
+      .returning('id')
+      .executeTakeFirstOrThrow(noLongerWaiting)
+    if (!reason) {
+      await refuseOpenWithdrawal(ctx, userId)
+      await ctx.db
+        .updateTable('kycProfiles')
+        .set({ iban })
+        .where('userId', '=', userId)
+        .execute()
+    }
+    const maskedIban = maskIban(iban)
+    await audit(ctx, staffId, `iban.${status}`, userId, { maskedIban, reason })
+    const occasion = { userId, key: id }
+    await notify(ctx, [
+      reason
+        ? { kind: 'iban_rejected', reason, ...occasion }
+        : { kind: 'iban_approved', maskedIban, ...occasion },
+    ])
+  })
+}

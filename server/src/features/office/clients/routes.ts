@@ -1,0 +1,85 @@
+import { byId, pageQuery } from '@autoinvest/contract/common'
+import {
+  approval,
+  clientFile,
+  clientSearch,
+  foundClients,
+  rejection,
+  waitingReviews,
+} from '@autoinvest/contract/staff-clients'
+
+import type { Routes } from '../../../http/api.ts'
+import { sendNothing } from '../../../http/replies.ts'
+import { audit } from '../../people/staff/audit.ts'
+import { findClients, readClientFile } from './client-files.ts'
+import { listReviews, waitingIbanChanges, waitingIdentities } from './queues.ts'
+import { reviewIbanChange, reviewIdentity } from './reviews.ts'
+
+const QUEUES = [
+  ['/staff/identities', 'identity checks', waitingIdentities, reviewIdentity],
+  ['/staff/iban-changes', 'IBAN changes', waitingIbanChanges, reviewIbanChange],
+] as const
+
+const VERDICTS = [
+  ['approve', approval],
+  ['reject', rejection],
+] as const
+
+export const staffClientRoutes: Routes = (api, ctx) => {
+  for (const [path, name, queue, review] of QUEUES) {
+    api.get(
+      path,
+      {
+        schema: {
+          summary: `The ${name} that wait, oldest first`,
+          querystring: pageQuery,
+          response: { 200: waitingReviews },
+        },
+      },
+      ({ query }) => listReviews(ctx, queue, query)
+    )
+    for (const [verdict, body] of VERDICTS) {
+      api.post(
+        `${path}/:id/${verdict}`,
+        {
+          schema: { summary: `Decide one of the ${name}`, params: byId, body },
+        },
+        async ({ staffId, params, body }, reply) => {
+          await review(ctx, params.id, { ...body, staffId })
+          return sendNothing(reply)
+        }
+      )
+    }
+  }
+
+  api.get(
+    '/staff/clients',
+    {
+      schema: {
+        summary: 'Find a client by name, e-mail or variable symbol',
+        querystring: clientSearch,
+        response: { 200: foundClients },
+      },
+    },
+    async ({ staffId, query }) => {
+      await audit(ctx, staffId, 'client.searched', query.q)
+      return findClients(ctx, query.q)
+    }
+  )
+
+  api.get(
+    '/staff/clients/:id',
+    {
+      schema: {
+        summary: "A client's identity and goals; the look is audited",
+        params: byId,
+        response: { 200: clientFile },
+      },
+    },
+    async ({ staffId, params }) => {
+      const file = await readClientFile(ctx, params.id)
+      await audit(ctx, staffId, 'identity.viewed', file.id)
+      return file
+    }
+  )
+}

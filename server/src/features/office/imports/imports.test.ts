@@ -1,0 +1,195 @@
+import { existsSync, readFileSync } from 'node:fs'
+
+import { beforeAll, expect, test } from 'vitest'
+
+import { backOffice, saverWithGoal } from '../../../../test/back-office.ts'
+import { gpc } from '../../../../test/bank-files.ts'
+import { publicData } from '../../../../test/public-data.ts'
+import { useSandbox } from '../../../../test/sandbox.ts'
+import { ibanOf } from '../../../files/bank/account.ts'
+import { applyImport } from './service.ts'
+
+const box = useSandbox()
+let staff: Awaited<ReturnType<typeof backOffice>>
+beforeAll(async () => void (staff = await backOffice(box)))
+
+const ISIN = 'IE00B53L3W79'
+const fundsFile = (rest: string) =>
+  `isin,ticker,name,currency,ter,assetClass,exposure,sustainable\n${ISIN},SXRT,${rest},equity,europe,false`
+const ratesFile = (...rows: string[]) =>
+  ['date,base,quote,rate', ...rows].join('\n')
+const closeOn = date => `date,isin,close,currency\n${date},IE00BF4RFH31,100,EUR`
+const upload = async (kind: string, text: string) =>
+  (await staff.upload(kind, text)).body
+
+test('a preview says what the import will do, and stores nothing', async () => {
+  const { symbol, value } = await saverWithGoal(box)
+  const file = gpc(
+    [
+      { amount: 50_000, symbol },
+      { amount: 5000, symbol },
+    ],
+    box.ctx.config.dealer
+  )
+  const preview = await upload('bank/preview', file)
+  expect(preview).toMatchObject({
+    read: 2,
+    added: 1,
+    queued: 1,
+    creditedCzk: '500.00',
+    warnings: [],
+  })
+  expect([await value(), await staff.queued(symbol)]).toEqual(['0.00', []])
+  expect(await upload('bank', file)).toEqual(preview)
+  expect(await value()).toBe('500.00')
+})
+
+test("a bad line refuses the whole file, in the caller's language", async () => {
+  const { symbol, value } = await saverWithGoal(box)
+  const file = `Datum;Objem;VS\n4.1.2027;500;${symbol}\n32.1.2027;500;${symbol}`
+  const { status, body } = await staff.post('/staff/imports/bank', file, {
+    'accept-language': 'cs',
+    'content-type': 'text/csv',
+  })
+  expect([status, body.line, body.message]).toEqual([
+    422,
+    3,
+    expect.stringMatching(/^Řádek 3: „32.1.2027“ není datum/),
+  ])
+  expect(await value()).toBe('0.00')
+})
+
+test("another account's statement and an empty upload are refused", async () => {
+  expect((await upload('bank', gpc([{ amount: 50_000 }]))).message).toContain(
+    'another account'
+  )
+  expect((await staff.post('/staff/imports/bank')).body.message).toBe(
+    'The file is empty.'
+  )
+})
+
+test('a statement that cannot be checked says so', async () => {
+  expect(
+    (await upload('bank/preview', 'Datum;Objem\n4.1.2027;1')).warnings
+  ).toHaveLength(2)
+})
+
+test('funds are added, updated and repeated, and keep their currency', async () => {
+  expect(await upload('funds', fundsFile('Euro 50,EUR,0.001'))).toMatchObject({
+    added: 1,
+  })
+  expect(await upload('funds', fundsFile('Euro 50,EUR,0.001'))).toMatchObject({
+    added: 0,
+    known: 1,
+  })
+  expect(await upload('funds', fundsFile('Euro 50,EUR,0.002'))).toMatchObject({
+    changed: 1,
+  })
+  expect(
+    (await upload('funds', fundsFile('Euro 50,USD,0.002'))).message
+  ).toMatch(/^Line 2: .*currency EUR/)
+  expect(
+    (await upload('funds', fundsFile('X,EUR,0').replace('W79', 'W97'))).message
+  ).toContain('check digit')
+})
+
+test('prices are harmless to repeat, and a bad tick waits for staff', async () => {
+  const file = `date,isin,close,currency\n2026-12-29,${ISIN},100,EUR\n2026-12-30,${ISIN},1000,EUR`
+  expect(await upload('prices', file)).toMatchObject({
+    read: 2,
+    added: 1,
+    queued: 1,
+  })
+  expect(await upload('prices', file)).toMatchObject({
+    added: 0,
+    queued: 0,
+    known: 2,
+  })
+})
+
+test('a close or a rate of a day that has not come refuses its file', async () => {
+  const refusal = /^Line 2: 2027-01-05 has not come yet; today is 2027-01-04/
+  expect((await upload('prices', closeOn('2027-01-05'))).message).toMatch(
+    refusal
+  )
+  expect(
+    (await upload('rates', ratesFile('2027-01-05,EUR,CZK,25'))).message
+  ).toMatch(refusal)
+})
+
+test("today's close is refused until the exchange has closed", async () => {
+  await box.play('advance', { minutes: 8 * 60 + 34 })
+  expect((await upload('prices', closeOn('2027-01-04'))).message).toMatch(
+    /^Line 2: The exchange has not closed yet.*after 17:35/
+  )
+  await box.play('advance', { minutes: 1 })
+  expect(await upload('prices', closeOn('2027-01-04'))).toMatchObject({
+    added: 1,
+  })
+})
+
+test('models are published once, and an unknown fund names its line', async () => {
+  const file = 'family,riskLevel,isin,weight\nclassic,5,IE00B4L5Y983,1'
+  expect(await upload('models', file)).toMatchObject({ added: 1 })
+  expect(await upload('models', file)).toMatchObject({ added: 0, known: 1 })
+  expect(
+    (await upload('models', file.replace('IE00B4L5Y983', 'US78462F1030')))
+      .message
+  ).toMatch(/^Line 2: .*not in the list/)
+})
+
+test('rates can be corrected until their day is run, and never jump', async () => {
+  const rate = (value: string) =>
+    ratesFile(`2027-01-04,USD,CZK,${value}`, '2027-01-04,HUF,CZK,0.06')
+  expect(await upload('rates', rate('21.5'))).toMatchObject({
+    added: 1,
+    ignored: 1,
+  })
+  expect(await upload('rates', rate('21.6'))).toMatchObject({ changed: 1 })
+  expect(
+    (await upload('rates', ratesFile('2026-12-31,USD,CZK,216'))).message
+  ).toMatch(/^Line 2: The USD rate would jump/)
+  await box.advance(1)
+  expect(await upload('rates', rate('21.6'))).toMatchObject({ known: 1 })
+  expect((await upload('rates', rate('21.7'))).message).toContain(
+    'That day has been run'
+  )
+})
+
+const FIO = publicData('bank/fio-2017-masked.gpc')
+
+test.skipIf(!existsSync(FIO))(
+  'a real statement adds its 8 credits once',
+  async () => {
+    const { ctx } = box
+    const dealer = { ...ctx.config.dealer, iban: ibanOf('2000000018/2010')! }
+    const run = () =>
+      applyImport(
+        { ...ctx, config: { ...ctx.config, dealer } },
+        { kind: 'bank', bytes: readFileSync(FIO), locale: 'en' },
+        null
+      )
+    expect(await run()).toMatchObject({ queued: 8, known: 0 })
+    expect(await run()).toMatchObject({ added: 0, queued: 0, known: 8 })
+    const stored = await ctx.db
+      .selectFrom('transfers')
+      .select(ctx.db.fn.sum('amount').as('total'))
+      .where('account', '=', dealer.iban)
+      .execute()
+    expect(stored).toEqual([{ total: 55_094_800n }])
+  }
+)
+
+test('a large upload, which another thread reads, is reported and refused like a small one', async () => {
+  const debits = new Array(2000).fill({ amount: -100 })
+  const file = gpc([...debits, { amount: 5000 }], box.ctx.config.dealer)
+  expect(await upload('bank/preview', file)).toMatchObject({
+    ignored: 2000,
+    queued: 1,
+    sample: [{ amount: '50.00' }],
+  })
+  expect(await upload('bank/preview', `${file}075 cut short`)).toMatchObject({
+    code: 'bad_file',
+    message: expect.stringMatching(/^Line 2003: /),
+  })
+})

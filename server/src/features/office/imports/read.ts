@@ -1,0 +1,101 @@
+import type { ImportKind } from '@autoinvest/contract/import-kinds'
+import type { ImportReport } from '@autoinvest/contract/imports'
+import { moneyText, priceText, shareText } from '@autoinvest/core/money/amounts'
+
+import type { StatementItem } from '../../../files/bank/statement.ts'
+import { readStatements } from '../../../files/bank/statements.ts'
+import { FileError } from '../../../files/file-error.ts'
+import { hasIsinCheckDigit, readFunds } from '../../../files/market/funds.ts'
+import { readModels } from '../../../files/market/models.ts'
+import { readPrices } from '../../../files/market/prices.ts'
+import { readRates } from '../../../files/market/rates.ts'
+
+export type ImportFile =
+  | { kind: 'bank'; statements: ReturnType<typeof readStatements> }
+  | { kind: 'funds'; rows: ReturnType<typeof readFunds> }
+  | { kind: 'models'; rows: ReturnType<typeof readModels> }
+  | { kind: 'prices'; rows: ReturnType<typeof readPrices> }
+  | { kind: 'rates'; rows: ReturnType<typeof readRates> }
+
+export type PlainRow = ImportReport['sample'][number]
+
+/** A market folder may hold made-up funds; the dealer's own list may not. */
+function readRealFunds(bytes: Uint8Array): ReturnType<typeof readFunds> {
+  const funds = readFunds(bytes)
+  const mistyped = funds.find(fund => !hasIsinCheckDigit(fund.isin))
+  if (!mistyped) return funds
+  throw new FileError(
+    {
+      cs: `ISIN ${mistyped.isin} má špatnou kontrolní číslici. Není v něm překlep?`,
+      en: `The ISIN ${mistyped.isin} has the wrong check digit. Look for a typo.`,
+    },
+    mistyped.line
+  )
+}
+
+/** Needs no database. Given the dealer's IBAN, it refuses other accounts' statements. */
+export function readImport(
+  kind: ImportKind,
+  bytes: Uint8Array,
+  ownIban?: string
+): ImportFile {
+  switch (kind) {
+    case 'bank':
+      return { kind, statements: readStatements(bytes, ownIban) }
+    case 'funds':
+      return { kind, rows: readRealFunds(bytes) }
+    case 'models':
+      return { kind, rows: readModels(bytes) }
+    case 'prices':
+      return { kind, rows: readPrices(bytes) }
+    case 'rates':
+      return { kind, rows: readRates(bytes) }
+  }
+}
+
+export function plainItem(item: StatementItem): PlainRow {
+  return {
+    date: item.date,
+    amount: moneyText(item.amount),
+    currency: item.currency,
+    variableSymbol: item.symbolsConflict ? null : item.variableSymbol,
+  }
+}
+
+/** A file's rows as they were understood; of a statement, its credits. */
+export function plainRows(
+  file: ImportFile,
+  limit: number = Infinity
+): PlainRow[] {
+  switch (file.kind) {
+    case 'bank':
+      return file.statements
+        .flatMap(({ items }) => items.filter(item => item.kind === 'credit'))
+        .slice(0, limit)
+        .map(plainItem)
+    case 'funds':
+      return file.rows.slice(0, limit).map(({ line, approved, ...fund }) => ({
+        ...fund,
+        ter: shareText(fund.ter),
+      }))
+    case 'models':
+      return file.rows
+        .flatMap(({ family, riskLevel, weights }) =>
+          weights.map(({ isin, weight }) => ({
+            family,
+            riskLevel,
+            isin,
+            weight: shareText(weight),
+          }))
+        )
+        .slice(0, limit)
+    case 'prices':
+      return file.rows
+        .slice(0, limit)
+        .map(({ line, ...row }) => ({ ...row, close: priceText(row.close) }))
+    case 'rates':
+      return file.rows
+        .slice(0, limit)
+        .map(({ line, ...row }) => ({ ...row, rate: priceText(row.rate) }))
+  }
+}

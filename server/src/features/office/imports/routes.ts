@@ -1,0 +1,74 @@
+import { MAX_IMPORT_BYTES } from '@autoinvest/contract/import-kinds'
+import {
+  importParams,
+  importQuery,
+  type ImportReport,
+  importReport,
+} from '@autoinvest/contract/imports'
+import type { FastifyRequest } from 'fastify'
+import type * as z from 'zod'
+
+import { FileError } from '../../../files/file-error.ts'
+import type { Routes } from '../../../http/api.ts'
+import { Problem } from '../../../problem.ts'
+import { applyImport, previewImport, type Upload } from './service.ts'
+
+/** A smaller file is read sooner than a thread starts. */
+const READ_AT_ONCE_BYTES = 200_000
+
+async function withUpload(
+  {
+    params,
+    query,
+    body,
+    locale,
+  }: FastifyRequest<{
+    Params: Pick<Upload, 'kind'>
+    Querystring: z.infer<typeof importQuery>
+  }>,
+  work: (upload: Upload) => Promise<ImportReport>
+): Promise<ImportReport> {
+  const bytes = body instanceof Uint8Array ? body : new Uint8Array()
+  try {
+    return await work({
+      kind: params.kind,
+      bytes,
+      locale,
+      queueLookalikes: query.lookalikes === 'queue',
+      aside: bytes.length > READ_AT_ONCE_BYTES,
+    })
+  } catch (error) {
+    if (!(error instanceof FileError)) throw error
+    throw new Problem(422, 'bad_file', error.text, { line: error.line })
+  }
+}
+
+export const importRoutes: Routes = (api, ctx) => {
+  api.removeAllContentTypeParsers()
+  api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
+    done(null, body)
+  )
+  const route = (summary: string) => ({
+    bodyLimit: MAX_IMPORT_BYTES,
+    schema: {
+      summary,
+      description: "The request's body is the file's bytes.",
+      params: importParams,
+      querystring: importQuery,
+      response: { 200: importReport },
+    },
+  })
+
+  api.post(
+    '/staff/imports/:kind/preview',
+    route('What importing a file would do'),
+    request => withUpload(request, upload => previewImport(ctx, upload))
+  )
+
+  api.post(
+    '/staff/imports/:kind',
+    route('Import a file, all or nothing'),
+    request =>
+      withUpload(request, upload => applyImport(ctx, upload, request.staffId))
+  )
+}

@@ -1,0 +1,186 @@
+import { page } from '@autoinvest/contract/common'
+import {
+  byClose,
+  byIsin,
+  dryRun,
+  dryRunRequest,
+  expectedSplit,
+  fundApproval,
+  fundEdit,
+  heldPrice,
+  type modelDraft,
+  modelSlot,
+  newModel,
+  priceVerdict,
+  publishedModel,
+  staffFund,
+} from '@autoinvest/contract/staff-market'
+import type * as z from 'zod'
+
+import type { Routes } from '../../../http/api.ts'
+import { wholePage } from '../../../http/paging.ts'
+import { audit } from '../../people/staff/audit.ts'
+import { dryRunRange } from './dry-run.ts'
+import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
+import { decideOnPrice, expectSplit, listHeldPrices } from './held-prices.ts'
+import { listSlots, publishAsStaff } from './model-slots.ts'
+import type { ModelDraft } from '../../market/publish.ts'
+
+const draftOf = ({
+  family,
+  riskLevel,
+  weights,
+}: z.output<typeof modelDraft>): ModelDraft => ({
+  family,
+  riskLevel,
+  weights: weights.map(({ isin, percent }) => ({ isin, weight: percent })),
+})
+
+export const marketRoutes: Routes = (api, ctx) => {
+  const funds = { 200: page(staffFund) }
+  const heldPrices = { 200: page(heldPrice) }
+
+  api.get(
+    '/staff/funds',
+    { schema: { summary: 'Every fund', response: funds } },
+    () => listFunds(ctx).then(wholePage)
+  )
+
+  api.post(
+    '/staff/funds/standard',
+    {
+      schema: {
+        summary: 'Add the built-in funds that are missing, unapproved',
+        response: funds,
+      },
+    },
+    async ({ staffId }) => {
+      await addStandardFunds(ctx, staffId)
+      return listFunds(ctx).then(wholePage)
+    }
+  )
+
+  api.patch(
+    '/staff/funds/:isin',
+    {
+      schema: {
+        summary: "Edit a fund's details",
+        params: byIsin,
+        body: fundEdit,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await editFund(ctx, staffId, params.isin, body)
+      return listFunds(ctx).then(wholePage)
+    }
+  )
+
+  api.post(
+    '/staff/funds/:isin/approval',
+    {
+      schema: {
+        summary: 'Approve a fund, or withdraw its approval',
+        params: byIsin,
+        body: fundApproval,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await setApproval(ctx, staffId, params.isin, body)
+      return listFunds(ctx).then(wholePage)
+    }
+  )
+
+  api.get(
+    '/staff/models',
+    {
+      schema: {
+        summary: "Each model's versions, and the picker's proposals",
+        response: { 200: page(modelSlot) },
+      },
+    },
+    () => listSlots(ctx).then(wholePage)
+  )
+
+  api.post(
+    '/staff/models/dry-run',
+    {
+      schema: {
+        summary: 'What a draft model would trade, a range of goals at a time',
+        body: dryRunRequest,
+        response: { 200: dryRun },
+      },
+    },
+    async ({ staffId, body }) => {
+      const sums = await dryRunRange(ctx, draftOf(body), body.cursor ?? null)
+      if (!body.cursor)
+        await audit(
+          ctx,
+          staffId,
+          'model.dry-run',
+          `${body.family}/${body.riskLevel}`
+        )
+      return sums
+    }
+  )
+
+  api.post(
+    '/staff/models',
+    {
+      schema: {
+        summary: 'Publish a new version of a model',
+        body: newModel,
+        response: { 200: publishedModel, 201: publishedModel },
+      },
+    },
+    async ({ staffId, body }, reply) => {
+      const published = await publishAsStaff(ctx, staffId, draftOf(body), body)
+      return reply.status(published.added ? 201 : 200).send(published)
+    }
+  )
+
+  api.post(
+    '/staff/funds/:isin/expected-splits',
+    {
+      schema: {
+        summary: "Have a fund's close held on the day of a coming split",
+        params: byIsin,
+        body: expectedSplit,
+        response: funds,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await expectSplit(ctx, staffId, { ...params, ...body })
+      return listFunds(ctx).then(wholePage)
+    }
+  )
+
+  api.get(
+    '/staff/held-prices',
+    {
+      schema: {
+        summary:
+          'Closes that moved more than 25 %, or where a split was expected',
+        response: heldPrices,
+      },
+    },
+    () => listHeldPrices(ctx).then(wholePage)
+  )
+
+  api.post(
+    '/staff/held-prices/:isin/:date',
+    {
+      schema: {
+        summary: 'Confirm a held close, correct it, or record a split',
+        params: byClose,
+        body: priceVerdict,
+        response: heldPrices,
+      },
+    },
+    async ({ staffId, params, body }) => {
+      await decideOnPrice(ctx, staffId, params, body)
+      return listHeldPrices(ctx).then(wholePage)
+    }
+  )
+}

@@ -1,0 +1,85 @@
+import { byId, page, pageQuery } from '@autoinvest/contract/common'
+import {
+  duePayments,
+  newPaymentFile,
+  paymentFile,
+} from '@autoinvest/contract/payouts'
+import * as z from 'zod'
+
+import type { Routes } from '../../../http/api.ts'
+import { readCursor } from '../../../http/paging.ts'
+import { NO_CONTENT, sendDownload, sendNothing } from '../../../http/replies.ts'
+import { summariseDue } from './due.ts'
+import {
+  createPaymentFile,
+  downloadPaymentFile,
+  listPaymentFiles,
+  markFilePaid,
+} from './files.ts'
+
+const fileCursor = z.tuple([z.coerce.number().pipe(z.int32())])
+
+export const paymentFileRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/staff/payment-files/due',
+    {
+      schema: {
+        summary: 'What the next payment file would hold',
+        response: { 200: duePayments },
+      },
+    },
+    () => summariseDue(ctx)
+  )
+
+  api.get(
+    '/staff/payment-files',
+    {
+      schema: {
+        summary: 'Payment files, newest first',
+        querystring: pageQuery,
+        response: { 200: page(paymentFile) },
+      },
+    },
+    ({ query }) =>
+      listPaymentFiles(
+        ctx,
+        readCursor(query.cursor, fileCursor)?.[0],
+        query.limit
+      )
+  )
+
+  api.post(
+    '/staff/payment-files',
+    {
+      schema: {
+        summary: 'Put approved withdrawals and returns into a new payment file',
+        body: newPaymentFile,
+        response: { 201: paymentFile },
+      },
+    },
+    async ({ staffId, body }, reply) =>
+      reply.status(201).send(await createPaymentFile(ctx, staffId, body.format))
+  )
+
+  api.get(
+    '/staff/payment-files/:id/content',
+    { schema: { summary: 'Download a payment file', params: byId } },
+    async ({ params, staffId }, reply) =>
+      sendDownload(reply, await downloadPaymentFile(ctx, staffId, params.id))
+  )
+
+  api.post(
+    '/staff/payment-files/:id/paid',
+    {
+      schema: {
+        summary: "Mark all of a file's withdrawals paid",
+        params: byId,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params, staffId }, reply) => {
+      await markFilePaid(ctx, staffId, params.id)
+      return sendNothing(reply)
+    }
+  )
+}

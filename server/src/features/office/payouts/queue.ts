@@ -1,0 +1,92 @@
+import type { Page } from '@autoinvest/contract/common'
+import type { OpenWithdrawal } from '@autoinvest/contract/payouts'
+import { moneyText } from '@autoinvest/core/money/amounts'
+import { sql } from 'kysely'
+
+import type { Context } from '../../../context.ts'
+import { toPage } from '../../../http/paging.ts'
+import { Problem } from '../../../problem.ts'
+import type { QueueSize } from '../queue-size.ts'
+import { rejectWithdrawal } from '../../saving/withdrawals/service.ts'
+
+const IS_OPEN = sql<boolean>`withdrawals.status in ('requested', 'approved')`
+
+/** Oldest first. */
+export async function listOpenWithdrawals(
+  { db }: Context,
+  after: string | undefined,
+  limit: number
+): Promise<Page<OpenWithdrawal>> {
+  const rows = await db
+    .selectFrom('withdrawals')
+    .innerJoin('movements', 'movements.id', 'withdrawals.id')
+    .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
+    .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
+    .leftJoin('filedPayments', 'filedPayments.id', 'withdrawals.id')
+    .leftJoin('paymentFiles', 'paymentFiles.id', 'filedPayments.fileId')
+    .select([
+      'withdrawals.id',
+      'withdrawals.status',
+      'requestedAt',
+      'settlesOn',
+    ])
+    .select([
+      'movements.amount',
+      'movements.status as progress',
+      'movements.reason',
+    ])
+    .select([
+      'fullName as clientName',
+      'goals.name as goalName',
+      'number as fileNumber',
+    ])
+    .where(IS_OPEN)
+    .$if(after !== undefined, query =>
+      query.where('withdrawals.id', '>', after!)
+    )
+    .orderBy('withdrawals.id')
+    .limit(limit + 1)
+    .execute()
+  return toPage(
+    rows,
+    limit,
+    row => [row.id],
+    ({ status, progress, reason, amount, requestedAt, ...row }) => ({
+      ...row,
+      amountCzk: moneyText(amount),
+      all: reason.type === 'withdrawal' && reason.all,
+      sold: progress === 'ready',
+      approved: status === 'approved',
+      requestedAt: requestedAt.toISOString(),
+    })
+  )
+}
+
+export function withdrawalQueueSize({ db }: Context): Promise<QueueSize> {
+  return db
+    .selectFrom('withdrawals')
+    .select(sql<number>`count(*)::int`.as('count'))
+    .select(({ fn }) => fn.min('requestedAt').as('oldest'))
+    .where(IS_OPEN)
+    .executeTakeFirstOrThrow()
+}
+
+/** Call it in a transaction, which a refusal rolls back. */
+export async function rejectUnlessFiled(
+  ctx: Context,
+  id: string,
+  { reason, refusedByBank }: { reason: string; refusedByBank: boolean }
+): Promise<void> {
+  // Rejecting first takes the row's lock, so a file in the making is seen below.
+  await rejectWithdrawal(ctx, id, reason)
+  const filed = await ctx.db
+    .selectFrom('filedPayments')
+    .select('id')
+    .where('id', '=', id)
+    .executeTakeFirst()
+  if (!filed || refusedByBank) return
+  throw new Problem(409, 'already_filed', {
+    cs: 'Tento výběr už je v souboru plateb. Zamítnout ho lze, jen pokud ho banka neprovedla.',
+    en: 'This withdrawal is in a payment file. It can be rejected only if the bank did not pay it.',
+  })
+}

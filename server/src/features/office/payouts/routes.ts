@@ -1,0 +1,79 @@
+import { byId, page, pageQuery } from '@autoinvest/contract/common'
+import {
+  openWithdrawal,
+  withdrawalRejection,
+} from '@autoinvest/contract/payouts'
+
+import { inTransaction } from '../../../context.ts'
+import type { Routes } from '../../../http/api.ts'
+import { readIdCursor } from '../../../http/paging.ts'
+import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
+import { audit } from '../../people/staff/audit.ts'
+import {
+  approveWithdrawal,
+  payWithdrawal,
+} from '../../saving/withdrawals/service.ts'
+import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
+
+const STEPS = [
+  [
+    'approve',
+    'Approve a withdrawal whose sales have filled',
+    'withdrawal.approved',
+    approveWithdrawal,
+  ],
+  [
+    'paid',
+    'Book a withdrawal that the bank has paid',
+    'withdrawal.paid',
+    payWithdrawal,
+  ],
+] as const
+
+export const withdrawalQueueRoutes: Routes = (api, outer) => {
+  api.get(
+    '/staff/withdrawals',
+    {
+      schema: {
+        summary: 'Withdrawals that are not yet paid, oldest first',
+        querystring: pageQuery,
+        response: { 200: page(openWithdrawal) },
+      },
+    },
+    ({ query }) =>
+      listOpenWithdrawals(outer, readIdCursor(query.cursor), query.limit)
+  )
+
+  for (const [path, summary, action, take] of STEPS) {
+    api.post(
+      `/staff/withdrawals/:id/${path}`,
+      { schema: { summary, params: byId, response: NO_CONTENT } },
+      async ({ params, staffId }, reply) => {
+        await inTransaction(outer, async ctx => {
+          await take(ctx, params.id)
+          await audit(ctx, staffId, action, params.id)
+        })
+        return sendNothing(reply)
+      }
+    )
+  }
+
+  api.post(
+    '/staff/withdrawals/:id/reject',
+    {
+      schema: {
+        summary: 'Reject a withdrawal and invest its cash again',
+        params: byId,
+        body: withdrawalRejection,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params, staffId, body }, reply) => {
+      await inTransaction(outer, async ctx => {
+        await rejectUnlessFiled(ctx, params.id, body)
+        await audit(ctx, staffId, 'withdrawal.rejected', params.id, body)
+      })
+      return sendNothing(reply)
+    }
+  )
+}

@@ -1,0 +1,5 @@
+export interface QueueSize {
+  count: number
+  /** When the item that has waited longest arrived. */
+  oldest: Date | null
+}

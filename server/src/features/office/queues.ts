@@ -1,0 +1,53 @@
+import { type QueueSizes, queueSizes } from '@autoinvest/contract/staff'
+
+import type { Context } from '../../context.ts'
+import type { Routes } from '../../http/api.ts'
+import { heldPricesWaiting } from './market/held-prices.ts'
+import { unfitModelsWaiting } from './market/model-slots.ts'
+import {
+  sizeOfReviews,
+  waitingIbanChanges,
+  waitingIdentities,
+} from './clients/queues.ts'
+import { latePaymentsWaiting } from './late-payments.ts'
+import { readDue } from './payouts/due.ts'
+import { withdrawalQueueSize } from './payouts/queue.ts'
+import { transferQueueSize } from './transfers/queue.ts'
+import type { QueueSize } from './queue-size.ts'
+
+/** The work that waits for staff, by the name that its console page gives. */
+const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
+  duePayments: async ctx => ({
+    count: (await readDue(ctx, false)).length,
+    oldest: null,
+  }),
+  heldPrices: heldPricesWaiting,
+  models: unfitModelsWaiting,
+  identities: sizeOfReviews(waitingIdentities),
+  ibanChanges: sizeOfReviews(waitingIbanChanges),
+  latePayments: latePaymentsWaiting,
+  transfers: transferQueueSize,
+  withdrawals: withdrawalQueueSize,
+}
+
+export async function measureQueues(ctx: Context): Promise<QueueSizes> {
+  const sizes: QueueSizes = {}
+  for (const [name, measure] of Object.entries(QUEUES)) {
+    const { count, oldest } = await measure(ctx)
+    sizes[name] = { count, oldestAt: oldest?.toISOString() ?? null }
+  }
+  return sizes
+}
+
+export const queueRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/staff/queues',
+    {
+      schema: {
+        summary: 'How much waits in each queue, and since when',
+        response: { 200: queueSizes },
+      },
+    },
+    () => measureQueues(ctx)
+  )
+}

@@ -1,0 +1,75 @@
+import {
+  custody,
+  nettedOrder,
+  nettedOrders,
+  nettedQuery,
+  workingDay,
+} from '@autoinvest/contract/operations'
+import { stringify } from 'csv-stringify/sync'
+
+import { today } from '../../../context.ts'
+import type { Routes } from '../../../http/api.ts'
+import { CSV, sendDownload } from '../../../http/replies.ts'
+import { audit } from '../../people/staff/audit.ts'
+import { netOrders, readCustody } from './dealing.ts'
+import { readWorkingDay } from './working-day.ts'
+
+export const todayRoutes: Routes = (api, ctx) => {
+  api.get(
+    '/staff/today',
+    {
+      schema: {
+        summary: 'The last run, and the age of prices and rates',
+        response: { 200: workingDay },
+      },
+    },
+    () => readWorkingDay(ctx)
+  )
+
+  api.get(
+    '/staff/orders',
+    {
+      schema: {
+        summary: 'Open orders, netted per fund and day',
+        querystring: nettedQuery,
+        response: { 200: nettedOrders },
+      },
+    },
+    async ({ query }) => ({ items: await netOrders(ctx, query.tradeOn) })
+  )
+
+  api.get(
+    '/staff/orders.csv',
+    { schema: { summary: 'Netted orders as CSV', querystring: nettedQuery } },
+    async ({ query, staffId }, reply) => {
+      const rows = await netOrders(ctx, query.tradeOn)
+      const day = query.tradeOn ?? today(ctx)
+      await audit(ctx, staffId, 'orders.export', day, { funds: rows.length })
+      const csv = stringify(rows, {
+        header: true,
+        columns: Object.keys(nettedOrder.shape),
+        // A ticker is imported text, which a spreadsheet must not run.
+        cast: {
+          string: (text, { column }) =>
+            column === 'ticker' ? text.replace(/^[=+@-]/, "'$&") : text,
+        },
+      })
+      return sendDownload(reply, {
+        name: `orders-${day}.csv`,
+        type: CSV,
+        content: csv,
+      })
+    }
+  )
+
+  api.get(
+    '/staff/custody',
+    {
+      schema: {
+        summary: 'What the bank and the custodian should hold',
+        response: { 200: custody },
+      },
+    },
+    () => readCustody(ctx)
+  )
+}

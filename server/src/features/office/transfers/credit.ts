@@ -1,0 +1,209 @@
+import { MAX_PAYMENT, MIN_PAYMENT } from '@autoinvest/contract/common'
+import type { QueueReason } from '@autoinvest/contract/transfers'
+import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { depositAll } from '@autoinvest/core/portfolio/investing'
+import { sql } from 'kysely'
+
+import type { Context } from '../../../context.ts'
+import {
+  given,
+  insertMany,
+  isAnyOf,
+  twoAtOnce,
+  updateMany,
+} from '../../../db/bulk.ts'
+import { bulkId } from '../../../db/ids.ts'
+import type { Tables } from '../../../db/tables.ts'
+import { staysOpen } from '../../books/load.ts'
+import { changeGoals, type OpenGoal } from '../../books/operate.ts'
+import { notify } from '../../messages/notices/notify.ts'
+
+type Transfer = Tables['transfers']
+
+/** A transfer on its way to a goal. Crediting fills in what became of it. */
+export type Credit = Pick<
+  Transfer,
+  'amount' | 'variableSymbol' | 'status' | 'reason' | 'goalId' | 'paymentId'
+>
+
+interface Payment {
+  id: string
+  userId: string
+  goalId: string
+  method: Tables['payments']['method']
+  amount: Money
+  /** It is a bank order that the client announced, and so is stored already. */
+  announced: boolean
+}
+
+const CREDITS_AT_ONCE = 500
+
+/** What keeps this amount out of any goal, even by staff's hand. */
+export function amountFault({
+  amount,
+  currency,
+}: Pick<Transfer, 'amount' | 'currency'>): QueueReason | null {
+  if (currency !== 'CZK') return 'foreign_currency'
+  if (amount < MIN_PAYMENT) return 'under_minimum'
+  if (amount > MAX_PAYMENT) return 'over_maximum'
+  return amount % CROWN === 0n ? null : 'not_whole_crowns'
+}
+
+/** Bank orders that wait for their money, newest first, and standing orders. */
+async function readExpected(ctx: Context, goalIds: string[]) {
+  const announced = await ctx.db
+    .selectFrom('payments')
+    .select(['id', 'goalId', 'amount'])
+    .where(isAnyOf('goalId', goalIds))
+    .where('method', '=', 'bank_order')
+    .where('status', '=', 'pending')
+    .orderBy('id', 'desc')
+    .forUpdate()
+    .execute()
+  const plans = await ctx.db
+    .selectFrom('recurringPlans')
+    .select(['goalId', 'amount'])
+    .where(isAnyOf('goalId', goalIds))
+    .where('method', '=', 'standing_order')
+    .where('status', '<>', 'cancelled')
+    .execute()
+  return {
+    announced: Map.groupBy(announced, payment => payment.goalId),
+    standing: new Set(plans.map(plan => `${plan.goalId} ${plan.amount}`)),
+  }
+}
+
+/**
+ * A transfer pays the bank order of its amount; failing that a standing order
+ * of its amount; failing that the newest bank order, for what really came.
+ */
+function paymentsFor(
+  { goalId, userId }: OpenGoal,
+  credits: Credit[],
+  expected: Awaited<ReturnType<typeof readExpected>>
+): Payment[] {
+  const announced = expected.announced.get(goalId) ?? []
+  const exact = credits.map(({ amount }) => {
+    const at = announced.findIndex(order => order.amount === amount)
+    return at < 0 ? undefined : announced.splice(at, 1)[0]
+  })
+  return credits.map(({ amount }, index) => {
+    const standing =
+      !exact[index] && expected.standing.has(`${goalId} ${amount}`)
+    const order = standing ? undefined : (exact[index] ?? announced.shift())
+    const method = standing ? 'standing_order' : 'bank_order'
+    return {
+      id: order?.id ?? bulkId(),
+      userId,
+      goalId,
+      method,
+      amount,
+      announced: !!order,
+    }
+  })
+}
+
+async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
+  const now = ctx.clock.now().toISOString()
+  await insertMany(
+    ctx.db,
+    'payments',
+    {
+      id: ['uuid', payment => payment.id],
+      user_id: ['uuid', payment => payment.userId],
+      goal_id: ['uuid', payment => payment.goalId],
+      method: ['text', payment => payment.method],
+      amount: ['bigint', payment => payment.amount],
+      status: ['text', () => 'paid'],
+      created_at: ['timestamptz', () => now],
+    },
+    payments.filter(payment => !payment.announced)
+  )
+  await updateMany(
+    ctx.db,
+    'payments',
+    {
+      id: ['uuid', payment => payment.id],
+      amount: ['bigint', payment => payment.amount],
+      status: ['text', () => 'paid'],
+    },
+    payments.filter(payment => payment.announced)
+  )
+  await notify(
+    ctx,
+    payments.map(({ id, userId, goalId, amount }) => ({
+      kind: 'deposit_received',
+      key: id,
+      userId,
+      goalId,
+      amountCzk: moneyText(amount),
+    }))
+  )
+}
+
+async function creditGoals(
+  outer: Context,
+  creditsOf: Map<string, Credit[]>
+): Promise<void> {
+  const goalIds = [...creditsOf.keys()]
+  await changeGoals(outer, goalIds, async (goals, ctx) => {
+    const expected = await readExpected(ctx, goalIds)
+    const paid = [...goals.values()].flatMap(goal => {
+      const credits = creditsOf.get(goal.goalId)!
+      if (!staysOpen(goal)) {
+        for (const credit of credits) credit.reason = 'goal_closed'
+        return []
+      }
+      const payments = paymentsFor(goal, credits, expected)
+      depositAll(goal.book, goal.desk, payments)
+      credits.forEach((credit, index) => {
+        credit.status = 'credited'
+        credit.goalId = goal.goalId
+        credit.paymentId = payments[index]!.id
+      })
+      return payments
+    })
+    await storePaid(ctx, paid)
+  })
+}
+
+/**
+ * Pays each transfer into the goal of its symbol, or notes on it why that
+ * cannot be. Call it in a transaction, with amounts that have no fault.
+ */
+export async function creditBySymbol(
+  ctx: Context,
+  credits: Credit[]
+): Promise<void> {
+  const bySymbol = Map.groupBy(credits, credit => credit.variableSymbol)
+  const symbols = given({ symbol: ['text', symbol => symbol] }, [
+    ...bySymbol.keys(),
+  ])
+  const goals = await ctx.db
+    .selectFrom('goals')
+    .innerJoin('users', 'users.id', 'goals.userId')
+    .select(['goals.id', 'variableSymbol', 'kycStatus'])
+    .where('variableSymbol', 'in', sql<string>`(select symbol from ${symbols})`)
+    // The order in which books are locked, kept from batch to batch.
+    .orderBy('userId')
+    .orderBy('goals.id')
+    .execute()
+
+  for (const credit of credits) credit.reason = 'unknown_symbol'
+  const batches: Map<string, Credit[]>[] = []
+  let room = 0
+  for (const { id, variableSymbol, kycStatus } of goals) {
+    const own = bySymbol.get(variableSymbol)!
+    const approved = kycStatus === 'approved'
+    for (const credit of own)
+      credit.reason = approved ? null : 'kyc_not_approved'
+    if (!approved) continue
+    if (room <= 0) {
+      batches.push(new Map())
+      room = CREDITS_AT_ONCE
+    }
+    batches.at(-1)!.set(id, own)
+    room -= own.length
+  }
+  await twoAtOnce(batches, batch => creditGoals(ctx, batch))
+}

@@ -1,0 +1,113 @@
+import { type BankAccount, NOT_AN_ACCOUNT } from '@autoinvest/contract/identity'
+import { v7 as uuid } from 'uuid'
+
+import type { Context } from '../../../context.ts'
+import { ibanOf } from '../../../files/bank/account.ts'
+import { invalidField, notFound, Problem } from '../../../problem.ts'
+import { notify } from '../../messages/notices/notify.ts'
+import { requireApproved } from './approval.ts'
+import { maskIban } from './masked-iban.ts'
+
+export function checkedIban(typed: string): string {
+  const iban = ibanOf(typed)
+  if (iban) return iban
+  throw invalidField('iban', NOT_AN_ACCOUNT)
+}
+
+export async function readBankAccount(
+  { db }: Context,
+  userId: string,
+  shown: 'masked' | 'whole'
+): Promise<BankAccount> {
+  const show = shown === 'whole' ? String : maskIban
+  const { iban } = await db
+    .selectFrom('kycProfiles')
+    .select('iban')
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow(notFound)
+  const latest = await db
+    .selectFrom('ibanChanges')
+    .selectAll()
+    .where('userId', '=', userId)
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst()
+  return {
+    iban: show(iban),
+    change:
+      latest?.status === 'pending_review' || latest?.status === 'rejected'
+        ? {
+            iban: show(latest.iban),
+            status: latest.status,
+            requestedAt: latest.requestedAt.toISOString(),
+            rejection: latest.rejection,
+          }
+        : null,
+  }
+}
+
+/** Holds off new withdrawals and other changes until the commit. */
+export async function lockBankAccount(
+  ctx: Context,
+  userId: string
+): Promise<void> {
+  await ctx.db
+    .selectFrom('kycProfiles')
+    .select('userId')
+    .where('userId', '=', userId)
+    .forUpdate()
+    .execute()
+}
+
+export async function refuseOpenWithdrawal(
+  ctx: Context,
+  userId: string
+): Promise<void> {
+  const open = await ctx.db
+    .selectFrom('withdrawals')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['requested', 'approved'])
+    .limit(1)
+    .executeTakeFirst()
+  if (!open) return
+  throw new Problem(409, 'withdrawal_open', {
+    cs: 'Účet nejde změnit, dokud probíhá výběr. Zkuste to po jeho vyplacení.',
+    en: 'The account cannot be changed while a withdrawal is under way. Try again once it is paid.',
+  })
+}
+
+/** In a transaction. The old account stays in force until staff approve the new. */
+export async function requestIbanChange(
+  ctx: Context,
+  userId: string,
+  typed: string
+): Promise<void> {
+  const iban = checkedIban(typed)
+  await lockBankAccount(ctx, userId)
+  const current = await requireApproved(ctx, userId)
+  await refuseOpenWithdrawal(ctx, userId)
+  const replaced = await ctx.db
+    .updateTable('ibanChanges')
+    .set({ status: 'replaced' })
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending_review')
+    .executeTakeFirst()
+  if (iban === current.iban) {
+    // Asking for the present account again takes a waiting change back.
+    if (replaced.numUpdatedRows > 0n) return
+    const text = {
+      cs: 'Na tento účet vám peníze posíláme už teď.',
+      en: 'This is already the account that we pay you to.',
+    }
+    throw new Problem(400, 'same_account', text, { field: 'iban' })
+  }
+  const id = uuid()
+  await ctx.db
+    .insertInto('ibanChanges')
+    .values({ id, userId, iban, requestedAt: ctx.clock.now() })
+    .execute()
+  await notify(ctx, [
+    { kind: 'iban_requested', userId, key: id, maskedIban: maskIban(iban) },
+  ])
+}

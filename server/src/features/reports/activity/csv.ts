@@ -1,0 +1,86 @@
+import { Readable } from 'node:stream'
+
+import type { Transaction } from '@autoinvest/contract/activity'
+import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import type { Locale, Text } from '@autoinvest/contract/text'
+import { stringify } from 'csv-stringify/sync'
+
+import type { Context } from '../../../context.ts'
+import { type Cursor, START } from './cursor.ts'
+import type { Scope } from './scope.ts'
+import { timelinePage } from './timeline.ts'
+
+/** Each Excel splits cells and reads decimals by its own region's marks. */
+const DIALECTS = {
+  cs: { delimiter: ';', point: ',' },
+  en: { delimiter: ',', point: '.' },
+}
+const ROWS_AT_ONCE = 1000
+
+const HARMLESS = /^[\p{L}\d][^,;\r\n]*$/u
+/** The other region's Excel must not find a formula after its own delimiter. */
+const KEPT_AS_TEXT = { quoted_match: /[,;\r\n]/, escape_formulas: true }
+
+interface Figure {
+  decimal: string
+}
+type Cell = string | Figure | undefined
+
+const figure = (decimal: string | null | undefined): Cell =>
+  decimal ? { decimal } : undefined
+
+type Column = [Text, (row: Transaction, language: Locale) => Cell]
+
+const COLUMNS: Column[] = [
+  [{ cs: 'Datum', en: 'Date' }, row => row.date],
+  [{ cs: 'Typ', en: 'Type' }, (row, to) => TYPE_NAMES[row.type][to]],
+  [{ cs: 'Cíl', en: 'Goal' }, row => row.goalName],
+  [{ cs: 'Částka (Kč)', en: 'Amount (CZK)' }, row => figure(row.signedCzk)],
+  [{ cs: 'Stav', en: 'Status' }, (row, to) => STATUS_NAMES[row.status][to]],
+  [{ cs: 'Objem (Kč)', en: 'Size (CZK)' }, row => figure(row.amountCzk)],
+  [{ cs: 'Číslo transakce', en: 'Reference' }, row => row.id],
+]
+
+const TRADE_COLUMNS: Column[] = [
+  [{ cs: 'Fond', en: 'Fund' }, row => row.trade?.fundName],
+  [{ cs: 'ISIN', en: 'ISIN' }, row => row.trade?.isin],
+  [{ cs: 'Kusy', en: 'Units' }, row => figure(row.trade?.units)],
+  [{ cs: 'Cena za kus', en: 'Unit price' }, row => figure(row.trade?.price)],
+  [{ cs: 'Měna', en: 'Currency' }, row => row.trade?.currency],
+  [{ cs: 'Kurz', en: 'Exchange rate' }, row => figure(row.trade?.rate)],
+]
+
+async function* chunks(
+  ctx: Context,
+  scope: Scope,
+  language: Locale
+): AsyncGenerator<string> {
+  const { delimiter, point } = DIALECTS[language]
+  const columns = scope.source.trades ? [...COLUMNS, ...TRADE_COLUMNS] : COLUMNS
+  const write = (records: Cell[][], bom: boolean): string =>
+    stringify(records, {
+      bom,
+      delimiter,
+      record_delimiter: 'windows',
+      // Options for one cell are slow, so only the rare text that needs them gets any.
+      cast: {
+        object: cell => String(cell.decimal).replace('.', point),
+        string: value =>
+          HARMLESS.test(value) ? value : { value, ...KEPT_AS_TEXT },
+      },
+    })
+  yield write([columns.map(([name]) => name[language])], true)
+  for (let cursor: Cursor | null = START; cursor;) {
+    const page = await timelinePage(ctx, scope, cursor, ROWS_AT_ONCE)
+    yield write(
+      page.items.map(row => columns.map(([, cell]) => cell(row, language))),
+      false
+    )
+    cursor = page.next
+  }
+}
+
+/** The rows of a filter, read from the database as the caller takes them. */
+export function csvOf(ctx: Context, scope: Scope, language: Locale): Readable {
+  return Readable.from(chunks(ctx, scope, language), { objectMode: false })
+}

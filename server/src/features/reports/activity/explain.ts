@@ -1,0 +1,205 @@
+import type { Locale, Text } from '@autoinvest/contract/text'
+import {
+  type Money,
+  parseMoney,
+  parseShare,
+} from '@autoinvest/core/money/amounts'
+import { min } from '@autoinvest/core/money/decimal'
+import { showMoney } from '@autoinvest/core/money/display'
+import {
+  explainRebalance,
+  type Glossary,
+} from '@autoinvest/core/portfolio/explain'
+import type { Reason } from '@autoinvest/core/portfolio/movement'
+
+import { show } from '../../../files/pdf/show.ts'
+import { whyLess } from '../../saving/withdrawals/list.ts'
+import type { MovementRow, OrderRow } from './rows.ts'
+
+type ReasonOf<Type> = Extract<Reason, { type: Type }>
+
+export const METHODS: Record<NonNullable<MovementRow['method']>, Text> = {
+  card: { cs: 'kartou', en: 'by card' },
+  bank_order: { cs: 'převodem', en: 'by bank transfer' },
+  pay_later: { cs: 'odloženou platbou', en: 'by pay-later' },
+  standing_order: { cs: 'trvalým příkazem', en: 'by standing order' },
+}
+
+const DEPOSIT_OUTCOMES = {
+  cash: {
+    cs: 'Zůstaly v cíli jako hotovost.',
+    en: 'It stayed in the goal as cash.',
+  },
+  invested: {
+    cs: 'Rozdělili jsme je do fondů podle složení tohoto cíle.',
+    en: "We spread it over the funds by this goal's mix.",
+  },
+  investing: {
+    cs: 'Už se počítají do hodnoty cíle a fondy koupíme při nejbližším uzavření burzy.',
+    en: "It already counts in the goal's value, and we will buy funds with it at the next closing prices.",
+  },
+} satisfies Record<string, Text>
+
+function deposit(
+  { stage, method, paymentStatus }: MovementRow,
+  traded: boolean
+): Text {
+  if (stage === 'checkout')
+    return {
+      cs: 'Tato platba ještě není dokončená nebo potvrzená. Do té doby ji do hodnoty cíle nepočítáme.',
+      en: 'We are waiting for the provider to confirm this payment. Until then it counts nowhere.',
+    }
+  if (stage === 'failed' && paymentStatus === 'refunded')
+    return {
+      cs: 'Platba dorazila až po vypršení lhůty, a tak jsme ji vrátili. Nic jsme za ni nekoupili.',
+      en: 'This payment arrived after its time had run out, so we sent it back. We bought nothing with it.',
+    }
+  if (stage === 'failed')
+    return {
+      cs: 'Platba neproběhla, takže jsme nic nekoupili a do součtů ji nepočítáme. Pokud by peníze přesto dorazily, vrátíme je.',
+      en: 'This payment did not go through, so we bought nothing and it counts nowhere. Should the money still arrive, we will send it back.',
+    }
+  const how = (to: Locale): string => (method ? ` ${METHODS[method][to]}` : '')
+  const outcome = stage === 'done' ? 'invested' : 'investing'
+  const next = DEPOSIT_OUTCOMES[traded ? outcome : 'cash']
+  return {
+    cs: `Peníze k nám dorazily${how('cs')}. ${next.cs}`,
+    en: `Your money arrived${how('en')}. ${next.en}`,
+  }
+}
+
+function withdrawal(
+  row: MovementRow,
+  reason: ReasonOf<'withdrawal'>,
+  to: Locale
+): string {
+  const asked = showMoney(parseMoney(reason.asked), to)
+  const request = reason.all
+    ? {
+        cs: 'Požádali jste o výběr všech peněz z cíle.',
+        en: 'You asked to take everything out of this goal.',
+      }
+    : {
+        cs: `Požádali jste o výběr ${asked}.`,
+        en: `You asked to take out ${asked}.`,
+      }
+  const outcomes: Partial<Record<MovementRow['stage'], Text>> = {
+    trading: {
+      cs: 'Prodáváme fondy a peníze pak pošleme na váš ověřený účet.',
+      en: 'We are selling funds, and will then send the money to your verified account.',
+    },
+    ready: {
+      cs: 'Peníze jsou připravené a pošleme je na váš ověřený účet.',
+      en: 'The money is ready, and we will send it to your verified account.',
+    },
+    done: {
+      cs: 'Peníze jsme poslali na váš ověřený účet.',
+      en: 'We sent the money to your verified account.',
+    },
+    cancelled: {
+      cs: 'Výběr jsme museli zamítnout. Peníze zůstaly v cíli a jsou dál investované.',
+      en: 'We had to reject it. The money stayed in the goal and remains invested.',
+    },
+  }
+  const note =
+    row.stage === 'trading'
+      ? null
+      : (row.rejection ?? whyLess(row.amount, reason)?.[to])
+  return [request[to], outcomes[row.stage]?.[to], note]
+    .filter(Boolean)
+    .join(' ')
+}
+
+const czechPlural = new Intl.PluralRules('cs')
+const CZECH_DAYS: Record<string, string> = { one: 'den', few: 'dny' }
+
+/** `100,000.00 Kč × 0.99% a year × 31 days ÷ 365` */
+export function feeFormula(
+  { averageValue, rate, days }: ReasonOf<'fee'>,
+  to: Locale
+): string {
+  const { money, percent } = show(to)
+  const [value, yearly] = [money(averageValue), percent(parseShare(rate))]
+  return {
+    cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365`,
+    en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365`,
+  }[to]
+}
+
+function fee({ month, final }: ReasonOf<'fee'>): Text {
+  if (final)
+    return {
+      cs: 'V cíli nezůstaly žádné fondy, a tak jsme poplatek za poslední dny vyúčtovali hned.',
+      en: 'No funds were left in the goal, so we settled the fee for the last days at once.',
+    }
+  return {
+    cs: `Toto je poplatek za ${show('cs').month(month)}, jediný, který nám platíte. Počítáme ho každý den z hodnoty vašich fondů a jednou měsíčně ho strháváme přímo z cíle.`,
+    en: `Our only fee, for ${show('en').month(month)}. It is counted each day on the value of your funds, and paid once a month out of the goal.`,
+  }
+}
+
+function reversal(
+  { stage, amount }: MovementRow,
+  asked: Money,
+  debt: Money,
+  to: Locale
+): string {
+  const cause = {
+    cs: `Banka vzala zpět vklad ${showMoney(asked, to)}, a tak ho z cíle odečítáme.`,
+    en: `The bank took back a deposit of ${showMoney(asked, to)}, so it comes out of the goal.`,
+  }[to]
+  if (stage !== 'done' || amount === asked) return cause
+  if (debt === 0n)
+    return {
+      cs: `${cause} V cíli tolik nebylo, ale rozdíl už je vyrovnaný.`,
+      en: `${cause} The goal did not hold that much, and the rest has been settled.`,
+    }[to]
+  const owed = showMoney(min(asked - amount, debt), to)
+  return {
+    cs: `${cause} V cíli tolik nebylo, a proto zbývá doplatit ${owed}.`,
+    en: `${cause} The goal did not hold that much, so ${owed} is still owed.`,
+  }[to]
+}
+
+function split(
+  reason: ReasonOf<'split'>,
+  { funds }: Glossary,
+  to: Locale
+): string {
+  const fund = funds.get(reason.isin)?.name ?? reason.isin
+  const [before, after] = [reason.unitsBefore, reason.unitsAfter].map(
+    show(to).decimal
+  )
+  return {
+    cs: `Fond ${fund} změnil velikost svých kusů. Počet vašich kusů se změnil z ${before} na ${after} a jejich hodnota zůstala stejná.`,
+    en: `${fund} changed the size of its units. Your ${before} units became ${after}, worth the same as before.`,
+  }[to]
+}
+
+/** Why a movement happened, in plain words. `debt` is what its client owes now. */
+export function explain(
+  row: MovementRow,
+  orders: readonly OrderRow[],
+  glossary: Glossary,
+  to: Locale,
+  debt: Money
+): string {
+  const { reason, stage, amount } = row
+  switch (reason.type) {
+    case 'deposit':
+      return deposit(row, orders.length > 0)[to]
+    case 'withdrawal':
+      return withdrawal(row, reason, to)
+    case 'fee':
+      return fee(reason)[to]
+    case 'reversal':
+      return reversal(row, parseMoney(reason.asked), debt, to)
+    case 'split':
+      return split(reason, glossary, to)
+    case 'rebalance': {
+      const status = stage === 'checkout' ? 'trading' : stage
+      return explainRebalance({ reason, status, amount, orders }, glossary, to)
+        .text
+    }
+  }
+}

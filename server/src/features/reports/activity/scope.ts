@@ -1,0 +1,121 @@
+import type { ActivityFilter } from '@autoinvest/contract/activity'
+import type { Day } from '@autoinvest/core/calendar/days'
+import type { Fund } from '@autoinvest/core/portfolio/fund'
+import { type RawBuilder, sql } from 'kysely'
+
+import type { Context } from '../../../context.ts'
+import { given } from '../../../db/bulk.ts'
+import { notFound } from '../../../problem.ts'
+import { liveMarket } from '../../market/live.ts'
+import { type SearchedGoal, type Stream, streamsFor } from './search.ts'
+
+/** A filter resolved against one client's goals. */
+export interface Scope {
+  userId: string
+  goals: Map<string, SearchedGoal>
+  funds: ReadonlyMap<string, Fund>
+  streams: Stream[]
+  source: Source
+  from: Day
+  to: Day
+}
+
+/** The timeline and the single trades are read alike, from different tables. */
+interface Source {
+  trades: boolean
+  table: RawBuilder<unknown>
+  type: RawBuilder<unknown>
+  bookedOn: RawBuilder<unknown>
+  isBooked: RawBuilder<unknown>
+  startedOn: RawBuilder<unknown>
+  isWaiting: RawBuilder<unknown>
+  tradesFund: RawBuilder<unknown>
+}
+
+const MOVEMENTS: Source = {
+  trades: false,
+  table: sql`movements`,
+  type: sql`r.type`,
+  bookedOn: sql`r.posted_on`,
+  isBooked: sql`r.posted_on is not null`,
+  startedOn: sql`r.created_on`,
+  isWaiting: sql`r.status in ('trading', 'ready') and r.posted_on is null`,
+  tradesFund: sql`exists (select from orders o where o.movement_id = r.id
+    and o.status <> 'rejected' and strpos(given.isins, o.isin) > 0)`,
+}
+
+const TRADES: Source = {
+  trades: true,
+  table: sql`orders`,
+  type: sql`r.side`,
+  bookedOn: sql`r.filled_on`,
+  isBooked: sql`r.status = 'filled'`,
+  startedOn: sql`r.trade_on`,
+  isWaiting: sql`r.status = 'open'`,
+  tradesFund: sql`strpos(given.isins, r.isin) > 0`,
+}
+
+export async function scopeOf(
+  ctx: Context,
+  userId: string,
+  filter: ActivityFilter
+): Promise<Scope> {
+  const { funds } = await liveMarket(ctx)
+  const goals = await ctx.db
+    .selectFrom('goals')
+    .select(['id', 'name', 'variableSymbol'])
+    .where('userId', '=', userId)
+    .$if(filter.goalId !== undefined, query =>
+      query.where('id', '=', filter.goalId!)
+    )
+    .execute()
+  if (filter.goalId && goals.length === 0) throw notFound()
+  return {
+    userId,
+    goals: new Map(goals.map(goal => [goal.id, goal])),
+    funds,
+    streams: streamsFor(filter, goals, [...funds.values()]),
+    source:
+      filter.type === 'buy' || filter.type === 'sell' ? TRADES : MOVEMENTS,
+    from: filter.from ?? '1900-01-01',
+    to: filter.to ?? '2199-12-31',
+  }
+}
+
+const ANY_AMOUNT = [0n, 2n ** 63n - 1n] as const
+
+/** The scope's streams as a table named `given`. */
+export function streamTable({ streams }: Scope): RawBuilder<unknown> {
+  return given<Stream>(
+    {
+      goal_id: ['uuid', stream => stream.goalId],
+      type: ['text', stream => stream.type],
+      low: ['bigint', ({ amounts = ANY_AMOUNT }) => amounts[0]],
+      high: ['bigint', ({ amounts = ANY_AMOUNT }) => amounts[1]],
+      isins: ['text', stream => stream.isins?.join() ?? null],
+    },
+    streams
+  )
+}
+
+/** Whether row `r` belongs to stream `given`. */
+export function inStream({
+  userId,
+  source,
+  streams,
+}: Scope): RawBuilder<unknown> {
+  const byAmount = streams.some(stream => stream.amounts)
+  // Whole crowns are what the index of amounts holds.
+  const byCrowns = byAmount && streams.every(stream => stream.amounts)
+  const byFund = streams.some(stream => stream.isins)
+  return sql`r.user_id = ${userId} and r.goal_id = given.goal_id and ${source.type} = given.type
+    ${byAmount ? sql`and r.amount between given.low and given.high` : sql``}
+    ${byCrowns ? sql`and r.amount / 100 = given.low / 100` : sql``}
+    ${byFund ? sql`and (given.isins is null or ${source.tradesFund})` : sql``}`
+}
+
+/** Whether row `r` is booked, in stream `given` and in the period. */
+export function isBookedIn(scope: Scope): RawBuilder<unknown> {
+  const { source, from, to } = scope
+  return sql`${inStream(scope)} and ${source.isBooked} and ${source.bookedOn} between ${from} and ${to}`
+}

@@ -1,0 +1,234 @@
+import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import type { Locale } from '@autoinvest/contract/text'
+import { mixInWords, partsOfHundred } from '@autoinvest/core/advice/mix'
+import {
+  parseMoney,
+  type Price,
+  priceText,
+  shareOf,
+  type Units,
+  unitsText,
+} from '@autoinvest/core/money/amounts'
+import { sumBy } from '@autoinvest/core/money/decimal'
+import { explainRebalance } from '@autoinvest/core/portfolio/explain'
+import { holdingValue, type Quotes } from '@autoinvest/core/portfolio/valuation'
+
+import { type Cell, type Column, table } from '../../../files/pdf/blocks.ts'
+import type { Paper } from '../../../files/pdf/paper.ts'
+import type { Show } from '../../../files/pdf/show.ts'
+import { feeFormula, METHODS } from '../activity/explain.ts'
+import { signed } from '../activity/present.ts'
+import type { LiveMarket } from '../../market/live.ts'
+import type { BookedMovement, GoalMonth, StatementFacts } from './facts.ts'
+import type { Words } from './words.ts'
+
+/** One statement while it is being written. */
+export interface Draft {
+  paper: Paper
+  facts: StatementFacts
+  locale: Locale
+  words: Words
+  show: Show
+  market: LiveMarket
+  /** As the month's last day was valued. */
+  quotes: Quotes
+  goalName: (goalId: string) => string
+}
+
+const priceColumns = ({ words }: Draft): Column[] => [
+  { title: words.units, width: 100, right: true },
+  { title: words.price, width: 76, right: true },
+  { title: words.rate, width: 44, right: true },
+]
+
+function priceCells(
+  { market, show }: Draft,
+  isin: string,
+  units: Units,
+  close: Price,
+  rate: Price
+): Cell[] {
+  return [
+    show.decimal(unitsText(units)),
+    `${show.decimal(priceText(close))} ${market.funds.get(isin)!.currency}`,
+    show.decimal(priceText(rate)),
+  ]
+}
+
+const fundName = ({ paper, market }: Draft, isin: string): string =>
+  paper.printable(market.funds.get(isin)!.name)
+
+export function holdings(draft: Draft, goal: GoalMonth): void {
+  const { paper, words, show, market, quotes } = draft
+  if (goal.closing === 0n && goal.holdings.length === 0) return
+  const amounts = (value: bigint): Cell[] => [
+    show.percent(shareOf(value, goal.closing)),
+    show.money(value),
+  ]
+  const cash =
+    goal.closing - sumBy(goal.holdings, held => holdingValue(held, quotes))
+  const funds = goal.holdings.map(held => {
+    const { isin, units } = held
+    const { close, rate } = quotes.get(isin)!
+    const ownCosts = words.ownCosts(show.percent(market.funds.get(isin)!.ter))
+    return {
+      lead: fundName(draft, isin),
+      cells: [
+        ['', `${isin} · ${ownCosts}`] as const,
+        ...priceCells(draft, isin, units, close, rate),
+        ...amounts(holdingValue(held, quotes)),
+      ],
+    }
+  })
+  table(
+    paper,
+    [
+      { title: words.fund },
+      ...priceColumns(draft),
+      { title: words.share, width: 46, right: true },
+      { title: words.value, width: 78, right: true },
+    ],
+    [
+      ...funds,
+      { cells: [words.cash, '', '', '', ...amounts(cash)] },
+      {
+        cells: [words.total, '', '', '', '', show.money(goal.closing)],
+        strong: true,
+      },
+    ]
+  )
+}
+
+export function suitability(
+  { paper, words, show, market, facts, locale }: Draft,
+  goal: GoalMonth
+): void {
+  if (goal.status === 'closed' || goal.deletedAt || facts.riskScore === null)
+    return
+  const target = market.targetFor(goal)
+  const sentences = [
+    words.level(goal.riskLevel, facts.riskScore),
+    goal.targetDate ? words.until(show.day(goal.targetDate)) : words.noDate,
+    goal.targetDate && goal.landing && words.landing,
+    target.brakeSteps > 0 && words.braked,
+    mixInWords(partsOfHundred(target.funds), locale),
+  ]
+  paper.makeRoom(50)
+  paper.paragraph(words.suits, 'strong')
+  paper.paragraph(sentences.filter(Boolean).join(' '), 'quiet')
+}
+
+function noteOn(
+  draft: Draft,
+  { reason, method, amount }: BookedMovement
+): string {
+  const { words, show, market, locale } = draft
+  switch (reason.type) {
+    case 'deposit':
+      return method ? METHODS[method][locale] : ''
+    case 'fee':
+      return words.forMonth(show.month(reason.month))
+    case 'split':
+      return `${reason.isin} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
+    case 'rebalance':
+      return `${explainRebalance({ reason, amount, status: 'done' }, market, locale).title} · ${words.moved(show.money(amount))}`
+    case 'reversal': {
+      const owed = parseMoney(reason.asked) - amount
+      return owed > 0n ? words.owed(show.money(owed)) : ''
+    }
+    default:
+      return ''
+  }
+}
+
+export function movements(draft: Draft): void {
+  const { paper, facts, words, show, locale, goalName } = draft
+  if (facts.movements.length === 0) return
+  const changeOf = ({ type, amount }: BookedMovement): bigint =>
+    signed(type, amount)
+  const rows = facts.movements.map(movement => ({
+    cells: [
+      show.day(movement.date),
+      [TYPE_NAMES[movement.type][locale], noteOn(draft, movement)] as const,
+      goalName(movement.goalId),
+      show.signed(changeOf(movement)),
+    ],
+  }))
+  const total = show.signed(sumBy(facts.movements, changeOf))
+  paper.heading(words.movements)
+  table(
+    paper,
+    [
+      { title: words.date, width: 60 },
+      { title: words.what },
+      { title: words.goal, width: 170 },
+      { title: words.amount, width: 84, right: true },
+    ],
+    [...rows, { cells: [words.total, '', '', total], strong: true }]
+  )
+}
+
+export function trades(draft: Draft): void {
+  const { paper, facts, words, show, locale, goalName } = draft
+  if (facts.trades.length > 0) paper.heading(words.trades)
+  for (const [goalId, orders] of Map.groupBy(
+    facts.trades,
+    order => order.goalId
+  )) {
+    paper.makeRoom(60)
+    paper.paragraph(goalName(goalId), 'strong')
+    table(
+      paper,
+      [
+        { title: words.trade },
+        ...priceColumns(draft),
+        { title: words.amount, width: 78, right: true },
+      ],
+      orders.map(({ filledOn, side, isin, units, close, rate, amount }) => ({
+        lead: `${TYPE_NAMES[side][locale]}: ${fundName(draft, isin)}`,
+        cells: [
+          ['', `${show.day(filledOn!)} · ${isin}`],
+          ...priceCells(draft, isin, units!, close!, rate!),
+          show.signed(side === 'buy' ? -amount : amount),
+        ],
+      }))
+    )
+  }
+}
+
+export function fees({
+  paper,
+  facts,
+  words,
+  show,
+  locale,
+  goalName,
+}: Draft): void {
+  const rows = facts.movements.flatMap(({ reason, goalId, amount }) =>
+    reason.type === 'fee'
+      ? {
+          cells: [
+            [
+              goalName(goalId),
+              words.forMonth(show.month(reason.month)),
+            ] as const,
+            feeFormula(reason, locale),
+            show.money(amount),
+          ],
+        }
+      : []
+  )
+  paper.heading(words.fee)
+  if (rows.length === 0) paper.paragraph(words.noFee)
+  else
+    table(
+      paper,
+      [
+        { title: words.goal },
+        { title: words.working, width: 230 },
+        { title: words.amount, width: 78, right: true },
+      ],
+      rows
+    )
+  paper.paragraph(words.feeNote, 'quiet')
+}

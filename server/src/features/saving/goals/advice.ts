@@ -1,0 +1,85 @@
+import { asStated } from '@autoinvest/contract/assumptions'
+import type {
+  draftGoal,
+  GoalChoices,
+  GoalPreview,
+} from '@autoinvest/contract/goal-advice'
+import { estimated } from '@autoinvest/core/advice/goal'
+import { mixInWords } from '@autoinvest/core/advice/mix'
+import { fixesOf, planOf } from '@autoinvest/core/advice/plan'
+import { recommend, warningsFor } from '@autoinvest/core/advice/recommendation'
+import { moneyText, shareText } from '@autoinvest/core/money/amounts'
+import type * as z from 'zod'
+
+import type { Context } from '../../../context.ts'
+import type { Caller } from '../../../http/api.ts'
+import { readSaver, requireSaver } from '../questionnaire/saver.ts'
+import { choose, modelFor, startingChoices, wishOf } from './choose.ts'
+import { presentWeights } from './present.ts'
+import { currentTerms } from './terms.ts'
+
+const czk = (amount: number): string => moneyText(estimated(amount))
+
+export async function previewGoal(
+  ctx: Context,
+  { userId, locale }: Caller,
+  draft: z.output<typeof draftGoal>
+): Promise<GoalPreview> {
+  const saver = await requireSaver(ctx.db, userId)
+  const { market, terms } = await currentTerms(ctx)
+  const goal = choose(startingChoices(saver, market), draft, saver, market)
+  const wish = wishOf(goal, draft.initialCzk ?? 0n, draft.monthlyCzk ?? 0n)
+  const plan = planOf(wish, modelFor(goal, market), terms)
+  const fixes = fixesOf(wish, plan, terms.today)
+  const { outlook, cost } = plan
+  return {
+    riskLevel: goal.riskLevel,
+    family: goal.family,
+    allocation: presentWeights(plan.target.funds),
+    summary: mixInWords(plan.parts, locale),
+    partsOfHundred: plan.parts,
+    projection: {
+      months: outlook.month,
+      paidInCzk: czk(outlook.paidIn),
+      lowCzk: czk(outlook.low),
+      middleCzk: czk(outlook.middle),
+      highCzk: czk(outlook.high),
+      chance: plan.chance?.toString() ?? null,
+    },
+    badYearShare: String(plan.badYearShare),
+    fixes: fixes && {
+      monthlyCzk: fixes.monthly === null ? null : czk(fixes.monthly),
+      targetDate: fixes.targetDate,
+      targetAmount:
+        fixes.targetAmount === null ? null : czk(fixes.targetAmount),
+    },
+    cost: {
+      firstYearFeeCzk: czk(cost.firstYearFee),
+      firstYearFundsCzk: czk(cost.firstYearFunds),
+      totalCzk: czk(cost.totalFee + cost.totalFunds),
+    },
+    recommendation: recommend(goal, saver, market.models, terms.today),
+    warnings: warningsFor(goal, saver, terms.today),
+  }
+}
+
+export async function readChoices(
+  ctx: Context,
+  userId: string
+): Promise<GoalChoices> {
+  const { market, terms } = await currentTerms(ctx)
+  return {
+    today: terms.today,
+    saver: await readSaver(ctx.db, userId),
+    feeRate: shareText(market.feeRate),
+    assumptions: asStated(terms.assumptions),
+    models: market.models.map(model => ({
+      ...model,
+      weights: presentWeights(model.weights),
+    })),
+    funds: [...market.funds.values()].map(fund => ({
+      ...fund,
+      ter: shareText(fund.ter),
+    })),
+  }
+}

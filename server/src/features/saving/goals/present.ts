@@ -1,0 +1,89 @@
+import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
+import type { Terms } from '@autoinvest/core/advice/plan'
+import { trackOf } from '@autoinvest/core/advice/track'
+import {
+  costPerUnit,
+  moneyText,
+  shareOf,
+  shareText,
+  unitsText,
+} from '@autoinvest/core/money/amounts'
+import {
+  available,
+  type Book,
+  isClosing,
+} from '@autoinvest/core/portfolio/book'
+import type { Weight } from '@autoinvest/core/portfolio/fund'
+import { goalValue, holdingValue } from '@autoinvest/core/portfolio/valuation'
+
+import type { LiveMarket } from '../../market/live.ts'
+import { modelFor, wishOf } from './choose.ts'
+import type { StoredGoal } from './store.ts'
+
+export function presentWeights(weights: Weight[]): GoalDetail['target'] {
+  return weights.map(line => ({ ...line, weight: shareText(line.weight) }))
+}
+
+export function presentGoal(
+  goal: StoredGoal,
+  book: Book,
+  { market, terms }: { market: LiveMarket; terms: Terms }
+): Goal {
+  const quotes = market.quotesFor(book)
+  const value = goalValue(book, quotes)
+  const model = modelFor(goal, market)
+  const closing = isClosing(book)
+  return {
+    id: goal.id,
+    userId: goal.userId,
+    name: goal.name,
+    type: goal.type,
+    targetAmount:
+      goal.targetAmount === null ? null : moneyText(goal.targetAmount),
+    targetDate: goal.targetDate,
+    riskLevel: goal.riskLevel,
+    family: goal.family,
+    brake: goal.brake,
+    landing: goal.landing,
+    modelId: model.id,
+    status: goal.status,
+    variableSymbol: goal.kycStatus === 'approved' ? goal.variableSymbol : null,
+    createdAt: goal.createdAt.toISOString(),
+    valueCzk: moneyText(value),
+    availableCzk: moneyText(available(book, quotes)),
+    monthlyCzk: moneyText(goal.monthly),
+    track:
+      closing || goal.status === 'closed'
+        ? null
+        : trackOf(wishOf(goal, value, goal.monthly), model, terms),
+    closing,
+  }
+}
+
+export function presentHoldings(
+  book: Book,
+  target: Weight[],
+  market: LiveMarket
+): GoalDetail['holdings'] {
+  const held = new Map(book.holdings.map(holding => [holding.isin, holding]))
+  if (held.size === 0) return []
+  const quotes = market.quotesFor(book)
+  const total = goalValue(book, quotes)
+  const aims = new Map(target.map(({ isin, weight }) => [isin, weight]))
+  return [...new Set([...aims.keys(), ...held.keys()])].map(isin => {
+    const holding = held.get(isin)
+    const { cost = 0n, units = 0n } = holding ?? {}
+    const value = holding ? holdingValue(holding, quotes) : 0n
+    const { id: fundId, assetClass } = market.funds.get(isin)!
+    return {
+      fundId,
+      isin,
+      assetClass,
+      avgCostCzk: moneyText(costPerUnit(cost, units)),
+      units: unitsText(units),
+      valueCzk: moneyText(value),
+      weight: shareText(shareOf(value, total)),
+      targetWeight: shareText(aims.get(isin) ?? 0n),
+    }
+  })
+}

@@ -1,0 +1,127 @@
+import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
+import { holdsNothing } from '@autoinvest/core/ledger/balances'
+import { moneyText } from '@autoinvest/core/money/amounts'
+import type { Book } from '@autoinvest/core/portfolio/book'
+import { v7 as uuid } from 'uuid'
+
+import { type Context, inTransaction } from '../../../context.ts'
+import { Problem } from '../../../problem.ts'
+import { loadBooks, staysOpen } from '../../books/load.ts'
+import { changeGoal, openBook, readGoal } from '../../books/operate.ts'
+import { liveMarket } from '../../market/live.ts'
+import { cancelPlans } from '../plans/service.ts'
+import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
+import { type Asked, choose, startingChoices } from './choose.ts'
+import { presentGoal, presentHoldings, presentWeights } from './present.ts'
+import { findGoal, findGoals, insertGoal, type StoredGoal } from './store.ts'
+import { currentTerms } from './terms.ts'
+
+const MAX_GOALS = 100
+
+const isEmpty = (goal: StoredGoal, book: Book): boolean =>
+  holdsNothing(book) && book.movements.length === 0 && !goal.hasOpenCheckout
+
+export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
+  const goals = await findGoals(ctx.db, userId)
+  const loaded = await loadBooks(ctx.db, { goalIds: goals.map(({ id }) => id) })
+  const books = new Map(loaded.map(({ goalId, book }) => [goalId, book]))
+  const now = await currentTerms(ctx)
+  return goals.map(goal => presentGoal(goal, books.get(goal.id)!, now))
+}
+
+export async function showGoal(
+  ctx: Context,
+  userId: string,
+  goalId: string
+): Promise<GoalDetail> {
+  const goal = await findGoal(ctx.db, userId, goalId)
+  const { book, desk } = await readGoal(ctx, userId, goalId)
+  const now = await currentTerms(ctx)
+  return {
+    ...presentGoal(goal, book, now),
+    holdings: presentHoldings(book, desk.target.funds, now.market),
+    cashCzk: moneyText(book.cash),
+    target: presentWeights(desk.target.funds),
+    canDelete: isEmpty(goal, book),
+  }
+}
+
+export function createGoal(
+  outer: Context,
+  userId: string,
+  asked: Asked
+): Promise<GoalDetail> {
+  return inTransaction(outer, async ctx => {
+    await lockSaver(ctx.db, userId)
+    const saver = await requireSaver(ctx.db, userId)
+    const market = await liveMarket(ctx)
+    const choices = choose(startingChoices(saver, market), asked, saver, market)
+    if ((await findGoals(ctx.db, userId)).length >= MAX_GOALS) {
+      throw new Problem(409, 'too_many_goals', {
+        cs: `Můžete mít nejvýše ${MAX_GOALS} cílů. Nejdřív některý smažte.`,
+        en: `You can have at most ${MAX_GOALS} goals. Delete one first.`,
+      })
+    }
+    const goal = { ...choices, id: uuid(), userId, createdAt: ctx.clock.now() }
+    await insertGoal(ctx.db, goal)
+    await openBook(ctx, goal)
+    return showGoal(ctx, userId, goal.id)
+  })
+}
+
+/** Trades nothing itself: the next daily run compares the goal with its target. */
+export function editGoal(
+  outer: Context,
+  userId: string,
+  goalId: string,
+  asked: Asked
+): Promise<GoalDetail> {
+  return inTransaction(outer, async ctx => {
+    await lockSaver(ctx.db, userId)
+    await changeGoal(ctx, { userId, goalId }, async goal => {
+      const before = await findGoal(ctx.db, userId, goalId)
+      if (!staysOpen(goal)) {
+        throw new Problem(409, 'goal_closed', {
+          cs: 'Tento cíl se vyplácí nebo už je ukončený, a tak ho nelze měnit.',
+          en: 'This goal is being paid out or is closed, so it cannot be changed.',
+        })
+      }
+      const saver = await requireSaver(ctx.db, userId)
+      await ctx.db
+        .updateTable('goals')
+        .set(choose(before, asked, saver, await liveMarket(ctx)))
+        .where('id', '=', goalId)
+        .execute()
+    })
+    return showGoal(ctx, userId, goalId)
+  })
+}
+
+/** Hides the goal and cancels its plans. Its records stay. */
+export function deleteGoal(
+  outer: Context,
+  userId: string,
+  goalId: string
+): Promise<GoalDetail> {
+  return changeGoal(outer, { userId, goalId }, async (_, ctx) => {
+    const shown = await showGoal(ctx, userId, goalId)
+    if (!shown.canDelete) {
+      throw new Problem(409, 'goal_not_empty', {
+        cs: 'Smazat jde jen prázdný cíl, u kterého se nečeká na žádnou platbu ani obchod.',
+        en: 'A goal can be deleted only when it is empty and no payment or order is pending.',
+      })
+    }
+    await ctx.db
+      .updateTable('goals')
+      .set({ status: 'closed', deletedAt: ctx.clock.now() })
+      .where('id', '=', goalId)
+      .execute()
+    await cancelPlans(ctx, goalId)
+    return {
+      ...shown,
+      status: 'closed',
+      track: null,
+      monthlyCzk: moneyText(0n),
+    }
+  })
+}

@@ -1,0 +1,77 @@
+import { randomInt } from 'node:crypto'
+
+import type { Money } from '@autoinvest/core/money/amounts'
+import {
+  SYMBOL_BODIES,
+  variableSymbolFrom,
+} from '@autoinvest/core/money/variable-symbol'
+import { type Insertable, type Selectable, sql } from 'kysely'
+
+import type { Db, Tables } from '../../../db/tables.ts'
+import { notFound } from '../../../problem.ts'
+import { AT_CHECKOUT } from '../payments/payment.ts'
+
+export type StoredGoal = Selectable<Tables['goals']> &
+  Pick<Selectable<Tables['users']>, 'kycStatus'> & {
+    /** Its active plans, in whole crowns a month. */
+    monthly: Money
+    hasOpenCheckout: boolean
+  }
+
+const monthly = sql<Money>`(
+  select (round(coalesce(sum(amount * case frequency when 'weekly' then 52 else 12 end), 0) / 1200) * 100)::bigint
+  from recurring_plans where goal_id = goals.id and status = 'active')`
+
+// An unpaid bank order counts nowhere, so it holds nothing up.
+const hasOpenCheckout = sql<boolean>`exists (
+  select from payments where goal_id = goals.id
+  and ${AT_CHECKOUT})`
+
+/** A client's goals that are not deleted, oldest first. */
+export function findGoals(
+  db: Db,
+  userId: string,
+  goalId?: string
+): Promise<StoredGoal[]> {
+  return db
+    .selectFrom('goals')
+    .innerJoin('users', 'users.id', 'goals.userId')
+    .selectAll('goals')
+    .select([
+      'kycStatus',
+      monthly.as('monthly'),
+      hasOpenCheckout.as('hasOpenCheckout'),
+    ])
+    .where('userId', '=', userId)
+    .where('deletedAt', 'is', null)
+    .$if(goalId !== undefined, query => query.where('goals.id', '=', goalId!))
+    .orderBy('goals.id')
+    .execute()
+}
+
+export async function findGoal(
+  db: Db,
+  userId: string,
+  goalId: string
+): Promise<StoredGoal> {
+  const [goal] = await findGoals(db, userId, goalId)
+  if (!goal) throw notFound()
+  return goal
+}
+
+/** Deleted goals keep their rows, so no symbol is ever given out twice. */
+export async function insertGoal(
+  db: Db,
+  goal: Omit<Insertable<Tables['goals']>, 'variableSymbol'>
+): Promise<void> {
+  const variableSymbol = variableSymbolFrom(
+    randomInt(SYMBOL_BODIES.from, SYMBOL_BODIES.to)
+  )
+  const inserted = await db
+    .insertInto('goals')
+    .values({ ...goal, variableSymbol })
+    .onConflict(conflict => conflict.column('variableSymbol').doNothing())
+    .returning('id')
+    .executeTakeFirst()
+  if (!inserted) await insertGoal(db, goal)
+}

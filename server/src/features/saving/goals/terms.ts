@@ -1,0 +1,35 @@
+import {
+  asNumbers,
+  asStated,
+  type StatedAssumptions,
+} from '@autoinvest/contract/assumptions'
+import { DEFAULT_ASSUMPTIONS } from '@autoinvest/core/advice/assumptions'
+import { fractionOf } from '@autoinvest/core/advice/mix'
+import type { Terms } from '@autoinvest/core/advice/plan'
+
+import { type Context, remembered } from '../../../context.ts'
+import { readSetting, type Setting } from '../../../db/settings.ts'
+import { type LiveMarket, liveMarket } from '../../market/live.ts'
+
+export const ASSUMPTIONS: Setting<StatedAssumptions> = {
+  key: 'assumptions',
+  initial: asStated(DEFAULT_ASSUMPTIONS),
+}
+
+export async function currentTerms(
+  ctx: Context
+): Promise<{ market: LiveMarket; terms: Terms }> {
+  const market = await liveMarket(ctx)
+  const stated = await remembered(ctx, ASSUMPTIONS.key, () =>
+    readSetting(ctx.db, ASSUMPTIONS)
+  )
+  const terms = {
+    today: market.day,
+    feeRate: fractionOf(market.feeRate),
+    assumptions: asNumbers(stated),
+    fundCosts: new Map(
+      [...market.funds.values()].map(fund => [fund.isin, fund.ter])
+    ),
+  }
+  return { market, terms }
+}

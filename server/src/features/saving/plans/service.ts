@@ -1,0 +1,154 @@
+import {
+  type newPlan,
+  NO_SUCH_DAY,
+  type planChange,
+} from '@autoinvest/contract/plans'
+import { LAST_DAY, nextInstalment } from '@autoinvest/core/calendar/schedule'
+import { v7 as uuid } from 'uuid'
+import type * as z from 'zod'
+
+import { type Context, today } from '../../../context.ts'
+import { invalidField, notFound, Problem } from '../../../problem.ts'
+import { changeGoal } from '../../books/operate.ts'
+import { lockFundableGoal } from '../payments/fundable.ts'
+import { checkoutFor } from '../payments/messages.ts'
+import type { PlanRow } from './plan.ts'
+
+const MAX_PLANS_OF_GOAL = 20
+
+interface Selection {
+  id?: string
+  goalId?: string
+  before?: string
+  limit: number
+}
+
+/** Newest first. A cancelled plan is found only by its id. */
+export function findPlans(
+  ctx: Context,
+  userId: string,
+  { id, goalId, before, limit }: Selection
+): Promise<PlanRow[]> {
+  let found = ctx.db
+    .selectFrom('recurringPlans as plans')
+    .innerJoin('goals', 'goals.id', 'plans.goalId')
+    .selectAll('plans')
+    .select('variableSymbol')
+    .where('plans.userId', '=', userId)
+  found = id
+    ? found.where('plans.id', '=', id)
+    : found.where('plans.status', '!=', 'cancelled')
+  if (goalId) found = found.where('goalId', '=', goalId)
+  if (before) found = found.where('plans.id', '<', before)
+  return found.orderBy('plans.id', 'desc').limit(limit).execute()
+}
+
+export async function readPlan(
+  ctx: Context,
+  userId: string,
+  id: string
+): Promise<PlanRow> {
+  const [plan] = await findPlans(ctx, userId, { id, limit: 1 })
+  if (!plan) throw notFound()
+  return plan
+}
+
+/** Call it in a transaction. */
+export async function createPlan(
+  ctx: Context,
+  userId: string,
+  asked: z.output<typeof newPlan>
+): Promise<PlanRow> {
+  const { goalId, amountCzk, frequency, dayOfPeriod, method } = asked
+  const goal = await lockFundableGoal(ctx, { userId, goalId })
+  if (method === 'card') checkoutFor(ctx, method)
+  const limit = MAX_PLANS_OF_GOAL
+  if ((await findPlans(ctx, userId, { goalId, limit })).length === limit) {
+    throw new Problem(409, 'too_many_plans', {
+      cs: `Jeden cíl může mít nejvýše ${limit} pravidelných plateb. Některou zrušte.`,
+      en: `One goal can have at most ${limit} plans. Cancel one of them.`,
+    })
+  }
+  const plan = await ctx.db
+    .insertInto('recurringPlans')
+    .values({
+      id: uuid(),
+      userId,
+      goalId,
+      amount: amountCzk,
+      frequency,
+      dayOfPeriod,
+      method,
+      status: 'active',
+      nextRunAt: nextInstalment(asked, today(ctx)),
+      createdAt: ctx.clock.now(),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+  return { ...plan, ...goal }
+}
+
+async function applyChange(
+  ctx: Context,
+  plan: PlanRow,
+  change: Partial<z.output<typeof planChange>>
+): Promise<PlanRow> {
+  const {
+    amountCzk: amount = plan.amount,
+    frequency = plan.frequency,
+    dayOfPeriod = plan.dayOfPeriod,
+    status = plan.status,
+  } = change
+  if (plan.status === 'cancelled') {
+    if (change.status === 'cancelled') return plan
+    throw new Problem(409, 'plan_cancelled', {
+      cs: 'Tato pravidelná platba je zrušená. Nastavte si novou.',
+      en: 'This plan is cancelled. Set up a new one.',
+    })
+  }
+  if (dayOfPeriod > LAST_DAY[frequency])
+    throw invalidField('dayOfPeriod', NO_SUCH_DAY)
+  const resumed = status === 'active' && plan.status === 'paused'
+  if (resumed) {
+    await lockFundableGoal(ctx, plan)
+    if (plan.method === 'card') checkoutFor(ctx, plan.method)
+  }
+  const moved = frequency !== plan.frequency || dayOfPeriod !== plan.dayOfPeriod
+  const terms = { amount, frequency, dayOfPeriod, status }
+  const changes = {
+    ...terms,
+    ...(resumed && { failedCharges: 0 }),
+    ...((resumed || moved) && { nextRunAt: nextInstalment(terms, today(ctx)) }),
+  }
+  await ctx.db
+    .updateTable('recurringPlans')
+    .set(changes)
+    .where('id', '=', plan.id)
+    .execute()
+  return { ...plan, ...changes }
+}
+
+/** Instalments that fell into a pause are not made up for. */
+export async function changePlan(
+  outer: Context,
+  userId: string,
+  id: string,
+  change: Partial<z.output<typeof planChange>>
+): Promise<PlanRow> {
+  // The goal's lock guards its plans too, so the second read is final.
+  return changeGoal(outer, await readPlan(outer, userId, id), async (_, ctx) =>
+    applyChange(ctx, await readPlan(ctx, userId, id), change)
+  )
+}
+
+/** For a goal that ends. Its lock must be held. */
+export async function cancelPlans(
+  { db }: Context,
+  goalId: string
+): Promise<void> {
+  await db
+    .updateTable('recurringPlans')
+    .set({ status: 'cancelled' })
+    .where('goalId', '=', goalId)
+    .execute()
+}

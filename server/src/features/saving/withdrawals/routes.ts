@@ -1,0 +1,76 @@
+import { byId, page } from '@autoinvest/contract/common'
+import {
+  newWithdrawal,
+  type Withdrawal,
+  withdrawal,
+  withdrawalsQuery,
+} from '@autoinvest/contract/withdrawals'
+import type { FastifyRequest } from 'fastify'
+
+import type { Context } from '../../../context.ts'
+import type { Routes } from '../../../http/api.ts'
+import { once } from '../../../http/idempotency.ts'
+import { notFound } from '../../../problem.ts'
+import { spendConfirmation } from '../../people/auth/confirmations.ts'
+import { listWithdrawals } from './list.ts'
+import { createWithdrawal } from './service.ts'
+
+async function findWithdrawal(
+  ctx: Context,
+  request: FastifyRequest,
+  id: string
+): Promise<Withdrawal> {
+  const { items } = await listWithdrawals(ctx, request, { id, limit: 1 })
+  if (!items[0]) throw notFound()
+  return items[0]
+}
+
+export const withdrawalRoutes: Routes = (api, outer) => {
+  api.post(
+    '/withdrawals',
+    {
+      schema: {
+        summary: 'Withdraw an amount or all; needs X-Confirmation',
+        body: newWithdrawal,
+        response: { 201: withdrawal },
+      },
+    },
+    async (request, reply) => {
+      const { goalId, amountCzk } = request.body
+      const made = await once(outer, request, async ctx => {
+        await spendConfirmation(ctx, request)
+        const id = await createWithdrawal(
+          ctx,
+          { userId: request.userId, goalId },
+          amountCzk ?? 'all'
+        )
+        return findWithdrawal(ctx, request, id)
+      })
+      return reply.status(201).send(made)
+    }
+  )
+
+  api.get(
+    '/withdrawals',
+    {
+      schema: {
+        summary: 'List withdrawals, newest first',
+        querystring: withdrawalsQuery,
+        response: { 200: page(withdrawal) },
+      },
+    },
+    request => listWithdrawals(outer, request, request.query)
+  )
+
+  api.get(
+    '/withdrawals/:id',
+    {
+      schema: {
+        summary: "A withdrawal's progress",
+        params: byId,
+        response: { 200: withdrawal },
+      },
+    },
+    request => findWithdrawal(outer, request, request.params.id)
+  )
+}
