@@ -9,6 +9,13 @@ import { payments } from './migrations/0005-payments.ts'
 import { staff } from './migrations/0006-staff.ts'
 import { bank } from './migrations/0007-bank.ts'
 import { statements } from './migrations/0008-statements.ts'
+import { goalPlans } from './migrations/0009-goal-plans.ts'
+import { targets } from './migrations/0010-targets.ts'
+import { deposits } from './migrations/0011-deposits.ts'
+import { signIn } from './migrations/0012-sign-in.ts'
+import { bankFiles } from './migrations/0013-bank-files.ts'
+import { marketChecks } from './migrations/0014-market-checks.ts'
+import { ledger } from './migrations/0015-ledger.ts'
 import type { Db } from './tables.ts'
 
 /** One string a statement, because the embedded database takes no more. */
@@ -28,6 +35,13 @@ const STEPS: Record<string, Migration> = {
   '0006-staff': step(staff),
   '0007-bank': step(bank),
   '0008-statements': step(statements),
+  '0009-goal-plans': step(goalPlans),
+  '0010-targets': step(targets),
+  '0011-deposits': step(deposits),
+  '0012-sign-in': step(signIn),
+  '0013-bank-files': step(bankFiles),
+  '0014-market-checks': step(marketChecks),
+  '0015-ledger': step(ledger),
 }
 
 export async function migrate(db: Db): Promise<void> {
