@@ -1,12 +1,24 @@
 import type { Language } from '../money/display.ts'
 import type { Day, Month } from './days.ts'
 
-// Building an `Intl` formatter for each style would hold the first screen up.
-const NAMES = {
-  cs: 'leden únor březen duben květen červen červenec srpen září říjen listopad prosinec',
-  csOf: 'ledna února března dubna května června července srpna září října listopadu prosince',
-  en: 'January February March April May June July August September October November December',
-  enShort: 'Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec',
+const NAMED = {
+  cs: ['cs', { month: 'long' }],
+  // Beside a day, a Czech month takes another ending.
+  csOf: ['cs', { day: 'numeric', month: 'long' }],
+  en: ['en-GB', { month: 'long' }],
+  enShort: ['en-GB', { month: 'short' }],
+} as const
+
+const known: Partial<Record<keyof typeof NAMED, string[]>> = {}
+
+/** Asked of `Intl` when first needed, since a formatter is slow to build. */
+function monthNames(form: keyof typeof NAMED): string[] {
+  if (known[form]) return known[form]
+  const [locale, parts] = NAMED[form]
+  const names = new Intl.DateTimeFormat(locale, { ...parts, timeZone: 'UTC' })
+  return (known[form] = Array.from({ length: 12 }, (_, month) =>
+    names.format(Date.UTC(2000, month)).replace(/^1\.\s/, '')
+  ))
 }
 
 export type DateStyle = 'day' | 'longDay' | 'shortDay' | 'month'
@@ -18,7 +30,7 @@ export function showDate(
   style: DateStyle
 ): string {
   const [year, month = 1, day = 1] = date.split('-').map(Number)
-  const name = (list: keyof typeof NAMES) => NAMES[list].split(' ')[month - 1]
+  const name = (form: keyof typeof NAMED) => monthNames(form)[month - 1]
   if (style === 'month') return `${name(language)} ${year}`
   const long = style === 'longDay'
   const parts =

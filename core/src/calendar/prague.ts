@@ -1,7 +1,11 @@
+import { tzOffset } from '@date-fns/tz/tzOffset'
+
 import type { Day } from './days.ts'
 
+const ZONE = 'Europe/Prague'
+
 const clock = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Europe/Prague',
+  timeZone: ZONE,
   year: 'numeric',
   month: '2-digit',
   day: '2-digit',
@@ -20,10 +24,11 @@ export const pragueDay = (instant: Date): Day => inPrague(instant).day
 
 /** The instant at which Prague's clocks show that day and `HH:MM`. */
 export function pragueInstant(day: Day, time: string): Date {
-  const summer = new Date(`${day}T${time}:00+02:00`)
-  return inPrague(summer).time === time
-    ? summer
-    : new Date(`${day}T${time}:00+01:00`)
+  const inUtc = new Date(`${day}T${time}Z`)
+  const before = (near: Date): Date =>
+    minutesAfter(inUtc, -tzOffset(ZONE, near))
+  // The clocks may change between the first guess and the answer.
+  return before(before(inUtc))
 }
 
 export const minutesAfter = (instant: Date, minutes: number): Date =>

@@ -1,3 +1,4 @@
+import { plain } from '@autoinvest/core/text/plain'
 import { CsvError, parse } from 'csv-parse/sync'
 import { FileError, shown } from './file-error.ts'
 import { splitLines } from './lines.ts'
@@ -24,10 +25,7 @@ export interface Table<Column extends string> {
 
 /** Drops case, accents and punctuation: `Asset class` is `assetclass`. */
 export function folded(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[^a-z0-9]/gi, '')
-    .toLowerCase()
+  return plain(text).replace(/[^a-z0-9]/g, '')
 }
 
 function cellsOf(line: string, delimiter: string): string[] {

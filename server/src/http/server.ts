@@ -4,6 +4,7 @@ import cookie from '@fastify/cookie'
 import swagger from '@fastify/swagger'
 import Fastify, { type FastifyBaseLogger, type FastifyRequest } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
+import Negotiator from 'negotiator'
 
 import type { Context } from '../context.ts'
 import { notFound, unauthorized } from '../problem.ts'
@@ -30,10 +31,9 @@ const BODY_LIMIT = 64 * 1024
 const UPLOAD_TIMEOUT_MS = 120_000
 
 function localeOf(request: FastifyRequest): Locale {
-  const preferred = /\b(cs|sk|en)\b/i.exec(
-    request.headers['accept-language'] ?? ''
-  )
-  return preferred?.[1]?.toLowerCase() === 'en' ? 'en' : 'cs'
+  const offered = ['cs', 'sk', 'en']
+  // Slovaks read Czech.
+  return new Negotiator(request).language(offered) === 'en' ? 'en' : 'cs'
 }
 
 const isStaffRoute = (url: string | undefined): boolean =>

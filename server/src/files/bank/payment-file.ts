@@ -1,6 +1,7 @@
 import type { Day } from '@autoinvest/core/calendar/days'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
+import { withoutAccents } from '@autoinvest/core/text/plain'
 import XmlBuilder from 'fast-xml-builder'
 import { nationalForm } from './account.ts'
 
@@ -28,9 +29,7 @@ const totalOf = (payments: OutgoingPayment[]): Money =>
 
 /** Only the Latin characters that every bank passes on, on one line. */
 function bankText(text: string, length: number): string {
-  return text
-    .normalize('NFD')
-    .replace(/\p{M}/gu, '')
+  return withoutAccents(text)
     .replace(/[^A-Za-z0-9/?().,'+-]+/g, ' ')
     .trim()
     .slice(0, length)

@@ -86,13 +86,3 @@ export function readFunds(bytes: Uint8Array): Lined<Fund>[] {
   })
   return distinct(funds, fund => fund.isin)
 }
-
-/** An ISIN ends in a Luhn check digit, with letters counted from 10. */
-export function hasIsinCheckDigit(isin: string): boolean {
-  const digits = [...isin].map(sign => parseInt(sign, 36)).join('')
-  const total = [...digits].reverse().reduce((sum, digit, index) => {
-    const value = Number(digit) * (index % 2 === 1 ? 2 : 1)
-    return sum + (value > 9 ? value - 9 : value)
-  }, 0)
-  return total % 10 === 0
-}

@@ -2,6 +2,7 @@ import { AUDIT_ACTIONS } from '@autoinvest/contract/audit-words'
 import type { Page } from '@autoinvest/contract/common'
 import type { AuditEntry, auditQuery } from '@autoinvest/contract/staff'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { plain } from '@autoinvest/core/text/plain'
 import { type RawBuilder, sql } from 'kysely'
 import type * as z from 'zod'
 
@@ -34,9 +35,6 @@ const ABOUT = sql<About>`lateral (
   union all select ticker || ' · ' || isin, null, null
     from funds where isin = subject
   limit 1)`.as('about')
-
-const plain = (text: string): string =>
-  text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase()
 
 /** Finds who and what is meant first, so that each entry costs only a few comparisons. */
 function mentions(typed: string): RawBuilder<boolean> {

@@ -1,11 +1,12 @@
 import type { ImportKind } from '@autoinvest/contract/import-kinds'
 import type { ImportReport } from '@autoinvest/contract/imports'
 import { moneyText, priceText, shareText } from '@autoinvest/core/money/amounts'
+import validator from 'validator'
 
 import type { StatementItem } from '../../../files/bank/statement.ts'
 import { readStatements } from '../../../files/bank/statements.ts'
 import { FileError } from '../../../files/file-error.ts'
-import { hasIsinCheckDigit, readFunds } from '../../../files/market/funds.ts'
+import { readFunds } from '../../../files/market/funds.ts'
 import { readModels } from '../../../files/market/models.ts'
 import { readPrices } from '../../../files/market/prices.ts'
 import { readRates } from '../../../files/market/rates.ts'
@@ -22,7 +23,7 @@ export type PlainRow = ImportReport['sample'][number]
 /** A market folder may hold made-up funds; the dealer's own list may not. */
 function readRealFunds(bytes: Uint8Array): ReturnType<typeof readFunds> {
   const funds = readFunds(bytes)
-  const mistyped = funds.find(fund => !hasIsinCheckDigit(fund.isin))
+  const mistyped = funds.find(fund => !validator.isISIN(fund.isin))
   if (!mistyped) return funds
   throw new FileError(
     {

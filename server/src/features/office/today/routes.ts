@@ -50,8 +50,10 @@ export const todayRoutes: Routes = (api, ctx) => {
         columns: Object.keys(nettedOrder.shape),
         // A ticker is imported text, which a spreadsheet must not run.
         cast: {
-          string: (text, { column }) =>
-            column === 'ticker' ? text.replace(/^[=+@-]/, "'$&") : text,
+          string: (value, { column }) => ({
+            value,
+            escape_formulas: column === 'ticker',
+          }),
         },
       })
       return sendDownload(reply, {

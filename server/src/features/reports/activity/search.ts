@@ -7,6 +7,7 @@ import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
 import { CROWN, type Money } from '@autoinvest/core/money/amounts'
 import { readTypedMoney } from '@autoinvest/core/money/typed'
 import type { Fund } from '@autoinvest/core/portfolio/fund'
+import { plain } from '@autoinvest/core/text/plain'
 
 export interface SearchedGoal {
   id: string
@@ -41,16 +42,6 @@ const LARGEST_AMOUNT: Money = 10n ** 15n
 function typesOf(type: FilterType | undefined): TransactionType[] {
   if (!type) return TIMELINE
   return type === 'deposit' ? ['deposit', 'reversal'] : [type]
-}
-
-/** Lower case with no diacritics. A stroke, as in đ and ł, does not decompose. */
-function plain(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .replaceAll('đ', 'd')
-    .replaceAll('ł', 'l')
 }
 
 /** `500` finds 500.00 to 500.99, and `500,20` only itself. */
