@@ -97,8 +97,8 @@ test('a server error keeps the dashboard, and its toast tries again', async () =
 
 test('a fall gets a calming word, and no -100% once all is withdrawn', async () => {
   const { client, page } = await fundedDashboard()
-  async function show(standing) {
-    const json = { ...(await client.get('/dashboard')), ...standing }
+  async function show(balance) {
+    const json = { ...(await client.get('/dashboard')), ...balance }
     await page.route('**/api/dashboard*', route => route.fulfill({ json }))
     await button(page, 'Refresh').click()
   }

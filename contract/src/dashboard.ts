@@ -17,7 +17,7 @@ const point = z.object({
 })
 export type SeriesPoint = z.infer<typeof point>
 
-const standing = z.object({
+const balance = z.object({
   valueCzk: money,
   depositedCzk: money,
   netDepositsCzk: money,
@@ -26,10 +26,10 @@ const standing = z.object({
   /** Per cent with two places; null unless net deposits are positive. */
   gainPercent: decimal.nullable(),
 })
-export type Standing = z.infer<typeof standing>
+export type Balance = z.infer<typeof balance>
 
 /** For all of a client's goals, or for one. */
-export const performance = standing.extend({
+export const performance = balance.extend({
   range: chartRange,
   /** Over the range; deposits in it are not gain. */
   rangeGainCzk: money,
@@ -42,7 +42,7 @@ export const performance = standing.extend({
 })
 export type Performance = z.infer<typeof performance>
 
-const dashboardGoal = standing.extend({
+const dashboardGoal = balance.extend({
   id: z.string(),
   name: z.string(),
   type: z.enum(GOAL_TYPES),

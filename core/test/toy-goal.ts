@@ -7,7 +7,7 @@ import {
   parseShare,
   PRICE_ONE,
 } from '../src/money/amounts.ts'
-import { newBook, newJournal } from '../src/portfolio/book.ts'
+import { newBook, noChanges } from '../src/portfolio/book.ts'
 import { runDay } from '../src/portfolio/day.ts'
 import { deposit } from '../src/portfolio/investing.ts'
 import { shapeTarget } from '../src/portfolio/target.ts'
@@ -44,7 +44,7 @@ export function toyGoal({
     today,
     afterCutOff: false,
     book: newBook(today),
-    journal: newJournal(),
+    changes: noChanges(),
     target: targetOf(weights),
     closes: {} as Record<string, string | null>,
     rules: {
@@ -63,7 +63,7 @@ export function toyGoal({
         tradeOn,
         quotes,
         target: toy.target,
-        journal: toy.journal,
+        changes: toy.changes,
         newId: () => String(++ids),
       }
     },
@@ -112,7 +112,7 @@ export function toyGoal({
       ),
     /** Orders as text, such as `sell A 1000.00`. */
     orders: (status = 'open', reason?: string) =>
-      [...toy.journal.orders]
+      [...toy.changes.orders]
         .filter(
           order =>
             order.status === status && (reason ?? order.reason) === order.reason

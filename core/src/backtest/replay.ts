@@ -8,7 +8,7 @@ import {
   type Desk,
   freeCash,
   newBook,
-  newJournal,
+  noChanges,
 } from '../portfolio/book.ts'
 import { runDay } from '../portfolio/day.ts'
 import type { Decided } from '../portfolio/explain.ts'
@@ -193,7 +193,7 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
       tradeOn: tomorrow,
       quotes,
       target: targets[trial.brake ? brakeSteps : 0]![landed]!,
-      journal: newJournal(),
+      changes: noChanges(),
       newId: () => String(++ids),
     }
     const endsMonth = tomorrow.endsWith('-01')
@@ -215,9 +215,9 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
       depositOn = addMonths(first, ++deposits)
     }
 
-    for (const movement of desk.journal.movements)
+    for (const movement of desk.changes.movements)
       if (movement.type === 'rebalance') movements.add(movement)
-    const filled = [...desk.journal.orders].filter(
+    const filled = [...desk.changes.orders].filter(
       order => order.reason === 'rebalance' && order.fill
     )
     fills.push(...filled)

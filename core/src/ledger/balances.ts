@@ -26,7 +26,7 @@ export function emptyBalances(): Balances {
 export const holdsNothing = ({ cash, holdings }: Balances): boolean =>
   cash === 0n && holdings.length === 0
 
-export function unitsHeld(balances: Balances, isin: string): Units {
+export function unitsOf(balances: Balances, isin: string): Units {
   return balances.holdings.find(holding => holding.isin === isin)?.units ?? 0n
 }
 
@@ -42,7 +42,7 @@ function moveUnits(
   isin: string,
   units: Units
 ): void {
-  let holding = balances.holdings.find(held => held.isin === isin)
+  let holding = balances.holdings.find(own => own.isin === isin)
   if (!holding) {
     holding = { isin, units: 0n, cost: 0n }
     balances.holdings.push(holding)

@@ -20,7 +20,7 @@ export interface Book extends Balances, OpenMonth {
 }
 
 /** What operations did to a book, for the caller to store. */
-export interface Journal {
+export interface Changes {
   entries: Entry[]
   movements: Set<Movement>
   orders: Set<Order>
@@ -37,7 +37,7 @@ export interface Desk {
   tradeOn: Day
   quotes: Quotes
   target: Target
-  journal: Journal
+  changes: Changes
   newId: () => string
 }
 
@@ -55,7 +55,7 @@ export function newBook(createdOn: Day): Book {
   }
 }
 
-export function newJournal(): Journal {
+export function noChanges(): Changes {
   return {
     entries: [],
     movements: new Set(),
@@ -65,7 +65,7 @@ export function newJournal(): Journal {
   }
 }
 
-export const isBlank = ({ movements, orders, months }: Journal): boolean =>
+export const isBlank = ({ movements, orders, months }: Changes): boolean =>
   movements.size + orders.size + months.length === 0
 
 export function post(
@@ -83,8 +83,8 @@ export function post(
   }
   applyEntry(book, entry)
   recordFlow(book, entry)
-  desk.journal.entries.push(entry)
-  desk.journal.movements.add(movement)
+  desk.changes.entries.push(entry)
+  desk.changes.movements.add(movement)
 }
 
 export function begin(
@@ -100,16 +100,16 @@ export function begin(
     createdOn: desk.day,
     postedOn: null,
     amount: part.amount,
-    held: 0n,
+    reserved: 0n,
     reason: part.reason,
     orders: [],
   }
   book.movements.push(movement)
-  desk.journal.movements.add(movement)
+  desk.changes.movements.add(movement)
   return movement
 }
 
-/** Ends a movement, which frees whatever cash it still held. */
+/** Ends a movement, which frees whatever cash was still reserved for it. */
 export function end(
   book: Book,
   desk: Desk,
@@ -117,14 +117,14 @@ export function end(
   status: 'done' | 'cancelled'
 ): void {
   movement.status = status
-  movement.held = 0n
+  movement.reserved = 0n
   if (status === 'done') movement.postedOn ??= desk.day
   book.movements = book.movements.filter(open => open !== movement)
-  desk.journal.movements.add(movement)
+  desk.changes.movements.add(movement)
 }
 
 export function freeCash(book: Book): Money {
-  return book.cash - sumBy(book.movements, movement => movement.held)
+  return book.cash - sumBy(book.movements, movement => movement.reserved)
 }
 
 export const isClosing = (book: Book): boolean => book.movements.some(takesAll)

@@ -34,7 +34,7 @@ function applySplit(
   desk: Desk,
   { isin, newUnits, oldUnits }: Split
 ): void {
-  const holding = book.holdings.find(held => held.isin === isin)
+  const holding = book.holdings.find(own => own.isin === isin)
   if (!holding) return
   const scaled = (units: bigint): bigint =>
     (units * BigInt(newUnits)) / BigInt(oldUnits)
@@ -56,7 +56,7 @@ function applySplit(
   for (const order of book.movements.flatMap(open => open.orders)) {
     if (order.isin !== isin || order.units === null) continue
     order.units = scaled(order.units)
-    desk.journal.orders.add(order)
+    desk.changes.orders.add(order)
   }
 }
 
@@ -84,7 +84,7 @@ export function trade(book: Book, desk: Desk, cost: Share): void {
 export function runDay(book: Book, desk: Desk, rules: DayRules): void {
   if (desk.day.endsWith('-01')) {
     const month = closeMonth(book)
-    if (month) desk.journal.months.push(month)
+    if (month) desk.changes.months.push(month)
   }
   for (const split of rules.splits) applySplit(book, desk, split)
   if (!rules.halted && book.movements.length > 0)

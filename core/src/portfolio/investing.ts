@@ -33,7 +33,7 @@ function spread(book: Book, desk: Desk, movement: Movement): void {
   for (const { isin, amount } of planDeposit(movement.amount, desk.target)) {
     if (isin === CASH) continue
     place(desk, movement, { isin, side: 'buy', amount })
-    movement.held += amount
+    movement.reserved += amount
   }
   if (movement.orders.length === 0) end(book, desk, movement, 'done')
 }
@@ -181,7 +181,7 @@ export function rebalance(
   for (const change of added) {
     if (change.isin !== CASH) place(desk, movement, { ...change, side: 'buy' })
   }
-  if (amountOf(CASH) < 0n) movement.held = -amountOf(CASH)
+  if (amountOf(CASH) < 0n) movement.reserved = -amountOf(CASH)
   return movement
 }
 

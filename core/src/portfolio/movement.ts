@@ -67,7 +67,7 @@ export interface Movement {
   postedOn: Day | null
   amount: Money
   /** The part of the goal's cash that is set aside for it. */
-  held: Money
+  reserved: Money
   reason: Reason
   /** Its open orders. */
   orders: Order[]

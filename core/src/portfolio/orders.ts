@@ -1,4 +1,4 @@
-import { unitsHeld } from '../ledger/balances.ts'
+import { unitsOf } from '../ledger/balances.ts'
 import {
   type Share,
   unitsBought,
@@ -46,8 +46,8 @@ export function place(
     fill: null,
   }
   movement.orders.push(order)
-  desk.journal.placed.add(order)
-  desk.journal.orders.add(order)
+  desk.changes.placed.add(order)
+  desk.changes.orders.add(order)
 }
 
 function close(
@@ -59,8 +59,8 @@ function close(
   order.status = fill ? 'filled' : 'rejected'
   order.fill = fill
   movement.orders = movement.orders.filter(open => open !== order)
-  desk.journal.orders.add(order)
-  desk.journal.movements.add(movement)
+  desk.changes.orders.add(order)
+  desk.changes.movements.add(movement)
 }
 
 /** Withdraws a movement's orders if none has passed its cut-off. */
@@ -79,12 +79,12 @@ function sell(
   cost: Share
 ): void {
   const price = (quote.price * (WHOLE - cost)) / WHOLE
-  const held = unitsHeld(book, order.isin)
+  const owned = unitsOf(book, order.isin)
   const takesAll =
-    order.whole || (order.units === null && order.amount >= worth(held, price))
+    order.whole || (order.units === null && order.amount >= worth(owned, price))
   const units = takesAll
-    ? held
-    : min(held, order.units ?? unitsToRaise(order.amount, price))
+    ? owned
+    : min(owned, order.units ?? unitsToRaise(order.amount, price))
   if (units === 0n) return close(desk, movement, order, null)
   order.units = units
   order.amount = worth(units, price)
@@ -94,7 +94,7 @@ function sell(
     isin: order.isin,
     units,
   })
-  movement.held += order.amount
+  movement.reserved += order.amount
   close(desk, movement, order, quote)
 }
 
@@ -117,7 +117,7 @@ function buy(
     isin: order.isin,
     units: order.units,
   })
-  movement.held -= order.amount
+  movement.reserved -= order.amount
   close(desk, movement, order, quote)
 }
 
@@ -127,13 +127,13 @@ function resizeBuys(desk: Desk, movement: Movement): void {
   const bought = sumBy(movement.orders, order => order.amount)
   if (bought === 0n) return
   // Where it moves money into cash, the buys get only their part.
-  const budget = (movement.held * bought) / movement.amount
+  const budget = (movement.reserved * bought) / movement.amount
   const sizes = split(budget, planned)
   movement.orders.forEach((order, index) => {
     order.amount = sizes[index]!
-    desk.journal.orders.add(order)
+    desk.changes.orders.add(order)
   })
-  movement.held = budget
+  movement.reserved = budget
 }
 
 /**
@@ -163,7 +163,7 @@ export function fillOrders(
   if (isSelling()) {
     fill('sell', sell)
     if (isSelling()) return
-    const raised = movement.held
+    const raised = movement.reserved
     resizeBuys(desk, movement)
     if (movement.type === 'rebalance') movement.amount = raised
   }

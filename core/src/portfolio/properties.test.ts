@@ -130,12 +130,12 @@ test('whatever happens, the ledger balances, nothing is negative, and all can be
       }),
       steps => {
         const toy = toyGoal({ fee: '0.0099' }).run()
-        const { book, journal } = toy
+        const { book, changes } = toy
         for (const step of steps) {
           step(toy)
           expect(
             freeCash(book) >= 0n &&
-              book.movements.every(({ held }) => held >= 0n)
+              book.movements.every(({ reserved }) => reserved >= 0n)
           ).toBe(true)
         }
         toy.closes = {}
@@ -145,9 +145,9 @@ test('whatever happens, the ledger balances, nothing is negative, and all can be
         expect([book.cash, book.holdings, book.movements]).toEqual([0n, [], []])
 
         const rebuilt = emptyBalances()
-        for (const entry of journal.entries) applyEntry(rebuilt, entry)
+        for (const entry of changes.entries) applyEntry(rebuilt, entry)
         expect(book).toMatchObject(rebuilt)
-        const postings = journal.entries.flatMap(postingsOf)
+        const postings = changes.entries.flatMap(postingsOf)
         expect([
           sumBy(postings, part => part.crowns),
           sumBy(postings, part => part.units),
@@ -158,10 +158,10 @@ test('whatever happens, the ledger balances, nothing is negative, and all can be
             .map(part => part.crowns)
         )
         expect(book.deposited).toBe(book.withdrawn + book.fees + market)
-        journal.months
+        changes.months
           .slice(1)
           .forEach((month, index) =>
-            expect(month.opening).toBe(journal.months[index].closing)
+            expect(month.opening).toBe(changes.months[index].closing)
           )
       }
     )

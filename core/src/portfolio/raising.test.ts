@@ -125,7 +125,7 @@ test('a reversal sells units, and what it cannot recover is owed', () => {
   const toy = fundedGoal(1000)
   toy.closes = { A: '90', B: '90' }
   reverseDeposit(toy.book, toy.desk, crowns(1000))
-  const entries = toy.run().journal.entries.slice(-2)
+  const entries = toy.run().changes.entries.slice(-2)
   expect(
     entries.map(({ kind, amount }) => `${kind} ${moneyText(amount)}`)
   ).toEqual(['reversal 900.00', 'shortfall 100.00'])

@@ -22,9 +22,9 @@ export function sweepIntoClosing(book: Book, desk: Desk): void {
   const closing = book.movements.find(takesAll)
   const cash = freeCash(book)
   if (!closing || cash === 0n) return
-  closing.held += cash
-  if (closing.status === 'ready') closing.amount = closing.held
-  desk.journal.movements.add(closing)
+  closing.reserved += cash
+  if (closing.status === 'ready') closing.amount = closing.reserved
+  desk.changes.movements.add(closing)
 }
 
 /** Sets cash aside and orders sales for what a movement still lacks. */
@@ -43,13 +43,13 @@ export function raise(book: Book, desk: Desk, movement: Movement): void {
     return
   }
   const lines = freeLines(book, desk)
-  const wanted = min(movement.amount - movement.held, totalOf(lines))
+  const wanted = min(movement.amount - movement.reserved, totalOf(lines))
   if (wanted <= 0n) return
   for (const { isin, amount } of planSale(wanted, lines)) {
-    if (isin === CASH) movement.held -= amount
+    if (isin === CASH) movement.reserved -= amount
     else place(desk, movement, { isin, side: 'sell', amount: -amount })
   }
-  desk.journal.movements.add(movement)
+  desk.changes.movements.add(movement)
 }
 
 /** Turns the accrual into a charge, keeping the fraction of a haléř. */
@@ -80,7 +80,7 @@ export function chargeMonthlyFee(book: Book, desk: Desk): void {
 
 /** What cannot be collected goes back into the accrual. */
 function collectFee(book: Book, desk: Desk, fee: Movement): Money {
-  const amount = min(fee.amount, fee.held)
+  const amount = min(fee.amount, fee.reserved)
   const unpaid = (fee.amount - amount) * ACCRUAL_PER_HALER
   book.accrual.exact += unpaid
   book.accrual.carried += unpaid
@@ -95,9 +95,9 @@ function collectLastFee(book: Book, desk: Desk, withdrawal: Movement): Money {
   const fee = beginFee(book, desk, true)
   if (!fee) return 0n
   raise(book, desk, fee)
-  const borne = min(fee.amount - fee.held, withdrawal.held)
-  withdrawal.held -= borne
-  fee.held += borne
+  const borne = min(fee.amount - fee.reserved, withdrawal.reserved)
+  withdrawal.reserved -= borne
+  fee.reserved += borne
   collectFee(book, desk, fee)
   return borne
 }
@@ -110,7 +110,7 @@ const isInvesting = (book: Book): boolean =>
 /** Completes a fee, withdrawal or reversal with no open order, or sells more for it. */
 export function settle(book: Book, desk: Desk, movement: Movement): void {
   raise(book, desk, movement)
-  const lacks = takesAll(movement) || movement.held < movement.amount
+  const lacks = takesAll(movement) || movement.reserved < movement.amount
   if (movement.orders.length > 0 || (lacks && isInvesting(book))) return
 
   if (movement.reason.type === 'withdrawal') {
@@ -120,15 +120,15 @@ export function settle(book: Book, desk: Desk, movement: Movement): void {
       movement.reason.feeTaken = moneyText(collectLastFee(book, desk, movement))
     }
     movement.amount = takesAll(movement)
-      ? movement.held
-      : min(movement.amount, movement.held)
-    movement.held = movement.amount
+      ? movement.reserved
+      : min(movement.amount, movement.reserved)
+    movement.reserved = movement.amount
     movement.status = 'ready'
-    desk.journal.movements.add(movement)
+    desk.changes.movements.add(movement)
   } else if (movement.type === 'fee') {
     collectFee(book, desk, movement)
   } else {
-    const owed = movement.amount - min(movement.amount, movement.held)
+    const owed = movement.amount - min(movement.amount, movement.reserved)
     movement.amount -= owed
     if (movement.amount > 0n)
       post(book, desk, movement, { kind: 'reversal', amount: movement.amount })

@@ -34,9 +34,9 @@ export function rehearseRebalance(
 }
 
 export const ordersOf = (
-  { journal }: Desk,
+  { changes }: Desk,
   movement: Movement | null
 ): Order[] =>
-  [...journal.orders].filter(
+  [...changes.orders].filter(
     order => order.movementId === movement?.id && order.status !== 'rejected'
   )

@@ -24,20 +24,20 @@ export function fitsSplit(
 }
 
 /**
- * Releases the held closes of one fund, oldest first, that follow soundly from
- * the close before. A suspect one stays held, and so do the ones behind it.
+ * Releases the quarantined closes of one fund, oldest first, that follow soundly from
+ * the close before. A suspect one stays quarantined, and so do the ones behind it.
  * So does the first on or after each of `splitDays`, however little it moves.
  */
 export function releaseSound(
-  closes: { date: Day; close: Price; held: boolean }[],
+  closes: { date: Day; close: Price; quarantined: boolean }[],
   splitDays: readonly Day[]
 ): void {
   closes.forEach((tick, index) => {
     const before = closes[index - 1]
-    if (tick.held)
-      tick.held =
+    if (tick.quarantined)
+      tick.quarantined =
         !!before &&
-        (before.held ||
+        (before.quarantined ||
           isSuspect(before.close, tick.close) ||
           splitDays.some(day => before.date < day && day <= tick.date))
   })

@@ -68,11 +68,11 @@ export function cancelWithdrawal(
   withdrawal: Movement
 ): boolean {
   if (!cancelQueued(desk, withdrawal)) return false
-  const { held } = withdrawal
+  const { reserved } = withdrawal
   withdrawal.postedOn = desk.day
   end(book, desk, withdrawal, 'cancelled')
   if (!takesAll(withdrawal) && isClosing(book)) sweepIntoClosing(book, desk)
-  else reinvest(book, desk, held)
+  else reinvest(book, desk, reserved)
   return true
 }
 

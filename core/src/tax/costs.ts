@@ -25,20 +25,20 @@ export function costsOfYear(
   days: readonly { date: Day; quotes: Quotes }[],
   yearlyCostOf: (isin: string) => Share
 ): YearCosts {
-  const held = new Map<string, Units>()
+  const owned = new Map<string, Units>()
   const [inFunds, invested] = [newAccrual(), newAccrual()]
   let next = 0
   for (const { date, quotes } of days) {
     for (; next < entries.length && entries[next]!.date <= date; next++) {
       const { kind, isin, units } = entries[next]!
       if (isin === null) continue
-      held.set(
+      owned.set(
         isin,
-        (held.get(isin) ?? 0n) + (kind === 'sell' ? -units : units)
+        (owned.get(isin) ?? 0n) + (kind === 'sell' ? -units : units)
       )
     }
     let total = 0n
-    for (const [isin, units] of held) {
+    for (const [isin, units] of owned) {
       const value = units === 0n ? 0n : holdingValue({ isin, units }, quotes)
       accrue(inFunds, value, yearlyCostOf(isin))
       total += value

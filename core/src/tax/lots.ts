@@ -45,10 +45,10 @@ export function passesTimeTest({
 /** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
 function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
   const { isin, date } = sale
-  const held = lots.get(isin) ?? []
+  const owned = lots.get(isin) ?? []
   const taken: Lot[] = []
   for (let left = sale.units; left > 0n;) {
-    const lot = held[0]
+    const lot = owned[0]
     if (!lot) throw new RangeError(`More ${isin} was sold than bought`)
     const units = min(left, lot.units)
     const cost =
@@ -59,7 +59,7 @@ function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
     lot.units -= units
     lot.cost -= cost
     left -= units
-    if (lot.units === 0n) held.shift()
+    if (lot.units === 0n) owned.shift()
   }
   if (taken.length === 0) return []
   const proceeds = split(
@@ -77,12 +77,12 @@ function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
 }
 
 /** Dates and costs stay; `added` is negative for a reverse split. */
-function splitLots(held: Lot[], added: Units): void {
+function splitLots(owned: Lot[], added: Units): void {
   const parts = split(
     abs(added),
-    held.map(lot => lot.units)
+    owned.map(lot => lot.units)
   )
-  held.forEach((lot, index) => {
+  owned.forEach((lot, index) => {
     lot.units += added < 0n ? -parts[index]! : parts[index]!
   })
 }
@@ -104,10 +104,10 @@ export function lotsFrom(entries: readonly LotEntry[]): {
     splitsFirst
   )) {
     if (isin === null || units === 0n) continue
-    const held = lots.get(isin) ?? []
-    lots.set(isin, held)
-    if (kind === 'buy') held.push({ boughtOn: date, units, cost: amount })
-    if (kind === 'split') splitLots(held, units)
+    const owned = lots.get(isin) ?? []
+    lots.set(isin, owned)
+    if (kind === 'buy') owned.push({ boughtOn: date, units, cost: amount })
+    if (kind === 'split') splitLots(owned, units)
     if (kind === 'sell')
       sold.push(...sellOldestFirst(lots, { isin, date, units, amount }))
   }

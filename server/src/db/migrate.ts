@@ -9,6 +9,7 @@ import { payments } from './migrations/0005-payments.ts'
 import { staff } from './migrations/0006-staff.ts'
 import { bank } from './migrations/0007-bank.ts'
 import { statements } from './migrations/0008-statements.ts'
+import { plainNames } from './migrations/0008a-plain-names.ts'
 import { goalPlans } from './migrations/0009-goal-plans.ts'
 import { targets } from './migrations/0010-targets.ts'
 import { deposits } from './migrations/0011-deposits.ts'
@@ -35,6 +36,7 @@ const STEPS: Record<string, Migration> = {
   '0006-staff': step(staff),
   '0007-bank': step(bank),
   '0008-statements': step(statements),
+  '0008a-plain-names': step(plainNames),
   '0009-goal-plans': step(goalPlans),
   '0010-targets': step(targets),
   '0011-deposits': step(deposits),

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native'
 import type {
   ChartRange,
   Performance,
-  Standing,
+  Balance,
 } from '@autoinvest/contract/dashboard'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 
@@ -26,21 +26,17 @@ const RANGES: ChartRange[] = ['1M', '6M', '1Y', 'All']
 const WORRYING_LOSS = 0.05
 
 /** Once all is withdrawn at a loss, the formula gives -100 %, which would read as ruin. */
-const gainOf = ({ gainPercent, valueCzk }: Standing): number | null =>
+const gainOf = ({ gainPercent, valueCzk }: Balance): number | null =>
   gainPercent === null || Number(valueCzk) === 0
     ? null
     : Number(gainPercent) / 100
 
 /** The balance as a page's `folded` header. */
-export function FoldedBalance({
-  standing,
-}: {
-  standing: Standing
-}): ReactElement {
+export function FoldedBalance({ balance }: { balance: Balance }): ReactElement {
   return (
     <Row gap="sm" wrap>
-      <Amount value={standing.valueCzk} variant="heading" places="exact" />
-      <GainPill fraction={gainOf(standing)} />
+      <Amount value={balance.valueCzk} variant="heading" places="exact" />
+      <GainPill fraction={gainOf(balance)} />
     </Row>
   )
 }

@@ -13,7 +13,7 @@ import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { QuestionStep } from '@/components/questionnaire/question-step'
 import { ResultStep } from '@/components/questionnaire/result-step'
 import { SecondLookStep } from '@/components/questionnaire/second-look-step'
-import { type StepTrail, useStepTrail } from '@/hooks/use-step-trail'
+import { type VisitedSteps, useVisitedSteps } from '@/hooks/use-visited-steps'
 import { questionnaireQuery } from '@/lib/queries/goals'
 
 type Step = Question | `again:${Question}` | 'secondLook' | 'result'
@@ -25,10 +25,10 @@ export default function Questionnaire(): ReactElement {
     nameAnswers(saved.answers) ?? {}
   )
   const [firstGiven] = useState(given)
-  const { stepBack, ...trail } = useStepTrail<Step>(QUESTIONS[0]!)
+  const { stepBack, ...visited } = useVisitedSteps<Step>(QUESTIONS[0]!)
   return (
     <>
-      <CurrentStep {...trail} {...{ given, setGiven, isRetake }} />
+      <CurrentStep {...visited} {...{ given, setGiven, isRetake }} />
       <LeaveGuard
         unsaved={QUESTIONS.some(name => given[name] !== firstGiven[name])}
         stepBack={stepBack}
@@ -37,7 +37,7 @@ export default function Questionnaire(): ReactElement {
   )
 }
 
-interface StepProps extends StepTrail<Step> {
+interface StepProps extends VisitedSteps<Step> {
   given: Partial<Answers>
   setGiven: (answers: Partial<Answers>) => void
   isRetake: boolean

@@ -83,7 +83,7 @@ export default function Dashboard(): ReactElement {
   return (
     <Page
       {...page}
-      folded={<FoldedBalance standing={dashboard} />}
+      folded={<FoldedBalance balance={dashboard} />}
       aside={<GoalList goals={dashboard.goals} offline={offline} />}
     >
       <Section>

@@ -65,7 +65,7 @@ export interface BookTables {
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }
   goalMonths: OfGoal & Omit<ClosedMonth, keyof StoredMonth> & StoredMonth
-  /** `goalMonths` in short; see `features/books/trail.ts`. */
+  /** `goalMonths` in short; see `features/books/month-ends.ts`. */
   goalTrails: { goalId: string; trail: string }
   ledger: OfGoal & Entry & { id: Generated<bigint> }
   movements: OfGoal &

@@ -23,7 +23,7 @@ export interface MarketTables {
     close: Price
     currency: Currency
     /** A suspect close, unused until staff decide on it. */
-    held: Generated<boolean>
+    quarantined: Generated<boolean>
     /** What its file said, if staff have since corrected it. */
     correctedFrom: Price | null
   }

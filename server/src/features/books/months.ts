@@ -6,7 +6,7 @@ import { goalValue } from '@autoinvest/core/portfolio/valuation'
 
 import type { Context } from '../../context.ts'
 import { liveMarket } from '../market/live.ts'
-import { standingGoals } from './standing.ts'
+import { goalSnapshots } from './snapshot.ts'
 
 /** opening + paidIn − takenOut − fee + market = closing. */
 export interface MonthSum {
@@ -45,7 +45,7 @@ export async function monthSums(
   }: { userId: string; goalId?: string; from: Month; to: Month }
 ): Promise<MonthSum[]> {
   const market = await liveMarket(ctx)
-  const goals = await standingGoals(ctx.db, userId, goalId)
+  const goals = await goalSnapshots(ctx.db, userId, goalId)
   const closed = await ctx.db
     .selectFrom('goalMonths')
     .select([

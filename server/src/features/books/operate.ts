@@ -1,5 +1,5 @@
 import { tradeDay } from '@autoinvest/core/calendar/working-days'
-import { type Desk, newBook, newJournal } from '@autoinvest/core/portfolio/book'
+import { type Desk, newBook, noChanges } from '@autoinvest/core/portfolio/book'
 
 import { type Context, inTransaction, today } from '../../context.ts'
 import { bulkId } from '../../db/ids.ts'
@@ -34,7 +34,7 @@ async function withDesks(ctx: Context, goals: GoalBook[]): Promise<OpenGoal[]> {
       tradeOn,
       quotes: market.quotesFor(goal.book),
       target: market.targetFor(goal),
-      journal: newJournal(),
+      changes: noChanges(),
       newId: bulkId,
     },
   }))
@@ -81,10 +81,10 @@ export function changeGoals<T>(
       new Map(goals.map(goal => [goal.goalId, goal])),
       ctx
     )
-    const changes = goals.map(goal => ({ goal, journal: goal.desk.journal }))
+    const changed = goals.map(goal => ({ goal, changes: goal.desk.changes }))
     await saveBooks(
       ctx.db,
-      changes.filter(({ journal }) => journal.movements.size > 0)
+      changed.filter(({ changes }) => changes.movements.size > 0)
     )
     return result
   })

@@ -1,5 +1,5 @@
 import type { Entry } from '@autoinvest/core/ledger/entry'
-import { isBlank, type Journal } from '@autoinvest/core/portfolio/book'
+import { isBlank, type Changes } from '@autoinvest/core/portfolio/book'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
@@ -8,14 +8,14 @@ import { type Columns, insertMany, updateMany } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import type { GoalBook } from './load.ts'
 import { flowsJson, holdingsJson } from './stored.ts'
-import { trailText } from './trail.ts'
+import { trailText } from './month-ends.ts'
 
 type Owned = Pick<GoalBook, 'goalId' | 'userId' | 'book'>
 
 /** A book after some operations, and what they did. */
 export interface Changed {
   goal: Owned
-  journal: Journal
+  changes: Changes
 }
 
 type Row<T> = readonly [Owned, T]
@@ -67,7 +67,7 @@ const MOVEMENT: Columns<Row<Movement>> = {
   status: ['text', ([, movement]) => movement.status],
   posted_on: ['date', ([, movement]) => movement.postedOn],
   amount: ['bigint', ([, movement]) => movement.amount],
-  held: ['bigint', ([, movement]) => movement.held],
+  reserved: ['bigint', ([, movement]) => movement.reserved],
   reason: ['json', ([, movement]) => JSON.stringify(movement.reason)],
 }
 
@@ -110,12 +110,12 @@ const MONTH: Columns<Row<ClosedMonth>> = {
 
 const TRAIL: Columns<Changed> = {
   goal_id: ['uuid', ({ goal }) => goal.goalId],
-  trail: ['text', ({ journal }) => trailText(journal.months)],
+  trail: ['text', ({ changes }) => trailText(changes.months)],
 }
 
 const IF_MOVEMENT_IS_KNOWN = sql`on conflict (id) do update set
-  (status, posted_on, amount, held, reason) =
-  (excluded.status, excluded.posted_on, excluded.amount, excluded.held, excluded.reason)`
+  (status, posted_on, amount, reserved, reason) =
+  (excluded.status, excluded.posted_on, excluded.amount, excluded.reserved, excluded.reason)`
 
 export async function insertBooks(
   db: Db,
@@ -132,19 +132,19 @@ export async function insertBooks(
 /** Stores any number of locked books in a handful of statements. */
 export async function saveBooks(
   db: Db,
-  changes: readonly Changed[]
+  changed: readonly Changed[]
 ): Promise<void> {
   const [quiet, busy]: [Owned[], Owned[]] = [[], []]
-  for (const { goal, journal } of changes) {
+  for (const { goal, changes } of changed) {
     const group =
-      journal.entries.length + journal.months.length === 0 ? quiet : busy
+      changes.entries.length + changes.months.length === 0 ? quiet : busy
     group.push(goal)
   }
-  const written = changes.filter(({ journal }) => !isBlank(journal))
-  const rowsOf = <T>(pick: (journal: Journal) => Iterable<T>): Row<T>[] => {
+  const written = changed.filter(({ changes }) => !isBlank(changes))
+  const rowsOf = <T>(pick: (changes: Changes) => Iterable<T>): Row<T>[] => {
     const rows: Row<T>[] = []
-    for (const { goal, journal } of written) {
-      for (const item of pick(journal)) rows.push([goal, item])
+    for (const { goal, changes } of written) {
+      for (const item of pick(changes)) rows.push([goal, item])
     }
     return rows
   }
@@ -154,20 +154,20 @@ export async function saveBooks(
     db,
     'ledger',
     ENTRY,
-    rowsOf(journal => journal.entries)
+    rowsOf(changes => changes.entries)
   )
   await insertMany(
     db,
     'movements',
     MOVEMENT,
-    rowsOf(journal => journal.movements),
+    rowsOf(changes => changes.movements),
     IF_MOVEMENT_IS_KNOWN
   )
   await insertMany(
     db,
     'orders',
     ORDER,
-    rowsOf(journal => journal.placed)
+    rowsOf(changes => changes.placed)
   )
   await updateMany(
     db,
@@ -181,13 +181,13 @@ export async function saveBooks(
     db,
     'goal_months',
     MONTH,
-    rowsOf(journal => journal.months)
+    rowsOf(changes => changes.months)
   )
   await insertMany(
     db,
     'goal_trails',
     TRAIL,
-    written.filter(({ journal }) => journal.months.length > 0),
+    written.filter(({ changes }) => changes.months.length > 0),
     sql`on conflict (goal_id) do update set trail = goal_trails.trail || excluded.trail`
   )
 }

@@ -15,7 +15,7 @@ import { isAnyOf } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import { loadBooks } from './load.ts'
 import { readFlows } from './stored.ts'
-import { trailText } from './trail.ts'
+import { trailText } from './month-ends.ts'
 
 export interface Verdict {
   goals: number

@@ -15,7 +15,7 @@ import { lockRunDays } from './run-market.ts'
 import { lockFunds } from './store.ts'
 
 interface Close extends PriceRow {
-  held: boolean
+  quarantined: boolean
   /** What its file said, if staff have since corrected it. */
   correctedFrom: Price | null
 }
@@ -27,7 +27,7 @@ export interface AcceptedPrices {
   /** Stored with another close that no run had used yet. */
   replaced: number
   /** Of the added and replaced ones, how many wait for staff. */
-  held: number
+  quarantined: number
 }
 
 const keyOf = ({ isin, date }: Pick<Close, 'isin' | 'date'>): string =>
@@ -48,7 +48,7 @@ async function closesAround(
   const stored = await sql<Close>`
     select prices.* from ${starts}
     cross join lateral (
-      select coalesce(max(date), since) as first from prices where isin = fund and date < since and not held
+      select coalesce(max(date), since) as first from prices where isin = fund and date < since and not quarantined
     ) start
     join prices on isin = fund and date >= first`.execute(db)
   return new Map(stored.rows.map(close => [keyOf(close), close]))
@@ -62,7 +62,7 @@ async function storeScreened(
 ): Promise<void> {
   for (const close of fresh) stored.set(keyOf(close), close)
   const all = [...stored.values()].sort((a, b) => (a.date < b.date ? -1 : 1))
-  const changed = new Set([...fresh, ...all.filter(close => close.held)])
+  const changed = new Set([...fresh, ...all.filter(close => close.quarantined)])
   const expected = await ctx.db
     .selectFrom('expectedSplits')
     .selectAll()
@@ -82,12 +82,12 @@ async function storeScreened(
       date: ['date', price => price.date],
       close: ['bigint', price => price.close],
       currency: ['text', price => price.currency],
-      held: ['boolean', price => price.held],
+      quarantined: ['boolean', price => price.quarantined],
       corrected_from: ['bigint', price => price.correctedFrom],
     },
     [...changed],
     sql`on conflict (isin, date) do update set close = excluded.close,
-      held = excluded.held, corrected_from = excluded.corrected_from`
+      quarantined = excluded.quarantined, corrected_from = excluded.corrected_from`
   )
   forget(ctx)
 }
@@ -107,11 +107,11 @@ export async function screenAgain(
   await storeScreened(
     ctx,
     stored,
-    since.map(close => ({ ...close, held: true }))
+    since.map(close => ({ ...close, quarantined: true }))
   )
 }
 
-/** Adds the closes that are new. A `confirmed` one is never held. */
+/** Adds the closes that are new. A `confirmed` one is never quarantined. */
 export async function addCloses(
   ctx: Context,
   rows: readonly (PriceRow & { confirmed: boolean })[]
@@ -120,7 +120,7 @@ export async function addCloses(
   const stored = await closesAround(ctx.db, rows)
   const fresh = rows
     .filter(row => !stored.has(keyOf(row)))
-    .map(row => ({ ...row, held: !row.confirmed, correctedFrom: null }))
+    .map(row => ({ ...row, quarantined: !row.confirmed, correctedFrom: null }))
   await storeScreened(ctx, stored, fresh)
 }
 
@@ -135,7 +135,7 @@ const alreadyUsed = (row: Lined<PriceRow>, { close }: Close): FileError =>
 
 /**
  * Stores a file's closes, all or none, and is harmless to repeat. A close that
- * moves more than 25 % is held for staff, with the ones that follow it.
+ * moves more than 25 % is quarantined for staff, with the ones that follow it.
  */
 export function acceptPrices(
   outer: Context,
@@ -153,17 +153,18 @@ export function acceptPrices(
       const known = stored.get(keyOf(row))
       if (known) {
         if ([known.close, known.correctedFrom].includes(row.close)) continue
-        if (!known.held && wasRun(row.date)) throw alreadyUsed(row, known)
+        if (!known.quarantined && wasRun(row.date))
+          throw alreadyUsed(row, known)
         replaced += 1
       }
-      fresh.push({ ...row, held: true, correctedFrom: null })
+      fresh.push({ ...row, quarantined: true, correctedFrom: null })
     }
     await storeScreened(ctx, stored, fresh)
     return {
       added: fresh.length - replaced,
       known: rows.length - fresh.length,
       replaced,
-      held: fresh.filter(close => close.held).length,
+      quarantined: fresh.filter(close => close.quarantined).length,
     }
   })
 }

@@ -18,7 +18,7 @@ export async function quotesOn(db: Db, day: Day): Promise<Quotes> {
     from funds
     cross join lateral (
       select date, close, currency from prices
-      where isin = funds.isin and date <= ${day} and not held order by date desc limit 1
+      where isin = funds.isin and date <= ${day} and not quarantined order by date desc limit 1
     ) price
     left join lateral (
       select date, rate from fx_rates

@@ -3,7 +3,7 @@ import {
   nextTradingDay,
   tradeDay,
 } from '@autoinvest/core/calendar/working-days'
-import { type Book, newJournal } from '@autoinvest/core/portfolio/book'
+import { type Book, noChanges } from '@autoinvest/core/portfolio/book'
 import { runDay } from '@autoinvest/core/portfolio/day'
 import { fallSteps } from '@autoinvest/core/portfolio/fall'
 import { sql } from 'kysely'
@@ -115,7 +115,7 @@ export async function runRange(
   const done: (Changed & { goal: GoalBook })[] = []
   const failures: Failure[] = []
   for (const goal of behind) {
-    const journal = newJournal()
+    const changes = noChanges()
     try {
       for (const [date, { quotes, rules, targetFor }] of markets) {
         if (date <= goal.book.valuedOn) continue
@@ -126,13 +126,13 @@ export async function runRange(
             tradeOn,
             quotes,
             target: targetFor(goal),
-            journal,
+            changes,
             newId: bulkId,
           },
           rules
         )
       }
-      done.push({ goal, journal })
+      done.push({ goal, changes })
     } catch (error) {
       failures.push({ goalId: goal.goalId, message: (error as Error).message })
     }
@@ -152,7 +152,7 @@ export async function runRange(
       .where(isAnyOf('goalId', spent))
       .execute()
 
-  const orders = done.flatMap(({ journal }) => [...journal.orders])
+  const orders = done.flatMap(({ changes }) => [...changes.orders])
   const count = (status: string): number =>
     orders.filter(order => order.status === status).length
   return { goals: goals.length, fills: count('filled'), orders: count('open') }

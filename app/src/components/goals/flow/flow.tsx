@@ -12,7 +12,7 @@ import { useAdvice } from '@/hooks/data/use-advice'
 import { useProposal } from '@/hooks/data/use-proposal'
 import { useGo } from '@/hooks/use-go'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
-import { useStepTrail } from '@/hooks/use-step-trail'
+import { useVisitedSteps } from '@/hooks/use-visited-steps'
 import { useAppDispatch } from '@/hooks/use-store'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { createGoal, editGoal } from '@/lib/api/goals'
@@ -53,7 +53,7 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
   const dispatch = useAppDispatch()
   const { keyFor } = useIdempotencyKey()
   const { today } = useAdvice().terms
-  const { step, visit, stepBack } = useStepTrail(firstStep)
+  const { step, visit, stepBack } = useVisitedSteps(firstStep)
   const form = useZodForm(draftSchema(today, goal?.targetDate), start)
   const draft = useWatch({ control: form.control }) as Draft
   const proposal = useProposal(draft, saver, goal)

@@ -10,7 +10,7 @@ import { type RawBuilder, sql } from 'kysely'
 import { type Context, today } from '../../../context.ts'
 import { notFound } from '../../../problem.ts'
 import { owedBy } from '../../books/shortfalls.ts'
-import { standingGoals } from '../../books/standing.ts'
+import { goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
 import { unsealNumbers } from '../../people/identity/sealed-numbers.ts'
 
@@ -77,7 +77,7 @@ async function readGoals(
   userId: string
 ): Promise<ClientFile['goals']> {
   const { quotesFor } = await liveMarket(ctx)
-  const goals = await standingGoals(ctx.db, userId)
+  const goals = await goalSnapshots(ctx.db, userId)
   return goals.map(({ id, name, variableSymbol, status, deletedAt, book }) => ({
     id,
     name,

@@ -47,15 +47,15 @@ async function store(
       return { added, known: models.length - added }
     }
     case 'prices': {
-      const { added, replaced, held, known } = await acceptPrices(
+      const { added, replaced, quarantined, known } = await acceptPrices(
         ctx,
         file.rows
       )
-      const changed = Math.min(replaced, added + replaced - held)
+      const changed = Math.min(replaced, added + replaced - quarantined)
       return {
-        added: added + replaced - held - changed,
+        added: added + replaced - quarantined - changed,
         changed,
-        queued: held,
+        queued: quarantined,
         known,
       }
     }

@@ -7,7 +7,7 @@ import {
   moneyText,
   parseShare,
 } from '@autoinvest/core/money/amounts'
-import { newJournal } from '@autoinvest/core/portfolio/book'
+import { noChanges } from '@autoinvest/core/portfolio/book'
 import type { Model } from '@autoinvest/core/portfolio/fund'
 import { rehearseRebalance } from '@autoinvest/core/portfolio/rehearsal'
 
@@ -81,7 +81,7 @@ export async function dryRunRange(
         tradeOn,
         quotes: market.quotesFor(goal.book),
         target: targetFor(goal),
-        journal: newJournal(),
+        changes: noChanges(),
         newId: () => '',
       }
       const orders = rehearseRebalance(goal.book, desk, threshold)?.orders ?? []

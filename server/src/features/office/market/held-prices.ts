@@ -34,15 +34,15 @@ interface Suspect {
   overtaken: boolean
 }
 
-/** Each fund's oldest held close, which is the one to decide on. Oldest first. */
+/** Each fund's oldest quarantined close, which is the one to decide on. Oldest first. */
 async function findSuspects(db: Db): Promise<Suspect[]> {
   const { rows } = await sql<Suspect>`
     select suspect.*, funds.name, previous.date as previous_date, previous.close as previous_close,
       (select close from prices where isin = suspect.isin and date > suspect.date order by date limit 1) as next_close,
-      exists (select from prices where isin = suspect.isin and date > suspect.date and not held) as overtaken
+      exists (select from prices where isin = suspect.isin and date > suspect.date and not quarantined) as overtaken
     from (
       select distinct on (isin) *, (count(*) over (partition by isin))::int - 1 as following
-      from prices where held order by isin, date
+      from prices where quarantined order by isin, date
     ) suspect
     join funds using (isin)
     cross join lateral (
@@ -69,7 +69,7 @@ export async function heldPricesWaiting({ db }: Context): Promise<QueueSize> {
   }
 }
 
-/** Has a fund's close held on the day of a split that 25 % would not catch. */
+/** Has a fund's close quarantined on the day of a split that 25 % would not catch. */
 export function expectSplit(
   outer: Context,
   staffId: string,
@@ -126,7 +126,7 @@ async function recordSplit(
     .execute()
 }
 
-/** A corrected close is screened like a new one, so a slip of the finger stays held. */
+/** A corrected close is screened like a new one, so a slip of the finger stays quarantined. */
 export function decideOnPrice(
   outer: Context,
   staffId: string,
@@ -136,7 +136,7 @@ export function decideOnPrice(
   return inTransaction(outer, async ctx => {
     await lockFunds(ctx.db)
     const suspect = (await findSuspects(ctx.db)).find(
-      held => held.isin === isin && held.date === date
+      quarantined => quarantined.isin === isin && quarantined.date === date
     )
     if (!suspect || suspect.close !== (verdict.seen ?? suspect.close)) {
       throw alreadyDecided({
@@ -154,7 +154,7 @@ export function decideOnPrice(
         ...suspect,
         close: verdict.close,
         correctedFrom,
-        held: true,
+        quarantined: true,
       })
       detail.correctedTo = priceText(verdict.close)
     } else {
@@ -162,7 +162,7 @@ export function decideOnPrice(
         await recordSplit(ctx.db, suspect, verdict)
         detail.ratio = `${verdict.newUnits}:${verdict.oldUnits}`
       }
-      await reviseClose(ctx, { ...suspect, held: false })
+      await reviseClose(ctx, { ...suspect, quarantined: false })
     }
     await audit(ctx, staffId, `price.${verdict.action}`, isin, detail)
   })

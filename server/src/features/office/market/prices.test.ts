@@ -138,7 +138,7 @@ test('a corrected close releases the ones behind it, and its file is harmless to
     added: 3,
     known: 0,
     replaced: 0,
-    held: 2,
+    quarantined: 2,
   })
   const [suspect] = await held()
   expect(
@@ -160,7 +160,7 @@ test('a corrected close releases the ones behind it, and its file is harmless to
   expect(await importCloses('CBUG', ...file)).toMatchObject({
     added: 0,
     known: 3,
-    held: 0,
+    quarantined: 0,
   })
 })
 

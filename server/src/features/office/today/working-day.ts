@@ -21,7 +21,7 @@ async function marketAge(
   const day = today(ctx)
   const prices = await sql<Latest>`
     select isin as code, ticker as name,
-      (select max(date) from prices where isin = funds.isin and date <= ${day} and not held) as date
+      (select max(date) from prices where isin = funds.isin and date <= ${day} and not quarantined) as date
     from funds where approved order by date nulls first, ticker`.execute(ctx.db)
   const rates = await sql<Latest>`
     select currency as code, currency || '/CZK' as name,

@@ -15,9 +15,9 @@ import { sql } from 'kysely'
 
 import { prepared } from '../../../db/prepared.ts'
 import type { Db } from '../../../db/tables.ts'
-import type { StandingGoal } from '../../books/standing.ts'
+import type { GoalSnapshot } from '../../books/snapshot.ts'
 import { readFlows } from '../../books/stored.ts'
-import { type Mark, readTrail } from '../../books/trail.ts'
+import { type Mark, readTrail } from '../../books/month-ends.ts'
 
 /** What some goals were worth over a time, and how their net deposits changed. */
 export interface Stretch {
@@ -46,7 +46,7 @@ const readMonths = prepared('months', db =>
 export async function byDay(
   db: Db,
   userId: string,
-  goals: StandingGoal[],
+  goals: GoalSnapshot[],
   from: Month
 ): Promise<Stretch> {
   const rows = await readMonths(
@@ -74,7 +74,7 @@ export async function byDay(
 }
 
 /** All closed months, with values only for their ends and the first deposit. */
-export function byMonthEnd(goals: StandingGoal[]): Stretch {
+export function byMonthEnd(goals: GoalSnapshot[]): Stretch {
   const totals = new Map<Day, Mark>()
   for (const { trail } of goals) {
     for (const mark of readTrail(trail ?? '')) {

@@ -5,7 +5,7 @@ import {
   dashboard,
   performance,
   rangeQuery,
-  type Standing,
+  type Balance,
 } from '@autoinvest/contract/dashboard'
 import { isStale } from '@autoinvest/core/calendar/working-days'
 import { netDeposits } from '@autoinvest/core/ledger/balances'
@@ -20,7 +20,7 @@ import {
 import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { notFound } from '../../../problem.ts'
-import { type StandingGoal, standingGoals } from '../../books/standing.ts'
+import { type GoalSnapshot, goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
 import { pastPoints } from './series.ts'
 
@@ -30,7 +30,7 @@ interface Figures {
   net: Money
 }
 
-function present({ value, deposited, net }: Figures): Standing {
+function present({ value, deposited, net }: Figures): Balance {
   const percent = gainPercent(value - net, net)
   return {
     valueCzk: moneyText(value),
@@ -44,7 +44,7 @@ function present({ value, deposited, net }: Figures): Standing {
 async function overview(
   ctx: Context,
   userId: string,
-  goals: StandingGoal[],
+  goals: GoalSnapshot[],
   range: ChartRange = 'All'
 ): Promise<Dashboard> {
   const market = await liveMarket(ctx)
@@ -125,7 +125,7 @@ export const dashboardRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ userId, query }) =>
-      overview(ctx, userId, await standingGoals(ctx.db, userId), query.range)
+      overview(ctx, userId, await goalSnapshots(ctx.db, userId), query.range)
   )
 
   api.get(
@@ -139,7 +139,7 @@ export const dashboardRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ userId, params, query }) => {
-      const goals = await standingGoals(ctx.db, userId, params.id)
+      const goals = await goalSnapshots(ctx.db, userId, params.id)
       if (goals[0]?.deletedAt !== null) throw notFound()
       return overview(ctx, userId, goals, query.range)
     }

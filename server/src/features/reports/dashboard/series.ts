@@ -17,7 +17,7 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import { gainsByDay, netDepositsOn } from '@autoinvest/core/portfolio/history'
 
 import type { Db } from '../../../db/tables.ts'
-import type { StandingGoal } from '../../books/standing.ts'
+import type { GoalSnapshot } from '../../books/snapshot.ts'
 import { byDay, byMonthEnd, changesOf, type Stretch } from './closed-months.ts'
 
 export interface Point {
@@ -40,7 +40,7 @@ function stepsBack(count: number): number[] {
 }
 
 /** The days of a goal that its closed months do not cover. */
-function recent({ book }: StandingGoal): Stretch {
+function recent({ book }: GoalSnapshot): Stretch {
   const since = firstDayOf(monthOf(book.valuedOn))
   const gainOn = gainsByDay(book.gains, book.valuedOn)
   return {
@@ -57,7 +57,7 @@ function recent({ book }: StandingGoal): Stretch {
 export async function pastPoints(
   db: Db,
   userId: string,
-  goals: StandingGoal[],
+  goals: GoalSnapshot[],
   range: ChartRange,
   today: Day
 ): Promise<Point[]> {

@@ -49,14 +49,14 @@ async function taxOutlook(
   movement: Movement | null
 ): Promise<TaxOutlook> {
   const year = Number(desk.tradeOn.slice(0, 4))
-  const { entries } = desk.journal
+  const { entries } = desk.changes
   const others = (await readBusyGoals(ctx, userId)).filter(
     other => other.goalId !== goalId
   )
   for (const other of others) fillAtOnce(other.book, other.desk)
   const { lots, sold } = lotsFrom([
     ...(await loadTaxEntries(ctx.db, userId, year)),
-    ...others.flatMap(other => other.desk.journal.entries),
+    ...others.flatMap(other => other.desk.changes.entries),
     ...entries.filter(entry => entry.movementId !== movement?.id),
   ])
   const sales = entries.flatMap(({ movementId, kind, isin, ...sale }) =>

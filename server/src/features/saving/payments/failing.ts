@@ -61,7 +61,7 @@ export async function failPayments(
       user_id: ['uuid', payment => payment.userId],
       goal_id: ['uuid', payment => payment.goalId],
       amount: ['bigint', payment => payment.amount],
-      held: ['bigint', () => 0],
+      reserved: ['bigint', () => 0],
       created_on: ['date', () => day],
       posted_on: ['date', () => day],
       type: ['text', () => 'deposit'],

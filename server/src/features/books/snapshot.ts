@@ -19,7 +19,7 @@ const SHOWN = [
 ] as const
 
 /** A goal with its balances, but not its open movements. */
-export interface StandingGoal extends Pick<
+export interface GoalSnapshot extends Pick<
   Selectable<Tables['goals']>,
   (typeof SHOWN)[number]
 > {
@@ -28,7 +28,7 @@ export interface StandingGoal extends Pick<
   trail: string | null
 }
 
-const readStanding = prepared('standing', db =>
+const readSnapshots = prepared('snapshots', db =>
   db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
@@ -39,12 +39,12 @@ const readStanding = prepared('standing', db =>
 )
 
 /** All of a client's goals, closed and deleted too, or just one. Oldest first. */
-export async function standingGoals(
+export async function goalSnapshots(
   db: Db,
   userId: string,
   goalId?: string
-): Promise<StandingGoal[]> {
-  const rows = await readStanding(db, userId)
+): Promise<GoalSnapshot[]> {
+  const rows = await readSnapshots(db, userId)
   return rows
     .filter(({ id }) => goalId === undefined || id === goalId.toLowerCase())
     .map(({ line, ...goal }) => ({ ...goal, book: readBook(line) }))

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-export interface StepTrail<Step> {
+export interface VisitedSteps<Step> {
   step: Step
   /** Goes on to a step, or back to it if it is on the way here. */
   visit: (step: Step) => void
@@ -9,13 +9,14 @@ export interface StepTrail<Step> {
 }
 
 /** The steps of one screen, in the order in which they were visited. */
-export function useStepTrail<Step>(first: Step): StepTrail<Step> {
-  const [trail, setTrail] = useState([first])
+export function useVisitedSteps<Step>(first: Step): VisitedSteps<Step> {
+  const [visited, setVisited] = useState([first])
   return {
-    step: trail.at(-1)!,
-    stepBack: trail.length > 1 ? () => setTrail(trail.slice(0, -1)) : undefined,
+    step: visited.at(-1)!,
+    stepBack:
+      visited.length > 1 ? () => setVisited(visited.slice(0, -1)) : undefined,
     visit: step =>
-      setTrail(steps =>
+      setVisited(steps =>
         steps.includes(step)
           ? steps.slice(0, steps.indexOf(step) + 1)
           : [...steps, step]

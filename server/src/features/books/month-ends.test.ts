@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { readTrail, trailText } from './trail.ts'
+import { readTrail, trailText } from './month-ends.ts'
 
 const paid = (date, paidIn) => ({ date, paidIn, takenOut: 0n, fee: 0n })
 const february = {
