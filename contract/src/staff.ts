@@ -58,6 +58,8 @@ export type QueueSizes = z.infer<typeof queueSizes>
 export const auditQuery = pageQuery.extend({
   /** Part of a staff address, an action's code or name, a subject, or whom it is about. */
   q: z.string().trim().max(254).optional(),
+  /** Only the entries that touched this client. */
+  clientId: z.uuid().optional(),
 })
 
 const auditEntry = z.object({
@@ -75,6 +77,15 @@ const auditEntry = z.object({
       currency: z.string().nullable(),
     })
     .nullable(),
+  /** The first few clients that it touched; those searched for come first. */
+  clients: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      goals: z.array(z.object({ id: z.string(), name: z.string() })),
+    })
+  ),
+  clientCount: z.number(),
   detail: z.record(z.string(), z.unknown()),
 })
 export type AuditEntry = z.infer<typeof auditEntry>

@@ -24,6 +24,8 @@ export function AuditDetail({
   action,
   subject,
   about,
+  clients,
+  clientCount,
   detail,
 }: AuditEntry): ReactElement {
   const { t } = useTranslation(['staff', 'staffAlgorithm', 'staffBank'])
@@ -87,10 +89,21 @@ export function AuditDetail({
   const facts = Object.entries(rest)
     .filter(([name, value]) => value && !LEFT_OUT.test(name))
     .map(([name, value]) => `${labelOf(name)}: ${show(name, value)}`)
+  const touched = clients
+    .filter(({ name, goals }) => goals.length > 0 || name !== about?.name)
+    .map(({ name, goals }) =>
+      [name, ...goals.map(goal => goal.name)].join(' · ')
+    )
+  if (clientCount > clients.length)
+    touched.push(t('audit.allClients', { total: clientCount }))
   return (
     <Lines
       main={heading()}
-      notes={[...(after === undefined ? [] : changes(before, after)), ...facts]}
+      notes={[
+        ...(after === undefined ? [] : changes(before, after)),
+        ...facts,
+        ...touched,
+      ]}
     />
   )
 }

@@ -4,6 +4,7 @@ import { currentKeyId } from '../../db/encryption.ts'
 import { reencrypt } from '../../features/people/identity/reencrypt.ts'
 import { resealStaff } from '../../features/people/staff/accounts.ts'
 import { audit } from '../../features/people/staff/audit.ts'
+import { NO_CLIENT } from '../../features/people/staff/touched.ts'
 import { withDatabase } from '../database.ts'
 import { KEY_BYTES } from '../environment.ts'
 
@@ -20,7 +21,7 @@ export const rotate = (): Promise<void> =>
     const keyId = currentKeyId(ctx.config.keys)
     const clients = await reencrypt(ctx)
     const staff = await resealStaff(ctx)
-    await audit(ctx, null, 'keys.rotate', keyId, { clients, staff })
+    await audit(ctx, null, 'keys.rotate', keyId, NO_CLIENT, { clients, staff })
     console.log(
       `All data is now under the key "${keyId}" (clients moved: ${clients}, staff accounts: ${staff}). Keep the older keys for as long as the backups made with them.`
     )

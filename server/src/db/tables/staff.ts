@@ -32,4 +32,6 @@ export interface StaffTables {
     detail: Json<Record<string, unknown>>
     at: Date
   }
+  /** The clients and goals that an entry touched. */
+  auditLinks: { entryId: bigint; userId: string; goalId: string | null }
 }

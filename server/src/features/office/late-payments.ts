@@ -8,6 +8,7 @@ import { readIdCursor, toPage } from '../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
 import { Problem } from '../../problem.ts'
 import { audit } from '../people/staff/audit.ts'
+import { touching } from '../people/staff/touched.ts'
 import type { QueueSize } from './queue-size.ts'
 import { OWED_BACK } from '../saving/payments/payment.ts'
 import { sendRequest } from '../saving/payments/requests.ts'
@@ -82,9 +83,16 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
         .where('id', '=', params.id)
         .where(OWED_BACK)
         .executeTakeFirstOrThrow(notOwed)
-      await audit(ctx, staffId, 'payment.refund', payment.id, {
-        amountCzk: moneyText(payment.amount),
-      })
+      await audit(
+        ctx,
+        staffId,
+        'payment.refund',
+        payment.id,
+        touching.payments([payment.id]),
+        {
+          amountCzk: moneyText(payment.amount),
+        }
+      )
       if (await sendRequest(ctx, payment)) return sendNothing(reply)
       throw new Problem(424, 'checkout_unavailable', {
         cs: 'Platební brána žádost nepřijala. Zkuste to později.',

@@ -9,6 +9,7 @@ import type * as z from 'zod'
 import type { Context } from '../../../context.ts'
 import { readSerialCursor, toPage } from '../../../http/paging.ts'
 import { matchingIds } from '../clients/client-files.ts'
+import { readTouched } from './touched-clients.ts'
 
 interface About {
   name: string
@@ -36,6 +37,9 @@ const ABOUT = sql<About>`lateral (
     from funds where isin = subject
   limit 1)`.as('about')
 
+const touches = (clients: RawBuilder<unknown>): RawBuilder<boolean> =>
+  sql`audit_trail.id in (select entry_id from audit_links where user_id in ${clients})`
+
 /** Finds who and what is meant first, so that each entry costs only a few comparisons. */
 function mentions(typed: string): RawBuilder<boolean> {
   const within = (text: RawBuilder<unknown>): RawBuilder<boolean> =>
@@ -48,12 +52,9 @@ function mentions(typed: string): RawBuilder<boolean> {
   return sql`(action = any(${actions}::text[])
     or strpos(lower(subject), ${typed.toLowerCase()}) > 0
     or staff_id in (select id from staff where ${within(sql`email`)})
+    or ${touches(matchingIds(typed, null))}
     or subject in (
-      with clients(id) as ${matchingIds(typed, null)}
-      select id::text from clients
-      union all select id::text from withdrawals where user_id in (table clients)
-      union all select id::text from payments where paid_late_at is not null and user_id in (table clients)
-      union all select subject from audit_trail where action ^@ 'transfer.'
+      select subject from audit_trail where action ^@ 'transfer.'
         and (select ${within(sql`other_name`)} from transfers where id = ${SUBJECT_ID})
       union all select id::text from payment_files where '#' || number = ${typed}
       union all select isin from funds where ${within(sql`ticker`)}))`
@@ -61,9 +62,10 @@ function mentions(typed: string): RawBuilder<boolean> {
 
 export async function listAudit(
   { db }: Context,
-  { cursor, limit, q }: z.infer<typeof auditQuery>
+  { cursor, limit, q, clientId }: z.infer<typeof auditQuery>
 ): Promise<Page<AuditEntry>> {
   const before = readSerialCursor(cursor)
+  const client = clientId ? sql`(${clientId}::uuid)` : null
   const rows = await db
     .selectFrom('auditTrail')
     .leftJoin('staff', 'staff.id', 'staffId')
@@ -75,15 +77,22 @@ export async function listAudit(
       query.where('auditTrail.id', '<', before!)
     )
     .$if(!!q, query => query.where(mentions(q!)))
+    .$if(!!client, query => query.where(touches(client!)))
     .orderBy('auditTrail.id', 'desc')
     .limit(limit + 1)
     .execute()
+  const clientsOf = await readTouched(
+    db,
+    rows.map(row => row.id),
+    client ?? (q ? matchingIds(q, null) : null)
+  )
   return toPage(
     rows,
     limit,
     row => [String(row.id)],
     ({ name, amount, currency, ...row }) => ({
       ...row,
+      ...clientsOf(row.id),
       id: String(row.id),
       at: row.at.toISOString(),
       about:

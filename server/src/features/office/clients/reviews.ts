@@ -2,6 +2,7 @@ import { type Context, inTransaction } from '../../../context.ts'
 import { alreadyDecided, notFound, type Problem } from '../../../problem.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import {
   lockBankAccount,
   refuseOpenWithdrawal,
@@ -56,7 +57,14 @@ export function reviewIdentity(
       .set({ kycStatus })
       .where('id', '=', userId)
       .execute()
-    await audit(ctx, staffId, `identity.${kycStatus}`, userId, { reason })
+    await audit(
+      ctx,
+      staffId,
+      `identity.${kycStatus}`,
+      userId,
+      touching.clients([userId]),
+      { reason }
+    )
     const occasion = { userId, key: submittedAt.toISOString() }
     await notify(ctx, [
       reason
@@ -96,7 +104,14 @@ export function reviewIbanChange(
         .execute()
     }
     const maskedIban = maskIban(iban)
-    await audit(ctx, staffId, `iban.${status}`, userId, { maskedIban, reason })
+    await audit(
+      ctx,
+      staffId,
+      `iban.${status}`,
+      userId,
+      touching.clients([userId]),
+      { maskedIban, reason }
+    )
     const occasion = { userId, key: id }
     await notify(ctx, [
       reason

@@ -11,6 +11,7 @@ import {
 import type { Routes } from '../../../http/api.ts'
 import { sendNothing } from '../../../http/replies.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import { findClients, readClientFile } from './client-files.ts'
 import { listReviews, waitingIbanChanges, waitingIdentities } from './queues.ts'
 import { reviewIbanChange, reviewIdentity } from './reviews.ts'
@@ -62,8 +63,15 @@ export const staffClientRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, query }) => {
-      await audit(ctx, staffId, 'client.searched', query.q)
-      return findClients(ctx, query.q)
+      const found = await findClients(ctx, query.q)
+      await audit(
+        ctx,
+        staffId,
+        'client.searched',
+        query.q,
+        touching.clients(found.items.map(client => client.id))
+      )
+      return found
     }
   )
 
@@ -78,7 +86,13 @@ export const staffClientRoutes: Routes = (api, ctx) => {
     },
     async ({ staffId, params }) => {
       const file = await readClientFile(ctx, params.id)
-      await audit(ctx, staffId, 'identity.viewed', file.id)
+      await audit(
+        ctx,
+        staffId,
+        'identity.viewed',
+        file.id,
+        touching.clients([file.id])
+      )
       return file
     }
   )

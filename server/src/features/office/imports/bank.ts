@@ -46,6 +46,7 @@ export async function importStatements(
     queued: fresh.length - credited.length,
     known: items.length - ignored - fresh.length,
     ignored,
+    transferIds: fresh.map(transfer => transfer.id),
     lookalikes: lookalikes.length,
     credited: sumBy(credited, transfer => transfer.amount),
     warnings: [

@@ -5,6 +5,8 @@ import type { Money } from '@autoinvest/core/money/amounts'
 /** What storing one kind of file did. A count that is left out is 0. */
 export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
   credited?: Money
+  /** The transfers that were new, for the audit trail. */
+  transferIds?: string[]
   lookalikes?: number
   warnings?: Text[]
 }

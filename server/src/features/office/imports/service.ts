@@ -9,6 +9,7 @@ import { acceptPrices } from '../../market/accept-prices.ts'
 import { publishModels } from '../../market/publish.ts'
 import { lockFunds } from '../../market/store.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import { importStatements } from './bank.ts'
 import { importFunds } from './funds.ts'
 import type { Outcome } from './outcome.ts'
@@ -102,9 +103,17 @@ export async function applyImport(
 ): Promise<ImportReport> {
   const file = await read(outer, upload)
   return inTransaction(outer, async ctx => {
-    const result = report(file, await store(ctx, file, upload), upload.locale)
+    const outcome = await store(ctx, file, upload)
+    const result = report(file, outcome, upload.locale)
     const { sample, warnings, lookalikes, ...counts } = result
-    await audit(ctx, staffId, 'import.applied', upload.kind, counts)
+    await audit(
+      ctx,
+      staffId,
+      'import.applied',
+      upload.kind,
+      touching.payments(outcome.transferIds ?? []),
+      counts
+    )
     return result
   })
 }

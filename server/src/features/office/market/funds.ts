@@ -11,6 +11,7 @@ import type * as z from 'zod'
 import { type Context, inTransaction, today } from '../../../context.ts'
 import { alreadyDecided, notFound } from '../../../problem.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { modelsOn, readCatalogue } from '../../market/models.ts'
 import { quotesOn } from '../../market/quotes.ts'
 import { lockFunds, storeFunds } from '../../market/store.ts'
@@ -71,7 +72,7 @@ export function editFund(
     const before = await lockFund(ctx, isin)
     const after = { ...before, ...edit, ter: terPercent ?? before.ter }
     await storeFunds(ctx, [after])
-    await audit(ctx, staffId, 'fund.edit', isin, {
+    await audit(ctx, staffId, 'fund.edit', isin, NO_CLIENT, {
       before: stated(before),
       after: stated(after),
     })
@@ -99,6 +100,7 @@ export function setApproval(
       staffId,
       approved ? 'fund.approve' : 'fund.unapprove',
       isin,
+      NO_CLIENT,
       { reason }
     )
   })
@@ -116,7 +118,7 @@ export function addStandardFunds(
       ctx,
       missing.map(fund => ({ ...fund, approved: false }))
     )
-    await audit(ctx, staffId, 'fund.add', 'catalogue', {
+    await audit(ctx, staffId, 'fund.add', 'catalogue', NO_CLIENT, {
       isins: missing.map(fund => fund.isin),
     })
   })

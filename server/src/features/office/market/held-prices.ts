@@ -12,6 +12,7 @@ import { type Context, inTransaction } from '../../../context.ts'
 import type { Db } from '../../../db/tables.ts'
 import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import type { QueueSize } from '../queue-size.ts'
 import { reviseClose, screenAgain } from '../../market/accept-prices.ts'
 import { lockRunDays } from '../../market/run-market.ts'
@@ -94,7 +95,7 @@ export function expectSplit(
       .executeTakeFirst()
     if (!added) return
     await screenAgain(ctx, split)
-    await audit(ctx, staffId, 'price.expect_split', split.isin, {
+    await audit(ctx, staffId, 'price.expect_split', split.isin, NO_CLIENT, {
       date: split.date,
     })
   })
@@ -164,6 +165,13 @@ export function decideOnPrice(
       }
       await reviseClose(ctx, { ...suspect, quarantined: false })
     }
-    await audit(ctx, staffId, `price.${verdict.action}`, isin, detail)
+    await audit(
+      ctx,
+      staffId,
+      `price.${verdict.action}`,
+      isin,
+      NO_CLIENT,
+      detail
+    )
   })
 }

@@ -14,6 +14,7 @@ import {
 import { type Context, inTransaction, today } from '../../../context.ts'
 import { alreadyDecided } from '../../../problem.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import type { QueueSize } from '../queue-size.ts'
 import { modelsOn, readCatalogue } from '../../market/models.ts'
 import {
@@ -99,6 +100,7 @@ export function publishAsStaff(
         staffId,
         'model.publish',
         `${draft.family}/${draft.riskLevel}`,
+        NO_CLIENT,
         {
           version: published.version,
           validFrom,

@@ -20,6 +20,7 @@ import type * as z from 'zod'
 import type { Routes } from '../../../http/api.ts'
 import { wholePage } from '../../../http/paging.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { dryRunRange } from './dry-run.ts'
 import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
 import { decideOnPrice, expectSplit, listHeldPrices } from './held-prices.ts'
@@ -119,7 +120,8 @@ export const marketRoutes: Routes = (api, ctx) => {
           ctx,
           staffId,
           'model.dry-run',
-          `${body.family}/${body.riskLevel}`
+          `${body.family}/${body.riskLevel}`,
+          NO_CLIENT
         )
       return sums
     }

@@ -18,6 +18,7 @@ import { toPage } from '../../../http/paging.ts'
 import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
 import { HALTED } from '../../market/trading.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { payWithdrawal } from '../../saving/withdrawals/service.ts'
 import { readDue, totalsOf } from './due.ts'
@@ -83,10 +84,17 @@ export function createPaymentFile(
       },
       payments
     )
-    await audit(ctx, staffId, 'payment_file.created', file.id, {
-      number,
-      count: payments.length,
-    })
+    await audit(
+      ctx,
+      staffId,
+      'payment_file.created',
+      file.id,
+      touching.paymentFile(file.id),
+      {
+        number,
+        count: payments.length,
+      }
+    )
     return (await listPaymentFiles(ctx, undefined, 1)).items[0]!
   })
 }
@@ -153,7 +161,13 @@ export async function downloadPaymentFile(
     .where('id', '=', id)
     .executeTakeFirst()
   if (!file) throw notFound()
-  await audit(ctx, staffId, 'payment_file.downloaded', id)
+  await audit(
+    ctx,
+    staffId,
+    'payment_file.downloaded',
+    id,
+    touching.paymentFile(id)
+  )
   return {
     name: nameOf(file),
     type: FORMATS[file.format].type,
@@ -186,6 +200,13 @@ export function markFilePaid(
       })
     }
     for (const withdrawal of unpaid) await payWithdrawal(ctx, withdrawal.id)
-    await audit(ctx, staffId, 'payment_file.paid', id, { count: unpaid.length })
+    await audit(
+      ctx,
+      staffId,
+      'payment_file.paid',
+      id,
+      touching.paymentFile(id),
+      { count: unpaid.length }
+    )
   })
 }

@@ -9,6 +9,7 @@ import type { Routes } from '../../../http/api.ts'
 import { readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import {
   approveWithdrawal,
   payWithdrawal,
@@ -51,7 +52,13 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
       async ({ params, staffId }, reply) => {
         await inTransaction(outer, async ctx => {
           await take(ctx, params.id)
-          await audit(ctx, staffId, action, params.id)
+          await audit(
+            ctx,
+            staffId,
+            action,
+            params.id,
+            touching.payments([params.id])
+          )
         })
         return sendNothing(reply)
       }
@@ -71,7 +78,14 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
     async ({ params, staffId, body }, reply) => {
       await inTransaction(outer, async ctx => {
         await rejectUnlessFiled(ctx, params.id, body)
-        await audit(ctx, staffId, 'withdrawal.rejected', params.id, body)
+        await audit(
+          ctx,
+          staffId,
+          'withdrawal.rejected',
+          params.id,
+          touching.payments([params.id]),
+          body
+        )
       })
       return sendNothing(reply)
     }

@@ -20,6 +20,7 @@ import { notFound, Problem } from '../../../problem.ts'
 import { ASSUMPTIONS } from '../../saving/goals/terms.ts'
 import { notifyAll } from '../../messages/notices/notify.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../market/trading.ts'
 
 async function readSettings(ctx: Context): Promise<TradingSettings> {
@@ -48,7 +49,7 @@ function change<T>(
   return inTransaction(outer, async ctx => {
     const from = await readSetting(ctx.db, setting)
     await writeSetting(ctx.db, setting, to)
-    await audit(ctx, staffId, 'settings.change', setting.key, {
+    await audit(ctx, staffId, 'settings.change', setting.key, NO_CLIENT, {
       from,
       to,
     })
@@ -105,7 +106,7 @@ export const settingsRoutes: Routes = (api, outer) => {
             day: body.validFrom,
             rate: shareText(rate),
           })
-        await audit(ctx, staffId, 'fee.schedule', body.validFrom, {
+        await audit(ctx, staffId, 'fee.schedule', body.validFrom, NO_CLIENT, {
           rate: body.rate,
         })
         return readSettings(ctx)
@@ -130,7 +131,7 @@ export const settingsRoutes: Routes = (api, outer) => {
           .executeTakeFirst()
         if (numDeletedRows === 0n) throw notFound()
         await notifyAll(ctx, { kind: 'fee_change_off', day: validFrom })
-        await audit(ctx, staffId, 'fee.cancel', validFrom)
+        await audit(ctx, staffId, 'fee.cancel', validFrom, NO_CLIENT)
         return readSettings(ctx)
       })
   )
@@ -182,6 +183,7 @@ export const settingsRoutes: Routes = (api, outer) => {
           staffId,
           halted ? 'trading.halt' : 'trading.resume',
           HALTED.key,
+          NO_CLIENT,
           { reason }
         )
         forget(ctx)

@@ -11,6 +11,7 @@ import { today } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { CSV, sendDownload } from '../../../http/replies.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { netOrders, readCustody } from './dealing.ts'
 import { readWorkingDay } from './working-day.ts'
 
@@ -44,7 +45,9 @@ export const todayRoutes: Routes = (api, ctx) => {
     async ({ query, staffId }, reply) => {
       const rows = await netOrders(ctx, query.tradeOn)
       const day = query.tradeOn ?? today(ctx)
-      await audit(ctx, staffId, 'orders.export', day, { funds: rows.length })
+      await audit(ctx, staffId, 'orders.export', day, NO_CLIENT, {
+        funds: rows.length,
+      })
       const csv = stringify(rows, {
         header: true,
         columns: Object.keys(nettedOrder.shape),

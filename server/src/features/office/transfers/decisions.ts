@@ -7,6 +7,7 @@ import { alreadyDecided, Problem } from '../../../problem.ts'
 import { changeGoals } from '../../books/operate.ts'
 import { owedBy, postDebt } from '../../books/shortfalls.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { touching } from '../../people/staff/touched.ts'
 import { type Credit, creditBySymbol } from './credit.ts'
 import {
   canAssign,
@@ -50,7 +51,14 @@ function decide(
       .where('id', '=', id)
       .execute()
     const { status, ...detail } = outcome
-    await audit(ctx, staffId, `transfer.${status}`, id, detail)
+    await audit(
+      ctx,
+      staffId,
+      `transfer.${status}`,
+      id,
+      touching.payments([id]),
+      detail
+    )
   })
 }
 
@@ -143,7 +151,7 @@ export function closeDebt(
         en: 'This client no longer owes anything.',
       })
     await postDebt(ctx, id, 'repayment', owed)
-    await audit(ctx, staffId, 'debt.closed', id, {
+    await audit(ctx, staffId, 'debt.closed', id, touching.clients([id]), {
       reason,
       owedCzk: moneyText(owed),
     })

@@ -8,6 +8,7 @@ import { type Context, inTransaction } from '../../../context.ts'
 import { seal, unseal } from '../../../db/encryption.ts'
 import { liftLock } from '../auth/tallies.ts'
 import { audit } from './audit.ts'
+import { NO_CLIENT } from './touched.ts'
 
 export interface StaffCredentials {
   id: string
@@ -68,7 +69,7 @@ export async function addStaff(
       )
     await ctx.db.deleteFrom('staffSessions').where('staffId', '=', id).execute()
     await liftLock(ctx, lockKey(email))
-    await audit(ctx, null, 'staff.add', email)
+    await audit(ctx, null, 'staff.add', email, NO_CLIENT)
     return { id, password, totp: totpOf(email, secret) }
   })
 }
@@ -83,7 +84,7 @@ export function removeStaff(outer: Context, email: string): Promise<void> {
       .where('removedAt', 'is', null)
       .returning('id')
       .executeTakeFirstOrThrow(() => new Error(`${email} has no account.`))
-    await audit(ctx, null, 'staff.remove', email)
+    await audit(ctx, null, 'staff.remove', email, NO_CLIENT)
   })
 }
 

@@ -16,6 +16,7 @@ import {
 } from '../auth/tallies.ts'
 import { authenticator, lockKey } from './accounts.ts'
 import { audit } from './audit.ts'
+import { NO_CLIENT } from './touched.ts'
 
 /** A long working day. */
 const SESSION_MINUTES = 10 * 60
@@ -44,7 +45,7 @@ export function openSession(
         expiresAt: minutesAfter(now, SESSION_MINUTES),
       })
       .execute()
-    await audit(ctx, staffId, 'staff.sign_in', email)
+    await audit(ctx, staffId, 'staff.sign_in', email, NO_CLIENT)
     const accessToken = await issueAccessToken(ctx, 'staff', id)
     return { email, accessToken, sessionToken }
   })
@@ -89,7 +90,7 @@ export async function signIn(
   ) {
     await countRightPassword(ctx, lockKey(email))
     return openSession(ctx, account)
-  } else await audit(ctx, account.id, 'staff.sign_in_refused', email)
+  } else await audit(ctx, account.id, 'staff.sign_in_refused', email, NO_CLIENT)
 
   await countWrongPassword(ctx, lockKey(email))
   throw new Problem(401, 'wrong_credentials', {

@@ -146,6 +146,7 @@ describe('the audit trail', () => {
     `update audit_trail set action = 'none'`,
     'delete from audit_trail',
     'truncate audit_trail',
+    'delete from audit_links',
   ])('is append-only: %s', async statement => {
     await expect(sql.raw(statement).execute(box.ctx.db)).rejects.toThrow(
       'append-only'
