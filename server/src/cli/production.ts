@@ -2,6 +2,7 @@ import { type Context, createContext, systemClock } from '../context.ts'
 import { migrate } from '../db/migrate.ts'
 import { claimDatabase } from '../db/mode.ts'
 import { openPostgres } from '../db/postgres.ts'
+import { openRequestPools } from '../db/request-pools.ts'
 import { checkDataKeys } from '../features/people/staff/accounts.ts'
 import { JOBS } from '../jobs/all.ts'
 import { type Queue, startQueue } from '../jobs/queue.ts'
@@ -37,16 +38,27 @@ function stopOnSignal(ctx: Context): Process['onStop'] {
   return step => void steps.push(step)
 }
 
+/** On a connection of its own, since a migration may wait longer than a request. */
+async function prepareDatabase(url: string): Promise<void> {
+  const { db, close } = openPostgres(url)
+  await migrate(db)
+  await claimDatabase(db, 'production')
+  await close()
+}
+
 /** What `serve` and `worker` share: settings, database, queue and metrics. */
 export async function startProcess(role: 'api' | 'worker'): Promise<Process> {
   const { env } = process
   checkSettings(env)
   const log = createLogger('info').child({ role })
-  const { db, bossOptions, close } = openPostgres(setting(env, 'DATABASE_URL'))
-  await migrate(db)
-  await claimDatabase(db, 'production')
+  const url = setting(env, 'DATABASE_URL')
+  await prepareDatabase(url)
+  const working = role === 'worker'
+  const { bossOptions, close, ...database } = working
+    ? openPostgres(url)
+    : openRequestPools(url)
   const ctx = createContext({
-    db,
+    ...database,
     log,
     clock: systemClock,
     config: { ...productionConfig(env) },
@@ -63,7 +75,6 @@ export async function startProcess(role: 'api' | 'worker'): Promise<Process> {
       : await startMonitor(ctx, setting(env, 'METRICS_HOST'), port)
   if (monitor) onStop(monitor.close)
 
-  const working = role === 'worker'
   const queue = await startQueue(
     { ...bossOptions, schedule: working, supervise: working },
     JOBS.map(job => monitor?.timed(job) ?? job),

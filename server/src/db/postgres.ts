@@ -21,7 +21,10 @@ async function onCreateConnection(
   await connection.executeQuery(CompiledQuery.raw('set jit = off'))
 }
 
-export function openPostgres(connectionString: string): Connection {
+export function openPostgres(
+  connectionString: string,
+  limits: Pick<pg.PoolConfig, 'max' | 'lock_timeout'> = {}
+): Connection {
   const types = new pg.TypeOverrides()
   for (const [oid, parse] of Object.entries(PARSERS))
     types.setTypeParser(Number(oid), parse)
@@ -30,6 +33,9 @@ export function openPostgres(connectionString: string): Connection {
     connectionString,
     types,
     connectionTimeoutMillis: 10_000,
+    // A new connection has to plan every query again, so quiet hours keep some.
+    min: 2,
+    ...limits,
   })
   // A lost connection fails its own query; unheard, it would end the process.
   pool.on('error', () => {})

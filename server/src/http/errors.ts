@@ -7,6 +7,7 @@ import type {
 } from 'fastify'
 import * as z from 'zod'
 
+import { gaveUpWaiting } from '../db/request-pools.ts'
 import { invalidField, notFound, Problem } from '../problem.ts'
 
 const ZOD_WORDS = {
@@ -106,10 +107,18 @@ const REFUSALS: Record<number, [string, Text]> = {
       en: 'Something went wrong on our side. Please try again.',
     },
   ],
+  503: [
+    'busy',
+    {
+      cs: 'Právě máme plné ruce práce. Zkuste to prosím za chvíli.',
+      en: 'We are busy just now. Please try again in a moment.',
+    },
+  ],
 }
 
 function asProblem(error: FastifyError | Problem): Problem {
   if (error instanceof Problem) return error
+  if (gaveUpWaiting(error)) return new Problem(503, ...REFUSALS[503]!)
   const status =
     error.statusCode && error.statusCode < 500 ? error.statusCode : 500
   return new Problem(status, ...(REFUSALS[status] ?? REFUSALS[400]!))

@@ -3,8 +3,9 @@ import { pragueInstant } from '@autoinvest/core/calendar/prague'
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest'
 
 import { seedCrowd } from '../scale/crowd.ts'
-import { type Child, startChild } from '../scale/processes.ts'
+import { type Child, getter, startChild } from '../scale/processes.ts'
 import { today } from '../../src/context.ts'
+import { changeGoals } from '../../src/features/books/operate.ts'
 import { verifyBooks } from '../../src/features/books/verify.ts'
 import { flatMarket } from '../../src/sandbox/market-source.ts'
 import { revealPrices } from '../../src/sandbox/market.ts'
@@ -74,6 +75,32 @@ test('of 50 withdrawals at once, only those that the goal can pay succeed', asyn
     400: { length: 44 },
   })
   expect((await show(client, goal)).availableCzk).toBe('1000.00')
+})
+
+test('savers who wait for a long job hold nobody else up', async () => {
+  const waiting = await atOnce(12, () => saverWith(1000))
+  const other = await saverWith(1000)
+  await tellTime()
+  const withdraw = async ({ client, goal }) => {
+    const confirmation = await client.confirmed()
+    const body = { goalId: goal.id, amountCzk: 500 }
+    return () =>
+      post(addresses[0], '/withdrawals', body, client.token, confirmation)
+  }
+  const [ofOther, ...ofWaiting] = await Promise.all(
+    [other, ...waiting].map(withdraw)
+  )
+
+  let answered = 0
+  const goalIds = waiting.map(({ goal }) => goal.id)
+  const { replies } = await changeGoals(box.ctx, goalIds, async () => {
+    const replies = ofWaiting.map(send => send().finally(() => answered++))
+    await getter(addresses[0], other.client.token)('/dashboard')
+    expect((await ofOther()).status).toBe(201)
+    expect(answered).toBe(0)
+    return { replies }
+  })
+  for (const reply of await Promise.all(replies)) expect(reply.status).toBe(201)
 })
 
 test('one callback and one statement, each delivered 20 times at once, count once', async () => {

@@ -1,8 +1,9 @@
 // An API process or a worker, as production has them, told by messages what to do.
 import { pino } from 'pino'
 
-import { createContext } from '../../src/context.ts'
+import { createContext, keepRemembering } from '../../src/context.ts'
 import { openPostgres } from '../../src/db/postgres.ts'
+import { openRequestPools } from '../../src/db/request-pools.ts'
 import { guardsFor, ROUTES } from '../../src/features/routes.ts'
 import type { Routes } from '../../src/http/api.ts'
 import { buildServer } from '../../src/http/server.ts'
@@ -12,7 +13,8 @@ import { providerRoutes } from '../../src/sandbox/checkout/routes.ts'
 import { sandboxConfig } from '../../src/sandbox/config.ts'
 import type { Answer, Task } from './processes.ts'
 
-const { db } = openPostgres(process.argv[2]!)
+const url = process.argv[2]!
+const { db } = openPostgres(url)
 let now = new Date()
 const ctx = createContext({
   db,
@@ -25,9 +27,12 @@ const emptyRoute: Routes = api => void api.get('/empty', async () => ({}))
 
 async function perform({ task }: Task): Promise<string> {
   if (task === 'serve') {
-    const server = await buildServer(ctx, {
+    const { db, transact } = openRequestPools(url)
+    const api = createContext({ ...ctx, db, transact })
+    keepRemembering(api)
+    const server = await buildServer(api, {
       routes: [...ROUTES, providerRoutes, emptyRoute],
-      guards: guardsFor(ctx),
+      guards: guardsFor(api),
       webDir: null,
     })
     return server.listen({ host: '127.0.0.1', port: 0 })

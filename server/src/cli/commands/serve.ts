@@ -1,3 +1,4 @@
+import { keepRemembering } from '../../context.ts'
 import { guardsFor, ROUTES } from '../../features/routes.ts'
 import { buildServer } from '../../http/server.ts'
 import { setting } from '../environment.ts'
@@ -24,7 +25,9 @@ export async function serve(): Promise<void> {
     host: setting(env, 'HOST'),
     port: setting(env, 'PORT'),
   })
+  const stopRemembering = keepRemembering(ctx)
   onStop(async () => {
+    stopRemembering()
     // A connection that was busy would be kept alive after its reply, and hold the server open.
     const sweeper = setInterval(() => server.server.closeIdleConnections(), 100)
     await server.close()

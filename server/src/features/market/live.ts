@@ -68,6 +68,8 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
 
 export async function liveMarket(ctx: Context): Promise<LiveMarket> {
   const day = today(ctx)
-  const market = await remembered(ctx, 'market', () => readMarket(ctx, day))
+  const market = await remembered(ctx, 'market', ctx =>
+    readMarket(ctx, today(ctx))
+  )
   return market.day === day ? market : readMarket(ctx, day)
 }

@@ -47,7 +47,7 @@ export async function issueAccessToken(
 
 /** Only those whose access tokens may still be alive, so the list stays short. */
 function endedSignIns(ctx: Context): Promise<Set<string>> {
-  return remembered(ctx, ENDED, async () => {
+  return remembered(ctx, ENDED, async ctx => {
     const rows = await ctx.db
       .selectFrom('signIns')
       .select('id')

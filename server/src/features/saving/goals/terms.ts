@@ -20,8 +20,8 @@ export async function currentTerms(
   ctx: Context
 ): Promise<{ market: LiveMarket; terms: Terms }> {
   const market = await liveMarket(ctx)
-  const stated = await remembered(ctx, ASSUMPTIONS.key, () =>
-    readSetting(ctx.db, ASSUMPTIONS)
+  const stated = await remembered(ctx, ASSUMPTIONS.key, ({ db }) =>
+    readSetting(db, ASSUMPTIONS)
   )
   const terms = {
     today: market.day,
