@@ -16,7 +16,12 @@ import type { Family, Model } from '../portfolio/fund.ts'
 import { deposit } from '../portfolio/investing.ts'
 import type { Movement, Order } from '../portfolio/movement.ts'
 import { type Line, linesOf, totalOf } from '../portfolio/planner.ts'
-import { landingDays, shapeTarget, type Target } from '../portfolio/target.ts'
+import {
+  isSameRecipe,
+  landingDays,
+  shapeTarget,
+  type Target,
+} from '../portfolio/target.ts'
 import { holdingValue } from '../portfolio/valuation.ts'
 import type { MarketDay, Timeline } from './timeline.ts'
 
@@ -127,7 +132,7 @@ function asHeld(book: Book, desk: Desk): Target {
       ...fund,
       weight: weights[index]!,
     })),
-    cash: weights.at(-1)!,
+    crowns: weights.at(-1)!,
   }
 }
 
@@ -198,10 +203,10 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
     }
     const endsMonth = tomorrow.endsWith('-01')
     if (trial.strategy === 'quarterly' && opensQuarter(day) && index > 0)
-      book.alignedTo = ''
+      book.alignedTo = null
     // The plain strategies do not use the fee to lean back towards the mix.
     const sellsEvenly =
-      endsMonth && !isBand && book.alignedTo === desk.target.key
+      endsMonth && !isBand && isSameRecipe(book.alignedTo, desk.target)
     runDay(book, sellsEvenly ? { ...desk, target: asHeld(book, desk) } : desk, {
       ...trial,
       driftThreshold: isBand ? trial.driftThreshold : WHOLE,

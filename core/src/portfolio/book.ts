@@ -7,14 +7,14 @@ import { type Accrual, newAccrual } from './fee.ts'
 import { type ClosedMonth, type OpenMonth, recordFlow } from './history.ts'
 import { type Movement, type Order, takesAll, takesMoney } from './movement.ts'
 import { type Line, linesOf } from './planner.ts'
-import type { Target } from './target.ts'
+import type { Recipe, Target } from './target.ts'
 import { goalValue, holdingValues, type Quotes } from './valuation.ts'
 
 /** Everything that the rules need to know of one goal's money. */
 export interface Book extends Balances, OpenMonth {
   accrual: Accrual
-  /** The key of the target that its holdings were last brought to. */
-  alignedTo: string
+  /** The target that its holdings were last brought to, once it has had any. */
+  alignedTo: Recipe | null
   /** What is under way, oldest first. */
   movements: Movement[]
 }
@@ -50,7 +50,7 @@ export function newBook(createdOn: Day): Book {
     gains: '',
     flows: [],
     accrual: newAccrual(),
-    alignedTo: '',
+    alignedTo: null,
     movements: [],
   }
 }

@@ -64,8 +64,8 @@ test.each([
     expect(
       Number(sum(target.funds.filter(fund => fund.assetClass === 'equity')))
     ).toBeCloseTo(Number(shares), -1)
-    expect(target.cash).toBe(cash)
-    expect(sum(target.funds) + target.cash).toBe(WHOLE)
+    expect(target.crowns).toBe(cash)
+    expect(sum(target.funds) + target.crowns).toBe(WHOLE)
   }
 )
 

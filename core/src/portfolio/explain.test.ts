@@ -17,15 +17,24 @@ const GLOSSARY: Glossary = {
   ],
 }
 
+function recipe(text: string) {
+  const [modelId, brake, landing] = text.split('/')
+  return { modelId, brakeSteps: Number(brake), landingSteps: Number(landing) }
+}
+
 /** `lines` reads as `ISIN value weight, …`. */
 function told(cause, [from, to], lines: string, rest: Partial<Decided> = {}) {
   const reason = {
     type: 'rebalance',
     cause,
-    from,
-    to,
+    from: recipe(from),
+    to: recipe(to),
+    brakeOn: true,
     threshold: '0.05',
-    lines: lines.split(', ').map(line => line.split(' ')),
+    lines: lines.split(', ').map(line => {
+      const [isin, value, weight] = line.split(' ')
+      return { isin: isin === 'CASH' ? null : isin, value, weight }
+    }),
   }
   const decided = {
     reason,

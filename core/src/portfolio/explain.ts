@@ -11,14 +11,7 @@ import { showMoney, type Language } from '../money/display.ts'
 import { WORDS, type Words } from './explain-words.ts'
 import type { Fund, Model } from './fund.ts'
 import type { MovementStatus, Order, Reason } from './movement.ts'
-import {
-  CASH,
-  type Change,
-  type Line,
-  planRebalance,
-  totalOf,
-} from './planner.ts'
-import { readTargetKey } from './target.ts'
+import { type Change, type Line, planRebalance, totalOf } from './planner.ts'
 
 export type RebalanceReason = Extract<Reason, { type: 'rebalance' }>
 
@@ -43,14 +36,14 @@ export interface Explanation {
 }
 
 export const linesBehind = ({ lines }: RebalanceReason): Line[] =>
-  lines.map(([isin, value, weight]) => ({
+  lines.map(({ isin, value, weight }) => ({
     isin,
     value: parseMoney(value),
     weight: parseShare(weight),
   }))
 
-export const kindOf = (isin: string, funds: Glossary['funds']): Kind =>
-  funds.get(isin)?.assetClass ?? 'cash'
+export const kindOf = (isin: Line['isin'], funds: Glossary['funds']): Kind =>
+  isin === null ? 'cash' : funds.get(isin)!.assetClass
 
 interface Part {
   kind?: Kind
@@ -77,7 +70,7 @@ function drifted(reason: RebalanceReason, { funds }: Glossary): Part {
     kinds.find(part => gapOf(part) >= parseShare(reason.threshold)) ??
     lines
       .map(line => ({
-        name: funds.get(line.isin)?.name ?? '',
+        name: line.isin === null ? '' : funds.get(line.isin)!.name,
         ...partOf([line]),
       }))
       .sort((a, b) => descending(gapOf(a), gapOf(b)))[0]!
@@ -89,7 +82,8 @@ function changeOfTarget(
   { versions }: Glossary,
   words: Words
 ): [title: string, cause: string] {
-  const [from, to] = [readTargetKey(reason.from), readTargetKey(reason.to)]
+  const { from, to } = reason
+  if (!from || !to) return words.updated
   if (reason.cause === 'brake')
     return to.brakeSteps > from.brakeSteps ? words.braking : words.released
   if (reason.cause === 'landing')
@@ -114,7 +108,7 @@ function changesOf({ reason, orders }: Decided): Change[] {
     amount: side === 'buy' ? amount : -amount,
   }))
   const spent = sumBy(traded, change => change.amount)
-  return [...traded, { isin: CASH, amount: -spent }]
+  return [...traded, { isin: null, amount: -spent }]
 }
 
 function actionOf(

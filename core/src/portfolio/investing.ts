@@ -19,19 +19,13 @@ import {
 } from './book.ts'
 import type { Movement, RebalanceCause } from './movement.ts'
 import { place } from './orders.ts'
-import {
-  CASH,
-  hasDrifted,
-  type Line,
-  planDeposit,
-  planRebalance,
-} from './planner.ts'
+import { hasDrifted, type Line, planDeposit, planRebalance } from './planner.ts'
 import { sweepIntoClosing } from './raising.ts'
-import { readTargetKey } from './target.ts'
+import { isSameRecipe, recipeOf } from './target.ts'
 
 function spread(book: Book, desk: Desk, movement: Movement): void {
   for (const { isin, amount } of planDeposit(movement.amount, desk.target)) {
-    if (isin === CASH) continue
+    if (isin === null) continue
     place(desk, movement, { isin, side: 'buy', amount })
     movement.reserved += amount
   }
@@ -44,7 +38,7 @@ function credit(
   { amount, id }: { amount: Money; id?: string },
   closing: boolean
 ): Movement {
-  if (holdsNothing(book)) book.alignedTo = desk.target.key
+  if (holdsNothing(book)) book.alignedTo = recipeOf(desk.target)
   const movement = begin(
     book,
     desk,
@@ -99,13 +93,14 @@ function beginRebalance(
       cause,
       from: book.alignedTo,
       // Spreading cash brings nothing into line.
-      to: cause === 'idle_cash' ? book.alignedTo : desk.target.key,
+      to: cause === 'idle_cash' ? book.alignedTo : recipeOf(desk.target),
+      brakeOn: desk.target.brakeOn,
       threshold: shareText(threshold),
-      lines: lines.map(line => [
-        line.isin,
-        moneyText(line.value),
-        shareText(line.weight),
-      ]),
+      lines: lines.map(({ isin, value, weight }) => ({
+        isin,
+        value: moneyText(value),
+        weight: shareText(weight),
+      })),
     },
   })
 }
@@ -122,9 +117,9 @@ export function reinvest(book: Book, desk: Desk, amount: Money): void {
 }
 
 function causeOf(book: Book, { target }: Desk): RebalanceCause {
-  if (book.alignedTo === target.key) return 'drift'
-  const before = readTargetKey(book.alignedTo)
-  if (before.modelId !== target.modelId) return 'model'
+  const before = book.alignedTo
+  if (isSameRecipe(before, target)) return 'drift'
+  if (before?.modelId !== target.modelId) return 'model'
   return before.landingSteps === target.landingSteps ? 'brake' : 'landing'
 }
 
@@ -144,8 +139,8 @@ export function rebalance(
     isClosing(book)
   )
     return null
-  const aligned = book.alignedTo === desk.target.key
-  if (aligned && desk.target.cash === 0n && freeCash(book) > 0n) {
+  const aligned = isSameRecipe(book.alignedTo, desk.target)
+  if (aligned && desk.target.crowns === 0n && freeCash(book) > 0n) {
     reinvest(book, desk, freeCash(book))
     return null
   }
@@ -153,7 +148,7 @@ export function rebalance(
   if (aligned && !hasDrifted(lines, threshold)) return null
 
   const changes = planRebalance(lines)
-  const amountOf = (isin: string): Money =>
+  const amountOf = (isin: Line['isin']): Money =>
     changes.find(change => change.isin === isin)?.amount ?? 0n
   const sales = book.holdings.flatMap(({ isin, units }) => {
     const amount = -amountOf(isin)
@@ -167,7 +162,7 @@ export function rebalance(
     }
   })
   if (changes.length === 0 && sales.length === 0) {
-    book.alignedTo = desk.target.key
+    book.alignedTo = recipeOf(desk.target)
     return null
   }
   const added = changes.filter(change => change.amount > 0n)
@@ -178,10 +173,10 @@ export function rebalance(
     threshold,
   })
   for (const sale of sales) place(desk, movement, { ...sale, side: 'sell' })
-  for (const change of added) {
-    if (change.isin !== CASH) place(desk, movement, { ...change, side: 'buy' })
+  for (const { isin, amount } of added) {
+    if (isin !== null) place(desk, movement, { isin, amount, side: 'buy' })
   }
-  if (amountOf(CASH) < 0n) movement.reserved = -amountOf(CASH)
+  if (amountOf(null) < 0n) movement.reserved = -amountOf(null)
   return movement
 }
 

@@ -1,5 +1,6 @@
 import type { Day, Month } from '../calendar/days.ts'
 import type { Money, Units } from '../money/amounts.ts'
+import type { Recipe } from './target.ts'
 import type { Quote } from './valuation.ts'
 
 export type OrderReason = 'deposit' | 'rebalance' | 'withdrawal' | 'fee'
@@ -38,12 +39,14 @@ export type Reason =
   | {
       type: 'rebalance'
       cause: RebalanceCause
-      /** The keys of the target that the goal followed, and of the new one. */
-      from: string
-      to: string
+      /** The target that the goal followed, and the new one. */
+      from: Recipe | null
+      to: Recipe | null
+      /** Whether the goal had its market brake switched on. */
+      brakeOn: boolean
       threshold: string
-      /** ISIN or `CASH`, value before, target weight. */
-      lines: [string, string, string][]
+      /** Each fund, and the crowns with no ISIN: its value and target weight. */
+      lines: { isin: string | null; value: string; weight: string }[]
     }
   | {
       type: 'fee'

@@ -3,29 +3,26 @@ import { abs, descending, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import type { Target } from './target.ts'
 
-/** Stands in for an ISIN on the line of plain crowns. */
-export const CASH = 'CASH'
-
-/** One fund of a goal, or its free cash: what it is worth and should weigh. */
+/** One fund of a goal, or its free crowns: what it is worth and should weigh. */
 export interface Line {
-  isin: string
+  /** Null on the line of crowns, as in the ledger. */
+  isin: string | null
   value: Money
   weight: Share
 }
 
-/** Crowns to add to a line, or to take from it when negative. */
-export interface Change {
-  isin: string
+/** An amount to add to a line, or to take from it when negative. */
+export interface Change extends Pick<Line, 'isin'> {
   amount: Money
 }
 
-/** The target's funds in order, then funds that have left it, then cash. */
+/** The target's funds in order, then funds that have left it, then crowns. */
 export function linesOf(
   target: Target,
   values: ReadonlyMap<string, Money>,
   freeCash: Money
 ): Line[] {
-  const lines = target.funds.map(({ isin, weight }) => ({
+  const lines: Line[] = target.funds.map(({ isin, weight }) => ({
     isin,
     weight,
     value: values.get(isin) ?? 0n,
@@ -34,7 +31,7 @@ export function linesOf(
     if (!lines.some(line => line.isin === isin))
       lines.push({ isin, value, weight: 0n })
   }
-  lines.push({ isin: CASH, value: freeCash, weight: target.cash })
+  lines.push({ isin: null, value: freeCash, weight: target.crowns })
   return lines
 }
 

@@ -46,7 +46,7 @@ test('at unchanged prices a rebalance ends on its target, and a second run trade
         toy.pay(paid)
         toy.run().closes = prices
         toy.target = after
-        toy.book.alignedTo = ''
+        toy.book.alignedTo = null
         const traded = toy
           .run()
           .orders()

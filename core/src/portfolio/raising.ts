@@ -14,7 +14,7 @@ import {
 import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
 import { type Movement, takesAll, takesMoney } from './movement.ts'
 import { place } from './orders.ts'
-import { CASH, planSale, totalOf } from './planner.ts'
+import { planSale, totalOf } from './planner.ts'
 import { holdingValue } from './valuation.ts'
 
 /** Hands all free cash to the withdrawal that is closing the goal. */
@@ -46,7 +46,7 @@ export function raise(book: Book, desk: Desk, movement: Movement): void {
   const wanted = min(movement.amount - movement.reserved, totalOf(lines))
   if (wanted <= 0n) return
   for (const { isin, amount } of planSale(wanted, lines)) {
-    if (isin === CASH) movement.reserved -= amount
+    if (isin === null) movement.reserved -= amount
     else place(desk, movement, { isin, side: 'sell', amount: -amount })
   }
   desk.changes.movements.add(movement)

@@ -4,17 +4,37 @@ import { min, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import type { Model, Weight } from './fund.ts'
 
-/** The mix that a goal aims at today: its model, shaped by its switches. */
-export interface Target {
+/** All that a target is made from. Equal recipes give equal weights. */
+export interface Recipe {
   modelId: string
   /** How many steps the market brake has taken: 0 to 2. */
   brakeSteps: number
   /** How many thirds the soft landing keeps in crowns: 0 to 2. */
   landingSteps: number
-  /** Differs whenever one of the three above does. */
-  key: string
+}
+
+/** The mix that a goal aims at today. Its funds and crowns total 100 %. */
+export interface Target extends Recipe {
+  /** Tells a brake that is switched off from one that calm markets released. */
+  brakeOn: boolean
   funds: Weight[]
-  cash: Share
+  crowns: Share
+}
+
+export function recipeOf({
+  modelId,
+  brakeSteps,
+  landingSteps,
+}: Target): Recipe {
+  return { modelId, brakeSteps, landingSteps }
+}
+
+export function isSameRecipe(one: Recipe | null, other: Recipe): boolean {
+  return (
+    one?.modelId === other.modelId &&
+    one.brakeSteps === other.brakeSteps &&
+    one.landingSteps === other.landingSteps
+  )
 }
 
 const MAX_BRAKE_STEP: Share = 100_000n
@@ -53,9 +73,10 @@ function braked(funds: Weight[], steps: number): Weight[] {
 
 export function shapeTarget(
   model: Model,
-  brakeSteps: number,
+  brake: number | 'off',
   landingSteps: number
 ): Target {
+  const brakeSteps = brake === 'off' ? 0 : brake
   const mix = braked(model.weights, brakeSteps)
   const invested =
     (sumBy(mix, fund => fund.weight) * BigInt(3 - landingSteps)) / 3n
@@ -63,15 +84,8 @@ export function shapeTarget(
     modelId: model.id,
     brakeSteps,
     landingSteps,
-    key: `${model.id}/${brakeSteps}/${landingSteps}`,
+    brakeOn: brake !== 'off',
     funds: rescaled(mix, invested),
-    cash: WHOLE - invested,
+    crowns: WHOLE - invested,
   }
-}
-
-export function readTargetKey(
-  key: string
-): Pick<Target, 'modelId' | 'brakeSteps' | 'landingSteps'> {
-  const [modelId = '', brake = '0', landing = '0'] = key.split('/')
-  return { modelId, brakeSteps: Number(brake), landingSteps: Number(landing) }
 }

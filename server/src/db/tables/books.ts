@@ -60,7 +60,10 @@ export interface BookTables {
       valuedOn: Day
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
-      alignedTo: string
+      /** With the next two, the target that it was last brought to. */
+      alignedModel: string | null
+      alignedBrake: number
+      alignedLanding: number
     }
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }

@@ -35,7 +35,9 @@ const QUIET_BOOK: Columns<Owned> = {
   carried: ['bigint', ({ book }) => book.accrual.carried],
   value_days: ['bigint', ({ book }) => book.accrual.valueDays],
   fee_days: ['int', ({ book }) => book.accrual.days],
-  aligned_to: ['text', ({ book }) => book.alignedTo],
+  aligned_model: ['uuid', ({ book }) => book.alignedTo?.modelId ?? null],
+  aligned_brake: ['int', ({ book }) => book.alignedTo?.brakeSteps ?? 0],
+  aligned_landing: ['int', ({ book }) => book.alignedTo?.landingSteps ?? 0],
 }
 
 const BOOK: Columns<Owned> = {

@@ -39,7 +39,17 @@ export const flowsJson = (flows: Flow[]): string =>
 export const BOOK_LINE: AliasedRawBuilder<string, 'line'> =
   sql<string>`concat_ws('|',
   cash, deposited, withdrawn, fees, opening, gain, accrued, carried, value_days,
-  fee_days, valued_on, aligned_to, holdings, flows, gains)`.as('line')
+  fee_days, valued_on, coalesce(aligned_model::text, ''), aligned_brake,
+  aligned_landing, holdings, flows, gains)`.as('line')
+
+const readRecipe = (
+  modelId: string,
+  brake: string,
+  landing: string
+): Book['alignedTo'] =>
+  modelId === ''
+    ? null
+    : { modelId, brakeSteps: Number(brake), landingSteps: Number(landing) }
 
 /** The book without its open movements. */
 export function readBook(line: string): Book {
@@ -60,7 +70,7 @@ export function readBook(line: string): Book {
       days: Number(next()),
     },
     valuedOn: next(),
-    alignedTo: next(),
+    alignedTo: readRecipe(next(), next(), next()),
     holdings: readHoldings(JSON.parse(next())),
     flows: readFlows(JSON.parse(next())),
     gains: next(),

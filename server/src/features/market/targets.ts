@@ -30,7 +30,7 @@ export function targetsOn(
     landings.set(date, landingStepsOn(day, date)).get(date)!
 
   return ({ family, riskLevel, brake, landing, targetDate }) => {
-    const braked = brake ? brakeSteps : 0
+    const braked = brake ? brakeSteps : 'off'
     const landed = landing && targetDate ? landingSteps(targetDate) : 0
     const key = `${family}${riskLevel}${braked}${landed}`
     const target = known.get(key)

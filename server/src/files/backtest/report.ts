@@ -77,7 +77,7 @@ export function backtestReport(replays: Replay[], glossary: Glossary): string {
   const reasons = subject.rebalances.map(decided =>
     row([
       decided.day,
-      decided.reason.from === ''
+      decided.reason.from === null
         ? 'A new quarter began, so every fund went back to its target.'
         : explainRebalance(decided, glossary, 'en').text,
     ])

@@ -2,14 +2,15 @@ import type { NamedHolding, Trade } from '@autoinvest/contract/algorithm'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import { descending } from '@autoinvest/core/money/decimal'
 import type { Order } from '@autoinvest/core/portfolio/movement'
+import type { Line } from '@autoinvest/core/portfolio/planner'
 
 import type { Catalogue } from '../../market/models.ts'
 
-export function named(isin: string, { funds }: Catalogue): NamedHolding {
-  const fund = funds.get(isin)
-  return fund
-    ? { isin, name: fund.name, exposure: fund.exposure, kind: fund.assetClass }
-    : { isin, name: 'CZK', exposure: 'cash', kind: 'cash' }
+export function named(isin: Line['isin'], { funds }: Catalogue): NamedHolding {
+  if (isin === null)
+    return { isin: 'CASH', name: 'CZK', exposure: 'cash', kind: 'cash' }
+  const { name, exposure, assetClass } = funds.get(isin)!
+  return { isin, name, exposure, kind: assetClass }
 }
 
 /** Sales first, and the largest first. */
