@@ -58,6 +58,46 @@ test('acceptance 7: 2,500 CZK from a goal of 2,000 is refused, and 1,500 is not'
   expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('500.00')
 })
 
+test('a lost reply, a double click and Back make one withdrawal, and leave nothing behind', async () => {
+  const { page, goal, client, button, ...saver } = await open('', 2000)
+  const review = async () => {
+    await button('Withdraw').click()
+    await page.getByLabel('Amount from Střecha').fill('500')
+    await button('Continue').click()
+  }
+  let sent = 0
+  await page.route('**/api/withdrawals', async route => {
+    const response = await route.fetch()
+    await (++sent === 2 ? route.fulfill({ response }) : route.abort())
+  })
+
+  await review()
+  await button('Confirm and withdraw').dblclick()
+  await page.getByLabel('Password', { exact: true }).fill(client.password)
+  await page
+    .getByRole('dialog')
+    .getByText('Confirm', { exact: true })
+    .evaluate(label => {
+      label.click()
+      label.click()
+    })
+  await button('Try again').waitFor()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+  expect(await button('Try again').count()).toBe(0)
+  expect(sent).toBe(2)
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('1500.00')
+
+  await button('Done').click()
+  await review()
+  await button('Confirm and withdraw').click()
+  await page.getByRole('dialog').waitFor()
+  await page.goBack()
+  await page.getByRole('dialog').waitFor({ state: 'hidden' })
+  expect(sent).toBe(2)
+})
+
 test('acceptance 8: withdrawing all sells, pays and closes the goal', async () => {
   const { page, goal, client, button, ...saver } = await open('withdraw', 2000)
   await saver.choose('All')

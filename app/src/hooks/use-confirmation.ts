@@ -1,6 +1,7 @@
-import { useCallback } from 'react'
+import { useCallback, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { useInFront } from '@/hooks/use-in-front'
 import { earnConfirmation } from '@/lib/api/auth'
 import { asApiError } from '@/lib/api/errors'
 import { askForPassword } from '@/lib/password-prompt'
@@ -21,19 +22,24 @@ async function byBiometrics(prompt: string): Promise<string | null> {
 
 /**
  * Asks for biometrics, or else the password. It gives the single-use
- * confirmation for one request, or null if the client backs out.
+ * confirmation for one request, or null if the client backs out or leaves the screen.
  */
 export function useConfirmation(): (
   purpose?: string
 ) => Promise<string | null> {
   const { t } = useTranslation('auth')
+  const inFront = useInFront()
+  const asking = useRef<AbortController>(null)
+  useEffect(() => () => asking.current?.abort(), [inFront])
   return useCallback(
     async purpose => {
+      asking.current = new AbortController()
+      const { signal } = asking.current
       const confirmation =
         (await byBiometrics(purpose ?? t('confirm.title'))) ??
-        (await askForPassword(purpose))
+        (await askForPassword(purpose, signal))
       if (confirmation) await revokeLapsedBiometrics()
-      return confirmation
+      return signal.aborted ? null : confirmation
     },
     [t]
   )

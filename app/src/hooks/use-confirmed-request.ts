@@ -3,9 +3,11 @@ import { useState } from 'react'
 
 import { useConfirmation } from '@/hooks/use-confirmation'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
+import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import type { CallOptions } from '@/lib/api/create-api'
 import { haptics } from '@/lib/device/haptics'
 import { refreshAll } from '@/lib/queries/client'
+import { toast } from '@/lib/toast'
 
 export interface ConfirmedRequest<Request> {
   /** Asks for biometrics or the password, saying what for, and then sends. */
@@ -32,14 +34,13 @@ export function useConfirmedRequest<Request, Reply>(
     // A refusal often means that what is on screen is out of date.
     onSettled: () => void refreshAll(),
   })
-  return {
-    async send(request, purpose) {
-      setAsking(true)
-      const confirmation = await confirm(purpose).finally(() =>
-        setAsking(false)
-      )
-      if (confirmation) mutate([request, confirmation])
-    },
-    busy: asking || isPending,
-  }
+  const send = useOneAtATime(async (request: Request, purpose: string) => {
+    if (isPending) return
+    // Its offer to try again must not race this attempt.
+    toast.dropFailure()
+    setAsking(true)
+    const confirmation = await confirm(purpose).finally(() => setAsking(false))
+    if (confirmation) mutate([request, confirmation])
+  })
+  return { send, busy: asking || isPending }
 }

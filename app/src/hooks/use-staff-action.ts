@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 
+import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import { refreshAll } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
@@ -14,7 +15,7 @@ export function useStaffAction(
   done: string,
   onClose: () => void
 ): StaffAction {
-  const { mutate, isPending } = useMutation({
+  const { mutateAsync, isPending } = useMutation({
     mutationFn: action,
     onSuccess: () => {
       onClose()
@@ -24,10 +25,9 @@ export function useStaffAction(
     // A refusal often means that a colleague was quicker.
     onSettled: () => void refreshAll(),
   })
-  return {
-    run: () => {
-      if (!isPending) mutate()
-    },
-    busy: isPending,
-  }
+  const run = useOneAtATime(async () => {
+    // A failure has been shown in a toast.
+    if (!isPending) await mutateAsync().catch(() => {})
+  })
+  return { run: () => void run(), busy: isPending }
 }

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form'
 
+import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import { ApiError } from '@/lib/api/errors'
 
 export interface Submission {
@@ -15,7 +16,7 @@ export function useSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   send: (values: Output) => Promise<unknown>
 ): Submission {
-  const { mutate, isPending, data } = useMutation({
+  const { mutateAsync, isPending, data } = useMutation({
     // The values may hold a password.
     gcTime: 0,
     async mutationFn(values: Output): Promise<string | null> {
@@ -32,10 +33,14 @@ export function useSubmit<Input extends FieldValues, Output>(
       }
     },
   })
+  const submit = useOneAtATime(
+    form.handleSubmit(async values => {
+      // A failure has been shown in a toast.
+      if (!isPending) await mutateAsync(values).catch(() => {})
+    })
+  )
   return {
-    submit: form.handleSubmit(values => {
-      if (!isPending) mutate(values)
-    }),
+    submit: () => submit(),
     busy: isPending,
     refusal: data ?? null,
   }

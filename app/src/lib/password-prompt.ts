@@ -12,15 +12,22 @@ const open = watched<PasswordPrompt | null>(null)
 export const openPasswordPrompt = open.get
 export const watchPasswordPrompt = open.watch
 
-export function askForPassword(purpose?: string): Promise<string | null> {
+/** Aborting `signal` closes the prompt, as if she had cancelled it. */
+export function askForPassword(
+  purpose: string | undefined,
+  signal: AbortSignal
+): Promise<string | null> {
+  if (signal.aborted) return Promise.resolve(null)
   open.get()?.answer(null)
-  return new Promise(resolve =>
-    open.set({
+  return new Promise(resolve => {
+    const prompt: PasswordPrompt = {
       purpose,
       answer(confirmation) {
-        open.set(null)
+        if (open.get() === prompt) open.set(null)
         resolve(confirmation)
       },
-    })
-  )
+    }
+    signal.addEventListener('abort', () => prompt.answer(null))
+    open.set(prompt)
+  })
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native'
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
 import { useTheme } from 'styled-components/native'
 
+import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import { useOnline } from '@/hooks/use-online'
 import type { ColorName } from '@/lib/theme'
 
@@ -24,7 +25,7 @@ export interface ButtonProps {
   onPress: () => unknown
   variant?: keyof typeof LOOKS
   icon?: IconName
-  /** Shows a spinner and ignores presses. */
+  /** Shows a spinner and ignores presses. Give it to every button that sends something. */
   busy?: boolean
   disabled?: boolean
   /** Disables the button while offline: for payments, withdrawals and edits. */
@@ -38,12 +39,16 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>
 }
 
+/** A browser counts the clicks of a double click, whose first may be answered already. */
+const isRepeatClick = (event?: GestureResponderEvent): boolean =>
+  ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0) > 1
+
 export function Button({
   label,
   onPress,
   variant = 'primary',
   icon,
-  busy = false,
+  busy,
   disabled = false,
   needsNetwork = false,
   compact,
@@ -53,6 +58,8 @@ export function Button({
 }: ButtonProps): ReactElement {
   const { colors, radius, size, space } = useTheme()
   const online = useOnline()
+  const press = useOneAtATime(onPress)
+  const sends = busy !== undefined || needsNetwork
   const off = disabled || (needsNetwork && !online)
   const look: { ink: ColorName; ground?: ColorName } = LOOKS[variant]
   const ink = off ? 'hint' : look.ink
@@ -61,10 +68,12 @@ export function Button({
   return (
     <TouchableRipple
       role="button"
-      aria-busy={busy}
+      aria-busy={!!busy}
       borderless
       disabled={off || busy}
-      onPress={() => void onPress()}
+      onPress={event => {
+        if (!sends || !isRepeatClick(event)) void press()
+      }}
       rippleColor={`${colors[ink]}26`}
       {...rest}
       style={[

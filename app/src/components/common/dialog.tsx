@@ -3,12 +3,15 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useTheme } from 'styled-components/native'
 
+import { useInFront } from '@/hooks/use-in-front'
+
 import { SheetBody, type SheetProps } from './sheet-body'
 
 /** A question or a short form above the screen, clear of the keyboard. */
 export function Dialog({ visible, ...props }: SheetProps): ReactElement | null {
   const { colors, radius, space } = useTheme()
-  if (!visible) return null
+  const inFront = useInFront()
+  if (!visible || !inFront) return null
   return (
     <Portal>
       <KeyboardAvoidingView behavior="height" style={StyleSheet.absoluteFill}>

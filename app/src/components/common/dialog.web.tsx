@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { Modal, ScrollView, View } from 'react-native'
 import { useTheme } from 'styled-components/native'
 
+import { useInFront } from '@/hooks/use-in-front'
 import { useWide } from '@/hooks/use-wide'
 
 import { SheetBody, type SheetProps } from './sheet-body'
@@ -11,7 +12,8 @@ import { Toasts } from './toasts'
 export function Dialog({ visible, ...props }: SheetProps): ReactElement | null {
   const { colors, radius } = useTheme()
   const wide = useWide()
-  if (!visible) return null
+  const inFront = useInFront()
+  if (!visible || !inFront) return null
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
       <View
@@ -22,7 +24,8 @@ export function Dialog({ visible, ...props }: SheetProps): ReactElement | null {
         }}
       >
         <div
-          onClick={props.onClose}
+          // The second half of the double click that opened it does not count.
+          onClick={event => event.detail < 2 && props.onClose()}
           style={{ position: 'absolute', inset: 0, background: colors.scrim }}
         />
         <ScrollView

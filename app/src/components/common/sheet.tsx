@@ -9,6 +9,8 @@ import { BackHandler } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useTheme } from 'styled-components/native'
 
+import { useInFront } from '@/hooks/use-in-front'
+
 import { SheetBody, type SheetProps } from './sheet-body'
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -64,5 +66,6 @@ function OpenSheet(props: Omit<SheetProps, 'visible'>): ReactElement {
 
 /** Details or choices that slide up. For text fields, use a `Dialog`. */
 export function Sheet({ visible, ...props }: SheetProps): ReactElement | null {
-  return visible ? <OpenSheet {...props} /> : null
+  const inFront = useInFront()
+  return visible && inFront ? <OpenSheet {...props} /> : null
 }

@@ -10,6 +10,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { useTheme } from 'styled-components/native'
 
 import { SandboxBanner } from '@/components/sandbox/sandbox-banner'
+import { toast } from '@/lib/toast'
 
 import { SheetHost } from './gestures'
 
@@ -44,6 +45,7 @@ export function NavigationRoot<Params extends object>({
     <NavigationContainer
       theme={theme}
       linking={linking}
+      onStateChange={toast.dropFailure}
       documentTitle={{
         formatter: options =>
           [options?.title, t('appName')].filter(Boolean).join(' · '),

@@ -24,7 +24,8 @@ const server = createServer(async (request, response) => {
   if (reply) response.writeHead(reply[0]).end(JSON.stringify(reply[1]))
 })
 
-const shown = jest.spyOn(toast, 'error').mockImplementation()
+const shown = jest.spyOn(toast, 'failure').mockImplementation()
+jest.spyOn(toast, 'error').mockImplementation(toast.failure)
 const callsTo = (path: string) => calls.filter(call => call.path === path)
 const signedIn = () => store.getState().session.signedIn
 const RENEWED = { accessToken: 'new', refreshToken: 'second' }

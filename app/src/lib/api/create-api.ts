@@ -55,12 +55,12 @@ export interface Credentials {
 function announce(error: ApiError, method: Method, options: CallOptions): void {
   if (options.silent || options.signal?.aborted) return
   if (error.failure === 'refused') {
-    if (!options.inline) toast.error(error.message)
+    if (!options.inline) toast.failure(error.message)
   } else if (method !== 'get') {
-    toast.error(error.message)
+    toast.failure(error.message)
   } else if (error.failure !== 'offline') {
     // A screen that is offline says so itself.
-    toast.error(error.message, { onRetry: retryFailedQueries })
+    toast.failure(error.message, { onRetry: retryFailedQueries })
   }
 }
 

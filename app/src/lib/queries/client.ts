@@ -1,11 +1,13 @@
 import {
-  MutationCache,
+  notifyManager,
   onlineManager,
   QueryClient,
 } from '@tanstack/react-query'
 
-import { isWorthRetrying } from '@/lib/api/errors'
-import { toast } from '@/lib/toast'
+import { cacheOfferingRetries } from './failed-changes'
+
+// With the default timer, a second tap can come before its button turns busy.
+notifyManager.setScheduler(queueMicrotask)
 
 /** Loaded code and the server's mode belong to no client. */
 const LASTING: unknown[] = ['code', 'health']
@@ -21,14 +23,7 @@ export const queryClient = new QueryClient({
     },
     mutations: { networkMode: 'always' },
   },
-  mutationCache: new MutationCache({
-    onError: (error, variables, _context, mutation) => {
-      if (!isWorthRetrying(error)) return
-      toast.error(error.message, {
-        onRetry: () => void mutation.execute(variables).catch(() => {}),
-      })
-    },
-  }),
+  mutationCache: cacheOfferingRetries(),
 })
 
 /** Reads everything on screen again. Call it after a change is saved. */
