@@ -5,7 +5,7 @@ import { expect, it } from 'vitest'
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
 import { cutOff } from './support/checks.ts'
-import { told } from './support/controls.ts'
+import { button, seen, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 
@@ -80,4 +80,39 @@ it('schedules a fee and saves the threshold on a narrow window', async () => {
   expect(await drift.inputValue()).toBe('4.5')
   expect(await cutOff(page)).toEqual([])
   expect(await app.violations(page)).toEqual([])
+})
+
+it('gives an open item an address, guards a draft and marks what is overdue', async () => {
+  const { id } = await app.sandbox.newClient({ kycStatus: 'pending_review' })
+  await app.sandbox.advance(2)
+  const page = await enter('/admin/today')
+  await page.getByRole('link', { name: /Verification.*overdue/ }).click()
+  await page.getByRole('row', { name: /Overdue/ }).waitFor()
+  await button(page, 'Review').click()
+  await page.waitForURL(`**/admin/verification/${id}`)
+  await page.goBack()
+  await button(page, 'Review').waitFor()
+  await page.goForward()
+  await page.reload()
+
+  await button(page, 'Reject').click()
+  await page.getByLabel('Reason for the client').fill('Unreadable')
+  for (const leave of [
+    () => page.keyboard.press('Escape'),
+    () => page.goBack(),
+  ]) {
+    await leave()
+    await button(page, 'Stay').click()
+    await button(page, 'Stay').waitFor({ state: 'detached' })
+  }
+  await page.getByLabel('Reason for the client').press('Enter')
+  await page.waitForURL('**/admin/verification')
+
+  await page.goto(`${app.sandbox.url}/admin/clients/${id}`)
+  await button(page, 'Audit trail').click()
+  await seen(page, 'Reason: Unreadable')
+  expect(await app.violations(page)).toEqual([])
+  await page.goBack()
+  await page.waitForURL(`**/admin/clients/${id}`)
+  await seen(page, 'Birth number')
 })

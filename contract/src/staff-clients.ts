@@ -46,6 +46,8 @@ const waitingReview = z.object({
 })
 export type WaitingReview = z.infer<typeof waitingReview>
 
+export const REVIEW_QUEUES = ['identities', 'iban-changes'] as const
+
 export const waitingReviews = page(waitingReview)
 
 export const clientFile = z.object({
@@ -70,6 +72,12 @@ export const clientFile = z.object({
     .nullable(),
   /** The account that waits for a check. */
   newIban: z.string().nullable(),
+  /** What waits for a decision. */
+  reviews: z.array(
+    waitingReview
+      .pick({ id: true, submittedAt: true })
+      .extend({ queue: z.enum(REVIEW_QUEUES) })
+  ),
   /** What the bank took back and her goals could not cover. */
   owedCzk: money,
   goals: z.array(

@@ -1,5 +1,13 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { type LinkingOptions, useIsFocused } from '@react-navigation/native'
+import {
+  type LinkingOptions,
+  type NavigationAction,
+  type NavigationState,
+  type ParamListBase,
+  StackActions,
+  useIsFocused,
+  usePreventRemoveContext,
+} from '@react-navigation/native'
+import { createStackNavigator } from '@react-navigation/stack'
 import {
   lazy,
   type PropsWithChildren,
@@ -14,6 +22,7 @@ import { useTranslation } from 'react-i18next'
 import { screenLayout } from '@/components/common/boundary'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { ConsoleFrame } from '@/components/staff/console-frame'
+import { itemRoute, listRoute } from '@/hooks/use-console'
 import {
   resumeStaffSession,
   staffEmail,
@@ -22,22 +31,31 @@ import {
 import { addStaffTexts } from '@/lib/lang/staff'
 import StaffSignIn from '@/screens/staff/sign-in'
 
-import { STAFF_PAGES } from './staff-pages'
+import { STAFF_PAGES, type StaffPage } from './staff-pages'
 
 addStaffTexts()
 
-const Pages = createBottomTabNavigator()
+const Stack = createStackNavigator()
+const BARE = { headerShown: false, cardStyle: { flex: 1 } }
 
-const screens = STAFF_PAGES.map(({ path, load }) => (
-  <Pages.Screen key={path} name={path} component={lazy(load)} />
-))
-
-const linking: LinkingOptions<Record<string, undefined>> = {
+const linking: LinkingOptions<ParamListBase> = {
   prefixes: [],
   config: {
     path: 'admin',
-    screens: Object.fromEntries(STAFF_PAGES.map(({ path }) => [path, path])),
-  },
+    screens: Object.fromEntries(
+      STAFF_PAGES.map(({ path, loadItem }) => [
+        path,
+        {
+          path,
+          initialRouteName: listRoute(path),
+          screens: {
+            [listRoute(path)]: '',
+            ...(loadItem && { [itemRoute(path)]: ':id' }),
+          },
+        },
+      ])
+    ),
+  } as LinkingOptions<ParamListBase>['config'],
 }
 
 /** A page that was left is dropped, so it reads its queue afresh on return. */
@@ -45,32 +63,71 @@ function WhileOpen(page: PropsWithChildren): ReactNode {
   return useIsFocused() && screenLayout(page)
 }
 
-function SignedIn(): ReactElement {
+function stackOf({ path, load, loadItem }: StaffPage): () => ReactElement {
+  const [List, Item] = [lazy(load), loadItem && lazy(loadItem)]
+  return function PageStack() {
+    return (
+      <Stack.Navigator
+        screenOptions={BARE}
+        screenLayout={({ children }) => <WhileOpen>{children}</WhileOpen>}
+      >
+        <Stack.Screen name={listRoute(path)} component={List} />
+        {Item && <Stack.Screen name={itemRoute(path)} component={Item} />}
+      </Stack.Navigator>
+    )
+  }
+}
+
+const pages = STAFF_PAGES.map(page => (
+  <Stack.Screen key={page.path} name={page.path} component={stackOf(page)} />
+))
+
+interface FrameProps extends PropsWithChildren {
+  state: NavigationState
+  dispatch: (action: NavigationAction) => void
+}
+
+function Frame({ state, dispatch, children }: FrameProps): ReactElement {
   // Draws the labels again when the language changes.
   useTranslation()
+  const open = state.routes[state.index]!
+  const { preventedRoutes } = usePreventRemoveContext()
+
+  function choose(path: string): void {
+    // Only a page that is being removed gets to ask about its draft.
+    if (preventedRoutes[open.key]?.preventRemove)
+      dispatch(Object.assign(StackActions.replace(path), { byMenu: true }))
+    else dispatch(StackActions.push(path))
+  }
+
+  return (
+    <ConsoleFrame
+      links={STAFF_PAGES.map(({ path, icon, label, queues }) => ({
+        icon,
+        queues,
+        label: label(),
+        current: path === open.name,
+        onPress: () => choose(path),
+      }))}
+    >
+      {children}
+    </ConsoleFrame>
+  )
+}
+
+function SignedIn(): ReactElement {
   return (
     <NavigationRoot linking={linking}>
-      <Pages.Navigator
-        backBehavior="fullHistory"
-        tabBar={() => null}
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <WhileOpen>{children}</WhileOpen>}
+      <Stack.Navigator
+        screenOptions={BARE}
         layout={({ state, navigation, children }) => (
-          <ConsoleFrame
-            links={STAFF_PAGES.map(({ path, icon, label, queues }, index) => ({
-              icon,
-              queues,
-              label: label(),
-              current: index === state.index,
-              onPress: () => navigation.navigate(path),
-            }))}
-          >
+          <Frame state={state} dispatch={navigation.dispatch}>
             {children}
-          </ConsoleFrame>
+          </Frame>
         )}
       >
-        {screens}
-      </Pages.Navigator>
+        {pages}
+      </Stack.Navigator>
     </NavigationRoot>
   )
 }

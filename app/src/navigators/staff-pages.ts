@@ -11,6 +11,8 @@ export interface StaffPage {
   /** The server's queues that it works through, counted beside its label. */
   queues?: string[]
   load: () => Promise<{ default: ComponentType }>
+  /** The screen of one open item, at `/admin/path/id`. */
+  loadItem?: StaffPage['load']
 }
 
 /** In the order of the navigation. The console opens on the first. */
@@ -34,6 +36,7 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffClients:verification'),
     queues: ['identities', 'ibanChanges'],
     load: () => import('@/screens/staff/verification'),
+    loadItem: () => import('@/screens/staff/client'),
   },
   {
     path: 'transfers',
@@ -89,6 +92,7 @@ export const STAFF_PAGES: StaffPage[] = [
     icon: 'users',
     label: () => i18n.t('staffClients:clients'),
     load: () => import('@/screens/staff/clients'),
+    loadItem: () => import('@/screens/staff/client'),
   },
   {
     path: 'settings',

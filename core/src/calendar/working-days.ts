@@ -56,6 +56,7 @@ function nthAfter(day: Day, count: number, counts: (day: Day) => boolean): Day {
 }
 
 export const nextTradingDay = (day: Day): Day => nthAfter(day, 1, isTradingDay)
+export const nextWorkingDay = (day: Day): Day => nthAfter(day, 1, isWorkingDay)
 
 function addWorkingDays(day: Day, count: number): Day {
   return nthAfter(day, count, isWorkingDay)

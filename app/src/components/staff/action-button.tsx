@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { staffReason } from '@autoinvest/contract/staff'
 
 import { Button, type ButtonProps } from '@/components/common/button'
-import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { Input } from '@/components/common/text-field'
 import { useStaffAction } from '@/hooks/use-staff-action'
+
+import { DraftDialog } from './draft'
 
 export interface ActionProps {
   title: string
@@ -20,6 +21,8 @@ export interface ActionProps {
   danger?: boolean
   /** A refusal is shown in a toast, and the dialog stays open. */
   action: (reason: string) => Promise<unknown>
+  /** One of the further fields has been filled in. */
+  unsaved?: boolean
   /** Details, or further fields. */
   children?: ReactNode
 }
@@ -28,6 +31,7 @@ export interface ActionProps {
 export function ActionDialog({
   done,
   reason: asks,
+  unsaved,
   action,
   onClose,
   children,
@@ -49,9 +53,9 @@ export function ActionDialog({
   }
 
   return (
-    <ConfirmDialog
+    <DraftDialog
       {...dialog}
-      visible
+      unsaved={unsaved || reason.trim() !== ''}
       busy={busy}
       onConfirm={confirm}
       onClose={onClose}
@@ -66,7 +70,7 @@ export function ActionDialog({
           onSubmit={confirm}
         />
       )}
-    </ConfirmDialog>
+    </DraftDialog>
   )
 }
 

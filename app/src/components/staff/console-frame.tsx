@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { type PropsWithChildren, type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import styled from 'styled-components/native'
 
 import { Pill } from '@/components/common/amount'
 import { Brand } from '@/components/common/brand'
@@ -15,7 +15,7 @@ import {
   type Destination,
   SideNavigation,
 } from '@/components/frame/side-navigation'
-import { useWaited } from '@/hooks/use-waited'
+import { dueDayOf, useOverdue, useWaited } from '@/hooks/use-waited'
 import { useWide } from '@/hooks/use-wide'
 import { signOutStaff, staffEmail } from '@/lib/api/staff'
 import { queueSizesQuery } from '@/lib/queries/staff'
@@ -31,9 +31,9 @@ function Account(): ReactElement {
   return (
     <Column gap="xs">
       <Divider />
-      <Text variant="small" color="secondary" style={{ padding: 8 }}>
+      <Email variant="small" color="secondary">
         {staffEmail()}
-      </Text>
+      </Email>
       <Row gap="none" justify="space-between">
         <Button label={t('signOut')} variant="link" onPress={signOut.mutate} />
         <LanguageSwitch />
@@ -50,6 +50,7 @@ export function ConsoleFrame({
   const { t } = useTranslation('staff')
   const wide = useWide()
   const waited = useWaited()
+  const isOverdue = useOverdue()
   const sizes = useQuery(queueSizesQuery).data ?? {}
   const [menuOpen, setMenuOpen] = useState(false)
 
@@ -58,23 +59,25 @@ export function ConsoleFrame({
     const count = own.reduce((total, size) => total + size.count, 0)
     const [oldest] = own.flatMap(size => size.oldestAt ?? []).sort()
     if (count === 0) return link
+    const overdue = queues.some(name => {
+      const since = sizes[name]?.oldestAt
+      return since && isOverdue(dueDayOf(name, since))
+    })
     return {
       ...link,
-      hint: oldest && t('oldest', { age: waited(oldest) }),
-      badge: <Pill label={String(count)} tone="info" />,
+      hint:
+        oldest &&
+        t(overdue ? 'oldestOverdue' : 'oldest', { age: waited(oldest) }),
+      badge: <Pill label={String(count)} tone={overdue ? 'danger' : 'info'} />,
     }
   })
 
   return (
-    <View style={{ flex: 1, flexDirection: wide ? 'row' : 'column' }}>
+    <Fill style={{ flexDirection: wide ? 'row' : 'column' }}>
       {wide ? (
         <SideNavigation destinations={destinations} footer={<Account />} />
       ) : (
-        <Row
-          role="banner"
-          justify="space-between"
-          style={{ paddingHorizontal: 16, paddingTop: 8 }}
-        >
+        <TopBar role="banner" justify="space-between">
           <Brand />
           <Button
             label={t('menu')}
@@ -83,11 +86,9 @@ export function ConsoleFrame({
             compact
             onPress={() => setMenuOpen(true)}
           />
-        </Row>
+        </TopBar>
       )}
-      <View role="main" style={{ flex: 1 }}>
-        {children}
-      </View>
+      <Fill role="main">{children}</Fill>
       <Sheet
         visible={menuOpen && !wide}
         title={t('menu')}
@@ -108,6 +109,18 @@ export function ConsoleFrame({
         </Column>
         <Account />
       </Sheet>
-    </View>
+    </Fill>
   )
 }
+
+const Fill = styled.View`
+  flex: 1;
+`
+
+const TopBar = styled(Row)`
+  padding: ${({ theme }) => `${theme.space.sm}px ${theme.space.lg}px 0`};
+`
+
+const Email = styled(Text)`
+  padding: ${({ theme }) => theme.space.sm}px;
+`

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
-import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { useStaffAction } from '@/hooks/use-staff-action'
+
+import { DraftDialog } from './draft'
 
 interface Props<Input extends FieldValues, Output> {
   title: string
@@ -32,8 +33,13 @@ export function FormDialog<Input extends FieldValues, Output>({
   )
   const submit = form.handleSubmit(run)
   return (
-    <ConfirmDialog {...dialog} visible busy={busy} onConfirm={submit}>
+    <DraftDialog
+      {...dialog}
+      unsaved={form.formState.isDirty}
+      busy={busy}
+      onConfirm={submit}
+    >
       {children(submit)}
-    </ConfirmDialog>
+    </DraftDialog>
   )
 }

@@ -1,110 +1,14 @@
-import { useNavigation, useRoute } from '@react-navigation/native'
-import { useSuspenseQuery } from '@tanstack/react-query'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import {
-  type FoundClient,
-  type FoundClients,
-  MIN_SEARCH_LENGTH,
-} from '@autoinvest/contract/staff-clients'
-
-import { Banner } from '@/components/common/banner'
-import { Boundary } from '@/components/common/boundary'
-import { Button } from '@/components/common/button'
 import { Page } from '@/components/common/page'
-import { Section } from '@/components/common/section'
-import { Input } from '@/components/common/text-field'
-import { ClientFile } from '@/components/staff/client-file'
-import { Table } from '@/components/staff/table'
-import { staffApi } from '@/lib/api/staff'
-
-function Results({
-  q,
-  onOpen,
-}: {
-  q: string
-  onOpen: (client: FoundClient) => void
-}): ReactElement {
-  const { t } = useTranslation('staffClients')
-  const { data } = useSuspenseQuery({
-    queryKey: ['staff', 'clients', q],
-    queryFn: () => staffApi.get<FoundClients>('/staff/clients', { q }),
-  })
-  return (
-    <>
-      {data.more && <Banner message={t('search.more')} />}
-      <Table
-        label={t('clients')}
-        items={data.items}
-        keyOf={client => client.id}
-        empty={t('search.empty')}
-        columns={[
-          {
-            title: t('name'),
-            flex: 1.5,
-            cell: client => client.fullName ?? '–',
-          },
-          { title: t('email'), flex: 2, cell: client => client.email },
-          { title: t('check'), cell: client => t(`kyc.${client.kycStatus}`) },
-        ]}
-        actionsFlex={1}
-        actions={client => (
-          <Button
-            label={t('open')}
-            variant="quiet"
-            compact
-            onPress={() => onOpen(client)}
-          />
-        )}
-      />
-    </>
-  )
-}
-
-/** The search is in the address, so that other pages can link to a client. */
-function Search({ q }: { q: string }): ReactElement {
-  const { t } = useTranslation('staffClients')
-  const navigation = useNavigation<{ setParams: (params: object) => void }>()
-  const [typed, setTyped] = useState(q)
-  return (
-    <Input
-      kind="search"
-      icon="search"
-      label={t('search.label')}
-      hint={t('search.hint')}
-      maxLength={254}
-      autoFocus
-      value={typed}
-      onChangeText={setTyped}
-      onSubmit={() => navigation.setParams({ q: typed.trim() })}
-    />
-  )
-}
+import { ClientSearch } from '@/components/staff/clients/client-search'
 
 export default function Clients(): ReactElement {
   const { t } = useTranslation('staffClients')
-  const { q = '' } = (useRoute().params ?? {}) as { q?: string }
-  const [opened, setOpened] = useState<FoundClient & { q: string }>()
-  if (opened?.q === q) {
-    return (
-      <ClientFile
-        id={opened.id}
-        title={opened.fullName ?? opened.email}
-        onClose={() => setOpened(undefined)}
-      />
-    )
-  }
   return (
     <Page title={t('clients')} full>
-      <Section key={q}>
-        <Search q={q} />
-        {q.length >= MIN_SEARCH_LENGTH && (
-          <Boundary>
-            <Results q={q} onOpen={client => setOpened({ ...client, q })} />
-          </Boundary>
-        )}
-      </Section>
+      <ClientSearch />
     </Page>
   )
 }

@@ -13,6 +13,7 @@ import { owedBy } from '../../books/shortfalls.ts'
 import { goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
 import { unsealNumbers } from '../../people/identity/sealed-numbers.ts'
+import { reviewsOf } from './queues.ts'
 
 const MOST_FOUND = 50
 
@@ -92,6 +93,8 @@ export async function readClientFile(
   ctx: Context,
   userId: string
 ): Promise<ClientFile> {
+  // First, so that a decision never covers details newer than the ones shown.
+  const reviews = await reviewsOf(ctx.db, userId)
   const client = await ctx.db
     .selectFrom('users')
     .leftJoin('ibanChanges', join =>
@@ -106,6 +109,7 @@ export async function readClientFile(
     owedCzk: moneyText(await owedBy(ctx.db, userId)),
     createdAt: client.createdAt.toISOString(),
     identity: await readIdentity(ctx, userId),
+    reviews,
     goals: await readGoals(ctx, userId),
   }
 }

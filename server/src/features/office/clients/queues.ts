@@ -1,5 +1,8 @@
 import { id, type Page, type PageQuery } from '@autoinvest/contract/common'
-import type { WaitingReview } from '@autoinvest/contract/staff-clients'
+import type {
+  ClientFile,
+  WaitingReview,
+} from '@autoinvest/contract/staff-clients'
 import { type SelectQueryBuilder, sql } from 'kysely'
 import * as z from 'zod'
 
@@ -27,6 +30,30 @@ export const waitingIbanChanges: ReviewQueue = db =>
     .selectFrom('ibanChanges')
     .select(['id', 'userId', 'requestedAt as submittedAt'])
     .where('status', '=', 'pending_review')
+
+export async function reviewsOf(
+  db: Db,
+  userId: string
+): Promise<ClientFile['reviews']> {
+  const reviews: ClientFile['reviews'] = []
+  for (const [queue, waiting] of [
+    ['identities', waitingIdentities],
+    ['iban-changes', waitingIbanChanges],
+  ] as const) {
+    const own = await db
+      .selectFrom(waiting(db).as('waiting'))
+      .select(['id', 'submittedAt'])
+      .where('userId', '=', userId)
+      .executeTakeFirst()
+    if (own)
+      reviews.push({
+        ...own,
+        queue,
+        submittedAt: own.submittedAt.toISOString(),
+      })
+  }
+  return reviews
+}
 
 export const sizeOfReviews =
   (queue: ReviewQueue) =>

@@ -1,28 +1,23 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { ClientFile as File } from '@autoinvest/contract/staff-clients'
 
 import { Banner } from '@/components/common/banner'
-import { Boundary } from '@/components/common/boundary'
+import { Button } from '@/components/common/button'
 import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { Table } from '@/components/staff/table'
+import { useConsole } from '@/hooks/use-console'
 import { useFormat } from '@/hooks/use-format'
 import { staffApi } from '@/lib/api/staff'
 import { inFours } from '@/lib/utils/iban'
 
-import { Table } from './table'
-
-interface Props {
-  id: string
-  title: string
-  onClose: () => void
-  /** The decision that is asked for, under the identity. */
-  children?: ReactNode
-}
+import { ReviewSection } from './review-section'
 
 function Identity({ identity, newIban, kycStatus }: File): ReactElement {
   const { t } = useTranslation('staffClients')
@@ -60,10 +55,8 @@ function Identity({ identity, newIban, kycStatus }: File): ReactElement {
   )
 }
 
-function Sections({
-  id,
-  children,
-}: Pick<Props, 'id' | 'children'>): ReactElement {
+export function ClientFile({ id }: { id: string }): ReactElement {
+  const { back, openPage } = useConsole()
   const { t } = useTranslation('staffClients')
   const format = useFormat()
   // Each read is an entry in the audit trail, so there is one for each look.
@@ -74,23 +67,31 @@ function Sections({
     gcTime: 0,
   })
   return (
-    <>
+    <Page title={client.identity?.fullName ?? client.email} onBack={back}>
       <Section title={t('identity')} hint={t('audited')} gap="none">
         <Identity {...client} />
       </Section>
-      {children}
-      <Section title={t('account')} gap="none">
+      {client.reviews.map(review => (
+        <ReviewSection key={review.queue} {...review} />
+      ))}
+      <Section
+        title={t('account')}
+        gap="none"
+        action={
+          <Button
+            label={t('trail')}
+            variant="quiet"
+            compact
+            onPress={() => openPage('audit', { clientId: id })}
+          />
+        }
+      >
         <DetailRow
           label={t('email')}
           value={
-            <Text
-              variant="strong"
-              align="right"
-              selectable
-              style={{ minWidth: 0 }}
-            >
+            <Address variant="strong" align="right" selectable>
               {client.email}
-            </Text>
+            </Address>
           }
         />
         <DetailRow label={t('phone')} value={client.phone} />
@@ -124,20 +125,10 @@ function Sections({
           ]}
         />
       </Section>
-    </>
-  )
-}
-
-export function ClientFile({
-  title,
-  onClose,
-  ...sections
-}: Props): ReactElement {
-  return (
-    <Page title={title} onBack={onClose}>
-      <Boundary>
-        <Sections {...sections} />
-      </Boundary>
     </Page>
   )
 }
+
+const Address = styled(Text)`
+  min-width: 0;
+`
