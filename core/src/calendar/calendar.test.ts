@@ -69,6 +69,18 @@ test('an order from 16:00 on gets the next trading day', () => {
 })
 
 test.each([
+  ['2026-12-30', '12:29', '2026-12-30'],
+  ['2026-12-30', '12:30', '2027-01-04'],
+  ['2026-12-29', '15:59', '2026-12-29'],
+  ['2028-12-29', '12:30', '2029-01-02'],
+])(
+  "the year's last trading day has its cut-off at 12:30: %s at %s trades on %s",
+  (day, time, tradesOn) => {
+    expect(tradeDay(pragueInstant(day, time))).toBe(tradesOn)
+  }
+)
+
+test.each([
   ['2027-03-24', '2027-04-02'],
   ['2026-12-23', '2027-01-04'],
   ['2026-12-22', '2026-12-31'],

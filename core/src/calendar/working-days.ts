@@ -14,8 +14,6 @@ const CZECH = new Set([
 const XETRA = new Set([...SHARED, '12-31'])
 const GOOD_FRIDAY_SINCE = '2016'
 
-/** Orders made from this Prague time on trade a day later. */
-export const CUT_OFF = '16:00'
 /** Xetra's closing auction has ended by this Prague time. */
 export const CLOSES_KNOWN = '17:35'
 const SETTLEMENT_DAYS = 5
@@ -62,10 +60,18 @@ function addWorkingDays(day: Day, count: number): Day {
   return nthAfter(day, count, isWorkingDay)
 }
 
+/** Xetra closes at 14:00 on the year's last trading day. */
+const closesEarly = (day: Day): boolean =>
+  day.slice(5) >= '12-28' && nextTradingDay(day).slice(5, 7) === '01'
+
+/** Orders made on a trading day from this Prague time on trade a day later. */
+export const cutOffOn = (day: Day): string =>
+  closesEarly(day) ? '12:30' : '16:00'
+
 /** The day whose close an order made at this instant gets. */
 export function tradeDay(instant: Date): Day {
   const { day, time } = inPrague(instant)
-  return isTradingDay(day) && time < CUT_OFF ? day : nextTradingDay(day)
+  return isTradingDay(day) && time < cutOffOn(day) ? day : nextTradingDay(day)
 }
 
 /** T+5: when a withdrawal asked for on this day should reach the bank. */
