@@ -2,6 +2,7 @@ import { expect, test } from 'vitest'
 
 import { driftedGoal, targetOf, toyGoal } from '../../test/toy-goal.ts'
 import { crowns, parsePrice, parseUnits } from '../money/amounts.ts'
+import { retarget } from './investing.ts'
 import { gainPercent, holdingValue, makeQuote, pricedOn } from './valuation.ts'
 
 test('cash counts in the value before any order fills', () => {
@@ -77,6 +78,22 @@ test('a change of target trades at the next run, unless it is changed back', () 
   expect(toy.run().orders()).toEqual([])
   toy.target = targetOf({ A: '0.52', B: '0.48' })
   expect(toy.run().orders()).toEqual(['sell B 100.00', 'buy A 100.00'])
+})
+
+test('an edit that changes the target calls off a rebalance until its cut-off', () => {
+  function switchedThen(edit: 'undo' | 'rename', afterCutOff: boolean) {
+    const toy = driftedGoal(5000, 5000)
+    const first = toy.target
+    toy.target = targetOf({ C: '1' })
+    toy.run().afterCutOff = afterCutOff
+    const next = edit === 'undo' ? first : toy.target
+    retarget(toy.book, toy.desk, next)
+    toy.target = next
+    return toy.run(3).orders('filled', 'rebalance').length
+  }
+  expect(switchedThen('undo', false)).toBe(0)
+  expect(switchedThen('rename', false)).toBe(3)
+  expect(switchedThen('undo', true)).toBe(6)
 })
 
 test('a fund that leaves the model is sold whole', () => {

@@ -18,10 +18,10 @@ import {
   post,
 } from './book.ts'
 import type { Movement, RebalanceCause } from './movement.ts'
-import { place } from './orders.ts'
+import { cancelQueued, place } from './orders.ts'
 import { hasDrifted, type Line, planDeposit, planRebalance } from './planner.ts'
 import { sweepIntoClosing } from './raising.ts'
-import { isSameRecipe, recipeOf } from './target.ts'
+import { isSameRecipe, recipeOf, type Target } from './target.ts'
 
 function spread(book: Book, desk: Desk, movement: Movement): void {
   for (const { isin, amount } of planDeposit(movement.amount, desk.target)) {
@@ -178,6 +178,21 @@ export function rebalance(
   }
   if (amountOf(null) < 0n) movement.reserved = -amountOf(null)
   return movement
+}
+
+/**
+ * Gives a goal the target that an edit chose. Queued orders that aim at the old
+ * one are called off, and the next run plans afresh.
+ */
+export function retarget(book: Book, desk: Desk, target: Target): void {
+  if (!isSameRecipe(desk.target, target)) {
+    for (const movement of book.movements) {
+      const isRebalancing = movement.orders[0]?.reason === 'rebalance'
+      if (isRebalancing && cancelQueued(desk, movement))
+        end(book, desk, movement, 'cancelled')
+    }
+  }
+  desk.target = target
 }
 
 /** Ends a deposit or a rebalance whose last order has filled. */
