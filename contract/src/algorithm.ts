@@ -95,6 +95,10 @@ export const checkup = z.object({
   /** The largest gap between a fund's weight and its target. */
   drift: decimal,
   threshold: decimal,
+  /** The kind of holding furthest from its target. Its funds' gaps add up, so it may pass the threshold. */
+  furthest: z
+    .object({ kind: z.enum(KINDS), weight: decimal, targetWeight: decimal })
+    .nullable(),
   brake: z
     .object({
       steps: z.int(),

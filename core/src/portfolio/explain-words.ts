@@ -2,16 +2,19 @@ import type { Kind } from '../advice/mix.ts'
 import type { Language } from '../money/display.ts'
 import type { Family } from './fund.ts'
 
-/** A row's title, and the clause that opens the sentence. */
-type Cause = [title: string, clause: string]
+/** A row's title, and the clause that opens the sentence. Both may follow an "and". */
+export type Cause = [title: string, clause: string]
 
 interface Verbs {
   sell: (amount: string, what: string) => string
   buy: (what: string) => string
-  keep: string
+  keepAll: string
+  buyAndKeep: (amount: string, what: string, kept: string) => string
+  addAndBuy: (added: string, amount: string, what: string) => string
   spend: (amount: string, what: string) => string
   swap: (amount: string) => string
   invest: string
+  investPart: (amount: string, kept: string) => string
 }
 
 export interface Words {
@@ -19,6 +22,7 @@ export interface Words {
   /** Stands for the kind that the sentence began with, where that reads well. */
   them: string | null
   about: string
+  other: (kind: Kind) => string
   drift: (
     part: { kind?: Kind; name: string },
     grew: boolean,
@@ -29,6 +33,7 @@ export interface Words {
   updated: Cause
   braking: Cause
   released: Cause
+  brakeOff: Cause
   landing: (steps: number) => Cause
   lifted: Cause
   idle: (amount: string) => Cause
@@ -41,67 +46,88 @@ export interface Words {
   calledOff: string
 }
 
-const capital = (text: string): string =>
+export const listOf = (items: string[], language: Language): string =>
+  new Intl.ListFormat(language === 'en' ? 'en-GB' : 'cs').format(items)
+
+export const capital = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1)
 
 const en: Words = {
   kinds: {
     equity: 'shares',
     bond: 'bonds',
-    money_market: 'near-cash funds',
+    money_market: 'interest-earning euros',
     cash: 'plain crowns',
   },
   them: 'them',
   about: 'about ',
+  other: kind => `other ${en.kinds[kind]}`,
   drift: ({ kind, name }, grew, to) => [
-    'Back to your mix',
-    `${kind ? capital(en.kinds[kind]) : `The fund ${name}`} had ${grew ? 'grown' : 'shrunk'} to ${to} of this goal`,
+    'back to your mix',
+    `${kind ? en.kinds[kind] : `the fund ${name}`} had ${grew ? 'grown' : 'shrunk'} to ${to} of this goal`,
   ],
   risk: (from, to) => [
-    'New risk level',
-    `This goal went from risk level ${from} to ${to}`,
+    'new risk level',
+    `this goal went from risk level ${from} to ${to}`,
   ],
   family: {
-    classic: ['Switch to classic funds', 'You chose classic funds'],
-    sustainable: ['Switch to sustainable funds', 'You chose sustainable funds'],
+    classic: ['switch to classic funds', 'you chose classic funds'],
+    sustainable: ['switch to sustainable funds', 'you chose sustainable funds'],
   },
   updated: [
-    'Updated choice of funds',
-    'We updated the choice of funds for your mix',
+    'updated choice of funds',
+    'we updated the choice of funds for your mix',
   ],
   braking: [
-    'Market brake applied',
-    'Markets were stormy and the market brake took a step',
+    'market brake applied',
+    'the market brake reacted to stormy markets',
   ],
-  released: ['Market brake eased', 'The market brake eased off'],
+  released: [
+    'market brake eased',
+    'the market brake eased off as markets calmed',
+  ],
+  brakeOff: ['market brake switched off', 'the market brake was switched off'],
   landing: steps => [
-    `Soft landing, step ${steps} of 2`,
-    `The goal's date came within ${steps === 1 ? 'two years' : 'a year'}`,
+    `soft landing, step ${steps} of 2`,
+    `the goal's date was at most ${steps === 1 ? 'two years' : 'a year'} away`,
   ],
   lifted: [
-    'Soft landing eased',
-    'You changed the date or switched the soft landing off',
+    'soft landing eased',
+    'you changed the date or switched the soft landing off',
   ],
   idle: amount => [
-    'Cash put back to work',
+    'cash put back to work',
     `${amount} was lying idle in this goal`,
   ],
   did: {
     sell: (amount, what) => `so we sold ${amount} of ${what}`,
     buy: what => `and bought ${what}`,
-    keep: 'and kept the money in plain crowns',
-    spend: (amount, what) => `so we put ${amount} of its cash into ${what}`,
+    keepAll: 'and kept the money in plain crowns',
+    buyAndKeep: (amount, what, kept) =>
+      `bought ${amount} of ${what}, and kept ${kept} in plain crowns`,
+    addAndBuy: (added, amount, what) =>
+      `added ${added} of its plain crowns, and bought ${amount} of ${what}`,
+    spend: (amount, what) =>
+      `so we put ${amount} of its plain crowns into ${what}`,
     swap: amount => `so we moved ${amount} between funds`,
     invest: 'so we invested it by your mix',
+    investPart: (amount, kept) =>
+      `so we invested ${amount} by your mix and kept ${kept} in plain crowns`,
   },
   doing: {
     sell: (amount, what) => `so we are selling ${amount} of ${what}`,
     buy: what => `and buying ${what}`,
-    keep: 'and keeping the money in plain crowns',
+    keepAll: 'and keeping the money in plain crowns',
+    buyAndKeep: (amount, what, kept) =>
+      `buying ${amount} of ${what}, and keeping ${kept} in plain crowns`,
+    addAndBuy: (added, amount, what) =>
+      `adding ${added} of its plain crowns, and buying ${amount} of ${what}`,
     spend: (amount, what) =>
-      `so we are putting ${amount} of its cash into ${what}`,
+      `so we are putting ${amount} of its plain crowns into ${what}`,
     swap: amount => `so we are moving ${amount} between funds`,
     invest: 'so we are investing it by your mix',
+    investPart: (amount, kept) =>
+      `so we are investing ${amount} by your mix and keeping ${kept} in plain crowns`,
   },
   percent: points => `${points}%`,
   back: (done, share, kind) =>
@@ -111,82 +137,98 @@ const en: Words = {
   inCrowns: (done, share) =>
     `${share} of this goal ${done ? 'is now' : 'will be'} out of the market.`,
   calledOff:
-    'We called the trades off, because money was about to leave the goal.',
+    'We called the trades off, because you changed the goal or money was about to leave it.',
 }
 
 const CZECH_SHARE_OF: Record<Kind, string> = {
   equity: 'akcií',
   bond: 'dluhopisů',
-  money_market: 'peněžních fondů',
-  cash: 'hotovosti',
+  money_market: 'úročených eur',
+  cash: 'volných korun',
 }
 
 const cs: Words = {
   kinds: {
     equity: 'akcie',
     bond: 'dluhopisy',
-    money_market: 'peněžní fondy',
-    cash: 'hotovost',
+    money_market: 'úročená eura',
+    cash: 'volné koruny',
   },
   them: null,
   about: 'zhruba ',
+  other: kind => `další ${cs.kinds[kind]}`,
   drift: ({ kind, name }, grew, to) => [
-    'Návrat k vašemu složení',
-    `Podíl ${kind ? CZECH_SHARE_OF[kind] : `fondu ${name}`} v tomto cíli ${grew ? 'vzrostl' : 'klesl'} na ${to}`,
+    'návrat k vašemu složení',
+    `podíl ${kind ? CZECH_SHARE_OF[kind] : `fondu ${name}`} v tomto cíli ${grew ? 'vzrostl' : 'klesl'} na ${to}`,
   ],
   risk: (from, to) => [
-    'Nový stupeň rizika',
-    `Stupeň rizika se změnil z ${from} na ${to}`,
+    'nový stupeň rizika',
+    `stupeň rizika se změnil ${from === 1 || from === 5 ? 'z' : 'ze'} ${from} na ${to}`,
   ],
   family: {
-    classic: ['Přechod na klasické fondy', 'Zvolili jste klasické fondy'],
+    classic: ['přechod na klasické fondy', 'cíl přešel na klasické fondy'],
     sustainable: [
-      'Přechod na udržitelné fondy',
-      'Zvolili jste udržitelné fondy',
+      'přechod na udržitelné fondy',
+      'cíl přešel na udržitelné fondy',
     ],
   },
   updated: [
-    'Nový výběr fondů',
-    'Aktualizovali jsme výběr fondů ve vašem složení',
+    'nový výběr fondů',
+    'aktualizovali jsme výběr fondů ve vašem složení',
   ],
-  braking: ['Brzda v bouřce zabrala', 'Trhy se rozbouřily a zabrala brzda'],
-  released: ['Brzda v bouřce povolila', 'Brzda v bouřce povolila'],
+  braking: ['zásah brzdy v bouřce', 'na rozbouřených trzích zabrala brzda'],
+  released: ['uvolnění brzdy v bouřce', 'po uklidnění trhů brzda povolila'],
+  brakeOff: ['vypnutí brzdy v bouřce', 'brzda v bouřce byla vypnuta'],
   landing: steps => [
-    `Měkké přistání, krok ${steps} ze 2`,
-    `Do termínu cíle ${steps === 1 ? 'zbývaly nejvýš dva roky' : 'zbýval nejvýš rok'}`,
+    `měkké přistání, krok ${steps} ze 2`,
+    `do termínu cíle ${steps === 1 ? 'zbývaly nejvýš dva roky' : 'zbýval nejvýš rok'}`,
   ],
   lifted: [
-    'Měkké přistání ustoupilo',
-    'Změnili jste termín nebo vypnuli měkké přistání',
+    'změna měkkého přistání',
+    'změnili jste termín nebo vypnuli měkké přistání',
   ],
   idle: amount => [
-    'Hotovost znovu pracuje',
-    `V cíli ležela volná hotovost ${amount}`,
+    'investování volných korun',
+    `v cíli zůstaly volné peníze (${amount})`,
   ],
   did: {
     sell: (amount, what) => `proto jsme prodali ${what} za ${amount}`,
     buy: what => `a koupili ${what}`,
-    keep: 'a peníze nechali stranou v korunách',
+    keepAll: 'a peníze nechali stranou v korunách',
+    buyAndKeep: (amount, what, kept) =>
+      `koupili ${what} za ${amount} a ${kept} nechali stranou v korunách`,
+    addAndBuy: (added, amount, what) =>
+      `přidali ${added} z volných korun a koupili ${what} za ${amount}`,
     spend: (amount, what) =>
-      `proto jsme za ${amount} z hotovosti koupili ${what}`,
+      `proto jsme z volných korun koupili ${what} za ${amount}`,
     swap: amount => `proto jsme mezi fondy přesunuli ${amount}`,
-    invest: 'proto jsme ji investovali podle vašeho složení',
+    invest: 'proto jsme je investovali podle vašeho složení',
+    investPart: (amount, kept) =>
+      `proto jsme ${amount} investovali podle vašeho složení a ${kept} nechali stranou v korunách`,
   },
   doing: {
     sell: (amount, what) => `proto prodáváme ${what} za ${amount}`,
     buy: what => `a kupujeme ${what}`,
-    keep: 'a peníze necháme stranou v korunách',
-    spend: (amount, what) => `proto za ${amount} z hotovosti kupujeme ${what}`,
+    keepAll: 'a peníze necháme stranou v korunách',
+    buyAndKeep: (amount, what, kept) =>
+      `kupujeme ${what} za ${amount} a ${kept} necháme stranou v korunách`,
+    addAndBuy: (added, amount, what) =>
+      `přidáváme ${added} z volných korun a kupujeme ${what} za ${amount}`,
+    spend: (amount, what) =>
+      `proto z volných korun kupujeme ${what} za ${amount}`,
     swap: amount => `proto mezi fondy přesouváme ${amount}`,
-    invest: 'proto ji investujeme podle vašeho složení',
+    invest: 'proto je investujeme podle vašeho složení',
+    investPart: (amount, kept) =>
+      `proto ${amount} investujeme podle vašeho složení a ${kept} necháme stranou v korunách`,
   },
   percent: points => `${points}\u00a0%`,
   back: (done, share) => `Podíl ${done ? 'je' : 'bude'} zpět na ${share}.`,
   inShares: (done, share) =>
     `Akcie ${done ? 'teď tvoří' : 'budou tvořit'} ${share} cíle.`,
   inCrowns: (done, share) =>
-    `Mimo trh ${done ? 'je teď' : 'bude'} ${share} cíle.`,
-  calledOff: 'Obchody jsme zrušili, protože z cíle měly odejít peníze.',
+    `Stranou v korunách ${done ? 'je teď' : 'bude'} ${share} cíle.`,
+  calledOff:
+    'Obchody jsme zrušili, protože jste cíl změnili nebo z něj měly odejít peníze.',
 }
 
 export const WORDS: Record<Language, Words> = { cs, en }

@@ -7,11 +7,18 @@ import {
   shareOf,
 } from '../money/amounts.ts'
 import { abs, descending, divideRounded, sumBy } from '../money/decimal.ts'
-import { showMoney, type Language } from '../money/display.ts'
-import { WORDS, type Words } from './explain-words.ts'
+import { type Language, showMoney } from '../money/display.ts'
+import { tellTrades } from './explain-trades.ts'
+import {
+  capital,
+  type Cause,
+  listOf,
+  WORDS,
+  type Words,
+} from './explain-words.ts'
 import type { Fund, Model } from './fund.ts'
 import type { MovementStatus, Order, Reason } from './movement.ts'
-import { type Change, type Line, planRebalance, totalOf } from './planner.ts'
+import { type Line, totalOf } from './planner.ts'
 
 export type RebalanceReason = Extract<Reason, { type: 'rebalance' }>
 
@@ -25,8 +32,8 @@ export interface Decided {
   reason: RebalanceReason
   status: MovementStatus
   amount: Money
-  /** With its orders it tells what was traded; without, about what was planned. */
-  orders?: readonly Pick<Order, 'isin' | 'side' | 'amount'>[]
+  /** All but those that were called off. */
+  orders: readonly Pick<Order, 'isin' | 'side' | 'amount'>[]
 }
 
 export interface Explanation {
@@ -45,111 +52,130 @@ export const linesBehind = ({ lines }: RebalanceReason): Line[] =>
 export const kindOf = (isin: Line['isin'], funds: Glossary['funds']): Kind =>
   isin === null ? 'cash' : funds.get(isin)!.assetClass
 
+/** Some lines of a goal: the share of it that they have, and the one that they should. */
 interface Part {
-  kind?: Kind
-  name: string
   weight: Share
   target: Share
 }
 
-const gapOf = ({ weight, target }: Part): Share => abs(weight - target)
+export const gapOf = ({ weight, target }: Part): Share => abs(weight - target)
 
-/** What had drifted: a whole kind of holding if one had, or else the furthest fund. */
-function drifted(reason: RebalanceReason, { funds }: Glossary): Part {
-  const lines = linesBehind(reason)
-  const partOf = (own: Line[]): Pick<Part, 'weight' | 'target'> => ({
-    weight: shareOf(totalOf(own), totalOf(lines)),
-    target: sumBy(own, line => line.weight),
+const partOf = (own: readonly Line[], lines: readonly Line[]): Part => ({
+  weight: shareOf(totalOf(own), totalOf(lines)),
+  target: sumBy(own, line => line.weight),
+})
+
+export function partsByKind(
+  lines: readonly Line[],
+  funds: Glossary['funds']
+): (Part & { kind: Kind })[] {
+  return KINDS.map(kind => {
+    const own = lines.filter(line => kindOf(line.isin, funds) === kind)
+    return { kind, ...partOf(own, lines) }
   })
-  const kinds = KINDS.map(kind => ({
-    kind,
-    name: '',
-    ...partOf(lines.filter(line => kindOf(line.isin, funds) === kind)),
-  }))
-  return (
-    kinds.find(part => gapOf(part) >= parseShare(reason.threshold)) ??
-    lines
-      .map(line => ({
-        name: line.isin === null ? '' : funds.get(line.isin)!.name,
-        ...partOf([line]),
-      }))
-      .sort((a, b) => descending(gapOf(a), gapOf(b)))[0]!
-  )
 }
 
-function changeOfTarget(
+/** What had drifted: a whole kind of holding if one had, or else the furthest fund. */
+function drifted(
+  reason: RebalanceReason,
+  { funds }: Glossary
+): Part & { kind?: Kind; name: string } {
+  const lines = linesBehind(reason)
+  const whole = partsByKind(lines, funds).find(
+    part => gapOf(part) >= parseShare(reason.threshold)
+  )
+  if (whole) return { ...whole, name: '' }
+  return lines
+    .flatMap(line =>
+      line.isin === null
+        ? []
+        : { name: funds.get(line.isin)!.name, ...partOf([line], lines) }
+    )
+    .sort((a, b) => descending(gapOf(a), gapOf(b)))[0]!
+}
+
+/** Whether the markets, and not the goal's switch, moved the brake. */
+export const marketsMovedBrake = ({
+  from,
+  to,
+  brakeOn,
+}: RebalanceReason): boolean =>
+  brakeOn && from !== null && from.brakeSteps !== to?.brakeSteps
+
+/** Everything that differs between the old target and the new one. */
+function changesOfTarget(
   reason: RebalanceReason,
   { versions }: Glossary,
   words: Words
-): [title: string, cause: string] {
+): Cause[] {
   const { from, to } = reason
-  if (!from || !to) return words.updated
-  if (reason.cause === 'brake')
-    return to.brakeSteps > from.brakeSteps ? words.braking : words.released
-  if (reason.cause === 'landing')
-    return to.landingSteps > from.landingSteps
-      ? words.landing(to.landingSteps)
-      : words.lifted
-  const [old, next] = [from, to].map(({ modelId }) =>
-    versions.find(model => model.id === modelId)
-  )
-  if (old && next && old.riskLevel !== next.riskLevel)
-    return words.risk(old.riskLevel, next.riskLevel)
-  return old && next && old.family !== next.family
-    ? words.family[next.family]
-    : words.updated
+  if (!from || !to) return [words.updated]
+  const causes: Cause[] = []
+  const old = versions.find(({ id }) => id === from.modelId)!
+  const next = versions.find(({ id }) => id === to.modelId)!
+  if (old.riskLevel !== next.riskLevel)
+    causes.push(words.risk(old.riskLevel, next.riskLevel))
+  if (old.family !== next.family) causes.push(words.family[next.family])
+  if (old !== next && causes.length === 0) causes.push(words.updated)
+  if (to.brakeSteps > from.brakeSteps) causes.push(words.braking)
+  if (to.brakeSteps < from.brakeSteps)
+    causes.push(marketsMovedBrake(reason) ? words.released : words.brakeOff)
+  if (to.landingSteps > from.landingSteps)
+    causes.push(words.landing(to.landingSteps))
+  if (to.landingSteps < from.landingSteps) causes.push(words.lifted)
+  return causes
 }
 
-function changesOf({ reason, orders }: Decided): Change[] {
-  const planned = planRebalance(linesBehind(reason))
-  if (!orders?.length) return planned
-  const traded = orders.map(({ isin, side, amount }) => ({
-    isin,
-    amount: side === 'buy' ? amount : -amount,
-  }))
-  const spent = sumBy(traded, change => change.amount)
-  return [...traded, { isin: null, amount: -spent }]
-}
+const percent = (share: Share, words: Words): string =>
+  words.percent(divideRounded(share, 10_000n))
 
-function actionOf(
-  decided: Decided,
-  { funds }: Glossary,
-  language: Language,
-  subject?: Kind
-): string {
+/** A rebalance's title, and why it happened as the start of a sentence. */
+export function whyRebalanced(
+  { reason, amount }: Pick<Decided, 'reason' | 'amount'>,
+  glossary: Glossary,
+  language: Language
+): Explanation {
   const words = WORDS[language]
-  const verbs = decided.status === 'done' ? words.did : words.doing
-  const changes = changesOf(decided)
-  const money = (amount: Money): string =>
-    `${decided.orders?.length ? '' : words.about}${showMoney(amount, language, { places: amount < 100n ? 'auto' : 'rounded' })}`
-  const moved = sumBy(changes, ({ amount }) => (amount > 0n ? amount : 0n))
-  const nets = KINDS.map(kind => ({
-    kind,
-    amount: sumBy(changes, ({ isin, amount }) =>
-      kindOf(isin, funds) === kind ? amount : 0n
+  function causesOf(): Cause[] {
+    if (reason.cause === 'idle_cash')
+      return [words.idle(showMoney(amount, language))]
+    if (reason.cause !== 'drift')
+      return changesOfTarget(reason, glossary, words)
+    const part = drifted(reason, glossary)
+    const grew = part.weight > part.target
+    return [words.drift(part, grew, percent(part.weight, words))]
+  }
+  const causes = causesOf()
+  return {
+    title: capital(
+      listOf(
+        causes.map(([title]) => title),
+        language
+      )
     ),
-  }))
-  // A kind that takes under a fiftieth of the trading is not worth a word.
-  const told = nets.filter(({ amount }) => abs(amount) * 50n > moved)
-  const sold = told.filter(net => net.amount < 0n && net.kind !== 'cash')
-  const bought = told.filter(net => net.amount > 0n && net.kind !== 'cash')
-  const list = (some: typeof nets): string =>
-    new Intl.ListFormat(language === 'en' ? 'en-GB' : 'cs').format(
-      some.map(net => words.kinds[net.kind])
-    )
-  const cash = told.find(net => net.kind === 'cash')?.amount ?? 0n
-  const proceeds = -sumBy(sold, net => net.amount)
-  if (cash * -2n > moved && bought.length > 0)
-    return verbs.spend(money(-cash), list(bought))
-  if (proceeds * 2n < moved) return verbs.swap(money(moved))
-  const isSubject = sold.length === 1 && sold[0]!.kind === subject
-  const sale = verbs.sell(
-    money(proceeds),
-    (isSubject && words.them) || list(sold)
-  )
-  return cash * 2n > proceeds
-    ? `${sale} ${verbs.keep}`
-    : `${sale} ${verbs.buy(list(bought))}`
+    text: capital(
+      listOf(
+        causes.map(([, clause]) => clause),
+        language
+      )
+    ),
+  }
+}
+
+/** Where a change of target leaves the goal: its shares, its crowns, or both. */
+function newMix(
+  reason: RebalanceReason,
+  { funds }: Glossary,
+  words: Words,
+  isDone: boolean
+): string {
+  const parts = partsByKind(linesBehind(reason), funds)
+  const targetOf = (kind: Kind): Share =>
+    parts.find(part => part.kind === kind)!.target
+  const inShares = words.inShares(isDone, percent(targetOf('equity'), words))
+  if (targetOf('cash') === 0n) return inShares
+  const inCrowns = words.inCrowns(isDone, percent(targetOf('cash'), words))
+  return reason.cause === 'landing' ? inCrowns : `${inShares} ${inCrowns}`
 }
 
 /** Why a rebalance happened and what it did, in plain words. */
@@ -158,45 +184,33 @@ export function explainRebalance(
   glossary: Glossary,
   language: Language
 ): Explanation {
-  const { reason, status } = decided
+  const { reason, status, amount } = decided
   const words = WORDS[language]
-  const percent = (share: Share): string =>
-    words.percent(divideRounded(share, 10_000n))
-  const isDone = status === 'done'
-  const tell = (
-    [title, cause]: [string, string],
-    action: string,
-    result = ''
-  ): Explanation => ({
-    title,
-    text:
-      status === 'cancelled'
-        ? `${cause}. ${words.calledOff}`
-        : `${cause}, ${action}. ${result}`.trimEnd(),
-  })
+  const { title, text: why } = whyRebalanced(decided, glossary, language)
+  if (status === 'cancelled')
+    return { title, text: `${why}. ${words.calledOff}` }
 
+  const isDone = status === 'done'
+  const trades = decided.orders.map(order => ({
+    ...order,
+    kind: kindOf(order.isin, glossary.funds),
+  }))
   if (reason.cause === 'idle_cash') {
     const verbs = isDone ? words.did : words.doing
-    return tell(words.idle(showMoney(decided.amount, language)), verbs.invest)
+    const invested = sumBy(trades, trade => trade.amount)
+    const action =
+      invested === amount
+        ? verbs.invest
+        : verbs.investPart(
+            showMoney(invested, language),
+            showMoney(amount - invested, language)
+          )
+    return { title, text: `${why}, ${action}.` }
   }
-  if (reason.cause === 'drift') {
-    const part = drifted(reason, glossary)
-    return tell(
-      words.drift(part, part.weight > part.target, percent(part.weight)),
-      actionOf(decided, glossary, language, part.kind),
-      words.back(isDone, percent(part.target), part.kind)
-    )
-  }
-  const lines = linesBehind(reason)
-  const weightOf = (kind: Kind): Share =>
-    sumBy(lines, line =>
-      kindOf(line.isin, glossary.funds) === kind ? line.weight : 0n
-    )
-  return tell(
-    changeOfTarget(reason, glossary, words),
-    actionOf(decided, glossary, language),
-    reason.cause === 'landing' && weightOf('cash') > 0n
-      ? words.inCrowns(isDone, percent(weightOf('cash')))
-      : words.inShares(isDone, percent(weightOf('equity')))
-  )
+  const part = reason.cause === 'drift' ? drifted(reason, glossary) : null
+  const action = tellTrades(trades, isDone, language, part?.kind)
+  const result = part
+    ? words.back(isDone, percent(part.target, words), part.kind)
+    : newMix(reason, glossary, words, isDone)
+  return { title, text: `${why}, ${action}. ${result}` }
 }

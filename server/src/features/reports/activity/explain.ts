@@ -4,7 +4,7 @@ import {
   parseMoney,
   parseShare,
 } from '@autoinvest/core/money/amounts'
-import { min } from '@autoinvest/core/money/decimal'
+import { min, sumBy } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
 import {
   explainRebalance,
@@ -27,8 +27,8 @@ export const METHODS: Record<NonNullable<MovementRow['method']>, Text> = {
 
 const DEPOSIT_OUTCOMES = {
   cash: {
-    cs: 'Zůstaly v cíli jako hotovost.',
-    en: 'It stayed in the goal as cash.',
+    cs: 'Zůstaly v cíli v korunách.',
+    en: 'It stayed in the goal in plain crowns.',
   },
   invested: {
     cs: 'Rozdělili jsme je do fondů podle složení tohoto cíle.',
@@ -40,10 +40,34 @@ const DEPOSIT_OUTCOMES = {
   },
 } satisfies Record<string, Text>
 
-function deposit(
-  { stage, method, paymentStatus }: MovementRow,
-  traded: boolean
-): Text {
+/** What became of a deposit. Whatever bought no funds stayed in crowns. */
+function outcomeOf(
+  { stage, amount }: MovementRow,
+  invested: Money,
+  to: Locale
+): string {
+  const isDone = stage === 'done'
+  if (invested === 0n) return DEPOSIT_OUTCOMES.cash[to]
+  if (invested === amount)
+    return DEPOSIT_OUTCOMES[isDone ? 'invested' : 'investing'][to]
+  const [funds, kept] = [
+    showMoney(invested, to),
+    showMoney(amount - invested, to),
+  ]
+  const told: Text = isDone
+    ? {
+        cs: `Za ${funds} jsme koupili fondy a ${kept} jsme nechali stranou v korunách.`,
+        en: `We bought ${funds} of funds and kept ${kept} in plain crowns.`,
+      }
+    : {
+        cs: `Už se počítají do hodnoty cíle. Za ${funds} koupíme fondy při nejbližším uzavření burzy a ${kept} necháme stranou v korunách.`,
+        en: `It already counts in the goal's value. We will buy ${funds} of funds at the next closing prices and keep ${kept} in plain crowns.`,
+      }
+  return told[to]
+}
+
+function deposit(row: MovementRow, invested: Money): Text {
+  const { stage, method, paymentStatus } = row
   if (stage === 'checkout')
     return {
       cs: 'Tato platba ještě není dokončená nebo potvrzená. Do té doby ji do hodnoty cíle nepočítáme.',
@@ -51,7 +75,7 @@ function deposit(
     }
   if (stage === 'failed' && paymentStatus === 'refunded')
     return {
-      cs: 'Platba dorazila až po vypršení lhůty, a tak jsme ji vrátili. Nic jsme za ni nekoupili.',
+      cs: 'Platba dorazila až po časovém limitu, a tak jsme ji vrátili. Nic jsme za ni nekoupili.',
       en: 'This payment arrived after its time had run out, so we sent it back. We bought nothing with it.',
     }
   if (stage === 'failed')
@@ -60,11 +84,9 @@ function deposit(
       en: 'This payment did not go through, so we bought nothing and it counts nowhere. Should the money still arrive, we will send it back.',
     }
   const how = (to: Locale): string => (method ? ` ${METHODS[method][to]}` : '')
-  const outcome = stage === 'done' ? 'invested' : 'investing'
-  const next = DEPOSIT_OUTCOMES[traded ? outcome : 'cash']
   return {
-    cs: `Peníze k nám dorazily${how('cs')}. ${next.cs}`,
-    en: `Your money arrived${how('en')}. ${next.en}`,
+    cs: `Peníze k nám dorazily${how('cs')}. ${outcomeOf(row, invested, 'cs')}`,
+    en: `Your money arrived${how('en')}. ${outcomeOf(row, invested, 'en')}`,
   }
 }
 
@@ -129,7 +151,7 @@ export function feeFormula(
 function fee({ month, final }: ReasonOf<'fee'>): Text {
   if (final)
     return {
-      cs: 'V cíli nezůstaly žádné fondy, a tak jsme poplatek za poslední dny vyúčtovali hned.',
+      cs: 'V cíli nezůstaly žádné fondy, a tak jsme poplatek za poslední dny strhli hned.',
       en: 'No funds were left in the goal, so we settled the fee for the last days at once.',
     }
   return {
@@ -171,7 +193,7 @@ function split(
     show(to).decimal
   )
   return {
-    cs: `Fond ${fund} změnil velikost svých kusů. Počet vašich kusů se změnil z ${before} na ${after} a jejich hodnota zůstala stejná.`,
+    cs: `Fond ${fund} změnil velikost svých kusů. Měli jste jich ${before}, teď jich máte ${after} a dohromady mají stejnou hodnotu.`,
     en: `${fund} changed the size of its units. Your ${before} units became ${after}, worth the same as before.`,
   }[to]
 }
@@ -187,7 +209,10 @@ export function explain(
   const { reason, stage, amount } = row
   switch (reason.type) {
     case 'deposit':
-      return deposit(row, orders.length > 0)[to]
+      return deposit(
+        row,
+        sumBy(orders, order => order.amount)
+      )[to]
     case 'withdrawal':
       return withdrawal(row, reason, to)
     case 'fee':

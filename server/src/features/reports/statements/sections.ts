@@ -10,7 +10,7 @@ import {
   unitsText,
 } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
-import { explainRebalance } from '@autoinvest/core/portfolio/explain'
+import { whyRebalanced } from '@autoinvest/core/portfolio/explain'
 import { holdingValue, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { type Cell, type Column, table } from '../../../files/pdf/blocks.ts'
@@ -131,7 +131,7 @@ function noteOn(
     case 'split':
       return `${reason.isin} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
     case 'rebalance':
-      return `${explainRebalance({ reason, amount, status: 'done' }, market, locale).title} · ${words.moved(show.money(amount))}`
+      return `${whyRebalanced({ reason, amount }, market, locale).title} · ${words.moved(show.money(amount))}`
     case 'reversal': {
       const owed = parseMoney(reason.asked) - amount
       return owed > 0n ? words.owed(show.money(owed)) : ''

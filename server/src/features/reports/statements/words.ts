@@ -75,20 +75,20 @@ const cs: Words = {
   value: 'Hodnota',
   ownCosts: share => `vlastní náklady ${share} ročně`,
   pricedOn: day => `Ceny a kurzy z ${day}`,
-  cash: 'Hotovost',
+  cash: 'Volné koruny',
   total: 'Celkem',
   sinceStart: 'Výsledek od začátku',
   suits: 'Proč vám toto složení stále vyhovuje',
   level: (level, score) =>
     level === score
       ? `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5 a tento cíl mu odpovídá.`
-      : `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5. Tento cíl má stupeň ${level}; odchylku o jeden stupeň připouštíme.`,
-  until: day => `Peníze chcete mít k ${day}.`,
+      : `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5. Tento cíl má stupeň ${level}. O jeden stupeň výš nebo níž je to stále v pořádku.`,
+  until: day => `Peníze chcete mít pohromadě do ${day}.`,
   noDate: 'Cíl nemá termín, takže může případný pokles přečkat.',
   landing: 'S blížícím se termínem přesouvá měkké přistání peníze do korun.',
   braked: 'Právě zabírá brzda v bouřce, takže cíl drží méně akcií než obvykle.',
   retake:
-    'Pokud se změnily vaše příjmy, plány nebo vztah k riziku, vyplňte prosím dotazník znovu. Cíle popisujeme podle stavu v den vystavení.',
+    'Pokud se změnily vaše příjmy, plány nebo vztah k riziku, vyplňte prosím dotazník znovu. Cíle popisujeme tak, jak vypadaly v den, kdy jsme výpis vystavili.',
   movements: 'Pohyby',
   date: 'Datum',
   what: 'Co se stalo',
@@ -103,10 +103,10 @@ const cs: Words = {
   fee: 'Poplatek',
   working: 'Průměrná hodnota × sazba × dny',
   feeNote:
-    'Toto je náš jediný poplatek; za obchody nic neplatíte. Zlomky haléře přenášíme do dalšího měsíce. Vlastní náklady fondů jsou už zahrnuté v jejich cenách.',
+    'Je to náš jediný poplatek a za obchody nic neplatíte. Zlomky haléře přenášíme do dalšího měsíce. Vlastní náklady fondů jsou už zahrnuté v jejich cenách.',
   noFee: 'V tomto měsíci jsme žádný poplatek nestrhli.',
   warning:
-    'Obchodujeme za závěrečnou cenu dne a kurz ČNB. Hodnota investic může růst i klesat a minulé výsledky nezaručují budoucí.',
+    'Obchodujeme za cenu při uzavření burzy a za kurz České národní banky z téhož dne. Hodnota investic může růst i klesat a minulé výsledky nezaručují budoucí.',
 }
 
 export const WORDS: Record<Locale, Words> = { cs, en }

@@ -72,6 +72,7 @@ async function invested(amount: number, choices = {}) {
 test('the market brake holds fewer shares in a storm and goes back after it, only where it is on', async () => {
   const braked = await invested(10_000, { riskLevel: 4, brake: true })
   const other = await invested(10_000, { riskLevel: 4 })
+  const quitter = await invested(10_000, { riskLevel: 4, brake: true })
   expect((await braked.read('/checkup')).brake).toMatchObject({
     steps: 0,
     stepsDownAbove: '0.2',
@@ -91,7 +92,12 @@ test('the market brake holds fewer shares in a storm and goes back after it, onl
   expect(step.title).toBe('Market brake applied')
   expect(Number(step.volatility)).toBeGreaterThan(0.2)
 
+  await quitter.client.patch(quitter.path, { brake: false })
   await box.advance(90)
+  expect((await quitter.decisions())[0]).toMatchObject({
+    title: 'Market brake switched off',
+    volatility: null,
+  })
   expect(await braked.shares()).toBeCloseTo(0.7, 2)
   expect((await braked.decisions())[0].title).toBe('Market brake eased')
   expect(await other.decisions()).toEqual([])
@@ -124,7 +130,7 @@ test('acceptance 6: a goal at 60/40 against a 50/50 model is brought back by the
   const [decision, ...others] = await goal.decisions()
   expect(others).toEqual([])
   expect(plain(decision.text)).toBe(
-    'Shares had grown to 60% of this goal, so we sold 1,000 Kč of them and bought bonds and near-cash funds. Your mix is back at 50%.'
+    'Shares had grown to 60% of this goal, so we sold 1,000 Kč of them and bought bonds and interest-earning euros. Your mix is back at 50%.'
   )
   expect(decision).toMatchObject({
     decidedOn: addDays(today(box.ctx), -2),
@@ -173,6 +179,16 @@ test('acceptance 11: a change of risk from 3 to 4 trades at the next run, as its
       doneOn: preview.tradeOn,
     },
   ])
+})
+
+test('shares may pass the threshold together while no single fund does, and the check-up says so', async () => {
+  const goal = await invested(10_000, { riskLevel: 4 })
+  await box.play('market', { assetClass: 'equity', factor: 1.35 })
+  await box.advance(1)
+  expect(await goal.read('/checkup')).toMatchObject({
+    state: 'on_course',
+    furthest: { kind: 'equity', weight: '0.759036', targetWeight: '0.7' },
+  })
 })
 
 test('a preview refuses what the step itself would, and trades nothing for a rename', async () => {
@@ -277,9 +293,21 @@ test('the soft landing moves a third into crowns 24 months before the date, and 
     landing: { steps: 1, nextStepOn: addMonths(firstStep, 12) },
   })
 
+  await fund(box, { id: goal.goalId, userId: goal.client.id }, 3000)
+  const [deposit] = (await goal.client.get('/transactions?q=3000&type=deposit'))
+    .body.items
+  const told = async () =>
+    plain(
+      (await goal.client.get(`/transactions/${deposit.id}`)).body.explanation
+    )
+  expect(await told()).toMatch(
+    /buy 2,000 Kč of funds .* and keep 1,000 Kč in plain crowns/
+  )
+
   await goal.client.patch(goal.path, { targetDate: addMonths(firstStep, 6) })
   await box.advance(5)
-  expect(Number((await goal.read()).cashCzk)).toBeCloseTo(6000, 1)
+  expect(Number((await goal.read()).cashCzk)).toBeCloseTo(8000, 1)
+  expect(await told()).toContain('bought 2,000 Kč of funds and kept 1,000 Kč')
   const first = await goal.read('/decisions?limit=1')
   const second = await goal.read(
     `/decisions?limit=1&cursor=${first.nextCursor}`

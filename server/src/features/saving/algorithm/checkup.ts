@@ -7,13 +7,14 @@ import {
   shareOf,
   shareText,
 } from '@autoinvest/core/money/amounts'
-import { abs, max } from '@autoinvest/core/money/decimal'
+import { abs, descending, max } from '@autoinvest/core/money/decimal'
 import { freeLines, isClosing } from '@autoinvest/core/portfolio/book'
 import {
   STEP_BACK,
   STEP_DOWN,
   volatility,
 } from '@autoinvest/core/portfolio/brake'
+import { gapOf, partsByKind } from '@autoinvest/core/portfolio/explain'
 import { totalOf } from '@autoinvest/core/portfolio/planner'
 import { rebalance } from '@autoinvest/core/portfolio/investing'
 import { landingDays } from '@autoinvest/core/portfolio/target'
@@ -68,12 +69,20 @@ export async function checkUp(
   const gaps = lines.map(({ value, weight }) =>
     abs(shareOf(value, total) - weight)
   )
+  const market = await liveMarket(ctx)
+  const { kind, weight, target } = partsByKind(lines, market.funds).sort(
+    (a, b) => descending(gapOf(a), gapOf(b))
+  )[0]!
   const steps = desk.target.landingSteps
   return {
     checkedOn: book.gains === '' ? null : book.valuedOn,
     drift: shareText(total > 0n ? gaps.reduce(max) : 0n),
     threshold,
-    brake: goal.brake ? brakeOf(goal, await liveMarket(ctx)) : null,
+    furthest:
+      total > 0n
+        ? { kind, weight: shareText(weight), targetWeight: shareText(target) }
+        : null,
+    brake: goal.brake ? brakeOf(goal, market) : null,
     landing:
       goal.landing && targetDate
         ? { steps, nextStepOn: landingDays(targetDate)[steps] ?? null }

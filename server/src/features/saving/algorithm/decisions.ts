@@ -6,6 +6,7 @@ import { type Brake, volatility } from '@autoinvest/core/portfolio/brake'
 import {
   explainRebalance,
   linesBehind,
+  marketsMovedBrake,
   type RebalanceReason,
 } from '@autoinvest/core/portfolio/explain'
 import { totalOf } from '@autoinvest/core/portfolio/planner'
@@ -40,7 +41,7 @@ export async function listDecisions(
     .select([
       sql<RebalanceReason>`reason`.as('reason'),
       sql<Brake | null>`(select market->'brake' from run_days
-        where date = created_on and reason->>'cause' = 'brake')`.as('brake'),
+        where date = created_on and reason->>'cause' <> 'drift')`.as('brake'),
     ])
     .where('userId', '=', userId)
     .where('goalId', '=', goalId)
@@ -93,7 +94,10 @@ export async function listDecisions(
           targetWeight: shareText(weight),
         })),
         trades: presentTrades(orders, market),
-        volatility: (row.brake && volatility(row.brake)?.toFixed(4)) ?? null,
+        volatility:
+          row.brake && marketsMovedBrake(row.reason)
+            ? (volatility(row.brake)?.toFixed(4) ?? null)
+            : null,
       }
     }
   )
