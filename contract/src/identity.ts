@@ -1,6 +1,7 @@
 import { rodnecislo } from 'rodnecislo'
 import * as z from 'zod'
 
+import { ibanOf } from './account-number.ts'
 import { instant } from './common.ts'
 import { says } from './text.ts'
 
@@ -33,15 +34,15 @@ const NOT_A_DOCUMENT = says({
   en: 'Enter the number of your ID card or passport: 6 to 15 digits and letters.',
 })
 
-export const NOT_AN_ACCOUNT = {
+const NOT_AN_ACCOUNT = says({
   cs: 'Toto číslo účtu není platné. Zadejte IBAN, nebo číslo s kódem banky za lomítkem.',
   en: 'This account number is not valid. Enter an IBAN, or a Czech number with its bank code after a slash.',
-}
+})
 
-/** The server runs its check digits, and stores the IBAN. */
-const account = line(says(NOT_AN_ACCOUNT))
-  .min(5, NOT_AN_ACCOUNT.en)
-  .max(50, NOT_AN_ACCOUNT.en)
+/** As it was typed; the server stores its IBAN. */
+const account = line(NOT_AN_ACCOUNT)
+  .max(50, { error: NOT_AN_ACCOUNT, abort: true })
+  .refine(text => ibanOf(text) !== null, NOT_AN_ACCOUNT)
 
 export const identityForm = z.object({
   fullName: line(NOT_A_NAME)

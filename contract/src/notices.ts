@@ -32,6 +32,7 @@ const notice = z.object({
     'deposit_received',
     'payment_failed',
     'plan_paused',
+    'withdrawal_requested',
     'withdrawal_paid',
     'withdrawal_rejected',
     'statement_ready',

@@ -18,6 +18,7 @@ const LOOKS: Record<NoticeKind, [IconName, Tone, Destination]> = {
   deposit_received: ['deposit', 'success', 'Activity'],
   payment_failed: ['card', 'danger', 'Activity'],
   plan_paused: ['pause', 'warning', 'Home'],
+  withdrawal_requested: ['withdrawal', 'info', 'Activity'],
   withdrawal_paid: ['withdrawal', 'info', 'Activity'],
   withdrawal_rejected: ['withdrawal', 'danger', 'Activity'],
   statement_ready: ['document', 'info', 'Activity'],

@@ -1,1 +1,5 @@
-export const signIn: string[] = []
+export const signIn: string[] = [
+  `alter table sign_ins add changed_password_at timestamptz`,
+  `alter table outbox add failure text, alter due_at drop not null`,
+  `create index outbox_failed on outbox (id) where failure is not null`,
+]

@@ -37,7 +37,7 @@ export interface ClientTables {
     id: string
     userId: string
     iban: string
-    status: Generated<'pending_review' | 'approved' | 'rejected' | 'replaced'>
+    status: Generated<'pending_review' | 'approved' | 'rejected' | 'replaced' | 'cancelled'>
     requestedAt: Date
     reviewedBy: string | null
     reviewedAt: Date | null
@@ -64,6 +64,7 @@ export interface ClientTables {
     generation: Generated<number>
     expiresAt: Date
     endedAt: Date | null
+    changedPasswordAt: Date | null
   }
   /** Wrong passwords and mails asked for, by address, whether a client's or not. */
   tallies: { key: string; count: number; expiresAt: Date }
@@ -76,7 +77,10 @@ export interface ClientTables {
     body: string
     tries: Generated<number>
     createdAt: Date
-    dueAt: Date
+    /** Null once it is tried no more, and waits for staff. */
+    dueAt: Date | null
+    /** Why its last try failed, in the mail server's words. */
+    failure: string | null
   }
   confirmations: { tokenHash: string; userId: string; expiresAt: Date }
   idempotencyKeys: {

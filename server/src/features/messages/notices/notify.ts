@@ -14,6 +14,7 @@ export type NoticeFacts =
       goalId: string
       amountCzk: string
     }
+  | { kind: 'withdrawal_requested'; goalId: string; amountCzk?: string }
   | { kind: 'withdrawal_rejected'; goalId: string; reason: string }
   | { kind: 'plan_paused'; goalId: string }
   | { kind: 'statement_ready'; month: Month }

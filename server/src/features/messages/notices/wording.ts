@@ -49,6 +49,16 @@ const WORDING: Record<NoticeKind, Wording> = {
       `The card payment to “${goal}” failed three times in a row. Check your card and resume the plan in the app.`,
     ],
   }),
+  withdrawal_requested: ({ amount, goal }) => ({
+    cs: [
+      'Přijali jsme žádost o výběr',
+      `Z cíle „${goal}“ vybíráte ${amount || 'všechno'}. Peníze pošleme jen na váš ověřený účet. Pokud o výběru nevíte, hned si změňte heslo a ozvěte se nám.`,
+    ],
+    en: [
+      'We have your request for a withdrawal',
+      `You are withdrawing ${amount || 'everything'} from “${goal}”. The money goes only to your verified account. If this was not you, change your password now and contact us.`,
+    ],
+  }),
   withdrawal_paid: ({ amount, goal }) => ({
     cs: [
       'Peníze jsou na cestě',
@@ -129,11 +139,11 @@ const WORDING: Record<NoticeKind, Wording> = {
   iban_requested: ({ maskedIban }) => ({
     cs: [
       'Žádost o změnu účtu',
-      `Přijali jsme žádost, ať výběry posíláme na účet ${maskedIban}. Pokud o ní nevíte, hned si změňte heslo a ozvěte se nám.`,
+      `Přijali jsme žádost, abychom výběry posílali na účet ${maskedIban}. Pokud o ní nevíte, hned si změňte heslo a ozvěte se nám. Dokud žádost čeká na ověření, změna hesla ji zruší.`,
     ],
     en: [
       'A change of bank account was asked for',
-      `We were asked to pay your withdrawals to ${maskedIban}. If this was not you, change your password now and contact us.`,
+      `We were asked to pay your withdrawals to ${maskedIban}. If this was not you, change your password now and contact us. While the request waits for our check, a new password cancels it.`,
     ],
   }),
   iban_approved: ({ maskedIban }) => ({

@@ -7,7 +7,7 @@ type Letters = Record<Locale, Letter>
 export const codeLetter = (code: string): Letters => ({
   cs: {
     subject: 'Váš ověřovací kód',
-    text: `Váš ověřovací kód je ${code}. Platí deset minut.\n\nNikomu ho nesdělujte. Pokud se právě neregistrujete, tento e-mail ignorujte.`,
+    text: `Váš ověřovací kód je ${code}. Platí deset minut.\n\nNikomu ho neříkejte. Pokud si u nás právě nezakládáte účet, nemusíte nic dělat.`,
   },
   en: {
     subject: 'Your verification code',
@@ -18,7 +18,7 @@ export const codeLetter = (code: string): Letters => ({
 export const alreadyRegisteredLetter = (appUrl: string): Letters => ({
   cs: {
     subject: 'Účet u nás už máte',
-    text: `Někdo se pokusil zaregistrovat s vaším e-mailem. Účet už máte a nic se na něm nezměnilo.\n\nPřihlásit se nebo si nastavit nové heslo můžete na ${appUrl}`,
+    text: `Někdo si u nás zkusil založit účet s vaším e-mailem, možná vy. Účet už máte a nic se na něm nezměnilo.\n\nPřihlásit se nebo si nastavit nové heslo můžete na ${appUrl}`,
   },
   en: {
     subject: 'You already have an account',
@@ -29,7 +29,7 @@ export const alreadyRegisteredLetter = (appUrl: string): Letters => ({
 export const resetLetter = (link: string): Letters => ({
   cs: {
     subject: 'Nastavení nového hesla',
-    text: `Nové heslo si nastavíte na tomto odkazu. Platí hodinu a jde použít jen jednou.\n\n${link}\n\nPokud o nové heslo nežádáte, tento e-mail ignorujte.`,
+    text: `Otevřete tento odkaz a zvolte si nové heslo. Odkaz platí hodinu a funguje jen jednou.\n\n${link}\n\nPokud jste o nové heslo nežádali, nemusíte nic dělat. To dosavadní platí dál.`,
   },
   en: {
     subject: 'Reset your password',
@@ -37,13 +37,13 @@ export const resetLetter = (link: string): Letters => ({
   },
 })
 
-export const passwordChangedLetter = (appUrl: string): Letters => ({
+export const passwordChangedLetter = (appUrl: string, accountChangeVoided: boolean): Letters => ({
   cs: {
     subject: 'Vaše heslo se změnilo',
-    text: `Heslo k vašemu účtu se právě změnilo a ostatní zařízení jsme odhlásili.\n\nPokud o této změně nevíte, hned si nastavte nové heslo na ${appUrl} a ozvěte se nám.`,
+    text: `Heslo k vašemu účtu se právě změnilo a ostatní zařízení jsme odhlásili.${accountChangeVoided ? ' Zrušili jsme také žádost o změnu účtu pro výběry. Pokud byla vaše, podejte ji znovu.' : ''}\n\nPokud o této změně nevíte, hned si nastavte nové heslo na ${appUrl} a ozvěte se nám.`,
   },
   en: {
     subject: 'Your password has changed',
-    text: `The password of your account has just changed, and we have signed out your other devices.\n\nIf this was not you, reset your password now at ${appUrl} and contact us.`,
+    text: `The password of your account has just changed, and we have signed out your other devices.${accountChangeVoided ? ' We have also cancelled the request to change your account for withdrawals. If it was yours, ask again.' : ''}\n\nIf this was not you, reset your password now at ${appUrl} and contact us.`,
   },
 })

@@ -6,7 +6,7 @@ import {
 
 import type { Routes } from '../../../http/api.ts'
 import { sendNothing } from '../../../http/replies.ts'
-import { changePassword, resetPassword, sendResetLink } from './passwords.ts'
+import { changePassword, resetPassword, sendResetLink } from './new-password.ts'
 import { signInOf } from './transport.ts'
 
 const config = { public: true }

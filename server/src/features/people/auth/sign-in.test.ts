@@ -219,3 +219,17 @@ describe('confirmations and device tokens', () => {
     ).toBe(200)
   })
 })
+
+it('takes a repeated change of password as done, from that sign-in only', async () => {
+  const client = await box.client()
+  const change = (currentPassword, newPassword) =>
+    client.post('/auth/password', { currentPassword, newPassword })
+  expect((await change('a guess', client.password)).status).toBe(403)
+  for (let tries = 0; tries < 2; tries++)
+    expect((await change(client.password, 'a new one')).status).toBe(204)
+  expect((await change(client.password, 'another one')).body.message).toContain(
+    'a moment ago'
+  )
+  const mail = await box.api.get(`/sandbox/outbox?to=${client.email}`)
+  expect(mail.body.items).toHaveLength(1)
+})

@@ -1,18 +1,12 @@
-import { type BankAccount, NOT_AN_ACCOUNT } from '@autoinvest/contract/identity'
+import { ibanOf } from '@autoinvest/contract/account-number'
+import type { BankAccount } from '@autoinvest/contract/identity'
 import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../../context.ts'
-import { ibanOf } from '../../../files/bank/account.ts'
-import { invalidField, notFound, Problem } from '../../../problem.ts'
+import { notFound, Problem } from '../../../problem.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { requireApproved } from './approval.ts'
 import { maskIban } from './masked-iban.ts'
-
-export function checkedIban(typed: string): string {
-  const iban = ibanOf(typed)
-  if (iban) return iban
-  throw invalidField('iban', NOT_AN_ACCOUNT)
-}
 
 export async function readBankAccount(
   { db }: Context,
@@ -77,25 +71,35 @@ export async function refuseOpenWithdrawal(
   })
 }
 
+/** Ends a change that staff have not yet decided, and says whether there was one. */
+export async function dropWaitingChange(
+  ctx: Context,
+  userId: string,
+  status: 'replaced' | 'cancelled'
+): Promise<boolean> {
+  const { numUpdatedRows } = await ctx.db
+    .updateTable('ibanChanges')
+    .set({ status })
+    .where('userId', '=', userId)
+    .where('status', '=', 'pending_review')
+    .executeTakeFirst()
+  return numUpdatedRows > 0n
+}
+
 /** In a transaction. The old account stays in force until staff approve the new. */
 export async function requestIbanChange(
   ctx: Context,
   userId: string,
   typed: string
 ): Promise<void> {
-  const iban = checkedIban(typed)
+  const iban = ibanOf(typed)!
   await lockBankAccount(ctx, userId)
   const current = await requireApproved(ctx, userId)
   await refuseOpenWithdrawal(ctx, userId)
-  const replaced = await ctx.db
-    .updateTable('ibanChanges')
-    .set({ status: 'replaced' })
-    .where('userId', '=', userId)
-    .where('status', '=', 'pending_review')
-    .executeTakeFirst()
+  const replaced = await dropWaitingChange(ctx, userId, 'replaced')
   if (iban === current.iban) {
     // Asking for the present account again takes a waiting change back.
-    if (replaced.numUpdatedRows > 0n) return
+    if (replaced) return
     const text = {
       cs: 'Na tento účet vám peníze posíláme už teď.',
       en: 'This is already the account that we pay you to.',

@@ -177,6 +177,54 @@ describe('the bank account', () => {
     expect(await whole(client)).toEqual({ iban: NEW_IBAN, change: null })
   })
 
+  it('loses a waiting change to Cancel, to a new password and to a reset', async () => {
+    const [client, staff] = [await box.client(), await box.staff()]
+    const { email, password } = client
+    const mail = async () =>
+      (await box.api.get(`/sandbox/outbox?to=${email}`)).body.items
+    const newPassword = { currentPassword: password, newPassword: password }
+    for (const stop of [
+      () => client.delete('/bank-account/change'),
+      () => client.post('/auth/password', newPassword),
+      async () => {
+        await box.api.post('/auth/forgot-password', { email })
+        const { link } = (await mail()).find(letter => letter.link?.includes('#'))
+        const token = link.split('#token=')[1]
+        await box.api.post('/auth/reset-password', { ...newPassword, token })
+      },
+    ]) {
+      await change(client, NEW_IBAN)
+      const [{ id }] = (await staff.get('/staff/iban-changes')).body.items
+      await stop()
+      const approval = await staff.post(`/staff/iban-changes/${id}/approve`)
+      expect(approval.status).toBe(409)
+    }
+    expect((await mail())[0].text).toContain('Zrušili jsme také žádost')
+  })
+
+  it('refuses a bad number before it asks for a confirmation', async () => {
+    const client = await box.client()
+    expect(
+      await client.put('/bank-account', { iban: '19-2000145398/0800' })
+    ).toMatchObject({ status: 400, body: { field: 'iban' } })
+  })
+
+  it('is paid a withdrawal only with two mails, whatever she has switched off', async () => {
+    const client = await box.client()
+    await client.patch('/notices/preferences', { email: false, withdrawals: false })
+    const goal = await makeGoal(box, client)
+    await fund(box, goal, 1000)
+    const all = { goalId: goal.id, all: true }
+    await client.post('/withdrawals', all, await client.confirmed())
+    await box.advance(2)
+    await box.play('payouts', {})
+    const mail = await box.api.get(`/sandbox/outbox?to=${client.email}`)
+    expect(mail.body.items.map(letter => letter.text)).toEqual([
+      expect.stringContaining('na váš bankovní účet poslali'),
+      expect.stringContaining('vybíráte všechno'),
+    ])
+  })
+
   it('cannot change while a withdrawal is open', async () => {
     const [client, staff] = [await box.client(), await box.staff()]
     const goal = await makeGoal(box, client)

@@ -9,7 +9,7 @@ import { inTransaction } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { spendConfirmation } from '../auth/confirmations.ts'
 import { readProfile } from '../profile/profile.ts'
-import { readBankAccount, requestIbanChange } from './bank-account.ts'
+import { dropWaitingChange, readBankAccount, requestIbanChange } from './bank-account.ts'
 import { submitIdentity } from './submit.ts'
 
 export const identityRoutes: Routes = (api, outer) => {
@@ -52,6 +52,21 @@ export const identityRoutes: Routes = (api, outer) => {
         await spendConfirmation(ctx, request)
         return readBankAccount(ctx, request.userId, 'whole')
       })
+  )
+
+  // No confirmation: it only keeps her verified account, and a thief may have locked her password.
+  api.delete(
+    '/bank-account/change',
+    {
+      schema: {
+        summary: 'Take back a change of IBAN that still waits for staff',
+        response: { 200: bankAccount },
+      },
+    },
+    async ({ userId }) => {
+      await dropWaitingChange(outer, userId, 'cancelled')
+      return readBankAccount(outer, userId, 'masked')
+    }
   )
 
   api.put(

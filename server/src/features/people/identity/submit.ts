@@ -1,9 +1,9 @@
 import { isMinor } from '@autoinvest/contract/birth-date'
+import { ibanOf } from '@autoinvest/contract/account-number'
 import type { IdentityForm } from '@autoinvest/contract/identity'
 
 import { type Context, inTransaction, today } from '../../../context.ts'
 import { Problem } from '../../../problem.ts'
-import { checkedIban } from './bank-account.ts'
 import { sealNumbers } from './sealed-numbers.ts'
 
 const alreadySubmitted = (): Problem =>
@@ -28,7 +28,7 @@ export async function submitIdentity(
   const details = {
     fullName: form.fullName,
     address: form.address,
-    iban: checkedIban(form.iban),
+    iban: ibanOf(form.iban)!,
     ...sealNumbers(outer.config.keys, userId, form),
     submittedAt: outer.clock.now(),
     reviewedBy: null,

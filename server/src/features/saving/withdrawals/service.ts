@@ -80,6 +80,10 @@ export function createWithdrawal(
       })
       .execute()
     if (wanted === 'all') await cancelPlans(ctx, owner.goalId)
+    const amountCzk = wanted === 'all' ? undefined : moneyText(wanted)
+    await notify(ctx, [
+      { kind: 'withdrawal_requested', ...owner, key: id, amountCzk },
+    ])
     return id
   })
 }
