@@ -2,7 +2,7 @@
  * Puts the web app and the command line into dist. The latter is bundled,
  * because Node does not run TypeScript from inside node_modules.
  */
-import { cpSync, rmSync, writeFileSync } from 'node:fs'
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 import { build } from 'esbuild'
@@ -47,11 +47,8 @@ await build({
 writeFileSync(
   join(root, manifest.bin),
   `#!/usr/bin/env node
-if (parseInt(process.versions.node) >= 24) await import('./cli/main.js')
-else {
-  console.error(\`autoinvest: Node 24 is needed, and this is \${process.version}.\`)
-  process.exitCode = 1
-}
+${readFileSync(join(root, 'scripts/require-node.js'), 'utf8')}
+await import('./cli/main.js')
 `,
   { mode: 0o755 }
 )

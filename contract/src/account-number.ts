@@ -12,7 +12,8 @@ export const CZECH_IBAN = /^CZ\d\d(\d{4})(\d{6})(\d{10})$/
 const NATIONAL = /^(?:(\d{1,6})-(\d{1,10})|(\d{1,16}))(?:\/(\d{1,4}))?$/
 const WEIGHTS = [6, 3, 7, 9, 10, 5, 8, 4, 2, 1]
 
-export const compact = (text: string): string => text.replace(/\s/g, '').toUpperCase()
+export const compact = (text: string): string =>
+  text.replace(/\s/g, '').toUpperCase()
 
 export function czechParts(text: string): CzechAccount | null {
   const iban = CZECH_IBAN.exec(text)
@@ -55,4 +56,3 @@ export function ibanOf(written: string, bankCode = ''): string | null {
   const iban = composeIBAN({ countryCode: 'CZ', bban: bank + prefix + number })
   return text.startsWith('CZ') && text !== iban ? null : iban
 }
-

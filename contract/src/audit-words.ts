@@ -32,6 +32,8 @@ export const AUDIT_ACTIONS = {
   ),
   'payment_file.paid': named('Vyplacení souboru', 'Payment file paid'),
   'payment.refund': named('Žádost o vrácení platby', 'Refund asked for'),
+  'mail.retry': named('Nové odeslání e-mailů', 'Failed mail tried again'),
+  'mail.dismiss': named('Vyřazení e-mailu', 'Failed mail given up'),
   'orders.export': named('Stažení pokynů', 'Orders downloaded'),
   'price.confirm': named('Potvrzení ceny', 'Price confirmed'),
   'price.correct': named('Oprava ceny', 'Price corrected'),

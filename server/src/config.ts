@@ -37,3 +37,7 @@ export interface Config {
   /** Null in the sandbox, where mail stays in the outbox. */
   mail: { smtpUrl: string; from: string } | null
 }
+
+/** What is sent there never leaves the machine, so it needs no TLS. */
+export const isLoopback = ({ hostname }: URL): boolean =>
+  ['localhost', '127.0.0.1', '[::1]'].includes(hostname)

@@ -219,6 +219,23 @@ describe('production is the default, and has no stand-ins', () => {
     expect(sandbox.stderr).toContain('This is a production database')
   })
 
+  it('backs up no sandbox or empty database by accident, and tries nothing out on production', async () => {
+    const file = join(site.folder, 'wrong')
+    const [sandbox, empty, trial] = await Promise.all([
+      site.run(['backup', file], {
+        DATABASE_URL: site.postgres.url.replace(/postgres$/, 'sandbox'),
+      }),
+      site.run(['backup', file], {
+        DATABASE_URL: await site.postgres.createDatabase('empty'),
+      }),
+      site.run(['staff', 'add', 'trial@example.com', '--sandbox']),
+    ])
+    expect(sandbox.stderr).toContain('This is a sandbox, not production')
+    expect(empty.stderr).toContain('nothing of ours')
+    expect(trial.stderr).toContain('does not name a sandbox')
+    expect([sandbox.code, empty.code, trial.code]).toEqual([1, 1, 1])
+  })
+
   it('offers no card or pay-later without a checkout', async () => {
     const { id } = await saver('POST /goals', { name: 'Kolo', type: 'other' })
     const pay = method =>
@@ -255,7 +272,9 @@ describe('operating it', () => {
 
   it('restores a backup halted, whole or not at all, and moves it to a new key', async () => {
     const file = join(site.folder, 'backup')
-    await site.run(['backup', file])
+    expect((await site.run(['backup', file])).stderr).toMatch(
+      /^Database: production \(PostgreSQL, postgres at 127.0.0.1:\d+\)\n$/
+    )
     const DATABASE_URL = await site.postgres.createDatabase('restored')
     const run = (args, changes = {}) =>
       site.run(args, { DATABASE_URL, ...changes })

@@ -73,6 +73,13 @@ export const STAFF_PAGES: StaffPage[] = [
     queues: ['latePayments'],
     load: () => import('@/screens/staff/late-payments'),
   },
+  {
+    path: 'failed-mail',
+    icon: 'mail',
+    label: () => i18n.t('staffClients:mail.title'),
+    queues: ['failedMail'],
+    load: () => import('@/screens/staff/failed-mail'),
+  },
   // Clients and the market
   {
     path: 'models',

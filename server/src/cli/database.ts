@@ -1,37 +1,44 @@
 import { type Context, createContext, systemClock } from '../context.ts'
 import type { Connection } from '../db/connection.ts'
 import { migrate } from '../db/migrate.ts'
-import { claimDatabase, MODE } from '../db/mode.ts'
-import { readSetting } from '../db/settings.ts'
+import { claimDatabase, modeOf } from '../db/mode.ts'
 import { sandboxConfig } from '../sandbox/config.ts'
 import { movableClock } from '../sandbox/time.ts'
+import {
+  announce,
+  type Database,
+  existingDatabase,
+  refuseUnlessMeant,
+} from './chosen-database.ts'
 import { productionConfig } from './environment.ts'
 import { createLogger } from './logger.ts'
-import { dataFolder } from './places.ts'
 
-/** PostgreSQL where `DATABASE_URL` is set, and otherwise the embedded database. */
-export async function connect(): Promise<Connection> {
-  const url = process.env.DATABASE_URL
-  if (url) return (await import('../db/postgres.ts')).openPostgres(url)
-  return (await import('../db/embedded.ts')).openEmbedded(dataFolder())
+export async function connect(database: Database): Promise<Connection> {
+  return 'url' in database
+    ? (await import('../db/postgres.ts')).openPostgres(database.url)
+    : (await import('../db/embedded.ts')).openEmbedded(database.folder)
 }
 
 /** Runs a command on the database, with the clock and settings of its mode. */
 export async function withDatabase<T>(
   work: (ctx: Context) => Promise<T>
 ): Promise<T> {
-  const { db, close } = await connect()
+  const database = existingDatabase()
+  const { db, close } = await connect(database)
   try {
+    const mode =
+      (await modeOf(db)) ?? ('url' in database ? 'production' : 'sandbox')
+    refuseUnlessMeant(mode)
+    announce(database, mode)
     await migrate(db)
-    const isSandbox =
-      !process.env.DATABASE_URL || (await readSetting(db, MODE)) === 'sandbox'
-    await claimDatabase(db, isSandbox ? 'sandbox' : 'production')
-    const edges = isSandbox
-      ? {
-          clock: await movableClock(db),
-          config: await sandboxConfig(db, () => 'http://localhost'),
-        }
-      : { clock: systemClock, config: productionConfig(process.env) }
+    await claimDatabase(db, mode)
+    const edges =
+      mode === 'sandbox'
+        ? {
+            clock: await movableClock(db),
+            config: await sandboxConfig(db, () => 'http://localhost'),
+          }
+        : { clock: systemClock, config: productionConfig(process.env) }
     return await work(
       createContext({ db, log: createLogger('warn'), ...edges })
     )

@@ -1,9 +1,9 @@
 import { isIP } from 'node:net'
 
+import { ibanOf } from '@autoinvest/contract/account-number'
 import * as z from 'zod'
 
-import type { Checkout, Config } from '../config.ts'
-import { ibanOf } from '../files/bank/account.ts'
+import { type Checkout, type Config, isLoopback } from '../config.ts'
 
 export const KEY_BYTES = 32
 
@@ -27,12 +27,9 @@ const keyRing = list
   .refine(pairs => new Map(pairs).size === pairs.length)
   .transform(pairs => new Map<string, Uint8Array>(pairs))
 
-const LOOPBACK = ['localhost', '127.0.0.1', '[::1]']
 const secureUrl = z
   .url({ protocol: /^https?$/, abort: true })
-  .refine(
-    url => /^https:/i.test(url) || LOOPBACK.includes(new URL(url).hostname)
-  )
+  .refine(url => /^https:/i.test(url) || isLoopback(new URL(url)))
 const origin = secureUrl
   .transform(url => new URL(url))
   .refine(url => url.href === `${url.origin}/`)

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { IMPORT_KINDS } from '@autoinvest/contract/import-kinds'
-import { Argument, Command, Option } from 'commander'
+import { Argument, Option, program } from 'commander'
 
 import manifest from '../../../package.json' with { type: 'json' }
 import {
@@ -11,9 +11,15 @@ import {
 } from './arguments.ts'
 
 // Each command loads its own code, so none waits for the others' libraries.
-const program = new Command('autoinvest')
+program
+  .name('autoinvest')
   .description('Runs and operates Automatic Investing')
   .version(manifest.version)
+  .option(
+    '--sandbox',
+    "work on the sandbox's database, and never on production"
+  )
+  .configureHelp({ showGlobalOptions: true })
 
 program
   .command('sandbox')

@@ -6,6 +6,7 @@ import { openRequestPools } from '../db/request-pools.ts'
 import { checkDataKeys } from '../features/people/staff/accounts.ts'
 import { JOBS } from '../jobs/all.ts'
 import { type Queue, startQueue } from '../jobs/queue.ts'
+import { nameOf, sandboxAsked } from './chosen-database.ts'
 import { checkSettings, productionConfig, setting } from './environment.ts'
 import { createLogger } from './logger.ts'
 import { type Monitor, startMonitor } from './monitor.ts'
@@ -49,9 +50,14 @@ async function prepareDatabase(url: string): Promise<void> {
 /** What `serve` and `worker` share: settings, database, queue and metrics. */
 export async function startProcess(role: 'api' | 'worker'): Promise<Process> {
   const { env } = process
+  if (sandboxAsked())
+    throw new Error(
+      'This command runs production. For a sandbox, run `autoinvest sandbox`.'
+    )
   checkSettings(env)
   const log = createLogger('info').child({ role })
   const url = setting(env, 'DATABASE_URL')
+  log.info({ database: nameOf({ url }) }, 'opening the database')
   await prepareDatabase(url)
   const working = role === 'worker'
   const { bossOptions, close, ...database } = working

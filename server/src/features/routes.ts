@@ -3,6 +3,7 @@ import type { Guards, Routes } from '../http/api.ts'
 import { noticeRoutes } from './messages/notices/routes.ts'
 import { auditRoutes } from './office/audit/routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
+import { failedMailRoutes } from './office/failed-mail.ts'
 import { importRoutes } from './office/imports/routes.ts'
 import { latePaymentRoutes } from './office/late-payments.ts'
 import { marketRoutes } from './office/market/routes.ts'
@@ -38,6 +39,7 @@ export const ROUTES: Routes[] = [
   identityRoutes,
   staffClientRoutes,
   noticeRoutes,
+  failedMailRoutes,
   feeRoutes,
   dashboardRoutes,
   goalRoutes,

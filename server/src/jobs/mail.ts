@@ -1,5 +1,6 @@
 import { MAIL_JOB } from '../features/messages/mail/outbox.ts'
-import { openSmtp, sendDueMail } from '../features/messages/mail/send.ts'
+import { sendDueMail } from '../features/messages/mail/send.ts'
+import { openSmtp } from '../features/messages/mail/smtp.ts'
 import { mailNotices } from '../features/messages/notices/mail-notices.ts'
 import type { Job } from './job.ts'
 

@@ -2,6 +2,7 @@ import { mkdtemp, rm, stat, writeFile } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
+import { program } from 'commander'
 import { afterAll, expect, it, vi } from 'vitest'
 
 import { openEmbedded } from '../../db/embedded.ts'
@@ -12,6 +13,7 @@ import { backup, restore } from './backup.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))
 afterAll(async () => {
+  program.setOptionValue('sandbox', undefined)
   vi.unstubAllEnvs()
   vi.restoreAllMocks()
   await rm(folder, { recursive: true })
@@ -20,14 +22,18 @@ const at = (name: string) => join(folder, name)
 
 it('restores the embedded database halted, and overwrites nothing', async () => {
   vi.spyOn(console, 'log').mockReturnValue()
+  vi.spyOn(console, 'error').mockReturnValue()
   vi.stubEnv('DATABASE_URL', '')
   vi.stubEnv('DATA_DIR', at('first'))
-  await expect(backup(at('copy'))).rejects.toThrow('no database')
+  await expect(backup(at('copy'))).rejects.toThrow('no sandbox')
   const first = await openEmbedded(at('first'))
   await migrate(first.db)
   await writeSetting(first.db, DRIFT_THRESHOLD, '0.03')
   await first.close()
 
+  await expect(backup(at('copy'))).rejects.toThrow('add --sandbox')
+  await expect(restore(at('first'))).rejects.toThrow('add --sandbox')
+  program.setOptionValue('sandbox', true)
   await backup(at('copy'))
   expect((await stat(at('copy'))).mode & 0o777).toBe(0o600)
   await expect(backup(at('copy'))).rejects.toThrow('exists already')

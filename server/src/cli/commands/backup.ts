@@ -4,11 +4,23 @@ import { join } from 'node:path'
 
 import { sql } from 'kysely'
 
+import type { Mode } from '../../config.ts'
 import { dumpPostgres, loadPostgres } from '../../db/dump.ts'
 import { openEmbedded } from '../../db/embedded.ts'
+import { modeOf } from '../../db/mode.ts'
 import { openPostgres } from '../../db/postgres.ts'
 import { HALTED } from '../../features/market/trading.ts'
-import { dataFolder, typedPath } from '../places.ts'
+import {
+  announce,
+  chosenDatabase,
+  type Database,
+  existingDatabase,
+  holdsDatabase,
+  nameOf,
+  refuseUnlessMeant,
+  sandboxAsked,
+} from '../chosen-database.ts'
+import { typedPath } from '../places.ts'
 
 const OWNER_ONLY = 0o600
 
@@ -21,17 +33,37 @@ const HALT = `
   insert into audit_trail (action, subject, detail, at)
   values ('system.restore', 'database', '{}', '${new Date().toISOString()}')`
 
-async function dumpEmbedded(file: string): Promise<void> {
-  if (!existsSync(join(dataFolder(), 'postgres')))
+function requireSandboxAsked(): void {
+  if (!sandboxAsked())
     throw new Error(
-      `DATABASE_URL is not set, and there is no database in ${dataFolder()}.`
+      'This is a sandbox, not production. Name the production database in DATABASE_URL, or add --sandbox if you mean the sandbox.'
     )
-  const { dump, close } = await openEmbedded(dataFolder())
-  await writeFile(file, (await dump().finally(close)).stream())
+}
+
+async function dumpEmbedded(folder: string, file: string): Promise<void> {
+  const { dump, close } = await openEmbedded(folder)
+  await writeFile(file, (await dump().finally(close)).stream(), { flush: true })
+}
+
+/** A copy of the wrong database is found out only on the day that it is needed. */
+async function checkSource(database: Database): Promise<void> {
+  let mode: Mode | null = 'sandbox'
+  if ('url' in database) {
+    const { db, close } = openPostgres(database.url)
+    mode = await modeOf(db).finally(close)
+  }
+  if (!mode)
+    throw new Error(
+      `There is nothing of ours to back up in ${nameOf(database)}.`
+    )
+  if (mode === 'sandbox') requireSandboxAsked()
+  refuseUnlessMeant(mode)
+  announce(database, mode)
 }
 
 export async function backup(typed?: string): Promise<void> {
-  const url = process.env.DATABASE_URL
+  const database = existingDatabase()
+  await checkSource(database)
   const stamp = new Date().toISOString().replace(/[-:]|\.\d+/g, '')
   const file = typedPath(typed ?? `autoinvest-${stamp}.backup`)
   if (existsSync(file)) throw new Error(`${file} exists already.`)
@@ -39,7 +71,9 @@ export async function backup(typed?: string): Promise<void> {
   const part = `${file}.part`
   await writeFile(part, '', { mode: OWNER_ONLY })
   try {
-    await (url ? dumpPostgres(url, part) : dumpEmbedded(part))
+    await ('url' in database
+      ? dumpPostgres(database.url, part)
+      : dumpEmbedded(database.folder, part))
     await rename(part, file)
   } finally {
     await rm(part, { force: true })
@@ -57,11 +91,14 @@ async function restorePostgres(url: string, file: string): Promise<void> {
       'That database has tables in it. Create an empty one and name it in DATABASE_URL.'
     )
   await loadPostgres(url, file, HALT)
+  const restored = openPostgres(url)
+  announce({ url }, (await modeOf(restored.db).finally(restored.close))!)
 }
 
-async function restoreEmbedded(file: string): Promise<void> {
-  const [folder, draft] = [dataFolder(), `${dataFolder()}.restoring`]
-  if (existsSync(join(folder, 'postgres')))
+async function restoreEmbedded(folder: string, file: string): Promise<void> {
+  requireSandboxAsked()
+  const draft = `${folder}.restoring`
+  if (holdsDatabase(folder))
     throw new Error(
       `${folder} holds a database. Move it away, or name another folder in DATA_DIR.`
     )
@@ -78,15 +115,18 @@ async function restoreEmbedded(file: string): Promise<void> {
     await sql.raw(HALT).execute(db).finally(close)
     await mkdir(folder, { recursive: true })
     await rename(join(draft, 'postgres'), join(folder, 'postgres'))
+    announce({ folder }, 'sandbox')
   } finally {
     await rm(draft, { recursive: true, force: true })
   }
 }
 
 export async function restore(typed: string): Promise<void> {
-  const [url, file] = [process.env.DATABASE_URL, typedPath(typed)]
+  const [database, file] = [chosenDatabase(), typedPath(typed)]
   if (!existsSync(file)) throw new Error(`${file} does not exist.`)
-  await (url ? restorePostgres(url, file) : restoreEmbedded(file))
+  await ('url' in database
+    ? restorePostgres(database.url, file)
+    : restoreEmbedded(database.folder, file))
   console.log(
     'Restored, with trading and payouts halted. Compare the open withdrawals with the bank, then resume on the Today page of the staff console.'
   )

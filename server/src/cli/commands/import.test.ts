@@ -1,11 +1,18 @@
-import { mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs'
+import {
+  mkdtempSync,
+  openAsBlob,
+  readdirSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import { afterAll, expect, test } from 'vitest'
+import { afterAll, expect, inject, test } from 'vitest'
 
 import { gpc } from '../../../test/bank-files.ts'
 import { runCommand } from '../../../test/command.ts'
+import { openEmbedded } from '../../db/embedded.ts'
 
 const folder = mkdtempSync(join(tmpdir(), 'autoinvest-import-'))
 afterAll(() => rmSync(folder, { recursive: true }))
@@ -58,6 +65,11 @@ test('a refusal names the line and exits 1', async () => {
   ])
 })
 
-test('an import says what it stored', async () => {
-  expect((await importing('rates', RATES)).stdout).toBe('Read 1: 1 added.\n')
+test('an import says what it stored, and where', async () => {
+  const empty = await openAsBlob(inject('emptyDatabase'))
+  await (await openEmbedded(join(folder, 'data'), empty)).close()
+  expect(await importing('rates', RATES, '--sandbox')).toMatchObject({
+    stdout: 'Read 1: 1 added.\n',
+    stderr: `Database: sandbox (embedded, in ${join(folder, 'data')})\n`,
+  })
 })

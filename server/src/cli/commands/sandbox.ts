@@ -1,6 +1,7 @@
 import { today } from '../../context.ts'
 import { createSandbox } from '../../sandbox/sandbox.ts'
 import { STAND_IN_TOKEN } from '../../sandbox/stand-in.ts'
+import { announce, sandboxDatabase } from '../chosen-database.ts'
 import { connect } from '../database.ts'
 import { createLogger } from '../logger.ts'
 import { webFolder } from '../places.ts'
@@ -20,8 +21,10 @@ export async function sandbox({
 }: SandboxFlags): Promise<void> {
   const connection = memory
     ? await (await import('../../db/embedded.ts')).openEmbedded(null)
-    : await connect()
+    : await connect(sandboxDatabase())
   const { market, now } = await settleStart(connection.db, flags)
+  if (memory) console.error('Database: sandbox (in memory)')
+  else announce(sandboxDatabase(), 'sandbox')
   const webDir = webFolder()
   const running = await createSandbox({
     connection,

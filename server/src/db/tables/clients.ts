@@ -37,7 +37,9 @@ export interface ClientTables {
     id: string
     userId: string
     iban: string
-    status: Generated<'pending_review' | 'approved' | 'rejected' | 'replaced' | 'cancelled'>
+    status: Generated<
+      'pending_review' | 'approved' | 'rejected' | 'replaced' | 'cancelled'
+    >
     requestedAt: Date
     reviewedBy: string | null
     reviewedAt: Date | null

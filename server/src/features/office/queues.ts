@@ -9,6 +9,7 @@ import {
   waitingIbanChanges,
   waitingIdentities,
 } from './clients/queues.ts'
+import { failedMailWaiting } from './failed-mail.ts'
 import { latePaymentsWaiting } from './late-payments.ts'
 import { readDue } from './payouts/due.ts'
 import { withdrawalQueueSize } from './payouts/queue.ts'
@@ -25,6 +26,7 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
   models: unfitModelsWaiting,
   identities: sizeOfReviews(waitingIdentities),
   ibanChanges: sizeOfReviews(waitingIbanChanges),
+  failedMail: failedMailWaiting,
   latePayments: latePaymentsWaiting,
   transfers: transferQueueSize,
   withdrawals: withdrawalQueueSize,

@@ -1,4 +1,8 @@
-import { compact, CZECH_IBAN, czechParts } from '@autoinvest/contract/account-number'
+import {
+  compact,
+  CZECH_IBAN,
+  czechParts,
+} from '@autoinvest/contract/account-number'
 
 export { ibanOf } from '@autoinvest/contract/account-number'
 

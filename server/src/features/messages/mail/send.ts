@@ -1,42 +1,19 @@
 import { minutesAfter } from '@autoinvest/core/calendar/prague'
-import { createTransport, type Transporter } from 'nodemailer'
+import type { Transporter } from 'nodemailer'
 
-import type { Config } from '../../../config.ts'
 import type { Context } from '../../../context.ts'
 import { readMail } from './outbox.ts'
+import { blamesMailbox, type SmtpFailure } from './smtp.ts'
 
 const BATCH = 100
-const TIMEOUT_MS = 20_000
 /** A worker that dies with a batch gives it back after this long. */
 const LEASE_MINUTES = 15
 const LONGEST_WAIT_MINUTES = 60
 /** About a week. */
 const MOST_TRIES = 170
-
-interface SmtpFailure {
-  code?: string
-  command?: string
-  responseCode?: number
-}
+const FAILURE_LENGTH = 300
 
 type Claimed = Parameters<typeof readMail>[1] & { id: bigint; tries: number }
-
-/** It connects only when there is something to send. */
-export function openSmtp({
-  smtpUrl,
-  from,
-}: NonNullable<Config['mail']>): Transporter {
-  return createTransport(
-    {
-      url: smtpUrl,
-      pool: true,
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
-    },
-    { from }
-  )
-}
 
 function claimDue({ db, clock }: Context): Promise<Claimed[]> {
   return db
@@ -76,35 +53,39 @@ async function trySending(
     await smtp.sendMail({ to: { name: '', address: to }, ...letter })
     return null
   } catch (error) {
-    // Not its message, which quotes the address.
-    const { code, command, responseCode } = error as SmtpFailure
-    return { code, command, responseCode }
+    return error as SmtpFailure
   }
 }
 
+/** Says whether it is done with the mail. One that it gives up on is kept for staff. */
 async function deliver(
   ctx: Context,
   smtp: Transporter,
   row: Claimed
 ): Promise<boolean> {
   const failure = await trySending(ctx, smtp, row)
-  const noSuchMailbox =
-    failure?.command === 'RCPT TO' && Number(failure.responseCode) >= 500
-  const retry = failure !== null && !noSuchMailbox && row.tries < MOST_TRIES
-  if (failure)
-    ctx.log.warn(
-      { mail: String(row.id), smtp: failure, retry },
-      'mail not sent'
-    )
+  if (!failure) {
+    await ctx.db.deleteFrom('outbox').where('id', '=', row.id).execute()
+    return true
+  }
+  const retry = !blamesMailbox(failure) && row.tries < MOST_TRIES
+  const { code, command, responseCode, response, message } = failure
+  // Not its words, which quote the address.
+  ctx.log.warn(
+    { mail: String(row.id), smtp: { code, command, responseCode }, retry },
+    'mail not sent'
+  )
   const wait = Math.min(2 ** (row.tries - 1), LONGEST_WAIT_MINUTES)
-  await (
-    retry
-      ? ctx.db
-          .updateTable('outbox')
-          .set({ dueAt: minutesAfter(ctx.clock.now(), wait) })
-          .where('id', '=', row.id)
-      : ctx.db.deleteFrom('outbox').where('id', '=', row.id)
-  ).execute()
+  await ctx.db
+    .updateTable('outbox')
+    .set({
+      dueAt: retry ? minutesAfter(ctx.clock.now(), wait) : null,
+      failure: (response ?? message)
+        .replace(/\p{Cc}+/gu, ' ')
+        .slice(0, FAILURE_LENGTH),
+    })
+    .where('id', '=', row.id)
+    .execute()
   return !retry
 }
 

@@ -37,7 +37,10 @@ export const resetLetter = (link: string): Letters => ({
   },
 })
 
-export const passwordChangedLetter = (appUrl: string, accountChangeVoided: boolean): Letters => ({
+export const passwordChangedLetter = (
+  appUrl: string,
+  accountChangeVoided: boolean
+): Letters => ({
   cs: {
     subject: 'Vaše heslo se změnilo',
     text: `Heslo k vašemu účtu se právě změnilo a ostatní zařízení jsme odhlásili.${accountChangeVoided ? ' Zrušili jsme také žádost o změnu účtu pro výběry. Pokud byla vaše, podejte ji znovu.' : ''}\n\nPokud o této změně nevíte, hned si nastavte nové heslo na ${appUrl} a ozvěte se nám.`,

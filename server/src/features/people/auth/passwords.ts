@@ -4,7 +4,11 @@ import { hash, verify } from '@node-rs/argon2'
 import { type Context, inTransaction } from '../../../context.ts'
 import { Problem, unauthorized } from '../../../problem.ts'
 import { startSignIn } from './sign-ins.ts'
-import { countRightPassword, countWrongPassword, refuseIfLocked } from './tallies.ts'
+import {
+  countRightPassword,
+  countWrongPassword,
+  refuseIfLocked,
+} from './tallies.ts'
 
 const NOT_RIGHT = { cs: 'Heslo nesouhlasí.', en: 'The password is not right.' }
 
@@ -68,4 +72,3 @@ export async function requirePassword(
   if (await isRightPassword(ctx, { email, password }, passwordHash)) return
   throw new Problem(403, 'wrong_password', refusal, { field })
 }
-

@@ -221,7 +221,7 @@ describe('confirmations and device tokens', () => {
 })
 
 it('takes a repeated change of password as done, from that sign-in only', async () => {
-  const client = await box.client()
+  const client = await signedIn()
   const change = (currentPassword, newPassword) =>
     client.post('/auth/password', { currentPassword, newPassword })
   expect((await change('a guess', client.password)).status).toBe(403)

@@ -188,7 +188,9 @@ describe('the bank account', () => {
       () => client.post('/auth/password', newPassword),
       async () => {
         await box.api.post('/auth/forgot-password', { email })
-        const { link } = (await mail()).find(letter => letter.link?.includes('#'))
+        const { link } = (await mail()).find(letter =>
+          letter.link?.includes('#')
+        )
         const token = link.split('#token=')[1]
         await box.api.post('/auth/reset-password', { ...newPassword, token })
       },
@@ -211,7 +213,10 @@ describe('the bank account', () => {
 
   it('is paid a withdrawal only with two mails, whatever she has switched off', async () => {
     const client = await box.client()
-    await client.patch('/notices/preferences', { email: false, withdrawals: false })
+    await client.patch('/notices/preferences', {
+      email: false,
+      withdrawals: false,
+    })
     const goal = await makeGoal(box, client)
     await fund(box, goal, 1000)
     const all = { goalId: goal.id, all: true }

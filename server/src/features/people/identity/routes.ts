@@ -9,7 +9,11 @@ import { inTransaction } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { spendConfirmation } from '../auth/confirmations.ts'
 import { readProfile } from '../profile/profile.ts'
-import { dropWaitingChange, readBankAccount, requestIbanChange } from './bank-account.ts'
+import {
+  dropWaitingChange,
+  readBankAccount,
+  requestIbanChange,
+} from './bank-account.ts'
 import { submitIdentity } from './submit.ts'
 
 export const identityRoutes: Routes = (api, outer) => {

@@ -17,6 +17,8 @@ const goalsOfPayments = (ids: RawBuilder<unknown>): Touched => sql`
 export const touching = {
   clients: (ids: readonly string[]): Touched =>
     sql`select unnest(${ids}::uuid[]), null::uuid`,
+  emails: (emails: readonly string[]): Touched =>
+    sql`select id, null::uuid from users where email = any(${emails}::text[])`,
   goals: (ids: readonly string[]): Touched =>
     sql`select user_id, id from goals where id in (${uuids(ids)})`,
   /** Withdrawals, transfers and deposits, by their ids. */
