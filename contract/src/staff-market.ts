@@ -181,4 +181,3 @@ export const priceVerdict = z.discriminatedUnion('action', [
   correction.extend({ action: z.literal('correct'), ...seen }),
   splitRatio.extend({ action: z.literal('split'), ...seen }),
 ])
-export type PriceVerdict = z.input<typeof priceVerdict>

@@ -6,13 +6,14 @@ import type { Page } from '@autoinvest/contract/common'
 
 import { Boundary } from '@/components/common/boundary'
 import { Button } from '@/components/common/button'
-import { staffApi } from '@/lib/api/staff'
+import type { PathGiving } from '@/lib/api/routes'
+import { getPage } from '@/lib/api/staff'
 
 import { Table, type TableProps } from './table'
 
 interface Props<Item> extends Omit<TableProps<Item>, 'items'> {
   /** A staff route that answers with `{ items, nextCursor }`. */
-  path: string
+  path: PathGiving<Page<Item>>
   params?: object
 }
 
@@ -21,7 +22,7 @@ function Pages<Item>({ path, params, ...table }: Props<Item>): ReactElement {
   const list = useSuspenseInfiniteQuery({
     queryKey: ['staff', 'pages', path, params],
     queryFn: ({ pageParam: cursor }) =>
-      staffApi.get<Page<Item>>(path, { ...params, cursor }),
+      getPage<Item>(path, { ...params, cursor }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor ?? undefined,
     staleTime: 0,

@@ -13,7 +13,7 @@ import { api } from './client'
 
 /** The first page is small so that it shows at once; later ones keep ahead of a fast scroll. */
 const [FIRST_PAGE, LATER_PAGE] = [50, 200]
-const FILE = { responseType: 'arraybuffer', timeout: 120_000 } as const
+const FILE = { timeout: 120_000 }
 
 export const getTransactions = (
   filter: ActivityFilter,
@@ -45,7 +45,7 @@ export const getCsv = (
   filter: ActivityFilter,
   language: Locale
 ): Promise<ArrayBuffer> =>
-  api.get('/transactions/export.csv', { ...filter, language }, FILE)
+  api.download('/transactions/export.csv', { ...filter, language }, FILE)
 
 export const getFile = (fileUrl: string): Promise<ArrayBuffer> =>
-  api.get(fileUrl.replace(/^\/api/, ''), undefined, FILE)
+  api.download(fileUrl.replace(/^\/api/, ''), undefined, FILE)

@@ -1,7 +1,6 @@
 import type {
   CodeCheck,
   CodeResend,
-  Confirmation,
   Credentials,
   Device,
   PasswordChange,
@@ -39,7 +38,7 @@ export const changePassword = (body: PasswordChange): Promise<void> =>
 
 export const earnConfirmation = (proof: Proof): Promise<string> =>
   api
-    .post<Confirmation>('/auth/confirm', proof, { inline: true })
+    .post('/auth/confirm', proof, { inline: true })
     .then(reply => reply.confirmation)
 
 export const enrolDevice = (confirmation: string): Promise<Device> =>

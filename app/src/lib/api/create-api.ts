@@ -1,55 +1,54 @@
-import axios, { type AxiosRequestConfig, type Method } from 'axios'
-import { Platform } from 'react-native'
+import { type AxiosRequestConfig, isAxiosError, type Method } from 'axios'
 
-import { currentLanguage } from '@/lib/lang'
 import { retryFailedQueries } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
-import { SERVER_URL } from './address'
 import { type ApiError, asApiError } from './errors'
-
-const TIMEOUT_MS = 15_000
+import { createHttp, type Credentials } from './http'
+import type { Body, Known, Query, Reply, Verb } from './routes'
 
 export interface CallOptions extends Pick<
   AxiosRequestConfig,
-  'headers' | 'responseType' | 'signal' | 'timeout'
+  'anonymous' | 'headers' | 'signal' | 'timeout'
 > {
   /** No toast for a 4xx reply, because the caller shows it in place. */
   inline?: boolean
   /** No toast at all, for polling and other background calls. */
   silent?: boolean
-  /** Sends no token, so a 401 is an answer and not an ended sign-in. */
-  anonymous?: boolean
   idempotencyKey?: string
   confirmation?: string
 }
 
-type Read = <Reply>(
-  path: string,
-  params?: object,
+type Write<V extends Verb> = <Path extends string>(
+  path: Known<V, Path>,
+  body?: Body<Path, V>,
   options?: CallOptions
-) => Promise<Reply>
-type Write = <Reply = void>(
-  path: string,
-  body?: unknown,
-  options?: CallOptions
-) => Promise<Reply>
+) => Promise<Reply<Path, V>>
 
 /** Paths start after `/api`. Calls give the reply or throw an `ApiError`. */
 export interface Api {
-  get: Read
-  post: Write
-  put: Write
-  patch: Write
-  delete: Write
-}
-
-export interface Credentials {
-  token: () => Promise<string | null> | string | null
-  /** A token to replace the one that got a 401, or null if there is none. */
-  renew?: (refused: string) => Promise<string | null>
-  /** The server no longer accepts this sign-in. */
-  onEnded: () => void
+  get: <Path extends string>(
+    path: Known<'get', Path>,
+    params?: Query<Path>,
+    options?: CallOptions
+  ) => Promise<Reply<Path>>
+  post: Write<'post'>
+  put: Write<'put'>
+  patch: Write<'patch'>
+  delete: Write<'delete'>
+  /** Reads a file. Its path is not checked, since replies give such paths too. */
+  download: (
+    path: string,
+    params?: object,
+    options?: CallOptions
+  ) => Promise<ArrayBuffer>
+  /** Posts a file as it is. */
+  upload: <Path extends string>(
+    path: Known<'post', Path>,
+    bytes: ArrayBuffer,
+    params?: Query<Path, 'post'>,
+    options?: CallOptions
+  ) => Promise<Reply<Path, 'post'>>
 }
 
 function announce(error: ApiError, method: Method, options: CallOptions): void {
@@ -65,58 +64,32 @@ function announce(error: ApiError, method: Method, options: CallOptions): void {
 }
 
 export function createApi(credentials?: Credentials): Api {
-  const http = axios.create({
-    baseURL: `${SERVER_URL}/api`,
-    timeout: TIMEOUT_MS,
-    // Spares each call a read of the page's cookies.
-    withXSRFToken: false,
-    transitional: { clarifyTimeoutError: true },
-    headers: Platform.OS === 'web' ? { 'X-Client': 'web' } : {},
-  })
-  http.interceptors.response.use(undefined, error => {
-    throw asApiError(error)
-  })
+  const http = createHttp(credentials)
 
-  async function call<Reply>(
+  async function call<Data>(
     request: AxiosRequestConfig & { method: Method },
     options: CallOptions = {}
-  ): Promise<Reply> {
-    const { inline, silent, anonymous, idempotencyKey, confirmation, ...rest } =
-      options
-    const send = async (token?: string | null): Promise<Reply> => {
-      const reply = await http.request<Reply>({
-        ...request,
-        ...rest,
-        headers: {
-          'Accept-Language': currentLanguage(),
-          Authorization: token ? `Bearer ${token}` : undefined,
-          'Idempotency-Key': idempotencyKey,
-          'X-Confirmation': confirmation,
-          ...rest.headers,
-        },
-      })
-      return reply.data
+  ): Promise<Data> {
+    const { inline, silent, idempotencyKey, confirmation, ...rest } = options
+    const headers = {
+      'Idempotency-Key': idempotencyKey,
+      'X-Confirmation': confirmation,
+      ...request.headers,
+      ...rest.headers,
     }
-
-    let token: string | null | undefined
     try {
-      token = anonymous ? null : await credentials?.token()
-      return await send(token).catch(async (error: ApiError) => {
-        const renewed =
-          token && error.status === 401 && (await credentials?.renew?.(token))
-        if (!renewed) throw error
-        return send(renewed)
-      })
+      return (await http.request<Data>({ ...request, ...rest, headers })).data
     } catch (thrown) {
       const error = asApiError(thrown)
-      if (error.status === 401 && token !== null) credentials?.onEnded()
+      const unsigned = isAxiosError(thrown) && !thrown.config?.token
+      if (error.status === 401 && !unsigned) credentials?.onEnded()
       else announce(error, request.method, options)
       throw error
     }
   }
 
   const write =
-    (method: Method): Write =>
+    <V extends Verb>(method: V): Write<V> =>
     (url, data, options) =>
       call(
         { method, url, data: method === 'delete' ? data : (data ?? {}) },
@@ -130,5 +103,14 @@ export function createApi(credentials?: Credentials): Api {
     put: write('put'),
     patch: write('patch'),
     delete: write('delete'),
+    download: (url, params, options) =>
+      call(
+        { method: 'get', url, params, responseType: 'arraybuffer' },
+        options
+      ),
+    upload: (url, data, params, options) => {
+      const headers = { 'Content-Type': 'application/octet-stream' }
+      return call({ method: 'post', url, data, params, headers }, options)
+    },
   }
 }

@@ -16,7 +16,7 @@ export const getNettedOrders = (): Promise<{ items: NettedOrder[] }> =>
 
 export const getCustody = (): Promise<Custody> => staffApi.get('/staff/custody')
 
-export const setHalted = (halted: boolean, reason: string): Promise<void> =>
+export const setHalted = (halted: boolean, reason: string): Promise<unknown> =>
   staffApi.put('/staff/halt', { halted, reason })
 
 export const getTradingSettings = (): Promise<TradingSettings> =>
@@ -25,13 +25,14 @@ export const getTradingSettings = (): Promise<TradingSettings> =>
 export const scheduleFee = (fee: {
   validFrom: string
   rate: string
-}): Promise<void> => staffApi.post('/staff/settings/fee-rates', fee)
+}): Promise<unknown> => staffApi.post('/staff/settings/fee-rates', fee)
 
-export const cancelFee = (validFrom: string): Promise<void> =>
+export const cancelFee = (validFrom: string): Promise<unknown> =>
   staffApi.delete(`/staff/settings/fee-rates/${validFrom}`)
 
-export const saveDrift = (drift: { driftThreshold: string }): Promise<void> =>
-  staffApi.put('/staff/settings/drift', drift)
+export const saveDrift = (drift: {
+  driftThreshold: string
+}): Promise<unknown> => staffApi.put('/staff/settings/drift', drift)
 
-export const saveAssumptions = (stated: StatedAssumptions): Promise<void> =>
+export const saveAssumptions = (stated: StatedAssumptions): Promise<unknown> =>
   staffApi.put('/staff/settings/assumptions', stated)

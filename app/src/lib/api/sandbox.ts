@@ -53,7 +53,7 @@ type Listed = Page<Pick<Payment, 'id' | 'amountCzk' | 'variableSymbol'>>
 /** Unpaid bank orders and standing orders: what has a symbol to pay to. */
 export async function getExpectedTransfers(): Promise<ExpectedTransfer[]> {
   const [orders, plans] = await Promise.all([
-    api.get<Listed>('/payments', { status: 'pending' }),
+    api.get('/payments', { status: 'pending' }),
     getPlans(),
   ])
   const payable = (

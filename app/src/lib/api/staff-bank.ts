@@ -6,6 +6,7 @@ import type {
   SymbolOwner,
 } from '@autoinvest/contract/transfers'
 
+import type { Body } from './routes'
 import { staffApi } from './staff'
 
 /** A large statement takes far longer than an ordinary call may. */
@@ -17,14 +18,11 @@ export const sendImport = (
   step: 'preview' | 'apply',
   queueLookalikes: boolean
 ): Promise<ImportReport> =>
-  staffApi.post(
-    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}${queueLookalikes ? '?lookalikes=queue' : ''}`,
+  staffApi.upload(
+    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}`,
     bytes,
-    {
-      ...LONG_CALL,
-      silent: true,
-      headers: { 'Content-Type': 'application/octet-stream' },
-    }
+    { lookalikes: queueLookalikes ? 'queue' : undefined },
+    { ...LONG_CALL, silent: true }
   )
 
 export const getRelated = (id: string): Promise<RelatedTransfers> =>
@@ -43,7 +41,7 @@ export const getOwner = (
 export const decideTransfer = (
   id: string,
   decision: 'assign' | 'return' | 'book' | 'repay' | 'dismiss',
-  body?: object
+  body?: Body<`/staff/transfers/${string}/${typeof decision}`>
 ): Promise<void> => staffApi.post(`/staff/transfers/${id}/${decision}`, body)
 
 export const closeDebt = (clientId: string, reason: string): Promise<void> =>
@@ -52,13 +50,13 @@ export const closeDebt = (clientId: string, reason: string): Promise<void> =>
 export const decideWithdrawal = (
   id: string,
   decision: 'approve' | 'reject' | 'paid',
-  body?: object
+  body?: Body<`/staff/withdrawals/${string}/${typeof decision}`>
 ): Promise<void> => staffApi.post(`/staff/withdrawals/${id}/${decision}`, body)
 
 export const getDuePayments = (): Promise<DuePayments> =>
   staffApi.get('/staff/payment-files/due')
 
-export const makePaymentFile = (format: PaymentFormat): Promise<void> =>
+export const makePaymentFile = (format: PaymentFormat): Promise<unknown> =>
   staffApi.post('/staff/payment-files', { format }, LONG_CALL)
 
 export const markFilePaid = (id: string): Promise<void> =>

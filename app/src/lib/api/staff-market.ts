@@ -7,20 +7,21 @@ import type {
   ModelDraft,
   ModelSlot,
   NewModel,
-  PriceVerdict,
   PublishedModel,
   StaffFund,
 } from '@autoinvest/contract/staff-market'
 
+import type { Body } from './routes'
 import { staffApi } from './staff'
 
-const itemsOf = async <Item>(path: string): Promise<Item[]> =>
-  (await staffApi.get<Page<Item>>(path)).items
+const itemsOf = <Item>(page: Page<Item>): Item[] => page.items
 
-export const getFunds = (): Promise<StaffFund[]> => itemsOf('/staff/funds')
-export const getModels = (): Promise<ModelSlot[]> => itemsOf('/staff/models')
+export const getFunds = (): Promise<StaffFund[]> =>
+  staffApi.get('/staff/funds').then(itemsOf)
+export const getModels = (): Promise<ModelSlot[]> =>
+  staffApi.get('/staff/models').then(itemsOf)
 export const getHeldPrices = (): Promise<HeldPrice[]> =>
-  itemsOf('/staff/held-prices')
+  staffApi.get('/staff/held-prices').then(itemsOf)
 
 export const addStandardFunds = (): Promise<unknown> =>
   staffApi.post('/staff/funds/standard')
@@ -48,7 +49,7 @@ export const publishModel = (model: NewModel): Promise<PublishedModel> =>
 
 export const decideOnPrice = (
   { isin, date, close }: HeldPrice,
-  verdict: PriceVerdict
+  verdict: Body<`/staff/held-prices/${string}/${string}`>
 ): Promise<unknown> =>
   staffApi.post(`/staff/held-prices/${isin}/${date}`, {
     ...verdict,

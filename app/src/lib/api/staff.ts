@@ -1,4 +1,4 @@
-import type { Health } from '@autoinvest/contract/common'
+import type { Health, Page } from '@autoinvest/contract/common'
 import type {
   QueueSizes,
   StaffSession,
@@ -11,6 +11,7 @@ import { queryClient } from '@/lib/queries/client'
 import { watched } from '@/lib/utils/watched'
 import { createApi } from './create-api'
 import { asApiError } from './errors'
+import type { PathGiving } from './routes'
 
 const QUIETLY = { anonymous: true, inline: true }
 
@@ -45,12 +46,10 @@ export const staffApi = createApi({
 })
 
 export const signInStaff = (body: StaffSignIn): Promise<void> =>
-  staffApi
-    .post<StaffSession>('/staff/auth/login', body, QUIETLY)
-    .then(setSession)
+  staffApi.post('/staff/auth/login', body, QUIETLY).then(setSession)
 
 export const enterSandboxConsole = (): Promise<void> =>
-  staffApi.post<StaffSession>('/sandbox/staff').then(setSession)
+  staffApi.post('/sandbox/staff').then(setSession)
 
 export const signOutStaff = (): Promise<void> =>
   staffApi.post('/staff/auth/logout').then(() => setSession(null))
@@ -60,14 +59,18 @@ export const getHealth = (): Promise<Health> => staffApi.get('/health')
 export const getQueueSizes = (): Promise<QueueSizes> =>
   staffApi.get('/staff/queues', undefined, { silent: true })
 
+/** A page of any list whose rows are `Item`s. */
+export const getPage = <Item>(
+  path: PathGiving<Page<Item>>,
+  params: object
+): Promise<Page<Item>> => staffApi.get(path as never, params as never)
+
 /** Saves a file that needs the staff token. */
 export async function downloadFile(
   path: string,
   name: string,
   params?: object
 ): Promise<void> {
-  const bytes = await staffApi.get<ArrayBuffer>(path, params, {
-    responseType: 'arraybuffer',
-  })
+  const bytes = await staffApi.download(path, params)
   await saveFile({ name, type: 'application/octet-stream', bytes })
 }

@@ -69,7 +69,7 @@ export async function dropTokens(): Promise<void> {
 }
 
 async function renew(signIn: SignIn): Promise<string | null> {
-  const tokens = await open.post<Tokens>(
+  const tokens = await open.post(
     '/auth/refresh',
     { refreshToken: signIn.refreshToken },
     { silent: true }

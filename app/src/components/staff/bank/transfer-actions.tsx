@@ -33,7 +33,7 @@ export function TransferActions({
 
   async function decideOn(
     decision: 'book' | 'repay',
-    chosen: Record<string, string>
+    chosen: { originalId: string } | { clientId: string }
   ): Promise<void> {
     if (Object.values(chosen).every(Boolean))
       return decideTransfer(id, decision, chosen)

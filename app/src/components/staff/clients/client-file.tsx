@@ -62,7 +62,7 @@ export function ClientFile({ id }: { id: string }): ReactElement {
   // Each read is an entry in the audit trail, so there is one for each look.
   const { data: client } = useSuspenseQuery({
     queryKey: ['staff', 'client', id],
-    queryFn: () => staffApi.get<File>(`/staff/clients/${id}`),
+    queryFn: () => staffApi.get(`/staff/clients/${id}`),
     staleTime: 'static',
     gcTime: 0,
   })

@@ -2,10 +2,7 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import {
-  type FoundClients,
-  MIN_SEARCH_LENGTH,
-} from '@autoinvest/contract/staff-clients'
+import { MIN_SEARCH_LENGTH } from '@autoinvest/contract/staff-clients'
 
 import { Banner } from '@/components/common/banner'
 import { Boundary } from '@/components/common/boundary'
@@ -21,7 +18,7 @@ function Results({ q }: { q: string }): ReactElement {
   const { t } = useTranslation('staffClients')
   const { data } = useSuspenseQuery({
     queryKey: ['staff', 'clients', q],
-    queryFn: () => staffApi.get<FoundClients>('/staff/clients', { q }),
+    queryFn: () => staffApi.get('/staff/clients', { q }),
   })
   return (
     <>

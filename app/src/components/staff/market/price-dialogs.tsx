@@ -66,7 +66,9 @@ export function SplitDialog({ price, onClose }: Props): ReactElement {
       confirmLabel={t('prices.record')}
       done={t('prices.splitDone')}
       form={form}
-      action={typed => decideOnPrice(price, { action: 'split', ...typed })}
+      action={typed =>
+        decideOnPrice(price, { action: 'split', ...splitRatio.parse(typed) })
+      }
       onClose={onClose}
     >
       {submit =>

@@ -25,7 +25,7 @@ interface Props<Fractions extends Texts> {
   saved: Fractions
   labelOf: (name: keyof Fractions & string) => string
   saveLabel: string
-  save: (fractions: Fractions) => Promise<void>
+  save: (fractions: Fractions) => Promise<unknown>
 }
 
 /** Edits fractions as the percentages that people type. */
