@@ -22,6 +22,7 @@ export const STATUS_NAMES: Record<TransactionStatus, Text> = {
   requested: { cs: 'Přijato', en: 'Requested' },
   selling: { cs: 'Prodáváme', en: 'Selling' },
   approved: { cs: 'Schváleno', en: 'Approved' },
+  cancelled: { cs: 'Zrušeno', en: 'Cancelled' },
   rejected: { cs: 'Zamítnuto', en: 'Rejected' },
   done: { cs: 'Hotovo', en: 'Done' },
   queued: { cs: 'Čeká na burzu', en: 'Queued' },

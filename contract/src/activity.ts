@@ -69,6 +69,7 @@ const status = z.enum([
   'selling',
   'approved',
   'rejected',
+  'cancelled',
   'done',
   'queued',
   'sent',

@@ -79,13 +79,15 @@ export const payment = z.object({
   method: z.enum([...PAYMENT_METHODS, 'standing_order']),
   amountCzk: money,
   status: paymentStatus,
-  failure: z.enum(['refused', 'expired']).nullable(),
+  /** `cancelled` is a bank order that the saver took back. */
+  failure: z.enum(['refused', 'expired', 'cancelled']).nullable(),
   /** It was paid after it had failed, and the refund is not confirmed yet. */
   owedBack: z.boolean(),
   providerRef: z.string().nullable(),
   createdAt: instant,
   /** Only while a checkout is open. */
   checkoutUrl: z.string().optional(),
+  // A bank order has these only while its goal takes money.
   ...bankDetails.partial().shape,
 })
 export type Payment = z.infer<typeof payment>

@@ -53,6 +53,8 @@ export const recurringPlan = z.object({
   status: planStatus,
   /** Null unless it is active. */
   nextRunAt: z.string().nullable(),
+  /** The day of its latest instalment, unless that one failed. */
+  lastRunOn: z.string().nullable(),
   failedCharges: z.int(),
   cardSaved: z.boolean(),
   createdAt: instant,

@@ -21,17 +21,23 @@ export type NewWithdrawal = z.input<typeof newWithdrawal>
 export const withdrawal = z.object({
   id: z.string(),
   goalId: z.string(),
-  /** What will be paid. An estimate until `sold`, as prices may fall. */
+  /** What is reserved for it and, once `sold`, what is paid. */
   amountCzk: money,
+  /** What it would pay at today's prices, after any last fee. Final once `sold`. */
+  payoutCzk: money,
   askedCzk: money,
   /** The accrued fee that came out of it, when it emptied the goal. */
   feeCzk: money,
   all: z.boolean(),
-  status: z.enum(['requested', 'selling', 'approved', 'paid', 'rejected']),
+  status: z.enum(['requested', 'selling', 'approved', 'paid', 'rejected', 'cancelled']),
+  /** The saver may still take it back. */
+  canCancel: z.boolean(),
   /** Its sales have filled. */
   sold: z.boolean(),
   requestedAt: instant,
   settlesOn: z.string(),
+  /** It is unpaid, and `settlesOn` has passed. */
+  late: z.boolean(),
   /** Why it was rejected, or why it pays less than was asked. */
   note: z.string().nullable(),
 })

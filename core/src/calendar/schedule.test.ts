@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 
 import { addDays, daysBetween, weekday } from './days.ts'
-import { nextInstalment } from './schedule.ts'
+import { nextInstalment, resumesOn } from './schedule.ts'
 
 const anyDay = fc.nat(20_000).map(days => addDays('2000-01-01', days))
 
@@ -40,3 +40,16 @@ test('a weekly plan runs on its weekday within seven days, and never today', asy
     })
   )
 })
+
+test.each([
+  ['monthly', 15, '2027-01-10', '2027-02-15'],
+  ['monthly', 15, '2026-12-10', '2027-01-15'],
+  ['monthly', 15, null, '2027-01-15'],
+  ['weekly', 5, '2027-01-11', '2027-01-22'],
+  ['weekly', 5, '2027-01-10', '2027-01-15'],
+] as const)(
+  'moved on Monday 11 January to %s, day %i, a plan that ran on %s goes on from %s',
+  (frequency, dayOfPeriod, lastRunOn, next) => {
+    expect(resumesOn({ frequency, dayOfPeriod }, '2027-01-11', lastRunOn)).toBe(next)
+  }
+)

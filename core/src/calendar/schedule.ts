@@ -2,6 +2,7 @@ import {
   addDays,
   type Day,
   dayInMonth,
+  lastDayOf,
   monthOf,
   shiftMonth,
   weekday,
@@ -28,4 +29,21 @@ export function nextInstalment(
   return thisMonth > after
     ? thisMonth
     : dayInMonth(shiftMonth(monthOf(after), 1), dayOfPeriod)
+}
+
+/**
+ * The first instalment of a plan that is changed or resumed today. The week or
+ * month that has had its instalment, on `lastRunOn`, gets no second one.
+ */
+export function resumesOn(
+  schedule: Schedule,
+  today: Day,
+  lastRunOn: Day | null
+): Day {
+  if (lastRunOn === null) return nextInstalment(schedule, today)
+  const periodEnd =
+    schedule.frequency === 'weekly'
+      ? addDays(lastRunOn, LAST_DAY.weekly - weekday(lastRunOn))
+      : lastDayOf(monthOf(lastRunOn))
+  return nextInstalment(schedule, periodEnd > today ? periodEnd : today)
 }

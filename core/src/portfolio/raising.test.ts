@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest'
 
-import { driftedGoal, toyGoal } from '../../test/toy-goal.ts'
+import { driftedGoal, targetOf, toyGoal } from '../../test/toy-goal.ts'
 import { crowns, moneyText, parseShare } from '../money/amounts.ts'
 import { available } from './book.ts'
 import { fallSteps } from './fall.ts'
@@ -45,6 +45,34 @@ test('a withdrawal reserves its amount', () => {
   toy.withdraw(1500)
   expect(available(toy.book, toy.desk.quotes)).toBe(crowns(500))
   expect(available(toy.run().book, toy.desk.quotes)).toBe(crowns(500))
+})
+
+test('a withdrawal takes a deposit that is not yet invested, and sells only the rest', () => {
+  const toy = fundedGoal(10_000)
+  toy.pay(1000)
+  toy.withdraw(600)
+  expect(toy.orders()).toEqual(['buy A 200.00', 'buy B 200.00'])
+  toy.withdraw(600)
+  expect(toy.orders()).toEqual(['sell A 100.00', 'sell B 100.00'])
+  expect(toy.run().book.movements).toMatchObject([
+    { status: 'ready', amount: crowns(600) },
+    { status: 'ready', amount: crowns(600) },
+  ])
+
+  const sent = fundedGoal(10_000)
+  sent.pay(1000)
+  sent.afterCutOff = true
+  sent.withdraw(600)
+  expect(sent.orders('open', 'deposit')).toEqual(['buy A 500.00', 'buy B 500.00'])
+})
+
+test('taking back half of a queued deposit keeps the share of crowns', () => {
+  const toy = toyGoal()
+  toy.target = targetOf({ A: '0.5', B: '0.5' }, 1)
+  toy.pay(6000)
+  toy.withdraw(3000)
+  expect(toy.orders()).toEqual(['buy A 1000.00', 'buy B 1000.00'])
+  expect(toy.run(2).orders()).toEqual([])
 })
 
 test('a withdrawal cancels a queued rebalance, but not a sent one', () => {

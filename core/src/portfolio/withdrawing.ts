@@ -13,6 +13,7 @@ import { reinvest } from './investing.ts'
 import { type Movement, type MovementType, takesAll } from './movement.ts'
 import { cancelQueued } from './orders.ts'
 import { raise, settle, sweepIntoClosing } from './raising.ts'
+import { reserveUnspent } from './unspent.ts'
 
 function stopQueued(book: Book, desk: Desk, types: MovementType[]): void {
   for (const movement of book.movements) {
@@ -45,6 +46,7 @@ export function requestWithdrawal(
     feeTaken: '0.00',
   } as const
   const movement = begin(book, desk, { amount, reason }, id)
+  if (!all) reserveUnspent(book, desk, movement)
   raise(book, desk, movement)
   return movement
 }

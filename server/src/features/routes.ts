@@ -24,6 +24,7 @@ import { dashboardRoutes } from './reports/dashboard/routes.ts'
 import { feeRoutes } from './reports/fees/routes.ts'
 import { statementRoutes } from './reports/statements/routes.ts'
 import { taxRoutes } from './reports/tax/routes.ts'
+import { underWayRoutes } from './reports/under-way/routes.ts'
 import { algorithmRoutes } from './saving/algorithm/routes.ts'
 import { goalRoutes } from './saving/goals/routes.ts'
 import { paymentRoutes } from './saving/payments/routes.ts'
@@ -58,6 +59,7 @@ export const ROUTES: Routes[] = [
   taxRoutes,
   todayRoutes,
   transferRoutes,
+  underWayRoutes,
   withdrawalQueueRoutes,
   withdrawalRoutes,
 ]

@@ -141,6 +141,9 @@ async function changePlan(world: World, saver, goal) {
   goal.planId = (
     await send(world, saver, 'plan', 'post', '/recurring-plans', body)
   ).id
+  // Some savers never give their plan a card.
+  if (goal.planId && body.method === 'card' && body.amountCzk % 5 > 0)
+    await world.box.play(`payments/${goal.planId}`, { outcome: 'paid' })
 }
 
 const edit = (world, saver, goal) =>

@@ -35,7 +35,7 @@ const LOOKS: Record<
 
 /** It came to nothing, and counts nowhere. */
 export const isVoid = ({ status }: Transaction): boolean =>
-  status === 'failed' || status === 'refunded' || status === 'rejected'
+  ['failed', 'refunded', 'rejected', 'cancelled'].includes(status)
 
 /** A checkout that nobody has paid yet. */
 export const isUnpaid = ({ type, status }: Transaction): boolean =>

@@ -83,7 +83,7 @@ export interface BookTables {
   /** Shares its id with its movement, which has the amount. */
   withdrawals: OfGoal & {
     id: string
-    status: 'requested' | 'approved' | 'paid' | 'rejected'
+    status: 'requested' | 'approved' | 'paid' | 'rejected' | 'cancelled'
     iban: string
     requestedAt: Date
     settlesOn: Day

@@ -13,7 +13,7 @@ export interface PaymentTables {
     status: 'created' | 'pending' | 'paid' | 'failed' | 'refunded'
     providerRef: string | null
     planId: string | null
-    failure: 'refused' | 'expired' | null
+    failure: 'refused' | 'expired' | 'cancelled' | null
     /** When to send its charge or its refund to the checkout. */
     askAt: Date | null
     /** Paid after it had failed: owed back until it is `refunded`. */
@@ -31,6 +31,10 @@ export interface PaymentTables {
     method: 'card' | 'standing_order'
     status: 'active' | 'paused' | 'cancelled'
     nextRunAt: Day
+    /** The day of its latest instalment, unless that one failed. */
+    lastRunOn: Day | null
+    /** Set when it ended with its goal, and so may come back. */
+    statusBeforeEnd: 'active' | 'paused' | null
     /** Card charges that have failed in a row. */
     failedCharges: Generated<number>
     /** The checkout keeps the card, under the plan's id. */

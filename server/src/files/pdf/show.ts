@@ -20,9 +20,14 @@ export interface Show {
   /** Without trailing zeros. */
   decimal: (text: string) => string
   percent: (share: Share) => string
+  /** A fee or a fund's costs, never rounded. */
+  rate: (share: Share) => string
   day: (day: Day) => string
   month: (month: Month) => string
 }
+
+/** Drops the trailing zeros after the second decimal place. */
+const trimmed = (text: string): string => text.replace(/(\.\d\d\d*?)0+$/, '$1')
 
 function showIn(language: Locale): Show {
   const money = (signed: boolean) => (amount: Money | string) =>
@@ -37,8 +42,8 @@ function showIn(language: Locale): Show {
   return {
     money: money(false),
     signed: money(true),
-    decimal: text =>
-      showDecimal(text.replace(/(\.\d\d\d*?)0+$/, '$1'), language),
+    decimal: text => showDecimal(trimmed(text), language),
+    rate: share => showPercent(trimmed(formatScaled(share, 4)), language),
     percent: share =>
       showPercent(formatScaled(divideRounded(share, 100n), 2), language),
     day: day => showDate(day, language, 'day'),

@@ -189,7 +189,7 @@ export function wordNotice(
     amount: amountCzk ? showMoney(parseMoney(amountCzk), locale) : '',
     month: month ? show(locale).month(month) : '',
     day: day ? show(locale).day(day) : '',
-    rate: rate ? show(locale).percent(parseShare(rate)) : '',
+    rate: rate ? show(locale).rate(parseShare(rate)) : '',
     goal: goalName ?? '',
     percent,
     reason,

@@ -118,7 +118,10 @@ function withdrawal(
       cs: 'Peníze jsme poslali na váš ověřený účet.',
       en: 'We sent the money to your verified account.',
     },
-    cancelled: {
+    cancelled: row.withdrawalStatus === 'cancelled' ? {
+      cs: 'Pak jste výběr zrušili, a tak peníze zůstaly v cíli.',
+      en: 'You then cancelled it, so the money stayed in the goal.',
+    } : {
       cs: 'Výběr jsme museli zamítnout. Peníze zůstaly v cíli a jsou dál investované.',
       en: 'We had to reject it. The money stayed in the goal and remains invested.',
     },
@@ -140,8 +143,8 @@ export function feeFormula(
   { averageValue, rate, days }: ReasonOf<'fee'>,
   to: Locale
 ): string {
-  const { money, percent } = show(to)
-  const [value, yearly] = [money(averageValue), percent(parseShare(rate))]
+  const value = show(to).money(averageValue)
+  const yearly = show(to).rate(parseShare(rate))
   return {
     cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365`,
     en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365`,

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 
 import { useSandbox } from '../../../../test/sandbox.ts'
+import { forget } from '../../../context.ts'
 
 const box = useSandbox()
 
@@ -19,4 +20,21 @@ it("gives the one fee, a coming rate, and the funds' own costs beside it", async
   expect(Number(body.example.totalCzk)).toBeCloseTo(
     99 + 10_000 * body.fundCosts.highest
   )
+})
+
+it('tells a saver who joins after a change was announced, once and to the last digit', async () => {
+  await box.ctx.db
+    .updateTable('feeRates')
+    .set({ rate: 10_875n })
+    .where('validFrom', '=', '2027-03-01')
+    .execute()
+  const newcomer = await box.client()
+  for (const name of ['Střecha', 'Kolo'])
+    await newcomer.post('/goals', { name, type: 'other' })
+  const { items } = (await newcomer.get('/notices')).body
+  expect(items.map(notice => notice.kind)).toEqual(['fee_change'])
+  expect(JSON.stringify(items)).toMatch(/1[.,]0875/)
+  forget(box.ctx)
+  const { body } = await newcomer.get('/goal-choices')
+  expect(JSON.stringify(body)).toContain('0.010875')
 })

@@ -10,6 +10,7 @@ import { divideRounded, sumBy } from '@autoinvest/core/money/decimal'
 
 import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
+import { comingFees } from '../../market/coming-fees.ts'
 import { liveMarket } from '../../market/live.ts'
 
 const EXAMPLE = crowns(10_000)
@@ -17,14 +18,8 @@ const EXAMPLE = crowns(10_000)
 const yearOf = (rate: Share): bigint => divideRounded(EXAMPLE * rate, WHOLE)
 
 async function readFees(ctx: Context): Promise<FeeInformation> {
-  const { day, feeRate, models, funds } = await liveMarket(ctx)
-  const next = await ctx.db
-    .selectFrom('feeRates')
-    .selectAll()
-    .where('validFrom', '>', day)
-    .orderBy('validFrom')
-    .limit(1)
-    .executeTakeFirst()
+  const { feeRate, models, funds } = await liveMarket(ctx)
+  const comingRates = await comingFees(ctx)
   const costs = models
     .map(({ weights }) =>
       divideRounded(
@@ -36,9 +31,8 @@ async function readFees(ctx: Context): Promise<FeeInformation> {
   const [lowest, highest] = [costs[0] ?? 0n, costs.at(-1) ?? 0n]
   return {
     annualFeeRate: shareText(feeRate),
-    nextRate: next
-      ? { rate: shareText(next.rate), validFrom: next.validFrom }
-      : null,
+    nextRate: comingRates[0] ?? null,
+    comingRates,
     fundCosts: { lowest: shareText(lowest), highest: shareText(highest) },
     example: {
       investedCzk: moneyText(EXAMPLE),

@@ -70,7 +70,7 @@ export function holdings(draft: Draft, goal: GoalMonth): void {
   const funds = goal.holdings.map(held => {
     const { isin, units } = held
     const { close, rate } = quotes.get(isin)!
-    const ownCosts = words.ownCosts(show.percent(market.funds.get(isin)!.ter))
+    const ownCosts = words.ownCosts(show.rate(market.funds.get(isin)!.ter))
     return {
       lead: fundName(draft, isin),
       cells: [

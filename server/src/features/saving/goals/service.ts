@@ -8,6 +8,7 @@ import { type Context, inTransaction } from '../../../context.ts'
 import { Problem } from '../../../problem.ts'
 import { loadBooks, staysOpen } from '../../books/load.ts'
 import { changeGoal, openBook, readGoal } from '../../books/operate.ts'
+import { tellMissedFees } from '../../market/coming-fees.ts'
 import { liveMarket } from '../../market/live.ts'
 import { cancelPlans } from '../plans/service.ts'
 import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
@@ -65,6 +66,7 @@ export function createGoal(
     const goal = { ...choices, id: uuid(), userId, createdAt: ctx.clock.now() }
     await insertGoal(ctx.db, goal)
     await openBook(ctx, goal)
+    await tellMissedFees(ctx, userId)
     return showGoal(ctx, userId, goal.id)
   })
 }

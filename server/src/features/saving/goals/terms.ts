@@ -9,6 +9,7 @@ import type { Terms } from '@autoinvest/core/advice/plan'
 
 import { type Context, remembered } from '../../../context.ts'
 import { readSetting, type Setting } from '../../../db/settings.ts'
+import { comingFees } from '../../market/coming-fees.ts'
 import { type LiveMarket, liveMarket } from '../../market/live.ts'
 
 export const ASSUMPTIONS: Setting<StatedAssumptions> = {
@@ -23,9 +24,11 @@ export async function currentTerms(
   const stated = await remembered(ctx, ASSUMPTIONS.key, ({ db }) =>
     readSetting(db, ASSUMPTIONS)
   )
+  const coming = await remembered(ctx, 'comingFees', comingFees)
   const terms = {
     today: market.day,
-    feeRate: fractionOf(market.feeRate),
+    // A plan looks years ahead, so a rise counts as soon as it is announced.
+    feeRate: Math.max(fractionOf(market.feeRate), ...coming.map(({ rate }) => Number(rate))),
     assumptions: asNumbers(stated),
     fundCosts: new Map(
       [...market.funds.values()].map(fund => [fund.isin, fund.ter])

@@ -18,7 +18,7 @@ async function countAgainstPlans(
   const charges = failed.filter(payment => payment.planId !== null)
   if (charges.length === 0) return []
   const failures = given({ id: ['uuid', charge => charge.planId] }, charges)
-  await sql`update recurring_plans set failed_charges = failed_charges + added
+  await sql`update recurring_plans set failed_charges = failed_charges + added, last_run_on = null
     from (select id, count(*)::int as added from ${failures} group by id) counted
     where recurring_plans.id = counted.id`.execute(ctx.db)
   const lastCharges = new Map(charges.map(({ planId, id }) => [planId!, id]))

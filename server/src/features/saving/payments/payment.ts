@@ -43,16 +43,20 @@ export function isAtCheckout(
 export const hasRunOut = (ctx: Context, payment: PaymentRow): boolean =>
   isAtCheckout(payment) && payment.createdAt <= expiryLine(ctx)
 
+/** A payment with the symbol to pay it by, or null if its goal takes no more money. */
+type Payable = PaymentRow & { variableSymbol: string | null }
+
 export const isOwedBack = (payment: PaymentRow): boolean =>
   payment.status === 'failed' && payment.paidLateAt !== null
 
 async function waysToPay(
   ctx: Context,
-  payment: PaymentRow & { variableSymbol: string },
+  payment: Payable,
   viewer: Viewer
 ): Promise<Partial<Payment>> {
-  if (payment.method === 'bank_order')
-    return bankDetailsFor(ctx.config.dealer, payment)
+  const { method, amount, variableSymbol } = payment
+  if (method === 'bank_order' && variableSymbol)
+    return bankDetailsFor(ctx.config.dealer, { amount, variableSymbol })
   if (!isAtCheckout(payment) || payment.planId !== null) return {}
   const checkoutUrl = await checkoutLink(ctx, {
     action: 'pay',
@@ -69,7 +73,7 @@ async function waysToPay(
 
 export async function presentPayment(
   ctx: Context,
-  payment: PaymentRow & { variableSymbol: string },
+  payment: Payable,
   viewer: Viewer
 ): Promise<Payment> {
   return {

@@ -3,6 +3,7 @@ import { byId, MIN_PAYMENT, page } from '@autoinvest/contract/common'
 import {
   CHECKOUT_METHODS,
   newPayment,
+  type Payment,
   payment,
   PAYMENT_METHODS,
   paymentOptions,
@@ -19,11 +20,12 @@ import { once } from '../../../http/idempotency.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
 import { feeRateOn } from '../../market/trading.ts'
+import { cancelBankOrder, goalsOpenToOrders } from './bank-orders.ts'
 import { receiveCallback } from './callback.ts'
 import { expirePayments } from './failing.ts'
 import { lockFundableGoal } from './fundable.ts'
-import { checkoutFor } from './messages.ts'
-import { presentPayment } from './payment.ts'
+import { checkoutFor, type Viewer } from './messages.ts'
+import { type PaymentRow, presentPayment } from './payment.ts'
 
 export const paymentRoutes: Routes = (api, outer) => {
   const paymentsOf = (userId: string) =>
@@ -33,6 +35,26 @@ export const paymentRoutes: Routes = (api, outer) => {
       .selectAll('payments')
       .select('variableSymbol')
       .where('payments.userId', '=', userId)
+
+  async function present(
+    rows: (PaymentRow & { variableSymbol: string })[],
+    viewer: Viewer
+  ): Promise<Payment[]> {
+    const open = await goalsOpenToOrders(outer, rows)
+    return Promise.all(
+      rows.map(row => {
+        const variableSymbol = open.has(row.goalId) ? row.variableSymbol : null
+        return presentPayment(outer, { ...row, variableSymbol }, viewer)
+      })
+    )
+  }
+
+  async function show(userId: string, id: string, viewer: Viewer): Promise<Payment> {
+    const row = await paymentsOf(userId)
+      .where('payments.id', '=', id)
+      .executeTakeFirstOrThrow(notFound)
+    return (await present([row], viewer))[0]!
+  }
 
   api.get(
     '/payment-options',
@@ -111,9 +133,9 @@ export const paymentRoutes: Routes = (api, outer) => {
         rows,
         limit,
         row => [row.id],
-        row => presentPayment(outer, row, { locale, returnTo })
+        row => row
       )
-      return { items: await Promise.all(items), nextCursor }
+      return { items: await present(items, { locale, returnTo }), nextCursor }
     }
   )
 
@@ -129,10 +151,22 @@ export const paymentRoutes: Routes = (api, outer) => {
     },
     async ({ userId, locale, params, query }) => {
       await expirePayments(outer, userId)
-      const row = await paymentsOf(userId)
-        .where('payments.id', '=', params.id)
-        .executeTakeFirstOrThrow(notFound)
-      return presentPayment(outer, row, { locale, ...query })
+      return show(userId, params.id, { locale, ...query })
+    }
+  )
+
+  api.post(
+    '/payments/:id/cancel',
+    {
+      schema: {
+        summary: 'Take back a bank order whose money has not arrived',
+        params: byId,
+        response: { 200: payment },
+      },
+    },
+    async ({ userId, locale, params }) => {
+      await cancelBankOrder(outer, userId, params.id)
+      return show(userId, params.id, { locale, returnTo: 'web' })
     }
   )
 

@@ -55,6 +55,7 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       'recurring_plans',
       {
         id: ['uuid', plan => plan.id],
+        last_run_on: ['date', () => day],
         next_run_at: ['date', plan => nextInstalment(plan, day)],
       },
       plans

@@ -63,6 +63,7 @@ export async function presentPlan(
     method: plan.method,
     status: plan.status,
     nextRunAt: active ? plan.nextRunAt : null,
+    lastRunOn: plan.lastRunOn,
     failedCharges: plan.failedCharges,
     cardSaved: plan.cardSaved,
     createdAt: plan.createdAt.toISOString(),

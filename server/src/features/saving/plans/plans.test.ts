@@ -4,6 +4,7 @@ import { afterEach, describe, expect, test } from 'vitest'
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { paymentsJob } from '../../../jobs/payments.ts'
+import { rejectWithdrawal } from '../withdrawals/service.ts'
 
 const box = useSandbox({ now: '2027-01-04T08:00:00Z' })
 
@@ -15,7 +16,7 @@ afterEach(async () => {
     .execute()
 })
 
-async function saver(terms = {}, traits = {}) {
+async function saver({ card = true, ...terms }: Record<string, unknown> = {}, traits = {}) {
   const client = await box.client(traits)
   const goal = await makeGoal(box, client)
   const asked = {
@@ -31,6 +32,8 @@ async function saver(terms = {}, traits = {}) {
     asked,
     await client.confirmed()
   )
+  if (card && made.body.method === 'card')
+    await box.play(`payments/${made.body.id}`, { outcome: 'paid' })
   const path = `/recurring-plans/${made.body.id}`
   return {
     ...client,
@@ -114,7 +117,7 @@ describe('card plans', () => {
   })
 
   test('the checkout saves the card and returns to the plans', async () => {
-    const eva = await saver()
+    const eva = await saver({ card: false })
     const { checkoutUrl, cardSaved } = eva.made.body
     const path = checkoutUrl.replace('http://localhost/api', '')
     const { headers } = await box.api.post(path, { answer: 'paid' })
@@ -122,7 +125,7 @@ describe('card plans', () => {
     expect([cardSaved, (await eva.plan()).cardSaved]).toEqual([false, true])
   })
 
-  test('withdrawing all cancels the plan for good', async () => {
+  test('withdrawing all cancels the plan', async () => {
     const eva = await saver()
     await fund(box, eva.goal, 1000)
     const all = { goalId: eva.goal.id, all: true }
@@ -158,6 +161,48 @@ describe('standing orders', () => {
     await box.play('transfers', { variableSymbol, amountCzk: 500, bankId: '1' })
     const orders = await eva.get(`/goals/${eva.goal.id}/orders`)
     expect(orders.body.items[0]).toMatchObject({ side: 'buy' })
+  })
+})
+
+describe('changes', () => {
+  test('moving the day charges no month twice, also across a pause', async () => {
+    const eva = await saver({ frequency: 'monthly', dayOfPeriod: 10 })
+    await wakeOn('2027-07-10')
+    await wakeOn('2027-07-11')
+    await eva.change({ dayOfPeriod: 15 })
+    await eva.change({ status: 'paused' })
+    await eva.change({ status: 'active' })
+    await wakeOn('2027-07-15')
+    await wakeOn('2027-08-15')
+    expect(await eva.charges()).toEqual([
+      ['2027-07-10', 'paid'],
+      ['2027-08-15', 'paid'],
+    ])
+  })
+
+  test('a plan with no card fails, and may be moved within that month', async () => {
+    const eva = await saver({ card: false, frequency: 'monthly', dayOfPeriod: 16 })
+    await wakeOn('2027-08-16')
+    expect(await eva.charges()).toEqual([['2027-08-16', 'failed']])
+    expect((await eva.change({ dayOfPeriod: 20 })).body.nextRunAt).toBe('2027-08-20')
+  })
+
+  test.each(['rejected', 'cancelled'])('plans come back as they were when withdrawing all is %s', async outcome => {
+    const eva = await saver({ frequency: 'monthly', dayOfPeriod: 25 })
+    const confirmed = async (path, body) =>
+      (await eva.post(path, body, await eva.confirmed())).body
+    for (const status of ['paused', 'cancelled']) {
+      const { id } = await confirmed('/recurring-plans', eva.asked)
+      await eva.patch(`/recurring-plans/${id}`, { status }, await eva.confirmed())
+    }
+    await fund(box, eva.goal, 1000)
+    const { id } = await confirmed('/withdrawals', { goalId: eva.goal.id, all: true })
+    if (outcome === 'rejected') await rejectWithdrawal(box.ctx, id, 'No such account.')
+    else await eva.post(`/withdrawals/${id}/cancel`, {})
+    expect((await eva.get('/recurring-plans')).body.items).toMatchObject([
+      { status: 'paused' },
+      { status: 'active', nextRunAt: '2027-08-25' },
+    ])
   })
 })
 

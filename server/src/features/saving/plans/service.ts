@@ -3,7 +3,8 @@ import {
   NO_SUCH_DAY,
   type planChange,
 } from '@autoinvest/contract/plans'
-import { LAST_DAY, nextInstalment } from '@autoinvest/core/calendar/schedule'
+import { LAST_DAY, nextInstalment, resumesOn } from '@autoinvest/core/calendar/schedule'
+import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 import type * as z from 'zod'
 
@@ -99,8 +100,7 @@ async function applyChange(
     dayOfPeriod = plan.dayOfPeriod,
     status = plan.status,
   } = change
-  if (plan.status === 'cancelled') {
-    if (change.status === 'cancelled') return plan
+  if (plan.status === 'cancelled' && change.status !== 'cancelled') {
     throw new Problem(409, 'plan_cancelled', {
       cs: 'Tato pravidelná platba je zrušená. Nastavte si novou.',
       en: 'This plan is cancelled. Set up a new one.',
@@ -117,8 +117,10 @@ async function applyChange(
   const terms = { amount, frequency, dayOfPeriod, status }
   const changes = {
     ...terms,
+    statusBeforeEnd: null,
     ...(resumed && { failedCharges: 0 }),
-    ...((resumed || moved) && { nextRunAt: nextInstalment(terms, today(ctx)) }),
+    ...((resumed || moved) && {
+ nextRunAt: resumesOn(terms, today(ctx), plan.lastRunOn) }),
   }
   await ctx.db
     .updateTable('recurringPlans')
@@ -148,7 +150,29 @@ export async function cancelPlans(
 ): Promise<void> {
   await db
     .updateTable('recurringPlans')
-    .set({ status: 'cancelled' })
+    .set({ status: 'cancelled', statusBeforeEnd: sql`status` })
     .where('goalId', '=', goalId)
+    .where('status', '!=', 'cancelled')
     .execute()
+}
+
+/** Undoes `cancelPlans` for a goal that stays open after all. Its lock must be held. */
+export async function restorePlans(ctx: Context, goalId: string): Promise<void> {
+  const ended = await ctx.db
+    .selectFrom('recurringPlans')
+    .selectAll()
+    .where('goalId', '=', goalId)
+    .where('statusBeforeEnd', 'is not', null)
+    .execute()
+  for (const plan of ended) {
+    await ctx.db
+      .updateTable('recurringPlans')
+      .set({
+        status: plan.statusBeforeEnd!,
+        statusBeforeEnd: null,
+        nextRunAt: resumesOn(plan, today(ctx), plan.lastRunOn),
+      })
+      .where('id', '=', plan.id)
+      .execute()
+  }
 }

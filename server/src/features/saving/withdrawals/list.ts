@@ -13,10 +13,13 @@ import type {
   MovementStatus,
   Reason,
 } from '@autoinvest/core/portfolio/movement'
+import { fillAtOnce } from '@autoinvest/core/portfolio/rehearsal'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import type { Caller } from '../../../http/api.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
+import { notFound } from '../../../problem.ts'
+import { readBusyGoals } from '../../books/operate.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
 
@@ -59,7 +62,20 @@ export function withdrawalStatus(
   return status === 'requested' && sent ? 'selling' : status
 }
 
+/** What the client's unsold withdrawals would pay if prices stood still, by id. */
+async function likelyPayouts(ctx: Context, userId: string): Promise<Map<string, Money>> {
+  const payouts = new Map<string, Money>()
+  for (const { book, desk } of await readBusyGoals(ctx, userId)) {
+    fillAtOnce(book, desk)
+    for (const { id, amount } of book.movements) payouts.set(id, amount)
+  }
+  return payouts
+}
+
+const UNPAID = ['requested', 'approved'] as const
+
 interface Filter {
+  unpaid?: boolean
   id?: string
   goalId?: string
   cursor?: string
@@ -70,7 +86,7 @@ interface Filter {
 export async function listWithdrawals(
   ctx: Context,
   { userId, locale }: Caller,
-  { id, goalId, cursor, limit }: Filter
+  { unpaid, id, goalId, cursor, limit }: Filter
 ): Promise<Page<Withdrawal>> {
   const before = readIdCursor(cursor)
   let query = ctx.db
@@ -79,6 +95,7 @@ export async function listWithdrawals(
     .selectAll('w')
     .select(['m.amount', 'm.reason', 'm.status as stage'])
     .where('w.userId', '=', userId)
+  if (unpaid) query = query.where('w.status', 'in', UNPAID)
   if (id) query = query.where('w.id', '=', id)
   if (goalId) query = query.where('w.goalId', '=', goalId)
   if (before) query = query.where('w.id', '<', before)
@@ -88,25 +105,43 @@ export async function listWithdrawals(
     .execute()
 
   const nextClose = tradeDay(ctx.clock.now())
+  const payouts = rows.some(row => row.stage === 'trading')
+    ? await likelyPayouts(ctx, userId)
+    : undefined
   return toPage(
     rows,
     limit,
     row => [row.id],
     row => {
       const reason = row.reason as WithdrawalReason
+      const status = withdrawalStatus(row, nextClose)
+      const isUnpaid = UNPAID.some(unpaid => unpaid === row.status)
       return {
         id: row.id,
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
+        payoutCzk: moneyText(payouts?.get(row.id) ?? row.amount),
         askedCzk: reason.asked,
         feeCzk: reason.feeTaken,
         all: reason.all,
-        status: withdrawalStatus(row, nextClose),
+        status,
+        canCancel: status === 'requested',
         sold: isSold(row.stage),
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,
+        late: isUnpaid && row.settlesOn < today(ctx),
         note: row.rejection ?? whyLess(row.amount, reason)?.[locale] ?? null,
       }
     }
   )
+}
+
+export async function findWithdrawal(
+  ctx: Context,
+  caller: Caller,
+  id: string
+): Promise<Withdrawal> {
+  const { items } = await listWithdrawals(ctx, caller, { id, limit: 1 })
+  if (!items[0]) throw notFound()
+  return items[0]
 }

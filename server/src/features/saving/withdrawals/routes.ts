@@ -1,29 +1,16 @@
 import { byId, page } from '@autoinvest/contract/common'
 import {
   newWithdrawal,
-  type Withdrawal,
   withdrawal,
   withdrawalsQuery,
 } from '@autoinvest/contract/withdrawals'
-import type { FastifyRequest } from 'fastify'
 
-import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { once } from '../../../http/idempotency.ts'
-import { notFound } from '../../../problem.ts'
 import { spendConfirmation } from '../../people/auth/confirmations.ts'
-import { listWithdrawals } from './list.ts'
+import { findWithdrawal, listWithdrawals } from './list.ts'
 import { createWithdrawal } from './service.ts'
-
-async function findWithdrawal(
-  ctx: Context,
-  request: FastifyRequest,
-  id: string
-): Promise<Withdrawal> {
-  const { items } = await listWithdrawals(ctx, request, { id, limit: 1 })
-  if (!items[0]) throw notFound()
-  return items[0]
-}
+import { takeBackWithdrawal } from './take-back.ts'
 
 export const withdrawalRoutes: Routes = (api, outer) => {
   api.post(
@@ -72,5 +59,20 @@ export const withdrawalRoutes: Routes = (api, outer) => {
       },
     },
     request => findWithdrawal(outer, request, request.params.id)
+  )
+
+  api.post(
+    '/withdrawals/:id/cancel',
+    {
+      schema: {
+        summary: 'Cancel a withdrawal whose sales are still queued',
+        params: byId,
+        response: { 200: withdrawal },
+      },
+    },
+    async request => {
+      await takeBackWithdrawal(outer, request, request.params.id)
+      return findWithdrawal(outer, request, request.params.id)
+    }
   )
 }

@@ -20,7 +20,7 @@ import { changeGoal, type OpenGoal } from '../../books/operate.ts'
 import { requireApproved } from '../../people/identity/approval.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { AT_CHECKOUT } from '../payments/payment.ts'
-import { cancelPlans } from '../plans/service.ts'
+import { cancelPlans, restorePlans } from '../plans/service.ts'
 import { HALTED } from '../../market/trading.ts'
 
 type Status = Tables['withdrawals']['status']
@@ -215,6 +215,7 @@ export function rejectWithdrawal(
           en: 'Its sales have been sent. Reject it once they have filled.',
         })
       }
+      if (takesAll(movement)) await restorePlans(ctx, goalId)
       await notify(ctx, [
         { kind: 'withdrawal_rejected', userId, key: id, goalId, reason },
       ])

@@ -170,6 +170,28 @@ test('a rejected withdrawal says why, and its cash is invested again', async () 
   ]).toEqual([2000, '2000.00'])
 })
 
+test('she can cancel until the cut-off, and the whole amount shows less its fee', async () => {
+  await box.advance(3)
+  const saver = await saverWith(100_000)
+  const cancel = ({ body }) => saver.client.post(`/withdrawals/${body.id}/cancel`, {})
+  const first = await saver.withdraw({ amountCzk: 100_000 })
+  expect(first.body).toMatchObject({ canCancel: true, payoutCzk: '99997.29' })
+  await cancel(first)
+  expect((await cancel(first)).body).toMatchObject({ status: 'cancelled', canCancel: false })
+  expect((await saver.show()).availableCzk).toBe('100000.00')
+  expect((await saver.client.get(`/transactions/${first.body.id}`)).body).toMatchObject({
+    status: 'cancelled',
+    signedCzk: '0.00',
+  })
+
+  const second = await saver.withdraw({ amountCzk: 100_000 })
+  await box.play('advance', { minutes: 8 * 60 })
+  expect((await cancel(second)).body.code).toBe('not_cancellable')
+  await box.play('advance', { minutes: 16 * 60 })
+  expect((await saver.progress(second)).amountCzk).toBe('99997.29')
+  await box.advance(2)
+})
+
 test('when prices fall, it pays what is left and says why', async () => {
   await box.advance(3)
   const saver = await saverWith(2000)

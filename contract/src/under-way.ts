@@ -1,0 +1,47 @@
+import * as z from 'zod'
+
+import { money } from './common.ts'
+
+/** `id` is that of the payment, transfer, withdrawal or plan, or else the kind. */
+const about = {
+  id: z.string(),
+  goal: z.object({ id: z.string(), name: z.string() }).nullable(),
+  /** Nothing moves until the saver acts. */
+  needsAction: z.boolean(),
+}
+
+const item = <const Kind extends string[], Facts extends z.ZodRawShape>(
+  kinds: Kind,
+  facts: Facts
+) => z.object({ kind: z.enum(kinds), ...about, ...facts })
+
+/** Something that is under way for a saver, or waits for her. */
+export const underWayItem = z.discriminatedUnion('kind', [
+  item(['identity'], {
+    status: z.enum(['none', 'pending_review', 'rejected']),
+    reason: z.string().nullable(),
+  }),
+  item(['account_change'], {}),
+  item(['checkout', 'bank_order', 'refund'], { amountCzk: money }),
+  item(['plan_without_card', 'plan_paused'], { amountCzk: money }),
+  item(['withdrawal'], {
+    amountCzk: money,
+    sold: z.boolean(),
+    /** Null once the promised day has passed. */
+    expectedOn: z.string().nullable(),
+  }),
+  item(['transfer'], {
+    amount: money,
+    currency: z.string(),
+    date: z.string(),
+    /** Why it waits with staff, or that it is on its way back. */
+    why: z.enum(['amount', 'symbol', 'goal_closed', 'identity', 'returning']),
+  }),
+])
+export type UnderWayItem = z.infer<typeof underWayItem>
+
+export const underWay = z.object({
+  /** What needs the saver comes first. */
+  items: z.array(underWayItem),
+})
+export type UnderWay = z.infer<typeof underWay>
