@@ -29,7 +29,14 @@ export const withdrawal = z.object({
   /** The accrued fee that came out of it, when it emptied the goal. */
   feeCzk: money,
   all: z.boolean(),
-  status: z.enum(['requested', 'selling', 'approved', 'paid', 'rejected', 'cancelled']),
+  status: z.enum([
+    'requested',
+    'selling',
+    'approved',
+    'paid',
+    'rejected',
+    'cancelled',
+  ]),
   /** The saver may still take it back. */
   canCancel: z.boolean(),
   /** Its sales have filled. */

@@ -50,6 +50,8 @@ test.each([
 ] as const)(
   'moved on Monday 11 January to %s, day %i, a plan that ran on %s goes on from %s',
   (frequency, dayOfPeriod, lastRunOn, next) => {
-    expect(resumesOn({ frequency, dayOfPeriod }, '2027-01-11', lastRunOn)).toBe(next)
+    expect(resumesOn({ frequency, dayOfPeriod }, '2027-01-11', lastRunOn)).toBe(
+      next
+    )
   }
 )

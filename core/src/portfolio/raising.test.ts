@@ -63,7 +63,10 @@ test('a withdrawal takes a deposit that is not yet invested, and sells only the 
   sent.pay(1000)
   sent.afterCutOff = true
   sent.withdraw(600)
-  expect(sent.orders('open', 'deposit')).toEqual(['buy A 500.00', 'buy B 500.00'])
+  expect(sent.orders('open', 'deposit')).toEqual([
+    'buy A 500.00',
+    'buy B 500.00',
+  ])
 })
 
 test('taking back half of a queued deposit keeps the share of crowns', () => {

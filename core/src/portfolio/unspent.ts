@@ -7,7 +7,12 @@ import { cancelQueued } from './orders.ts'
 import { planSale, totalOf } from './planner.ts'
 
 /** Makes a deposit's buys smaller by `amount`, each in proportion. */
-function buyLess(book: Book, desk: Desk, deposit: Movement, amount: Money): void {
+function buyLess(
+  book: Book,
+  desk: Desk,
+  deposit: Movement,
+  amount: Money
+): void {
   if (amount === deposit.reserved) {
     cancelQueued(desk, deposit)
     return end(book, desk, deposit, 'done')
@@ -34,7 +39,9 @@ function partInCrowns(
   const buys = deposits.flatMap(deposit => deposit.orders)
   const lines = freeLines(book, desk).map(line => ({
     ...line,
-    value: line.value + sumBy(buys, buy => (buy.isin === line.isin ? buy.amount : 0n)),
+    value:
+      line.value +
+      sumBy(buys, buy => (buy.isin === line.isin ? buy.amount : 0n)),
   }))
   const sales = planSale(min(amount, totalOf(lines)), lines)
   return -(sales.find(sale => sale.isin === null)?.amount ?? 0n)

@@ -33,6 +33,8 @@ export async function tellMissedFees(
       .where(sql<boolean>`facts->>'day' = ${day}`)
       .executeTakeFirst()
     if (!told)
-      await notify(ctx, [{ kind: 'fee_change', userId, key: uuid(), day, rate }])
+      await notify(ctx, [
+        { kind: 'fee_change', userId, key: uuid(), day, rate },
+      ])
   }
 }

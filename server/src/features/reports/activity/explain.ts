@@ -118,13 +118,16 @@ function withdrawal(
       cs: 'Peníze jsme poslali na váš ověřený účet.',
       en: 'We sent the money to your verified account.',
     },
-    cancelled: row.withdrawalStatus === 'cancelled' ? {
-      cs: 'Pak jste výběr zrušili, a tak peníze zůstaly v cíli.',
-      en: 'You then cancelled it, so the money stayed in the goal.',
-    } : {
-      cs: 'Výběr jsme museli zamítnout. Peníze zůstaly v cíli a jsou dál investované.',
-      en: 'We had to reject it. The money stayed in the goal and remains invested.',
-    },
+    cancelled:
+      row.withdrawalStatus === 'cancelled'
+        ? {
+            cs: 'Pak jste výběr zrušili, a tak peníze zůstaly v cíli.',
+            en: 'You then cancelled it, so the money stayed in the goal.',
+          }
+        : {
+            cs: 'Výběr jsme museli zamítnout. Peníze zůstaly v cíli a jsou dál investované.',
+            en: 'We had to reject it. The money stayed in the goal and remains invested.',
+          },
   }
   const note =
     row.stage === 'trading'

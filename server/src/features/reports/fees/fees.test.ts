@@ -35,6 +35,6 @@ it('tells a saver who joins after a change was announced, once and to the last d
   expect(items.map(notice => notice.kind)).toEqual(['fee_change'])
   expect(JSON.stringify(items)).toMatch(/1[.,]0875/)
   forget(box.ctx)
-  const { body } = await newcomer.get('/goal-choices')
+  const { body } = await newcomer.get('/goals/choices')
   expect(JSON.stringify(body)).toContain('0.010875')
 })

@@ -10,7 +10,16 @@ export const identityCheck: Source = async ({ db }, { userId }) => {
   if (!client || client.status === 'approved') return []
   const { status, reason } = client
   const needsAction = status !== 'pending_review'
-  return [{ kind: 'identity', id: 'identity', goal: null, needsAction, status, reason }]
+  return [
+    {
+      kind: 'identity',
+      id: 'identity',
+      goal: null,
+      needsAction,
+      status,
+      reason,
+    },
+  ]
 }
 
 export const accountChange: Source = async ({ db }, { userId }) => {

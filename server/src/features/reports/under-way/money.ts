@@ -61,7 +61,10 @@ export const stuckPlans: Source = async ({ db }, { userId, goal }) => {
 }
 
 export const withdrawals: Source = async (ctx, saver) => {
-  const { items } = await listWithdrawals(ctx, saver, { unpaid: true, limit: MOST })
+  const { items } = await listWithdrawals(ctx, saver, {
+    unpaid: true,
+    limit: MOST,
+  })
   return items.map(({ id, goalId, payoutCzk, sold, late, settlesOn }) => ({
     kind: 'withdrawal',
     id,

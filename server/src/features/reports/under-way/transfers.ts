@@ -54,18 +54,20 @@ export const waitingTransfers: Source = async (ctx, { userId, goal }) => {
       select from filed_payments filed join payment_files file on file.id = filed.file_id
       where filed.id = hers.id and file.created_at < ${sentSince})
     order by id desc limit ${MOST}`.execute(ctx.db)
-  return rows.flatMap(({ id, amount, currency, date, status, reason, goalId }) => {
-    const why = WHY[reason]
-    if (!why) return []
-    return {
-      kind: 'transfer',
-      id,
-      goal: goal(goalId),
-      needsAction: false,
-      amount: moneyText(amount),
-      currency,
-      date,
-      why: status === 'returned' ? 'returning' : why,
-    } as const
-  })
+  return rows.flatMap(
+    ({ id, amount, currency, date, status, reason, goalId }) => {
+      const why = WHY[reason]
+      if (!why) return []
+      return {
+        kind: 'transfer',
+        id,
+        goal: goal(goalId),
+        needsAction: false,
+        amount: moneyText(amount),
+        currency,
+        date,
+        why: status === 'returned' ? 'returning' : why,
+      } as const
+    }
+  )
 }

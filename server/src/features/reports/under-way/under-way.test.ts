@@ -12,9 +12,16 @@ async function saver(traits = {}) {
     ...client,
     goal,
     make: async (path, body) =>
-      (await client.post(path, { goalId: goal.id, ...body }, await client.confirmed())).body,
+      (
+        await client.post(
+          path,
+          { goalId: goal.id, ...body },
+          await client.confirmed()
+        )
+      ).body,
     list: async () => (await client.get('/under-way')).body.items,
-    send: amountCzk => box.play('transfers', { variableSymbol: goal.variableSymbol, amountCzk }),
+    send: amountCzk =>
+      box.play('transfers', { variableSymbol: goal.variableSymbol, amountCzk }),
   }
 }
 
@@ -26,7 +33,11 @@ test('it lists what is open, what needs her first, and each thing until it ends'
   await eva.make('/payments', { method: 'card', amountCzk: 300 })
   await eva.make('/withdrawals', { amountCzk: 500 })
   const schedule = { frequency: 'monthly', dayOfPeriod: 28 }
-  const plan = await eva.make('/recurring-plans', { method: 'card', amountCzk: 200, ...schedule })
+  const plan = await eva.make('/recurring-plans', {
+    method: 'card',
+    amountCzk: 200,
+    ...schedule,
+  })
   await eva.send(99)
   expect(await eva.list()).toMatchObject([
     { kind: 'plan_without_card', needsAction: true },
@@ -57,10 +68,16 @@ test('money sent before approval waits beside the identity check', async () => {
 
 test('a bank order that she takes back goes, and its money is still invested', async () => {
   const eva = await saver()
-  const { id } = await eva.make('/payments', { method: 'bank_order', amountCzk: 700 })
+  const { id } = await eva.make('/payments', {
+    method: 'bank_order',
+    amountCzk: 700,
+  })
   const cancel = () => eva.post(`/payments/${id}/cancel`, {})
   await cancel()
-  expect((await cancel()).body).toMatchObject({ status: 'failed', failure: 'cancelled' })
+  expect((await cancel()).body).toMatchObject({
+    status: 'failed',
+    failure: 'cancelled',
+  })
   expect(await eva.list()).toEqual([])
   expect((await eva.send(700)).status).toBe('credited')
   const [paid] = (await eva.get('/payments')).body.items
@@ -69,9 +86,14 @@ test('a bank order that she takes back goes, and its money is still invested', a
 
 test('a goal that takes no money shows no way to pay, and she sees what still comes', async () => {
   const eva = await saver()
-  const { id } = await eva.make('/payments', { method: 'bank_order', amountCzk: 700 })
+  const { id } = await eva.make('/payments', {
+    method: 'bank_order',
+    amountCzk: 700,
+  })
   await eva.delete(`/goals/${eva.goal.id}`)
-  expect((await eva.get(`/payments/${id}`)).body).not.toHaveProperty('qrPayload')
+  expect((await eva.get(`/payments/${id}`)).body).not.toHaveProperty(
+    'qrPayload'
+  )
   await eva.send(700)
   expect(await eva.list()).toMatchObject([
     { kind: 'transfer', why: 'goal_closed', goal: null },

@@ -71,7 +71,7 @@ export async function readChoices(
   return {
     today: terms.today,
     saver: await readSaver(ctx.db, userId),
-    feeRate: shareText(market.feeRate),
+    feeRate: String(terms.feeRate),
     assumptions: asStated(terms.assumptions),
     models: market.models.map(model => ({
       ...model,

@@ -28,7 +28,10 @@ export async function currentTerms(
   const terms = {
     today: market.day,
     // A plan looks years ahead, so a rise counts as soon as it is announced.
-    feeRate: Math.max(fractionOf(market.feeRate), ...coming.map(({ rate }) => Number(rate))),
+    feeRate: Math.max(
+      fractionOf(market.feeRate),
+      ...coming.map(({ rate }) => Number(rate))
+    ),
     assumptions: asNumbers(stated),
     fundCosts: new Map(
       [...market.funds.values()].map(fund => [fund.isin, fund.ter])

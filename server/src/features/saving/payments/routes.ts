@@ -49,7 +49,11 @@ export const paymentRoutes: Routes = (api, outer) => {
     )
   }
 
-  async function show(userId: string, id: string, viewer: Viewer): Promise<Payment> {
+  async function show(
+    userId: string,
+    id: string,
+    viewer: Viewer
+  ): Promise<Payment> {
     const row = await paymentsOf(userId)
       .where('payments.id', '=', id)
       .executeTakeFirstOrThrow(notFound)

@@ -16,7 +16,10 @@ afterEach(async () => {
     .execute()
 })
 
-async function saver({ card = true, ...terms }: Record<string, unknown> = {}, traits = {}) {
+async function saver(
+  { card = true, ...terms }: Record<string, unknown> = {},
+  traits = {}
+) {
   const client = await box.client(traits)
   const goal = await makeGoal(box, client)
   const asked = {
@@ -181,29 +184,46 @@ describe('changes', () => {
   })
 
   test('a plan with no card fails, and may be moved within that month', async () => {
-    const eva = await saver({ card: false, frequency: 'monthly', dayOfPeriod: 16 })
+    const eva = await saver({
+      card: false,
+      frequency: 'monthly',
+      dayOfPeriod: 16,
+    })
     await wakeOn('2027-08-16')
     expect(await eva.charges()).toEqual([['2027-08-16', 'failed']])
-    expect((await eva.change({ dayOfPeriod: 20 })).body.nextRunAt).toBe('2027-08-20')
+    expect((await eva.change({ dayOfPeriod: 20 })).body.nextRunAt).toBe(
+      '2027-08-20'
+    )
   })
 
-  test.each(['rejected', 'cancelled'])('plans come back as they were when withdrawing all is %s', async outcome => {
-    const eva = await saver({ frequency: 'monthly', dayOfPeriod: 25 })
-    const confirmed = async (path, body) =>
-      (await eva.post(path, body, await eva.confirmed())).body
-    for (const status of ['paused', 'cancelled']) {
-      const { id } = await confirmed('/recurring-plans', eva.asked)
-      await eva.patch(`/recurring-plans/${id}`, { status }, await eva.confirmed())
+  test.each(['rejected', 'cancelled'])(
+    'plans come back as they were when withdrawing all is %s',
+    async outcome => {
+      const eva = await saver({ frequency: 'monthly', dayOfPeriod: 25 })
+      const confirmed = async (path, body) =>
+        (await eva.post(path, body, await eva.confirmed())).body
+      for (const status of ['paused', 'cancelled']) {
+        const { id } = await confirmed('/recurring-plans', eva.asked)
+        await eva.patch(
+          `/recurring-plans/${id}`,
+          { status },
+          await eva.confirmed()
+        )
+      }
+      await fund(box, eva.goal, 1000)
+      const { id } = await confirmed('/withdrawals', {
+        goalId: eva.goal.id,
+        all: true,
+      })
+      if (outcome === 'rejected')
+        await rejectWithdrawal(box.ctx, id, 'No such account.')
+      else await eva.post(`/withdrawals/${id}/cancel`, {})
+      expect((await eva.get('/recurring-plans')).body.items).toMatchObject([
+        { status: 'paused' },
+        { status: 'active', nextRunAt: '2027-08-25' },
+      ])
     }
-    await fund(box, eva.goal, 1000)
-    const { id } = await confirmed('/withdrawals', { goalId: eva.goal.id, all: true })
-    if (outcome === 'rejected') await rejectWithdrawal(box.ctx, id, 'No such account.')
-    else await eva.post(`/withdrawals/${id}/cancel`, {})
-    expect((await eva.get('/recurring-plans')).body.items).toMatchObject([
-      { status: 'paused' },
-      { status: 'active', nextRunAt: '2027-08-25' },
-    ])
-  })
+  )
 })
 
 describe('refusals', () => {

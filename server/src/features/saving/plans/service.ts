@@ -3,7 +3,11 @@ import {
   NO_SUCH_DAY,
   type planChange,
 } from '@autoinvest/contract/plans'
-import { LAST_DAY, nextInstalment, resumesOn } from '@autoinvest/core/calendar/schedule'
+import {
+  LAST_DAY,
+  nextInstalment,
+  resumesOn,
+} from '@autoinvest/core/calendar/schedule'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 import type * as z from 'zod'
@@ -120,7 +124,8 @@ async function applyChange(
     statusBeforeEnd: null,
     ...(resumed && { failedCharges: 0 }),
     ...((resumed || moved) && {
- nextRunAt: resumesOn(terms, today(ctx), plan.lastRunOn) }),
+      nextRunAt: resumesOn(terms, today(ctx), plan.lastRunOn),
+    }),
   }
   await ctx.db
     .updateTable('recurringPlans')
@@ -157,7 +162,10 @@ export async function cancelPlans(
 }
 
 /** Undoes `cancelPlans` for a goal that stays open after all. Its lock must be held. */
-export async function restorePlans(ctx: Context, goalId: string): Promise<void> {
+export async function restorePlans(
+  ctx: Context,
+  goalId: string
+): Promise<void> {
   const ended = await ctx.db
     .selectFrom('recurringPlans')
     .selectAll()

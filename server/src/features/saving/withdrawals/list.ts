@@ -63,7 +63,10 @@ export function withdrawalStatus(
 }
 
 /** What the client's unsold withdrawals would pay if prices stood still, by id. */
-async function likelyPayouts(ctx: Context, userId: string): Promise<Map<string, Money>> {
+async function likelyPayouts(
+  ctx: Context,
+  userId: string
+): Promise<Map<string, Money>> {
   const payouts = new Map<string, Money>()
   for (const { book, desk } of await readBusyGoals(ctx, userId)) {
     fillAtOnce(book, desk)

@@ -173,13 +173,19 @@ test('a rejected withdrawal says why, and its cash is invested again', async () 
 test('she can cancel until the cut-off, and the whole amount shows less its fee', async () => {
   await box.advance(3)
   const saver = await saverWith(100_000)
-  const cancel = ({ body }) => saver.client.post(`/withdrawals/${body.id}/cancel`, {})
+  const cancel = ({ body }) =>
+    saver.client.post(`/withdrawals/${body.id}/cancel`, {})
   const first = await saver.withdraw({ amountCzk: 100_000 })
   expect(first.body).toMatchObject({ canCancel: true, payoutCzk: '99997.29' })
   await cancel(first)
-  expect((await cancel(first)).body).toMatchObject({ status: 'cancelled', canCancel: false })
+  expect((await cancel(first)).body).toMatchObject({
+    status: 'cancelled',
+    canCancel: false,
+  })
   expect((await saver.show()).availableCzk).toBe('100000.00')
-  expect((await saver.client.get(`/transactions/${first.body.id}`)).body).toMatchObject({
+  expect(
+    (await saver.client.get(`/transactions/${first.body.id}`)).body
+  ).toMatchObject({
     status: 'cancelled',
     signedCzk: '0.00',
   })
