@@ -1,5 +1,3 @@
-import type { Context } from './context.ts'
-
 export type Mode = 'production' | 'sandbox'
 
 export interface Keys {
@@ -22,8 +20,6 @@ export interface Checkout {
   url: string
   /** Signs what we send to it and what it sends back. */
   secret: string
-  /** Takes a signed request in place of a call to `url`. */
-  deliver?: (ctx: Context, message: string) => Promise<void>
 }
 
 export interface Config {

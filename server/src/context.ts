@@ -30,7 +30,10 @@ export interface Context {
   db: Db
   transact: Transact
   clock: Clock
-  config: Config
+  config: Config & {
+    /** Takes a signed request in place of a call to a checkout's address. */
+    standInCheckout?: (ctx: Context, message: string) => Promise<void>
+  }
   log: Logger
   /** Asks the workers to run a job now, `lanes` at once. Its schedule is the fallback. */
   wake: (job: string, lanes?: number) => void

@@ -8,7 +8,8 @@ import type { Lined } from './cells.ts'
 import { readFunds } from './market/funds.ts'
 import { readModels } from './market/models.ts'
 import { type PriceRow, readPrices } from './market/prices.ts'
-import { type RateRow, readRates } from './market/rates.ts'
+import type { RateRow } from './market/rate-row.ts'
+import { readRates } from './market/rates.ts'
 
 export interface MarketData extends History {
   /** Oldest first, as are the rates. */

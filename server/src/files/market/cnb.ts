@@ -5,7 +5,7 @@ import { splitLines, tooLarge } from '../lines.ts'
 import { type Decimal, decimalReader } from '../numbers.ts'
 import { readTable } from '../table.ts'
 import { columnOf, currencyCodeOf, type Lined, priceOf } from '../cells.ts'
-import type { RateRow } from './rates.ts'
+import type { RateRow } from './rate-row.ts'
 
 const DAILY_TITLE = /^\W{0,5}(\d[\w. /-]{5,20}?) ?#\d/m
 const YEARLY_HEADER =

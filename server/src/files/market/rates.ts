@@ -1,5 +1,3 @@
-import type { Day } from '@autoinvest/core/calendar/days'
-import type { Price } from '@autoinvest/core/money/amounts'
 import { dayReader } from '../dates.ts'
 import { decimalReader } from '../numbers.ts'
 import { readTable } from '../table.ts'
@@ -13,14 +11,7 @@ import {
   utf8,
 } from '../cells.ts'
 import { readCnbRates } from './cnb.ts'
-
-/** The price of one unit of `base` in `quote`. */
-export interface RateRow {
-  date: Day
-  base: string
-  quote: string
-  rate: Price
-}
+import type { RateRow } from './rate-row.ts'
 
 const HEADINGS = {
   date: ['date', 'datum'],

@@ -95,7 +95,8 @@ export async function askCheckout(
 ): Promise<void> {
   const checkout = checkoutFor(ctx, request.method)
   const message = await sign(checkout, 'checkout', request)
-  if (checkout.deliver) return checkout.deliver(ctx, message)
+  const { standInCheckout } = ctx.config
+  if (standInCheckout) return standInCheckout(ctx, message)
   const reply = await fetch(checkout.url, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },

@@ -38,7 +38,10 @@ const checkout = createServer(async (request, response) => {
 })
 
 const offer = checkouts =>
-  Object.defineProperty(box.ctx.config, 'checkouts', { value: checkouts })
+  Object.defineProperties(box.ctx.config, {
+    checkouts: { value: checkouts },
+    standInCheckout: { value: undefined },
+  })
 
 beforeAll(async () => {
   await once(checkout.listen(0, '127.0.0.1'), 'listening')
