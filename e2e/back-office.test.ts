@@ -60,6 +60,17 @@ test('staff preview and import a statement, and clear its queue', async () => {
   await page.getByText('Nothing has been stored yet.').waitFor()
   expect(await value()).toBe('0.00')
   expect(await app.violations(page)).toEqual([])
+  await page.route(
+    '**/imports/bank?*',
+    async route => {
+      await route.fetch()
+      await route.abort()
+    },
+    { times: 1 }
+  )
+  await press(page, 'Import')
+  await page.getByText('cannot tell whether the file was stored').waitFor()
+  expect(await page.getByText('Nothing has been stored').count()).toBe(0)
   await press(page, 'Import')
   await page.getByText('day.gpc has been imported.').waitFor()
   expect(await value()).toBe('500.00')
@@ -124,9 +135,9 @@ test("staff count a client's two equal transfers towards her debt, and close the
   await app.sandbox.advance(5)
 
   await page.goto('/admin/imports')
-  for (const again of [false, true]) {
-    await upload(page, 'Datum;Objem;VS\n11.1.2027;60;77')
-    if (again) await page.getByRole('switch', { name: /look alike/ }).click()
+  for (const footer of ['', '\nKonec výpisu']) {
+    await upload(page, `Datum;Objem;VS\n11.1.2027;60;77${footer}`)
+    await page.getByRole('switch', { name: /money account/ }).click()
     await press(page, 'Import')
     await page.getByText('day.gpc has been imported.').waitFor()
   }

@@ -16,6 +16,15 @@ export const AUDIT_ACTIONS = {
   'iban.approved': named('Schválení nového účtu', 'New account approved'),
   'iban.rejected': named('Zamítnutí nového účtu', 'New account rejected'),
   'import.applied': named('Import souboru', 'File imported'),
+  'import.downloaded': named(
+    'Stažení importovaného souboru',
+    'Imported file downloaded'
+  ),
+  'payout.resent': named(
+    'Nové odeslání vrácené výplaty',
+    'Returned payout sent again'
+  ),
+  'transfer.bounced': named('Zápis vrácené platby', 'Bounced payment booked'),
   'transfer.credited': named('Přiřazení převodu', 'Transfer assigned'),
   'transfer.returned': named('Vrácení převodu', 'Transfer returned'),
   'transfer.dismissed': named('Vyřazení převodu', 'Transfer dismissed'),

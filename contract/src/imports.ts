@@ -5,9 +5,13 @@ import { IMPORT_KINDS } from './import-kinds.ts'
 
 export const importParams = z.object({ kind: z.enum(IMPORT_KINDS) })
 
+export const importedFileParams = importParams.extend({
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+})
+
 export const importQuery = z.object({
-  /** `queue` hands a statement's lookalikes to staff, as possible duplicates. */
-  lookalikes: z.enum(['known', 'queue']).default('known'),
+  /** Staff's word that a statement which names no account is the dealer's. */
+  ownAccount: z.stringbool().default(false),
 })
 
 /** What an import did, or in a preview would do. The counts add up to `read`. */
@@ -19,7 +23,7 @@ const importCounts = z.object({
   known: z.number(),
   /** Stored, but waiting for staff: unmatched transfers and held prices. */
   queued: z.number(),
-  /** Of no use here: a statement's debits, and rates of other currencies. */
+  /** Of no use here: debits, unbooked lines, missing closes and other currencies' rates. */
   ignored: z.number(),
 })
 export type ImportCounts = z.infer<typeof importCounts>
@@ -27,8 +31,10 @@ export type ImportCounts = z.infer<typeof importCounts>
 export const importReport = importCounts.extend({
   /** What a statement pays into goals; null for other files. */
   creditedCzk: money.nullable(),
-  /** Lines that equal a known transfer, with nothing to prove them the same. */
-  lookalikes: z.number(),
+  /** The statement names no account, so importing it needs `ownAccount`. */
+  namesNoAccount: z.boolean(),
+  /** Names the file in the audit trail. */
+  sha256: z.string(),
   warnings: z.array(z.string()),
   /** The first rows, as they were understood. */
   sample: z.array(

@@ -49,12 +49,12 @@ program
   .addArgument(new Argument('<kind>').choices(IMPORT_KINDS))
   .argument(
     '<file>',
-    'CSV; for bank also GPC or camt.053, for rates a CNB file'
+    'CSV; for bank also GPC, camt.053 or ZIP, for rates a CNB file'
   )
   .option('--dry-run', 'only read the file, without a database')
   .option(
-    '--queue-lookalikes',
-    'let staff decide bank lines that only look like known ones'
+    '--own-account',
+    "say that a statement which names no account is the dealer's"
   )
   .option('--json', 'print JSON')
   .action(async (kind, file, flags) =>

@@ -67,13 +67,19 @@ function meanings(cell: string): (Day | null)[] {
   return [null]
 }
 
+export const isDate = (cell: string): boolean => meanings(cell).some(Boolean)
+
 export type DayReader = (cell: string, line: number) => Day
 
 /**
  * A reader for one column of dates. `1/2/2027` is read only where another
- * date of the column, such as `31/1/2027`, shows which part is the month.
+ * date of the column, such as `31/1/2027`, shows which part is the month, or
+ * where the caller knows that the day comes first and no date says otherwise.
  */
-export function dayReader(column: readonly string[] = []): DayReader {
+export function dayReader(
+  column: readonly string[] = [],
+  dayFirst: boolean = false
+): DayReader {
   const known = new Map<string, (Day | null)[]>()
   const meaningsOf = (cell: string): (Day | null)[] => {
     const days = known.get(cell) ?? meanings(cell)
@@ -85,6 +91,7 @@ export function dayReader(column: readonly string[] = []): DayReader {
     const days = meaningsOf(cell)
     if (days.length === 2 && !days[0] !== !days[1]) orders.add(days[0] ? 0 : 1)
   }
+  if (dayFirst && orders.size === 0) orders.add(0)
   const order = orders.size === 1 ? [...orders][0] : undefined
 
   return (cell, line) => {

@@ -17,6 +17,18 @@ export class FileError extends Error {
   }
 }
 
+/** The same refusal, naming the file of an archive that it is about. */
+export function inEntry(
+  error: FileError,
+  entry: string | undefined
+): FileError {
+  if (entry === undefined) return error
+  const { cs, en } = error.text
+  const name = shown(entry)
+  const named = new FileError({ cs: `${name}: ${cs}`, en: `${name}: ${en}` })
+  return Object.assign(named, { line: error.line })
+}
+
 /** A value from a file, made short and printable for a message. */
 export function shown(value: string): string {
   const start = value.slice(0, 40).replace(/\p{C}/gu, '?')

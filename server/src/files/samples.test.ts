@@ -31,6 +31,25 @@ describe.skipIf(!existsSync(DATA))('files from real banks', () => {
   })
 
   test.each([
+    'air-bank.csv',
+    'mbank.csv',
+    'kb-plus.csv',
+    'direction-column.csv',
+    'two-amount-columns.csv',
+    'not-booked.csv',
+    'padded-amounts.xml',
+    'two-days.zip',
+  ])('%s gives its two incoming payments', name => {
+    const credits = readStatements(sample(`statement-forms/${name}`))
+      .flatMap(({ items }) => items)
+      .filter(item => item.kind === 'credit')
+    expect(credits).toMatchObject([
+      { date: '2027-01-04', amount: 150_000n, variableSymbol: '4815162342' },
+      { amount: 50_000n, variableSymbol: '1234567890' },
+    ])
+  })
+
+  test.each([
     ['daily-2024-01-02.txt', '2024-01-02', '24.685', '22.526'],
     ['daily-2025-05-30.txt', '2025-05-30', '24.93', '21.967'],
     ['year-2022-rebuilt.txt', '2022-01-03', '24.82', '21.86'],

@@ -13,13 +13,18 @@ export interface Row<Column extends string> {
   line: number
   /** Trimmed; empty where the file lacks the column. */
   cells: Record<Column, string>
+  /** Every cell of the line, in the file's order and untrimmed. */
+  record: string[]
 }
 
 export interface Table<Column extends string> {
   delimiter: string
-  /** The cells of each line above the header. */
-  preamble: string[][]
-  has: (column: Column) => boolean
+  /** The header's cells as written. */
+  headings: string[]
+  /** Where a column is among the headings, or -1. */
+  position: (column: Column) => number
+  /** The lines above the header, and those that `isNote` picked under it. */
+  notes: Pick<Row<Column>, 'line' | 'record'>[]
   rows: Row<Column>[]
 }
 
@@ -104,7 +109,8 @@ function refuseRepeatedColumn(
 export function readTable<Column extends string>(
   text: string,
   headings: Headings<Column>,
-  required: readonly NoInfer<Column>[] = Object.keys(headings) as Column[]
+  required: readonly NoInfer<Column>[] = Object.keys(headings) as Column[],
+  isNote: (row: Row<Column>) => boolean = () => false
 ): Table<Column> {
   if (text.trim() === '') {
     throw new FileError({ cs: 'Soubor je prázdný.', en: 'The file is empty.' })
@@ -114,7 +120,10 @@ export function readTable<Column extends string>(
   refuseRepeatedColumn(header, required)
   const { index, delimiter, names, positions } = header
   const width = names.findLastIndex(name => name !== '') + 1
-  const headerLine = lines[index]
+  const headerText = lines[index]!
+  const notes = lines
+    .slice(0, index)
+    .map((title, at) => ({ line: at + 1, record: cellsOf(title, delimiter) }))
   const rows: Row<Column>[] = []
 
   let nextLine = index + 2
@@ -122,7 +131,16 @@ export function readTable<Column extends string>(
     const line = nextLine
     nextLine = index + end + 2
     if (record.every(cell => cell.trim() === '')) return null
-    if (lines[line - 1] === headerLine) return null
+    if (lines[line - 1] === headerText) return null
+    const cells = {} as Record<Column, string>
+    for (const [column, at] of positions) {
+      cells[column] = at < 0 ? '' : (record[at]?.trim() ?? '')
+    }
+    const row = { line, cells, record }
+    if (isNote(row)) {
+      notes.push(row)
+      return null
+    }
     const surplus = record.slice(width).find(cell => cell.trim() !== '')
     if (surplus !== undefined) {
       throw new FileError(
@@ -133,11 +151,7 @@ export function readTable<Column extends string>(
         line
       )
     }
-    const cells = {} as Record<Column, string>
-    for (const [column, at] of positions) {
-      cells[column] = at < 0 ? '' : (record[at]?.trim() ?? '')
-    }
-    rows.push({ line, cells })
+    rows.push(row)
     return null
   }
 
@@ -163,8 +177,9 @@ export function readTable<Column extends string>(
   }
   return {
     delimiter,
-    preamble: lines.slice(0, index).map(line => cellsOf(line, delimiter)),
-    has: column => positions.some(([name, at]) => name === column && at >= 0),
+    headings: cellsOf(headerText, delimiter),
+    position: column => positions.find(([name]) => name === column)![1],
+    notes,
     rows,
   }
 }

@@ -12,7 +12,7 @@ export const CSV = 'text/csv; charset=utf-8'
 
 export function sendDownload(
   reply: FastifyReply,
-  file: { name: string; type: string; content: string | Readable }
+  file: { name: string; type: string; content: string | Buffer | Readable }
 ): FastifyReply {
   return reply
     .type(file.type)

@@ -12,17 +12,27 @@ import { staffApi } from './staff'
 /** A large statement takes far longer than an ordinary call may. */
 const LONG_CALL = { timeout: 300_000 }
 
-export const sendImport = (
+const UPLOAD = {
+  ...LONG_CALL,
+  silent: true,
+}
+
+export const previewImport = (
+  kind: ImportKind,
+  bytes: ArrayBuffer
+): Promise<ImportReport> =>
+  staffApi.upload(`/staff/imports/${kind}/preview`, bytes, {}, UPLOAD)
+
+export const applyImport = (
   kind: ImportKind,
   bytes: ArrayBuffer,
-  step: 'preview' | 'apply',
-  queueLookalikes: boolean
+  ownAccount: boolean
 ): Promise<ImportReport> =>
   staffApi.upload(
-    `/staff/imports/${kind}${step === 'preview' ? '/preview' : ''}`,
+    `/staff/imports/${kind}`,
     bytes,
-    { lookalikes: queueLookalikes ? 'queue' : undefined },
-    { ...LONG_CALL, silent: true }
+    { ownAccount: String(ownAccount) },
+    UPLOAD
   )
 
 export const getRelated = (id: string): Promise<RelatedTransfers> =>

@@ -9,6 +9,7 @@ import type { ImportReport } from '@autoinvest/contract/imports'
 
 import {
   type ImportFile,
+  missingCloses,
   plainItem,
   plainRows,
   readImport,
@@ -32,6 +33,10 @@ async function readBytes(path: string): Promise<Uint8Array> {
 }
 
 function asJson(file: ImportFile): object {
+  if (file.kind === 'prices' && file.missing.length > 0) {
+    const missing = file.missing.map(({ date, isin }) => ({ date, isin }))
+    return { rows: plainRows(file), missing }
+  }
   if (file.kind !== 'bank') return { rows: plainRows(file) }
   const reversals = file.statements
     .flatMap(({ items }) =>
@@ -78,12 +83,13 @@ export async function importCommand(
   {
     dryRun,
     json,
-    queueLookalikes,
-  }: Partial<Record<'dryRun' | 'json' | 'queueLookalikes', boolean>>
+    ownAccount,
+  }: Partial<Record<'dryRun' | 'json' | 'ownAccount', boolean>>
 ): Promise<void> {
   const bytes = await readBytes(path)
   if (dryRun) {
     const file = readImport(kind, bytes)
+    for (const { en } of missingCloses(file)) console.error(`Warning: ${en}`)
     return json
       ? console.log(JSON.stringify(asJson(file), null, 2))
       : showReading(file)
@@ -92,13 +98,9 @@ export async function importCommand(
   const { applyImport } =
     await import('../../features/office/imports/service.ts')
   const report = await withDatabase(ctx =>
-    applyImport(ctx, { kind, bytes, locale: 'en', queueLookalikes }, null)
+    applyImport(ctx, { kind, bytes, locale: 'en', ownAccount }, null)
   )
   const { sample, ...summary } = report
   if (json) return console.log(JSON.stringify(summary, null, 2))
   showReport(report)
-  if (report.lookalikes > 0 && !queueLookalikes)
-    console.error(
-      'If they may be new, import the file again with --queue-lookalikes.'
-    )
 }

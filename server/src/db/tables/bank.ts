@@ -1,3 +1,4 @@
+import type { ImportKind } from '@autoinvest/contract/import-kinds'
 import type { PaymentFormat } from '@autoinvest/contract/payouts'
 import type {
   QueuedTransfer,
@@ -8,6 +9,13 @@ import type { Day } from '@autoinvest/core/calendar/days'
 import type { Money } from '@autoinvest/core/money/amounts'
 
 export interface BankTables {
+  /** Each file that was imported, once. Audit entries name it by its hash. */
+  importedFiles: {
+    sha256: string
+    kind: ImportKind
+    content: Uint8Array
+    importedAt: Date
+  }
   /** Each credit and reversal that a statement has shown, once. */
   transfers: {
     id: string

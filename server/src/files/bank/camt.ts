@@ -1,8 +1,9 @@
-import { type Money, parseMoney } from '@autoinvest/core/money/amounts'
+import type { Money } from '@autoinvest/core/money/amounts'
 import { sum } from '@autoinvest/core/money/decimal'
 import { dayReader } from '../dates.ts'
 import { FileError, shown } from '../file-error.ts'
 import { currencyCodeOf } from '../cells.ts'
+import { moneyOf } from '../numbers.ts'
 import { ibanOf } from './account.ts'
 import {
   bankIdOf,
@@ -16,9 +17,9 @@ import { readXmlRecords, XmlRecord } from './xml.ts'
 
 const NO_DETAILS = new XmlRecord(0)
 
+/** The direction has an element of its own, so a sign would contradict it. */
 function amountOf(text: string, line: number): Money {
-  const match = /^(\d{1,13})(?:\.(\d\d?)0*)?$|^\.(\d\d?)$/.exec(text)
-  if (match) return parseMoney(`${match[1] ?? 0}.${match[2] ?? match[3] ?? 0}`)
+  if (/^\+?[\d.]+$/.test(text)) return moneyOf(text, line, '.')
   throw new FileError(
     {
       cs: `Amt „${shown(text)}“ není částka ve tvaru 1234.50.`,
@@ -87,7 +88,11 @@ function partsOf(entry: XmlRecord, batch: XmlRecord[]): [XmlRecord, Money][] {
     )
     return path ? amountOf(details.first(path), details.line) : 0n
   })
-  if (amounts.includes(0n) || sum(amounts) !== total)
+  const mixed = batch.some(
+    details =>
+      ![entry.first('CdtDbtInd'), ''].includes(details.first('CdtDbtInd'))
+  )
+  if (mixed || amounts.includes(0n) || sum(amounts) !== total)
     return [[NO_DETAILS, total]]
   return batch.map((details, index) => [details, amounts[index]!])
 }
@@ -122,6 +127,7 @@ export function readCamt(text: string): Statement[] {
   let balances: XmlRecord[] = []
   let batch: XmlRecord[] = []
   let items: StatementItem[] = []
+  let unbooked = 0
 
   function readEntry(entry: XmlRecord): void {
     const { line } = entry
@@ -130,7 +136,10 @@ export function readCamt(text: string): Statement[] {
     const note = batch.length < 2 ? entry.first('AddtlNtryInf') : ''
     batch = []
     const states = ['BOOK', 'PDNG', 'INFO', 'FUTR']
-    if (codeOf(entry, states, 'Sts', 'Sts/Cd') !== 'BOOK') return
+    if (codeOf(entry, states, 'Sts', 'Sts/Cd') !== 'BOOK') {
+      unbooked += 1
+      return
+    }
     const kind = kindOf(entry)
     const booked = entry.first('BookgDt/Dt', 'BookgDt/DtTm', 'ValDt/Dt')
     // An XML date may carry a time zone without a time.
@@ -170,7 +179,9 @@ export function readCamt(text: string): Statement[] {
       accounts: account ? [account] : [],
       balances: balancesOf(balances, items),
       items,
+      unbooked,
     })
+    unbooked = 0
     balances = []
     items = []
   }

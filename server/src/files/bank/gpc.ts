@@ -135,6 +135,7 @@ function statementOf(
     format: 'gpc',
     accounts: [...owners].map(account),
     balances: balancesOf(header),
+    unbooked: 0,
     items: items.map((line): StatementItem => ({
       line: line.number,
       kind: kindOf(line, codeFour),

@@ -29,15 +29,18 @@ export interface StatementItem {
 }
 
 export interface Statement {
+  /** Its file's name, if it came in an archive. */
+  entry?: string
   line: number
   format: StatementFormat
   /** Each way in which it names its own account; a plain CSV names none. */
   accounts: string[]
   balances: { opening: Money; closing: Money } | null
+  /** Debits too. */
   items: StatementItem[]
+  /** How many lines were left out because the bank has not booked them. */
+  unbooked: number
 }
-
-export const MAX_AMOUNT: Money = 10n ** 15n
 
 export function signedAmount({ kind, amount }: StatementItem): Money {
   return kind === 'credit' || kind === 'debit_reversal' ? amount : -amount

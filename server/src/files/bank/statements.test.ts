@@ -1,3 +1,4 @@
+import { zipSync } from 'fflate'
 import { describe, expect, test } from 'vitest'
 import {
   bankCsv,
@@ -179,6 +180,12 @@ describe('camt.053', () => {
     ).toMatchObject([{ amount: 50_000n, variableSymbol: null }])
   })
 
+  test('an amount may be padded with zeros', () => {
+    expect(
+      itemsOf(file.replaceAll('>500.00<', '>000000000000500.000<'))
+    ).toEqual(itemsOf(file))
+  })
+
   test('a pending entry is not money yet', () => {
     const pending = camt([{ amount: 100 }], { opening: null })
     expect(itemsOf(pending.replace('BOOK', 'PDNG'))).toEqual([])
@@ -260,5 +267,57 @@ describe('CSV', () => {
       'credit_reversal',
       'debit',
     ])
+  })
+})
+
+describe('ZIP', () => {
+  const zip = (files: Record<string, string | Uint8Array>) =>
+    Buffer.from(
+      zipSync(
+        Object.fromEntries(
+          Object.entries(files).map(([name, text]) => [name, Buffer.from(text)])
+        ),
+        { level: 0 }
+      )
+    )
+  const day = gpc([{ amount: 100 }])
+
+  test('gives the statements of any format and folder, and passes over the rest', () => {
+    const archive = zip({
+      'leden/10.csv': bankCsv([{ amount: 300 }]),
+      'leden/9.xml': camt([{ amount: 200 }]),
+      'leden/8.txt': day,
+      'leden/8.pdf': '%PDF 1;2',
+      '__MACOSX/leden/._8.txt': '1;2',
+      'čti.txt': 'Výpisy za leden 2027.',
+    })
+    expect(itemsOf(archive).map(item => item.amount)).toEqual([
+      100n,
+      200n,
+      300n,
+    ])
+  })
+
+  test('is refused whole, with the cause', () => {
+    const whole = zip({ 'a.gpc': day })
+    const changed = Buffer.from(
+      whole.toString('latin1').replace('Jana', 'Dana'),
+      'latin1'
+    )
+    const huge = Buffer.from(whole)
+    huge.writeUInt32LE(2e8, huge.indexOf('PK\x01\x02') + 24)
+    const many = Object.fromEntries(
+      Array.from({ length: 1001 }, (_, at) => [at, ''])
+    )
+    for (const [archive, cause] of [
+      [zip({ 'a.gpc': day, 'b.gpc': day.slice(0, 190) }), 'b.gpc: Line 2:'],
+      [zip({ 'a.pdf': '' }), 'holds no statement'],
+      [zip({ 'a.zip': whole }), 'an archive in an archive'],
+      [whole.subarray(0, 200), 'is damaged'],
+      [changed, 'is damaged'],
+      [huge, 'larger than 100 MB'],
+      [zip(many), 'more than 1000 files'],
+    ] as const)
+      expect(() => itemsOf(archive)).toThrow(cause)
   })
 })

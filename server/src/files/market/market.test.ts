@@ -112,8 +112,7 @@ describe('prices', () => {
   test.each([
     ['30.2.2027', '1', 'is not a date'],
     ['46418', '1', 'is not a date'],
-    ['1.1.2027', '', 'is not a number'],
-    ['1.1.2027', '#N/A', 'is not a number'],
+    ['1.1.2027', 'high', 'is not a number'],
     ['1.1.2027', '0', 'above 0'],
     ['1.1.2027', '-5', 'above 0'],
     ['1.1.2027', '"5', 'quote is not closed'],
@@ -122,6 +121,10 @@ describe('prices', () => {
       new RegExp(`^Line 3: .*${cause}`)
     )
   })
+
+  test.each(['', 'null', '#N/A'])('%j is a day with no close', close =>
+    expect(read(['1.1.2027', '1'], ['2.1.2027', close])).toHaveLength(1)
+  )
 
   test('two closes for one day name both lines', () => {
     expect(() => read(['1.1.2027', '1'], ['1.1.2027', '2'])).toThrow(

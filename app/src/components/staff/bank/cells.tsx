@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
 
 import { Column } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
@@ -27,7 +28,7 @@ interface Props {
 export function Lines({ main, notes, first }: Props): ReactElement {
   const align = useWide() || first ? 'left' : 'right'
   return (
-    <Column gap="none" style={{ maxWidth: '100%' }}>
+    <Cell gap="none">
       <Text selectable bold={first} align={align}>
         {main}
       </Text>
@@ -42,6 +43,15 @@ export function Lines({ main, notes, first }: Props): ReactElement {
           {note}
         </Text>
       ))}
-    </Column>
+    </Cell>
   )
 }
+
+/** Keeps a label near its value on a wide page. */
+export const Narrow = styled(Column)`
+  max-width: 520px;
+`
+
+const Cell = styled(Column)`
+  max-width: 100%;
+`

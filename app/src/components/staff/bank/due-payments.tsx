@@ -16,7 +16,7 @@ import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
 import { getDuePayments, makePaymentFile } from '@/lib/api/staff-bank'
 
-import { showSum } from './cells'
+import { Narrow, showSum } from './cells'
 
 export function DuePayments(): ReactElement {
   const { t } = useTranslation('staffBank')
@@ -31,7 +31,7 @@ export function DuePayments(): ReactElement {
 
   const leftOut = chosen === 'abo' ? due.count - due.aboCount : 0
   return (
-    <Column style={{ maxWidth: 520 }}>
+    <Narrow>
       <Column gap="none">
         <DetailRow label={t('files.count')} value={String(due.count)} />
         {due.totals.map(total => (
@@ -71,6 +71,6 @@ export function DuePayments(): ReactElement {
           )}
         </ActionButton>
       </Row>
-    </Column>
+    </Narrow>
   )
 }

@@ -9,6 +9,8 @@ import { DetailRow } from '@/components/common/rows'
 import { Table } from '@/components/staff/table'
 import { useFormat } from '@/hooks/use-format'
 
+import { Narrow } from './cells'
+
 const COUNTS = [
   'read',
   'added',
@@ -27,7 +29,7 @@ export function ImportCounts({
   const { t } = useTranslation('staffBank')
   const format = useFormat()
   return (
-    <Column style={{ maxWidth: 520 }}>
+    <Narrow>
       <Column gap="none">
         {COUNTS.filter(name => report[name] > 0 || name === 'added').map(
           name => (
@@ -49,7 +51,7 @@ export function ImportCounts({
       {report.warnings.map(warning => (
         <Banner key={warning} tone="warning" message={warning} />
       ))}
-    </Column>
+    </Narrow>
   )
 }
 

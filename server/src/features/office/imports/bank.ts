@@ -1,62 +1,111 @@
 import type { Text } from '@autoinvest/contract/text'
+import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import { isWorkingDay } from '@autoinvest/core/calendar/working-days'
 import { sumBy } from '@autoinvest/core/money/decimal'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import type { Statement } from '../../../files/bank/statement.ts'
-import { receiveStatements } from '../transfers/receive.ts'
+import { FileError, inEntry } from '../../../files/file-error.ts'
+import { Problem } from '../../../problem.ts'
+import {
+  foresee,
+  type Received,
+  receiveStatements,
+} from '../transfers/receive.ts'
 import type { Outcome } from './outcome.ts'
+
+export interface BankOptions {
+  /** The very same file has been imported before. */
+  repeated: boolean
+  /** Staff's word that a statement which names no account is the dealer's. */
+  ownAccount: boolean
+}
 
 const NO_BALANCES: Text = {
   cs: 'Výpis neuvádí použitelné zůstatky, takže nelze ověřit, že je úplný.',
   en: 'The statement has no usable balances, so nothing shows that it is complete.',
 }
-const NO_ACCOUNT: Text = {
-  cs: 'Výpis neuvádí číslo účtu. Ověřte, že patří k účtu pro peníze klientů.',
-  en: "The statement names no account. Make sure that it is for the clients' money account.",
+
+const leftOut = (count: number): Text => ({
+  cs: `Počet řádků, které banka ještě nezaúčtovala: ${count}. Započítáme je, až budou ve výpisu zaúčtované.`,
+  en: `Lines that the bank has not booked: ${count}. They will count once a statement shows them booked.`,
+})
+
+const workingDayAfter = (day: Day): Day =>
+  isWorkingDay(addDays(day, 1))
+    ? addDays(day, 1)
+    : workingDayAfter(addDays(day, 1))
+
+/** Banks book an evening's or a weekend's payments on the next working day, never later. */
+function refuseFutureLines(ctx: Context, statements: Statement[]): void {
+  const now = today(ctx)
+  const latest = workingDayAfter(now)
+  for (const { entry, items } of statements) {
+    const early = items.find(item => item.date > latest)
+    if (!early) continue
+    const text = {
+      cs: `Platba má datum ${early.date}, ale dnes je ${now}. Banka ji ještě nemohla zaúčtovat. Nejsou prohozené den a měsíc?`,
+      en: `The payment is dated ${early.date}, but today is ${now}, so the bank cannot have booked it. Are the day and the month swapped?`,
+    }
+    throw inEntry(new FileError(text, early.line), entry)
+  }
 }
 
-const LINES_NAMED = 10
+const namesNoAccount = (statements: Statement[]): boolean =>
+  statements.some(({ accounts }) => accounts.length === 0)
 
-function warnOfLookalikes(lines: number[]): Text {
-  const named =
-    lines.slice(0, LINES_NAMED).join(', ') +
-    (lines.length > LINES_NAMED ? ', …' : '')
+function outcomeOf(
+  statements: Statement[],
+  fresh: Received[],
+  { repeated }: BankOptions
+): Outcome {
+  const items = statements.flatMap(statement => statement.items)
+  const debits = items.filter(item => item.kind === 'debit').length
+  const unbooked = statements.reduce((count, each) => count + each.unbooked, 0)
+  const credited = fresh.filter(transfer => transfer.reason === null)
   return {
-    cs: `Některé platby vypadají stejně jako ty, které už známe, a bez ID pohybu a zůstatků nelze poznat, zda přišly znovu. Počítáme je jen jednou. Řádky: ${named}.`,
-    en: `Some transfers look like ones already known, and with no bank ids or balances nothing shows whether they came again. They count only once. Lines: ${named}.`,
+    added: credited.length,
+    queued: fresh.length - credited.length,
+    known: items.length - debits - fresh.length,
+    ignored: debits + unbooked,
+    transferIds: fresh.map(transfer => transfer.id),
+    credited: sumBy(credited, transfer => transfer.amount),
+    namesNoAccount: !repeated && namesNoAccount(statements),
+    warnings: [
+      ...(unbooked > 0 ? [leftOut(unbooked)] : []),
+      ...(statements.some(({ balances }) => !balances) ? [NO_BALANCES] : []),
+    ],
   }
+}
+
+/** What `importStatements` would do now. It only reads, so nobody waits for it. */
+export async function previewStatements(
+  ctx: Context,
+  statements: Statement[],
+  options: BankOptions
+): Promise<Outcome> {
+  refuseFutureLines(ctx, statements)
+  const fresh = options.repeated ? [] : await foresee(ctx, statements)
+  return outcomeOf(statements, fresh, options)
 }
 
 export async function importStatements(
   ctx: Context,
   statements: Statement[],
-  queueLookalikes: boolean
+  options: BankOptions
 ): Promise<Outcome> {
-  const items = statements.flatMap(statement => statement.items)
-  const ignored = items.filter(item => item.kind === 'debit').length
-  const lookalikes: number[] = []
-  const fresh = await receiveStatements(ctx, statements, ({ line }) => {
-    lookalikes.push(line)
-    return queueLookalikes
-  })
-  lookalikes.sort((a, b) => a - b)
-  const credited = fresh.filter(transfer => transfer.status === 'credited')
-  return {
-    added: credited.length,
-    queued: fresh.length - credited.length,
-    known: items.length - ignored - fresh.length,
-    ignored,
-    transferIds: fresh.map(transfer => transfer.id),
-    lookalikes: lookalikes.length,
-    credited: sumBy(credited, transfer => transfer.amount),
-    warnings: [
-      ...(lookalikes.length > 0 && !queueLookalikes
-        ? [warnOfLookalikes(lookalikes)]
-        : []),
-      ...(statements.some(({ balances }) => !balances) ? [NO_BALANCES] : []),
-      ...(statements.some(({ accounts }) => accounts.length === 0)
-        ? [NO_ACCOUNT]
-        : []),
-    ],
+  refuseFutureLines(ctx, statements)
+  if (options.repeated) return outcomeOf(statements, [], options)
+  if (namesNoAccount(statements) && !options.ownAccount) {
+    const { iban } = ctx.config.dealer
+    throw new Problem(422, 'no_account', {
+      cs: `Výpis neuvádí číslo účtu. Pokud patří k účtu ${iban}, potvrďte to a nahrajte ho znovu.`,
+      en: `The statement names no account. If it is for ${iban}, say so: --own-account on the command line, or ownAccount=true.`,
+    })
   }
+  return outcomeOf(
+    statements,
+    await receiveStatements(ctx, statements),
+    options
+  )
 }

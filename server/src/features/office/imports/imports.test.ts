@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { existsSync, readFileSync } from 'node:fs'
 
 import { beforeAll, expect, test } from 'vitest'
@@ -7,7 +8,7 @@ import { gpc } from '../../../../test/bank-files.ts'
 import { publicData } from '../../../../test/public-data.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { ibanOf } from '../../../files/bank/account.ts'
-import { applyImport } from './service.ts'
+import { applyImport, previewImport } from './service.ts'
 
 const box = useSandbox()
 let staff: Awaited<ReturnType<typeof backOffice>>
@@ -68,10 +69,53 @@ test("another account's statement and an empty upload are refused", async () => 
   )
 })
 
-test('a statement that cannot be checked says so', async () => {
-  expect(
-    (await upload('bank/preview', 'Datum;Objem\n4.1.2027;1')).warnings
-  ).toHaveLength(2)
+test('a statement that names no account needs staff to say that it is ours, and is kept with its audit entry', async () => {
+  const { symbol, value } = await saverWithGoal(box)
+  const file = `Datum;Objem;VS;Zaúčtováno\n4.1.2027;500;${symbol};Ano\n4.1.2027;900;${symbol};Ne`
+  expect(await upload('bank/preview', file)).toMatchObject({
+    namesNoAccount: true,
+    added: 1,
+    ignored: 1,
+    warnings: [
+      expect.stringContaining('not booked: 1'),
+      expect.stringContaining('no usable balances'),
+    ],
+  })
+  expect([(await upload('bank', file)).code, await value()]).toEqual([
+    'no_account',
+    '0.00',
+  ])
+  await upload('bank?ownAccount=true', file)
+  expect(await value()).toBe('500.00')
+
+  const [{ detail }] = (await staff.get('/staff/audit?q=import')).body.items
+  const sha256 = createHash('sha256').update(file).digest('hex')
+  expect(detail).toMatchObject({ sha256, ownAccount: true })
+  const kept = await staff.get(`/staff/imports/bank/files/${sha256}`)
+  expect(String(kept.body)).toBe(file)
+})
+
+test('a line dated after the next working day refuses its statement', async () => {
+  const on = date => gpc([{ amount: 100, date }], box.ctx.config.dealer)
+  expect((await upload('bank/preview', on('2027-01-05'))).queued).toBe(1)
+  expect((await upload('bank', on('2027-04-01'))).message).toMatch(
+    /^Line 2: The payment is dated 2027-04-01/
+  )
+})
+
+test('the preview of a statement only reads', async () => {
+  const { symbol } = await saverWithGoal(box)
+  const bytes = Buffer.from(
+    gpc([{ amount: 70_000, symbol }], box.ctx.config.dealer)
+  )
+  // Such a transaction refuses both writes and row locks.
+  const report = await box.ctx.db
+    .transaction()
+    .setAccessMode('read only')
+    .execute(db =>
+      previewImport({ ...box.ctx, db }, { kind: 'bank', bytes, locale: 'en' })
+    )
+  expect(report.creditedCzk).toBe('700.00')
 })
 
 test('funds are added, updated and repeated, and keep their currency', async () => {
@@ -104,6 +148,15 @@ test('prices are harmless to repeat, and a bad tick waits for staff', async () =
     added: 0,
     queued: 0,
     known: 2,
+  })
+})
+
+test('a day with no close is reported, and the others are stored', async () => {
+  const file = `date,isin,close,currency\n2026-12-23,${ISIN},100,EUR\n2026-12-28,${ISIN},null,EUR`
+  expect(await upload('prices', file)).toMatchObject({
+    added: 1,
+    ignored: 1,
+    warnings: [expect.stringContaining(`${ISIN} 2026-12-28`)],
   })
 })
 

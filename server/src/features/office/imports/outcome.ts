@@ -7,6 +7,6 @@ export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
   credited?: Money
   /** The transfers that were new, for the audit trail. */
   transferIds?: string[]
-  lookalikes?: number
+  namesNoAccount?: boolean
   warnings?: Text[]
 }

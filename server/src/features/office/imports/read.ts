@@ -1,5 +1,6 @@
 import type { ImportKind } from '@autoinvest/contract/import-kinds'
 import type { ImportReport } from '@autoinvest/contract/imports'
+import type { Text } from '@autoinvest/contract/text'
 import { moneyText, priceText, shareText } from '@autoinvest/core/money/amounts'
 import validator from 'validator'
 
@@ -8,14 +9,14 @@ import { readStatements } from '../../../files/bank/statements.ts'
 import { FileError } from '../../../files/file-error.ts'
 import { readFunds } from '../../../files/market/funds.ts'
 import { readModels } from '../../../files/market/models.ts'
-import { readPrices } from '../../../files/market/prices.ts'
+import { type PriceFile, readPriceFile } from '../../../files/market/prices.ts'
 import { readRates } from '../../../files/market/rates.ts'
 
 export type ImportFile =
   | { kind: 'bank'; statements: ReturnType<typeof readStatements> }
   | { kind: 'funds'; rows: ReturnType<typeof readFunds> }
   | { kind: 'models'; rows: ReturnType<typeof readModels> }
-  | { kind: 'prices'; rows: ReturnType<typeof readPrices> }
+  | ({ kind: 'prices' } & PriceFile)
   | { kind: 'rates'; rows: ReturnType<typeof readRates> }
 
 export type PlainRow = ImportReport['sample'][number]
@@ -48,10 +49,28 @@ export function readImport(
     case 'models':
       return { kind, rows: readModels(bytes) }
     case 'prices':
-      return { kind, rows: readPrices(bytes) }
+      return { kind, ...readPriceFile(bytes) }
     case 'rates':
       return { kind, rows: readRates(bytes) }
   }
+}
+
+const DAYS_NAMED = 10
+
+/** Tells of the days that a price file lists without a close. */
+export function missingCloses(file: ImportFile): Text[] {
+  if (file.kind !== 'prices' || file.missing.length === 0) return []
+  const named = file.missing
+    .slice(0, DAYS_NAMED)
+    .map(({ isin, date }) => `${isin} ${date}`)
+  const more = file.missing.length - named.length
+  const list = named.join(', ') + (more > 0 ? ` (+${more})` : '')
+  return [
+    {
+      cs: `Pro tyto dny soubor neuvádí cenu, takže jsme žádnou neuložili: ${list}.`,
+      en: `The file gives no close for these days, so none is stored: ${list}.`,
+    },
+  ]
 }
 
 export function plainItem(item: StatementItem): PlainRow {

@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES } from '@autoinvest/contract/import-kinds'
 import {
+  importedFileParams,
   importParams,
   importQuery,
   type ImportReport,
@@ -9,11 +10,14 @@ import type { FastifyRequest } from 'fastify'
 import type * as z from 'zod'
 
 import { FileError } from '../../../files/file-error.ts'
+import { isZip } from '../../../files/zip.ts'
 import type { Routes } from '../../../http/api.ts'
+import { sendDownload } from '../../../http/replies.ts'
 import { Problem } from '../../../problem.ts'
+import { downloadKept } from './kept-files.ts'
 import { applyImport, previewImport, type Upload } from './service.ts'
 
-/** A smaller file is read sooner than a thread starts. */
+/** A smaller file is read sooner than a thread starts, unless it is packed. */
 const READ_AT_ONCE_BYTES = 200_000
 
 async function withUpload(
@@ -34,8 +38,8 @@ async function withUpload(
       kind: params.kind,
       bytes,
       locale,
-      queueLookalikes: query.lookalikes === 'queue',
-      aside: bytes.length > READ_AT_ONCE_BYTES,
+      ownAccount: query.ownAccount,
+      aside: bytes.length > READ_AT_ONCE_BYTES || isZip(bytes),
     })
   } catch (error) {
     if (!(error instanceof FileError)) throw error
@@ -58,6 +62,22 @@ export const importRoutes: Routes = (api, ctx) => {
       response: { 200: importReport },
     },
   })
+
+  api.get(
+    '/staff/imports/:kind/files/:sha256',
+    {
+      schema: {
+        summary: 'Download an imported file, by the hash in its audit entry',
+        params: importedFileParams,
+      },
+    },
+    async ({ params, staffId }, reply) =>
+      sendDownload(reply, {
+        name: `${params.kind}-${params.sha256.slice(0, 12)}`,
+        type: 'application/octet-stream',
+        content: await downloadKept(ctx, staffId, params),
+      })
+  )
 
   api.post(
     '/staff/imports/:kind/preview',

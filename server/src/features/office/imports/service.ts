@@ -10,18 +10,29 @@ import { publishModels } from '../../market/publish.ts'
 import { lockFunds } from '../../market/store.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
-import { importStatements } from './bank.ts'
+import {
+  type BankOptions,
+  importStatements,
+  previewStatements,
+} from './bank.ts'
 import { importFunds } from './funds.ts'
+import { isKept, keepFile, sha256Of } from './kept-files.ts'
 import type { Outcome } from './outcome.ts'
 import { importRates } from './rates.ts'
 import { readAside } from './read-aside.ts'
-import { type ImportFile, plainRows, readImport } from './read.ts'
+import {
+  type ImportFile,
+  missingCloses,
+  plainRows,
+  readImport,
+} from './read.ts'
 
 export interface Upload {
   kind: ImportKind
   bytes: Uint8Array
   locale: Locale
-  queueLookalikes?: boolean
+  /** Staff's word that a statement which names no account is the dealer's. */
+  ownAccount?: boolean
   /** Read in another thread, so that this one goes on answering requests. */
   aside?: boolean
 }
@@ -31,11 +42,11 @@ const SAMPLE_ROWS = 20
 async function store(
   ctx: Context,
   file: ImportFile,
-  { queueLookalikes = false }: Upload
+  options: BankOptions
 ): Promise<Outcome> {
   switch (file.kind) {
     case 'bank':
-      return importStatements(ctx, file.statements, queueLookalikes)
+      return importStatements(ctx, file.statements, options)
     case 'funds':
       return importFunds(ctx, file.rows)
     case 'rates':
@@ -77,9 +88,12 @@ async function read(
 function report(
   file: ImportFile,
   outcome: Outcome,
+  sha256: string,
   locale: Locale
 ): ImportReport {
-  const { added = 0, changed = 0, known = 0, queued = 0, ignored = 0 } = outcome
+  const { added = 0, changed = 0, known = 0, queued = 0 } = outcome
+  const ignored =
+    (outcome.ignored ?? 0) + (file.kind === 'prices' ? file.missing.length : 0)
   return {
     read: added + changed + known + queued + ignored,
     added,
@@ -89,8 +103,11 @@ function report(
     ignored,
     creditedCzk:
       outcome.credited === undefined ? null : moneyText(outcome.credited),
-    lookalikes: outcome.lookalikes ?? 0,
-    warnings: (outcome.warnings ?? []).map(warning => warning[locale]),
+    namesNoAccount: outcome.namesNoAccount ?? false,
+    sha256,
+    warnings: [...missingCloses(file), ...(outcome.warnings ?? [])].map(
+      warning => warning[locale]
+    ),
     sample: plainRows(file, SAMPLE_ROWS),
   }
 }
@@ -101,29 +118,32 @@ export async function applyImport(
   upload: Upload,
   staffId: string | null
 ): Promise<ImportReport> {
+  const { kind, bytes, locale, ownAccount = false } = upload
   const file = await read(outer, upload)
+  const sha256 = sha256Of(bytes)
   return inTransaction(outer, async ctx => {
-    const outcome = await store(ctx, file, upload)
-    const result = report(file, outcome, upload.locale)
-    const { sample, warnings, lookalikes, ...counts } = result
+    const repeated = !(await keepFile(ctx, { kind, sha256 }, bytes))
+    const outcome = await store(ctx, file, { repeated, ownAccount })
+    const result = report(file, outcome, sha256, locale)
+    const { sample, warnings, namesNoAccount, ...detail } = result
     await audit(
       ctx,
       staffId,
       'import.applied',
-      upload.kind,
+      kind,
       touching.payments(outcome.transferIds ?? []),
-      counts
+      namesNoAccount ? { ...detail, ownAccount } : detail
     )
     return result
   })
 }
 
 /** The import itself, rolled back, so that the two cannot disagree. */
-export async function previewImport(
+async function tryOut(
   ctx: Context,
-  upload: Upload
-): Promise<ImportReport> {
-  const file = await read(ctx, upload)
+  file: ImportFile,
+  options: BankOptions
+): Promise<Outcome> {
   const db = await ctx.db.startTransaction().execute()
   const nothing = (): void => {}
   try {
@@ -134,8 +154,23 @@ export async function previewImport(
       wake: nothing,
       afterCommit: nothing,
     }
-    return report(file, await store(trial, file, upload), upload.locale)
+    return await store(trial, file, options)
   } finally {
     await db.rollback().execute()
   }
+}
+
+export async function previewImport(
+  ctx: Context,
+  upload: Upload
+): Promise<ImportReport> {
+  const { kind, bytes, locale, ownAccount = false } = upload
+  const file = await read(ctx, upload)
+  const sha256 = sha256Of(bytes)
+  const options = { repeated: await isKept(ctx, { kind, sha256 }), ownAccount }
+  const outcome =
+    file.kind === 'bank'
+      ? await previewStatements(ctx, file.statements, options)
+      : await tryOut(ctx, file, options)
+  return report(file, outcome, sha256, locale)
 }

@@ -107,7 +107,7 @@ test('no file is made while payouts are halted', async () => {
 test('a return goes back whole to its sender, and ABO leaves a foreign one for pain.001', async () => {
   await staff.statement([{ amount: 9950, symbol: '31' }])
   await staff.upload(
-    'bank',
+    'bank?ownAccount=true',
     'Datum;Objem;Měna;VS;Protiúčet\n4.1.2027;20;EUR;31;NL91ABNA0417164300'
   )
   for (const { id } of await staff.queued('31'))

@@ -14,7 +14,7 @@ import {
 } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import type { Tables } from '../../../db/tables.ts'
-import { staysOpen } from '../../books/load.ts'
+import { loadBooks, staysOpen } from '../../books/load.ts'
 import { changeGoals, type OpenGoal } from '../../books/operate.ts'
 import { notify } from '../../messages/notices/notify.ts'
 
@@ -167,14 +167,11 @@ async function creditGoals(
   })
 }
 
-/**
- * Pays each transfer into the goal of its symbol, or notes on it why that
- * cannot be. Call it in a transaction, with amounts that have no fault.
- */
-export async function creditBySymbol(
+/** Groups the credits by goal, in batches, and notes on the others why they have none. */
+async function batchesOf(
   ctx: Context,
   credits: Credit[]
-): Promise<void> {
+): Promise<Map<string, Credit[]>[]> {
   const bySymbol = Map.groupBy(credits, credit => credit.variableSymbol)
   const symbols = given({ symbol: ['text', symbol => symbol] }, [
     ...bySymbol.keys(),
@@ -205,5 +202,34 @@ export async function creditBySymbol(
     batches.at(-1)!.set(id, own)
     room -= own.length
   }
-  await twoAtOnce(batches, batch => creditGoals(ctx, batch))
+  return batches
+}
+
+/**
+ * Pays each transfer into the goal of its symbol, or notes on it why that
+ * cannot be. Call it in a transaction, with amounts that have no fault.
+ */
+export async function creditBySymbol(
+  ctx: Context,
+  credits: Credit[]
+): Promise<void> {
+  await twoAtOnce(await batchesOf(ctx, credits), batch =>
+    creditGoals(ctx, batch)
+  )
+}
+
+/** Notes the same reasons as `creditBySymbol`, but pays nothing and locks nothing. */
+export async function foreseeCredits(
+  ctx: Context,
+  credits: Credit[]
+): Promise<void> {
+  for (const batch of await batchesOf(ctx, credits)) {
+    for (const goal of await loadBooks(ctx.db, {
+      goalIds: [...batch.keys()],
+    })) {
+      if (staysOpen(goal)) continue
+      for (const credit of batch.get(goal.goalId)!)
+        credit.reason = 'goal_closed'
+    }
+  }
 }

@@ -6,13 +6,8 @@ import { type Columns, given, insertMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import type { Tables } from '../../../db/tables.ts'
 import type { Statement } from '../../../files/bank/statement.ts'
-import { amountFault, creditBySymbol } from './credit.ts'
-import {
-  type Arrival,
-  type Lookalike,
-  newArrivals,
-  type Sighting,
-} from './recognise.ts'
+import { amountFault, creditBySymbol, foreseeCredits } from './credit.ts'
+import { type Arrival, newArrivals, type Sighting } from './recognise.ts'
 
 export type Received = Arrival &
   Pick<Tables['transfers'], 'id' | 'status' | 'reason' | 'goalId' | 'paymentId'>
@@ -69,32 +64,46 @@ function readKnown(ctx: Context, statements: Statement[]): Promise<Sighting[]> {
     .execute()
 }
 
+async function newTransfers(
+  ctx: Context,
+  statements: Statement[]
+): Promise<Received[]> {
+  const known = await readKnown(ctx, statements)
+  return newArrivals(statements, known).map(arrival => ({
+    ...arrival,
+    id: bulkId(),
+    status: 'queued',
+    reason: faultOf(arrival),
+    goalId: null,
+    paymentId: null,
+  }))
+}
+
+const faultless = (transfers: Received[]): Received[] =>
+  transfers.filter(transfer => !transfer.reason)
+
+/** The new transfers, each with the reason why it would be queued, if any. Takes no locks. */
+export async function foresee(
+  ctx: Context,
+  statements: Statement[]
+): Promise<Received[]> {
+  const transfers = await newTransfers(ctx, statements)
+  await foreseeCredits(ctx, faultless(transfers))
+  return transfers
+}
+
 /**
  * Takes in the statements of the dealer's account, all or nothing. Gives the
  * transfers that were new, each credited to a goal or queued for staff.
  */
 export function receiveStatements(
   outer: Context,
-  statements: Statement[],
-  doubts?: Lookalike
+  statements: Statement[]
 ): Promise<Received[]> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
-    const known = await readKnown(ctx, statements)
-    const transfers = newArrivals(statements, known, doubts).map(
-      (arrival): Received => ({
-        ...arrival,
-        id: bulkId(),
-        status: 'queued',
-        reason: faultOf(arrival),
-        goalId: null,
-        paymentId: null,
-      })
-    )
-    await creditBySymbol(
-      ctx,
-      transfers.filter(transfer => !transfer.reason)
-    )
+    const transfers = await newTransfers(ctx, statements)
+    await creditBySymbol(ctx, faultless(transfers))
     const account = ctx.config.dealer.iban
     const now = ctx.clock.now().toISOString()
     await insertMany(

@@ -26,15 +26,12 @@ export type Sighting = Pick<
 
 export type Arrival = StatementItem &
   Sighting & {
-    /** It may be a known transfer under another id, so staff must look. */
+    /** It may be a known transfer, and nothing proves either way, so staff must look. */
     doubtful: boolean
   }
 
-/** Asked about each line that only looks like a known one: should staff decide? */
-export type Lookalike = (line: Arrival) => boolean
-
 /** A shorter id may be only a line's number within its statement. */
-const TELLING_ID_LENGTH = 6
+export const TELLING_ID_LENGTH = 6
 
 const likenessOf = (t: Sighting): string =>
   `${t.date} ${t.kind} ${t.amount} ${t.currency} ${t.variableSymbol}`
@@ -63,14 +60,13 @@ function arrivalsOf(statement: Statement): Arrival[] {
   })
 }
 
-/** Whether two statements show the same part of a day; null if one cannot tell. */
-function overlap(a: Sighting, b: Sighting): boolean | null {
-  if (a.dayOpening === null || b.dayOpening === null) return null
-  return a.dayOpening === b.dayOpening || a.dayClosing === b.dayClosing
-}
+/** Whether the balances show that two statements cover the same part of a day. */
+const overlap = (a: Sighting, b: Sighting): boolean =>
+  a.dayOpening !== null &&
+  (a.dayOpening === b.dayOpening || a.dayClosing === b.dayClosing)
 
-/** Null where neither ids nor balances can tell. */
-function isSame(known: Sighting, arrival: Sighting): boolean | null {
+/** For two lines with one id, or both with none: whether anything proves them one transfer. */
+function isSame(known: Sighting, arrival: Sighting): boolean {
   const { otherIban, bankId } = known
   if (otherIban && arrival.otherIban && otherIban !== arrival.otherIban) {
     return false
@@ -78,17 +74,17 @@ function isSame(known: Sighting, arrival: Sighting): boolean | null {
   return bankId.length >= TELLING_ID_LENGTH || overlap(known, arrival)
 }
 
-/** Two ids prove two transfers only if they are of one kind and were not renumbered. */
+/** Different ids prove two transfers only if one format gave both and did not renumber its lines. */
 function mayBeSame(known: Sighting, arrival: Sighting): boolean {
   return (
     known.format !== arrival.format ||
     known.bankId === '' ||
     arrival.bankId === '' ||
-    overlap(known, arrival) === true
+    overlap(known, arrival)
   )
 }
 
-/** Takes one transfer from the first pile whose transfers fit. */
+/** Uses up one known transfer that `fits`, so that no second line can be paired with it. */
 function takeOne(
   piles: Map<string, Sighting[]> | undefined,
   fits: (known: Sighting) => boolean
@@ -106,34 +102,27 @@ const sourceOf = (t: Sighting): string =>
   `${t.format} ${t.dayOpening} ${t.dayClosing} ${t.bankId === ''}`
 
 /**
- * Pairs equal-looking lines with known transfers, one to one, and gives the
- * rest. Piles of interchangeable transfers keep the search short.
+ * Gives the lines that are not proved to be known transfers, and marks those
+ * that may be. Known transfers that nothing tells apart share a pile, so that
+ * thousands of equal ones cost one comparison.
  */
-function unpaired(
-  arrivals: Arrival[],
-  known: Sighting[],
-  doubts: Lookalike
-): Arrival[] {
+function unpaired(arrivals: Arrival[], known: Sighting[]): Arrival[] {
   const knownIds = new Map(
     [...Map.groupBy(known, old => old.bankId)].map(([bankId, group]) => [
       bankId,
       Map.groupBy(group, old => `${old.otherIban} ${sourceOf(old)}`),
     ])
   )
-  const fresh = arrivals.filter(line => {
-    const piles = knownIds.get(line.bankId)
-    if (takeOne(piles, old => isSame(old, line) === true)) return false
-    if (!takeOne(piles, old => isSame(old, line) === null)) return true
-    line.doubtful = doubts(line)
-    return line.doubtful
-  })
+  const fresh = arrivals.filter(
+    line => !takeOne(knownIds.get(line.bankId), old => isSame(old, line))
+  )
   const left = [...knownIds.values()].flatMap(piles =>
     [...piles.values()].flat()
   )
   const leftIds = new Set(left.map(old => old.bankId))
   const sources = Map.groupBy(left, sourceOf)
   for (const line of fresh) {
-    line.doubtful ||=
+    line.doubtful =
       takeOne(sources, old => mayBeSame(old, line)) ||
       (line.bankId !== '' && leftIds.has(line.bankId))
   }
@@ -146,8 +135,7 @@ function unpaired(
  */
 export function newArrivals(
   statements: readonly Statement[],
-  stored: readonly Sighting[],
-  doubts: Lookalike = () => false
+  stored: readonly Sighting[]
 ): Arrival[] {
   const known = Map.groupBy(stored, likenessOf)
   return statements.flatMap(statement => {
@@ -155,7 +143,7 @@ export function newArrivals(
     const fresh = new Set<Arrival>()
     for (const [likeness, group] of Map.groupBy(arrivals, likenessOf)) {
       const earlier = known.get(likeness)
-      const added = earlier ? unpaired(group, earlier, doubts) : group
+      const added = earlier ? unpaired(group, earlier) : group
       known.set(likeness, [...(earlier ?? []), ...added])
       for (const arrival of added) fresh.add(arrival)
     }
