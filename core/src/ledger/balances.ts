@@ -1,6 +1,7 @@
 import type { Money, Units } from '../money/amounts.ts'
-import { divideRounded } from '../money/decimal.ts'
-import { type Entry, postingsOf } from './entry.ts'
+import { divideRounded, sumBy } from '../money/decimal.ts'
+import { type Entry, postingTo, termOf } from './entry.ts'
+import { ownMoney, type Term, TERM_NAMES, TERMS, type Totals, totals } from './terms.ts'
 
 export interface Holding {
   isin: string
@@ -10,17 +11,14 @@ export interface Holding {
 }
 
 /** All that a goal's ledger entries add up to. */
-export interface Balances {
+export interface Balances extends Totals {
   cash: Money
   /** Only funds with units. */
   holdings: Holding[]
-  deposited: Money
-  withdrawn: Money
-  fees: Money
 }
 
 export function emptyBalances(): Balances {
-  return { cash: 0n, holdings: [], deposited: 0n, withdrawn: 0n, fees: 0n }
+  return { cash: 0n, holdings: [], ...totals(() => 0n) }
 }
 
 export const holdsNothing = ({ cash, holdings }: Balances): boolean =>
@@ -30,11 +28,8 @@ export function unitsOf(balances: Balances, isin: string): Units {
   return balances.holdings.find(holding => holding.isin === isin)?.units ?? 0n
 }
 
-export function netDeposits(
-  balances: Pick<Balances, 'deposited' | 'withdrawn'>
-): Money {
-  return balances.deposited - balances.withdrawn
-}
+export const netDeposits = (totals: Totals): Money =>
+  sumBy(TERM_NAMES, term => ownMoney(term, totals[TERMS[term].total]))
 
 function moveUnits(
   balances: Balances,
@@ -51,8 +46,9 @@ function moveUnits(
     throw new RangeError(
       `A ${entry.kind} would leave negative units of ${isin}`
     )
+  // Units that are given up take their share of the cost with them.
   holding.cost +=
-    entry.kind === 'sell'
+    entry.payee === 'goal'
       ? divideRounded(holding.cost * units, holding.units)
       : entry.amount
   holding.units += units
@@ -60,16 +56,18 @@ function moveUnits(
     balances.holdings.splice(balances.holdings.indexOf(holding), 1)
 }
 
-/** The only way that a balance changes. Refuses to make one negative. */
-export function applyEntry(balances: Balances, entry: Entry): void {
-  const own = postingsOf(entry).find(posting => posting.account === 'goal')
-  if (!own) return
-  if (balances.cash + own.crowns < 0n)
-    throw new RangeError(`A ${entry.kind} would leave negative cash`)
+/** The only way that a goal's balances change. Gives what it adds to a month's sum. */
+export function applyEntry(
+  balances: Balances,
+  entry: Entry
+): { term: Term; amount: Money } | null {
+  const own = postingTo('goal', entry)
+  if (!own) return null
+  const term = termOf(entry)
   if (entry.isin !== null) moveUnits(balances, entry, entry.isin, own.units)
   balances.cash += own.crowns
-  if (entry.kind === 'deposit' || entry.kind === 'reversal')
-    balances.deposited += own.crowns
-  if (entry.kind === 'payout') balances.withdrawn += entry.amount
-  if (entry.kind === 'fee') balances.fees += entry.amount
+  if (term === 'market') return null
+  const amount = TERMS[term].sign * own.crowns
+  balances[TERMS[term].total] += amount
+  return { term, amount }
 }

@@ -1,46 +1,96 @@
 import type { Day } from '../calendar/days.ts'
 import type { Money, Units } from '../money/amounts.ts'
+import type { Term } from './terms.ts'
 
-/** `goal` is the entry's own goal. `owed` is what its client owes the dealer. */
-export type Account = 'goal' | 'bank' | 'market' | 'fees' | 'owed' | 'issuer'
+/**
+ * All accounts together hold nothing. Those of the outside world are where
+ * money and units come from, so they are negative by what is kept there.
+ */
+export type Account =
+  /** The entry's own goal. */
+  | 'goal'
+  /** Negative by what the entry's client owes the dealer. */
+  | 'owed'
+  /** Money that has arrived and belongs to no goal yet. */
+  | 'unmatched'
+  /** The dealer's own crowns and units. Savers trade with it. */
+  | 'house'
+  | 'fees'
+  /** Between the two entries of a move from one goal to another. */
+  | 'transit'
+  /** Outside: the clients' money account. */
+  | 'bank'
+  /** Outside: whoever collects card and pay-later payments. */
+  | 'acquirer'
+  /** Outside: where the house trades. */
+  | 'broker'
+  /** Outside: a fund's manager, who makes and cancels units. */
+  | 'issuer'
 
-/** Crowns go from the first account to the second, and units the other way. */
-const ROUTES = {
-  deposit: ['bank', 'goal'],
-  payout: ['goal', 'bank'],
-  reversal: ['goal', 'bank'],
-  shortfall: ['owed', 'bank'],
-  repayment: ['bank', 'owed'],
-  fee: ['goal', 'fees'],
-  buy: ['goal', 'market'],
-  sell: ['market', 'goal'],
-  split: ['goal', 'issuer'],
-} as const satisfies Record<string, readonly [Account, Account]>
+/**
+ * A kind that touches a goal must name its term in a month's sum. Only a trade,
+ * which swaps crowns and units of equal worth, leaves it to the `market`.
+ */
+type Kind =
+  | { payer: Account; payee: Account; term: Term | 'market' }
+  | { payer: Exclude<Account, 'goal'>; payee: Exclude<Account, 'goal'> }
 
-export type EntryKind = keyof typeof ROUTES
+const KINDS = {
+  deposit: { payer: 'bank', payee: 'goal', term: 'paidIn' },
+  reversal: { payer: 'goal', payee: 'bank', term: 'paidIn' },
+  payout: { payer: 'goal', payee: 'bank', term: 'takenOut' },
+  fee: { payer: 'goal', payee: 'fees', term: 'fee' },
+  buy: { payer: 'goal', payee: 'house', term: 'market' },
+  sell: { payer: 'house', payee: 'goal', term: 'market' },
+  split: { payer: 'goal', payee: 'issuer', term: 'market' },
+  shortfall: { payer: 'owed', payee: 'bank' },
+  repayment: { payer: 'bank', payee: 'owed' },
+  unmatched: { payer: 'bank', payee: 'unmatched' },
+  resolved: { payer: 'unmatched', payee: 'bank' },
+} as const satisfies Record<string, Kind>
 
-/** One movement of crowns, units or both. It never changes once written. */
+export type EntryKind = keyof typeof KINDS
+
+/** Crowns go from the payer to the payee, and units the other way. It never changes. */
 export interface Entry {
   kind: EntryKind
   date: Day
+  /** Its movement or, with no goal, another record that caused it, such as a transfer. */
   movementId: string
+  payer: Account
+  payee: Account
   amount: Money
   isin: string | null
   /** Negative only for a reverse split. */
   units: Units
 }
 
-export interface Posting {
-  account: Account
-  crowns: Money
-  units: Units
+/** An entry has its kind's accounts unless it names others. */
+export type EntryDraft = Pick<Entry, 'kind' | 'amount'> &
+  Partial<Pick<Entry, 'payer' | 'payee' | 'isin' | 'units'>>
+
+export function makeEntry(
+  { kind, amount, payer, payee, isin = null, units = 0n }: EntryDraft,
+  date: Day,
+  movementId: string
+): Entry {
+  payer ??= KINDS[kind].payer
+  payee ??= KINDS[kind].payee
+  return { kind, date, movementId, payer, payee, amount, isin, units }
 }
 
-/** Both sides of an entry. They sum to nothing, in crowns and in units. */
-export function postingsOf({ kind, amount, units }: Entry): [Posting, Posting] {
-  const [payer, payee] = ROUTES[kind]
-  return [
-    { account: payer, crowns: -amount, units },
-    { account: payee, crowns: amount, units: -units },
-  ]
+/** What an entry adds to one account. */
+export function postingTo(
+  account: Account,
+  { payer, payee, amount, units }: Entry
+): { crowns: Money; units: Units } | null {
+  if (account === payer) return { crowns: -amount, units }
+  return account === payee ? { crowns: amount, units: -units } : null
+}
+
+/** How an entry of a goal counts in a month's sum. An unknown kind is an error. */
+export function termOf({ kind }: Entry): Term | 'market' {
+  const known: Kind | undefined = KINDS[kind]
+  if (known && 'term' in known) return known.term
+  throw new RangeError(`An entry of kind ${kind} has no term in a month's sum`)
 }

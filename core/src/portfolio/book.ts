@@ -1,10 +1,10 @@
 import { addDays, type Day } from '../calendar/days.ts'
-import { applyEntry, type Balances, emptyBalances } from '../ledger/balances.ts'
-import type { Entry } from '../ledger/entry.ts'
+import { type Balances, emptyBalances } from '../ledger/balances.ts'
+import { type Entry, type EntryDraft, makeEntry } from '../ledger/entry.ts'
 import type { Money } from '../money/amounts.ts'
 import { max, sumBy } from '../money/decimal.ts'
 import { type Accrual, newAccrual } from './fee.ts'
-import { type ClosedMonth, type OpenMonth, recordFlow } from './history.ts'
+import { type ClosedMonth, type OpenMonth, recordEntry } from './history.ts'
 import { type Movement, type Order, takesAll, takesMoney } from './movement.ts'
 import { type Line, linesOf } from './planner.ts'
 import type { Recipe, Target } from './target.ts'
@@ -47,7 +47,7 @@ export function newBook(createdOn: Day): Book {
     valuedOn: addDays(createdOn, -1),
     opening: 0n,
     gain: 0n,
-    gains: '',
+    gains: [],
     flows: [],
     accrual: newAccrual(),
     alignedTo: null,
@@ -68,21 +68,17 @@ export function noChanges(): Changes {
 export const isBlank = ({ movements, orders, months }: Changes): boolean =>
   movements.size + orders.size + months.length === 0
 
+/** Books an entry of a movement. Refuses to overdraw the goal. */
 export function post(
   book: Book,
   desk: Desk,
   movement: Movement,
-  part: Pick<Entry, 'kind' | 'amount'> & Partial<Pick<Entry, 'isin' | 'units'>>
+  draft: EntryDraft
 ): void {
-  const entry = {
-    isin: null,
-    units: 0n,
-    ...part,
-    date: desk.day,
-    movementId: movement.id,
-  }
-  applyEntry(book, entry)
-  recordFlow(book, entry)
+  const entry = makeEntry(draft, desk.day, movement.id)
+  recordEntry(book, entry)
+  if (book.cash < 0n)
+    throw new RangeError(`A ${entry.kind} would leave negative cash`)
   desk.changes.entries.push(entry)
   desk.changes.movements.add(movement)
 }

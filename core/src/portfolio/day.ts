@@ -1,5 +1,6 @@
+import type { Day } from '../calendar/days.ts'
 import { netDeposits } from '../ledger/balances.ts'
-import { type Share, unitsText } from '../money/amounts.ts'
+import { type Money, type Share, unitsText } from '../money/amounts.ts'
 import { sum } from '../money/decimal.ts'
 import { begin, type Book, type Desk, end, post } from './book.ts'
 import { accrue } from './fee.ts'
@@ -8,14 +9,8 @@ import { finishInvesting, rebalance } from './investing.ts'
 import { type Movement, takesMoney } from './movement.ts'
 import { fillOrders } from './orders.ts'
 import { chargeMonthlyFee, settle } from './raising.ts'
-import { holdingValues } from './valuation.ts'
-
-/** Each `oldUnits` of the fund become `newUnits`. */
-export interface Split {
-  isin: string
-  newUnits: number
-  oldUnits: number
-}
+import { type Split, unitsAfter } from './splits.ts'
+import { holdingValues, type Quotes } from './valuation.ts'
 
 /** What holds for every goal on one day. */
 export interface DayRules {
@@ -29,16 +24,17 @@ export interface DayRules {
   splits: readonly Split[]
 }
 
-function applySplit(
-  book: Book,
-  desk: Desk,
-  { isin, newUnits, oldUnits }: Split
-): void {
+/** All that decides what a day with no trade does to a book. */
+export interface PastDay extends Pick<DayRules, 'feeRate'> {
+  day: Day
+  quotes: Quotes
+}
+
+function applySplit(book: Book, desk: Desk, split: Split): void {
+  const { isin } = split
   const holding = book.holdings.find(own => own.isin === isin)
   if (!holding) return
-  const scaled = (units: bigint): bigint =>
-    (units * BigInt(newUnits)) / BigInt(oldUnits)
-  const [before, after] = [holding.units, scaled(holding.units)]
+  const [before, after] = [holding.units, unitsAfter(holding.units, split)]
   const reason = {
     type: 'split',
     isin,
@@ -55,7 +51,7 @@ function applySplit(
   end(book, desk, movement, 'done')
   for (const order of book.movements.flatMap(open => open.orders)) {
     if (order.isin !== isin || order.units === null) continue
-    order.units = scaled(order.units)
+    order.units = unitsAfter(order.units, split)
     desk.changes.orders.add(order)
   }
 }
@@ -80,6 +76,18 @@ export function trade(book: Book, desk: Desk, cost: Share): void {
   for (const movement of due) settle(book, desk, movement)
 }
 
+/**
+ * What every day does to a book, trade or no trade: the fee accrues and the
+ * gain is noted. Gives what each holding is worth.
+ */
+export function passDay(book: Book, { day, quotes, feeRate }: PastDay): Money[] {
+  const worths = holdingValues(book, quotes)
+  const funds = sum(worths)
+  accrue(book.accrual, funds, feeRate)
+  recordGain(book, day, funds + book.cash - netDeposits(book))
+  return worths
+}
+
 /** Takes a book through `desk.day`, the day after its `valuedOn`. */
 export function runDay(book: Book, desk: Desk, rules: DayRules): void {
   if (desk.day.endsWith('-01')) {
@@ -90,11 +98,7 @@ export function runDay(book: Book, desk: Desk, rules: DayRules): void {
   if (!rules.halted && book.movements.length > 0)
     trade(book, desk, rules.tradeCost)
 
-  const worths = holdingValues(book, desk.quotes)
-  const funds = sum(worths)
-  accrue(book.accrual, funds, rules.feeRate)
-  recordGain(book, desk.day, funds + book.cash - netDeposits(book))
-
+  const worths = passDay(book, { ...rules, day: desk.day, quotes: desk.quotes })
   if (!rules.halted) rebalance(book, desk, rules.driftThreshold, worths)
   if (rules.endsMonth) chargeMonthlyFee(book, desk)
 }

@@ -1,6 +1,6 @@
 import { netDeposits } from '../ledger/balances.ts'
 import type { Book } from './book.ts'
-import { sumFlows } from './history.ts'
+import { netFlow, sumFlows } from './history.ts'
 
 /**
  * How many full tenths a client's goals have lost this month, measured from
@@ -9,9 +9,8 @@ import { sumFlows } from './history.ts'
 export function fallSteps(books: readonly Book[]): number {
   let [base, lost] = [0n, 0n]
   for (const book of books) {
-    const { paidIn, takenOut } = sumFlows(book.flows)
-    base += book.opening + paidIn
-    lost += book.opening + paidIn - takenOut - book.gain - netDeposits(book)
+    base += book.opening + sumFlows(book.flows).paidIn
+    lost += book.opening + netFlow(book.flows) - book.gain - netDeposits(book)
   }
   return base > 0n && lost > 0n ? Number((lost * 10n) / base) : 0
 }

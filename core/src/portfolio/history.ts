@@ -6,24 +6,18 @@ import {
   monthOf,
   shiftMonth,
 } from '../calendar/days.ts'
-import { type Balances, type Holding, netDeposits } from '../ledger/balances.ts'
+import { applyEntry, type Balances, type Holding, netDeposits } from '../ledger/balances.ts'
 import type { Entry } from '../ledger/entry.ts'
+import { ownMoney, type Term, type TermSums, termSums } from '../ledger/terms.ts'
 import type { Money } from '../money/amounts.ts'
 import { sumBy } from '../money/decimal.ts'
 
-/** The crowns that entered and left a goal on one day. */
+/** One day's amount of one term of a month's sum. */
 export interface Flow {
   date: Day
-  paidIn: Money
-  takenOut: Money
-  fee: Money
+  term: Term
+  amount: Money
 }
-
-/**
- * Each day's gain in haléře, with commas between. Only charts read it, so it
- * stays text and the daily run never parses it.
- */
-export type DailyGains = string
 
 /**
  * A goal's month so far. Each day stores its gain, not its value, because a
@@ -31,51 +25,43 @@ export type DailyGains = string
  * day's run cannot spoil it.
  */
 export interface OpenMonth {
-  /** The last day that the daily run has done. */
+  /** The last day that has been valued and has accrued its fee. */
   valuedOn: Day
   opening: Money
   gain: Money
-  /** The last one belongs to `valuedOn`. */
-  gains: DailyGains
+  /** One a day. The last belongs to `valuedOn`. */
+  gains: Money[]
   /** May reach past `valuedOn`, and past its month. */
   flows: Flow[]
 }
 
 /** A goal's finished month. It never changes. */
-export interface ClosedMonth {
+export interface ClosedMonth extends TermSums {
   month: Month
   opening: Money
-  paidIn: Money
-  takenOut: Money
-  fee: Money
   closing: Money
   /** All deposits less all payouts, up to the month's end. */
   netDeposits: Money
-  gains: DailyGains
+  gains: Money[]
   flows: Flow[]
   holdings: Holding[]
 }
 
-export function recordFlow(
-  open: OpenMonth,
-  { kind, date, amount }: Entry
-): void {
-  if (
-    kind !== 'deposit' &&
-    kind !== 'reversal' &&
-    kind !== 'payout' &&
-    kind !== 'fee'
+/** Applies an entry to a goal's balances and to its month. */
+export function recordEntry(book: Balances & OpenMonth, entry: Entry): void {
+  const added = applyEntry(book, entry)
+  if (!added) return
+  const { date } = entry
+  const flow = book.flows.find(
+    known => known.date === date && known.term === added.term
   )
-    return
-  let flow = open.flows.find(known => known.date === date)
-  if (!flow) {
-    flow = { date, paidIn: 0n, takenOut: 0n, fee: 0n }
-    open.flows.push(flow)
-  }
-  if (kind === 'payout') flow.takenOut += amount
-  else if (kind === 'fee') flow.fee += amount
-  else flow.paidIn += kind === 'deposit' ? amount : -amount
+  if (flow) flow.amount += added.amount
+  else book.flows.push({ date, ...added })
 }
+
+/** What these flows add to net deposits. */
+export const netFlow = (flows: readonly Flow[]): Money =>
+  sumBy(flows, ({ term, amount }) => ownMoney(term, amount))
 
 /** Net deposits at the end of a day, from a later figure and the flows since. */
 export function netDepositsOn(
@@ -83,35 +69,21 @@ export function netDepositsOn(
   later: Money,
   flows: readonly Flow[]
 ): Money {
-  return (
-    later -
-    sumBy(flows, flow => (flow.date > day ? flow.paidIn - flow.takenOut : 0n))
-  )
+  return later - netFlow(flows.filter(flow => flow.date > day))
 }
 
 export function recordGain(open: OpenMonth, day: Day, gain: Money): void {
-  open.gains += open.gains === '' ? gain : `,${gain}`
+  open.gains.push(gain)
   open.gain = gain
   open.valuedOn = day
 }
 
-/** Gives the gain on any day of the month whose last known day is `lastDay`. */
-export function gainsByDay(
-  gains: DailyGains,
-  lastDay: Day
-): (day: Day) => Money {
-  const each = gains.split(',')
-  return day =>
-    BigInt(each[each.length - 1 - Math.max(0, daysBetween(day, lastDay))] ?? 0)
-}
+/** The gain on any day of the month whose last valued day is `lastDay`. */
+export const gainOn = (day: Day, gains: readonly Money[], lastDay: Day): Money =>
+  gains[gains.length - 1 - Math.max(0, daysBetween(day, lastDay))] ?? 0n
 
-export function sumFlows(flows: readonly Flow[]): Omit<Flow, 'date'> {
-  return {
-    paidIn: sumBy(flows, flow => flow.paidIn),
-    takenOut: sumBy(flows, flow => flow.takenOut),
-    fee: sumBy(flows, flow => flow.fee),
-  }
-}
+export const sumFlows = (flows: readonly Flow[]): TermSums =>
+  termSums(term => sumBy(flows, flow => (flow.term === term ? flow.amount : 0n)))
 
 /** Ends the month of `valuedOn`. Gives nothing if the goal was empty all through it. */
 export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
@@ -120,7 +92,7 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
   const net = netDepositsOn(valuedOn, netDeposits(book), book.flows)
   const closing = book.gain + net
   book.flows = book.flows.filter(flow => flow.date > valuedOn)
-  book.gains = ''
+  book.gains = []
   book.opening = closing
   if (opening === 0n && closing === 0n && flows.length === 0) return null
   return {
@@ -135,10 +107,7 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
   }
 }
 
-type MonthTotals = Pick<
-  ClosedMonth,
-  'month' | 'opening' | 'paidIn' | 'takenOut' | 'fee' | 'closing'
->
+export type MonthTotals = Pick<ClosedMonth, 'month' | 'opening' | 'closing' | Term>
 
 /** The running month, and any before it that the daily run has yet to close. */
 export function unclosedMonths(

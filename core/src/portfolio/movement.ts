@@ -76,6 +76,10 @@ export interface Movement {
   orders: Order[]
 }
 
+/** Whether an open order has passed its cut-off. `tradeOn` is the close that a new one would get. */
+export const isSent = (order: Pick<Order, 'tradeOn'>, tradeOn: Day): boolean =>
+  order.tradeOn < tradeOn
+
 /** Fees, withdrawals and reversals take money out; the others put it to work. */
 export function takesMoney({ type }: Movement): boolean {
   return type === 'fee' || type === 'withdrawal' || type === 'reversal'

@@ -9,7 +9,7 @@ import {
 import { min, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import { type Book, type Desk, post } from './book.ts'
-import type { Movement, Order, OrderReason } from './movement.ts'
+import { isSent, type Movement, type Order, type OrderReason } from './movement.ts'
 import type { Quote } from './valuation.ts'
 
 function reasonFor({ reason }: Movement): OrderReason {
@@ -65,7 +65,7 @@ function close(
 
 /** Withdraws a movement's orders if none has passed its cut-off. */
 export function cancelQueued(desk: Desk, movement: Movement): boolean {
-  if (movement.orders.some(order => order.tradeOn < desk.tradeOn)) return false
+  if (movement.orders.some(order => isSent(order, desk.tradeOn))) return false
   for (const order of movement.orders) close(desk, movement, order, null)
   return true
 }

@@ -28,7 +28,7 @@ export interface SoldLot extends Lot {
   proceeds: Money
 }
 
-export type LotEntry = Omit<Entry, 'movementId'>
+export type LotEntry = Omit<Entry, 'movementId' | 'payer' | 'payee'>
 
 const TIME_TEST_YEARS = 3
 

@@ -28,6 +28,25 @@ test.each([
   expect(rows.map(Object.values)).toEqual(cells)
 })
 
+test('arrays keep their rows, and an average can be read', async () => {
+  const lists = [ODD, [], ['x']]
+  const table = given(
+    {
+      at: ['int', at => at],
+      notes: ['text[]', at => lists[at]],
+      amounts: ['bigint[]', at => lists[at].map(() => -(2n ** 62n))],
+    },
+    [...lists.keys()]
+  )
+
+  const { rows } = await sql`
+    select notes, amounts, round(avg(at) over (), 1) as mean from ${table}`.execute(db)
+
+  expect(rows).toEqual(
+    lists.map(notes => ({ notes, amounts: notes.map(() => -(2n ** 62n)), mean: '1.0' }))
+  )
+})
+
 test('ids that come in runs keep their rows', async () => {
   const [a, b] = [bulkId(), bulkId()]
   const ids = [a, a, a, b, b, b, a, a]

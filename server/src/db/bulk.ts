@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely'
 
 import type { Db } from './tables.ts'
 
-type SqlType =
+type PlainType =
   | 'uuid'
   | 'text'
   | 'int'
@@ -12,13 +12,27 @@ type SqlType =
   | 'boolean'
   | 'timestamptz'
   | 'json'
-type Cell = string | number | bigint | boolean | null
+type SqlType = PlainType | `${PlainType}[]`
+type Cell = string | number | bigint | boolean | null | readonly Cell[]
 
 /** For each column, by its SQL name: its type and how a row gives its value. */
 export type Columns<Row> = Record<
   string,
   readonly [SqlType, (row: Row) => Cell]
 >
+
+/** The same columns, for rows that hold their value in a part. */
+export function columnsOf<Row, Part>(
+  columns: Columns<Part>,
+  partOf: (row: Row) => Part
+): Columns<Row> {
+  return Object.fromEntries(
+    Object.entries(columns).map(([name, [type, pick]]) => [
+      name,
+      [type, (row: Row) => pick(partOf(row))],
+    ])
+  )
+}
 
 const FREE_TEXT: ReadonlySet<SqlType> = new Set(['text', 'json', 'timestamptz'])
 
@@ -28,7 +42,7 @@ const quoted = (text: string): string =>
     : `"${text}"`
 
 /** Written here because the drivers quote and escape every number too. */
-function arrayLiteral(type: SqlType, cells: Cell[]): string {
+function arrayLiteral(type: SqlType, cells: readonly Cell[]): string {
   const texts = FREE_TEXT.has(type)
     ? cells.map(cell => (cell === null ? null : quoted(String(cell))))
     : cells
@@ -41,8 +55,16 @@ const names = (columns: object): RawBuilder<unknown> =>
 const array = (type: SqlType, cells: Cell[]): RawBuilder<unknown> =>
   sql`${arrayLiteral(type, cells)}::${sql.raw(type)}[]`
 
+/** `unnest` would flatten an array of arrays, so each row's is sent as text. */
+function arrayColumn(type: SqlType, cells: Cell[]): RawBuilder<unknown> {
+  const inner = type.slice(0, -2) as PlainType
+  const texts = cells.map(cell => arrayLiteral(inner, cell as Cell[]))
+  return sql`unnest(${array('text', texts)})::${sql.raw(type)}`
+}
+
 /** A column with its repeats sent once, since parsing them takes much of a write. */
 function shortened(type: SqlType, cells: Cell[]): RawBuilder<unknown> {
+  if (type.endsWith('[]')) return arrayColumn(type, cells)
   const runs: Cell[] = []
   const places = cells.map(cell =>
     cell === runs.at(-1) ? runs.length : runs.push(cell)

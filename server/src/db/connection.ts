@@ -12,12 +12,23 @@ export interface Connection {
 }
 
 const [INT8, DATE, NUMERIC] = [20, 1082, 1700]
+const [INT8_ARRAY, DATE_ARRAY, NUMERIC_ARRAY] = [1016, 1182, 1231]
 
-/** Every `bigint` and `numeric` is a scaled integer, and a date has no time zone. */
-export const PARSERS: Record<number, (text: string) => bigint | string> = {
+/** For arrays of numbers and dates, which PostgreSQL never quotes. */
+const elements = (text: string): string[] =>
+  text === '{}' ? [] : text.slice(1, -1).split(',')
+
+/**
+ * Every `bigint` and `numeric` column holds a scaled integer, and a date has no
+ * time zone. A fraction, such as an average, stays exact as text.
+ */
+export const PARSERS: Record<number, (text: string) => unknown> = {
   [INT8]: BigInt,
-  [NUMERIC]: BigInt,
+  [NUMERIC]: text => (text.includes('.') ? text : BigInt(text)),
   [DATE]: text => text,
+  [INT8_ARRAY]: text => elements(text).map(BigInt),
+  [NUMERIC_ARRAY]: text => elements(text).map(BigInt),
+  [DATE_ARRAY]: elements,
 }
 
 /** Renames a row's columns only. The library also walks through every value. */

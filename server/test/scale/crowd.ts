@@ -12,7 +12,7 @@ const COPIED = [
   'goals',
   'books',
   'goal_months',
-  'goal_trails',
+  'goal_month_ends',
   'ledger',
   'movements',
   'orders',
@@ -75,7 +75,7 @@ export async function seedCrowd(
 /** Copies get the same treatment, so they must still have the same books. */
 export async function checkCrowd(db: Db, day: string): Promise<void> {
   const { rows } = await sql<{ kinds: bigint; behind: bigint }>`
-    select count(distinct md5(concat(substr(goal_id::text, 9), gain, accrued, cash, holdings))) as kinds,
+    select count(distinct md5(concat(substr(goal_id::text, 9), gain, accrued, cash, isins, units, costs))) as kinds,
       count(*) filter (where valued_on <> ${day}) as behind from books`.execute(
     db
   )

@@ -119,7 +119,9 @@ export function makeAuditor() {
 
   async function checkGoals(rows) {
     const stored =
-      await rows(sql`select goal_id, cash, fees, accrued, holdings, (
+      await rows(sql`select goal_id, cash, fees, accrued, (
+        select coalesce(json_agg(array[isin, units::text, cost::text]), '[]') from holdings where goal_id = b.goal_id
+      ) as holdings, (
         select coalesce(sum(amount), 0) from movements m
         where m.user_id = b.user_id and m.goal_id = b.goal_id and type = 'fee' and status in ('trading', 'ready')
       ) as charging from books b`)

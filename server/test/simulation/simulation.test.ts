@@ -47,8 +47,8 @@ test(
 )
 
 const COPY_ENTRY = (kind: string) =>
-  `insert into ledger (user_id, goal_id, movement_id, amount, date, kind, isin, units)
-   select user_id, goal_id, movement_id, amount, date, kind, isin, units from ledger where kind = '${kind}' order by id desc limit 1`
+  `insert into ledger (user_id, goal_id, movement_id, amount, date, kind, payer, payee, isin, units)
+   select user_id, goal_id, movement_id, amount, date, kind, payer, payee, isin, units from ledger where kind = '${kind}' order by id desc limit 1`
 const ONE_GOAL = 'goal_id = (select goal_id from books where fees > 0 limit 1)'
 
 test.each([

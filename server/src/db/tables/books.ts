@@ -1,17 +1,17 @@
 import type { Day } from '@autoinvest/core/calendar/days'
-import type { Entry } from '@autoinvest/core/ledger/entry'
+import type { Account, Entry } from '@autoinvest/core/ledger/entry'
+import type { Term, Totals } from '@autoinvest/core/ledger/terms'
 import type { Money, Price, Units } from '@autoinvest/core/money/amounts'
 import type { Brake } from '@autoinvest/core/portfolio/brake'
-import type { Split } from '@autoinvest/core/portfolio/day'
 import type {
   ClosedMonth,
-  DailyGains,
 } from '@autoinvest/core/portfolio/history'
 import type {
   Movement,
   Order,
   Reason,
 } from '@autoinvest/core/portfolio/movement'
+import type { Split } from '@autoinvest/core/portfolio/splits'
 import type { Generated } from 'kysely'
 
 import type { Json } from './columns.ts'
@@ -21,16 +21,22 @@ interface OfGoal {
   goalId: string
 }
 
-/** ISIN, units and cost, the numbers as scaled integers. */
-export type StoredHolding = [string, string, string]
-/** Day, then haléře paid in, taken out and charged. */
-export type StoredFlow = [Day, string, string, string]
-
-interface StoredMonth {
-  holdings: Json<StoredHolding[]>
-  flows: Json<StoredFlow[]>
-  gains: DailyGains
+/** Arrays of one length, with a place for each fund. */
+export interface StoredHoldings {
+  isins: string[]
+  units: Units[]
+  costs: Money[]
 }
+
+/** Arrays of one length, with a place for each flow. */
+export interface StoredFlows {
+  flowDates: Day[]
+  flowTerms: Term[]
+  flowAmounts: Money[]
+}
+
+/** An entry of the dealer's own has no client and no goal. */
+type MaybeOfGoal = { [Key in keyof OfGoal]: string | null }
 
 /** What a day's run used, frozen when it began. */
 export interface StoredRunMarket {
@@ -46,13 +52,13 @@ export interface StoredRunMarket {
 
 export interface BookTables {
   books: OfGoal &
-    StoredMonth & {
+    Totals &
+    StoredHoldings &
+    StoredFlows & {
       cash: Money
-      deposited: Money
-      withdrawn: Money
-      fees: Money
       opening: Money
       gain: Money
+      gains: Money[]
       accrued: bigint
       carried: bigint
       valueDays: Money
@@ -60,17 +66,26 @@ export interface BookTables {
       valuedOn: Day
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
-      /** With the next two, the target that it was last brought to. */
       alignedModel: string | null
       alignedBrake: number
       alignedLanding: number
     }
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }
-  goalMonths: OfGoal & Omit<ClosedMonth, keyof StoredMonth> & StoredMonth
-  /** `goalMonths` in short; see `features/books/month-ends.ts`. */
-  goalTrails: { goalId: string; trail: string }
-  ledger: OfGoal & Entry & { id: Generated<bigint> }
+  goalMonths: OfGoal &
+    Omit<ClosedMonth, 'holdings' | 'flows'> &
+    StoredHoldings &
+    StoredFlows
+  /** `goalMonths` in one row a goal, for long charts. */
+  goalMonthEnds: { goalId: string; dates: Day[]; worths: Money[]; added: Money[] }
+  ledger: MaybeOfGoal & Entry & { id: Generated<bigint> }
+  /** A view of `ledger`: what each entry adds to each of its two accounts. */
+  postings: MaybeOfGoal &
+    Pick<Entry, 'kind' | 'date' | 'movementId' | 'isin' | 'units'> & {
+      entryId: bigint
+      account: Account
+      crowns: Money
+    }
   movements: OfGoal &
     Omit<Movement, 'orders' | 'reason'> & { reason: Json<Reason> }
   orders: OfGoal &

@@ -1,6 +1,6 @@
 import type { Day } from '@autoinvest/core/calendar/days'
 import type { Price, Share } from '@autoinvest/core/money/amounts'
-import type { Split } from '@autoinvest/core/portfolio/day'
+import type { Split } from '@autoinvest/core/portfolio/splits'
 import type { Currency, Family, Fund } from '@autoinvest/core/portfolio/fund'
 import type { Generated } from 'kysely'
 

@@ -5,7 +5,7 @@ import { type Expression, sql, type SqlBool } from 'kysely'
 import { isAnyOf } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import type { Strategy } from '../market/targets.ts'
-import { BOOK_LINE, readBook } from './stored.ts'
+import { readBook } from './stored.ts'
 
 /** A goal's book, with whose it is and the choices that decide its mix. */
 export interface GoalBook extends Strategy {
@@ -78,7 +78,7 @@ export async function loadBooks(
   const rows = await db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
-    .select(['goalId', 'books.userId', BOOK_LINE])
+    .selectAll('books')
     .select(['family', 'riskLevel', 'brake', 'landing', 'targetDate'])
     .select(sql<boolean>`status = 'active' and deleted_at is null`.as('active'))
     .where(
@@ -102,7 +102,7 @@ export async function loadBooks(
     brake: row.brake,
     landing: row.landing,
     targetDate: row.targetDate,
-    book: readBook(row.line),
+    book: readBook(row),
   }))
   if (goals.length === 0) return goals
   const ofClients =

@@ -1,17 +1,11 @@
 import { expect, test } from 'vitest'
 
-import { readTrail, trailText } from './month-ends.ts'
+import { marksOf } from './month-ends.ts'
 
-const paid = (date, paidIn) => ({ date, paidIn, takenOut: 0n, fee: 0n })
-const february = {
-  month: '2028-02',
-  opening: 0n,
-  paidIn: 700n,
-  takenOut: 0n,
-  closing: 690n,
-}
+const paid = (date, amount) => ({ date, term: 'paidIn', amount })
+const february = { month: '2028-02', opening: 0n, closing: 690n }
 
-test('a trail marks the first deposit and every month end, and grows by appending', () => {
+test('a long chart marks the first deposit and every month end', () => {
   const first = {
     ...february,
     flows: [paid('2028-02-03', 500n), paid('2028-02-20', 200n)],
@@ -19,13 +13,15 @@ test('a trail marks the first deposit and every month end, and grows by appendin
   const second = {
     month: '2028-03',
     opening: 690n,
-    paidIn: 100n,
-    takenOut: 400n,
     closing: 401n,
-    flows: [paid('2028-03-01', 100n)],
+    flows: [
+      paid('2028-03-01', 100n),
+      { date: '2028-03-01', term: 'fee', amount: 1n },
+      { date: '2028-03-09', term: 'takenOut', amount: 400n },
+    ],
   }
 
-  expect(readTrail(trailText([first]) + trailText([second]))).toEqual([
+  expect([first, second].flatMap(marksOf)).toEqual([
     { date: '2028-02-03', value: 500n, added: 500n },
     { date: '2028-02-29', value: 690n, added: 200n },
     { date: '2028-03-31', value: 401n, added: -300n },
@@ -33,9 +29,7 @@ test('a trail marks the first deposit and every month end, and grows by appendin
 })
 
 test("a first deposit on a month's last day is not counted twice", () => {
-  const month = { ...february, flows: [paid('2028-02-29', 700n)] }
-
-  expect(readTrail(trailText([month]))).toEqual([
+  expect(marksOf({ ...february, flows: [paid('2028-02-29', 700n)] })).toEqual([
     { date: '2028-02-29', value: 690n, added: 700n },
   ])
 })

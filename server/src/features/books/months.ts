@@ -1,4 +1,5 @@
 import type { Month } from '@autoinvest/core/calendar/days'
+import { TERM_NAMES, TERMS, type TermSums, termSums } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { unclosedMonths } from '@autoinvest/core/portfolio/history'
@@ -8,14 +9,10 @@ import type { Context } from '../../context.ts'
 import { liveMarket } from '../market/live.ts'
 import { goalSnapshots } from './snapshot.ts'
 
-/** opening + paidIn − takenOut − fee + market = closing. */
-export interface MonthSum {
+/** The opening value, each term with its sign and the market make the closing value. */
+export interface MonthSum extends TermSums {
   month: Month
   opening: Money
-  /** Less any reversals. */
-  paidIn: Money
-  takenOut: Money
-  fee: Money
   market: Money
   /** For the running month, the value now. */
   closing: Money
@@ -26,12 +23,10 @@ type Sum = Omit<MonthSum, 'month'>
 /** One month of several goals. What their flows leave unexplained is the market's doing. */
 export function addUp(goals: readonly Omit<Sum, 'market'>[]): Sum {
   const opening = sumBy(goals, goal => goal.opening)
-  const paidIn = sumBy(goals, goal => goal.paidIn)
-  const takenOut = sumBy(goals, goal => goal.takenOut)
-  const fee = sumBy(goals, goal => goal.fee)
   const closing = sumBy(goals, goal => goal.closing)
-  const market = closing - opening - paidIn + takenOut + fee
-  return { opening, paidIn, takenOut, fee, market, closing }
+  const terms = termSums(term => sumBy(goals, goal => goal[term]))
+  const explained = sumBy(TERM_NAMES, term => TERMS[term].sign * terms[term])
+  return { opening, ...terms, market: closing - opening - explained, closing }
 }
 
 /** A client's months from `from` to `to`, newest first. Months with no money in them are left out. */
@@ -52,11 +47,7 @@ export async function monthSums(
       'goalId',
       'month',
       'opening',
-      'paidIn',
-      'takenOut',
-      'fee',
-      'closing',
-    ])
+'closing', ...TERM_NAMES    ])
     .where('userId', '=', userId)
     .where('month', '>=', from)
     .where('month', '<=', to)

@@ -1,5 +1,5 @@
 import type { Day } from '@autoinvest/core/calendar/days'
-import type { Order } from '@autoinvest/core/portfolio/movement'
+import { isSent, type Order } from '@autoinvest/core/portfolio/movement'
 
 /** An open order is `sent` once its cut-off has passed. `tradeOn` is `tradeDay(now)`. */
 export function orderStatus(
@@ -7,5 +7,5 @@ export function orderStatus(
   tradeOn: Day
 ): 'queued' | 'sent' | 'filled' | 'rejected' {
   if (order.status !== 'open') return order.status
-  return order.tradeOn < tradeOn ? 'sent' : 'queued'
+  return isSent(order, tradeOn) ? 'sent' : 'queued'
 }

@@ -1,16 +1,18 @@
-import type { Entry } from '@autoinvest/core/ledger/entry'
+import type { Day } from '@autoinvest/core/calendar/days'
 import { isBlank, type Changes } from '@autoinvest/core/portfolio/book'
-import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
+import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
 
-import { type Columns, insertMany, updateMany } from '../../db/bulk.ts'
+import { type Columns, columnsOf, insertMany, updateMany } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
+import { insertEntries } from './ledger.ts'
 import type { GoalBook } from './load.ts'
-import { flowsJson, holdingsJson } from './stored.ts'
-import { trailText } from './month-ends.ts'
+import { appendMonthEnds } from './month-ends.ts'
+import { BOOK_COLUMNS, MONTH_COLUMNS } from './stored.ts'
 
-type Owned = Pick<GoalBook, 'goalId' | 'userId' | 'book'>
+type OfGoal = Pick<GoalBook, 'goalId' | 'userId'>
+type Owned = OfGoal & Pick<GoalBook, 'book'>
 
 /** A book after some operations, and what they did. */
 export interface Changed {
@@ -18,47 +20,18 @@ export interface Changed {
   changes: Changes
 }
 
-type Row<T> = readonly [Owned, T]
+type Row<T> = readonly [OfGoal, T]
 
 const OWNER: Columns<Row<unknown>> = {
   user_id: ['uuid', ([goal]) => goal.userId],
   goal_id: ['uuid', ([goal]) => goal.goalId],
 }
 
-/** All that a day with nothing to do changes. */
-const QUIET_BOOK: Columns<Owned> = {
-  goal_id: ['uuid', goal => goal.goalId],
-  valued_on: ['date', ({ book }) => book.valuedOn],
-  gain: ['bigint', ({ book }) => book.gain],
-  gains: ['text', ({ book }) => book.gains],
-  accrued: ['bigint', ({ book }) => book.accrual.exact],
-  carried: ['bigint', ({ book }) => book.accrual.carried],
-  value_days: ['bigint', ({ book }) => book.accrual.valueDays],
-  fee_days: ['int', ({ book }) => book.accrual.days],
-  aligned_model: ['uuid', ({ book }) => book.alignedTo?.modelId ?? null],
-  aligned_brake: ['int', ({ book }) => book.alignedTo?.brakeSteps ?? 0],
-  aligned_landing: ['int', ({ book }) => book.alignedTo?.landingSteps ?? 0],
-}
-
 const BOOK: Columns<Owned> = {
-  ...QUIET_BOOK,
-  cash: ['bigint', ({ book }) => book.cash],
-  deposited: ['bigint', ({ book }) => book.deposited],
-  withdrawn: ['bigint', ({ book }) => book.withdrawn],
-  fees: ['bigint', ({ book }) => book.fees],
-  opening: ['bigint', ({ book }) => book.opening],
-  holdings: ['json', ({ book }) => holdingsJson(book.holdings)],
-  flows: ['json', ({ book }) => flowsJson(book.flows)],
-}
-
-const ENTRY: Columns<Row<Entry>> = {
-  ...OWNER,
-  movement_id: ['uuid', ([, entry]) => entry.movementId],
-  date: ['date', ([, entry]) => entry.date],
-  kind: ['text', ([, entry]) => entry.kind],
-  amount: ['bigint', ([, entry]) => entry.amount],
-  isin: ['text', ([, entry]) => entry.isin],
-  units: ['numeric', ([, entry]) => entry.units],
+  goal_id: ['uuid', goal => goal.goalId],
+  ...columnsOf(BOOK_COLUMNS, (goal: Owned) => goal.book),
+  // A change, such as a reversal, brings a retired goal back into the daily run.
+  retired: ['boolean', () => false],
 }
 
 const MOVEMENT: Columns<Row<Movement>> = {
@@ -98,21 +71,7 @@ const ORDER: Columns<Row<Order>> = {
 
 const MONTH: Columns<Row<ClosedMonth>> = {
   ...OWNER,
-  month: ['text', ([, month]) => month.month],
-  opening: ['bigint', ([, month]) => month.opening],
-  paid_in: ['bigint', ([, month]) => month.paidIn],
-  taken_out: ['bigint', ([, month]) => month.takenOut],
-  fee: ['bigint', ([, month]) => month.fee],
-  closing: ['bigint', ([, month]) => month.closing],
-  net_deposits: ['bigint', ([, month]) => month.netDeposits],
-  holdings: ['json', ([, month]) => holdingsJson(month.holdings)],
-  flows: ['json', ([, month]) => flowsJson(month.flows)],
-  gains: ['text', ([, month]) => month.gains],
-}
-
-const TRAIL: Columns<Changed> = {
-  goal_id: ['uuid', ({ goal }) => goal.goalId],
-  trail: ['text', ({ changes }) => trailText(changes.months)],
+  ...columnsOf(MONTH_COLUMNS, ([, month]: Row<ClosedMonth>) => month),
 }
 
 const IF_MOVEMENT_IS_KNOWN = sql`on conflict (id) do update set
@@ -136,12 +95,6 @@ export async function saveBooks(
   db: Db,
   changed: readonly Changed[]
 ): Promise<void> {
-  const [quiet, busy]: [Owned[], Owned[]] = [[], []]
-  for (const { goal, changes } of changed) {
-    const group =
-      changes.entries.length + changes.months.length === 0 ? quiet : busy
-    group.push(goal)
-  }
   const written = changed.filter(({ changes }) => !isBlank(changes))
   const rowsOf = <T>(pick: (changes: Changes) => Iterable<T>): Row<T>[] => {
     const rows: Row<T>[] = []
@@ -150,14 +103,8 @@ export async function saveBooks(
     }
     return rows
   }
-  await updateMany(db, 'books', QUIET_BOOK, quiet)
-  await updateMany(db, 'books', BOOK, busy)
-  await insertMany(
-    db,
-    'ledger',
-    ENTRY,
-    rowsOf(changes => changes.entries)
-  )
+  await updateMany(db, 'books', BOOK, changed.map(({ goal }) => goal))
+  await insertEntries(db, rowsOf(changes => changes.entries))
   await insertMany(
     db,
     'movements',
@@ -185,11 +132,31 @@ export async function saveBooks(
     MONTH,
     rowsOf(changes => changes.months)
   )
-  await insertMany(
+  await appendMonthEnds(
     db,
-    'goal_trails',
-    TRAIL,
-    written.filter(({ changes }) => changes.months.length > 0),
-    sql`on conflict (goal_id) do update set trail = goal_trails.trail || excluded.trail`
+    written.map(({ goal, changes }) => [goal.goalId, changes.months])
   )
+}
+
+/** Puts payments that failed in the timeline. No money moved, so the ledger gets nothing. */
+export async function recordFailedDeposits(
+  db: Db,
+  day: Day,
+  payments: readonly (OfGoal & Pick<Movement, 'id' | 'amount'>)[]
+): Promise<void> {
+  const rows = payments.map((payment): Row<Movement> => [
+    payment,
+    {
+      id: payment.id,
+      type: 'deposit',
+      status: 'failed',
+      createdOn: day,
+      postedOn: day,
+      amount: payment.amount,
+      reserved: 0n,
+      reason: { type: 'deposit' },
+      orders: [],
+    },
+  ])
+  await insertMany(db, 'movements', MOVEMENT, rows)
 }

@@ -2,11 +2,12 @@ import type { Debtor } from '@autoinvest/contract/transfers'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
-import { type Context, today } from '../../context.ts'
+import type { Context } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
+import { postEntries } from './ledger.ts'
 
-const IS_DEBT = sql<boolean>`kind in ('shortfall', 'repayment')`
-const OWED = sql<Money>`coalesce(sum(case kind when 'shortfall' then amount else -amount end), 0)::bigint`
+const IS_DEBT = sql<boolean>`'owed' in (payer, payee)`
+const OWED = sql<Money>`coalesce(sum(case payer when 'owed' then amount else -amount end), 0)::bigint`
 
 /** What a client still owes after reversed deposits. */
 export async function owedBy(db: Db, userId: string): Promise<Money> {
@@ -57,9 +58,6 @@ export async function postDebt(
     .where('userId', '=', userId)
     .orderBy('id', 'desc')
     .executeTakeFirstOrThrow()
-  await ctx.db
-    .insertInto('ledger')
-    .values({ ...cause, kind, amount, date: today(ctx), isin: null, units: 0n })
-    .execute()
-  return cause.goalId
+  await postEntries(ctx, [{ ...cause, kind, amount }])
+  return cause.goalId!
 }

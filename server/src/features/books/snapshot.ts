@@ -3,7 +3,7 @@ import { type Selectable, sql } from 'kysely'
 
 import { prepared } from '../../db/prepared.ts'
 import type { Db, Tables } from '../../db/tables.ts'
-import { BOOK_LINE, readBook } from './stored.ts'
+import { readBook } from './stored.ts'
 
 const SHOWN = [
   'id',
@@ -24,16 +24,14 @@ export interface GoalSnapshot extends Pick<
   (typeof SHOWN)[number]
 > {
   book: Book
-  /** Null until a month of it has closed. */
-  trail: string | null
 }
 
 const readSnapshots = prepared('snapshots', db =>
   db
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
-    .leftJoin('goalTrails', 'goalTrails.goalId', 'goals.id')
-    .select([BOOK_LINE, ...SHOWN, 'trail'])
+    .selectAll('books')
+    .select(SHOWN)
     .where('books.userId', '=', sql<string>`$1`)
     .orderBy('id')
 )
@@ -47,5 +45,5 @@ export async function goalSnapshots(
   const rows = await readSnapshots(db, userId)
   return rows
     .filter(({ id }) => goalId === undefined || id === goalId.toLowerCase())
-    .map(({ line, ...goal }) => ({ ...goal, book: readBook(line) }))
+    .map(row => Object.assign(row, { book: readBook(row) }))
 }

@@ -1,79 +1,98 @@
 import type { Holding } from '@autoinvest/core/ledger/balances'
+import { TERM_NAMES, TOTAL_NAMES, totals } from '@autoinvest/core/ledger/terms'
+import type { Money } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
-import type { Flow } from '@autoinvest/core/portfolio/history'
-import { type AliasedRawBuilder, sql } from 'kysely'
+import type { ClosedMonth, Flow } from '@autoinvest/core/portfolio/history'
+import type { Selectable } from 'kysely'
 
-import type { StoredFlow, StoredHolding } from '../../db/tables/books.ts'
+import type { Columns } from '../../db/bulk.ts'
+import type { Tables } from '../../db/tables.ts'
+import type { StoredFlows, StoredHoldings } from '../../db/tables/books.ts'
 
-export const readHoldings = (stored: StoredHolding[]): Holding[] =>
-  stored.map(([isin, units, cost]) => ({
+type BookRow = Selectable<Tables['books']>
+
+export const HOLDING_FIELDS = ['isins', 'units', 'costs'] as const
+export const FLOW_FIELDS = ['flowDates', 'flowTerms', 'flowAmounts'] as const
+
+export const readHoldings = (row: StoredHoldings): Holding[] =>
+  row.isins.map((isin, at) => ({
     isin,
-    units: BigInt(units),
-    cost: BigInt(cost),
+    units: row.units[at]!,
+    cost: row.costs[at]!,
   }))
 
-export const holdingsJson = (holdings: Holding[]): string =>
-  JSON.stringify(
-    holdings.map(({ isin, units, cost }) => [isin, String(units), String(cost)])
-  )
-
-export const readFlows = (stored: StoredFlow[]): Flow[] =>
-  stored.map(([date, paidIn, takenOut, fee]) => ({
+export const readFlows = (row: StoredFlows): Flow[] =>
+  row.flowDates.map((date, at) => ({
     date,
-    paidIn: BigInt(paidIn),
-    takenOut: BigInt(takenOut),
-    fee: BigInt(fee),
+    term: row.flowTerms[at]!,
+    amount: row.flowAmounts[at]!,
   }))
 
-export const flowsJson = (flows: Flow[]): string =>
-  JSON.stringify(
-    flows.map(({ date, paidIn, takenOut, fee }) => [
-      date,
-      String(paidIn),
-      String(takenOut),
-      String(fee),
+/** The book without its open movements. */
+export function readBook(row: BookRow): Book {
+  return {
+    cash: row.cash,
+    holdings: readHoldings(row),
+    valuedOn: row.valuedOn,
+    opening: row.opening,
+    gain: row.gain,
+    gains: row.gains,
+    flows: readFlows(row),
+    accrual: {
+      exact: row.accrued,
+      carried: row.carried,
+      valueDays: row.valueDays,
+      days: row.feeDays,
+    },
+    alignedTo:
+      row.alignedModel === null
+        ? null
+        : {
+            modelId: row.alignedModel,
+            brakeSteps: row.alignedBrake,
+            landingSteps: row.alignedLanding,
+          },
+    movements: [],
+    ...totals(total => row[total]),
+  }
+}
+
+/** A `bigint` column for each of these fields, under its name in SQL. */
+const amounts = <Name extends string>(
+  names: readonly Name[]
+): Columns<Record<Name, Money>> =>
+  Object.fromEntries(
+    names.map(name => [
+      name.replace(/[A-Z]/g, capital => `_${capital.toLowerCase()}`),
+      ['bigint', row => row[name]],
     ])
   )
 
-/** A row of `books` for `readBook`. The driver takes far longer over fifteen columns. */
-export const BOOK_LINE: AliasedRawBuilder<string, 'line'> =
-  sql<string>`concat_ws('|',
-  cash, deposited, withdrawn, fees, opening, gain, accrued, carried, value_days,
-  fee_days, valued_on, coalesce(aligned_model::text, ''), aligned_brake,
-  aligned_landing, holdings, flows, gains)`.as('line')
+const ARRAYS: Columns<Pick<Book, 'holdings' | 'flows' | 'gains'>> = {
+  isins: ['text[]', ({ holdings }) => holdings.map(({ isin }) => isin)],
+  units: ['numeric[]', ({ holdings }) => holdings.map(({ units }) => units)],
+  costs: ['bigint[]', ({ holdings }) => holdings.map(({ cost }) => cost)],
+  flow_dates: ['date[]', ({ flows }) => flows.map(({ date }) => date)],
+  flow_terms: ['text[]', ({ flows }) => flows.map(({ term }) => term)],
+  flow_amounts: ['bigint[]', ({ flows }) => flows.map(({ amount }) => amount)],
+  gains: ['bigint[]', ({ gains }) => gains],
+}
 
-const readRecipe = (
-  modelId: string,
-  brake: string,
-  landing: string
-): Book['alignedTo'] =>
-  modelId === ''
-    ? null
-    : { modelId, brakeSteps: Number(brake), landingSteps: Number(landing) }
+export const BOOK_COLUMNS: Columns<Book> = {
+  ...amounts(['cash', 'opening', 'gain', ...TOTAL_NAMES]),
+  ...ARRAYS,
+  valued_on: ['date', book => book.valuedOn],
+  accrued: ['bigint', ({ accrual }) => accrual.exact],
+  carried: ['bigint', ({ accrual }) => accrual.carried],
+  value_days: ['bigint', ({ accrual }) => accrual.valueDays],
+  fee_days: ['int', ({ accrual }) => accrual.days],
+  aligned_model: ['uuid', ({ alignedTo }) => alignedTo?.modelId ?? null],
+  aligned_brake: ['int', ({ alignedTo }) => alignedTo?.brakeSteps ?? 0],
+  aligned_landing: ['int', ({ alignedTo }) => alignedTo?.landingSteps ?? 0],
+}
 
-/** The book without its open movements. */
-export function readBook(line: string): Book {
-  const cells = line.split('|')
-  let column = 0
-  const next = (): string => cells[column++]!
-  return {
-    cash: BigInt(next()),
-    deposited: BigInt(next()),
-    withdrawn: BigInt(next()),
-    fees: BigInt(next()),
-    opening: BigInt(next()),
-    gain: BigInt(next()),
-    accrual: {
-      exact: BigInt(next()),
-      carried: BigInt(next()),
-      valueDays: BigInt(next()),
-      days: Number(next()),
-    },
-    valuedOn: next(),
-    alignedTo: readRecipe(next(), next(), next()),
-    holdings: readHoldings(JSON.parse(next())),
-    flows: readFlows(JSON.parse(next())),
-    gains: next(),
-    movements: [],
-  }
+export const MONTH_COLUMNS: Columns<ClosedMonth> = {
+  ...amounts(['opening', 'closing', 'netDeposits', ...TERM_NAMES]),
+  ...ARRAYS,
+  month: ['text', ({ month }) => month],
 }

@@ -1,21 +1,14 @@
-import { monthOf } from '@autoinvest/core/calendar/days'
-import {
-  applyEntry,
-  type Balances,
-  emptyBalances,
-} from '@autoinvest/core/ledger/balances'
 import type { Entry } from '@autoinvest/core/ledger/entry'
-import { moneyText, unitsText } from '@autoinvest/core/money/amounts'
-import { sumBy } from '@autoinvest/core/money/decimal'
-import { type Book, freeCash } from '@autoinvest/core/portfolio/book'
 import { sql } from 'kysely'
 
-import { NIL } from 'uuid'
-import { isAnyOf } from '../../db/bulk.ts'
+import { openCursor } from '../../db/cursor.ts'
 import type { Db } from '../../db/tables.ts'
-import { loadBooks } from './load.ts'
-import { readFlows } from './stored.ts'
-import { trailText } from './month-ends.ts'
+import { readPastDays } from '../market/past-days.ts'
+import { readMarks } from './month-ends.ts'
+import { readBook, readFlows, readHoldings } from './stored.ts'
+import { compareGoal } from './verify/compare.ts'
+import { rebuild } from './verify/rebuild.ts'
+import { wrongRecords } from './verify/records.ts'
 
 export interface Verdict {
   goals: number
@@ -23,153 +16,74 @@ export interface Verdict {
   differences: string[]
 }
 
-const CLIENTS_AT_ONCE = 200
+const MAX_DIFFERENCES = 1000
 
-function describe({
-  cash,
-  deposited,
-  withdrawn,
-  fees,
-  holdings,
-}: Balances): Map<string, string> {
-  return new Map([
-    ...Object.entries({ cash, deposited, withdrawn, fees }).map(
-      ([name, amount]) => [name, moneyText(amount)] as const
-    ),
-    ...holdings.map(
-      ({ isin, units, cost }) =>
-        [isin, `${unitsText(units)} units for ${moneyText(cost)}`] as const
-    ),
-  ])
-}
+type OfGoal = { goalId: string | null }
 
-function compare(book: Book, entries: Entry[]): string[] {
-  const rebuilt = emptyBalances()
-  try {
-    for (const entry of entries) applyEntry(rebuilt, entry)
-  } catch (error) {
-    return [(error as Error).message]
+/** Walks four tables side by side in the order of goals, so it holds one goal at a time. */
+async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
+  const markets = new Map((await readPastDays(db)).map(past => [past.day, past]))
+  const books = await openCursor(db, 'books',
+    db.selectFrom('books').leftJoin('goalMonthEnds', 'goalMonthEnds.goalId', 'books.goalId')
+      .selectAll('books').select(['dates', 'worths', 'added']).orderBy('books.goalId'))
+  const months = await openCursor(db, 'months',
+    db.selectFrom('goalMonths').selectAll().orderBy('goalId').orderBy('month'))
+  const fees = await openCursor(db, 'fees',
+    db.selectFrom('movements').select(['goalId', 'status', 'createdOn', 'amount', 'reason'])
+      .where(sql<boolean>`type = 'fee'`).orderBy('goalId'))
+  const entries = await openCursor(db, 'entries',
+    db.selectFrom('ledger')
+      .select(['goalId', 'movementId', 'date', 'kind', 'payer', 'payee', 'amount', 'isin', 'units'])
+      .where('goalId', 'is not', null).orderBy('goalId').orderBy('date').orderBy('id'))
+
+  /** Reports the rows that no book has claimed. */
+  async function skipStrays(isStray: (row: OfGoal) => boolean): Promise<void> {
+    const strays = new Set<string | null>()
+    for (const rows of [months, fees, entries])
+      for await (const { goalId } of rows(isStray)) strays.add(goalId)
+    for (const goalId of strays)
+      verdict.differences.push(`Goal ${goalId}: it has records but no book`)
   }
-  const [stored, wanted] = [describe(book), describe(rebuilt)]
-  const differences = [...new Set([...stored.keys(), ...wanted.keys()])]
-    .filter(name => stored.get(name) !== wanted.get(name))
-    .map(
-      name =>
-        `${name} is ${stored.get(name) ?? 'missing'}, but the ledger gives ${wanted.get(name) ?? 'none'}`
+
+  for await (const row of books(() => verdict.differences.length < MAX_DIFFERENCES)) {
+    const { goalId, dates, worths, added } = row
+    await skipStrays(other => other.goalId! < goalId)
+    const isOwn = (other: OfGoal): boolean => other.goalId === goalId
+    const stored = {
+      book: readBook(row),
+      months: await Array.fromAsync(months(isOwn), month => ({
+        ...month,
+        holdings: readHoldings(month),
+        flows: readFlows(month),
+      })),
+      marks: dates ? readMarks({ goalId, dates, worths: worths!, added: added! }) : [],
+      fees: await Array.fromAsync(fees(isOwn)),
+    }
+    const ownEntries = (): AsyncGenerator<Entry> =>
+      entries(entry => isOwn(entry) && ++verdict.entries > 0)
+    const found = await rebuild(ownEntries(), row.valuedOn, markets).then(
+      rebuilt => compareGoal(stored, rebuilt),
+      async (error: unknown) => {
+        if (!(error instanceof RangeError)) throw error
+        for await (const _ of ownEntries());
+        return [error.message]
+      }
     )
-  return freeCash(book) < 0n
-    ? [...differences, 'more cash is set aside than it has']
-    : differences
+    verdict.differences.push(...found.map(text => `Goal ${goalId}: ${text}`))
+    verdict.goals++
+  }
+  if (verdict.differences.length < MAX_DIFFERENCES) await skipStrays(() => true)
+  else verdict.differences.push('There may be more: the check stopped here.')
 }
 
-interface MonthRow {
-  month: string
-  paidIn: bigint
-  takenOut: bigint
-  fee: bigint
+/** Works out every stored figure again from the ledger and the frozen markets. It needs a transaction. */
+export async function checkBooks(db: Db): Promise<Verdict> {
+  const differences = await wrongRecords(db, MAX_DIFFERENCES / 10)
+  const verdict = { goals: 0, entries: 0, differences }
+  await verifyGoals(db, verdict)
+  return verdict
 }
 
-function compareMonths(months: MonthRow[], entries: Entry[]): string[] {
-  const byMonth = Map.groupBy(entries, entry => monthOf(entry.date))
-  return months.flatMap(({ month, paidIn, takenOut, fee }) => {
-    const total = (kind: Entry['kind']): bigint =>
-      sumBy(byMonth.get(month) ?? [], entry =>
-        entry.kind === kind ? entry.amount : 0n
-      )
-    const agrees =
-      paidIn === total('deposit') - total('reversal') &&
-      takenOut === total('payout') &&
-      fee === total('fee')
-    return agrees ? [] : `the sum of ${month} differs from the ledger`
-  })
-}
-
-/** Movements whose entries are not what they, or their filled orders, say. */
-async function misbooked(db: Db): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from (
-      select movement_id as id, kind, amount, units from ledger where kind not in ('shortfall', 'repayment', 'split')
-      union all
-      select movement_id, side, -amount, -units from orders where status = 'filled'
-      union all
-      select id, replace(type, 'withdrawal', 'payout'), -amount, 0 from movements
-      where type in ('withdrawal', 'fee', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
-    ) sides group by id, kind having sum(amount) <> 0 or sum(units) <> 0 limit 100`.execute(
-    db
-  )
-  return rows.map(
-    ({ id }) =>
-      `Movement ${id}: its entries differ from its amount or its orders`
-  )
-}
-
-/** Rebuilds every balance from the ledger, as of one moment, while the system runs. */
-export function verifyBooks(outer: Db): Promise<Verdict> {
-  return outer
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async db => {
-      const verdict: Verdict = {
-        goals: 0,
-        entries: 0,
-        differences: await misbooked(db),
-      }
-      for (let after: string = NIL; ;) {
-        const clients = await db
-          .selectFrom('users')
-          .select('id')
-          .where('id', '>', after)
-          .orderBy('id')
-          .limit(CLIENTS_AT_ONCE)
-          .execute()
-        const ofClients = isAnyOf(
-          'userId',
-          clients.map(client => client.id)
-        )
-        if (clients.length === 0) return verdict
-        after = clients.at(-1)!.id
-        const owned = await db
-          .selectFrom('books')
-          .leftJoin('goalTrails', 'goalTrails.goalId', 'books.goalId')
-          .select(['books.goalId', 'trail'])
-          .where(ofClients)
-          .execute()
-        const trails = new Map(owned.map(row => [row.goalId, row.trail ?? '']))
-        const goals = await loadBooks(db, {
-          goalIds: [...trails.keys()],
-        })
-        const entries = await db
-          .selectFrom('ledger')
-          .selectAll()
-          .where(ofClients)
-          .orderBy('id')
-          .execute()
-        const months = await db
-          .selectFrom('goalMonths')
-          .select(['goalId', 'month', 'opening', 'closing', 'flows'])
-          .select(['paidIn', 'takenOut', 'fee'])
-          .where(ofClients)
-          .orderBy('month')
-          .execute()
-        const [entriesOf, monthsOf] = [
-          Map.groupBy(entries, row => row.goalId),
-          Map.groupBy(months, row => row.goalId),
-        ]
-        for (const { goalId, book } of goals) {
-          const own = entriesOf.get(goalId) ?? []
-          const closed = (monthsOf.get(goalId) ?? []).map(row => ({
-            ...row,
-            flows: readFlows(row.flows),
-          }))
-          const found = [...compare(book, own), ...compareMonths(closed, own)]
-          if (trails.get(goalId) !== trailText(closed))
-            found.push('its chart differs from its months')
-          verdict.differences.push(
-            ...found.map(difference => `Goal ${goalId}: ${difference}`)
-          )
-        }
-        verdict.goals += goals.length
-        verdict.entries += entries.length
-      }
-    })
-}
+/** Checks the books as of one moment, so it can run beside live traffic. */
+export const verifyBooks = (db: Db): Promise<Verdict> =>
+  db.transaction().setIsolationLevel('repeatable read').execute(checkBooks)

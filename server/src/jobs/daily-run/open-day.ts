@@ -12,6 +12,7 @@ import {
   watchedMix,
 } from '@autoinvest/core/portfolio/brake'
 import type { Model, Weight } from '@autoinvest/core/portfolio/fund'
+import { quotesAfter } from '@autoinvest/core/portfolio/splits'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 import { sql } from 'kysely'
 
@@ -100,23 +101,6 @@ async function takeSplits(
   }))
 }
 
-/** A split is no move of the market, so yesterday's price is scaled to it. */
-function afterSplits(
-  quotes: Quotes,
-  splits: StoredRunMarket['splits']
-): Quotes {
-  const scaled = new Map(quotes)
-  for (const { isin, newUnits, oldUnits } of splits) {
-    const quote = scaled.get(isin)
-    if (quote)
-      scaled.set(isin, {
-        ...quote,
-        price: (quote.price * BigInt(oldUnits)) / BigInt(newUnits),
-      })
-  }
-  return scaled
-}
-
 async function listRanges(db: Db, day: Day): Promise<number> {
   const { numAffectedRows } = await sql`
     with recursive starts(first_user) as (
@@ -162,7 +146,8 @@ export async function openDay(
     feeRate: shareText(await feeRateOn(db, day)),
     driftThreshold: await readSetting(db, DRIFT_THRESHOLD),
     halted: await readSetting(db, HALTED),
-    brake: stepBrake(brake, mix, afterSplits(before, splits), quotes),
+    // A split is no move of the market, so yesterday's prices are scaled to it.
+    brake: stepBrake(brake, mix, splits.reduce(quotesAfter, before), quotes),
     splits,
   }
   await db

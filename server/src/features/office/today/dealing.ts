@@ -9,6 +9,7 @@ import {
   unitsText,
   worth,
 } from '@autoinvest/core/money/amounts'
+import { isSent } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
@@ -44,7 +45,7 @@ export async function netOrders(
     const price = quotes.get(row.isin)?.price
     return {
       ...row,
-      status: row.tradeOn < stillOpen ? 'sent' : 'queued',
+      status: isSent(row, stillOpen) ? 'sent' : 'queued',
       buyCzk: moneyText(bought),
       sellCzk: moneyText(sold),
       netCzk: moneyText(bought - sold),

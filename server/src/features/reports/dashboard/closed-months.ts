@@ -4,11 +4,12 @@ import {
   type Month,
   monthOf,
 } from '@autoinvest/core/calendar/days'
+import { ownMoney } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import {
   type Flow,
-  gainsByDay,
+  gainOn,
   netDepositsOn,
 } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
@@ -16,8 +17,8 @@ import { sql } from 'kysely'
 import { prepared } from '../../../db/prepared.ts'
 import type { Db } from '../../../db/tables.ts'
 import type { GoalSnapshot } from '../../books/snapshot.ts'
-import { readFlows } from '../../books/stored.ts'
-import { type Mark, readTrail } from '../../books/month-ends.ts'
+import { FLOW_FIELDS, readFlows } from '../../books/stored.ts'
+import { type Mark, readMonthEnds } from '../../books/month-ends.ts'
 
 /** What some goals were worth over a time, and how their net deposits changed. */
 export interface Stretch {
@@ -26,16 +27,13 @@ export interface Stretch {
 }
 
 export const changesOf = (flows: readonly Flow[]): Stretch['changes'] =>
-  flows.map(({ date, paidIn, takenOut }) => ({
-    date,
-    added: paidIn - takenOut,
-  }))
+  flows.map(({ date, term, amount }) => ({ date, added: ownMoney(term, amount) }))
 
 // A month that the run has closed since the books were read is still in them.
 const readMonths = prepared('months', db =>
   db
     .selectFrom('goalMonths')
-    .select(['month', 'netDeposits', 'gains', 'flows'])
+    .select(['month', 'netDeposits', 'gains', ...FLOW_FIELDS])
     .where(
       sql<boolean>`user_id = $1 and month >= $2
         and month < ($4::text[])[array_position($3::uuid[], goal_id)]`
@@ -59,8 +57,9 @@ export async function byDay(
   const months = rows.map(row => ({
     month: row.month,
     net: row.netDeposits,
-    flows: readFlows(row.flows),
-    gainOn: gainsByDay(row.gains, lastDayOf(row.month)),
+    flows: readFlows(row),
+    gains: row.gains,
+    lastDay: lastDayOf(row.month),
   }))
   const ofMonth = Map.groupBy(months, ({ month }) => month)
   return {
@@ -68,22 +67,20 @@ export async function byDay(
     valueOn: day =>
       sumBy(
         ofMonth.get(monthOf(day)) ?? [],
-        ({ net, flows, gainOn }) => netDepositsOn(day, net, flows) + gainOn(day)
+        ({ net, flows, gains, lastDay }) => netDepositsOn(day, net, flows) + gainOn(day, gains, lastDay)
       ),
   }
 }
 
 /** All closed months, with values only for their ends and the first deposit. */
-export function byMonthEnd(goals: GoalSnapshot[]): Stretch {
+export async function byMonthEnd(db: Db, goals: GoalSnapshot[]): Promise<Stretch> {
   const totals = new Map<Day, Mark>()
-  for (const { trail } of goals) {
-    for (const mark of readTrail(trail ?? '')) {
-      const total = totals.get(mark.date)
-      if (total) {
-        total.value += mark.value
-        total.added += mark.added
-      } else totals.set(mark.date, mark)
-    }
+  for (const mark of await readMonthEnds(db, goals)) {
+    const total = totals.get(mark.date)
+    if (total) {
+      total.value += mark.value
+      total.added += mark.added
+    } else totals.set(mark.date, mark)
   }
   return {
     changes: [...totals.values()],

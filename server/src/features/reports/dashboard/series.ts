@@ -14,7 +14,7 @@ import { pragueDay } from '@autoinvest/core/calendar/prague'
 import { netDeposits } from '@autoinvest/core/ledger/balances'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
-import { gainsByDay, netDepositsOn } from '@autoinvest/core/portfolio/history'
+import { gainOn, netDepositsOn } from '@autoinvest/core/portfolio/history'
 
 import type { Db } from '../../../db/tables.ts'
 import type { GoalSnapshot } from '../../books/snapshot.ts'
@@ -42,14 +42,14 @@ function stepsBack(count: number): number[] {
 /** The days of a goal that its closed months do not cover. */
 function recent({ book }: GoalSnapshot): Stretch {
   const since = firstDayOf(monthOf(book.valuedOn))
-  const gainOn = gainsByDay(book.gains, book.valuedOn)
+  const net = netDeposits(book)
   return {
     changes: changesOf(book.flows),
     valueOn: day =>
       day < since
         ? 0n
-        : (day >= book.valuedOn ? book.gain : gainOn(day)) +
-          netDepositsOn(day, netDeposits(book), book.flows),
+        : (day >= book.valuedOn ? book.gain : gainOn(day, book.gains, book.valuedOn)) +
+          netDepositsOn(day, net, book.flows),
   }
 }
 
@@ -78,7 +78,7 @@ export async function pastPoints(
       )
 
   const stretches = [
-    daily ? await byDay(db, userId, goals, monthOf(start)) : byMonthEnd(goals),
+    await (daily ? byDay(db, userId, goals, monthOf(start)) : byMonthEnd(db, goals)),
     ...goals.map(recent),
   ]
   const changes = stretches

@@ -5,6 +5,7 @@ import {
   type Month,
 } from '@autoinvest/core/calendar/days'
 import type { Holding } from '@autoinvest/core/ledger/balances'
+import { type Term, TERM_NAMES } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import { type Selectable, sql } from 'kysely'
@@ -12,12 +13,12 @@ import { type Selectable, sql } from 'kysely'
 import { isAnyOf } from '../../../db/bulk.ts'
 import type { Db, Tables } from '../../../db/tables.ts'
 import type { MovementRow, OrderRow } from '../activity/rows.ts'
-import { readHoldings } from '../../books/stored.ts'
+import { HOLDING_FIELDS, readHoldings } from '../../books/stored.ts'
 
 export type GoalMonth = Selectable<Tables['goals']> &
   Pick<
     ClosedMonth,
-    'opening' | 'paidIn' | 'takenOut' | 'fee' | 'closing' | 'netDeposits'
+    'opening' | Term | 'closing' | 'netDeposits'
   > & {
     holdings: Holding[]
   }
@@ -90,12 +91,9 @@ export async function loadFacts(
     .selectAll('goals')
     .select([
       'opening',
-      'paidIn',
-      'takenOut',
-      'fee',
       'closing',
       'netDeposits',
-      'holdings',
+...TERM_NAMES, ...HOLDING_FIELDS,
     ])
     .where(isAnyOf('m.userId', active))
     .where(isAnyOf('goals.userId', active))
@@ -118,7 +116,7 @@ export async function loadFacts(
     rows: Row[]
   ): Map<string, Row[]> => Map.groupBy(rows, row => row.userId)
   const goalsOf = byClient(
-    goals.map(goal => ({ ...goal, holdings: readHoldings(goal.holdings) }))
+    goals.map(goal => ({ ...goal, holdings: readHoldings(goal) }))
   )
   const [movementsOf, tradesOf] = [byClient(movements), byClient(trades)]
   return clients.map(client => ({

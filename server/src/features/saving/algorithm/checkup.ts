@@ -75,7 +75,7 @@ export async function checkUp(
   )[0]!
   const steps = desk.target.landingSteps
   return {
-    checkedOn: book.gains === '' ? null : book.valuedOn,
+    checkedOn: book.gains.length === 0 ? null : book.valuedOn,
     drift: shareText(total > 0n ? gaps.reduce(max) : 0n),
     threshold,
     furthest:

@@ -1,0 +1,51 @@
+import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import type { Entry } from '@autoinvest/core/ledger/entry'
+import type { Money } from '@autoinvest/core/money/amounts'
+import { type Book, newBook } from '@autoinvest/core/portfolio/book'
+import { passDay, type PastDay } from '@autoinvest/core/portfolio/day'
+import {
+  type ClosedMonth,
+  closeMonth,
+  recordEntry,
+} from '@autoinvest/core/portfolio/history'
+
+/** A goal as its entries and the frozen markets give it. No fee is ever taken from its accrual. */
+export interface Rebuilt {
+  book: Book
+  months: ClosedMonth[]
+  /** Each day on which it had funds: their value, and the fee that accrued. */
+  feeDays: { day: Day; value: Money; accrued: bigint }[]
+}
+
+/** Lives a goal's days again up to `valuedOn`, from its entries in order of date. */
+export async function rebuild(
+  entries: AsyncIterable<Entry>,
+  valuedOn: Day,
+  markets: ReadonlyMap<Day, PastDay>
+): Promise<Rebuilt> {
+  const rebuilt: Rebuilt = { book: newBook(valuedOn), months: [], feeDays: [] }
+  const { book, months, feeDays } = rebuilt
+  let day: Day | undefined
+
+  function valueDaysBefore(end: Day): void {
+    while (day !== undefined && day < end && day <= valuedOn) {
+      const market = markets.get(day)
+      if (!market) throw new RangeError(`${day} has no frozen market`)
+      const { exact, valueDays } = book.accrual
+      passDay(book, market)
+      const value = book.accrual.valueDays - valueDays
+      if (value > 0n) feeDays.push({ day, value, accrued: book.accrual.exact - exact })
+      day = addDays(day, 1)
+      const month = day.endsWith('-01') && day <= valuedOn && closeMonth(book)
+      if (month) months.push(month)
+    }
+  }
+
+  for await (const entry of entries) {
+    day ??= entry.date
+    valueDaysBefore(entry.date)
+    recordEntry(book, entry)
+  }
+  valueDaysBefore(addDays(valuedOn, 1))
+  return rebuilt
+}
