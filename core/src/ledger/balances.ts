@@ -1,7 +1,14 @@
 import type { Money, Units } from '../money/amounts.ts'
 import { divideRounded, sumBy } from '../money/decimal.ts'
 import { type Entry, postingTo, termOf } from './entry.ts'
-import { ownMoney, type Term, TERM_NAMES, TERMS, type Totals, totals } from './terms.ts'
+import {
+  ownMoney,
+  type Term,
+  TERM_NAMES,
+  TERMS,
+  type Totals,
+  totals,
+} from './terms.ts'
 
 export interface Holding {
   isin: string

@@ -80,7 +80,10 @@ export function trade(book: Book, desk: Desk, cost: Share): void {
  * What every day does to a book, trade or no trade: the fee accrues and the
  * gain is noted. Gives what each holding is worth.
  */
-export function passDay(book: Book, { day, quotes, feeRate }: PastDay): Money[] {
+export function passDay(
+  book: Book,
+  { day, quotes, feeRate }: PastDay
+): Money[] {
   const worths = holdingValues(book, quotes)
   const funds = sum(worths)
   accrue(book.accrual, funds, feeRate)

@@ -6,9 +6,19 @@ import {
   monthOf,
   shiftMonth,
 } from '../calendar/days.ts'
-import { applyEntry, type Balances, type Holding, netDeposits } from '../ledger/balances.ts'
+import {
+  applyEntry,
+  type Balances,
+  type Holding,
+  netDeposits,
+} from '../ledger/balances.ts'
 import type { Entry } from '../ledger/entry.ts'
-import { ownMoney, type Term, type TermSums, termSums } from '../ledger/terms.ts'
+import {
+  ownMoney,
+  type Term,
+  type TermSums,
+  termSums,
+} from '../ledger/terms.ts'
 import type { Money } from '../money/amounts.ts'
 import { sumBy } from '../money/decimal.ts'
 
@@ -79,11 +89,17 @@ export function recordGain(open: OpenMonth, day: Day, gain: Money): void {
 }
 
 /** The gain on any day of the month whose last valued day is `lastDay`. */
-export const gainOn = (day: Day, gains: readonly Money[], lastDay: Day): Money =>
+export const gainOn = (
+  day: Day,
+  gains: readonly Money[],
+  lastDay: Day
+): Money =>
   gains[gains.length - 1 - Math.max(0, daysBetween(day, lastDay))] ?? 0n
 
 export const sumFlows = (flows: readonly Flow[]): TermSums =>
-  termSums(term => sumBy(flows, flow => (flow.term === term ? flow.amount : 0n)))
+  termSums(term =>
+    sumBy(flows, flow => (flow.term === term ? flow.amount : 0n))
+  )
 
 /** Ends the month of `valuedOn`. Gives nothing if the goal was empty all through it. */
 export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
@@ -107,7 +123,10 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
   }
 }
 
-export type MonthTotals = Pick<ClosedMonth, 'month' | 'opening' | 'closing' | Term>
+export type MonthTotals = Pick<
+  ClosedMonth,
+  'month' | 'opening' | 'closing' | Term
+>
 
 /** The running month, and any before it that the daily run has yet to close. */
 export function unclosedMonths(

@@ -1,4 +1,5 @@
 import { holdsNothing } from '../ledger/balances.ts'
+import type { Account } from '../ledger/entry.ts'
 import {
   type Money,
   moneyText,
@@ -35,7 +36,7 @@ function spread(book: Book, desk: Desk, movement: Movement): void {
 function credit(
   book: Book,
   desk: Desk,
-  { amount, id }: { amount: Money; id?: string },
+  { amount, id, payer }: { amount: Money; id?: string; payer?: Account },
   closing: boolean
 ): Movement {
   if (holdsNothing(book)) book.alignedTo = recipeOf(desk.target)
@@ -46,7 +47,7 @@ function credit(
     id
   )
   movement.postedOn = desk.day
-  post(book, desk, movement, { kind: 'deposit', amount })
+  post(book, desk, movement, { kind: 'deposit', amount, payer })
   if (closing) {
     end(book, desk, movement, 'done')
     sweepIntoClosing(book, desk)
@@ -61,9 +62,10 @@ export function deposit(
   book: Book,
   desk: Desk,
   amount: Money,
-  id?: string
+  id?: string,
+  payer?: Account
 ): Movement {
-  return credit(book, desk, { amount, id }, isClosing(book))
+  return credit(book, desk, { amount, id, payer }, isClosing(book))
 }
 
 /** `deposit` for thousands at once: it looks through the open movements only once. */

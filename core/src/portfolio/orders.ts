@@ -9,7 +9,12 @@ import {
 import { min, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import { type Book, type Desk, post } from './book.ts'
-import { isSent, type Movement, type Order, type OrderReason } from './movement.ts'
+import {
+  isSent,
+  type Movement,
+  type Order,
+  type OrderReason,
+} from './movement.ts'
 import type { Quote } from './valuation.ts'
 
 function reasonFor({ reason }: Movement): OrderReason {

@@ -40,10 +40,16 @@ test('arrays keep their rows, and an average can be read', async () => {
   )
 
   const { rows } = await sql`
-    select notes, amounts, round(avg(at) over (), 1) as mean from ${table}`.execute(db)
+    select notes, amounts, round(avg(at) over (), 1) as mean from ${table}`.execute(
+    db
+  )
 
   expect(rows).toEqual(
-    lists.map(notes => ({ notes, amounts: notes.map(() => -(2n ** 62n)), mean: '1.0' }))
+    lists.map(notes => ({
+      notes,
+      amounts: notes.map(() => -(2n ** 62n)),
+      mean: '1.0',
+    }))
   )
 })
 

@@ -118,8 +118,7 @@ export function makeAuditor() {
   }
 
   async function checkGoals(rows) {
-    const stored =
-      await rows(sql`select goal_id, cash, fees, accrued, (
+    const stored = await rows(sql`select goal_id, cash, fees, accrued, (
         select coalesce(json_agg(array[isin, units::text, cost::text]), '[]') from holdings where goal_id = b.goal_id
       ) as holdings, (
         select coalesce(sum(amount), 0) from movements m

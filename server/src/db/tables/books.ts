@@ -3,9 +3,7 @@ import type { Account, Entry } from '@autoinvest/core/ledger/entry'
 import type { Term, Totals } from '@autoinvest/core/ledger/terms'
 import type { Money, Price, Units } from '@autoinvest/core/money/amounts'
 import type { Brake } from '@autoinvest/core/portfolio/brake'
-import type {
-  ClosedMonth,
-} from '@autoinvest/core/portfolio/history'
+import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type {
   Movement,
   Order,
@@ -77,7 +75,12 @@ export interface BookTables {
     StoredHoldings &
     StoredFlows
   /** `goalMonths` in one row a goal, for long charts. */
-  goalMonthEnds: { goalId: string; dates: Day[]; worths: Money[]; added: Money[] }
+  goalMonthEnds: {
+    goalId: string
+    dates: Day[]
+    worths: Money[]
+    added: Money[]
+  }
   ledger: MaybeOfGoal & Entry & { id: Generated<bigint> }
   /** A view of `ledger`: what each entry adds to each of its two accounts. */
   postings: MaybeOfGoal &

@@ -34,7 +34,10 @@ const ENTRY: Columns<Row> = {
   units: ['numeric', ([, entry]) => entry.units],
 }
 
-export async function insertEntries(db: Db, rows: readonly Row[]): Promise<void> {
+export async function insertEntries(
+  db: Db,
+  rows: readonly Row[]
+): Promise<void> {
   await insertMany(db, 'ledger', ENTRY, rows)
 }
 

@@ -1,4 +1,9 @@
-import { type Day, firstDayOf, lastDayOf, monthOf } from '@autoinvest/core/calendar/days'
+import {
+  type Day,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+} from '@autoinvest/core/calendar/days'
 import { TERMS } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
@@ -26,8 +31,11 @@ export function marksOf({
   const date = lastDayOf(month)
   const added = netFlow(flows)
   const firstDay = flows[0]?.date ?? date
-  if (opening !== 0n || firstDay === date) return [{ date, value: closing, added }]
-  const first = netFlow(flows.filter(({ date, term }) => date === firstDay && TERMS[term].sign > 0n))
+  if (opening !== 0n || firstDay === date)
+    return [{ date, value: closing, added }]
+  const first = netFlow(
+    flows.filter(({ date, term }) => date === firstDay && TERMS[term].sign > 0n)
+  )
   return [
     { date: firstDay, value: first, added: first },
     { date, value: closing, added: added - first },
@@ -76,7 +84,10 @@ export async function readMonthEnds(
   db: Db,
   goals: readonly { id: string; book: Book }[]
 ): Promise<Mark[]> {
-  const rows = await readRows(db, goals.map(goal => goal.id))
+  const rows = await readRows(
+    db,
+    goals.map(goal => goal.id)
+  )
   return rows.flatMap(row => {
     const { book } = goals.find(goal => goal.id === row.goalId)!
     const since = firstDayOf(monthOf(book.valuedOn))

@@ -1,5 +1,10 @@
 import type { Month } from '@autoinvest/core/calendar/days'
-import { TERM_NAMES, TERMS, type TermSums, termSums } from '@autoinvest/core/ledger/terms'
+import {
+  TERM_NAMES,
+  TERMS,
+  type TermSums,
+  termSums,
+} from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { unclosedMonths } from '@autoinvest/core/portfolio/history'
@@ -43,11 +48,7 @@ export async function monthSums(
   const goals = await goalSnapshots(ctx.db, userId, goalId)
   const closed = await ctx.db
     .selectFrom('goalMonths')
-    .select([
-      'goalId',
-      'month',
-      'opening',
-'closing', ...TERM_NAMES    ])
+    .select(['goalId', 'month', 'opening', 'closing', ...TERM_NAMES])
     .where('userId', '=', userId)
     .where('month', '>=', from)
     .where('month', '<=', to)

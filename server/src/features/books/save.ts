@@ -4,7 +4,12 @@ import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
 
-import { type Columns, columnsOf, insertMany, updateMany } from '../../db/bulk.ts'
+import {
+  type Columns,
+  columnsOf,
+  insertMany,
+  updateMany,
+} from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import { insertEntries } from './ledger.ts'
 import type { GoalBook } from './load.ts'
@@ -103,8 +108,16 @@ export async function saveBooks(
     }
     return rows
   }
-  await updateMany(db, 'books', BOOK, changed.map(({ goal }) => goal))
-  await insertEntries(db, rowsOf(changes => changes.entries))
+  await updateMany(
+    db,
+    'books',
+    BOOK,
+    changed.map(({ goal }) => goal)
+  )
+  await insertEntries(
+    db,
+    rowsOf(changes => changes.entries)
+  )
   await insertMany(
     db,
     'movements',

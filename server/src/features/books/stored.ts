@@ -78,9 +78,7 @@ const ARRAYS: Columns<Pick<Book, 'holdings' | 'flows' | 'gains'>> = {
   gains: ['bigint[]', ({ gains }) => gains],
 }
 
-export const BOOK_COLUMNS: Columns<Book> = {
-  ...amounts(['cash', 'opening', 'gain', ...TOTAL_NAMES]),
-  ...ARRAYS,
+const STATE: Columns<Book> = {
   valued_on: ['date', book => book.valuedOn],
   accrued: ['bigint', ({ accrual }) => accrual.exact],
   carried: ['bigint', ({ accrual }) => accrual.carried],
@@ -91,8 +89,14 @@ export const BOOK_COLUMNS: Columns<Book> = {
   aligned_landing: ['int', ({ alignedTo }) => alignedTo?.landingSteps ?? 0],
 }
 
+export const BOOK_COLUMNS: Columns<Book> = {
+  ...amounts(['cash', 'opening', 'gain', ...TOTAL_NAMES]),
+  ...ARRAYS,
+  ...STATE,
+}
+
 export const MONTH_COLUMNS: Columns<ClosedMonth> = {
   ...amounts(['opening', 'closing', 'netDeposits', ...TERM_NAMES]),
   ...ARRAYS,
-  month: ['text', ({ month }) => month],
+  month: ['text', ({ month }: ClosedMonth): string => month],
 }

@@ -1,4 +1,3 @@
-import type { Entry } from '@autoinvest/core/ledger/entry'
 import { sql } from 'kysely'
 
 import { openCursor } from '../../db/cursor.ts'
@@ -22,19 +21,54 @@ type OfGoal = { goalId: string | null }
 
 /** Walks four tables side by side in the order of goals, so it holds one goal at a time. */
 async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
-  const markets = new Map((await readPastDays(db)).map(past => [past.day, past]))
-  const books = await openCursor(db, 'books',
-    db.selectFrom('books').leftJoin('goalMonthEnds', 'goalMonthEnds.goalId', 'books.goalId')
-      .selectAll('books').select(['dates', 'worths', 'added']).orderBy('books.goalId'))
-  const months = await openCursor(db, 'months',
-    db.selectFrom('goalMonths').selectAll().orderBy('goalId').orderBy('month'))
-  const fees = await openCursor(db, 'fees',
-    db.selectFrom('movements').select(['goalId', 'status', 'createdOn', 'amount', 'reason'])
-      .where(sql<boolean>`type = 'fee'`).orderBy('goalId'))
-  const entries = await openCursor(db, 'entries',
-    db.selectFrom('ledger')
-      .select(['goalId', 'movementId', 'date', 'kind', 'payer', 'payee', 'amount', 'isin', 'units'])
-      .where('goalId', 'is not', null).orderBy('goalId').orderBy('date').orderBy('id'))
+  const markets = new Map(
+    (await readPastDays(db)).map(past => [past.day, past])
+  )
+  const books = await openCursor(
+    db,
+    'books',
+    db
+      .selectFrom('books')
+      .leftJoin('goalMonthEnds', 'goalMonthEnds.goalId', 'books.goalId')
+      .selectAll('books')
+      .select(['dates', 'worths', 'added'])
+      .orderBy('books.goalId')
+  )
+  const months = await openCursor(
+    db,
+    'months',
+    db.selectFrom('goalMonths').selectAll().orderBy('goalId').orderBy('month')
+  )
+  const fees = await openCursor(
+    db,
+    'fees',
+    db
+      .selectFrom('movements')
+      .select(['goalId', 'status', 'createdOn', 'amount', 'reason'])
+      .where(sql<boolean>`type = 'fee'`)
+      .orderBy('goalId')
+  )
+  const entries = await openCursor(
+    db,
+    'entries',
+    db
+      .selectFrom('ledger')
+      .select([
+        'goalId',
+        'movementId',
+        'date',
+        'kind',
+        'payer',
+        'payee',
+        'amount',
+        'isin',
+        'units',
+      ])
+      .where('goalId', 'is not', null)
+      .orderBy('goalId')
+      .orderBy('date')
+      .orderBy('id')
+  )
 
   /** Reports the rows that no book has claimed. */
   async function skipStrays(isStray: (row: OfGoal) => boolean): Promise<void> {
@@ -45,7 +79,9 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
       verdict.differences.push(`Goal ${goalId}: it has records but no book`)
   }
 
-  for await (const row of books(() => verdict.differences.length < MAX_DIFFERENCES)) {
+  for await (const row of books(
+    () => verdict.differences.length < MAX_DIFFERENCES
+  )) {
     const { goalId, dates, worths, added } = row
     await skipStrays(other => other.goalId! < goalId)
     const isOwn = (other: OfGoal): boolean => other.goalId === goalId
@@ -56,16 +92,18 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
         holdings: readHoldings(month),
         flows: readFlows(month),
       })),
-      marks: dates ? readMarks({ goalId, dates, worths: worths!, added: added! }) : [],
+      marks: dates
+        ? readMarks({ goalId, dates, worths: worths!, added: added! })
+        : [],
       fees: await Array.fromAsync(fees(isOwn)),
     }
-    const ownEntries = (): AsyncGenerator<Entry> =>
-      entries(entry => isOwn(entry) && ++verdict.entries > 0)
-    const found = await rebuild(ownEntries(), row.valuedOn, markets).then(
+    const found = await rebuild(entries(isOwn), row.valuedOn, markets).then(
       rebuilt => compareGoal(stored, rebuilt),
       async (error: unknown) => {
         if (!(error instanceof RangeError)) throw error
-        for await (const _ of ownEntries());
+        // The next goal's entries come after the rest of this one's.
+        const rest = entries(isOwn)
+        while (!(await rest.next()).done);
         return [error.message]
       }
     )
@@ -79,7 +117,11 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
 /** Works out every stored figure again from the ledger and the frozen markets. It needs a transaction. */
 export async function checkBooks(db: Db): Promise<Verdict> {
   const differences = await wrongRecords(db, MAX_DIFFERENCES / 10)
-  const verdict = { goals: 0, entries: 0, differences }
+  const { entries } = await db
+    .selectFrom('ledger')
+    .select(sql<bigint>`count(*)`.as('entries'))
+    .executeTakeFirstOrThrow()
+  const verdict = { goals: 0, entries: Number(entries), differences }
   await verifyGoals(db, verdict)
   return verdict
 }

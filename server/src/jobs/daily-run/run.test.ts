@@ -116,7 +116,9 @@ test('the ledger cannot be changed, and its accounts hold nothing together', asy
   await fundedGoal(1000)
   const house = { kind: 'unmatched', amount: 500n, movementId: NIL }
   await postEntries(box.ctx, [{ ...house, payee: 'house' }])
-  await expect(postEntries(box.ctx, [{ ...house, payee: 'goal' }])).rejects.toThrow('its book')
+  await expect(
+    postEntries(box.ctx, [{ ...house, payee: 'goal' }])
+  ).rejects.toThrow('its book')
 
   const { cash, fees } = await db
     .selectFrom('books')
@@ -124,25 +126,39 @@ test('the ledger cannot be changed, and its accounts hold nothing together', asy
     .select(sql`sum(fees)`.as('fees'))
     .executeTakeFirstOrThrow()
   const [goals, ...others] = await Promise.all(
-    ['goal', 'fees', 'house', 'bank', 'acquirer'].map(name => accountBalance(db, name))
+    ['goal', 'fees', 'house', 'bank', 'acquirer'].map(name =>
+      accountBalance(db, name)
+    )
   )
   expect([goals.crowns, others[0].crowns]).toEqual([cash, fees])
   expect(sumBy(others, other => other.crowns)).toBe(-cash)
-  for (const [isin, units] of goals.units) expect(others[1].units.get(isin)).toBe(-units)
-  expect((await accountBalance(db, 'house', '2027-01-04')).crowns).toBe(10_000_000n)
+  for (const [isin, units] of goals.units)
+    expect(others[1].units.get(isin)).toBe(-units)
+  expect((await accountBalance(db, 'house', '2027-01-04')).crowns).toBe(
+    10_000_000n
+  )
 })
 
 test.each([
-  ['update books set cash = cash + 1', /cash is 0.01, but the ledger gives 0.00/],
+  [
+    'update books set cash = cash + 1',
+    /cash is 0.01, but the ledger gives 0.00/,
+  ],
   ['update books set accrued = accrued * 100', /the accrued fee is/],
   ['update books set value_days = value_days + 1', /days and values differ/],
   ['update books set gain = gain + 10000000', /gain is/],
   ['update books set gains[1] = 7', /the gain by day is 7/],
-  [`update goal_months set isins = '{}', units = '{}', costs = '{}'`, /of 2027-01 is missing/],
+  [
+    `update goal_months set isins = '{}', units = '{}', costs = '{}'`,
+    /of 2027-01 is missing/,
+  ],
   ['update goal_months set closing = closing + 1', /closing of 2027-01/],
   ['delete from goal_months', /opening of 2027-01 is missing/],
   ['update goal_month_ends set worths[2] = 1', /its chart differs/],
-  [`update movements set reason = replace(reason::text, '"rate":"', '"rate":"1')::json`, /working of the fee/],
+  [
+    `update movements set reason = replace(reason::text, '"rate":"', '"rate":"1')::json`,
+    /working of the fee/,
+  ],
   ['update orders set close = close + 1', /not its day's close/],
   ['update movements set amount = amount + 1', /differ from its amount/],
   ['delete from books', /records but no book/],

@@ -1,6 +1,11 @@
 import type { Holding } from '@autoinvest/core/ledger/balances'
 import { TERM_NAMES, TOTAL_NAMES } from '@autoinvest/core/ledger/terms'
-import { type Money, moneyText, shareText, unitsText } from '@autoinvest/core/money/amounts'
+import {
+  type Money,
+  moneyText,
+  shareText,
+  unitsText,
+} from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import type { Book } from '@autoinvest/core/portfolio/book'
 import { ACCRUAL_PER_HALER, feeBasis } from '@autoinvest/core/portfolio/fee'
@@ -52,9 +57,17 @@ function monthFigures({
 }
 
 const BOOK_AMOUNTS = ['cash', 'opening', 'gain', ...TOTAL_NAMES] as const
-const MONTH_AMOUNTS = ['opening', 'closing', 'netDeposits', ...TERM_NAMES] as const
+const MONTH_AMOUNTS = [
+  'opening',
+  'closing',
+  'netDeposits',
+  ...TERM_NAMES,
+] as const
 
-function figuresOf({ book, months }: Pick<Rebuilt, 'book' | 'months'>): Figures {
+function figuresOf({
+  book,
+  months,
+}: Pick<Rebuilt, 'book' | 'months'>): Figures {
   return [
     ...amounts(book, BOOK_AMOUNTS),
     ...monthFigures(book),
@@ -77,7 +90,10 @@ function differences(stored: Figures, wanted: Figures): string[] {
 }
 
 /** The accrual of the last so many of these days. */
-function accrualOf(feeDays: Rebuilt['feeDays'], count: number): Book['accrual'] {
+function accrualOf(
+  feeDays: Rebuilt['feeDays'],
+  count: number
+): Book['accrual'] {
   const days = feeDays.slice(Math.max(0, feeDays.length - count))
   return {
     exact: sumBy(days, day => day.accrued),
@@ -88,25 +104,41 @@ function accrualOf(feeDays: Rebuilt['feeDays'], count: number): Book['accrual'] 
 }
 
 /** Every fee that has accrued is paid, being charged, or still in the accrual. */
-function feeDifferences({ book, fees }: StoredGoal, rebuilt: Rebuilt): string[] {
+function feeDifferences(
+  { book, fees }: StoredGoal,
+  rebuilt: Rebuilt
+): string[] {
   const { exact, carried, valueDays, days } = book.accrual
-  const charging = sumBy(fees, fee => (fee.status === 'trading' ? fee.amount : 0n))
-  const due = rebuilt.book.accrual.exact - (rebuilt.book.fees + charging) * ACCRUAL_PER_HALER
+  const charging = sumBy(fees, fee =>
+    fee.status === 'trading' ? fee.amount : 0n
+  )
+  const due =
+    rebuilt.book.accrual.exact -
+    (rebuilt.book.fees + charging) * ACCRUAL_PER_HALER
   const running = accrualOf(rebuilt.feeDays, days)
   const found: string[] = []
   if (exact !== due)
     found.push(
       `the accrued fee is ${moneyText(exact / ACCRUAL_PER_HALER)} (${exact}), but the ledger gives ${moneyText(due / ACCRUAL_PER_HALER)} (${due})`
     )
-  else if (running.exact !== exact - carried || running.valueDays !== valueDays || running.days !== days)
+  else if (
+    running.exact !== exact - carried ||
+    running.valueDays !== valueDays ||
+    running.days !== days
+  )
     found.push("the accrued fee's days and values differ from the ledger")
   for (const { createdOn, reason } of fees) {
     if (reason.type !== 'fee') continue
     const end = rebuilt.feeDays.findLastIndex(({ day }) => day <= createdOn) + 1
     const charged = rebuilt.feeDays.slice(Math.max(0, end - reason.days), end)
     const { averageValue, rate } = feeBasis(accrualOf(charged, reason.days))
-    if (moneyText(averageValue) !== reason.averageValue || shareText(rate) !== reason.rate)
-      found.push(`the working of the fee for ${reason.month} differs from the ledger`)
+    if (
+      moneyText(averageValue) !== reason.averageValue ||
+      shareText(rate) !== reason.rate
+    )
+      found.push(
+        `the working of the fee for ${reason.month} differs from the ledger`
+      )
   }
   return found
 }
@@ -115,7 +147,8 @@ const chartOf = (marks: Mark[]): string =>
   marks.map(({ date, value, added }) => `${date} ${value} ${added}`).join()
 
 export function compareGoal(stored: StoredGoal, rebuilt: Rebuilt): string[] {
-  const isCharted = chartOf(stored.marks) === chartOf(stored.months.flatMap(marksOf))
+  const isCharted =
+    chartOf(stored.marks) === chartOf(stored.months.flatMap(marksOf))
   return [
     ...differences(figuresOf(stored), figuresOf(rebuilt)),
     ...feeDifferences(stored, rebuilt),

@@ -34,7 +34,8 @@ export async function rebuild(
       const { exact, valueDays } = book.accrual
       passDay(book, market)
       const value = book.accrual.valueDays - valueDays
-      if (value > 0n) feeDays.push({ day, value, accrued: book.accrual.exact - exact })
+      if (value > 0n)
+        feeDays.push({ day, value, accrued: book.accrual.exact - exact })
       day = addDays(day, 1)
       const month = day.endsWith('-01') && day <= valuedOn && closeMonth(book)
       if (month) months.push(month)

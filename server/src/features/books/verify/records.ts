@@ -30,7 +30,8 @@ const CHECKS = {
   'Goal %: more cash is reserved than it has': sql`
     select goal_id as id from movements left join books using (goal_id)
     where status in ('trading', 'ready') group by goal_id, cash having sum(reserved) > coalesce(cash, -1)`,
-  'Transfer %: the account of unmatched money differs from it': unbookedTransfers(),
+  'Transfer %: the account of unmatched money differs from it':
+    unbookedTransfers(),
 }
 
 /** Checks movements, orders and transfers inside the database, however many they are. */

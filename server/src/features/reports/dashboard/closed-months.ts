@@ -27,7 +27,10 @@ export interface Stretch {
 }
 
 export const changesOf = (flows: readonly Flow[]): Stretch['changes'] =>
-  flows.map(({ date, term, amount }) => ({ date, added: ownMoney(term, amount) }))
+  flows.map(({ date, term, amount }) => ({
+    date,
+    added: ownMoney(term, amount),
+  }))
 
 // A month that the run has closed since the books were read is still in them.
 const readMonths = prepared('months', db =>
@@ -67,13 +70,17 @@ export async function byDay(
     valueOn: day =>
       sumBy(
         ofMonth.get(monthOf(day)) ?? [],
-        ({ net, flows, gains, lastDay }) => netDepositsOn(day, net, flows) + gainOn(day, gains, lastDay)
+        ({ net, flows, gains, lastDay }) =>
+          netDepositsOn(day, net, flows) + gainOn(day, gains, lastDay)
       ),
   }
 }
 
 /** All closed months, with values only for their ends and the first deposit. */
-export async function byMonthEnd(db: Db, goals: GoalSnapshot[]): Promise<Stretch> {
+export async function byMonthEnd(
+  db: Db,
+  goals: GoalSnapshot[]
+): Promise<Stretch> {
   const totals = new Map<Day, Mark>()
   for (const mark of await readMonthEnds(db, goals)) {
     const total = totals.get(mark.date)

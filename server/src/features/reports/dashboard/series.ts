@@ -48,7 +48,9 @@ function recent({ book }: GoalSnapshot): Stretch {
     valueOn: day =>
       day < since
         ? 0n
-        : (day >= book.valuedOn ? book.gain : gainOn(day, book.gains, book.valuedOn)) +
+        : (day >= book.valuedOn
+            ? book.gain
+            : gainOn(day, book.gains, book.valuedOn)) +
           netDepositsOn(day, net, book.flows),
   }
 }
@@ -78,7 +80,9 @@ export async function pastPoints(
       )
 
   const stretches = [
-    await (daily ? byDay(db, userId, goals, monthOf(start)) : byMonthEnd(db, goals)),
+    await (daily
+      ? byDay(db, userId, goals, monthOf(start))
+      : byMonthEnd(db, goals)),
     ...goals.map(recent),
   ]
   const changes = stretches

@@ -16,10 +16,7 @@ import type { MovementRow, OrderRow } from '../activity/rows.ts'
 import { HOLDING_FIELDS, readHoldings } from '../../books/stored.ts'
 
 export type GoalMonth = Selectable<Tables['goals']> &
-  Pick<
-    ClosedMonth,
-    'opening' | Term | 'closing' | 'netDeposits'
-  > & {
+  Pick<ClosedMonth, 'opening' | Term | 'closing' | 'netDeposits'> & {
     holdings: Holding[]
   }
 
@@ -93,7 +90,8 @@ export async function loadFacts(
       'opening',
       'closing',
       'netDeposits',
-...TERM_NAMES, ...HOLDING_FIELDS,
+      ...TERM_NAMES,
+      ...HOLDING_FIELDS,
     ])
     .where(isAnyOf('m.userId', active))
     .where(isAnyOf('goals.userId', active))

@@ -39,7 +39,7 @@ async function credit(
   payment: PaymentRow
 ): Promise<void> {
   const { id, userId, goalId, planId, amount, providerRef } = payment
-  deposit(book, desk, amount, id)
+  deposit(book, desk, amount, id, 'acquirer')
   await update(ctx, payment, { status: 'paid', providerRef, askAt: null })
   if (planId) {
     await ctx.db

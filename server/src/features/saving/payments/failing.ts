@@ -3,8 +3,9 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
-import { given, insertMany, isAnyOf } from '../../../db/bulk.ts'
+import { given, isAnyOf } from '../../../db/bulk.ts'
 import { changeGoals } from '../../books/operate.ts'
+import { recordFailedDeposits } from '../../books/save.ts'
 import { type Notice, notify } from '../../messages/notices/notify.ts'
 import { AT_CHECKOUT, expiryLine, type PaymentRow } from './payment.ts'
 
@@ -51,25 +52,7 @@ export async function failPayments(
     .where(AT_CHECKOUT)
     .returningAll()
     .execute()
-  const day = today(ctx)
-  // No money moved, so the timeline gets a row and the ledger none.
-  await insertMany(
-    ctx.db,
-    'movements',
-    {
-      id: ['uuid', payment => payment.id],
-      user_id: ['uuid', payment => payment.userId],
-      goal_id: ['uuid', payment => payment.goalId],
-      amount: ['bigint', payment => payment.amount],
-      reserved: ['bigint', () => 0],
-      created_on: ['date', () => day],
-      posted_on: ['date', () => day],
-      type: ['text', () => 'deposit'],
-      status: ['text', () => 'failed'],
-      reason: ['json', () => JSON.stringify({ type: 'deposit' })],
-    },
-    failed
-  )
+  await recordFailedDeposits(ctx.db, today(ctx), failed)
   const notices = failed.map(({ id, userId, goalId, amount }): Notice => ({
     kind: 'payment_failed',
     key: id,
