@@ -137,6 +137,7 @@ test('the side navigation asks before it drops a half-made goal', async () => {
 test('the plan follows the sliders, mends an unlikely goal and opens each fund', async () => {
   const { page } = await openFlow(/^A home/, { width: 320 })
   await page.getByLabel('Target amount').fill('300000')
+  await radio(page, 'In 15 years').click()
   await toPlan(page)
   await page.getByText('you would almost certainly not reach').waitFor()
   expect(await cutOff(page)).toEqual([])
@@ -158,7 +159,10 @@ test('the plan follows the sliders, mends an unlikely goal and opens each fund',
   await page.getByText(/we put 35\sKč into thousands of companies/).waitFor()
 
   await page.getByTestId('donut').click({ position: { x: 40, y: 180 } })
-  await page.getByTestId('donut').getByText('Loans (bonds)').waitFor()
+  await page
+    .getByTestId('donut')
+    .getByText('Bonds of states and firms')
+    .waitFor()
   await radio(page, 'Funds').first().click()
   await button(page, /^American companies/).click()
   await page.getByText('IE00B5BMR087').waitFor()

@@ -1,3 +1,4 @@
+import type { ExpectedPayments } from '@autoinvest/core/advice/payments'
 import type { Terms } from '@autoinvest/core/advice/plan'
 import {
   FAMILY_REASONS,
@@ -14,37 +15,19 @@ import {
 import * as z from 'zod'
 
 import { asNumbers, assumptions } from './assumptions.ts'
+import { decimal, money, wholeAmount } from './common.ts'
 import {
-  decimal,
-  MAX_PAYMENT,
-  MIN_PAYMENT,
-  money,
-  wholeAmount,
-} from './common.ts'
-import { fundWeight, goalEdit } from './goals.ts'
-import { says } from './text.ts'
-
-/** An amount that a plan counts on: nothing, or what could be paid at once. */
-export const plannedAmount = wholeAmount.refine(
-  value => value === 0n || (value >= MIN_PAYMENT && value <= MAX_PAYMENT),
-  says({
-    cs: 'Zadejte 100 až 1 000 000 Kč, nebo nic.',
-    en: 'Enter 100 to 1,000,000 Kč, or nothing.',
-  })
-)
+  fundWeight,
+  type Goal,
+  goalEdit,
+  plannedAmount,
+  projection,
+} from './goals.ts'
 
 export const draftGoal = goalEdit.extend({
   /** May be a goal's whole value, so no payment limit applies. */
   initialCzk: wholeAmount.nullish(),
   monthlyCzk: plannedAmount.nullish(),
-})
-
-const outlook = z.object({
-  paidInCzk: money,
-  /** The 10th, 50th and 90th percentiles, after the fee. */
-  lowCzk: money,
-  middleCzk: money,
-  highCzk: money,
 })
 
 export const goalPreview = z.object({
@@ -54,11 +37,7 @@ export const goalPreview = z.object({
   allocation: z.array(fundWeight),
   summary: z.string(),
   partsOfHundred: z.record(z.string(), z.int()),
-  projection: outlook.extend({
-    months: z.int(),
-    /** Of reaching the target; null without one. */
-    chance: decimal.nullable(),
-  }),
+  projection,
   badYearShare: decimal,
   /** Null unless the chance is under 75 %. Any one of them lifts it there. */
   fixes: z
@@ -124,6 +103,16 @@ export type GoalChoices = z.infer<typeof goalChoices>
 
 export function readWeights(weights: z.infer<typeof fundWeight>[]): Weight[] {
   return weights.map(line => ({ ...line, weight: parseShare(line.weight) }))
+}
+
+export function readExpected({ expected }: Goal): ExpectedPayments {
+  return {
+    regular: expected.regular.map(({ amountCzk, ...dates }) => ({
+      ...dates,
+      amount: Number(amountCzk),
+    })),
+    onTheWay: Number(expected.onTheWayCzk),
+  }
 }
 
 export function readTerms(choices: GoalChoices): Terms {

@@ -6,11 +6,21 @@ import {
 } from '@autoinvest/core/advice/goal'
 import { TRACKS } from '@autoinvest/core/advice/track'
 import { addMonths, type Day } from '@autoinvest/core/calendar/days'
+import { FREQUENCIES } from '@autoinvest/core/calendar/schedule'
 import { crowns } from '@autoinvest/core/money/amounts'
 import { ASSET_CLASSES, FAMILIES } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
-import { amount, day, decimal, instant, money } from './common.ts'
+import {
+  amount,
+  day,
+  decimal,
+  instant,
+  MAX_PAYMENT,
+  MIN_PAYMENT,
+  money,
+  wholeAmount,
+} from './common.ts'
 import { says, type Text } from './text.ts'
 
 const NO_NAME = says({
@@ -54,6 +64,15 @@ export const targetAmount = amount
     })
   )
 
+/** An amount that she means to pay: nothing, or what could be paid at once. */
+export const plannedAmount = wholeAmount.refine(
+  value => value === 0n || (value >= MIN_PAYMENT && value <= MAX_PAYMENT),
+  says({
+    cs: 'Zadejte 100 až 1 000 000 Kč, nebo nic.',
+    en: 'Enter 100 to 1,000,000 Kč, or nothing.',
+  })
+)
+
 /** What is wrong with a newly chosen target date, if anything. */
 export function targetDateFault(date: Day, today: Day): Text | null {
   if (date <= today) {
@@ -86,12 +105,42 @@ export const newGoal = z.object({
   family: z.enum(FAMILIES).optional(),
   brake: z.boolean().optional(),
   landing: z.boolean().optional(),
+  /** What she means to pay and has not set up. No outlook counts on these. */
+  plannedMonthlyCzk: plannedAmount.nullish(),
+  plannedInitialCzk: plannedAmount.nullish(),
 })
 export type NewGoal = z.input<typeof newGoal>
 
-/** Fields left out stay as they are; null clears the target or the date. */
+/** Fields left out stay, but a new type drops the planned amounts. Null clears. */
 export const goalEdit = newGoal.partial()
 export type GoalEdit = z.input<typeof goalEdit>
+
+/** The payments that a goal's outlook counts. */
+const expected = z.object({
+  regular: z.array(
+    z.object({
+      amountCzk: money,
+      frequency: z.enum(FREQUENCIES),
+      dayOfPeriod: z.int(),
+      nextOn: z.string(),
+    })
+  ),
+  /** Instalments that have fallen due and have not arrived yet. */
+  onTheWayCzk: money,
+})
+
+export const projection = z.object({
+  months: z.int(),
+  /** What it starts with, and all payments up to the end. */
+  paidInCzk: money,
+  /** The 10th, 50th and 90th percentiles, after the fee. */
+  lowCzk: money,
+  middleCzk: money,
+  highCzk: money,
+  /** Of reaching the target; null without one, and once the date has come. */
+  chance: decimal.nullable(),
+})
+export type Projection = z.infer<typeof projection>
 
 export const goal = z.object({
   id: z.string(),
@@ -111,8 +160,16 @@ export const goal = z.object({
   createdAt: instant,
   valueCzk: money,
   availableCzk: money,
-  /** Its active recurring plans, as an amount a month. */
+  expected,
+  /** The regular payments of `expected`, as an amount a month. */
   monthlyCzk: money,
+  /** Left out of `expected`, for missing their last two instalments. */
+  missedStandingOrders: z.array(
+    z.object({ planId: z.string(), amountCzk: money, since: z.string() })
+  ),
+  /** The whole monthly amount that she has in mind, until she sets up a plan. */
+  plannedMonthlyCzk: money.nullable(),
+  plannedInitialCzk: money.nullable(),
   /** Null once it is closing, and for a started goal with no target. */
   track: z.enum(TRACKS).nullable(),
   /** All of it is being withdrawn. */
@@ -141,6 +198,7 @@ export const goalDetail = goal.extend({
   cashCzk: money,
   /** Today's target after both switches. What it leaves of 1 is cash. */
   target: z.array(fundWeight),
+  projection,
   canDelete: z.boolean(),
 })
 export type GoalDetail = z.infer<typeof goalDetail>

@@ -6,6 +6,7 @@ import {
 } from '@autoinvest/core/advice/questionnaire'
 import * as z from 'zod'
 
+import { tradePreview } from './algorithm.ts'
 import { instant } from './common.ts'
 import { says } from './text.ts'
 
@@ -47,8 +48,12 @@ export const assessment = z.object({
       name: z.string(),
       from: z.int(),
       to: z.int(),
+      /** The new level is too low for the market brake that it has on. */
+      turnsBrakeOff: z.boolean(),
     })
   ),
+  /** What those goals would trade together, and its tax. Null if none moves. */
+  preview: tradePreview.nullable(),
 })
 export type Assessment = z.infer<typeof assessment>
 

@@ -5,7 +5,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useGoalWords } from '@/hooks/use-goal-words'
 
 export type Facts = (
-  goal: Choice & { name: string }
+  goal: Omit<Choice, 'initial' | 'expected' | 'monthly'> & { name: string }
 ) => [label: string, value: string][]
 
 /** A goal's choices in words, always in the same order, with its name first. */

@@ -23,10 +23,11 @@ export function useGoalWords(): GoalWords {
   return {
     crowns,
     about: amount => crowns(amount < 100 ? amount : roughly(amount)),
-    duration: total => {
+    duration: exact => {
+      const total = Math.round(exact)
       const years = t('years', { count: Math.floor(total / 12) })
       const months = t('months', { count: total % 12 })
-      if (total === 0) return t('underAMonth')
+      if (exact < 0.9) return t('underAMonth')
       if (total < 12) return months
       return total % 12 === 0 ? years : t('yearsAndMonths', { years, months })
     },

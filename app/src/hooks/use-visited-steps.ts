@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useDraft } from './use-draft'
 
 export interface VisitedSteps<Step> {
   step: Step
@@ -9,8 +9,11 @@ export interface VisitedSteps<Step> {
 }
 
 /** The steps of one screen, in the order in which they were visited. */
-export function useVisitedSteps<Step>(first: Step): VisitedSteps<Step> {
-  const [visited, setVisited] = useState([first])
+export function useVisitedSteps<Step>(
+  first: Step,
+  draftName: string
+): VisitedSteps<Step> {
+  const [visited, setVisited] = useDraft(`${draftName}:steps`, [first])
   return {
     step: visited.at(-1)!,
     stepBack:

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary'
 import { LanguageSync } from '@/components/account/language-sync'
 import { PasswordDialog } from '@/components/account/password-dialog'
 import { SignUpGuide } from '@/components/account/sign-up-guide'
+import { PlannedUpload } from '@/components/goals/planned-upload'
 import { CheckoutWatcher } from '@/components/money/checkout-watcher'
 import { NoticeWatcher } from '@/components/notices/notice-watcher'
 
@@ -17,6 +18,7 @@ const COMPANIONS: ComponentType[] = [
   NoticeWatcher,
   CheckoutWatcher,
   PasswordDialog,
+  PlannedUpload,
 ]
 
 export default function Companions(): ReactElement[] {

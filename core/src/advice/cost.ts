@@ -1,9 +1,11 @@
 import {
   type Course,
   investedIn,
-  monthlyGrowth,
-  outcomesAfter,
-} from './projection.ts'
+  lengthOf,
+  monthsAfter,
+  stepsOf,
+} from './course.ts'
+import { monthlyGrowth, outcomesOf } from './projection.ts'
 
 /** In crowns, along the middle outcome. */
 export interface Cost {
@@ -16,18 +18,23 @@ export interface Cost {
   lostGrowth: number
 }
 
-const middleOf = (course: Course): number =>
-  outcomesAfter(course, course.months)(0)
+const middleOf = (course: Course): number => outcomesOf(course)(0)
 
 export function costOf(course: Course, fundsRate: number): Cost {
   const { mean, variance } = monthlyGrowth(course)
-  let [value, firstYear, total] = [course.initial, 0, 0]
-  for (let month = 0; month < course.months; month++) {
-    const invested = investedIn(course, month)
-    total += (value * invested) / 12
-    if (month < 12) firstYear = total
-    value *= Math.exp(invested * mean - (invested ** 2 * variance) / 2)
-    value += course.monthly
+  let [value, firstYear, total] = [0, 0, 0]
+  for (let step = 0; step < stepsOf(course); step++) {
+    const [invested, length] = [
+      investedIn(course, step),
+      lengthOf(course, step),
+    ]
+    const leftOfYear = Math.max(0, 12 - monthsAfter(course, step))
+    value += course.deposits[step]!
+    total += (value * invested * length) / 12
+    firstYear += (value * invested * Math.min(length, leftOfYear)) / 12
+    value *= Math.exp(
+      length * (invested * mean - (invested ** 2 * variance) / 2)
+    )
   }
   return {
     firstYearFee: firstYear * course.feeRate,

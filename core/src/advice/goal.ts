@@ -1,4 +1,4 @@
-import { type Day, monthsBetween } from '../calendar/days.ts'
+import { addMonths, type Day } from '../calendar/days.ts'
 import { crowns, type Money } from '../money/amounts.ts'
 import { RISK_LEVELS } from '../portfolio/fund.ts'
 
@@ -18,14 +18,17 @@ const USUAL_YEARS: Record<GoalType, number> = {
   other: 10,
 }
 
-export function monthsAhead(
+export function outlookEnd(
   goal: { type: GoalType; targetDate: Day | null },
   today: Day
-): number {
-  return goal.targetDate
-    ? Math.max(0, monthsBetween(today, goal.targetDate))
-    : USUAL_YEARS[goal.type] * 12
+): Day {
+  return goal.targetDate ?? addMonths(today, USUAL_YEARS[goal.type] * 12)
 }
+
+export const dateHasCome = (
+  { targetDate }: { targetDate: Day | null },
+  today: Day
+): boolean => targetDate !== null && targetDate <= today
 
 /** A goal may stand one level either side of the questionnaire's score. */
 export function allowedLevels(riskScore: number): number[] {

@@ -11,7 +11,7 @@ export const fractionOf = (share: Share): number =>
   Number(share) / Number(WHOLE)
 
 /** Whatever the funds leave of the whole is cash. */
-function weightOf(funds: Weight[], kind: Kind): Share {
+export function weightOf(funds: Weight[], kind: Kind): Share {
   return kind === 'cash'
     ? WHOLE - sumBy(funds, fund => fund.weight)
     : sumBy(funds, fund => (fund.assetClass === kind ? fund.weight : 0n))
@@ -31,6 +31,14 @@ export function partsOfHundred(funds: Weight[]): Record<Kind, number> {
   ) as Record<Kind, number>
 }
 
+/** Any amounts or fractions as whole percents that sum to 100, unless all are 0. */
+export function wholePercents(parts: readonly number[]): number[] {
+  const weights = parts.map(part => BigInt(Math.round(Math.max(0, part) * 1e6)))
+  return weights.some(weight => weight > 0n)
+    ? split(100n, weights).map(Number)
+    : parts.map(() => 0)
+}
+
 /** The fraction that a very bad year could take. It trusts in no brake. */
 export function badYearShare(funds: Weight[], assumed: Assumptions): number {
   const shares = sharesIn(funds)
@@ -45,7 +53,7 @@ const WORDS = {
     and: ' a ',
     equity: 'vložíme # do tisíců firem po celém světě',
     bond: '# půjčíme státům a firmám',
-    money_market: '# uložíme podobně jako hotovost',
+    money_market: '# uložíme na úrok v eurech',
     cash: '# necháme stranou v korunách',
   },
   en: {
@@ -53,7 +61,7 @@ const WORDS = {
     and: ' and ',
     equity: 'put # into thousands of companies around the world',
     bond: 'lend # to states and firms',
-    money_market: 'keep # close to cash',
+    money_market: 'keep # in euros that earn interest',
     cash: 'set # aside in plain crowns',
   },
 }

@@ -8,8 +8,8 @@ import {
 } from '../portfolio/target.ts'
 import type { Assumptions } from './assumptions.ts'
 import { type Cost, costOf } from './cost.ts'
-import { type Fixes, fixesFor, GOOD_CHANCE } from './fixes.ts'
-import { type GoalType, monthsAhead } from './goal.ts'
+import { type Course, depositsUntil } from './course.ts'
+import { dateHasCome, type GoalType, outlookEnd } from './goal.ts'
 import {
   badYearShare,
   fractionOf,
@@ -17,12 +17,8 @@ import {
   partsOfHundred,
   sharesIn,
 } from './mix.ts'
-import {
-  chanceOf,
-  type Course,
-  type Outlook,
-  outlookAfter,
-} from './projection.ts'
+import { type ExpectedPayments, monthlyFrom, periodGoneBy } from './payments.ts'
+import { chanceOf, type Outlook, outlookOf } from './projection.ts'
 
 /** What a saver has in mind, in crowns. */
 export interface Wish {
@@ -31,6 +27,9 @@ export interface Wish {
   targetDate: Day | null
   /** What the goal starts with: its value, or her first deposit. */
   initial: number
+  /** What her plans will really pay in. */
+  expected: ExpectedPayments
+  /** A monthly amount on top of that, which she is only trying out. */
   monthly: number
   brake: boolean
   landing: boolean
@@ -51,7 +50,7 @@ export interface Plan {
   target: Target
   parts: Record<Kind, number>
   outlook: Outlook
-  /** Null without a target amount. */
+  /** Null without a target amount, and once the date has come. */
   chance: number | null
   badYearShare: number
   /** The funds' own yearly cost, as a fraction. */
@@ -60,10 +59,17 @@ export interface Plan {
 }
 
 export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
+  const { today } = terms
+  const end = outlookEnd(wish, today)
+  const regular = [...wish.expected.regular, monthlyFrom(today, wish.monthly)]
   return {
-    initial: wish.initial,
-    monthly: wish.monthly,
-    months: monthsAhead(wish, terms.today),
+    ...depositsUntil(today, end, wish.initial, { ...wish.expected, regular }),
+    partInstalment: wish.targetDate
+      ? 0
+      : regular.reduce(
+          (sum, payment) => sum + payment.amount * periodGoneBy(payment, end),
+          0
+        ),
     shares: sharesIn(model.weights),
     brake: wish.brake,
     landing: wish.landing && wish.targetDate !== null,
@@ -89,17 +95,12 @@ export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
     course,
     target,
     parts: partsOfHundred(target.funds),
-    outlook: outlookAfter(course, course.months),
-    chance: wish.targetAmount && chanceOf(course, wish.targetAmount),
+    outlook: outlookOf(course),
+    chance: dateHasCome(wish, terms.today)
+      ? null
+      : wish.targetAmount && chanceOf(course, wish.targetAmount),
     badYearShare: badYearShare(target.funds, terms.assumptions),
     fundsRate,
     cost: costOf(course, fundsRate),
   }
-}
-
-/** Null when the chance is already good, or there is no target to miss. */
-export function fixesOf(wish: Wish, plan: Plan, today: Day): Fixes | null {
-  return wish.targetAmount && (plan.chance ?? 1) < GOOD_CHANCE
-    ? fixesFor(plan.course, wish.targetAmount, today)
-    : null
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest'
 import { DEFAULT_ASSUMPTIONS } from './assumptions.ts'
-import { chanceOf, fanOf, outlookAfter } from './projection.ts'
+import { chanceOf, fanOf, outlookOf } from './projection.ts'
 
 const PATHS = 100_000
 const base = {
@@ -13,6 +13,12 @@ const base = {
   feeRate: 0.0099,
   assumptions: DEFAULT_ASSUMPTIONS,
 }
+
+const courseOf = ({ initial, monthly, ...rest }) => ({
+  ...rest,
+  deposits: [initial, ...Array(rest.months).fill(monthly)],
+  partInstalment: 0,
+})
 
 let state = 20_270_106
 function uniform() {
@@ -59,14 +65,17 @@ function expectClose(course, once, monthly) {
     values[path] = once[path] * course.initial + monthly[path] * course.monthly
   }
   values.sort()
-  const { low, middle, high } = outlookAfter(course, course.months)
+  const { low, middle, high } = outlookOf(courseOf(course))
   const errors = [
     low / values[PATHS * 0.1],
     middle / values[PATHS * 0.5],
     high / values[PATHS * 0.9],
   ].map(ratio => Math.abs(ratio - 1))
   expect(Math.max(...errors), JSON.stringify(course)).toBeLessThan(0.02)
-  expect(chanceOf(course, values[PATHS * 0.25])).toBeCloseTo(0.75, 1.7)
+  expect(chanceOf(courseOf(course), values[PATHS * 0.25])).toBeCloseTo(
+    0.75,
+    1.7
+  )
 }
 
 const fresh = () => [new Float64Array(PATHS).fill(1), new Float64Array(PATHS)]
@@ -108,18 +117,18 @@ describe('within 2 % of a simulation of 100,000 paths', () => {
 })
 
 test('the brake costs growth, and a landing narrows the range', () => {
-  const plain = outlookAfter(base, 120)
-  const braked = outlookAfter({ ...base, brake: true }, 120)
-  const landed = outlookAfter({ ...base, landing: true }, 120)
+  const plain = outlookOf(courseOf(base))
+  const braked = outlookOf(courseOf({ ...base, brake: true }))
+  const landed = outlookOf(courseOf({ ...base, landing: true }))
   expect(braked.middle / plain.middle).toBeCloseTo((1.035 / 1.04) ** 10, 6)
   expect(landed.high - landed.low).toBeLessThan(plain.high - plain.low)
 })
 
 test('no money or no time gives plain numbers', () => {
-  expect(outlookAfter({ ...base, initial: 0 }, 120).high).toBe(0)
-  expect(chanceOf({ ...base, initial: 0 }, 1000)).toBe(0)
-  expect(chanceOf({ ...base, months: 0 }, 100_000)).toBe(1)
-  expect(fanOf({ ...base, months: 0 })).toEqual([
+  expect(outlookOf(courseOf({ ...base, initial: 0 })).high).toBe(0)
+  expect(chanceOf(courseOf({ ...base, initial: 0 }), 1000)).toBe(0)
+  expect(chanceOf(courseOf({ ...base, months: 0 }), 100_000)).toBe(1)
+  expect(fanOf(courseOf({ ...base, months: 0 }))).toEqual([
     { month: 0, paidIn: 1e5, low: 1e5, middle: 1e5, high: 1e5 },
   ])
 })

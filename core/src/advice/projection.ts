@@ -1,30 +1,16 @@
-import type { Assumptions } from './assumptions.ts'
-
-/** A way of saving, in crowns. Each monthly amount comes at its month's end. */
-export interface Course {
-  initial: number
-  monthly: number
-  months: number
-  /** The fraction of the funds that is shares. */
-  shares: number
-  brake: boolean
-  landing: boolean
-  feeRate: number
-  assumptions: Assumptions
-}
+import {
+  type Course,
+  investedIn,
+  lengthOf,
+  monthsAfter,
+  stepsOf,
+} from './course.ts'
 
 /** The value after some months, at `z` standard deviations from the middle. */
 export type Outcomes = (z: number) => number
 
 /** Standard deviations from the middle to the 90th percentile. */
 const TENTH = 1.281551565545
-
-/** The fraction in funds during a month, counted from 0. */
-export function investedIn(course: Course, month: number): number {
-  const left = course.months - month
-  if (!course.landing || left > 24) return 1
-  return left > 12 ? 2 / 3 : 1 / 3
-}
 
 /** The funds' mean growth after costs and its variance, both as monthly logs. */
 export function monthlyGrowth(course: Course): {
@@ -50,33 +36,38 @@ export function monthlyGrowth(course: Course): {
  * together, so their percentiles simply add: the comonotonic lower bound of
  * Kaas, Dhaene and Goovaerts. For a single deposit it is exact.
  */
-export function outcomesAfter(course: Course, months: number): Outcomes {
+export function outcomesOf(course: Course, steps = stepsOf(course)): Outcomes {
   const { mean, variance } = monthlyGrowth(course)
-  const expected = new Float64Array(months + 1)
-  for (let month = months, growth = 0; month >= 0; month--) {
-    if (month < months) growth += investedIn(course, month) * mean
-    expected[month] =
-      (month === 0 ? course.initial : course.monthly) * Math.exp(growth)
+  const expected = new Float64Array(steps + 1)
+  for (let step = steps, growth = 0; step >= 0; step--) {
+    if (step < steps)
+      growth += lengthOf(course, step) * investedIn(course, step) * mean
+    expected[step] = course.deposits[step]! * Math.exp(growth)
   }
+  expected[steps]! += steps === stepsOf(course) ? course.partInstalment : 0
 
-  // A month's shock moves everything that was paid in before it.
-  const spread = new Float64Array(months + 1)
+  // A step's shock moves everything that was paid in before it.
+  const spread = new Float64Array(steps + 1)
   let explained = 0
-  for (let month = 0, exposed = 0; month < months; month++) {
-    exposed += expected[month]!
-    spread[month] = exposed * investedIn(course, month) ** 2 * variance
-    explained += exposed * spread[month]!
+  for (let step = 0, exposed = 0; step < steps; step++) {
+    exposed += expected[step]!
+    spread[step] =
+      exposed *
+      lengthOf(course, step) *
+      investedIn(course, step) ** 2 *
+      variance
+    explained += exposed * spread[step]!
   }
   const scale = Math.sqrt(explained) || 1
-  for (let month = months - 1; month >= 0; month--) {
-    spread[month] = spread[month]! / scale + spread[month + 1]!
+  for (let step = steps - 1; step >= 0; step--) {
+    spread[step] = spread[step]! / scale + spread[step + 1]!
   }
 
   return z => {
     let total = 0
-    for (let month = 0; month <= months; month++) {
-      const deviation = spread[month]!
-      total += expected[month]! * Math.exp(deviation * (z - deviation / 2))
+    for (let step = 0; step <= steps; step++) {
+      const deviation = spread[step]!
+      total += expected[step]! * Math.exp(deviation * (z - deviation / 2))
     }
     return total
   }
@@ -94,7 +85,7 @@ function normalAbove(z: number): number {
 
 /** The chance of ending with at least the target, to three places. */
 export function chanceOf(course: Course, target: number): number {
-  const outcomes = outcomesAfter(course, course.months)
+  const outcomes = outcomesOf(course)
   let [low, high] = [-4, 4]
   while (high - low > 0.0005) {
     const middle = (low + high) / 2
@@ -105,6 +96,7 @@ export function chanceOf(course: Course, target: number): number {
 }
 
 export interface Outlook {
+  /** Months from today, with their fraction. */
   month: number
   paidIn: number
   /** The 10th, 50th and 90th percentiles. */
@@ -113,23 +105,25 @@ export interface Outlook {
   high: number
 }
 
-export function outlookAfter(course: Course, month: number): Outlook {
-  const outcomes = outcomesAfter(course, month)
+export function outlookOf(course: Course, steps = stepsOf(course)): Outlook {
+  const outcomes = outcomesOf(course, steps)
+  const deposits = course.deposits.slice(0, steps + 1)
   return {
-    month,
-    paidIn: course.initial + course.monthly * month,
+    month: monthsAfter(course, steps),
+    paidIn: deposits.reduce((sum, deposit) => sum + deposit),
     low: outcomes(-TENTH),
     middle: outcomes(0),
     high: outcomes(TENTH),
   }
 }
 
-const FAN_STEPS = 24
+const FAN_POINTS = 24
 
 /** Outlooks from today to the end, evenly spread, for a chart. */
 export function fanOf(course: Course): Outlook[] {
-  const steps = Math.min(FAN_STEPS, course.months)
-  return Array.from({ length: steps + 1 }, (_, step) =>
-    outlookAfter(course, Math.round((course.months * step) / (steps || 1)))
+  const steps = stepsOf(course)
+  const points = Math.min(FAN_POINTS, steps)
+  return Array.from({ length: points + 1 }, (_, point) =>
+    outlookOf(course, Math.round((steps * point) / (points || 1)))
   )
 }

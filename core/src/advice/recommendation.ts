@@ -1,6 +1,6 @@
 import { type Day, monthsBetween } from '../calendar/days.ts'
 import type { Family } from '../portfolio/fund.ts'
-import { type GoalType, nearestAllowedLevel } from './goal.ts'
+import { dateHasCome, type GoalType, nearestAllowedLevel } from './goal.ts'
 import type { Profile } from './questionnaire.ts'
 
 export const BRAKE_FROM_LEVEL = 3
@@ -76,10 +76,11 @@ export function warningsFor(
   today: Day
 ): Warning[] {
   const highest = highestLevelFor(goal, today)
+  const isAhead = !dateHasCome(goal, today)
   const applies: Record<Warning, boolean> = {
     reserveCanFall: goal.type === 'reserve',
-    dateVeryNear: highest === 1,
-    riskAboveDate: goal.riskLevel > highest,
+    dateVeryNear: isAhead && highest === 1,
+    riskAboveDate: isAhead && goal.riskLevel > highest,
     riskAboveProfile: goal.riskLevel > saver.riskScore,
   }
   return WARNINGS.filter(warning => applies[warning])

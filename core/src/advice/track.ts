@@ -1,4 +1,5 @@
 import type { Model } from '../portfolio/fund.ts'
+import { dateHasCome } from './goal.ts'
 import { courseOf, type Terms, type Wish } from './plan.ts'
 import { chanceOf } from './projection.ts'
 
@@ -8,6 +9,7 @@ export const TRACKS = [
   'onTrack',
   'uncertain',
   'offTrack',
+  'datePassed',
 ] as const
 export type Track = (typeof TRACKS)[number]
 
@@ -17,9 +19,11 @@ const OFF_TRACK = 0.35
 
 /** How a goal stands, from its value and plans. Null with nothing to aim at. */
 export function trackOf(wish: Wish, model: Model, terms: Terms): Track | null {
-  if (wish.initial === 0 && wish.monthly === 0) return 'notStarted'
+  const { regular, onTheWay } = wish.expected
+  if (wish.initial + onTheWay === 0 && regular.length === 0) return 'notStarted'
   if (wish.targetAmount === null) return null
   if (wish.initial >= wish.targetAmount) return 'reached'
+  if (dateHasCome(wish, terms.today)) return 'datePassed'
   const chance = chanceOf(courseOf(wish, model, terms), wish.targetAmount)
   if (chance >= ON_TRACK) return 'onTrack'
   return chance >= OFF_TRACK ? 'uncertain' : 'offTrack'

@@ -20,3 +20,19 @@ export function readTypedMoney(typed: string): Money | null {
   const whole = (match[1] ?? match[3] ?? '').replace(/\D/g, '')
   return parseMoney(`${whole}.${match[2] ?? '0'}`)
 }
+
+const THOUSANDS_MARK = { cs: '.', en: ',' }
+const IN_THOUSANDS = {
+  cs: /^[^\d.,]*[1-9]\d{0,2}(?:[ .]\d{3})+(?:,\d*)?[^\d.,]*$/,
+  en: /^[^\d.,]*[1-9]\d{0,2}(?:[ ,]\d{3})+(?:\.\d*)?[^\d.,]*$/,
+}
+
+/**
+ * Where the writer's language is known, `500,000` in English and `500.000` in
+ * Czech are clear. This writes them with spaces, which read the same in both.
+ */
+export function spaceThousands(typed: string, language: 'cs' | 'en'): string {
+  return IN_THOUSANDS[language].test(typed)
+    ? typed.replaceAll(THOUSANDS_MARK[language], ' ')
+    : typed
+}

@@ -59,7 +59,8 @@ export function PeriodDialog({
   const { t } = useTranslation('activity')
   const [from, setFrom] = useState(period.from ?? '')
   const [to, setTo] = useState(period.to ?? '')
-  const backwards = from !== '' && to !== '' && from > to
+  const isReadable = [from, to].every(day => day === '' || isDay(day))
+  const backwards = isDay(from) && isDay(to) && from > to
   const year = Number(today.slice(0, 4))
   const usual = [
     ['always', { from: undefined, to: undefined }],
@@ -89,7 +90,7 @@ export function PeriodDialog({
       />
       <Button
         label={t('period.apply')}
-        disabled={backwards}
+        disabled={backwards || !isReadable}
         onPress={() =>
           onChange({ from: from || undefined, to: to || undefined })
         }

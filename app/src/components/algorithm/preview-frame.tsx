@@ -17,7 +17,9 @@ import { TradeList } from './trade-list'
 
 interface Props<Preview> {
   title: string
-  query: UseQueryResult<Preview>
+  query: Pick<UseQueryResult, 'error' | 'isPlaceholderData' | 'refetch'> & {
+    data: Preview | undefined
+  }
   /** What comes between the title and the trades. */
   children: (preview: Preview) => ReactNode
 }

@@ -18,7 +18,7 @@ import { Tappable } from './tappable'
 import { Text } from './text'
 
 export interface DateFieldProps extends FieldProps {
-  /** A day, or an empty string for none. */
+  /** A day, or an empty string for none. Half-typed on the web, it is neither. */
   value: Day
   onChange: (day: Day) => void
   min?: Day

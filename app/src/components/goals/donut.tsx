@@ -13,6 +13,8 @@ export interface Slice {
   color: string
   /** From 0 to 1. */
   share: number
+  /** The share as a whole number. Those of one donut total 100. */
+  percent: number
   /** The amount, as it is shown. */
   figure: string
   /** What the figure is part of. */

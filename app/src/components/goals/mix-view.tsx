@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
-import { type Kind, KINDS } from '@autoinvest/core/advice/mix'
+import { type Kind, KINDS, wholePercents } from '@autoinvest/core/advice/mix'
 import { sumBy } from '@autoinvest/core/money/decimal'
 
 import { Toggle } from '@/components/common/chips'
@@ -31,6 +30,8 @@ interface Props {
   ofHundred?: boolean
 }
 
+type Part = Omit<Slice, 'caption' | 'percent'>
+
 /** Funds of one kind are paler and paler shades of its colour. */
 const SHADES = [1, 0.65, 0.38, 0.22, 0.82]
 
@@ -56,9 +57,8 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
   const [sheetOpen, setSheetOpen] = useState(false)
 
   const total = lines.reduce((sum, line) => sum + Number(line.amount), 0)
-  const sliceOf = (kind: Kind, group: MixLine[]): Slice => {
+  const sliceOf = (kind: Kind, group: MixLine[]): Part => {
     const amount = sumBy(group, line => line.amount)
-    const share = Number(amount) / total
     return {
       key: kind,
       label: t(kind === 'cash' && !ofHundred ? 'mix.waiting' : `kind.${kind}`),
@@ -66,23 +66,20 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
         kind === 'cash' && !ofHundred ? 'mix.waitingHint' : `kindHint.${kind}`
       ),
       color: kind === 'cash' ? colors.outline : palette[KINDS.indexOf(kind)]!,
-      share,
+      share: Number(amount) / total,
       figure: format.money(amount),
-      caption: ofHundred
-        ? t('mix.ofHundred')
-        : t('mix.ofGoal', { share: format.percent(share, { places: 0 }) }),
       planned: ofHundred
         ? undefined
         : group.reduce((sum, line) => sum + (line.planned ?? 0), 0),
     }
   }
-  const slices = KINDS.flatMap(kind => {
+  const parts = KINDS.flatMap(kind => {
     const group = lines.filter(
       line => line.kind === kind && (line.amount > 0n || line.planned)
     )
     if (group.length === 0) return []
     if (view === 'kinds' || kind === 'cash') return sliceOf(kind, group)
-    return group.map((line, index): Slice => {
+    return group.map((line, index): Part => {
       const slice = sliceOf(kind, [line])
       const fund = funds.get(line.isin!)!
       return {
@@ -97,6 +94,19 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
         ),
       }
     })
+  })
+  // Rounded together, so that each column totals 100.
+  const held = wholePercents(parts.map(part => part.share))
+  const aimed = wholePercents(parts.map(part => part.planned ?? 0))
+  const slices = parts.map((part, index): Slice => {
+    const share = format.percent(held[index]! / 100)
+    const planned = format.percent(aimed[index]! / 100)
+    return {
+      ...part,
+      percent: held[index]!,
+      caption: ofHundred ? t('mix.ofHundred') : t('mix.ofGoal', { share }),
+      hint: part.planned ? t('mix.planned', { share, planned }) : part.hint,
+    }
   })
   const chosen =
     slices.find(slice => slice.key === chosenKey) ??
@@ -135,7 +145,7 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
       {fund && (
         <FundSheet
           fund={fund}
-          share={chosen.share}
+          share={chosen.percent / 100}
           visible={sheetOpen}
           onClose={() => setSheetOpen(false)}
         />
@@ -151,40 +161,28 @@ interface RowProps {
 }
 
 function SliceRow({ slice, opens, onPress }: RowProps): ReactElement {
-  const { t } = useTranslation('goals')
-  const format = useFormat()
-  const percent = (share: number): string =>
-    format.percent(share, { places: 0 })
   return (
     <ListRow
       label={slice.label}
-      hint={
-        slice.planned
-          ? t('mix.planned', {
-              share: percent(slice.share),
-              planned: percent(slice.planned),
-            })
-          : slice.hint
-      }
+      hint={slice.hint}
       onPress={onPress}
-      leading={
-        <View
-          style={{
-            width: 12,
-            height: 12,
-            borderRadius: 6,
-            backgroundColor: slice.color,
-          }}
-        />
-      }
+      leading={<Dot style={{ backgroundColor: slice.color }} />}
       trailing={
         <Row gap="xs">
-          <Text variant="strong" style={{ fontVariant: ['tabular-nums'] }}>
-            {slice.figure}
-          </Text>
+          <Figure variant="strong">{slice.figure}</Figure>
           {opens && <Icon name="chevron-right" size={18} color="idle" />}
         </Row>
       }
     />
   )
 }
+
+const Dot = styled.View`
+  width: 12px;
+  height: 12px;
+  border-radius: 6px;
+`
+
+const Figure = styled(Text)`
+  font-variant: tabular-nums;
+`

@@ -13,6 +13,7 @@ const TONES = {
   onTrack: 'success',
   uncertain: 'warning',
   offTrack: 'warning',
+  datePassed: 'neutral',
   closing: 'neutral',
   closed: 'neutral',
 } satisfies Record<string, Tone>

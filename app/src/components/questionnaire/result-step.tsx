@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import { allowedLevels } from '@autoinvest/core/advice/goal'
 import {
@@ -26,6 +25,8 @@ import { previewAnswers, submitAnswers } from '@/lib/api/questionnaire'
 import { queryClient, refreshAll } from '@/lib/queries/client'
 import { goalChoicesQuery } from '@/lib/queries/goals'
 import { toast } from '@/lib/toast'
+
+import { GoalMoves } from './goal-moves'
 
 export function ResultStep({
   answers,
@@ -92,26 +93,7 @@ export function ResultStep({
           lead={t(`result.about.${level}`)}
         />
         {cappedBy && <Banner message={t(`result.cappedBy.${cappedBy}`)} />}
-        {moves.length > 0 && (
-          <Column gap="xs">
-            <Banner
-              tone="warning"
-              title={t('result.moves.title')}
-              message={t('result.moves.lead')}
-            />
-            {moves.map(({ goalId, name, from, to }) => (
-              <ListRow
-                key={goalId}
-                icon="target"
-                label={name}
-                hint={t('result.moves.row', {
-                  from: words.level(from),
-                  to: words.level(to),
-                })}
-              />
-            ))}
-          </Column>
-        )}
+        {isRetake && <GoalMoves query={preview} />}
         <Column gap="none">
           <ListRow
             icon="sliders"
@@ -130,20 +112,11 @@ export function ResultStep({
 
 function Scale({ level }: { level: Level }): ReactElement {
   const { t } = useTranslation('questionnaire')
-  const { colors, radius } = useTheme()
   return (
     <Column gap="sm">
       <Row gap="sm" align="flex-end" aria-hidden>
         {RISK_LEVELS.map(step => (
-          <View
-            key={step}
-            style={{
-              flex: 1,
-              height: 16 + step * 16,
-              borderRadius: radius.button,
-              backgroundColor: step === level ? colors.button : colors.chip,
-            }}
-          />
+          <Bar key={step} $step={step} $chosen={step === level} />
         ))}
       </Row>
       <Text variant="label" color="secondary">
@@ -152,3 +125,11 @@ function Scale({ level }: { level: Level }): ReactElement {
     </Column>
   )
 }
+
+const Bar = styled.View<{ $step: number; $chosen: boolean }>`
+  flex: 1;
+  height: ${({ $step }) => 16 + $step * 16}px;
+  border-radius: ${({ theme }) => theme.radius.button}px;
+  background-color: ${({ theme, $chosen }) =>
+    $chosen ? theme.colors.button : theme.colors.chip};
+`

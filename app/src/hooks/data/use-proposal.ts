@@ -1,12 +1,9 @@
+import { readExpected } from '@autoinvest/contract/goal-advice'
 import type { Goal } from '@autoinvest/contract/goals'
-import type { Fixes } from '@autoinvest/core/advice/fixes'
+import { type Fixes, fixesOf } from '@autoinvest/core/advice/fixes'
 import { allowedLevels } from '@autoinvest/core/advice/goal'
-import {
-  fixesOf,
-  type Plan,
-  planOf,
-  type Wish,
-} from '@autoinvest/core/advice/plan'
+import { monthlyTotal, NO_PAYMENTS } from '@autoinvest/core/advice/payments'
+import { type Plan, planOf, type Wish } from '@autoinvest/core/advice/plan'
 import {
   BRAKE_FROM_LEVEL,
   recommend,
@@ -22,12 +19,14 @@ import { type Draft, readDraft } from '@/lib/utils/goal-draft'
 
 import { useAdvice } from './use-advice'
 
+/** Its `monthly` is all that she would pay a month, her present plans included. */
 export type Choice = Wish & { family: Family; riskLevel: number }
 
 /** A draft, worked out, beside the other things that she may choose. */
 export interface Proposal {
   choice: Choice
   plan: Plan
+  /** Its monthly amount is a whole one too. */
   fixes: Fixes | null
   recommendation: Recommendation
   warnings: Warning[]
@@ -41,15 +40,24 @@ export interface Proposal {
 
 const EXAMPLE_STAKE = 10_000
 
+/** Her plans keep their real dates, unless she is trying out paying less than they do. */
+function asWish(choice: Choice): Wish {
+  const extra = choice.monthly - monthlyTotal(choice.expected.regular)
+  return extra >= 0
+    ? { ...choice, monthly: extra }
+    : { ...choice, expected: { ...choice.expected, regular: [] } }
+}
+
 export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
   const { terms, models, modelFor } = useAdvice()
-  const { family, riskLevel } = draft
   const read = readDraft(draft)
   const recommendation = recommend(read, saver, models, terms.today)
+  const riskLevel = draft.riskLevel ?? recommendation.riskLevel
   const choice: Choice = {
     ...read,
-    ...(goal && { initial: Number(goal.valueCzk) }),
-    family,
+    initial: goal ? Number(goal.valueCzk) : read.initial,
+    expected: goal ? readExpected(goal) : NO_PAYMENTS,
+    family: draft.family,
     riskLevel,
     brake: draft.brake ?? suggestsBrake(saver, riskLevel),
     landing:
@@ -61,18 +69,25 @@ export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
   })
   const planIf = (changes: Partial<Choice>): Plan => {
     const changed = settled({ ...choice, ...changes })
-    return planOf(changed, modelFor(changed), terms)
+    return planOf(asWish(changed), modelFor(changed), terms)
   }
   const plan = planIf({})
+  const wish = asWish(settled(choice))
+  const fixes = fixesOf(wish, modelFor(choice), terms)
+  const paidAlready = choice.monthly - wish.monthly
   const firstYear =
-    choice.initial + choice.monthly * Math.min(12, plan.course.months)
+    choice.initial +
+    choice.monthly * Math.min(12, Math.floor(plan.course.months))
   const isOffered = (changes: Partial<Choice>): boolean =>
     !!modelFor({ ...choice, ...changes })
 
   return {
     choice: settled(choice),
     plan,
-    fixes: fixesOf(choice, plan, terms.today),
+    fixes: fixes && {
+      ...fixes,
+      monthly: fixes.monthly && fixes.monthly + paidAlready,
+    },
     recommendation,
     warnings: warningsFor(choice, saver, terms.today),
     // A goal may have stayed behind when a retake raised the score.

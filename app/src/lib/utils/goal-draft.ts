@@ -1,10 +1,12 @@
 import * as z from 'zod'
 
 import { day } from '@autoinvest/contract/common'
-import { plannedAmount } from '@autoinvest/contract/goal-advice'
+import { readExpected } from '@autoinvest/contract/goal-advice'
 import {
   type Goal,
+  type GoalEdit,
   goalName,
+  plannedAmount,
   targetAmount,
   targetDateFault,
 } from '@autoinvest/contract/goals'
@@ -31,11 +33,13 @@ const fields = z.object({
   targetDate: z.string(),
   initial: blankOr(plannedAmount),
   monthly: blankOr(plannedAmount),
-  riskLevel: z.int(),
   family: z.enum(FAMILIES),
-  /** Null follows what is suggested, until she touches the switch. */
+  /** Null follows what is suggested, until she touches the control. */
+  riskLevel: z.int().nullable(),
   brake: z.boolean().nullable(),
   landing: z.boolean().nullable(),
+  /** A saved goal is being given a new purpose. */
+  replaces: z.boolean(),
 })
 
 /** The goal flow's form, with amounts as typed. */
@@ -64,6 +68,15 @@ export function typed(amount: number | string): string {
     : ''
 }
 
+const MOST_A_MONTH = 1_000_000
+
+/** What she pays a month, or what she planned to if that is more. */
+export const monthlyInMind = (goal: Goal): number =>
+  Math.max(Number(goal.monthlyCzk), Number(goal.plannedMonthlyCzk))
+
+export const typedMonthly = (amount: number | string): string =>
+  typed(Math.min(Number(amount), MOST_A_MONTH))
+
 export function draftOf(goal: Goal): Draft {
   const { type, name, riskLevel, family, brake, landing } = goal
   return {
@@ -71,12 +84,15 @@ export function draftOf(goal: Goal): Draft {
     targetAmount: typed(goal.targetAmount ?? 0),
     targetDate: goal.targetDate ?? '',
     initial: '',
-    monthly: typed(Math.min(Number(goal.monthlyCzk), 1_000_000)),
+    monthly: typedMonthly(monthlyInMind(goal)),
+    replaces: false,
   }
 }
 
 /** A field that cannot be read counts as empty, so that a plan can always be drawn. */
-export function readDraft(draft: Draft): Omit<Wish, 'brake' | 'landing'> {
+export function readDraft(
+  draft: Draft
+): Omit<Wish, 'brake' | 'landing' | 'expected'> {
   const read = (field: 'targetAmount' | 'initial' | 'monthly'): number =>
     inCrowns(fields.shape[field].safeParse(draft[field]).data ?? 0n)
   return {
@@ -94,6 +110,29 @@ export function wishOf(goal: Goal): Wish {
     ...goal,
     targetAmount: goal.targetAmount === null ? null : Number(goal.targetAmount),
     initial: Number(goal.valueCzk),
-    monthly: Number(goal.monthlyCzk),
+    expected: readExpected(goal),
+    monthly: 0,
   }
+}
+
+/** A monthly amount is only planned while she pays less than that. */
+export const plannedOf = (goal: Goal, monthly: number): number | null =>
+  monthly > Number(goal.monthlyCzk) ? monthly : null
+
+/** Only what differs is sent, so an edit never undoes one made elsewhere. */
+export function editOf(goal: Goal, wanted: GoalEdit): GoalEdit {
+  const saved: GoalEdit = {
+    ...goal,
+    targetAmount: wishOf(goal).targetAmount,
+    plannedMonthlyCzk: plannedOf(goal, monthlyInMind(goal)),
+  }
+  const edit: GoalEdit = Object.fromEntries(
+    Object.entries(wanted).filter(
+      ([field, value]) => value !== saved[field as keyof GoalEdit]
+    )
+  )
+  // The server drops the planned amount of a goal whose type changes.
+  return edit.type
+    ? { ...edit, plannedMonthlyCzk: wanted.plannedMonthlyCzk }
+    : edit
 }

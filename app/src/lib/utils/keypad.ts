@@ -1,3 +1,7 @@
+import { spaceThousands } from '@autoinvest/core/money/typed'
+
+import { currentLanguage } from '@/lib/lang'
+
 export type AmountKey =
   `${0 | 1 | 2 | 3 | 4 | 5 | 6 | 7 | 8 | 9}` | 'point' | 'delete'
 
@@ -22,7 +26,8 @@ export function pressKey(typed: string, key: AmountKey, point: string): string {
  * Sets thousands apart as whole crowns are typed. A change inside the text is
  * left alone, since rewriting it would throw the caret to the end.
  */
-export function groupAsTyped(before: string, typed: string): string {
+export function groupAsTyped(before: string, text: string): string {
+  const typed = spaceThousands(text, currentLanguage())
   const isAtEnd = typed.startsWith(before) || before.startsWith(typed)
   return isAtEnd && /^[\d ]+$/.test(typed)
     ? grouped(typed.replaceAll(' ', ''))

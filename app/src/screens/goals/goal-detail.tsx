@@ -1,79 +1,10 @@
-import { usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
-import { planOf } from '@autoinvest/core/advice/plan'
-
-import { Decisions } from '@/components/algorithm/decisions'
-import { Button } from '@/components/common/button'
-import { Row } from '@/components/common/layout'
-import { Page } from '@/components/common/page'
-import { HeldMixSection } from '@/components/goals/detail/held-mix-section'
-import { SettingsSection } from '@/components/goals/detail/settings-section'
-import { TrackSection } from '@/components/goals/detail/track-section'
-import { ValueSection } from '@/components/goals/detail/value-section'
-import { MixSection } from '@/components/goals/plan/mix-section'
-import { useAdvice } from '@/hooks/data/use-advice'
-import { useGo } from '@/hooks/use-go'
-import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
-import { wishOf } from '@/lib/utils/goal-draft'
-import { staysOpen } from '@/lib/utils/goal-state'
+import { GoalBody } from '@/components/goals/detail/goal-body'
 import type { ScreenProps } from '@/types/routes'
 
 export default function GoalDetail({
   route,
 }: ScreenProps<'GoalDetail'>): ReactElement {
-  const { t } = useTranslation('goals')
-  const go = useGo()
-  const { goalId } = route.params
-  usePrefetchQuery(goalChoicesQuery)
-  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
-  const { terms, modelFor } = useAdvice()
-  const plan = planOf(wishOf(goal), modelFor(goal), terms)
-  const isOpen = staysOpen(goal)
-  const hasMoney = Number(goal.valueCzk) > 0
-  const hasFunds = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0)
-
-  return (
-    <Page
-      title={goal.name}
-      refreshable
-      aside={
-        <>
-          {hasFunds && <HeldMixSection goal={goal} />}
-          {!hasFunds && isOpen && (
-            <MixSection plan={plan} isWaiting={hasMoney} />
-          )}
-          {hasMoney && <Decisions goalId={goalId} />}
-          <SettingsSection goal={goal} />
-        </>
-      }
-      footer={
-        isOpen &&
-        hasMoney && (
-          <Row>
-            <Button
-              label={t('detail.withdraw')}
-              variant="quiet"
-              grow
-              needsNetwork
-              disabled={Number(goal.availableCzk) === 0}
-              onPress={() => go.to('Withdraw', { goalId })}
-            />
-            <Button
-              label={t('detail.invest')}
-              grow
-              needsNetwork
-              onPress={() => go.to('Invest', { goalId })}
-            />
-          </Row>
-        )
-      }
-    >
-      <ValueSection goal={goal} />
-      {isOpen && goal.track !== 'notStarted' && (
-        <TrackSection goal={goal} plan={plan} />
-      )}
-    </Page>
-  )
+  return <GoalBody {...route.params} />
 }

@@ -8,21 +8,13 @@ export interface Planned {
   monthly: number
 }
 
-const initialState: Partial<Record<string, Planned>> = {}
+const initialState: Record<string, Planned> = {}
 
-/** By goal. Stored, as the identity check or a checkout comes before she can act on them. */
+/** By goal, as the first release stored them. They stay until the server has them. */
 export const planned = createSlice({
   name: 'planned',
   initialState,
   reducers: {
-    amountsPlanned(
-      state,
-      {
-        payload: { goalId, ...amounts },
-      }: PayloadAction<Planned & { goalId: string }>
-    ) {
-      state[goalId] = amounts
-    },
     plannedSettled(state, { payload: goalId }: PayloadAction<string>) {
       delete state[goalId]
     },
@@ -30,4 +22,4 @@ export const planned = createSlice({
   extraReducers: builder => builder.addCase(signedOut, () => initialState),
 })
 
-export const { amountsPlanned, plannedSettled } = planned.actions
+export const { plannedSettled } = planned.actions

@@ -22,6 +22,9 @@ export interface GoalTables {
     riskLevel: number
     brake: Generated<boolean>
     landing: Generated<boolean>
+    /** What she means to pay and has not set up. */
+    plannedMonthly: Money | null
+    plannedInitial: Money | null
     status: Generated<'active' | 'closed'>
     variableSymbol: string
     createdAt: Date

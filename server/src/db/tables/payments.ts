@@ -31,6 +31,10 @@ export interface PaymentTables {
     method: 'card' | 'standing_order'
     status: 'active' | 'paused' | 'cancelled'
     nextRunAt: Day
+    /** A standing order owes nothing from before this day. Null: since it was made. */
+    awaitedFrom: Day | null
+    /** When to look again whether a standing order has stopped coming. */
+    checkOn: Generated<Day>
     /** The day of its latest instalment, unless that one failed. */
     lastRunOn: Day | null
     /** Set when it ended with its goal, and so may come back. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import { readWeights } from '@autoinvest/contract/goal-advice'
 import type { GoalDetail } from '@autoinvest/contract/goals'
-import { partsOfHundred } from '@autoinvest/core/advice/mix'
+import { fractionOf, weightOf } from '@autoinvest/core/advice/mix'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 
 import { Section } from '@/components/common/section'
@@ -23,7 +23,7 @@ export function HeldMixSection({ goal }: { goal: GoalDetail }): ReactElement {
     isin: null,
     kind: 'cash',
     amount: parseMoney(goal.cashCzk),
-    planned: partsOfHundred(readWeights(goal.target)).cash / 100,
+    planned: fractionOf(weightOf(readWeights(goal.target), 'cash')),
   }
   return (
     <Section title={t('mix.heldTitle')}>

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -9,9 +10,9 @@ import { EmptyState } from '@/components/common/empty-state'
 import { Row } from '@/components/common/layout'
 import { useGo } from '@/hooks/use-go'
 import { useGoalWords } from '@/hooks/use-goal-words'
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
+import { editGoal } from '@/lib/api/goals'
+import { refreshAll } from '@/lib/queries/client'
 import { typed } from '@/lib/utils/goal-draft'
-import { type Planned, plannedSettled } from '@/store/slices/planned'
 
 import { GOAL_ICONS } from '../goal-icons'
 
@@ -19,10 +20,7 @@ interface Props {
   goal: Goal
 }
 
-const NOTHING: Planned = { initial: 0, monthly: 0 }
-
-const usePlanned = (goal: Goal): Planned =>
-  useAppSelector(state => state.planned[goal.id] ?? NOTHING)
+const SMALLEST_PLAN = 100
 
 const paramsFor = (
   goal: Goal,
@@ -37,7 +35,8 @@ export function Start({ goal }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const go = useGo()
   const words = useGoalWords()
-  const { initial, monthly } = usePlanned(goal)
+  const initial = Number(goal.plannedInitialCzk)
+  const monthly = Number(goal.plannedMonthlyCzk)
   const hasPlan = Number(goal.monthlyCzk) > 0
   const isMonthlyFirst = !hasPlan && initial === 0 && monthly > 0
   const buttons = [
@@ -77,16 +76,24 @@ export function Start({ goal }: Props): ReactElement {
   )
 }
 
-/** After the first deposit, the half of her plan that is still to set up. */
+/** The part of her planned monthly amount that is still to set up. */
 export function PlannedMonthly({ goal }: Props): ReactElement | null {
   const { t } = useTranslation('goals')
   const go = useGo()
   const words = useGoalWords()
-  const dispatch = useAppDispatch()
-  const { monthly } = usePlanned(goal)
-  if (monthly === 0 || Number(goal.monthlyCzk) > 0) return null
+  const drop = useMutation({
+    mutationFn: () => editGoal(goal.id, { plannedMonthlyCzk: null }),
+    onSuccess: refreshAll,
+  })
+  const planned = Number(goal.plannedMonthlyCzk)
+  const lacking = planned - Number(goal.monthlyCzk)
+  if (lacking <= 0) return null
+  const monthly = Math.max(lacking, SMALLEST_PLAN)
   return (
-    <Banner icon="repeat" message={t('start.monthlyLeft')}>
+    <Banner
+      icon="repeat"
+      message={t('start.monthlyLeft', { amount: words.crowns(planned) })}
+    >
       <Row gap="sm" wrap>
         <Button
           label={t('start.monthly', { amount: words.crowns(monthly) })}
@@ -98,7 +105,9 @@ export function PlannedMonthly({ goal }: Props): ReactElement | null {
           label={t('start.notNow')}
           variant="link"
           compact
-          onPress={() => dispatch(plannedSettled(goal.id))}
+          needsNetwork
+          busy={drop.isPending}
+          onPress={() => drop.mutate()}
         />
       </Row>
     </Banner>

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { GoalDetail } from '@autoinvest/contract/goals'
-import { fixesOf, type Plan } from '@autoinvest/core/advice/plan'
+import { fixesOf } from '@autoinvest/core/advice/fixes'
+import { dateHasCome, outlookEnd } from '@autoinvest/core/advice/goal'
+import { paymentsUntil } from '@autoinvest/core/advice/payments'
+import type { Plan } from '@autoinvest/core/advice/plan'
 
 import { Banner } from '@/components/common/banner'
 import { Section } from '@/components/common/section'
@@ -19,8 +22,6 @@ import { GoalProgress } from '../goal-progress'
 import { OutlookView } from '../outlook-view'
 import { TrackPill } from '../track-pill'
 
-const SMALLEST_PLAN = 100
-
 /** Whether the goal is on track, from its real value and plans. */
 export function TrackSection({
   goal,
@@ -33,12 +34,14 @@ export function TrackSection({
   const go = useGo()
   const words = useGoalWords()
   const online = useOnline()
-  const { terms } = useAdvice()
-  const { id: goalId, track, targetAmount, targetDate } = goal
+  const { terms, modelFor } = useAdvice()
+  const { id: goalId, track, targetAmount } = goal
   const wish = wishOf(goal)
-  const hasPassed = targetDate !== null && targetDate <= terms.today
+  const hasPassed = dateHasCome(goal, terms.today)
   const isBehind = track === 'uncertain' || track === 'offTrack'
-  const fixes = isBehind && fixesOf(wish, plan, terms.today)
+  const fixes = isBehind && fixesOf(wish, modelFor(goal), terms)
+  const { regular, onTheWay } = wish.expected
+  const { count, total } = paymentsUntil(regular, outlookEnd(goal, terms.today))
 
   return (
     <Section
@@ -62,21 +65,18 @@ export function TrackSection({
             fromValue
           />
           <Text>
-            {wish.monthly > 0
-              ? t('detail.withPlan', { amount: words.crowns(wish.monthly) })
+            {count > 0
+              ? t('detail.withPayments', { count, amount: words.crowns(total) })
               : t('detail.withoutPlan')}
+            {onTheWay > 0 &&
+              ` ${t('detail.onTheWay', { amount: words.crowns(onTheWay) })}`}
           </Text>
         </>
       )}
       {fixes && (
         <FixList
-          fixes={{
-            ...fixes,
-            monthly:
-              fixes.monthly &&
-              Math.max(SMALLEST_PLAN, fixes.monthly - wish.monthly),
-          }}
-          isExtra={wish.monthly > 0}
+          fixes={fixes}
+          isExtra={regular.length > 0}
           disabled={!online}
           onMonthly={amount =>
             go.to('Recurring', { goalId, amount: typed(amount) })

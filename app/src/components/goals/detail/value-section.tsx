@@ -11,8 +11,10 @@ import { PerformanceView } from '@/components/common/performance'
 import { Section } from '@/components/common/section'
 import { BalanceSkeleton } from '@/components/common/skeleton'
 import { goalPerformanceQuery } from '@/lib/queries/goals'
+import { staysOpen } from '@/lib/utils/goal-state'
 
 import { GoalActions } from './goal-actions'
+import { MissedOrders } from './missed-orders'
 import { PlannedMonthly, Start } from './start'
 
 export function ValueSection({ goal }: { goal: GoalDetail }): ReactElement {
@@ -24,8 +26,9 @@ export function ValueSection({ goal }: { goal: GoalDetail }): ReactElement {
       <OfflineBanner />
       {isClosed && <Banner tone="neutral" message={t('detail.closed')} />}
       {goal.closing && <Banner message={t('detail.closing')} />}
+      <MissedOrders goal={goal} />
       {isUnfunded ? <Start goal={goal} /> : <Value goalId={goal.id} />}
-      {Number(goal.valueCzk) > 0 && !goal.closing && (
+      {staysOpen(goal) && (!isUnfunded || Number(goal.monthlyCzk) > 0) && (
         <PlannedMonthly goal={goal} />
       )}
       <GoalActions goal={goal} />

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { fixesOf } from '@autoinvest/core/advice/plan'
+import { fixesOf } from '@autoinvest/core/advice/fixes'
 
 import { AmountEntry } from '@/components/common/amount-entry'
 import { Button } from '@/components/common/button'
@@ -31,18 +31,18 @@ export function AmountsStep({
   draft,
   onChange,
   onNext,
-  proposal: { plan, choice, planIf },
+  proposal: { plan, choice },
 }: StepProps & { proposal: Proposal }): ReactElement {
   const { t } = useTranslation('goals')
   const words = useGoalWords()
   const { errors } = useFormState({ control: form.control })
   const [field, setField] = useState<(typeof FIELDS)[number]>('monthly')
   const { outlook } = plan
-  const { today } = useAdvice().terms
+  const { terms, modelFor } = useAdvice()
   // Worked out from nothing, so that it stays on offer whatever she types.
   const needed =
     field === 'monthly' &&
-    fixesOf({ ...choice, monthly: 0 }, planIf({ monthly: 0 }), today)?.monthly
+    fixesOf({ ...choice, monthly: 0 }, modelFor(choice), terms)?.monthly
   const usual = USUAL[field].map(amount => ({
     value: typed(amount),
     label: amount ? words.crowns(amount) : t('amounts.nothing'),

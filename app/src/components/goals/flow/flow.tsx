@@ -1,26 +1,18 @@
-import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import type { GoalDetail, NewGoal } from '@autoinvest/contract/goals'
+import type { GoalDetail } from '@autoinvest/contract/goals'
 import type { Saver } from '@autoinvest/core/advice/recommendation'
 
 import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { StepProgress } from '@/components/common/steps'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useProposal } from '@/hooks/data/use-proposal'
-import { useGo } from '@/hooks/use-go'
-import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
+import { useSaveGoal } from '@/hooks/data/use-save-goal'
+import { useDraft } from '@/hooks/use-draft'
 import { useVisitedSteps } from '@/hooks/use-visited-steps'
-import { useAppDispatch } from '@/hooks/use-store'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { createGoal, editGoal } from '@/lib/api/goals'
-import { queryClient, refreshAll } from '@/lib/queries/client'
-import { goalQuery } from '@/lib/queries/goals'
-import { toast } from '@/lib/toast'
 import { type Draft, draftSchema } from '@/lib/utils/goal-draft'
-import { amountsPlanned } from '@/store/slices/planned'
 
 import { AmountsStep } from './amounts-step'
 import { PlanStep } from './plan-step'
@@ -40,52 +32,52 @@ const STEPS = Object.keys(FIELDS) as (keyof typeof FIELDS)[]
 
 interface Props {
   saver: Saver
+  /** A new goal's defaults, or the goal as it is saved now. */
   start: Draft
-  firstStep: Step
+  /** A fix to review at once. */
+  suggested?: Partial<Draft>
   /** The goal that is being edited. */
   goal?: GoalDetail
 }
 
-/** One form behind all the steps, so going back loses nothing. */
-export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
+/**
+ * Only what she has changed is kept. It outlasts going back and a reload, and
+ * the rest follows the saved goal, also when that is changed elsewhere.
+ */
+export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
   const { t } = useTranslation('goals')
-  const go = useGo()
-  const dispatch = useAppDispatch()
-  const { keyFor } = useIdempotencyKey()
   const { today } = useAdvice().terms
-  const { step, visit, stepBack } = useVisitedSteps(firstStep)
-  const form = useZodForm(draftSchema(today, goal?.targetDate), start)
-  const draft = useWatch({ control: form.control }) as Draft
+  const draftName = ['goal', goal?.id, ...Object.values(suggested ?? {})].join(
+    ':'
+  )
+  const editStep = suggested ? 'review' : 'plan'
+  const { step, visit, stepBack } = useVisitedSteps<Step>(
+    goal ? editStep : 'purpose',
+    draftName
+  )
+  const [changes, setChanges] = useDraft<Partial<Draft>>(
+    draftName,
+    suggested ?? {}
+  )
+  const draft = { ...start, ...changes }
+  const form = useZodForm(draftSchema(today, goal?.targetDate), draft)
   const proposal = useProposal(draft, saver, goal)
-  const { initial, monthly, ...choice } = proposal.choice
-
+  const save = useSaveGoal(draftName, draft, proposal.choice, goal)
   const position = STEPS.findIndex(other => other === step)
 
-  const save = useMutation({
-    mutationFn: (wanted: NewGoal) =>
-      goal ? editGoal(goal.id, wanted) : createGoal(wanted, keyFor(wanted)),
-    onSuccess: saved => {
-      const goalId = saved.id
-      queryClient.setQueryData(goalQuery(goalId).queryKey, saved)
-      void refreshAll()
-      toast.hide()
-      if (!goal) {
-        dispatch(amountsPlanned({ goalId, initial, monthly }))
-        return go.replace('GoalDetail', { goalId })
-      }
-      toast.success(t('flow.changesSaved'))
-      go.backTo('GoalDetail', { goalId })
-    },
-  })
-
-  function onChange(changes: Partial<Draft>): void {
-    for (const [field, value] of Object.entries(changes) as [
-      keyof Draft,
-      never,
-    ][]) {
-      // A half-typed amount is no mistake yet, but a mended one is cleared at once.
+  function onChange(changed: Partial<Draft>): void {
+    const entries = (part: Partial<Draft>): [keyof Draft, never][] =>
+      Object.entries(part) as [keyof Draft, never][]
+    setChanges(earlier =>
+      Object.fromEntries(
+        entries({ ...earlier, ...changed }).filter(
+          ([field, value]) => value !== start[field]
+        )
+      )
+    )
+    // A half-typed amount is no mistake yet, but a mended one is cleared at once.
+    for (const [field, value] of entries(changed)) {
       form.setValue(field, value, {
-        shouldDirty: true,
         shouldValidate: form.getFieldState(field).invalid,
       })
     }
@@ -103,7 +95,7 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
   }
 
   const onSave = form.handleSubmit(
-    ({ name }) => save.mutate({ ...choice, name }),
+    () => save.send(),
     errors =>
       visit(STEPS.find(other => FIELDS[other].some(field => errors[field]))!)
   )
@@ -113,23 +105,22 @@ export function Flow({ saver, start, firstStep, goal }: Props): ReactElement {
     <StepProgress step={position + 1} count={STEPS.indexOf('plan')} />
   )
   const props = { title, progress, form, draft, onChange, onNext }
-  const saving = {
-    busy: save.isPending || save.isSuccess,
-    error: save.error,
-    onSave,
-  }
+  const saving = { busy: save.busy, error: save.error, onSave }
   const worked = { title, proposal, saving, name: draft.name.trim() }
 
   return (
     <>
-      {step === 'purpose' && <PurposeStep {...props} isEdit={!!goal} />}
+      {step === 'purpose' && <PurposeStep {...props} goal={goal} />}
       {step === 'target' && <TargetStep {...props} />}
       {step === 'amounts' && <AmountsStep {...props} proposal={proposal} />}
       {step === 'plan' && (
         <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
       )}
       {step === 'review' && goal && <ReviewStep {...worked} goal={goal} />}
-      <LeaveGuard unsaved={form.formState.isDirty} stepBack={stepBack} />
+      <LeaveGuard
+        unsaved={Object.keys(changes).length > 0}
+        stepBack={stepBack}
+      />
     </>
   )
 }

@@ -1,15 +1,28 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { Goal } from '@autoinvest/contract/goals'
 import { GOAL_TYPES, type GoalType } from '@autoinvest/core/advice/goal'
 
 import { ChoiceTiles } from '@/components/common/choices'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
+import { type Draft, typedMonthly } from '@/lib/utils/goal-draft'
 
 import { GOAL_ICONS } from '../goal-icons'
 import { StepHeading } from '../step-heading'
 import type { StepProps } from './props'
+
+/** A replacement inherits neither the old goal's aim nor its risk. */
+const freshStart = (goal: Goal): Partial<Draft> => ({
+  replaces: true,
+  targetAmount: '',
+  targetDate: '',
+  monthly: typedMonthly(goal.monthlyCzk),
+  riskLevel: null,
+  brake: null,
+  landing: null,
+})
 
 export function PurposeStep({
   title,
@@ -17,22 +30,21 @@ export function PurposeStep({
   draft,
   onChange,
   onNext,
-  isEdit,
-}: StepProps & { isEdit: boolean }): ReactElement {
+  goal,
+}: StepProps & { goal?: Goal }): ReactElement {
   const { t } = useTranslation('goals')
-  const chosen = draft.name === '' ? null : draft.type
+  const hasChosen = goal ? draft.replaces : draft.name !== ''
+  const chosen = hasChosen ? draft.type : null
 
   function choose(type: GoalType): void {
     const isHerOwn =
-      chosen !== null && !isEdit && draft.name !== t(`suggestedName.${chosen}`)
+      chosen !== null && !goal && draft.name !== t(`suggestedName.${chosen}`)
     if (type !== chosen)
       onChange({
         type,
         name: isHerOwn ? draft.name : t(`suggestedName.${type}`),
+        ...(goal && freshStart(goal)),
       })
-    // A replacement does not inherit the old goal's aim.
-    if (isEdit && type !== chosen)
-      onChange({ targetAmount: '', targetDate: '', landing: null })
     onNext()
   }
 
@@ -42,7 +54,7 @@ export function PurposeStep({
         {progress}
         <StepHeading
           title={t('purpose.title')}
-          lead={t(isEdit ? 'purpose.replaceLead' : 'purpose.lead')}
+          lead={t(goal ? 'purpose.replaceLead' : 'purpose.lead')}
         />
         <ChoiceTiles
           label={t('purpose.title')}

@@ -1,21 +1,26 @@
+import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Goal } from '@autoinvest/contract/goals'
-import type { Plan } from '@autoinvest/core/advice/plan'
+import { dateHasCome } from '@autoinvest/core/advice/goal'
+import { planOf } from '@autoinvest/core/advice/plan'
 
 import { ChangePreview } from '@/components/algorithm/change-preview'
+import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { Icon } from '@/components/common/icon'
 import { Card, Column, Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
-import type { Proposal } from '@/hooks/data/use-proposal'
+import { useAdvice } from '@/hooks/data/use-advice'
+import type { Choice, Proposal } from '@/hooks/data/use-proposal'
 import { useFormat } from '@/hooks/use-format'
 import { useGoalFacts } from '@/hooks/use-goal-facts'
 import { useGoalWords } from '@/hooks/use-goal-words'
-import { wishOf } from '@/lib/utils/goal-draft'
+import { goalQuery } from '@/lib/queries/goals'
+import { monthlyInMind, plannedOf, wishOf } from '@/lib/utils/goal-draft'
 
 import { StepHeading } from '../step-heading'
 import type { Saving } from './props'
@@ -41,22 +46,42 @@ export function ReviewStep({
   const format = useFormat()
   const words = useGoalWords()
   const factsOf = useGoalFacts()
-  const { choice, plan, stake, planIf } = proposal
-  const effectsOf = ({
-    parts,
-    badYearShare,
-    outlook,
-  }: Plan): [string, string][] => [
-    [
-      t(choice.brake ? 'changes.calmShares' : 'glance.shares'),
-      format.percent(parts.equity / 100),
-    ],
-    [t('changes.badYear'), words.about(stake * badYearShare)],
-    [t('changes.middle'), words.about(outlook.middle)],
-  ]
-  const saved = { ...goal, ...wishOf(goal), monthly: choice.monthly }
-  const before = [...factsOf(saved), ...effectsOf(planIf(saved))]
-  const changes = [...factsOf({ ...choice, name }), ...effectsOf(plan)]
+  const { terms, modelFor } = useAdvice()
+  const { choice } = proposal
+  // "Before" must be the goal as it is now, whatever was changed elsewhere.
+  useQuery({ ...goalQuery(goal.id), refetchOnMount: 'always' })
+
+  /** As the goal's page tells it, which counts only real payments. */
+  function linesOf(chosen: Choice & { name: string }): [string, string][] {
+    const { parts, badYearShare, outlook } = planOf(
+      { ...chosen, monthly: 0 },
+      modelFor(chosen),
+      terms
+    )
+    const planned = plannedOf(goal, chosen.monthly)
+    const none = t('summary.none')
+    const hasOutlook = outlook.paidIn > 0 && !dateHasCome(chosen, terms.today)
+    const middle = t('changes.inTime', {
+      amount: words.about(outlook.middle),
+      time: words.duration(outlook.month),
+    })
+    return [
+      ...factsOf(chosen),
+      [t('summary.plannedMonthly'), planned ? words.crowns(planned) : none],
+      [
+        t(choice.brake ? 'changes.calmShares' : 'glance.shares'),
+        format.percent(parts.equity / 100),
+      ],
+      [t('changes.badYear'), words.about(chosen.initial * badYearShare)],
+      [t('changes.middle'), hasOutlook ? middle : '–'],
+    ]
+  }
+  const before = linesOf({
+    ...goal,
+    ...wishOf(goal),
+    monthly: monthlyInMind(goal),
+  })
+  const changes = linesOf({ ...choice, name })
     .map(([label, after], index) => ({ label, after, was: before[index]![1] }))
     .filter(({ was, after }) => was !== after)
 
@@ -102,6 +127,9 @@ export function ReviewStep({
             </Column>
           ))}
         </Card>
+        {plannedOf(goal, choice.monthly) !== null && (
+          <Banner icon="repeat" message={t('changes.plannedNote')} />
+        )}
         <ChangePreview goalId={goal.id} change={choice} />
       </Section>
     </Page>

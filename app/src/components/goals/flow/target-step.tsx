@@ -56,6 +56,7 @@ export function TargetStep({
           control={control}
           name="name"
           label={t('target.name')}
+          onChangeText={name => onChange({ name })}
           onSubmit={onNext}
         />
         <Column>

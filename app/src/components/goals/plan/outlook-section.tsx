@@ -106,15 +106,23 @@ export function OutlookSection({
       </Column>
       {caution && <Banner tone="warning" message={t(`warning.${caution}`)} />}
       {goal && choice.monthly !== Number(goal.monthlyCzk) && (
-        <Banner message={t('changes.monthlyNote')} />
+        <Banner
+          message={
+            Number(goal.monthlyCzk) > 0
+              ? t('changes.monthlyNote', {
+                  amount: words.crowns(Number(goal.monthlyCzk)),
+                })
+              : t('changes.noPlanNote')
+          }
+        />
       )}
       {fixes && (
         <FixList
           fixes={fixes}
           onMonthly={amount => onChange({ monthly: typed(amount) })}
-          // A first date must not switch on a landing that the fix did not count on.
+          // A later date must not raise a suggested risk that the fix did not count on.
           onDate={targetDate =>
-            onChange({ targetDate, landing: choice.landing })
+            onChange({ targetDate, riskLevel: choice.riskLevel })
           }
           onTarget={amount => onChange({ targetAmount: typed(amount) })}
         />

@@ -4,21 +4,21 @@ import type {
   GoalChoices,
   GoalPreview,
 } from '@autoinvest/contract/goal-advice'
-import { estimated } from '@autoinvest/core/advice/goal'
+import { fixesOf } from '@autoinvest/core/advice/fixes'
+import { inCrowns } from '@autoinvest/core/advice/goal'
 import { mixInWords } from '@autoinvest/core/advice/mix'
-import { fixesOf, planOf } from '@autoinvest/core/advice/plan'
+import { NO_PAYMENTS } from '@autoinvest/core/advice/payments'
+import { planOf } from '@autoinvest/core/advice/plan'
 import { recommend, warningsFor } from '@autoinvest/core/advice/recommendation'
-import { moneyText, shareText } from '@autoinvest/core/money/amounts'
+import { shareText } from '@autoinvest/core/money/amounts'
 import type * as z from 'zod'
 
 import type { Context } from '../../../context.ts'
 import type { Caller } from '../../../http/api.ts'
 import { readSaver, requireSaver } from '../questionnaire/saver.ts'
 import { choose, modelFor, startingChoices, wishOf } from './choose.ts'
-import { presentWeights } from './present.ts'
+import { czk, presentProjection, presentWeights } from './present.ts'
 import { currentTerms } from './terms.ts'
-
-const czk = (amount: number): string => moneyText(estimated(amount))
 
 export async function previewGoal(
   ctx: Context,
@@ -28,24 +28,21 @@ export async function previewGoal(
   const saver = await requireSaver(ctx.db, userId)
   const { market, terms } = await currentTerms(ctx)
   const goal = choose(startingChoices(saver, market), draft, saver, market)
-  const wish = wishOf(goal, draft.initialCzk ?? 0n, draft.monthlyCzk ?? 0n)
-  const plan = planOf(wish, modelFor(goal, market), terms)
-  const fixes = fixesOf(wish, plan, terms.today)
-  const { outlook, cost } = plan
+  const wish = {
+    ...wishOf(goal, draft.initialCzk ?? 0n, NO_PAYMENTS),
+    monthly: inCrowns(draft.monthlyCzk ?? 0n),
+  }
+  const model = modelFor(goal, market)
+  const plan = planOf(wish, model, terms)
+  const fixes = fixesOf(wish, model, terms)
+  const { cost } = plan
   return {
     riskLevel: goal.riskLevel,
     family: goal.family,
     allocation: presentWeights(plan.target.funds),
     summary: mixInWords(plan.parts, locale),
     partsOfHundred: plan.parts,
-    projection: {
-      months: outlook.month,
-      paidInCzk: czk(outlook.paidIn),
-      lowCzk: czk(outlook.low),
-      middleCzk: czk(outlook.middle),
-      highCzk: czk(outlook.high),
-      chance: plan.chance?.toString() ?? null,
-    },
+    projection: presentProjection(plan),
     badYearShare: String(plan.badYearShare),
     fixes: fixes && {
       monthlyCzk: fixes.monthly === null ? null : czk(fixes.monthly),

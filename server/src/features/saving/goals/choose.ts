@@ -4,6 +4,7 @@ import {
   type GoalType,
   inCrowns,
 } from '@autoinvest/core/advice/goal'
+import type { ExpectedPayments } from '@autoinvest/core/advice/payments'
 import type { Wish } from '@autoinvest/core/advice/plan'
 import {
   BRAKE_FROM_LEVEL,
@@ -23,6 +24,8 @@ export interface Choices extends Strategy {
   name: string
   type: GoalType
   targetAmount: Money | null
+  plannedMonthly: Money | null
+  plannedInitial: Money | null
 }
 
 export type Asked = z.output<typeof goalEdit>
@@ -33,6 +36,8 @@ export function startingChoices(saver: Saver, market: LiveMarket): Choices {
     ...purpose,
     name: '',
     targetAmount: null,
+    plannedMonthly: null,
+    plannedInitial: null,
     riskLevel: saver.riskScore,
     family: recommend(purpose, saver, market.models, market.day).family,
     brake: false,
@@ -45,13 +50,18 @@ export function modelFor(goal: Strategy, market: LiveMarket): Model {
   return market.models.find(model => model.id === modelId)!
 }
 
-export function wishOf(goal: Choices, initial: Money, monthly: Money): Wish {
+export function wishOf(
+  goal: Choices,
+  initial: Money,
+  expected: ExpectedPayments
+): Wish {
   return {
     ...goal,
     targetAmount:
       goal.targetAmount === null ? null : inCrowns(goal.targetAmount),
     initial: inCrowns(initial),
-    monthly: inCrowns(monthly),
+    expected,
+    monthly: 0,
   }
 }
 
@@ -74,6 +84,8 @@ export function choose(
     family = before.family,
     brake = before.brake && riskLevel >= BRAKE_FROM_LEVEL,
     landing = before.landing && targetDate !== null,
+    plannedMonthlyCzk = type === before.type ? before.plannedMonthly : null,
+    plannedInitialCzk = type === before.type ? before.plannedInitial : null,
   } = asked
 
   const dateFault =
@@ -91,7 +103,7 @@ export function choose(
   }
   if (brake && riskLevel < BRAKE_FROM_LEVEL) {
     throw invalidField('brake', {
-      cs: `Brzdu nabízíme od ${BRAKE_FROM_LEVEL}. stupně rizika.`,
+      cs: `Brzdu jde zapnout až od ${BRAKE_FROM_LEVEL}. stupně rizika.`,
       en: `The market brake is offered from risk level ${BRAKE_FROM_LEVEL}.`,
     })
   }
@@ -111,6 +123,8 @@ export function choose(
     family,
     brake,
     landing,
+    plannedMonthly: plannedMonthlyCzk || null,
+    plannedInitial: plannedInitialCzk || null,
   }
   // Refuses a family and level that has no model.
   market.targetFor(chosen)

@@ -278,3 +278,20 @@ describe('deleting', () => {
     ])
   })
 })
+
+test('a planned amount is kept with the goal, counts nowhere, and ends with a real plan or a new purpose', async () => {
+  const planned = { plannedMonthlyCzk: 1000, plannedInitialCzk: 5000 }
+  const { client, goal, path } = await withGoal(planned)
+  expect((await client.patch(path, { name: 'Dům' })).body).toMatchObject({
+    plannedMonthlyCzk: '1000.00',
+    plannedInitialCzk: '5000.00',
+    projection: { paidInCzk: '0.00' },
+  })
+  expect((await client.patch(path, { type: 'reserve' })).body).toMatchObject({
+    plannedMonthlyCzk: null,
+    plannedInitialCzk: null,
+  })
+  await client.patch(path, planned)
+  await planOf(client, goal, 500, 'monthly')
+  expect((await client.get(path)).body.plannedMonthlyCzk).toBeNull()
+})

@@ -1,8 +1,11 @@
-import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
-import type { Terms } from '@autoinvest/core/advice/plan'
+import type { Goal, GoalDetail, Projection } from '@autoinvest/contract/goals'
+import { estimated } from '@autoinvest/core/advice/goal'
+import { monthlyTotal } from '@autoinvest/core/advice/payments'
+import type { Plan, Terms } from '@autoinvest/core/advice/plan'
 import { trackOf } from '@autoinvest/core/advice/track'
 import {
   costPerUnit,
+  type Money,
   moneyText,
   shareOf,
   shareText,
@@ -18,7 +21,24 @@ import { goalValue, holdingValue } from '@autoinvest/core/portfolio/valuation'
 
 import type { LiveMarket } from '../../market/live.ts'
 import { modelFor, wishOf } from './choose.ts'
+import type { Expectation } from './expected.ts'
 import type { StoredGoal } from './store.ts'
+
+export const czk = (crowns: number): string => moneyText(estimated(crowns))
+
+const czkOrNull = (amount: Money | null): string | null =>
+  amount === null ? null : moneyText(amount)
+
+export function presentProjection({ outlook, chance }: Plan): Projection {
+  return {
+    months: Math.round(outlook.month),
+    paidInCzk: czk(outlook.paidIn),
+    lowCzk: czk(outlook.low),
+    middleCzk: czk(outlook.middle),
+    highCzk: czk(outlook.high),
+    chance: chance?.toString() ?? null,
+  }
+}
 
 export function presentWeights(weights: Weight[]): GoalDetail['target'] {
   return weights.map(line => ({ ...line, weight: shareText(line.weight) }))
@@ -27,6 +47,7 @@ export function presentWeights(weights: Weight[]): GoalDetail['target'] {
 export function presentGoal(
   goal: StoredGoal,
   book: Book,
+  { payments, missed }: Expectation,
   { market, terms }: { market: LiveMarket; terms: Terms }
 ): Goal {
   const quotes = market.quotesFor(book)
@@ -38,8 +59,7 @@ export function presentGoal(
     userId: goal.userId,
     name: goal.name,
     type: goal.type,
-    targetAmount:
-      goal.targetAmount === null ? null : moneyText(goal.targetAmount),
+    targetAmount: czkOrNull(goal.targetAmount),
     targetDate: goal.targetDate,
     riskLevel: goal.riskLevel,
     family: goal.family,
@@ -51,11 +71,24 @@ export function presentGoal(
     createdAt: goal.createdAt.toISOString(),
     valueCzk: moneyText(value),
     availableCzk: moneyText(available(book, quotes)),
-    monthlyCzk: moneyText(goal.monthly),
+    expected: {
+      regular: payments.regular.map(({ amount, ...dates }) => ({
+        ...dates,
+        amountCzk: czk(amount),
+      })),
+      onTheWayCzk: czk(payments.onTheWay),
+    },
+    monthlyCzk: czk(monthlyTotal(payments.regular)),
+    missedStandingOrders: missed.map(({ amount, ...order }) => ({
+      ...order,
+      amountCzk: moneyText(amount),
+    })),
+    plannedMonthlyCzk: czkOrNull(goal.plannedMonthly),
+    plannedInitialCzk: czkOrNull(goal.plannedInitial),
     track:
       closing || goal.status === 'closed'
         ? null
-        : trackOf(wishOf(goal, value, goal.monthly), model, terms),
+        : trackOf(wishOf(goal, value, payments), model, terms),
     closing,
   }
 }

@@ -1,7 +1,10 @@
 import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
+import { planOf } from '@autoinvest/core/advice/plan'
 import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
+import { retarget } from '@autoinvest/core/portfolio/investing'
+import { goalValue } from '@autoinvest/core/portfolio/valuation'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction } from '../../../context.ts'
@@ -12,8 +15,20 @@ import { tellMissedFees } from '../../market/coming-fees.ts'
 import { liveMarket } from '../../market/live.ts'
 import { cancelPlans } from '../plans/service.ts'
 import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
-import { type Asked, choose, startingChoices } from './choose.ts'
-import { presentGoal, presentHoldings, presentWeights } from './present.ts'
+import {
+  type Asked,
+  choose,
+  modelFor,
+  startingChoices,
+  wishOf,
+} from './choose.ts'
+import { readExpectations } from './expected.ts'
+import {
+  presentGoal,
+  presentHoldings,
+  presentProjection,
+  presentWeights,
+} from './present.ts'
 import { findGoal, findGoals, insertGoal, type StoredGoal } from './store.ts'
 import { currentTerms } from './terms.ts'
 
@@ -24,10 +39,14 @@ const isEmpty = (goal: StoredGoal, book: Book): boolean =>
 
 export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
   const goals = await findGoals(ctx.db, userId)
-  const loaded = await loadBooks(ctx.db, { goalIds: goals.map(({ id }) => id) })
+  const goalIds = goals.map(({ id }) => id)
+  const loaded = await loadBooks(ctx.db, { goalIds })
   const books = new Map(loaded.map(({ goalId, book }) => [goalId, book]))
   const now = await currentTerms(ctx)
-  return goals.map(goal => presentGoal(goal, books.get(goal.id)!, now))
+  const expectationOf = await readExpectations(ctx, goalIds)
+  return goals.map(goal =>
+    presentGoal(goal, books.get(goal.id)!, expectationOf(goal.id), now)
+  )
 }
 
 export async function showGoal(
@@ -38,11 +57,16 @@ export async function showGoal(
   const goal = await findGoal(ctx.db, userId, goalId)
   const { book, desk } = await readGoal(ctx, userId, goalId)
   const now = await currentTerms(ctx)
+  const expectation = (await readExpectations(ctx, [goalId]))(goalId)
+  const wish = wishOf(goal, goalValue(book, desk.quotes), expectation.payments)
   return {
-    ...presentGoal(goal, book, now),
+    ...presentGoal(goal, book, expectation, now),
     holdings: presentHoldings(book, desk.target.funds, now.market),
     cashCzk: moneyText(book.cash),
     target: presentWeights(desk.target.funds),
+    projection: presentProjection(
+      planOf(wish, modelFor(goal, now.market), now.terms)
+    ),
     canDelete: isEmpty(goal, book),
   }
 }
@@ -89,9 +113,12 @@ export function editGoal(
         })
       }
       const saver = await requireSaver(ctx.db, userId)
+      const market = await liveMarket(ctx)
+      const chosen = choose(before, asked, saver, market)
+      retarget(goal.book, goal.desk, market.targetFor(chosen))
       await ctx.db
         .updateTable('goals')
-        .set(choose(before, asked, saver, await liveMarket(ctx)))
+        .set(chosen)
         .where('id', '=', goalId)
         .execute()
     })
@@ -123,6 +150,7 @@ export function deleteGoal(
       ...shown,
       status: 'closed',
       track: null,
+      expected: { regular: [], onTheWayCzk: moneyText(0n) },
       monthlyCzk: moneyText(0n),
     }
   })

@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto'
 
-import type { Money } from '@autoinvest/core/money/amounts'
 import {
   SYMBOL_BODIES,
   variableSymbolFrom,
@@ -13,14 +12,8 @@ import { AT_CHECKOUT } from '../payments/payment.ts'
 
 export type StoredGoal = Selectable<Tables['goals']> &
   Pick<Selectable<Tables['users']>, 'kycStatus'> & {
-    /** Its active plans, in whole crowns a month. */
-    monthly: Money
     hasOpenCheckout: boolean
   }
-
-const monthly = sql<Money>`(
-  select (round(coalesce(sum(amount * case frequency when 'weekly' then 52 else 12 end), 0) / 1200) * 100)::bigint
-  from recurring_plans where goal_id = goals.id and status = 'active')`
 
 // An unpaid bank order counts nowhere, so it holds nothing up.
 const hasOpenCheckout = sql<boolean>`exists (
@@ -37,11 +30,7 @@ export function findGoals(
     .selectFrom('goals')
     .innerJoin('users', 'users.id', 'goals.userId')
     .selectAll('goals')
-    .select([
-      'kycStatus',
-      monthly.as('monthly'),
-      hasOpenCheckout.as('hasOpenCheckout'),
-    ])
+    .select(['kycStatus', hasOpenCheckout.as('hasOpenCheckout')])
     .where('userId', '=', userId)
     .where('deletedAt', 'is', null)
     .$if(goalId !== undefined, query => query.where('goals.id', '=', goalId!))
@@ -74,4 +63,16 @@ export async function insertGoal(
     .returning('id')
     .executeTakeFirst()
   if (!inserted) await insertGoal(db, goal)
+}
+
+/** A real plan takes the place of the monthly amount that she had in mind. */
+export async function dropPlannedMonthly(
+  db: Db,
+  goalId: string
+): Promise<void> {
+  await db
+    .updateTable('goals')
+    .set({ plannedMonthly: null })
+    .where('id', '=', goalId)
+    .execute()
 }

@@ -3,6 +3,7 @@ import {
   NO_SUCH_DAY,
   type planChange,
 } from '@autoinvest/contract/plans'
+import type { Day } from '@autoinvest/core/calendar/days'
 import {
   LAST_DAY,
   nextInstalment,
@@ -15,6 +16,7 @@ import type * as z from 'zod'
 import { type Context, today } from '../../../context.ts'
 import { invalidField, notFound, Problem } from '../../../problem.ts'
 import { changeGoal } from '../../books/operate.ts'
+import { dropPlannedMonthly } from '../goals/store.ts'
 import { lockFundableGoal } from '../payments/fundable.ts'
 import { checkoutFor } from '../payments/messages.ts'
 import type { PlanRow } from './plan.ts'
@@ -90,8 +92,18 @@ export async function createPlan(
     })
     .returningAll()
     .executeTakeFirstOrThrow()
+  await dropPlannedMonthly(ctx.db, goalId)
   return { ...plan, ...goal }
 }
+
+/** A standing order with new terms has missed nothing under them yet. */
+const startingOn = (
+  day: Day
+): Pick<PlanRow, 'nextRunAt' | 'awaitedFrom' | 'checkOn'> => ({
+  nextRunAt: day,
+  awaitedFrom: day,
+  checkOn: day,
+})
 
 async function applyChange(
   ctx: Context,
@@ -119,13 +131,15 @@ async function applyChange(
   }
   const moved = frequency !== plan.frequency || dayOfPeriod !== plan.dayOfPeriod
   const terms = { amount, frequency, dayOfPeriod, status }
+  const nextRunAt =
+    resumed || moved
+      ? resumesOn(terms, today(ctx), plan.lastRunOn)
+      : plan.nextRunAt
   const changes = {
     ...terms,
     statusBeforeEnd: null,
     ...(resumed && { failedCharges: 0 }),
-    ...((resumed || moved) && {
-      nextRunAt: resumesOn(terms, today(ctx), plan.lastRunOn),
-    }),
+    ...((resumed || moved || amount !== plan.amount) && startingOn(nextRunAt)),
   }
   await ctx.db
     .updateTable('recurringPlans')
@@ -178,7 +192,7 @@ export async function restorePlans(
       .set({
         status: plan.statusBeforeEnd!,
         statusBeforeEnd: null,
-        nextRunAt: resumesOn(plan, today(ctx), plan.lastRunOn),
+        ...startingOn(resumesOn(plan, today(ctx), plan.lastRunOn)),
       })
       .where('id', '=', plan.id)
       .execute()

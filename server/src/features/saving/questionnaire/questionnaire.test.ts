@@ -1,6 +1,7 @@
 import { numberAnswers } from '@autoinvest/core/advice/questionnaire'
 import { expect, test } from 'vitest'
 
+import { fund } from '../../../../test/funded-goal.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 
 const box = useSandbox()
@@ -73,7 +74,7 @@ test('a retake that lowers the score moves goals only once she confirms', async 
 
   expect((await submit(client, { tolerance: 1 })).body).toMatchObject({
     code: 'goals_would_move',
-    moves: [{ goalId, from: 4, to: 2 }],
+    moves: [{ goalId, from: 4, to: 2, turnsBrakeOff: true }],
   })
   expect((await client.get('/questionnaire')).body.riskScore).toBe(3)
   expect(await levels()).toEqual([
@@ -91,4 +92,40 @@ test('a retake that lowers the score moves goals only once she confirms', async 
   expect(
     (await client.patch(`/goals/${goalId}`, { name: 'Dům' })).body.riskLevel
   ).toBe(2)
+})
+
+test('a retake previews the sales and tax of all goals together, and the run sells just that', async () => {
+  const client = await box.client()
+  const ids = []
+  for (const name of ['Byt', 'Auto']) {
+    const { body } = await client.post('/goals', {
+      name,
+      type: 'other',
+      riskLevel: 4,
+    })
+    await fund(box, { id: body.id, userId: client.id }, 160_000)
+    ids.push(body.id)
+  }
+  await box.advance(1)
+  const answers = numberAnswers({ ...bold, tolerance: 1 })
+  const { preview } = (await client.post('/questionnaire/preview', { answers }))
+    .body
+  // Either goal alone would stay within the limit.
+  expect(Number(preview.soldCzk)).toBeCloseTo(112_000, -3)
+  expect(preview.tax).toMatchObject({
+    soldAfterCzk: preview.soldCzk,
+    withinLimit: false,
+  })
+  expect(new Set(preview.trades.map(trade => trade.isin)).size).toBe(
+    preview.trades.length
+  )
+
+  await submit(client, { tolerance: 1 }, { confirmMoves: true })
+  await box.advance(3)
+  let sold = 0
+  for (const id of ids) {
+    for (const order of (await client.get(`/goals/${id}/orders`)).body.items)
+      if (order.side === 'sell') sold += Number(order.amountCzk)
+  }
+  expect(sold).toBeCloseTo(Number(preview.soldCzk), 0)
 })

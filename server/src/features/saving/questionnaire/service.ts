@@ -9,50 +9,75 @@ import {
   profileOf,
 } from '@autoinvest/core/advice/questionnaire'
 import { BRAKE_FROM_LEVEL } from '@autoinvest/core/advice/recommendation'
+import { retarget } from '@autoinvest/core/portfolio/investing'
 import type * as z from 'zod'
 
 import { type Context, inTransaction } from '../../../context.ts'
 import { Problem } from '../../../problem.ts'
-import { loadBooks } from '../../books/load.ts'
+import { changeGoals } from '../../books/operate.ts'
+import { liveMarket } from '../../market/live.ts'
+import { previewStrategies } from '../algorithm/preview.ts'
+import { findGoals, type StoredGoal } from '../goals/store.ts'
 import { lockSaver } from './saver.ts'
 
 /** A higher score moves nothing: more risk is always the saver's own choice. */
-export async function assess(
+async function goalsToMove(
   { db }: Context,
   userId: string,
   answers: Answers
+): Promise<{ before: StoredGoal; after: StoredGoal }[]> {
+  const riskLevel = profileOf(answers).riskScore + 1
+  return (await findGoals(db, userId))
+    .filter(goal => goal.status === 'active' && goal.riskLevel > riskLevel)
+    .map(before => {
+      const brake = before.brake && riskLevel >= BRAKE_FROM_LEVEL
+      return { before, after: { ...before, riskLevel, brake } }
+    })
+}
+
+export async function assess(
+  ctx: Context,
+  userId: string,
+  answers: Answers
 ): Promise<Assessment> {
-  const profile = profileOf(answers)
-  const to = profile.riskScore + 1
-  const tooBold = await db
-    .selectFrom('goals')
-    .select(['id as goalId', 'name', 'riskLevel as from'])
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .where('riskLevel', '>', to)
-    .orderBy('id')
-    .execute()
+  const moving = await goalsToMove(ctx, userId, answers)
+  const moved = moving.map(({ after }) => after)
   return {
-    ...profile,
+    ...profileOf(answers),
     contradictions: contradictionsIn(answers),
-    moves: tooBold.map(goal => ({ ...goal, to })),
+    moves: moving.map(({ before, after }) => ({
+      goalId: before.id,
+      name: before.name,
+      from: before.riskLevel,
+      to: after.riskLevel,
+      turnsBrakeOff: before.brake && !after.brake,
+    })),
+    preview:
+      moved.length > 0 ? await previewStrategies(ctx, userId, moved) : null,
   }
 }
 
 async function moveGoals(
-  { db }: Context,
-  { moves }: Assessment
+  ctx: Context,
+  userId: string,
+  answers: Answers
 ): Promise<void> {
-  const riskLevel = moves[0]?.to
-  if (!riskLevel) return
-  const goalIds = moves.map(move => move.goalId)
-  // Locks them in the daily run's order.
-  await loadBooks(db, { goalIds, lock: true })
-  await db
-    .updateTable('goals')
-    .set({ riskLevel, ...(riskLevel < BRAKE_FROM_LEVEL && { brake: false }) })
-    .where('id', 'in', goalIds)
-    .execute()
+  const moved = (await goalsToMove(ctx, userId, answers)).map(
+    ({ after }) => after
+  )
+  const market = await liveMarket(ctx)
+  const goalIds = moved.map(goal => goal.id)
+  await changeGoals(ctx, goalIds, async (goals, { db }) => {
+    for (const goal of moved) {
+      const { book, desk } = goals.get(goal.id)!
+      retarget(book, desk, market.targetFor(goal))
+      await db
+        .updateTable('goals')
+        .set({ riskLevel: goal.riskLevel, brake: goal.brake })
+        .where('id', '=', goal.id)
+        .execute()
+    }
+  })
 }
 
 export function submitAnswers(
@@ -63,7 +88,7 @@ export function submitAnswers(
   return inTransaction(outer, async ctx => {
     await lockSaver(ctx.db, userId)
     const assessment = await assess(ctx, userId, submitted.answers)
-    const { contradictions, moves, riskScore } = assessment
+    const { contradictions, moves, preview, riskScore } = assessment
     if (contradictions.length > 0 && !submitted.confirmContradictions) {
       const text = {
         cs: 'Některé odpovědi si odporují. Podívejte se na ně prosím ještě jednou.',
@@ -76,7 +101,7 @@ export function submitAnswers(
         cs: 'Nové odpovědi sníží riziko některých cílů. Potvrďte prosím změnu.',
         en: 'Your new answers lower the risk of some goals. Please confirm the change.',
       }
-      throw new Problem(409, 'goals_would_move', text, { moves })
+      throw new Problem(409, 'goals_would_move', text, { moves, preview })
     }
 
     const answeredAt = ctx.clock.now()
@@ -100,7 +125,7 @@ export function submitAnswers(
       .set({ riskScore })
       .where('id', '=', userId)
       .execute()
-    await moveGoals(ctx, assessment)
+    if (moves.length > 0) await moveGoals(ctx, userId, submitted.answers)
     return assessment
   })
 }
