@@ -5,6 +5,7 @@ const UNCOMPILED = [
   'expo',
   '@expo',
   '@react-navigation',
+  '@formatjs',
   '@gorhom',
   '@shopify',
   'gifted-charts-core',

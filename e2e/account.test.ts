@@ -38,8 +38,12 @@ test('a forgotten password is reset by its link, and the lock says when to try a
   await seen(page, 'the link is on its way')
   await expectUsable(page)
   const { link } = await mailTo(client)
-  await page.goto(link)
+  await page.goto('/reset-password#token=old')
+  await fillIn(page, { 'New password': 'a brand new one' })
+  await button(page, 'Get a new link').waitFor()
   await expectUsable(page)
+  await page.goto(link)
+  await button(page, 'Get a new link').waitFor({ state: 'hidden' })
   await fillIn(page, { 'New password': 'a brand new one' })
   await told(page, 'Your password is set.')
   await fillIn(page, { 'E-mail': client.email, Password: 'a brand new one' })
@@ -116,12 +120,18 @@ test('settings show and change the bank account behind the password, and keep th
   await fillIn(page, { Password: client.password })
   await seen(page, 'CZ65 0800 0000 1920 0014 5399')
   await button(page, 'Change the account').click()
+  await fillIn(page, { 'New bank account': '124/0100' })
+  await seen(page, 'This account number is not valid.')
   await fillIn(page, { 'New bank account': '123/0100' })
   await fillIn(page, { Password: client.password })
   await seen(page, 'CZ•• •••• 0123 takes over')
   await expectUsable(page)
+  await button(page, 'Cancel the change').click()
+  await told(page, 'No change is waiting now.')
+  expect((await client.get('/bank-account')).change).toBeNull()
 
   await page.goto('/settings/notifications')
+  await seen(page, 'Only while the phone app is open.')
   await page.getByRole('switch', { name: 'A statement is ready' }).click()
   await expect
     .poll(() => client.get('/notices/preferences'))
@@ -145,6 +155,49 @@ test('settings show and change the bank account behind the password, and keep th
   await expectUsable(page)
   await fillIn(page, { 'Nové heslo': 'a brand new one' })
   await told(page, 'Heslo je změněné.')
+})
+
+test("the language is the account's, and the next saver finds nothing of the last one's", async () => {
+  const [first, second] = [
+    await app.sandbox.newClient(),
+    await app.sandbox.newClient(),
+  ]
+  await first.newGoal(500)
+  await second.newGoal(700)
+  await second.patch('/me', { locale: 'en' })
+  const page = await app.open('/', { client: first })
+  const tab = await page.context().newPage()
+  await tab.goto('/activity?q=secret')
+  await settled(tab)
+  await page.goto('/activity?q=secret')
+  await settled(page)
+  await page.getByText('Settings').click()
+  await button(page, /Language/).click()
+  await page.getByRole('radio', { name: 'Čeština' }).click()
+  await expect
+    .poll(() => first.get('/me'))
+    .toMatchObject({ locale: 'cs', localeChosen: true })
+  await seen(tab, 'Nastavení')
+
+  // Another device's choice is followed, and not overwritten.
+  await first.patch('/me', { locale: 'en' })
+  await page.reload()
+  await button(page, /Language/).click()
+  expect((await first.get('/me')).locale).toBe('en')
+  await page.getByRole('radio', { name: 'Čeština' }).click()
+
+  await button(page, 'Odhlásit se').click()
+  await button(page.getByRole('dialog'), 'Odhlásit se').click()
+  await tab.waitForURL(url => url.pathname === '/')
+  await button(page, 'Přihlásit se').click()
+  await fillIn(page, { 'E-mail': second.email, Heslo: second.password })
+  await seen(page, 'Settings')
+  expect((await second.get('/me')).locale).toBe('en')
+  for (let steps = 0; steps < 2; steps++) {
+    await page.goBack()
+    await settled(page)
+    expect(page.url() + (await page.content())).not.toContain('secret')
+  }
 })
 
 test('nothing is cut off at 320 px with the text doubled', async () => {

@@ -65,6 +65,7 @@ export function usePhoneApp(...sandboxFlags: string[]) {
     phone.keychain.clear()
     Object.assign(phone, {
       enrolled: true,
+      denied: false,
       cancelsPrompt: false,
       prompts: [],
       rooted: false,

@@ -102,6 +102,20 @@ test('a cancelled prompt leaves biometrics on and offers the password, and signi
   expect(phone.keychain.size).toBe(0)
 })
 
+test('denied biometrics ask for the password, and work again once allowed', async () => {
+  const client = await withBiometrics()
+  phone.denied = true
+  await app.relaunch()
+  await screen.findByText(/cannot be used now/)
+  expect(screen.queryByText(/have changed/)).toBeNull()
+  await signInByPassword(client)
+  expect(await enabledOnServer(client)).toBe(true)
+
+  phone.denied = false
+  await app.relaunch()
+  await home()
+})
+
 test('biometrics cannot be turned on without an enrolled finger, and a rooted phone is warned', async () => {
   Object.assign(phone, { enrolled: false, rooted: true })
   await app.launch(await app.sandbox.newClient())

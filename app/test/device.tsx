@@ -1,4 +1,5 @@
 /** Fakes of the phone's own modules. Everything else in these tests is real. */
+import './hermes'
 import 'react-native-gesture-handler/jestSetup'
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -24,7 +25,15 @@ jest.mock('jail-monkey', () => require('./fakes').jailMonkey)
 jest.mock('expo-crypto', () => require('node:crypto'))
 jest.mock('expo-haptics')
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+jest.mock('react-native-webview', () => {
+  const { createElement, useImperativeHandle } = require('react')
+  return {
+    WebView({ ref, ...props }) {
+      useImperativeHandle(ref, () => ({ goBack() {} }))
+      return createElement('WebView', props)
+    },
+  }
+})
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
 }))

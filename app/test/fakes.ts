@@ -5,6 +5,8 @@ export const phone = {
   /** Keys of the keychain that need biometrics. */
   guarded: new Set<string>(),
   enrolled: true,
+  /** Face ID is not allowed for the app, which iOS reports as no sensor. */
+  denied: false,
   cancelsPrompt: false,
   prompts: [] as string[],
   rooted: false,
@@ -33,7 +35,7 @@ export function enrolNewFinger() {
 }
 
 export const secureStore = {
-  canUseBiometricAuthentication: () => phone.enrolled,
+  canUseBiometricAuthentication: () => phone.enrolled && !phone.denied,
   async getItemAsync(key: string, options?) {
     if (phone.guarded.has(key) && phone.keychain.has(key)) {
       phone.prompts.push(options.authenticationPrompt)
@@ -49,8 +51,8 @@ export const secureStore = {
 }
 
 export const sensors = {
-  hasHardwareAsync: async () => true,
-  isEnrolledAsync: async () => phone.enrolled,
+  hasHardwareAsync: async () => !phone.denied,
+  isEnrolledAsync: async () => phone.enrolled && !phone.denied,
 }
 
 export const jailMonkey = { isJailBroken: () => phone.rooted }

@@ -26,6 +26,8 @@ export const profile = z.object({
   /** On any of the client's phones. */
   biometricsEnabled: z.boolean(),
   locale: z.enum(LOCALES),
+  /** She registered in it or picked it. Otherwise the app keeps the device's. */
+  localeChosen: z.boolean(),
   createdAt: instant,
 })
 export type Profile = z.infer<typeof profile>

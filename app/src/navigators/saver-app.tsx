@@ -19,6 +19,7 @@ import { SideNavigation } from '@/components/frame/side-navigation'
 import { GuestPanel } from '@/components/home/guest-panel'
 import { useSignedIn } from '@/hooks/use-store'
 import { useWide } from '@/hooks/use-wide'
+import { historyEra } from '@/lib/device/history'
 import Welcome from '@/screens/home/welcome'
 
 import { useDestinations } from './destinations'
@@ -70,7 +71,7 @@ export function SaverApp(): ReactElement {
   const closedTo = signedIn ? 'guest' : 'client'
 
   return (
-    <NavigationRoot linking={linking}>
+    <NavigationRoot key={historyEra()} linking={linking}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
         screenLayout={screenLayout}

@@ -36,7 +36,7 @@ export async function disableBiometrics(): Promise<void> {
   await rememberSignIn(true)
 }
 
-/** Null if biometrics are off, are cancelled, or have just lapsed. */
+/** Null if biometrics are off, unavailable or cancelled, or have just lapsed. */
 export async function releaseDeviceToken(
   prompt: string
 ): Promise<string | null> {

@@ -3,9 +3,11 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit'
 import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 
 import { migrations, STORED_VERSION } from './migrations'
+import { sharedChoices } from './shared-choices'
 import { account } from './slices/account'
 import { checkouts } from './slices/checkouts'
 import { dashboard } from './slices/dashboard'
+import { language } from './slices/language'
 import { planned } from './slices/planned'
 import { preferences } from './slices/preferences'
 import { session } from './slices/session'
@@ -14,6 +16,7 @@ const reducer = combineSlices(
   account,
   checkouts,
   dashboard,
+  language,
   planned,
   preferences,
   session
@@ -26,6 +29,7 @@ const STORED: (keyof AppState)[] = [
   'account',
   'checkouts',
   'dashboard',
+  'language',
   'planned',
   'preferences',
   'session',
@@ -44,7 +48,8 @@ export const store = configureStore({
     reducer
   ),
   // redux-persist's own actions carry functions.
-  middleware: defaults => defaults({ serializableCheck: false }),
+  middleware: defaults =>
+    defaults({ serializableCheck: false }).concat(sharedChoices),
 })
 
 let onRestored: () => void

@@ -8,6 +8,7 @@ import {
 } from '@/lib/api/tokens'
 import { biometrics } from '@/lib/device/biometrics'
 import { removeFiles } from '@/lib/device/files'
+import { forgetHistory } from '@/lib/device/history'
 import { notifications } from '@/lib/device/notifications'
 import { tellOtherTabs } from '@/lib/device/other-tabs'
 import { i18n } from '@/lib/lang'
@@ -34,6 +35,7 @@ export interface NewSession {
 }
 
 async function forgetClient(): Promise<void> {
+  forgetHistory()
   store.dispatch(signedOut())
   forgetReplies()
   await Promise.allSettled([

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-
-import { space } from '@autoinvest/contract/tokens'
+import styled from 'styled-components/native'
 
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
@@ -27,13 +26,14 @@ export function IdentityBanner(): ReactElement | null {
       })}
     >
       {status !== 'pending_review' && (
-        <Button
-          label={t(`identity.${status}.action`)}
-          compact
-          style={{ marginTop: space.sm }}
-          needsNetwork
-          onPress={() => go.to('Identity')}
-        />
+        <Action>
+          <Button
+            label={t(`identity.${status}.action`)}
+            compact
+            needsNetwork
+            onPress={() => go.to('Identity')}
+          />
+        </Action>
       )}
     </Banner>
   )
@@ -49,3 +49,7 @@ export function RootedBanner(): ReactElement | null {
     />
   ) : null
 }
+
+const Action = styled.View`
+  margin-top: ${({ theme }) => theme.space.sm}px;
+`

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react'
 
 import { persistor } from '@/store'
 
-import type { CheckoutProps } from './checkout'
+import type { CheckoutProps } from './checkout-view'
 
 /** Leaves for the provider's page in this tab. Its return link loads the app again. */
 export function Checkout({ url, onClose }: CheckoutProps): null {

@@ -1,8 +1,9 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { SwitchRow } from '@/components/common/switch-row'
+import { useBiometricsAvailable } from '@/hooks/use-biometrics-available'
 import { useConfirmation } from '@/hooks/use-confirmation'
 import { useOnline } from '@/hooks/use-online'
 import { useAppSelector } from '@/hooks/use-store'
@@ -15,11 +16,7 @@ export function BiometricsRow(): ReactElement {
   const confirm = useConfirmation()
   const online = useOnline()
   const enabled = useAppSelector(state => state.account.deviceId !== null)
-  const { data: available } = useQuery({
-    queryKey: ['biometrics'],
-    queryFn: biometrics.available,
-    staleTime: 0,
-  })
+  const available = useBiometricsAvailable()
   const { mutate, isPending } = useMutation({
     async mutationFn(on: boolean) {
       if (!on) return disableBiometrics()

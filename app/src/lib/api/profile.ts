@@ -28,4 +28,7 @@ export const changeBankAccount = (
 ): Promise<BankAccount> =>
   api.put('/bank-account', body, { confirmation, inline: true })
 
+export const cancelAccountChange = (): Promise<BankAccount> =>
+  api.delete('/bank-account/change')
+
 export const getFees = (): Promise<FeeInformation> => api.get('/fees')

@@ -20,10 +20,13 @@ export const biometrics = {
   /** Android asks for the finger here too, and rejects on a cancel. */
   store: (token: string, authenticationPrompt: string): Promise<void> =>
     SecureStore.setItemAsync(KEY, token, { ...GUARDED, authenticationPrompt }),
-  /** Null once the enrolled fingers or faces have changed. Rejects on a cancel. */
-  release: async (authenticationPrompt: string): Promise<string | null> =>
-    (await isEnrolled())
-      ? SecureStore.getItemAsync(KEY, { ...GUARDED, authenticationPrompt })
-      : null,
+  /**
+   * Null once the enrolled fingers or faces have changed. Rejects on a cancel,
+   * and while the sensor is denied or busy, when the token is still whole.
+   */
+  async release(authenticationPrompt: string): Promise<string | null> {
+    if (!(await isEnrolled())) throw new Error('Biometrics are unavailable')
+    return SecureStore.getItemAsync(KEY, { ...GUARDED, authenticationPrompt })
+  },
   remove: (): Promise<void> => SecureStore.deleteItemAsync(KEY, GUARDED),
 }

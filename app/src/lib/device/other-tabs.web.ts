@@ -7,3 +7,11 @@ channel.onmessage = () => {
 
 /** Call it once a sign-in or a sign-out is stored. */
 export const tellOtherTabs = (): void => channel.postMessage(null)
+
+const choices = new BroadcastChannel('choices')
+
+export const shareWithOtherTabs = (choice: object): void =>
+  choices.postMessage(choice)
+
+export const whenOtherTabShares = (listener: (choice: object) => void): void =>
+  choices.addEventListener('message', ({ data }) => listener(data))

@@ -4,6 +4,7 @@ import { initReactI18next } from 'react-i18next'
 import type { Locale } from '@autoinvest/contract/text'
 
 import { preferredLanguage } from '@/lib/device/language'
+import '@/lib/device/plurals'
 
 import csCommon from './cs/common.json'
 import csHome from './cs/home.json'

@@ -1,61 +1,9 @@
-import { type ReactElement, useState } from 'react'
-import { useTranslation } from 'react-i18next'
+import type { ReactElement } from 'react'
 
-import { MIN_PASSWORD_LENGTH, passwordReset } from '@autoinvest/contract/auth'
-
-import { FormPage } from '@/components/account/form-page'
-import { Button } from '@/components/common/button'
-import { TextField } from '@/components/common/text-field'
-import { useGo } from '@/hooks/use-go'
-import { useSignedIn } from '@/hooks/use-store'
-import { useSubmit } from '@/hooks/use-submit'
-import { useZodForm } from '@/hooks/use-zod-form'
-import { resetPassword } from '@/lib/api/auth'
-import { toast } from '@/lib/toast'
-import { endSession } from '@/store/session'
-
-const chosenPassword = passwordReset.pick({ newPassword: true })
-
-/** The mailed link opens the web app, also on a phone. */
-const linkToken = (): string =>
-  /token=([\w-]+)/.exec(globalThis.location?.hash ?? '')?.[1] ?? ''
+import { ResetForm } from '@/components/account/reset-form'
+import { useLinkToken } from '@/hooks/use-link-token'
 
 export default function ResetPassword(): ReactElement {
-  const { t } = useTranslation('auth')
-  const go = useGo()
-  const signedIn = useSignedIn()
-  const [token] = useState(linkToken)
-  const form = useZodForm(chosenPassword, { newPassword: '' })
-  const submission = useSubmit(form, async values => {
-    await resetPassword({ ...values, token })
-    toast.success(t('reset.done'))
-    if (signedIn) await endSession()
-    else go.replace('SignIn')
-  })
-  return (
-    <FormPage
-      title={t('reset.title')}
-      lead={t('reset.lead')}
-      submitLabel={t('reset.submit')}
-      submission={submission}
-      footer={
-        submission.refusal && (
-          <Button
-            label={t('reset.newLink')}
-            variant="quiet"
-            onPress={() => go.replace('ForgotPassword')}
-          />
-        )
-      }
-    >
-      <TextField
-        control={form.control}
-        name="newPassword"
-        kind="newPassword"
-        label={t('newPassword')}
-        hint={t('passwordHint', { length: MIN_PASSWORD_LENGTH })}
-        onSubmit={submission.submit}
-      />
-    </FormPage>
-  )
+  const token = useLinkToken()
+  return <ResetForm key={token} token={token} />
 }

@@ -1,7 +1,7 @@
 import { today } from '../../context.ts'
 import { createSandbox } from '../../sandbox/sandbox.ts'
 import { STAND_IN_TOKEN } from '../../sandbox/stand-in.ts'
-import { announce, sandboxDatabase } from '../chosen-database.ts'
+import { nameOf, sandboxDatabase } from '../chosen-database.ts'
 import { connect } from '../database.ts'
 import { createLogger } from '../logger.ts'
 import { webFolder } from '../places.ts'
@@ -23,8 +23,6 @@ export async function sandbox({
     ? await (await import('../../db/embedded.ts')).openEmbedded(null)
     : await connect(sandboxDatabase())
   const { market, now } = await settleStart(connection.db, flags)
-  if (memory) console.error('Database: sandbox (in memory)')
-  else announce(sandboxDatabase(), 'sandbox')
   const webDir = webFolder()
   const running = await createSandbox({
     connection,
@@ -50,6 +48,7 @@ export async function sandbox({
   )
   console.log(`Staff console: ${address}/admin`)
   console.log(`API: ${address}/api/openapi.json`)
+  console.log(`Database: ${memory ? 'in memory' : nameOf(sandboxDatabase())}`)
   if (running.standIn) {
     console.log(
       `Ready-made client: ${running.standIn.email} / ${running.standIn.password} (token ${STAND_IN_TOKEN})`

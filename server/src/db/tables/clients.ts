@@ -14,6 +14,8 @@ export interface ClientTables {
     kycStatus: Generated<KycStatus>
     riskScore: number | null
     locale: Generated<Locale>
+    /** False for a client whom the sandbox made, until she picks a language. */
+    localeChosen: Generated<boolean>
     /** Only what the client has switched; the rest is on. */
     noticePreferences: ColumnType<Record<string, boolean>, never, string>
     lastReadNotice: string | null

@@ -12,7 +12,7 @@ export async function readProfile(
     .selectFrom('users')
     .leftJoin('kycProfiles', 'kycProfiles.userId', 'users.id')
     .select(['id', 'email', 'phone', 'kycStatus', 'riskScore', 'locale'])
-    .select(['fullName', 'address', 'iban', 'createdAt'])
+    .select(['fullName', 'address', 'iban', 'localeChosen', 'createdAt'])
     .select(({ exists, selectFrom }) => [
       'rejection as kycRejection',
       exists(

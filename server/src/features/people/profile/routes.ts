@@ -14,7 +14,7 @@ export const profileRoutes: Routes = (api, ctx) => {
     '/me',
     {
       schema: {
-        summary: 'Change the language of mail and statements',
+        summary: 'Change the language of the app, mail and statements',
         body: profileChange,
         response: { 200: profile },
       },
@@ -22,7 +22,7 @@ export const profileRoutes: Routes = (api, ctx) => {
     async ({ userId, body }) => {
       await ctx.db
         .updateTable('users')
-        .set(body)
+        .set({ ...body, localeChosen: true })
         .where('id', '=', userId)
         .execute()
       return readProfile(ctx, userId)
