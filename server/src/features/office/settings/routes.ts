@@ -6,7 +6,6 @@ import {
   type TradingSettings,
   tradingSettings,
 } from '@autoinvest/contract/operations'
-import type { Day } from '@autoinvest/core/calendar/days'
 import { parseShare, shareText } from '@autoinvest/core/money/amounts'
 
 import { type Context, forget, inTransaction, today } from '../../../context.ts'
@@ -16,12 +15,11 @@ import {
   writeSetting,
 } from '../../../db/settings.ts'
 import type { Routes } from '../../../http/api.ts'
-import { notFound, Problem } from '../../../problem.ts'
 import { ASSUMPTIONS } from '../../saving/goals/terms.ts'
-import { notifyAll } from '../../messages/notices/notify.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../market/trading.ts'
+import { cancelFee, scheduleFee } from './fee-rates.ts'
 
 async function readSettings(ctx: Context): Promise<TradingSettings> {
   const rates = await ctx.db
@@ -57,16 +55,6 @@ function change<T>(
   })
 }
 
-/** A day that has begun keeps its rate. */
-function demandFuture(ctx: Context, validFrom: Day): void {
-  if (validFrom > today(ctx)) return
-  const text = {
-    cs: 'Poplatek lze změnit nejdříve od zítřka.',
-    en: 'The fee can change from tomorrow at the earliest.',
-  }
-  throw new Problem(422, 'not_in_future', text, { field: 'validFrom' })
-}
-
 export const settingsRoutes: Routes = (api, outer) => {
   const response = { 200: tradingSettings }
 
@@ -80,37 +68,15 @@ export const settingsRoutes: Routes = (api, outer) => {
     '/staff/settings/fee-rates',
     {
       schema: {
-        summary: 'Set the yearly fee from a future day',
+        summary: 'Set the yearly fee from a future day; a rise needs 30 days',
         body: newFeeRate,
         response,
       },
     },
-    ({ body, staffId }) =>
-      inTransaction(outer, async ctx => {
-        demandFuture(ctx, body.validFrom)
-        const rate = parseShare(body.rate)
-        const changed = await ctx.db
-          .insertInto('feeRates')
-          .values({ validFrom: body.validFrom, rate })
-          .onConflict(same =>
-            same
-              .column('validFrom')
-              .doUpdateSet({ rate })
-              .where('feeRates.rate', '<>', rate)
-          )
-          .returning('rate')
-          .executeTakeFirst()
-        if (changed)
-          await notifyAll(ctx, {
-            kind: 'fee_change',
-            day: body.validFrom,
-            rate: shareText(rate),
-          })
-        await audit(ctx, staffId, 'fee.schedule', body.validFrom, NO_CLIENT, {
-          rate: body.rate,
-        })
-        return readSettings(ctx)
-      })
+    async ({ body, staffId }) => {
+      await scheduleFee(outer, staffId, body.validFrom, parseShare(body.rate))
+      return readSettings(outer)
+    }
   )
 
   api.delete(
@@ -122,18 +88,10 @@ export const settingsRoutes: Routes = (api, outer) => {
         response,
       },
     },
-    ({ params: { validFrom }, staffId }) =>
-      inTransaction(outer, async ctx => {
-        demandFuture(ctx, validFrom)
-        const { numDeletedRows } = await ctx.db
-          .deleteFrom('feeRates')
-          .where('validFrom', '=', validFrom)
-          .executeTakeFirst()
-        if (numDeletedRows === 0n) throw notFound()
-        await notifyAll(ctx, { kind: 'fee_change_off', day: validFrom })
-        await audit(ctx, staffId, 'fee.cancel', validFrom, NO_CLIENT)
-        return readSettings(ctx)
-      })
+    async ({ params, staffId }) => {
+      await cancelFee(outer, staffId, params.validFrom)
+      return readSettings(outer)
+    }
   )
 
   api.put(

@@ -1,3 +1,4 @@
+import { addDays } from '@autoinvest/core/calendar/days'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { parse } from 'csv-parse/sync'
@@ -108,6 +109,25 @@ describe('settings', () => {
     expect((await staff.delete(`${fees}/1900-01-01`)).status).toBe(422)
     const { body } = await staff.delete(`${fees}/2027-03-01`)
     expect(body.feeRates).toEqual([{ validFrom: null, rate: '0.0099' }])
+  })
+
+  it("gives 30 days' notice of a rise, however it comes about", async () => {
+    const { today } = await read('settings')
+    const set = async (days, rate) =>
+      (await staff.post(fees, { validFrom: addDays(today, days), rate })).body
+        .code
+    const cancel = async days =>
+      (await staff.delete(`${fees}/${addDays(today, days)}`)).body.code
+    expect(await set(1, '0.05')).toBe('short_notice')
+    expect(await set(29, '0.01')).toBe('short_notice')
+    expect(await set(1, '0.005')).toBeUndefined()
+    expect(await set(2, '0.0099')).toBe('short_notice')
+    expect(await set(30, '0.02')).toBeUndefined()
+    expect(await set(31, '0.0099')).toBeUndefined()
+    expect(await cancel(1)).toBeUndefined()
+    await box.clock.moveTo(new Date(`${addDays(today, 2)}T08:00:00Z`))
+    expect(await cancel(31)).toBe('short_notice')
+    expect([await cancel(30), await cancel(31)]).toEqual([undefined, undefined])
   })
 
   it('tells every client once of a new fee rate, and when it is called off', async () => {
