@@ -53,6 +53,11 @@ export const AUDIT_ACTIONS = {
   'fund.approve': named('Schválení fondu', 'Fund approved'),
   'fund.unapprove': named('Vyřazení fondu', 'Fund unapproved'),
   'model.dry-run': named('Zkouška modelu', 'Model tried'),
+  'model.import': named('Nahrání modelu', 'Model imported'),
+  'model.discard': named(
+    'Zahození nahraného modelu',
+    'Imported model discarded'
+  ),
   'model.publish': named('Zveřejnění modelu', 'Model published'),
   'fee.schedule': named('Změna poplatku', 'Fee change scheduled'),
   'fee.cancel': named('Odvolání změny poplatku', 'Fee change called off'),

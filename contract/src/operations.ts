@@ -11,6 +11,8 @@ const latest = z.object({
   name: z.string(),
   date: day.nullable(),
   stale: z.boolean(),
+  /** One of its closes or rates waits for staff. */
+  quarantined: z.boolean(),
 })
 
 export const workingDay = z.object({

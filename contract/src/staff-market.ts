@@ -2,7 +2,7 @@ import { parseScaled } from '@autoinvest/core/money/decimal'
 import { CURRENCIES, FAMILIES, MAX_TER } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
-import { day, decimal, id, money } from './common.ts'
+import { day, decimal, id, instant, money } from './common.ts'
 import { describedFund } from './goal-advice.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
@@ -88,11 +88,15 @@ export const modelSlot = z.object({
       version: z.int(),
       validFrom: z.string(),
       inForce: z.boolean(),
+      /** A newer version took its place before it had held a whole day. */
+      calledOff: z.boolean(),
       weights,
     })
   ),
-  /** The funds of the newest version that are no longer approved for it. */
+  /** The funds, in force or in the newest version, that are no longer approved for it. */
   unfit: z.array(z.string()),
+  /** What a file brought. It is not in force until staff publish it. */
+  imported: z.object({ weights, at: instant }).nullable(),
   /** What the picker would publish, where that differs. */
   proposal: weights.nullable(),
 })
@@ -104,6 +108,11 @@ export const modelDraft = z.object({
   weights: z.array(z.object({ isin, percent: typedPercent })).max(50),
 })
 export type ModelDraft = z.input<typeof modelDraft>
+
+export const bySlot = z.object({
+  family: z.enum(FAMILIES),
+  riskLevel: z.coerce.number().int().min(1).max(5),
+})
 
 export const dryRunRequest = modelDraft.extend({ cursor: id.nullish() })
 
@@ -123,6 +132,8 @@ export const newModel = modelDraft.extend({
   validFrom: day.optional(),
   /** The newest version that its author saw, or 0. A newer one refuses it. */
   replaces: z.int().min(0).optional(),
+  /** Needed to start on or before the day of a version that is scheduled. */
+  callsOffScheduled: z.boolean().optional(),
 })
 export type NewModel = z.input<typeof newModel>
 
@@ -133,8 +144,11 @@ export const publishedModel = z.object({
 })
 export type PublishedModel = z.infer<typeof publishedModel>
 
-export const heldPrice = z.object({
-  isin: z.string(),
+export const quarantinedPrice = z.object({
+  /** The fund's ISIN, or the currency whose rate it is. */
+  code: z.string(),
+  /** Null for a rate. */
+  isin: z.string().nullable(),
   name: z.string(),
   currency: z.enum(CURRENCIES),
   date: z.string(),
@@ -145,9 +159,12 @@ export const heldPrice = z.object({
   following: z.int(),
   nextClose: decimal.nullable(),
 })
-export type HeldPrice = z.infer<typeof heldPrice>
+export type QuarantinedPrice = z.infer<typeof quarantinedPrice>
 
-export const byClose = z.object({ isin, date: day })
+export const byTick = z.object({
+  code: z.union([isin, z.enum(CURRENCIES)]),
+  date: day,
+})
 
 const NO_CLOSE = says({
   cs: 'Zadejte cenu vyšší než 0, například 101,25.',

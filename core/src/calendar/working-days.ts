@@ -83,3 +83,8 @@ export function settlementDay(requestedOn: Day): Day {
 export function isStale(priceDay: Day, today: Day): boolean {
   return addWorkingDays(priceDay, FRESH_DAYS + 1) <= today
 }
+
+/** The day whose exchange rate holds on this one. */
+export function latestWorkingDay(day: Day): Day {
+  return isWorkingDay(day) ? day : latestWorkingDay(addDays(day, -1))
+}

@@ -14,6 +14,7 @@ import {
   type Movement,
   type Order,
   type OrderReason,
+  takesMoney,
 } from './movement.ts'
 import type { Quote } from './valuation.ts'
 
@@ -142,7 +143,27 @@ function resizeBuys(desk: Desk, movement: Movement): void {
 }
 
 /**
- * Fills the orders whose fund has a close of this very day; the rest roll on.
+ * A buy of an unapproved fund waits. It gives its cash back once the target
+ * has done without the fund, or when money must leave the goal.
+ */
+function dropIfNeeded(
+  book: Book,
+  desk: Desk,
+  movement: Movement,
+  order: Order
+): void {
+  const isWanted = desk.target.funds.some(({ isin }) => isin === order.isin)
+  const isNeeded = book.movements.some(
+    other =>
+      takesMoney(other) && other.type !== 'fee' && other.status === 'trading'
+  )
+  if (isWanted && !isNeeded) return
+  movement.reserved -= order.amount
+  close(desk, movement, order, null)
+}
+
+/**
+ * Fills the orders whose fund has a close and a rate of this very day; the rest roll on.
  * `cost` is what each trade loses to the spread, which only a backtest sets.
  */
 export function fillOrders(
@@ -154,13 +175,11 @@ export function fillOrders(
   const fill = (side: Order['side'], trade: typeof buy): void => {
     for (const order of movement.orders) {
       const quote = desk.quotes.get(order.isin)
-      if (
-        order.side === side &&
-        order.tradeOn <= desk.day &&
-        quote?.date === desk.day
-      ) {
+      if (order.side !== side || order.tradeOn > desk.day) continue
+      if (side === 'buy' && quote?.unapproved)
+        dropIfNeeded(book, desk, movement, order)
+      else if (quote?.date === desk.day && !quote.awaitsRate)
         trade(book, desk, movement, order, quote, cost)
-      }
     }
   }
   const isSelling = (): boolean =>

@@ -1,5 +1,5 @@
 import { WHOLE } from '../money/amounts.ts'
-import { descending } from '../money/decimal.ts'
+import { descending, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import type { Family, Fund, Model, Weight } from './fund.ts'
 
@@ -100,4 +100,18 @@ export function standardMix(
       weight: weights[index]!,
     }
   })
+}
+
+/** Whether a mix has more in shares than the standard one two levels up. */
+export function isFarTooBold(
+  {
+    riskLevel,
+    weights,
+  }: { riskLevel: number; weights: Omit<Weight, 'assetClass'>[] },
+  funds: ReadonlyMap<string, Fund>
+): boolean {
+  const shares = sumBy(weights, ({ isin, weight }) =>
+    funds.get(isin)?.assetClass === 'equity' ? weight : 0n
+  )
+  return shares * 100n > (SHARES[riskLevel + 1] ?? 100n) * WHOLE
 }

@@ -1,10 +1,21 @@
 import type { Day } from '../calendar/days.ts'
-import type { Price } from '../money/amounts.ts'
+import { type Price, type Share, WHOLE } from '../money/amounts.ts'
 import { abs } from '../money/decimal.ts'
+import type { AssetClass } from './fund.ts'
 
-/** Whether a close is more than 25 % away from the one before it. */
-export function isSuspect(before: Price, close: Price): boolean {
-  return abs(close - before) * 4n > before
+/** The largest move from one close, or exchange rate, to the next that needs no look. */
+export const MOVE_LIMITS: Record<AssetClass | 'rate', Share> = {
+  equity: 100_000n,
+  bond: 40_000n,
+  money_market: 10_000n,
+  rate: 30_000n,
+}
+
+/** The market may have moved on the day of a split too, but no further than this. */
+const SPLIT_MISS: Share = 150_000n
+
+export function isSuspect(before: Price, close: Price, limit: Share): boolean {
+  return abs(close - before) * WHOLE > before * limit
 }
 
 /**
@@ -18,27 +29,30 @@ export function fitsSplit(
 ): boolean {
   const miss = abs(close - expected)
   return (
-    !isSuspect(expected, close) &&
+    !isSuspect(expected, close, SPLIT_MISS) &&
     (miss * 10n <= expected || miss < abs(close - before))
   )
 }
 
 /**
- * Releases the quarantined closes of one fund, oldest first, that follow soundly from
- * the close before. A suspect one stays quarantined, and so do the ones behind it.
+ * Releases the quarantined ticks of one series, oldest first, that follow
+ * soundly from the one before. A suspect one stays, and so do those behind it.
  * So does the first on or after each of `splitDays`, however little it moves.
  */
 export function releaseSound(
-  closes: { date: Day; close: Price; quarantined: boolean }[],
+  ticks: { date: Day; close: Price; quarantined: boolean }[],
+  limit: Share,
   splitDays: readonly Day[]
 ): void {
-  closes.forEach((tick, index) => {
-    const before = closes[index - 1]
-    if (tick.quarantined)
-      tick.quarantined =
-        !!before &&
-        (before.quarantined ||
-          isSuspect(before.close, tick.close) ||
-          splitDays.some(day => before.date < day && day <= tick.date))
+  ticks.forEach((tick, index) => {
+    if (!tick.quarantined) return
+    const [before, after] = [ticks[index - 1], ticks[index + 1]]
+    tick.quarantined = before
+      ? before.quarantined ||
+        isSuspect(before.close, tick.close, limit) ||
+        splitDays.some(day => before.date < day && day <= tick.date)
+      : !!after &&
+        !after.quarantined &&
+        isSuspect(after.close, tick.close, limit)
   })
 }

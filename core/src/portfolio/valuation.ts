@@ -15,6 +15,10 @@ export interface Quote {
   rateDate: Day
   rate: Price
   price: UnitPrice
+  /** The day's own rate has not come, so nothing trades at this quote. */
+  awaitsRate?: boolean
+  /** The fund has lost its approval, so it can only be sold. */
+  unapproved?: boolean
 }
 
 export type Quotes = ReadonlyMap<string, Quote>

@@ -23,7 +23,7 @@ export function costsOfYear(
   year: number,
   entries: readonly LotEntry[],
   days: readonly { date: Day; quotes: Quotes }[],
-  yearlyCostOf: (isin: string) => Share
+  yearlyCostOf: (isin: string, day: Day) => Share
 ): YearCosts {
   const owned = new Map<string, Units>()
   const [inFunds, invested] = [newAccrual(), newAccrual()]
@@ -40,7 +40,7 @@ export function costsOfYear(
     let total = 0n
     for (const [isin, units] of owned) {
       const value = units === 0n ? 0n : holdingValue({ isin, units }, quotes)
-      accrue(inFunds, value, yearlyCostOf(isin))
+      accrue(inFunds, value, yearlyCostOf(isin, date))
       total += value
     }
     accrue(invested, total, 0n)

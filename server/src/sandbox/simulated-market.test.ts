@@ -43,7 +43,7 @@ test('over twenty years shares move together and grow, with storms but no bad ti
   expect(Math.abs(correlation(us, bonds))).toBeLessThan(0.3)
   expect(
     closesOf('emerging').some((close, index, all) =>
-      isSuspect(all[index - 1] ?? close, close)
+      isSuspect(all[index - 1] ?? close, close, 250_000n)
     )
   ).toBe(false)
   const timeline = timelineOf({

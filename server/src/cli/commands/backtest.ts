@@ -15,6 +15,9 @@ import { CAVEAT, comparison, describe } from '../../files/backtest/summary.ts'
 import { type MarketData, readMarketFolder } from '../../files/market-folder.ts'
 import { typedPath } from '../places.ts'
 
+/** No fund's real history moves a quarter in a day. */
+const SPLIT_LIKE = 250_000n
+
 export interface BacktestFlags extends Pick<
   Trial,
   'family' | 'strategy' | 'from' | 'to'
@@ -61,7 +64,7 @@ function warnOfJumps({ prices }: MarketData): void {
   const jumps = [...Map.groupBy(prices, price => price.isin).values()].flatMap(
     closes =>
       closes.filter(({ close }, index) =>
-        isSuspect(closes[index - 1]?.close ?? close, close)
+        isSuspect(closes[index - 1]?.close ?? close, close, SPLIT_LIKE)
       )
   )
   if (!jumps[0]) return

@@ -32,4 +32,34 @@ export const auditLinks = [
      for each statement execute function refuse_change()`,
 ]
 
-export const marketChecks: string[] = [...auditLinks]
+export const formerCosts = [
+  `create table former_costs (
+     isin text not null references funds,
+     ended_on date not null,
+     ter bigint not null,
+     primary key (isin, ended_on)
+   )`,
+  // The audit trail remembers what edits in the console have overwritten.
+  `insert into former_costs
+   select distinct on (1, 2) subject, (at at time zone 'Europe/Prague')::date,
+     (detail->'before'->>'ter')::numeric * 1000000
+   from audit_trail
+   where action = 'fund.edit' and detail->'before'->>'ter' <> detail->'after'->>'ter'
+   order by 1, 2, id`,
+]
+
+export const marketChecks: string[] = [
+  ...auditLinks,
+  ...formerCosts,
+  `alter table fx_rates
+     add quarantined boolean not null default false,
+     add corrected_from bigint`,
+  `create index rates_quarantined on fx_rates (date) where quarantined`,
+  `create table model_drafts (
+     family text not null,
+     risk_level int not null,
+     weights json not null,
+     imported_at timestamptz not null,
+     primary key (family, risk_level)
+   )`,
+]

@@ -38,8 +38,8 @@ type MaybeOfGoal = { [Key in keyof OfGoal]: string | null }
 
 /** What a day's run used, frozen when it began. */
 export interface StoredRunMarket {
-  /** ISIN, the close's day, the close, the rate's day and the rate. */
-  quotes: [string, Day, string, Day, string][]
+  /** ISIN, the close's day, the close, the rate's day, the rate, and whether it is unapproved. */
+  quotes: [string, Day, string, Day, string, boolean?][]
   modelIds: string[]
   feeRate: string
   driftThreshold: string

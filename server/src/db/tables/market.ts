@@ -17,6 +17,13 @@ export interface MarketTables {
     /** In fund order; each weight is a decimal fraction. */
     weights: Json<{ isin: string; weight: string }[]>
   }
+  /** An imported model that waits for staff's dry run. */
+  modelDrafts: Pick<
+    MarketTables['models'],
+    'family' | 'riskLevel' | 'weights'
+  > & { importedAt: Date }
+  /** A fund's cost up to the day before `endedOn`. Today's is in `funds`. */
+  formerCosts: { isin: string; endedOn: Day; ter: Share }
   prices: {
     isin: string
     date: Day
@@ -27,7 +34,10 @@ export interface MarketTables {
     /** What its file said, if staff have since corrected it. */
     correctedFrom: Price | null
   }
-  fxRates: { base: string; quote: string; date: Day; rate: Price }
+  fxRates: { base: string; quote: string; date: Day; rate: Price } & Pick<
+    MarketTables['prices'],
+    'quarantined' | 'correctedFrom'
+  >
   /** `date` is the first close at the new scale; the daily run sets `appliedOn`. */
   splits: Split & { date: Day; appliedOn: Day | null }
   /** The fund's first close from that day on waits for staff, however little it moves. */

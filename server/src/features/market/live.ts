@@ -6,6 +6,7 @@ import type { Target } from '@autoinvest/core/portfolio/target'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { type Context, remembered, today } from '../../context.ts'
+import { type FundCosts, readFundCosts } from './fund-costs.ts'
 import { feeRateOn } from './trading.ts'
 import { type Catalogue, modelsOn, readCatalogue } from './models.ts'
 import { quotesOn } from './quotes.ts'
@@ -17,6 +18,7 @@ export interface LiveMarket extends Catalogue {
   /** The version in force of each family and risk level. */
   models: Model[]
   feeRate: Share
+  costOn: FundCosts
   brake: Brake
   targetFor: (goal: Strategy) => Target
   /** The latest quotes, scaled for any split that this book has yet to get. */
@@ -60,6 +62,7 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
     day,
     models,
     feeRate,
+    costOn: await readFundCosts(db),
     brake,
     targetFor: targetsOn(day, models, brake.steps),
     quotesFor,

@@ -36,7 +36,7 @@ export async function readCatalogue(db: Db): Promise<Catalogue> {
 }
 
 /** The newest version of each family and risk level that has begun by a day. */
-export function modelsOn({ versions }: Catalogue, day: Day): Model[] {
+export function modelsOn({ versions }: Catalogue, day: Day): DatedModel[] {
   const begun = versions.filter(model => model.validFrom <= day)
   return [
     ...new Map(

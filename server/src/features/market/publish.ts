@@ -80,13 +80,39 @@ export function checkModel(draft: ModelDraft, funds: Catalogue['funds']): void {
 }
 
 export function newestVersion(
-  { versions }: Catalogue,
+  { versions }: Pick<Catalogue, 'versions'>,
   { family, riskLevel }: Pick<ModelDraft, 'family' | 'riskLevel'>
 ): DatedModel | undefined {
   return versions.findLast(
     model => model.family === family && model.riskLevel === riskLevel
   )
 }
+
+/** The versions, not yet begun, that one published from `validFrom` would call off. */
+export function scheduledFrom(
+  { versions }: Pick<Catalogue, 'versions'>,
+  { family, riskLevel }: Pick<ModelDraft, 'family' | 'riskLevel'>,
+  { day, validFrom }: { day: Day; validFrom: Day }
+): DatedModel[] {
+  const own = versions.filter(
+    model => model.family === family && model.riskLevel === riskLevel
+  )
+  return own.filter(
+    model =>
+      model.validFrom > day &&
+      model.validFrom >= validFrom &&
+      !isCalledOff(model, own)
+  )
+}
+
+/** Whether a newer version of its model began no later, so that it never holds a whole day. */
+export const isCalledOff = (
+  model: DatedModel,
+  versions: readonly DatedModel[]
+): boolean =>
+  versions.some(
+    other => other.version > model.version && other.validFrom <= model.validFrom
+  )
 
 export const hasSameWeights = (a: ModelDraft, b: ModelDraft): boolean =>
   a.weights.length === b.weights.length &&

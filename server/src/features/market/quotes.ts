@@ -9,12 +9,13 @@ import type { Db } from '../../db/tables.ts'
 export async function quotesOn(db: Db, day: Day): Promise<Quotes> {
   const { rows } = await sql<{
     isin: string
+    approved: boolean
     date: Day
     close: Price
     rateDate: Day | null
     rate: Price | null
   }>`
-    select funds.isin, price.date, price.close, fx.date as rate_date, fx.rate
+    select funds.isin, approved, price.date, price.close, fx.date as rate_date, fx.rate
     from funds
     cross join lateral (
       select date, close, currency from prices
@@ -22,13 +23,17 @@ export async function quotesOn(db: Db, day: Day): Promise<Quotes> {
     ) price
     left join lateral (
       select date, rate from fx_rates
-      where base = price.currency and quote = 'CZK' and date <= ${day} order by date desc limit 1
+      where base = price.currency and quote = 'CZK' and date <= ${day} and not quarantined
+      order by date desc limit 1
     ) fx on true
     where fx.rate is not null or price.currency = 'CZK'`.execute(db)
   return new Map(
-    rows.map(({ isin, date, close, rateDate, rate }) => [
+    rows.map(({ isin, approved, date, close, rateDate, rate }) => [
       isin,
-      makeQuote(date, close, rateDate ?? date, rate ?? PRICE_ONE),
+      {
+        ...makeQuote(date, close, rateDate ?? date, rate ?? PRICE_ONE),
+        unapproved: !approved,
+      },
     ])
   )
 }

@@ -1,4 +1,5 @@
 import { type Day, lastDayOf, monthOf } from '@autoinvest/core/calendar/days'
+import { latestWorkingDay } from '@autoinvest/core/calendar/working-days'
 import { parseShare } from '@autoinvest/core/money/amounts'
 import type { DayRules } from '@autoinvest/core/portfolio/day'
 import type { Target } from '@autoinvest/core/portfolio/target'
@@ -32,13 +33,16 @@ export async function lockRunDays(db: Db): Promise<(day: Day) => boolean> {
 }
 
 export function freezeQuotes(quotes: Quotes): StoredRunMarket['quotes'] {
-  return [...quotes].map(([isin, { date, close, rateDate, rate }]) => [
-    isin,
-    date,
-    String(close),
-    rateDate,
-    String(rate),
-  ])
+  return [...quotes].map(
+    ([isin, { date, close, rateDate, rate, unapproved }]) => [
+      isin,
+      date,
+      String(close),
+      rateDate,
+      String(rate),
+      unapproved ?? false,
+    ]
+  )
 }
 
 /** The quotes behind that day's stored values, whatever was imported later. */
@@ -46,9 +50,9 @@ export function thawQuotes({
   quotes,
 }: Pick<StoredRunMarket, 'quotes'>): Quotes {
   return new Map(
-    quotes.map(([isin, date, close, rateDate, rate]) => [
+    quotes.map(([isin, date, close, rateDate, rate, unapproved]) => [
       isin,
-      makeQuote(date, BigInt(close), rateDate, BigInt(rate)),
+      { ...makeQuote(date, BigInt(close), rateDate, BigInt(rate)), unapproved },
     ])
   )
 }
@@ -61,8 +65,12 @@ export function thawMarket(
   const frozen = versions.filter(model => stored.modelIds.includes(model.id))
   // A goal may have chosen a mix since that had no model yet. It gets the first one.
   const models = [...frozen, ...versions]
+  const quotes = thawQuotes(stored)
+  const rateDay = latestWorkingDay(day)
+  for (const quote of quotes.values())
+    quote.awaitsRate = quote.rateDate < rateDay
   return {
-    quotes: thawQuotes(stored),
+    quotes,
     targetFor: targetsOn(day, models, stored.brake.steps),
     rules: {
       feeRate: parseShare(stored.feeRate),

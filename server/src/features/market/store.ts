@@ -4,10 +4,12 @@ import type { Fund } from '@autoinvest/core/portfolio/fund'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
-import { type Context, forget } from '../../context.ts'
-import { insertMany } from '../../db/bulk.ts'
+import { type Context, forget, today } from '../../context.ts'
 import type { Db } from '../../db/tables.ts'
 import type { MarketData } from '../../files/market-folder.ts'
+
+export const readFunds = (db: Db): Promise<Fund[]> =>
+  db.selectFrom('funds').selectAll().orderBy('isin').execute()
 
 /** Makes changes to funds, models and prices take turns. Gives every fund. */
 export function lockFunds(db: Db): Promise<Fund[]> {
@@ -19,8 +21,12 @@ export function lockFunds(db: Db): Promise<Fund[]> {
     .execute()
 }
 
+/** A changed cost holds from today. Earlier days keep theirs. */
 export async function storeFunds(ctx: Context, funds: Fund[]): Promise<void> {
   for (const fund of funds) {
+    await sql`insert into former_costs
+      select isin, ${today(ctx)}, ter from funds where isin = ${fund.isin} and ter <> ${fund.ter}
+      on conflict do nothing`.execute(ctx.db)
     await ctx.db
       .insertInto('funds')
       .values(fund)
@@ -52,25 +58,4 @@ export async function storeModel(
     .execute()
   forget(ctx)
   return id
-}
-
-/** Adds rates or replaces them, and counts them. */
-export async function storeRates(
-  ctx: Context,
-  rates: MarketData['rates']
-): Promise<number> {
-  const added = await insertMany(
-    ctx.db,
-    'fx_rates',
-    {
-      base: ['text', rate => rate.base],
-      quote: ['text', rate => rate.quote],
-      date: ['date', rate => rate.date],
-      rate: ['bigint', rate => rate.rate],
-    },
-    rates,
-    sql`on conflict (base, quote, date) do update set rate = excluded.rate`
-  )
-  forget(ctx)
-  return added
 }

@@ -2,8 +2,8 @@ import { type QueueSizes, queueSizes } from '@autoinvest/contract/staff'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
-import { heldPricesWaiting } from './market/held-prices.ts'
-import { unfitModelsWaiting } from './market/model-slots.ts'
+import { quarantineSize } from './market/quarantine.ts'
+import { modelsWaiting } from './market/model-slots.ts'
 import {
   sizeOfReviews,
   waitingIbanChanges,
@@ -22,8 +22,8 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
     count: (await readDue(ctx, false)).length,
     oldest: null,
   }),
-  heldPrices: heldPricesWaiting,
-  models: unfitModelsWaiting,
+  heldPrices: quarantineSize,
+  models: modelsWaiting,
   identities: sizeOfReviews(waitingIdentities),
   ibanChanges: sizeOfReviews(waitingIbanChanges),
   failedMail: failedMailWaiting,

@@ -3,7 +3,7 @@ import type { Fund } from '@autoinvest/core/portfolio/fund'
 import type { Context } from '../../../context.ts'
 import type { Lined } from '../../../files/cells.ts'
 import { FileError } from '../../../files/file-error.ts'
-import { lockFunds, storeFunds } from '../../market/store.ts'
+import { lockFunds, readFunds, storeFunds } from '../../market/store.ts'
 import type { Outcome } from './outcome.ts'
 
 /** Closes and published models rest on these. */
@@ -12,10 +12,14 @@ const FIXED = ['currency', 'assetClass'] as const
 /** Adds and updates funds. Whether a known fund is approved stays staff's choice. */
 export async function importFunds(
   ctx: Context,
-  rows: Lined<Fund>[]
+  rows: Lined<Fund>[],
+  preview = false
 ): Promise<Outcome> {
   const stored = new Map(
-    (await lockFunds(ctx.db)).map(fund => [fund.isin, fund])
+    (await (preview ? readFunds : lockFunds)(ctx.db)).map(fund => [
+      fund.isin,
+      fund,
+    ])
   )
   const added: Fund[] = []
   const changed: Fund[] = []
@@ -39,7 +43,7 @@ export async function importFunds(
     const fields = Object.keys(fund) as (keyof Fund)[]
     if (fields.some(field => fund[field] !== known[field])) changed.push(fund)
   }
-  await storeFunds(ctx, [...added, ...changed])
+  if (!preview) await storeFunds(ctx, [...added, ...changed])
   return {
     added: added.length,
     changed: changed.length,

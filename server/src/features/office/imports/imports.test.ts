@@ -181,17 +181,41 @@ test("today's close is refused until the exchange has closed", async () => {
   })
 })
 
-test('models are published once, and an unknown fund names its line', async () => {
-  const file = 'family,riskLevel,isin,weight\nclassic,5,IE00B4L5Y983,1'
-  expect(await upload('models', file)).toMatchObject({ added: 1 })
-  expect(await upload('models', file)).toMatchObject({ added: 0, known: 1 })
+test('a changed model waits for staff, and an unknown fund names its line', async () => {
+  const file = 'family,riskLevel,isin,weight\nclassic,1,IE00B4L5Y983,1'
+  const slot = async () => (await staff.get('/staff/models')).body.items[0]
+  const weights = [{ isin: 'IE00B4L5Y983', weight: '1' }]
+  expect(await upload('models/preview', file)).toMatchObject({ queued: 1 })
+  expect((await slot()).imported).toBeNull()
+  expect(await upload('models', file)).toMatchObject({ added: 0, queued: 1 })
+  expect(await slot()).toMatchObject({
+    versions: [{ version: 1 }],
+    imported: { weights },
+  })
+  expect((await staff.get('/staff/queues')).body.models.count).toBe(1)
+  expect(
+    (await staff.get('/staff/audit?q=model.import')).body.items
+  ).toMatchObject([{ subject: 'classic/1', detail: { weights } }])
+  const discard = () => staff.delete('/staff/models/classic/1/draft')
+  expect([(await discard()).status, (await discard()).status]).toEqual([
+    200, 409,
+  ])
+
+  await upload('models', file)
+  await staff.post('/staff/models', {
+    family: 'classic',
+    riskLevel: 1,
+    weights: [{ isin: 'IE00B4L5Y983', percent: '100' }],
+  })
+  expect((await slot()).imported).toBeNull()
+  expect(await upload('models', file)).toMatchObject({ queued: 0, known: 1 })
   expect(
     (await upload('models', file.replace('IE00B4L5Y983', 'US78462F1030')))
       .message
   ).toMatch(/^Line 2: .*not in the list/)
 })
 
-test('rates can be corrected until their day is run, and never jump', async () => {
+test('rates can be corrected until their day is run, and one that jumps waits for staff', async () => {
   const rate = (value: string) =>
     ratesFile(`2027-01-04,USD,CZK,${value}`, '2027-01-04,HUF,CZK,0.06')
   expect(await upload('rates', rate('21.5'))).toMatchObject({
@@ -200,8 +224,8 @@ test('rates can be corrected until their day is run, and never jump', async () =
   })
   expect(await upload('rates', rate('21.6'))).toMatchObject({ changed: 1 })
   expect(
-    (await upload('rates', ratesFile('2026-12-31,USD,CZK,216'))).message
-  ).toMatch(/^Line 2: The USD rate would jump/)
+    await upload('rates', ratesFile('2026-12-31,USD,CZK,216'))
+  ).toMatchObject({ added: 0, queued: 1 })
   await box.advance(1)
   expect(await upload('rates', rate('21.6'))).toMatchObject({ known: 1 })
   expect((await upload('rates', rate('21.7'))).message).toContain(

@@ -4,21 +4,12 @@ import type { Locale } from '@autoinvest/contract/text'
 import { moneyText } from '@autoinvest/core/money/amounts'
 
 import { type Context, inTransaction } from '../../../context.ts'
-import { checkAgainstFunds } from '../../../files/market-folder.ts'
-import { acceptPrices } from '../../market/accept-prices.ts'
-import { publishModels } from '../../market/publish.ts'
-import { lockFunds } from '../../market/store.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
-import {
-  type BankOptions,
-  importStatements,
-  previewStatements,
-} from './bank.ts'
-import { importFunds } from './funds.ts'
+import { importStatements, previewStatements } from './bank.ts'
 import { isKept, keepFile, sha256Of } from './kept-files.ts'
+import { importMarket } from './market.ts'
 import type { Outcome } from './outcome.ts'
-import { importRates } from './rates.ts'
 import { readAside } from './read-aside.ts'
 import {
   type ImportFile,
@@ -38,41 +29,6 @@ export interface Upload {
 }
 
 const SAMPLE_ROWS = 20
-
-async function store(
-  ctx: Context,
-  file: ImportFile,
-  options: BankOptions
-): Promise<Outcome> {
-  switch (file.kind) {
-    case 'bank':
-      return importStatements(ctx, file.statements, options)
-    case 'funds':
-      return importFunds(ctx, file.rows)
-    case 'rates':
-      return importRates(ctx, file.rows)
-    case 'models': {
-      const weights = file.rows.flatMap(model => model.weights)
-      checkAgainstFunds(weights, await lockFunds(ctx.db))
-      const models = await publishModels(ctx, file.rows)
-      const added = models.filter(model => model.added).length
-      return { added, known: models.length - added }
-    }
-    case 'prices': {
-      const { added, replaced, quarantined, known } = await acceptPrices(
-        ctx,
-        file.rows
-      )
-      const changed = Math.min(replaced, added + replaced - quarantined)
-      return {
-        added: added + replaced - quarantined - changed,
-        changed,
-        queued: quarantined,
-        known,
-      }
-    }
-  }
-}
 
 async function read(
   ctx: Context,
@@ -123,7 +79,10 @@ export async function applyImport(
   const sha256 = sha256Of(bytes)
   return inTransaction(outer, async ctx => {
     const repeated = !(await keepFile(ctx, { kind, sha256 }, bytes))
-    const outcome = await store(ctx, file, { repeated, ownAccount })
+    const outcome =
+      file.kind === 'bank'
+        ? await importStatements(ctx, file.statements, { repeated, ownAccount })
+        : await importMarket(ctx, file, { staffId, preview: false })
     const result = report(file, outcome, sha256, locale)
     const { sample, warnings, namesNoAccount, ...detail } = result
     await audit(
@@ -138,28 +97,6 @@ export async function applyImport(
   })
 }
 
-/** The import itself, rolled back, so that the two cannot disagree. */
-async function tryOut(
-  ctx: Context,
-  file: ImportFile,
-  options: BankOptions
-): Promise<Outcome> {
-  const db = await ctx.db.startTransaction().execute()
-  const nothing = (): void => {}
-  try {
-    const trial = {
-      ...ctx,
-      db,
-      memory: new Map(),
-      wake: nothing,
-      afterCommit: nothing,
-    }
-    return await store(trial, file, options)
-  } finally {
-    await db.rollback().execute()
-  }
-}
-
 export async function previewImport(
   ctx: Context,
   upload: Upload
@@ -171,6 +108,6 @@ export async function previewImport(
   const outcome =
     file.kind === 'bank'
       ? await previewStatements(ctx, file.statements, options)
-      : await tryOut(ctx, file, options)
+      : await importMarket(ctx, file, { staffId: null, preview: true })
   return report(file, outcome, sha256, locale)
 }

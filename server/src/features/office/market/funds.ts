@@ -79,7 +79,7 @@ export function editFund(
   })
 }
 
-/** Goals keep a fund that loses approval until a model without it is published. */
+/** Goals stop buying a fund that loses approval, and sell it once their model has left it. */
 export function setApproval(
   outer: Context,
   staffId: string,

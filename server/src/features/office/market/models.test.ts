@@ -1,11 +1,13 @@
 import { addDays } from '@autoinvest/core/calendar/days'
 import { WHOLE } from '@autoinvest/core/money/amounts'
+import { sql } from 'kysely'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { draft, ISIN, useDealer } from '../../../../test/dealer.ts'
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { startSandbox } from '../../../../test/sandbox.ts'
-import { today } from '../../../context.ts'
+import { forget, today } from '../../../context.ts'
+import { formerCosts } from '../../../db/migrations/0014-market-checks.ts'
 import { flatMarket } from '../../../sandbox/market-source.ts'
 import { dryRunRange } from './dry-run.ts'
 
@@ -41,7 +43,7 @@ test('a model totals exactly 100 % of approved funds, and is never backdated', a
   ).rejects.toThrow()
 })
 
-test('a fund that loses approval gets a proposal, whose dry run is what the daily run then trades', async () => {
+test('a fund that loses approval is no longer bought, and gets a proposal whose dry run is what the daily run then trades', async () => {
   const goal = await invested(10_000, { riskLevel: 4 })
   for (const amount of [20_000, 0]) {
     const other = await makeGoal(box, goal.client, { riskLevel: 4 })
@@ -53,6 +55,16 @@ test('a fund that loses approval gets a proposal, whose dry run is what the dail
       reason: 'No longer registered',
     })
   expect(await together(unapprove)).toEqual([200, 409])
+  await box.advance(1)
+  const bought = async () =>
+    (await staff.get('/staff/custody')).body.funds.find(
+      ({ isin }) => isin === ISIN.IS3N
+    )
+  expect((await bought()).valueCzk).toBe('840.00')
+  expect((await staff.get('/staff/orders')).body.items).toEqual([])
+  const listed = async () =>
+    (await staff.get('/staff/today')).body.prices.map(({ code }) => code)
+  expect(await listed()).toContain(ISIN.IS3N)
   const slot = (await staff.get('/staff/models')).body.items[3]
   expect(slot.unfit).toEqual([ISIN.IS3N])
   const percents = Object.fromEntries(
@@ -67,7 +79,7 @@ test('a fund that loses approval gets a proposal, whose dry run is what the dail
     affected: 2,
     nextCursor: null,
     funds: [
-      { isin: ISIN.IS3N, soldCzk: '2520.00', boughtCzk: '0.00' },
+      { isin: ISIN.IS3N, soldCzk: '840.00', boughtCzk: '0.00' },
       { isin: ISIN.AYEM, soldCzk: '0.00', boughtCzk: '2520.00' },
     ],
   })
@@ -81,7 +93,8 @@ test('a fund that loses approval gets a proposal, whose dry run is what the dail
     (await staff.post('/staff/models', draft(4, percents))).body
   ).toMatchObject({ version: 2, added: false })
   await box.advance(2)
-  expect(await goal.holding('IS3N')).toBeUndefined()
+  expect(await bought()).toBeUndefined()
+  expect(await listed()).not.toContain(ISIN.IS3N)
   expect((await goal.holding('AYEM')).valueCzk).toBe('840.00')
   expect((await goal.read('/decisions')).items).toMatchObject([
     { title: 'Updated choice of funds' },
@@ -114,6 +127,43 @@ test('a model dated ahead changes nothing before its day', async () => {
   expect((await goal.read()).holdings).toMatchObject([
     { isin: ISIN.SXR8, weight: '1' },
   ])
+})
+
+test('a scheduled version is called off only knowingly', async () => {
+  const from = days => ({ validFrom: addDays(today(box.ctx), days) })
+  const publish = (ticker, rest) =>
+    staff.post('/staff/models', draft(2, { [ticker]: '100' }, rest))
+  await publish('EUNA', from(10))
+  expect((await publish('VGEA', from(20))).status).toBe(201)
+  expect((await publish('SXR8', from(15))).body.message).toContain(
+    'call off version 3'
+  )
+  await publish('SXR8', { ...from(15), callsOffScheduled: true })
+  const { versions } = (await staff.get('/staff/models')).body.items[1]
+  expect(versions.map(model => model.calledOff)).toEqual([
+    false,
+    true,
+    false,
+    false,
+  ])
+  const [entry] = (await staff.get('/staff/audit?q=model.publish')).body.items
+  expect(entry.detail.calledOff).toEqual([3])
+})
+
+test("an edit of a fund's cost leaves the days before it alone, also one made before the upgrade", async () => {
+  const { client } = await invested(1_000_000, { riskLevel: 5 })
+  const costs = async () =>
+    (await client.get('/yearly-summaries/2027')).body.costs.funds.amountCzk
+  expect(await costs()).toBe('1.91')
+  for (const terPercent of ['2', '0,365'])
+    await staff.patch(`/staff/funds/${ISIN.SXR8}`, { terPercent })
+  expect(await costs()).toBe('1.91')
+  await box.advance(1)
+  expect(await costs()).toBe('11.91')
+  for (const statement of ['drop table former_costs', ...formerCosts])
+    await sql.raw(statement).execute(box.ctx.db)
+  forget(box.ctx)
+  expect(await costs()).toBe('11.91')
 })
 
 test('an edit that makes another fund the cheapest is proposed, and every action is audited', async () => {
@@ -156,6 +206,17 @@ test('an empty system gets the built-in funds unapproved, proposals once they ar
   expect((await proposals()).map(slot => slot.family)).toEqual(
     new Array(5).fill('classic')
   )
+
+  const file = `family,riskLevel,isin,weight\nclassic,1,${ISIN.EUNL},1\nclassic,5,${ISIN.EUNL},1`
+  const imported = await first.post('/staff/imports/models', file, {
+    'content-type': 'text/csv',
+  })
+  expect(imported.body).toMatchObject({ added: 1, queued: 1 })
+  expect(
+    (await first.get('/staff/audit?q=model.publish')).body.items
+  ).toMatchObject([
+    { subject: 'classic/5', detail: { weights: [{ weight: '1' }] } },
+  ])
 
   // A goal may choose a model that is newer than a day which it has yet to go through.
   const saver = await empty.client()

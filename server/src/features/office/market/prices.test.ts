@@ -1,41 +1,64 @@
 import { addDays } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
-import { CLOSES_KNOWN } from '@autoinvest/core/calendar/working-days'
+import {
+  CLOSES_KNOWN,
+  isTradingDay,
+} from '@autoinvest/core/calendar/working-days'
 import { parsePrice } from '@autoinvest/core/money/amounts'
 import { lotsFrom } from '@autoinvest/core/tax/lots'
 import { expect, test } from 'vitest'
 
 import { draft, ISIN, useDealer } from '../../../../test/dealer.ts'
-import { today } from '../../../context.ts'
+import { fund } from '../../../../test/funded-goal.ts'
+import { inTransaction, today } from '../../../context.ts'
 import { loadTaxEntries } from '../../books/lots.ts'
-import { acceptPrices } from '../../market/accept-prices.ts'
 import { liveMarket } from '../../market/live.ts'
+import { importPrices, importRates } from '../imports/ticks.ts'
 
 const { box, staff, closes, invested, together, audited } = useDealer()
 
 const held = async () => (await staff.get('/staff/held-prices')).body.items
-const decide = (who, { isin, date }, verdict) =>
-  who.post(`/staff/held-prices/${isin}/${date}`, verdict)
+const decide = (who, { code, date }, verdict) =>
+  who.post(`/staff/held-prices/${code}/${date}`, verdict)
 const evening = () => pragueInstant(today(box.ctx), CLOSES_KNOWN)
+const inEvening = work =>
+  inTransaction({ ...box.ctx, clock: { ...box.ctx.clock, now: evening } }, work)
 const importCloses = (ticker, ...rows) =>
-  acceptPrices(
-    { ...box.ctx, clock: { ...box.ctx.clock, now: evening } },
-    rows.map(([date, close], index) => ({
-      line: index + 2,
-      isin: ISIN[ticker],
-      date,
-      close: parsePrice(close),
-      currency: 'EUR' as const,
-    }))
+  inEvening(ctx =>
+    importPrices(
+      ctx,
+      rows.map(([date, close], index) => ({
+        line: index + 2,
+        isin: ISIN[ticker],
+        date,
+        close: parsePrice(close),
+        currency: 'EUR' as const,
+      }))
+    )
   )
+const importEuro = (date, rate) =>
+  inEvening(ctx =>
+    importRates(ctx, [
+      { line: 2, base: 'EUR', quote: 'CZK', date, rate: parsePrice(rate) },
+    ])
+  )
+
+/** The sandbox's own closes count as confirmed, so these come from a file each day. */
+async function tradeAt(ticker, close, days) {
+  closes[ticker] = close
+  for (let left = days; left > 0; left--) {
+    if (isTradingDay(today(box.ctx)))
+      await importCloses(ticker, [today(box.ctx), close])
+    await box.advance(1)
+  }
+}
 
 test('a split of 4:1 makes 10 units at 1,000 into 40 at 250, with the same lots and gain, and no rebalance', async () => {
   await staff.post('/staff/models', draft(1, { EUNL: '50', EUNA: '50' }))
   const goal = await invested(20_000, { riskLevel: 1 })
   const boughtOn = addDays(today(box.ctx), -1)
   expect((await goal.holding('EUNL')).units).toBe('10.000000000000')
-  closes.EUNL = '10'
-  await box.advance(2)
+  await tradeAt('EUNL', '10', 2)
   expect((await goal.read()).valueCzk).toBe('20000.00')
   const [suspect] = await held()
   expect(suspect).toMatchObject({
@@ -52,6 +75,15 @@ test('a split of 4:1 makes 10 units at 1,000 into 40 at 250, with the same lots 
         action: 'split',
         oldUnits: 4,
         newUnits: 1,
+      })
+    ).body.code
+  ).toBe('split_mismatch')
+  expect(
+    (
+      await decide(staff, suspect, {
+        action: 'split',
+        oldUnits: 1,
+        newUnits: 5,
       })
     ).body.code
   ).toBe('split_mismatch')
@@ -105,26 +137,69 @@ test('a split of 11:10 is held once announced, and no process counts it twice', 
   expect(priceIn(beforeRun)).toBe(priceIn(await liveMarket(box.ctx)))
 
   await announce(addDays(date, 1))
-  await box.advance(1)
+  await tradeAt('EUNL', '9.1', 1)
   await decide(staff, (await held())[0], { action: 'confirm' })
   await box.advance(1)
   expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '20010.00'])
 })
 
-test('a close that moves more than 25 % values nothing and fills nothing until staff confirm it', async () => {
+const openOrders = async goal =>
+  (await goal.read('/orders')).items.filter(order => order.status !== 'filled')
+
+test('a bond fund that moves more than 4 % values nothing and fills nothing until staff confirm it', async () => {
   const goal = await invested(20_000, { riskLevel: 1 })
-  closes.EUNA = '30'
-  await box.advance(1)
-  expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '17500.00'])
-  closes.EUNA = '15'
-  await box.advance(2)
-  expect((await goal.read()).valueCzk).toBe('17500.00')
-  const open = (await goal.read('/orders')).items.filter(
-    order => order.status !== 'filled'
+  await tradeAt('EUNA', '38.4', 1)
+  expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '19600.00'])
+  await fund(box, await goal.read(), 1000)
+  await tradeAt('EUNA', '36.8', 2)
+  expect((await goal.read()).valueCzk).toBe('20600.00')
+  expect(await openOrders(goal)).toMatchObject([
+    { isin: ISIN.EUNA, side: 'buy' },
+  ])
+  expect((await staff.get('/staff/today')).body.prices).toContainEqual(
+    expect.objectContaining({
+      code: ISIN.EUNA,
+      stale: false,
+      quarantined: true,
+    })
   )
-  expect(open).toMatchObject([{ isin: ISIN.EUNA, side: 'buy' }])
   await decide(staff, (await held())[0], { action: 'confirm' })
-  expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '13750.00'])
+  expect([await held(), (await goal.read()).valueCzk]).toEqual([[], '20200.00'])
+})
+
+test("a rate that moves more than 3 % waits for staff, and no order fills at an earlier day's", async () => {
+  const goal = await invested(20_000, { riskLevel: 1 })
+  const value = async () => (await goal.read()).valueCzk
+  await fund(box, await goal.read(), 1000)
+  const day = today(box.ctx)
+  expect(await importEuro(day, '30.5')).toMatchObject({ added: 0, queued: 1 })
+  // The run gives up waiting at 15:00 on the next day.
+  await box.play('advance', { minutes: 30.5 * 60 })
+  expect((await staff.get('/staff/today')).body.lastRun.date).toBe(day)
+  expect([await value(), (await openOrders(goal)).length]).toEqual([
+    '21000.00',
+    2,
+  ])
+
+  // The true rate of the next day waits behind it, and is not locked out.
+  expect(await importEuro(addDays(day, 1), '25')).toMatchObject({ queued: 1 })
+  const [suspect] = await held()
+  expect(suspect).toMatchObject({ code: 'EUR', isin: null, following: 1 })
+  const split = { action: 'split', oldUnits: 6, newUnits: 5 }
+  expect((await decide(staff, suspect, split)).body.code).toBe('not_a_fund')
+  await decide(staff, suspect, { action: 'correct', close: '25,1' })
+  await box.play('advance', { minutes: 17.5 * 60 })
+  expect([await held(), await openOrders(goal), await value()]).toEqual([
+    [],
+    [],
+    '21000.00',
+  ])
+})
+
+test("the sandbox's own closes count as confirmed", async () => {
+  closes.SXR8 = '20'
+  await box.advance(3)
+  expect(await held()).toEqual([])
 })
 
 test('a corrected close releases the ones behind it, and its file is harmless to import again', async () => {
@@ -135,10 +210,10 @@ test('a corrected close releases the ones behind it, and its file is harmless to
     [days[2], '42'],
   ]
   expect(await importCloses('CBUG', ...file)).toEqual({
-    added: 3,
+    added: 1,
     known: 0,
-    replaced: 0,
-    quarantined: 2,
+    changed: 0,
+    queued: 2,
   })
   const [suspect] = await held()
   expect(
@@ -160,7 +235,7 @@ test('a corrected close releases the ones behind it, and its file is harmless to
   expect(await importCloses('CBUG', ...file)).toMatchObject({
     added: 0,
     known: 3,
-    quarantined: 0,
+    queued: 0,
   })
 })
 
@@ -172,7 +247,7 @@ test('a close that a run has used cannot change, and then nothing of its file is
   expect(await importCloses('AEGE', [later, '40'])).toMatchObject({ added: 1 })
   expect(await importCloses('AEGE', [later, '41'])).toMatchObject({
     added: 0,
-    replaced: 1,
+    changed: 1,
   })
 })
 

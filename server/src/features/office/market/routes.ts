@@ -1,13 +1,14 @@
 import { page } from '@autoinvest/contract/common'
 import {
-  byClose,
+  byTick,
   byIsin,
+  bySlot,
   dryRun,
   dryRunRequest,
   expectedSplit,
   fundApproval,
   fundEdit,
-  heldPrice,
+  quarantinedPrice,
   type modelDraft,
   modelSlot,
   newModel,
@@ -23,7 +24,8 @@ import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { dryRunRange } from './dry-run.ts'
 import { addStandardFunds, editFund, listFunds, setApproval } from './funds.ts'
-import { decideOnPrice, expectSplit, listHeldPrices } from './held-prices.ts'
+import { decideOnPrice, expectSplit, listQuarantined } from './quarantine.ts'
+import { discardDraft, stated, subjectOf } from './model-drafts.ts'
 import { listSlots, publishAsStaff } from './model-slots.ts'
 import type { ModelDraft } from '../../market/publish.ts'
 
@@ -39,7 +41,7 @@ const draftOf = ({
 
 export const marketRoutes: Routes = (api, ctx) => {
   const funds = { 200: page(staffFund) }
-  const heldPrices = { 200: page(heldPrice) }
+  const quarantine = { 200: page(quarantinedPrice) }
 
   api.get(
     '/staff/funds',
@@ -116,13 +118,9 @@ export const marketRoutes: Routes = (api, ctx) => {
     async ({ staffId, body }) => {
       const sums = await dryRunRange(ctx, draftOf(body), body.cursor ?? null)
       if (!body.cursor)
-        await audit(
-          ctx,
-          staffId,
-          'model.dry-run',
-          `${body.family}/${body.riskLevel}`,
-          NO_CLIENT
-        )
+        await audit(ctx, staffId, 'model.dry-run', subjectOf(body), NO_CLIENT, {
+          weights: stated(draftOf(body).weights),
+        })
       return sums
     }
   )
@@ -142,11 +140,26 @@ export const marketRoutes: Routes = (api, ctx) => {
     }
   )
 
+  api.delete(
+    '/staff/models/:family/:riskLevel/draft',
+    {
+      schema: {
+        summary: 'Discard an imported model that waits',
+        params: bySlot,
+        response: { 200: page(modelSlot) },
+      },
+    },
+    async ({ staffId, params }) => {
+      await discardDraft(ctx, staffId, params)
+      return listSlots(ctx).then(wholePage)
+    }
+  )
+
   api.post(
     '/staff/funds/:isin/expected-splits',
     {
       schema: {
-        summary: "Have a fund's close held on the day of a coming split",
+        summary: "Have a fund's close quarantined on the day of a coming split",
         params: byIsin,
         body: expectedSplit,
         response: funds,
@@ -163,26 +176,27 @@ export const marketRoutes: Routes = (api, ctx) => {
     {
       schema: {
         summary:
-          'Closes that moved more than 25 %, or where a split was expected',
-        response: heldPrices,
+          'Quarantined closes and rates: they moved too far, or a split was expected',
+        response: quarantine,
       },
     },
-    () => listHeldPrices(ctx).then(wholePage)
+    () => listQuarantined(ctx).then(wholePage)
   )
 
   api.post(
-    '/staff/held-prices/:isin/:date',
+    '/staff/held-prices/:code/:date',
     {
       schema: {
-        summary: 'Confirm a held close, correct it, or record a split',
-        params: byClose,
+        summary:
+          'Confirm a quarantined close or rate, correct it, or record a split',
+        params: byTick,
         body: priceVerdict,
-        response: heldPrices,
+        response: quarantine,
       },
     },
     async ({ staffId, params, body }) => {
       await decideOnPrice(ctx, staffId, params, body)
-      return listHeldPrices(ctx).then(wholePage)
+      return listQuarantined(ctx).then(wholePage)
     }
   )
 }

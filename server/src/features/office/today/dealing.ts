@@ -27,7 +27,7 @@ interface Totals {
   sold: Money
 }
 
-/** The open orders of all goals, as one trade for each fund and day. */
+/** The open orders of all goals, as one trade for each fund and day. Buys of an unapproved fund wait. */
 export async function netOrders(
   ctx: Context,
   tradeOn?: Day
@@ -37,7 +37,8 @@ export async function netOrders(
       coalesce(sum(amount) filter (where side = 'buy'), 0) as bought,
       coalesce(sum(amount) filter (where side = 'sell'), 0) as sold
     from orders join funds using (isin)
-    where status = 'open' ${tradeOn ? sql`and trade_on = ${tradeOn}` : sql``}
+    where status = 'open' and (approved or side = 'sell')
+      ${tradeOn ? sql`and trade_on = ${tradeOn}` : sql``}
     group by trade_on, isin, ticker order by trade_on, ticker`.execute(ctx.db)
   const quotes = await quotesOn(ctx.db, today(ctx))
   const stillOpen = tradeDay(ctx.clock.now())

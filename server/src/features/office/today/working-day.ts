@@ -1,38 +1,43 @@
 import type { WorkingDay } from '@autoinvest/contract/operations'
-import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import { addDays } from '@autoinvest/core/calendar/days'
 import { isStale } from '@autoinvest/core/calendar/working-days'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
+import { ALL_TICKS, isRate } from '../../market/ticks.ts'
 import { HALTED } from '../../market/trading.ts'
 
 const FAILURES_SHOWN = 50
 
-interface Latest {
-  code: string
-  name: string
-  date: Day | null
-}
+type Latest = Omit<WorkingDay['prices'][number], 'stale'>
 
+/** A fund without approval still matters while a goal holds it. */
 async function marketAge(
   ctx: Context
 ): Promise<Pick<WorkingDay, 'prices' | 'rates'>> {
   const day = today(ctx)
-  const prices = await sql<Latest>`
-    select isin as code, ticker as name,
-      (select max(date) from prices where isin = funds.isin and date <= ${day} and not quarantined) as date
-    from funds where approved order by date nulls first, ticker`.execute(ctx.db)
-  const rates = await sql<Latest>`
-    select currency as code, currency || '/CZK' as name,
-      (select max(date) from fx_rates where base = currency and quote = 'CZK' and date <= ${day}) as date
-    from (select distinct currency from funds where approved and currency <> 'CZK') used
-    order by date nulls first, currency`.execute(ctx.db)
-  const judged = (row: Latest): Latest & { stale: boolean } => ({
+  const { rows } = await sql<Latest>`
+    with used as (
+      select isin, ticker, currency from funds
+      where approved or isin in (
+        select isin from holdings where exists (select from funds where not approved))
+    ), series (code, name) as (
+      select isin, ticker from used
+      union select currency, currency || '/CZK' from used where currency <> 'CZK'
+    )
+    select code, name,
+      (select max(date) from ${ALL_TICKS} ticks where code = series.code and date <= ${day} and not quarantined) as date,
+      exists (select from ${ALL_TICKS} ticks where code = series.code and quarantined) as quarantined
+    from series order by date nulls first, name`.execute(ctx.db)
+  const judged = rows.map(row => ({
     ...row,
     stale: row.date === null || isStale(row.date, day),
-  })
-  return { prices: prices.rows.map(judged), rates: rates.rows.map(judged) }
+  }))
+  return {
+    prices: judged.filter(row => !isRate(row.code)),
+    rates: judged.filter(row => isRate(row.code)),
+  }
 }
 
 export async function readWorkingDay(ctx: Context): Promise<WorkingDay> {

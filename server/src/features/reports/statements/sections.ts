@@ -69,8 +69,8 @@ export function holdings(draft: Draft, goal: GoalMonth): void {
     goal.closing - sumBy(goal.holdings, held => holdingValue(held, quotes))
   const funds = goal.holdings.map(held => {
     const { isin, units } = held
-    const { close, rate } = quotes.get(isin)!
-    const ownCosts = words.ownCosts(show.rate(market.funds.get(isin)!.ter))
+    const { date, close, rate } = quotes.get(isin)!
+    const ownCosts = words.ownCosts(show.rate(market.costOn(isin, date)))
     return {
       lead: fundName(draft, isin),
       cells: [

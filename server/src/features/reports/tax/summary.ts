@@ -41,7 +41,7 @@ export async function yearlySummary(
 ): Promise<YearlySummary> {
   const thisYear = Number(today(ctx).slice(0, 4))
   if (year > thisYear) throw notFound()
-  const { funds } = await liveMarket(ctx)
+  const { funds, costOn } = await liveMarket(ctx)
   const days = ctx.db
     .selectFrom('runDays')
     .select([
@@ -67,7 +67,7 @@ export async function yearlySummary(
         quotes: quotes.filter(([isin]) => traded.has(isin)),
       }),
     })),
-    isin => funds.get(isin)!.ter
+    costOn
   )
   // Rounded as they are shown, so that the two parts add up to the total.
   const rounded = (amount: Money): Share =>

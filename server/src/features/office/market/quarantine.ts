@@ -1,9 +1,11 @@
-import type { HeldPrice, priceVerdict } from '@autoinvest/contract/staff-market'
+import type {
+  QuarantinedPrice,
+  priceVerdict,
+} from '@autoinvest/contract/staff-market'
 import type { Day } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
 import { type Price, priceText } from '@autoinvest/core/money/amounts'
 import type { Split } from '@autoinvest/core/portfolio/splits'
-import type { Currency } from '@autoinvest/core/portfolio/fund'
 import { fitsSplit } from '@autoinvest/core/portfolio/ticks'
 import { sql } from 'kysely'
 import type * as z from 'zod'
@@ -14,19 +16,22 @@ import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import type { QueueSize } from '../queue-size.ts'
-import { reviseClose, screenAgain } from '../../market/accept-prices.ts'
+import {
+  ALL_TICKS,
+  isRate,
+  reviseTick,
+  screenAgain,
+  type Tick,
+} from '../../market/ticks.ts'
 import { lockRunDays } from '../../market/run-market.ts'
 import { lockFunds } from '../../market/store.ts'
 
 const XETRA_CLOSES = '17:30'
 
-interface Suspect {
-  isin: string
+interface Suspect extends Tick {
+  isin: string | null
   name: string
-  currency: Currency
-  date: Day
-  close: Price
-  correctedFrom: Price | null
+  /** The tick that it was measured against: the one before, if there is one. */
   previousDate: Day
   previousClose: Price
   following: number
@@ -35,25 +40,29 @@ interface Suspect {
   overtaken: boolean
 }
 
-/** Each fund's oldest quarantined close, which is the one to decide on. Oldest first. */
+/** Each series' oldest quarantined tick, which is the one to decide on. Oldest first. */
 async function findSuspects(db: Db): Promise<Suspect[]> {
   const { rows } = await sql<Suspect>`
-    select suspect.*, funds.name, previous.date as previous_date, previous.close as previous_close,
-      (select close from prices where isin = suspect.isin and date > suspect.date order by date limit 1) as next_close,
-      exists (select from prices where isin = suspect.isin and date > suspect.date and not quarantined) as overtaken
+    select suspect.*, funds.isin, coalesce(funds.name, code || '/CZK') as name,
+      previous.date as previous_date, previous.close as previous_close,
+      (select close from ${ALL_TICKS} later where code = suspect.code and date > suspect.date order by date limit 1) as next_close,
+      exists (select from ${ALL_TICKS} later where code = suspect.code and date > suspect.date and not quarantined) as overtaken
     from (
-      select distinct on (isin) *, (count(*) over (partition by isin))::int - 1 as following
-      from prices where quarantined order by isin, date
+      select distinct on (code) *, (count(*) over (partition by code))::int - 1 as following
+      from ${ALL_TICKS} ticks where quarantined order by code, date
     ) suspect
-    join funds using (isin)
+    left join funds on isin = code
     cross join lateral (
-      select date, close from prices where isin = suspect.isin and date < suspect.date order by date desc limit 1
+      select date, close from ${ALL_TICKS} other where code = suspect.code and date <> suspect.date
+      order by date > suspect.date, abs(date - suspect.date) limit 1
     ) previous
-    order by suspect.date, suspect.isin`.execute(db)
+    order by suspect.date, code`.execute(db)
   return rows
 }
 
-export async function listHeldPrices({ db }: Context): Promise<HeldPrice[]> {
+export async function listQuarantined({
+  db,
+}: Context): Promise<QuarantinedPrice[]> {
   return (await findSuspects(db)).map(suspect => ({
     ...suspect,
     close: priceText(suspect.close),
@@ -62,7 +71,7 @@ export async function listHeldPrices({ db }: Context): Promise<HeldPrice[]> {
   }))
 }
 
-export async function heldPricesWaiting({ db }: Context): Promise<QueueSize> {
+export async function quarantineSize({ db }: Context): Promise<QueueSize> {
   const suspects = await findSuspects(db)
   return {
     count: suspects.length,
@@ -70,7 +79,7 @@ export async function heldPricesWaiting({ db }: Context): Promise<QueueSize> {
   }
 }
 
-/** Has a fund's close quarantined on the day of a split that 25 % would not catch. */
+/** Has a fund's close quarantined on the day of a split too small for the limits to catch. */
 export function expectSplit(
   outer: Context,
   staffId: string,
@@ -94,7 +103,7 @@ export function expectSplit(
       .returning('date')
       .executeTakeFirst()
     if (!added) return
-    await screenAgain(ctx, split)
+    await screenAgain(ctx, { code: split.isin, date: split.date })
     await audit(ctx, staffId, 'price.expect_split', split.isin, NO_CLIENT, {
       date: split.date,
     })
@@ -107,6 +116,12 @@ async function recordSplit(
   { isin, date, close, previousClose, overtaken }: Suspect,
   { newUnits, oldUnits }: Omit<Split, 'isin'>
 ): Promise<void> {
+  if (isin === null) {
+    throw new Problem(422, 'not_a_fund', {
+      cs: 'Štěpit lze jen podíly fondu. Kurz potvrďte, nebo opravte.',
+      en: "Only a fund's units can split. Confirm the rate, or correct it.",
+    })
+  }
   if (overtaken) {
     throw new Problem(409, 'split_too_late', {
       cs: 'Pozdější cena tohoto fondu se už používá, takže k tomuto dni štěpení zapsat nelze.',
@@ -131,13 +146,13 @@ async function recordSplit(
 export function decideOnPrice(
   outer: Context,
   staffId: string,
-  { isin, date }: { isin: string; date: Day },
+  { code, date }: Pick<Tick, 'code' | 'date'>,
   verdict: z.output<typeof priceVerdict>
 ): Promise<void> {
   return inTransaction(outer, async ctx => {
     await lockFunds(ctx.db)
     const suspect = (await findSuspects(ctx.db)).find(
-      quarantined => quarantined.isin === isin && quarantined.date === date
+      tick => tick.code === code && tick.date === date
     )
     if (!suspect || suspect.close !== (verdict.seen ?? suspect.close)) {
       throw alreadyDecided({
@@ -151,7 +166,7 @@ export function decideOnPrice(
     }
     if (verdict.action === 'correct') {
       const correctedFrom = suspect.correctedFrom ?? suspect.close
-      await reviseClose(ctx, {
+      await reviseTick(ctx, {
         ...suspect,
         close: verdict.close,
         correctedFrom,
@@ -163,13 +178,13 @@ export function decideOnPrice(
         await recordSplit(ctx.db, suspect, verdict)
         detail.ratio = `${verdict.newUnits}:${verdict.oldUnits}`
       }
-      await reviseClose(ctx, { ...suspect, quarantined: false })
+      await reviseTick(ctx, { ...suspect, quarantined: false })
     }
     await audit(
       ctx,
       staffId,
       `price.${verdict.action}`,
-      isin,
+      isRate(code) ? `${code}/CZK` : code,
       NO_CLIENT,
       detail
     )

@@ -1,0 +1,24 @@
+import type { Context } from '../../../context.ts'
+import { importFunds } from './funds.ts'
+import { importModels } from './models.ts'
+import type { Outcome } from './outcome.ts'
+import type { ImportFile } from './read.ts'
+import { importPrices, importRates } from './ticks.ts'
+
+/** Call it in a transaction, unless it is a `preview`, which locks and stores nothing. */
+export function importMarket(
+  ctx: Context,
+  file: Exclude<ImportFile, { kind: 'bank' }>,
+  { staffId, preview }: { staffId: string | null; preview: boolean }
+): Promise<Outcome> {
+  switch (file.kind) {
+    case 'funds':
+      return importFunds(ctx, file.rows, preview)
+    case 'models':
+      return importModels(ctx, file.rows, { staffId, preview })
+    case 'prices':
+      return importPrices(ctx, file.rows, preview)
+    case 'rates':
+      return importRates(ctx, file.rows, preview)
+  }
+}
