@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { cutOff } from './support/checks.ts'
+import { told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-04T08:00:00Z')
 
@@ -63,6 +64,9 @@ test('staff withdraw a fund, then try and publish the proposal', async () => {
   await button(page, 'See proposal: Classic, risk 4').click()
   await page.getByLabel('Weight of SGAS').fill('40')
   await page.getByText('Total 98%').waitFor()
+  await page.getByRole('link', { name: 'Funds' }).click()
+  await button(page, 'Stay').click()
+  expect(page.url()).toMatch(/admin\/models\/classic-4-proposal$/)
   expect(await button(page, 'Start the dry run').isDisabled()).toBe(true)
   await button(page, 'Add a fund').click()
   await button(page, /IUSN/).click()
@@ -74,6 +78,12 @@ test('staff withdraw a fund, then try and publish the proposal', async () => {
   await button(page, 'Publish').click()
   await dialog(page).getByRole('button', { name: 'Publish' }).click()
   await page.getByRole('row', { name: /^Risk 4.*v2 from.*In force/ }).waitFor()
+
+  await button(page, 'Edit: Classic, risk 4').click()
+  await button(page, 'Start the dry run').click()
+  await button(page, 'Publish').click()
+  await dialog(page).getByRole('button', { name: 'Publish' }).click()
+  await told(page, 'Nothing changed.')
 })
 
 test('staff record a held close as a split', async () => {
@@ -87,7 +97,9 @@ test('staff record a held close as a split', async () => {
     },
     body: 'date,isin,close,currency\n2027-01-07,IE00B4L5Y983,25.10,EUR',
   })
-  const page = await openConsole('held-prices')
+  const page = await openConsole('today')
+  await page.getByRole('row', { name: /EUNL.*Held$/ }).waitFor()
+  await page.getByRole('link', { name: 'Held prices' }).click()
   await button(page, 'Split').click()
   await page.getByLabel('Units after').fill('2')
   await page.keyboard.press('Enter')

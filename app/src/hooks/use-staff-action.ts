@@ -4,6 +4,11 @@ import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import { refreshAll } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
+/** What an action answers when the usual toast would not be true. */
+export interface Outcome {
+  done: string
+}
+
 interface StaffAction {
   run: () => void
   busy: boolean
@@ -17,10 +22,12 @@ export function useStaffAction(
 ): StaffAction {
   const { mutateAsync, isPending } = useMutation({
     mutationFn: action,
-    onSuccess: () => {
+    onSuccess: result => {
       onClose()
       // After the dialog has gone, as it takes its own toasts with it.
-      setTimeout(() => toast.success(done))
+      setTimeout(() =>
+        toast.success((result as Partial<Outcome> | null)?.done ?? done)
+      )
     },
     // A refusal often means that a colleague was quicker.
     onSettled: () => void refreshAll(),

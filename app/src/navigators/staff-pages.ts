@@ -64,7 +64,7 @@ export const STAFF_PAGES: StaffPage[] = [
     icon: 'line-chart',
     label: () => i18n.t('staffAlgorithm:prices.title'),
     queues: ['heldPrices'],
-    load: () => import('@/screens/staff/held-prices'),
+    load: () => import('@/screens/staff/quarantine'),
   },
   {
     path: 'late-payments',
@@ -87,6 +87,7 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffAlgorithm:models.title'),
     queues: ['models'],
     load: () => import('@/screens/staff/models'),
+    loadItem: () => import('@/screens/staff/model'),
   },
   {
     path: 'funds',

@@ -1,7 +1,11 @@
 import {
   type ComponentProps,
+  createContext,
+  type PropsWithChildren,
   type ReactElement,
+  use,
   useEffect,
+  useReducer,
   useState,
 } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,6 +25,29 @@ export function DraftGuard({ unsaved }: GuardProps): ReactElement {
     return () => window.removeEventListener('beforeunload', ask)
   }, [unsaved])
   return <LeaveGuard unsaved={unsaved} />
+}
+
+const CountDraft = createContext<(change: number) => void>(() => {})
+
+/** One guard for a page of several forms, so that leaving it asks only once. */
+export function Drafts({ children }: PropsWithChildren): ReactElement {
+  const [count, add] = useReducer((sum, change: number) => sum + change, 0)
+  return (
+    <CountDraft value={add}>
+      {children}
+      <DraftGuard unsaved={count > 0} />
+    </CountDraft>
+  )
+}
+
+/** Tells the `Drafts` around a form whether it has unsaved text. */
+export function useReportDraft(unsaved: boolean): void {
+  const add = use(CountDraft)
+  useEffect(() => {
+    if (!unsaved) return
+    add(1)
+    return () => add(-1)
+  }, [add, unsaved])
 }
 
 type DialogProps = GuardProps &

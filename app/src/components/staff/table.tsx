@@ -41,14 +41,9 @@ function Value({ children, right, bold }: ValueProps): ReactNode {
   if (typeof children !== 'string' && typeof children !== 'number')
     return children
   return (
-    <Text
-      selectable
-      bold={bold}
-      align={right ? 'right' : 'left'}
-      style={{ maxWidth: '100%', fontVariant: ['tabular-nums'] }}
-    >
+    <Figures selectable bold={bold} align={right ? 'right' : 'left'}>
       {children}
-    </Text>
+    </Figures>
   )
 }
 
@@ -67,12 +62,10 @@ function Cards<Item>({
           <Value bold>{first?.cell(item)}</Value>
           {others.map(({ title, cell }) => (
             <Row key={title} align="flex-start">
-              <Text color="secondary" style={{ maxWidth: '45%' }}>
-                {title}
-              </Text>
-              <Cell style={{ flex: 1, alignItems: 'flex-end' }}>
+              <Caption color="secondary">{title}</Caption>
+              <CardCell>
                 <Value right>{cell(item)}</Value>
-              </Cell>
+              </CardCell>
             </Row>
           ))}
           {actions && (
@@ -105,9 +98,9 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
       flex: actionsFlex,
       right: true,
       cell: item => (
-        <Row gap="sm" wrap justify="flex-end" style={{ maxWidth: '100%' }}>
+        <Actions gap="sm" wrap justify="flex-end">
           {actions(item)}
-        </Row>
+        </Actions>
       ),
     })
   const placed = ({ flex = 1, right }: TableColumn<Item>) =>
@@ -115,7 +108,7 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
 
   return (
     <View role="table" aria-label={label}>
-      <Line role="row" style={{ borderTopWidth: 0, paddingTop: 0 }}>
+      <Head role="row">
         {columns.map(column => (
           <Cell key={column.title} role="columnheader" style={placed(column)}>
             <Text
@@ -127,7 +120,7 @@ export function Table<Item>(props: TableProps<Item>): ReactNode {
             </Text>
           </Cell>
         ))}
-      </Line>
+      </Head>
       {items.map(item => (
         <Line key={keyOf(item)} role="row">
           {columns.map(column => (
@@ -156,4 +149,27 @@ const Line = styled(Entry)`
 
 const Cell = styled.View`
   min-width: 0;
+`
+
+const Head = styled(Line)`
+  border-top-width: 0;
+  padding-top: 0;
+`
+
+const CardCell = styled(Cell)`
+  flex: 1;
+  align-items: flex-end;
+`
+
+const Caption = styled(Text)`
+  max-width: 45%;
+`
+
+const Figures = styled(Text)`
+  max-width: 100%;
+  font-variant: tabular-nums;
+`
+
+const Actions = styled(Row)`
+  max-width: 100%;
 `

@@ -3,7 +3,7 @@ import type {
   DryRun,
   FundApproval,
   FundEdit,
-  HeldPrice,
+  QuarantinedPrice,
   ModelDraft,
   ModelSlot,
   NewModel,
@@ -20,7 +20,7 @@ export const getFunds = (): Promise<StaffFund[]> =>
   staffApi.get('/staff/funds').then(itemsOf)
 export const getModels = (): Promise<ModelSlot[]> =>
   staffApi.get('/staff/models').then(itemsOf)
-export const getHeldPrices = (): Promise<HeldPrice[]> =>
+export const getQuarantined = (): Promise<QuarantinedPrice[]> =>
   staffApi.get('/staff/held-prices').then(itemsOf)
 
 export const addStandardFunds = (): Promise<unknown> =>
@@ -47,11 +47,17 @@ export const dryRunRange = (
 export const publishModel = (model: NewModel): Promise<PublishedModel> =>
   staffApi.post('/staff/models', model)
 
+export const discardImported = ({
+  family,
+  riskLevel,
+}: ModelSlot): Promise<unknown> =>
+  staffApi.delete(`/staff/models/${family}/${riskLevel}/draft`)
+
 export const decideOnPrice = (
-  { isin, date, close }: HeldPrice,
+  { code, date, close }: QuarantinedPrice,
   verdict: Body<`/staff/held-prices/${string}/${string}`>
 ): Promise<unknown> =>
-  staffApi.post(`/staff/held-prices/${isin}/${date}`, {
+  staffApi.post(`/staff/held-prices/${code}/${date}`, {
     ...verdict,
     seen: close,
   })

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query'
 
-import { getFunds, getHeldPrices, getModels } from '@/lib/api/staff-market'
+import { getFunds, getQuarantined, getModels } from '@/lib/api/staff-market'
 
 export const fundsQuery = queryOptions({
   queryKey: ['staff', 'funds'],
@@ -12,7 +12,7 @@ export const modelsQuery = queryOptions({
   queryFn: getModels,
 })
 
-export const heldPricesQuery = queryOptions({
-  queryKey: ['staff', 'held-prices'],
-  queryFn: getHeldPrices,
+export const quarantineQuery = queryOptions({
+  queryKey: ['staff', 'quarantine'],
+  queryFn: getQuarantined,
 })

@@ -1,41 +1,14 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { assumptions } from '@autoinvest/contract/assumptions'
-import { driftChange } from '@autoinvest/contract/operations'
-
 import { Page } from '@/components/common/page'
-import { Section } from '@/components/common/section'
-import { FeeRates } from '@/components/staff/settings/fee-rates'
-import { PercentForm } from '@/components/staff/settings/percent-form'
-import { saveAssumptions, saveDrift } from '@/lib/api/operations'
-import { tradingSettingsQuery } from '@/lib/queries/operations'
+import { TradingSettings } from '@/components/staff/settings/trading-settings'
 
 export default function Settings(): ReactElement {
   const { t } = useTranslation('staff')
-  const { data: settings } = useSuspenseQuery(tradingSettingsQuery)
   return (
     <Page title={t('settings.title')}>
-      <FeeRates {...settings} />
-      <Section title={t('drift.title')} hint={t('drift.hint')}>
-        <PercentForm
-          schema={driftChange}
-          saved={{ driftThreshold: settings.driftThreshold }}
-          labelOf={() => t('drift.label')}
-          saveLabel={t('drift.save')}
-          save={saveDrift}
-        />
-      </Section>
-      <Section title={t('assumptions.title')} hint={t('assumptions.hint')}>
-        <PercentForm
-          schema={assumptions}
-          saved={settings.assumptions}
-          labelOf={name => t(`assumptions.${name}`)}
-          saveLabel={t('assumptions.save')}
-          save={saveAssumptions}
-        />
-      </Section>
+      <TradingSettings />
     </Page>
   )
 }

@@ -1,35 +1,14 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { Boundary } from '@/components/common/boundary'
 import { Page } from '@/components/common/page'
-import { Section } from '@/components/common/section'
-import { CustodyTotals } from '@/components/staff/today/custody-totals'
-import { HaltSwitch } from '@/components/staff/today/halt-switch'
-import { LastRun } from '@/components/staff/today/last-run'
-import { MarketAge } from '@/components/staff/today/market-age'
-import { NettedOrders } from '@/components/staff/today/netted-orders'
-import { workingDayQuery } from '@/lib/queries/operations'
+import { WorkingDay } from '@/components/staff/today/working-day'
 
 export default function Today(): ReactElement {
   const { t } = useTranslation('staff')
-  const { data: day } = useSuspenseQuery(workingDayQuery)
   return (
     <Page title={t('today.title')} full refreshable>
-      <HaltSwitch halted={day.halted} />
-      <LastRun day={day} />
-      <MarketAge day={day} />
-      <Section title={t('orders.title')} hint={t('orders.hint')}>
-        <Boundary>
-          <NettedOrders />
-        </Boundary>
-      </Section>
-      <Section title={t('custody.title')} hint={t('custody.hint')}>
-        <Boundary>
-          <CustodyTotals />
-        </Boundary>
-      </Section>
+      <WorkingDay />
     </Page>
   )
 }

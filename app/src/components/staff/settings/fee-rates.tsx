@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { Controller } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import * as z from 'zod'
 
 import {
@@ -18,30 +17,33 @@ import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { TextField } from '@/components/common/text-field'
 import { ActionButton, ActionDialog } from '@/components/staff/action-button'
+import { useReportDraft } from '@/components/staff/draft'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { cancelFee, scheduleFee } from '@/lib/api/operations'
 import { fractionOfPercent } from '@/lib/utils/typed-percent'
 
+import { FieldSlot } from './field-slot'
+
 const typedFee = newFeeRate.extend({
   rate: z.string().transform(fractionOfPercent).pipe(newFeeRate.shape.rate),
 })
-const FIELD = { flexGrow: 1, flexBasis: 280 }
 const FINE = { places: 4 }
 
 function NewFee({ today }: { today: string }): ReactElement {
   const { t } = useTranslation('staff')
   const format = useFormat()
-  const { control, handleSubmit, reset } = useZodForm(typedFee, {
+  const { control, handleSubmit, reset, formState } = useZodForm(typedFee, {
     validFrom: '',
     rate: '',
   })
   const [asked, setAsked] = useState<z.output<typeof typedFee> | null>(null)
   const submit = handleSubmit(setAsked)
+  useReportDraft(formState.isDirty)
   return (
     <>
       <Row wrap gap="lg" align="flex-start">
-        <View style={FIELD}>
+        <FieldSlot>
           <TextField
             control={control}
             name="rate"
@@ -50,8 +52,8 @@ function NewFee({ today }: { today: string }): ReactElement {
             suffix="%"
             onSubmit={submit}
           />
-        </View>
-        <View style={FIELD}>
+        </FieldSlot>
+        <FieldSlot>
           <Controller
             control={control}
             name="validFrom"
@@ -64,7 +66,7 @@ function NewFee({ today }: { today: string }): ReactElement {
               />
             )}
           />
-        </View>
+        </FieldSlot>
       </Row>
       <Button label={t('fee.schedule')} compact needsNetwork onPress={submit} />
       {asked && (

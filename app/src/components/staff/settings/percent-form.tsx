@@ -1,17 +1,19 @@
 import { useMutation } from '@tanstack/react-query'
 import { type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import * as z from 'zod'
 
 import { Button } from '@/components/common/button'
 import { Row } from '@/components/common/layout'
 import { TextField } from '@/components/common/text-field'
+import { useReportDraft } from '@/components/staff/draft'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { refreshAll } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 import { fractionOfPercent, percentToType } from '@/lib/utils/typed-percent'
+
+import { FieldSlot } from './field-slot'
 
 type Texts = Record<string, string>
 
@@ -46,14 +48,15 @@ export function PercentForm<Fractions extends Texts>({
     [schema]
   )
   const values = mapValues(saved, text => percentToType(text, language))
-  const { control, handleSubmit } = useZodForm<Texts, Fractions>(
-    typed,
-    values,
-    { values }
-  )
+  const { control, handleSubmit, formState, reset } = useZodForm<
+    Texts,
+    Fractions
+  >(typed, values, { values })
+  useReportDraft(formState.isDirty)
   const { mutate, isPending } = useMutation({
     mutationFn: save,
-    onSuccess: () => {
+    onSuccess: (_, fractions) => {
+      reset(mapValues(fractions, text => percentToType(text, language)))
       toast.success(t('settings.saved'))
       return refreshAll()
     },
@@ -64,7 +67,7 @@ export function PercentForm<Fractions extends Texts>({
     <>
       <Row wrap gap="lg" align="flex-start">
         {Object.keys(saved).map(name => (
-          <View key={name} style={{ flexGrow: 1, flexBasis: 280 }}>
+          <FieldSlot key={name}>
             <TextField
               control={control}
               name={name}
@@ -73,7 +76,7 @@ export function PercentForm<Fractions extends Texts>({
               suffix="%"
               onSubmit={submit}
             />
-          </View>
+          </FieldSlot>
         ))}
       </Row>
       <Button

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
 
 import { Card, Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
@@ -12,15 +13,21 @@ export function Figures({
   return (
     <Row wrap align="stretch">
       {figures.map(([label, value]) => (
-        <Card key={label} style={{ flexGrow: 1, flexBasis: 150, gap: 2 }}>
+        <Figure key={label}>
           <Text variant="small" color="secondary">
             {label}
           </Text>
           <Text variant="heading" selectable>
             {value}
           </Text>
-        </Card>
+        </Figure>
       ))}
     </Row>
   )
 }
+
+const Figure = styled(Card)`
+  flex-grow: 1;
+  flex-basis: 150px;
+  gap: 2px;
+`

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import { IconBadge } from '@/components/common/icon'
 import { Column, Row } from '@/components/common/layout'
@@ -18,12 +19,12 @@ export function HaltSwitch({ halted }: { halted: boolean }): ReactElement {
           name={halted ? 'pause' : 'check-circle'}
           tone={halted ? 'danger' : 'success'}
         />
-        <Column gap="none" grow style={{ minWidth: 220 }}>
+        <State gap="none" grow>
           <Text variant="heading" level={2}>
             {t(`halt.${state}.state`)}
           </Text>
           <Text color="secondary">{t(`halt.${state}.hint`)}</Text>
-        </Column>
+        </State>
         <ActionButton
           label={t(`halt.${state}.action`)}
           icon={halted ? 'play' : 'pause'}
@@ -39,3 +40,7 @@ export function HaltSwitch({ halted }: { halted: boolean }): ReactElement {
     </Section>
   )
 }
+
+const State = styled(Column)`
+  min-width: 220px;
+`

@@ -8,27 +8,44 @@ import { Section } from '@/components/common/section'
 import { Table } from '@/components/staff/table'
 import { useFormat } from '@/hooks/use-format'
 
+const TONES = {
+  quarantined: 'warning',
+  stale: 'danger',
+  fresh: 'success',
+} as const
+
+function stateOf({
+  quarantined,
+  stale,
+}: WorkingDay['prices'][number]): keyof typeof TONES {
+  if (quarantined) return 'quarantined'
+  return stale ? 'stale' : 'fresh'
+}
+
 export function MarketAge({ day }: { day: WorkingDay }): ReactElement {
   const { t } = useTranslation('staff')
   const format = useFormat()
-  // One row for all that have the same date, so that a late fund stands out.
+  // One row for all in the same state, so that a late fund stands out.
   const groups = (['prices', 'rates'] as const).flatMap(kind =>
-    [...new Set(day[kind].map(({ date }) => date))].map(date => {
-      const same = day[kind].filter(latest => latest.date === date)
-      return {
-        kind,
-        date,
-        stale: same.some(({ stale }) => stale),
-        names: same.map(({ name }) => name).join(', '),
-      }
-    })
+    [
+      ...Map.groupBy(
+        day[kind],
+        latest => `${kind} ${latest.date} ${stateOf(latest)}`
+      ),
+    ].map(([key, same]) => ({
+      key,
+      kind,
+      date: same[0]!.date,
+      state: stateOf(same[0]!),
+      names: same.map(({ name }) => name).join(', '),
+    }))
   )
   return (
     <Section title={t('market.title')}>
       <Table
         label={t('market.title')}
         items={groups}
-        keyOf={({ kind, date }) => `${kind} ${date}`}
+        keyOf={({ key }) => key}
         empty={t('market.empty')}
         columns={[
           { title: t('market.kind'), cell: ({ kind }) => t(`market.${kind}`) },
@@ -40,11 +57,8 @@ export function MarketAge({ day }: { day: WorkingDay }): ReactElement {
           {
             title: t('state'),
             right: true,
-            cell: ({ stale }) => (
-              <Pill
-                label={t(stale ? 'market.stale' : 'market.fresh')}
-                tone={stale ? 'danger' : 'success'}
-              />
+            cell: ({ state }) => (
+              <Pill label={t(`market.${state}`)} tone={TONES[state]} />
             ),
           },
         ]}

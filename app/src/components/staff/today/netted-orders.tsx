@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import { Pill } from '@/components/common/amount'
 import { Column, Row } from '@/components/common/layout'
@@ -26,7 +27,7 @@ export function NettedOrders(): ReactElement {
         return (
           <Column key={tradeOn}>
             <Row wrap justify="space-between">
-              <Row wrap gap="sm" style={{ flexShrink: 1 }}>
+              <Heading wrap gap="sm">
                 <Text variant="strong" level={3}>
                   {title}
                 </Text>
@@ -34,7 +35,7 @@ export function NettedOrders(): ReactElement {
                   label={t(`orders.${status}`)}
                   tone={status === 'sent' ? 'info' : 'neutral'}
                 />
-              </Row>
+              </Heading>
               <DownloadButton
                 label={t('orders.download')}
                 path="/staff/orders.csv"
@@ -76,3 +77,7 @@ export function NettedOrders(): ReactElement {
     </Column>
   )
 }
+
+const Heading = styled(Row)`
+  flex-shrink: 1;
+`

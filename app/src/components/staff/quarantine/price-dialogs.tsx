@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next'
 import {
   correction,
   expectedSplit,
-  type HeldPrice,
+  type QuarantinedPrice,
   splitRatio,
   type StaffFund,
 } from '@autoinvest/contract/staff-market'
@@ -19,7 +19,7 @@ import { decideOnPrice, expectSplit } from '@/lib/api/staff-market'
 import { FormDialog } from '@/components/staff/form-dialog'
 
 interface Props {
-  price: HeldPrice
+  price: QuarantinedPrice
   onClose: () => void
 }
 

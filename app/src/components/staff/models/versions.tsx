@@ -14,6 +14,14 @@ interface Props {
   funds: Funds
 }
 
+function stateOf({
+  inForce,
+  calledOff,
+}: Props['versions'][number]): 'inForce' | 'calledOff' | 'numbered' {
+  if (inForce) return 'inForce'
+  return calledOff ? 'calledOff' : 'numbered'
+}
+
 export function Versions({ versions, funds }: Props): ReactElement {
   const { t } = useTranslation('staffAlgorithm')
   const format = useFormat()
@@ -27,8 +35,7 @@ export function Versions({ versions, funds }: Props): ReactElement {
         columns={[
           {
             title: t('models.version'),
-            cell: ({ version, inForce }) =>
-              t(inForce ? 'models.inForce' : 'models.numbered', { version }),
+            cell: model => t(`models.${stateOf(model)}`, model),
           },
           {
             title: t('models.validFrom'),

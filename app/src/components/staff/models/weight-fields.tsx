@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { useFieldArray, type UseFormReturn } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import styled from 'styled-components/native'
 
 import type { ModelDraft } from '@autoinvest/contract/staff-market'
 import { fitsFamily } from '@autoinvest/core/portfolio/picker'
@@ -16,7 +16,7 @@ import { Text } from '@/components/common/text'
 import { TextField } from '@/components/common/text-field'
 import { useFormat } from '@/hooks/use-format'
 
-import { FundName } from './fund-name'
+import { FundName } from '@/components/staff/funds/fund-name'
 import type { Funds } from './weights'
 
 interface Props<Output> {
@@ -58,7 +58,7 @@ export function WeightFields<Output>({
               )}
               {error && <FieldNote error={error} />}
             </Column>
-            <View style={{ width: 128 }}>
+            <Percent>
               <TextField
                 control={control}
                 name={`weights.${index}.percent`}
@@ -67,7 +67,7 @@ export function WeightFields<Output>({
                 kind="decimal"
                 suffix="%"
               />
-            </View>
+            </Percent>
             <IconButton
               icon="trash"
               color="secondary"
@@ -111,3 +111,7 @@ export function WeightFields<Output>({
     </>
   )
 }
+
+const Percent = styled.View`
+  width: 128px;
+`

@@ -2,38 +2,40 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { HeldPrice } from '@autoinvest/contract/staff-market'
+import type { QuarantinedPrice } from '@autoinvest/contract/staff-market'
+import { nextWorkingDay } from '@autoinvest/core/calendar/working-days'
 
 import { Pill } from '@/components/common/amount'
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { EmptyState } from '@/components/common/empty-state'
-import { Page } from '@/components/common/page'
+import { Column } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { ActionButton } from '@/components/staff/action-button'
-import { FundName } from '@/components/staff/market/fund-name'
+import { FundName } from '@/components/staff/funds/fund-name'
 import {
   CorrectionDialog,
   SplitDialog,
-} from '@/components/staff/market/price-dialogs'
+} from '@/components/staff/quarantine/price-dialogs'
+import { Overdue } from '@/components/staff/overdue'
 import { Table } from '@/components/staff/table'
 import { useFormat } from '@/hooks/use-format'
 import { decideOnPrice } from '@/lib/api/staff-market'
-import { heldPricesQuery } from '@/lib/queries/staff-market'
+import { quarantineQuery } from '@/lib/queries/staff-market'
 
-export default function HeldPrices(): ReactElement {
+export function QuarantineList(): ReactElement {
   const { t } = useTranslation('staffAlgorithm')
   const format = useFormat()
-  const { data: prices } = useSuspenseQuery(heldPricesQuery)
+  const { data: prices } = useSuspenseQuery(quarantineQuery)
   const [open, setOpen] = useState<{
-    price: HeldPrice
+    price: QuarantinedPrice
     Form: typeof SplitDialog
   }>()
-  const priced = (close: string, { currency }: HeldPrice): string =>
+  const priced = (close: string, { currency }: QuarantinedPrice): string =>
     `${format.decimal(close)}\u00a0${currency}`
 
   return (
-    <Page title={t('prices.title')} full refreshable>
+    <>
       <Section>
         {prices.length > 0 && (
           <Banner tone="warning" message={t('prices.hint')} />
@@ -41,7 +43,7 @@ export default function HeldPrices(): ReactElement {
         <Table
           label={t('prices.title')}
           items={prices}
-          keyOf={({ isin, date, close }) => `${isin} ${date} ${close}`}
+          keyOf={({ code, date, close }) => `${code} ${date} ${close}`}
           empty={
             <EmptyState
               icon="check-circle"
@@ -52,9 +54,14 @@ export default function HeldPrices(): ReactElement {
           }
           columns={[
             {
-              title: t('funds.fund'),
+              title: t('prices.of'),
               flex: 2,
-              cell: price => <FundName {...price} />,
+              cell: price => (
+                <Column gap="xs" align="flex-start">
+                  <FundName {...price} />
+                  <Overdue dueOn={nextWorkingDay(price.date)} />
+                </Column>
+              ),
             },
             {
               title: t('prices.before'),
@@ -63,7 +70,7 @@ export default function HeldPrices(): ReactElement {
                 `${priced(price.previousClose, price)}\n${format.day(price.previousDate)}`,
             },
             {
-              title: t('prices.held'),
+              title: t('prices.quarantined'),
               flex: 1.2,
               cell: price =>
                 `${priced(price.close, price)}\n${format.day(price.date)}`,
@@ -110,13 +117,15 @@ export default function HeldPrices(): ReactElement {
                 needsNetwork
                 onPress={() => setOpen({ price, Form: CorrectionDialog })}
               />
-              <Button
-                label={t('prices.split')}
-                variant="quiet"
-                compact
-                needsNetwork
-                onPress={() => setOpen({ price, Form: SplitDialog })}
-              />
+              {price.isin && (
+                <Button
+                  label={t('prices.split')}
+                  variant="quiet"
+                  compact
+                  needsNetwork
+                  onPress={() => setOpen({ price, Form: SplitDialog })}
+                />
+              )}
             </>
           )}
         />
@@ -124,6 +133,6 @@ export default function HeldPrices(): ReactElement {
       {open && (
         <open.Form price={open.price} onClose={() => setOpen(undefined)} />
       )}
-    </Page>
+    </>
   )
 }

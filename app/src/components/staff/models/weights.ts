@@ -5,6 +5,9 @@ import type {
 
 export type Funds = ReadonlyMap<string, StaffFund>
 
+export const sharesOf = (fund: StaffFund): number =>
+  Number(fund.assetClass === 'equity')
+
 /** The weighted mean of some figure of each fund. */
 export function weighted(
   weights: StatedWeights,

@@ -1,0 +1,34 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { Boundary } from '@/components/common/boundary'
+import { Section } from '@/components/common/section'
+import { CustodyTotals } from '@/components/staff/today/custody-totals'
+import { HaltSwitch } from '@/components/staff/today/halt-switch'
+import { LastRun } from '@/components/staff/today/last-run'
+import { MarketAge } from '@/components/staff/today/market-age'
+import { NettedOrders } from '@/components/staff/today/netted-orders'
+import { workingDayQuery } from '@/lib/queries/operations'
+
+export function WorkingDay(): ReactElement {
+  const { t } = useTranslation('staff')
+  const { data: day } = useSuspenseQuery(workingDayQuery)
+  return (
+    <>
+      <HaltSwitch halted={day.halted} />
+      <LastRun day={day} />
+      <MarketAge day={day} />
+      <Section title={t('orders.title')} hint={t('orders.hint')}>
+        <Boundary>
+          <NettedOrders />
+        </Boundary>
+      </Section>
+      <Section title={t('custody.title')} hint={t('custody.hint')}>
+        <Boundary>
+          <CustodyTotals />
+        </Boundary>
+      </Section>
+    </>
+  )
+}
