@@ -26,7 +26,7 @@ export const underWayItem = z.discriminatedUnion('kind', [
   item(['plan_without_card', 'plan_paused'], { amountCzk: money }),
   item(['withdrawal'], {
     amountCzk: money,
-    sold: z.boolean(),
+    estimate: z.boolean(),
     /** Null once the promised day has passed. */
     expectedOn: z.string().nullable(),
   }),

@@ -25,6 +25,8 @@ export const withdrawal = z.object({
   amountCzk: money,
   /** What it would pay at today's prices, after any last fee. Final once `sold`. */
   payoutCzk: money,
+  /** It empties the goal, so `payoutCzk` follows the prices until it is `sold`. */
+  estimate: z.boolean(),
   askedCzk: money,
   /** The accrued fee that came out of it, when it emptied the goal. */
   feeCzk: money,

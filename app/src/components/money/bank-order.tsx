@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import QRCode from 'react-native-qrcode-svg'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type { BankDetails } from '@autoinvest/contract/payments'
 import { qrColors } from '@autoinvest/contract/tokens'
@@ -17,28 +16,19 @@ const QR_SIZE = 168
 
 interface Props {
   order: Partial<BankDetails> & { amountCzk: string }
+  standing?: boolean
 }
 
 /** What to scan or type in a bank's app, for one payment or a standing order. */
-export function BankOrder({ order }: Props): ReactElement {
+export function BankOrder({ order, standing }: Props): ReactElement {
   const { t } = useTranslation('money')
-  const { radius, space } = useTheme()
   const format = useFormat()
   const { account = '', accountNumber = '', variableSymbol = '' } = order
   return (
     <Column gap="lg">
       {!!order.qrPayload && (
         <Column gap="sm" align="center">
-          <View
-            accessible
-            role="img"
-            aria-label={t('bank.qr')}
-            style={{
-              padding: space.xl,
-              borderRadius: radius.card,
-              backgroundColor: qrColors.paper,
-            }}
-          >
+          <Paper accessible role="img" aria-label={t('bank.qr')}>
             <QRCode
               value={order.qrPayload}
               size={QR_SIZE}
@@ -46,9 +36,9 @@ export function BankOrder({ order }: Props): ReactElement {
               color={qrColors.ink}
               backgroundColor={qrColors.paper}
             />
-          </View>
+          </Paper>
           <Text variant="small" color="secondary" align="center">
-            {t('bank.scan')}
+            {t(standing ? 'bank.scanStanding' : 'bank.scan')}
           </Text>
         </Column>
       )}
@@ -72,3 +62,9 @@ export function BankOrder({ order }: Props): ReactElement {
     </Column>
   )
 }
+
+const Paper = styled.View`
+  padding: ${({ theme }) => theme.space.xl}px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  background-color: ${qrColors.paper};
+`

@@ -1,6 +1,7 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import { MIN_PAYMENT } from '@autoinvest/contract/common'
 import { paymentAmount } from '@autoinvest/contract/payments'
@@ -10,11 +11,12 @@ import { readTypedMoney } from '@autoinvest/core/money/typed'
 
 import { AmountEntry } from '@/components/common/amount-entry'
 import { Chip } from '@/components/common/chips'
-import { Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { typedAmount } from '@/lib/utils/keypad'
+
+import { ComingFee } from './coming-fee'
 
 const USUAL = [500, 1000, 5000]
 
@@ -23,6 +25,7 @@ interface Props {
   value: string
   onChange: (text: string) => void
   onSubmit: () => unknown
+  compact?: boolean
 }
 
 /** The amount of a payment or a plan, with what it will cost. */
@@ -34,7 +37,7 @@ export function DepositAmount(entry: Props): ReactElement {
   // Every amount is too low while it is being typed, so that is only a hint.
   const typed = readTypedMoney(entry.value || '0')
   const low = typed !== null && typed < MIN_PAYMENT
-  const rate = format.percent(annualFeeRate)
+  const rate = format.rate(annualFeeRate)
   const fee = amount && divideRounded(amount * parseShare(annualFeeRate), WHOLE)
 
   return (
@@ -44,7 +47,7 @@ export function DepositAmount(entry: Props): ReactElement {
         hint={low ? t('minimum') : undefined}
         error={low ? undefined : error?.issues[0]?.message}
       >
-        <Row gap="sm" wrap justify="center" style={{ rowGap: 0 }}>
+        <UsualAmounts>
           {USUAL.map(usual => (
             <Chip
               key={usual}
@@ -53,13 +56,20 @@ export function DepositAmount(entry: Props): ReactElement {
               onPress={() => entry.onChange(typedAmount(String(usual)))}
             />
           ))}
-        </Row>
+        </UsualAmounts>
       </AmountEntry>
       <Text variant="small" color="secondary" align="center">
         {fee
           ? t('costOfAmount', { rate, fee: format.money(fee) })
           : t('cost', { rate })}
       </Text>
+      <ComingFee />
     </>
   )
 }
+
+const UsualAmounts = styled.View`
+  flex-flow: row wrap;
+  justify-content: center;
+  column-gap: ${({ theme }) => theme.space.sm}px;
+`

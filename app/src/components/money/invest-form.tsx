@@ -25,9 +25,11 @@ import { useOnline } from '@/hooks/use-online'
 import { useAppDispatch } from '@/hooks/use-store'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { createPayment } from '@/lib/api/payments'
+import { queryClient } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
+import { underWayQuery } from '@/lib/queries/under-way'
 import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
 import { checkoutOpened } from '@/store/slices/checkouts'
@@ -65,6 +67,7 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
   const { mutate, isPending } = useMutation({
     mutationFn: (asked: NewPayment) =>
       createPayment(asked, { idempotencyKey: keys.keyFor(asked) }),
+    onSettled: () => void queryClient.invalidateQueries(underWayQuery),
     onSuccess: payment => {
       if (!payment.checkoutUrl) return showResult(payment)
       dispatch(checkoutOpened(payment.id))
@@ -119,6 +122,7 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
           value={String(typed.value)}
           onChange={typed.onChange}
           onSubmit={pay}
+          compact={method.value === 'pay_later'}
         />
       </Section>
       {opened?.checkoutUrl && (

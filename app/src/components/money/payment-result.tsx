@@ -20,16 +20,18 @@ const LOOKS = {
   cardRefused: { icon: 'x-circle', tone: 'danger' },
   loanRefused: { icon: 'x-circle', tone: 'danger' },
   expired: { icon: 'clock', tone: 'danger' },
+  cancelled: { icon: 'x-circle', tone: 'neutral' },
+  goalClosed: { icon: 'lock', tone: 'warning' },
   owedBack: { icon: 'history', tone: 'warning' },
   refunded: { icon: 'history', tone: 'neutral' },
 } satisfies Record<string, { icon: IconName; tone: Tone }>
 
 function resultOf(payment: Payment): keyof typeof LOOKS {
   const { status, failure, method } = payment
-  if (isWaiting(payment)) return 'waiting'
+  if (isWaiting(payment)) return method === 'bank_order' ? 'goalClosed' : 'waiting'
   if (status === 'paid' || status === 'refunded') return status
   if (payment.owedBack) return 'owedBack'
-  if (failure === 'expired') return 'expired'
+  if (failure === 'expired' || failure === 'cancelled') return failure
   return method === 'pay_later' ? 'loanRefused' : 'cardRefused'
 }
 
@@ -42,7 +44,7 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
   const { goalId, checkoutUrl } = payment
   const result = resultOf(payment)
   const amount = format.money(payment.amountCzk)
-  const failed = result !== 'paid' && result !== 'waiting'
+  const failed = !isWaiting(payment) && result !== 'paid' && result !== 'cancelled'
 
   return (
     <View key={result} role={failed ? 'alert' : 'status'}>
@@ -70,11 +72,14 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
             }
           />
         )}
+        {result === 'goalClosed' ? (
+          <Button label={t('closed.action')} onPress={() => go.to('Home')} />
+        ) : (
         <Button
           label={t('toGoal')}
           variant={result === 'paid' ? 'primary' : 'quiet'}
           onPress={() => go.backTo('GoalDetail', { goalId })}
-        />
+        />)}
       </EmptyState>
       {paying && checkoutUrl && (
         <Checkout url={checkoutUrl} onClose={() => setPaying(false)} />

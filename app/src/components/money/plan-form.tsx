@@ -10,7 +10,7 @@ import {
   type RecurringPlan,
 } from '@autoinvest/contract/plans'
 import {
-  nextInstalment,
+  resumesOn,
   type Schedule,
 } from '@autoinvest/core/calendar/schedule'
 
@@ -96,9 +96,9 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
 
   const { frequency, dayOfPeriod } = schedule
   const asked = { goalId: goal.id, amountCzk: typed, frequency, dayOfPeriod }
-  const summary = t(`plan.summary.${frequency}`, {
+  const summary = t(`plan.${plan?.status === 'paused' ? 'summaryPaused' : 'summary'}.${frequency}`, {
     amount: format.money(amount),
-    day: format.longDay(nextInstalment(schedule, options.today)),
+    day: format.longDay(resumesOn(schedule, options.today, plan?.lastRunOn ?? null)),
   })
   const methods = PLAN_METHODS.filter(
     offered => offered !== 'card' || options.methods.includes('card')

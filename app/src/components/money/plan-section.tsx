@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import {
   FAILURES_TO_PAUSE,
@@ -13,6 +14,7 @@ import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { Column, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
+import { SharingButton } from '@/components/common/sharing-button'
 import { Text } from '@/components/common/text'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
@@ -52,14 +54,14 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
   return (
     <Section>
       <Row align="flex-start" justify="space-between" wrap>
-        <Column gap="none" style={{ flexShrink: 1 }}>
+        <Terms>
           <Amount value={plan.amountCzk} variant="title" level={2} />
           <Text color="secondary">
             {plan.frequency === 'weekly'
               ? t(`everyWeekday.${day as Weekday}`)
               : t('plan.everyMonth', { day })}
           </Text>
-        </Column>
+        </Terms>
         <Pill
           label={t(active ? 'plan.active' : 'plan.paused')}
           tone={active ? 'success' : 'warning'}
@@ -98,18 +100,16 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
           />
         )}
         <Row gap="sm" wrap>
-          <Button
+          <SharingButton
             {...action}
             label={t(active ? 'plan.pause' : 'plan.resume')}
             icon={active ? 'pause' : 'play'}
-            style={{ flexGrow: 1 }}
             onPress={() => turn(active ? 'paused' : 'active')}
           />
-          <Button
+          <SharingButton
             {...action}
             label={t('plan.change')}
             icon="edit"
-            style={{ flexGrow: 1 }}
             onPress={on.onEdit}
           />
         </Row>
@@ -136,3 +136,7 @@ export function PlanSection({ plan, ...on }: Props): ReactElement {
     </Section>
   )
 }
+
+const Terms = styled.View`
+  flex-shrink: 1;
+`

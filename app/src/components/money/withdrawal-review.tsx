@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Goal } from '@autoinvest/contract/goals'
 import { settlementDay } from '@autoinvest/core/calendar/working-days'
-import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { type Money, moneyText, parseMoney } from '@autoinvest/core/money/amounts'
 
 import { WithdrawalPreview } from '@/components/algorithm/withdrawal-preview'
 import { Amount } from '@/components/common/amount'
@@ -15,14 +15,17 @@ import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
+import { Bone } from '@/components/common/skeleton'
 import { Text } from '@/components/common/text'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { createWithdrawal } from '@/lib/api/withdrawals'
 import { withdrawalPreviewQuery } from '@/lib/queries/algorithm'
-import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
+import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
+
+import { ExpectedMoneyWarning } from './expected-money-warning'
 
 interface Props {
   goal: Goal
@@ -41,20 +44,21 @@ export function WithdrawalReview({
   const goalId = goal.id
   const { data: profile } = useSuspenseQuery(profileQuery)
   const { data: options } = useSuspenseQuery(paymentOptionsQuery)
-  const { data: plans } = useSuspenseQuery(plansQuery(goalId))
   const { send, busy } = useConfirmedRequest(createWithdrawal, ({ id }) =>
     go.replace('Withdrawal', { withdrawalId: id })
   )
   const all = amount === 'all'
   const wanted = all ? { all } : { amountCzk: moneyText(amount) }
-  // Taking everything also settles the fee so far.
-  const { data: preview } = useQuery(
+  // Emptying the goal also settles the fee so far, whether by amount or by "all".
+  const { data: preview, isPending } = useQuery(
     withdrawalPreviewQuery({ goalId, ...wanted })
   )
   const purpose = all
     ? t('withdraw.purposeAll', { goal: goal.name })
     : t('withdraw.purpose', { amount: format.money(amount) })
-  const standingOrder = plans.some(plan => plan.method === 'standing_order')
+  // Near the goal's whole value, a fall in prices would leave less to pay.
+  const certain = !all && amount * 10n <= parseMoney(goal.availableCzk) * 9n
+  const payout = certain ? amount : preview?.payoutCzk
 
   return (
     <Page
@@ -74,12 +78,13 @@ export function WithdrawalReview({
         <OfflineBanner />
         <Column gap="xs" align="center">
           <Text variant="label" color="secondary">
-            {t(all ? 'withdraw.aboutAll' : 'withdraw.youGet')}
+            {t(certain ? 'withdraw.youGet' : 'withdraw.about')}
           </Text>
-          <Amount
-            value={all ? (preview?.payoutCzk ?? goal.availableCzk) : amount}
-            variant="balance"
-          />
+          {payout === undefined && isPending ? (
+            <Bone width={160} height={40} />
+          ) : (
+            <Amount value={payout ?? (all ? goal.availableCzk : amount)} variant="balance" />
+          )}
         </Column>
         <Column gap="none">
           <DetailRow label={t('withdraw.from')} value={goal.name} />
@@ -93,11 +98,10 @@ export function WithdrawalReview({
           <Banner
             tone="warning"
             title={t('withdraw.closesTitle')}
-            message={t(
-              standingOrder ? 'withdraw.closesWithOrder' : 'withdraw.closes'
-            )}
+            message={t('withdraw.closes')}
           />
         )}
+        {all && <ExpectedMoneyWarning goalId={goalId} />}
         <WithdrawalPreview goalId={goalId} amount={amount} />
       </Section>
       <LeaveGuard stepBack={onBack} />

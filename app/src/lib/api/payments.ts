@@ -44,3 +44,6 @@ export const changePlan = (
   options: CallOptions
 ): Promise<RecurringPlan> =>
   api.patch(`/recurring-plans/${id}`, change, options)
+
+export const cancelBankOrder = (id: string): Promise<Payment> =>
+  api.post(`/payments/${id}/cancel`)

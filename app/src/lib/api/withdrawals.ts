@@ -1,4 +1,3 @@
-import type { Page } from '@autoinvest/contract/common'
 import type {
   NewWithdrawal,
   Withdrawal,
@@ -12,8 +11,8 @@ export const createWithdrawal = (
   options: CallOptions
 ): Promise<Withdrawal> => api.post('/withdrawals', withdrawal, options)
 
-export const getWithdrawals = (goalId: string): Promise<Page<Withdrawal>> =>
-  api.get('/withdrawals', { goalId })
-
 export const getWithdrawal = (id: string): Promise<Withdrawal> =>
   api.get(`/withdrawals/${encodeURIComponent(id)}`, {}, { silent: true })
+
+export const cancelWithdrawal = (id: string): Promise<Withdrawal> =>
+  api.post(`/withdrawals/${id}/cancel`)

@@ -22,6 +22,8 @@ export interface Format {
   money: (amount: string | Money, style?: MoneyStyle) => string
   /** A fraction: `0.0099` is `0,99 %`. */
   percent: (fraction: string | number, style?: PercentStyle) => string
+  /** A fee or a fund's costs, never rounded: `0.00875` is `0,875 %`. */
+  rate: (fraction: string | number) => string
   /** A decimal string with the language's separators. */
   decimal: (text: string) => string
   /** Units of a fund, without their trailing zeros. */
@@ -51,6 +53,11 @@ function formatIn(language: Locale): Format {
     )
   const day = dated('day')
   const time = (instant: string): string => inPrague(new Date(instant)).time
+  const percent: Format['percent'] = (fraction, { places = 2, signed = false } = {}) => {
+    const points = Number((Number(fraction) * 100).toFixed(places))
+    const sign = signed && points > 0 ? '+' : ''
+    return sign + showPercent(String(points), language)
+  }
   return {
     language,
     money: (amount, style) =>
@@ -59,11 +66,8 @@ function formatIn(language: Locale): Format {
         language,
         style
       ),
-    percent: (fraction, { places = 2, signed = false } = {}) => {
-      const points = Number((Number(fraction) * 100).toFixed(places))
-      const sign = signed && points > 0 ? '+' : ''
-      return sign + showPercent(String(points), language)
-    },
+    percent,
+    rate: fraction => percent(fraction, { places: 4 }),
     decimal: text => showDecimal(text, language),
     units: text => showDecimal(text.replace(/\.?0+$/, ''), language),
     day,

@@ -65,12 +65,12 @@ export const withdrawals: Source = async (ctx, saver) => {
     unpaid: true,
     limit: MOST,
   })
-  return items.map(({ id, goalId, payoutCzk, sold, late, settlesOn }) => ({
+  return items.map(({ id, goalId, payoutCzk, estimate, late, settlesOn }) => ({
     kind: 'withdrawal',
     id,
     goal: saver.goal(goalId),
     amountCzk: payoutCzk,
-    sold,
+    estimate,
     expectedOn: late ? null : settlesOn,
     needsAction: false,
   }))

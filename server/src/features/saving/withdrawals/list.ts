@@ -118,12 +118,14 @@ export async function listWithdrawals(
     row => {
       const reason = row.reason as WithdrawalReason
       const status = withdrawalStatus(row, nextClose)
+      const payout = payouts?.get(row.id) ?? row.amount
       const isUnpaid = UNPAID.some(unpaid => unpaid === row.status)
       return {
         id: row.id,
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
-        payoutCzk: moneyText(payouts?.get(row.id) ?? row.amount),
+        payoutCzk: moneyText(payout),
+        estimate: row.stage === 'trading' && (reason.all || payout !== row.amount),
         askedCzk: reason.asked,
         feeCzk: reason.feeTaken,
         all: reason.all,

@@ -1,0 +1,7 @@
+import type { UnderWay } from '@autoinvest/contract/under-way'
+
+import { api } from './client'
+
+/** Silent, as the page around it says when the server is out of reach. */
+export const getUnderWay = (): Promise<UnderWay> =>
+  api.get('/under-way', undefined, { silent: true })
