@@ -86,6 +86,8 @@ test('acceptance 4: a refused pay-later fails, orders nothing and shows an error
   await amount.fill('1000')
   await choose('Pay later')
   await page.getByText('Paying later is borrowing').waitFor()
+  const [key, bar] = await Promise.all([button('0').boundingBox(), button('Pay later').boundingBox()])
+  expect(key.y + key.height).toBeLessThan(bar.y - 12)
   await button('Pay later').click()
   await button('Refuse the payment').click()
   await page
@@ -131,6 +133,31 @@ test('acceptance 5: a transfer of 500 CZK by the QR code is paid and appears in 
   expect(await payments()).toMatchObject([{ status: 'paid' }])
   await page.goto('/activity')
   await page.getByRole('button', { name: /Deposit.*500/s }).waitFor()
+})
+
+test('a bank order is found again, warns before its goal is deleted, and then has no QR code', async () => {
+  const { page, goal, amount, button, choose } = await openInvest()
+  await amount.fill('500')
+  await choose('Bank order')
+  await button('Pay by bank order').click()
+  await button('Done').click()
+  await page.getByText('We expect your transfer of 500 Kč').locator('visible=true').click()
+  await page.getByRole('img', { name: 'QR payment code' }).waitFor()
+  const order = page.url()
+  await button('Done').click()
+
+  await page.getByRole('button', { name: /^Delete/ }).click()
+  const dialog = page.getByRole('dialog')
+  await dialog.getByText('still expects your bank transfer (500 Kč)').waitFor()
+  await dialog.getByRole('button', { name: /^Delete/ }).click()
+  await told(page, 'The goal')
+  await app.sandbox.payIn(goal, 500)
+  await page.goto(order)
+  await page.getByText('Please do not send this money').waitFor()
+  await button('Go to my goals').click()
+  await page.getByText('Your transfer of 500 Kč waits with us').click()
+  await dialog.getByText('It is safe.').waitFor()
+  expect(await app.violations(page)).toEqual([])
 })
 
 test('a payment with no answer is polled after the app is closed, and fails after 30 minutes', async () => {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
-import { cutOff } from './support/checks.ts'
+import { cutOff, enlargeText } from './support/checks.ts'
 
 const app = useApp('--now', '2027-03-23T08:00:00Z')
 
@@ -117,6 +117,30 @@ test('acceptance 8: withdrawing all sells, pays and closes the goal', async () =
   })
 })
 
+test('the whole amount is quoted less its fee, shows on Home, and can be cancelled there', async () => {
+  const { page, goal, client, button, ...saver } = await open('withdraw', 100_000)
+  const asked = { goalId: goal.id, amountCzk: 100_000 }
+  const { payoutCzk } = await client.post('/withdrawals/preview', asked)
+  const payout = `${Number(payoutCzk).toLocaleString('en')} Kč`
+  expect(Number(payoutCzk)).toBeLessThan(100_000)
+  await page.getByLabel('Amount from Střecha').fill('100000')
+  await button('Continue').click()
+  await page.getByText(`You will get about${payout}`).waitFor()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+
+  await page.goto('/')
+  await page.getByText(`You are withdrawing about ${payout}`).click()
+  await button('Cancel the withdrawal').waitFor()
+  await enlargeText(page)
+  expect(await cutOff(page)).toEqual([])
+  await button('Cancel the withdrawal').click()
+  await button('Yes, cancel it').click()
+  await page.getByText('You cancelled this withdrawal').waitFor()
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('100000.00')
+})
+
 test('a standing order is started with a QR code, paused, resumed and cancelled', async () => {
   const { page, goal, client, button, ...saver } = await open('recurring')
   await page.getByLabel('Regular amount for Střecha').fill('2 000')
@@ -128,6 +152,7 @@ test('a standing order is started with a QR code, paused, resumed and cancelled'
   await saver.confirm()
   await page.getByRole('img', { name: 'QR payment code' }).waitFor()
   await page.getByText(goal.variableSymbol).waitFor()
+  await page.getByText('Not every bank reads a standing order').waitFor()
   await button('Close').last().click()
 
   const reminder = page.getByText('Please also stop the standing order')

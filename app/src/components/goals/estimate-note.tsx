@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/use-format'
 /** The warning that goes with every projection, as large as the main text, and its assumptions. */
 export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
   const { t } = useTranslation('goals')
-  const { percent } = useFormat()
+  const { percent, rate } = useFormat()
   const [open, setOpen] = useState(false)
   const assumed = terms.assumptions
   return (
@@ -44,7 +44,7 @@ export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
             swing: percent(assumed.restVolatility),
           })}
         </Text>
-        <Text>{t('outlook.howFee', { fee: percent(terms.feeRate) })}</Text>
+        <Text>{t('outlook.howFee', { fee: rate(terms.feeRate) })}</Text>
       </Sheet>
     </Column>
   )

@@ -66,7 +66,7 @@ export function FundSheet({ fund, share, ...sheet }: Props): ReactElement {
           />
           <DetailRow
             label={t('cost')}
-            value={t('costValue', { rate: format.percent(fund.ter) })}
+            value={t('costValue', { rate: format.rate(fund.ter) })}
           />
         </Column>
         <Text variant="small" color="secondary">

@@ -24,6 +24,11 @@ test('a percentage that rounds to nothing has no sign', () => {
   expect(formats.en.percent(-0.00001, { signed: true })).toBe('0%')
 })
 
+test('a fee is never rounded', () => {
+  expect(plain(formats.cs.rate('0.00875'))).toBe('0,875 %')
+  expect(formats.en.rate('0.0099')).toBe('0.99%')
+})
+
 test.each([
   ['', '1 5 0 0', '1 500'],
   ['', '0 0 7', '7'],

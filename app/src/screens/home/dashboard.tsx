@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { IdentityBanner, RootedBanner } from '@/components/account/banners'
+import { RootedBanner } from '@/components/account/banners'
 import { Banner } from '@/components/common/banner'
 import { LoadFailure } from '@/components/common/boundary'
 import { Button } from '@/components/common/button'
@@ -11,6 +11,7 @@ import { FoldedBalance, PerformanceView } from '@/components/common/performance'
 import { Section } from '@/components/common/section'
 import { BalanceSkeleton } from '@/components/common/skeleton'
 import { GoalList } from '@/components/home/goal-list'
+import { UnderWay } from '@/components/money/under-way'
 import { NoticesButton } from '@/components/notices/notices-button'
 import { useDashboard } from '@/hooks/data/use-dashboard'
 import { useFormat } from '@/hooks/use-format'
@@ -52,13 +53,13 @@ export default function Dashboard(): ReactElement {
         />
       )}
       <RootedBanner />
-      <IdentityBanner />
     </>
   )
 
   if (dashboard.goals.length === 0 && dashboard.series.length === 0) {
     return (
       <Page {...page} plain>
+        <UnderWay />
         <Section>
           {banners}
           <EmptyState
@@ -108,6 +109,7 @@ export default function Dashboard(): ReactElement {
           />
         )}
       </Section>
+      <UnderWay />
     </Page>
   )
 }

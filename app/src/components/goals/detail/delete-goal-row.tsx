@@ -6,6 +6,7 @@ import type { GoalDetail } from '@autoinvest/contract/goals'
 
 import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { ListRow } from '@/components/common/rows'
+import { ExpectedMoneyWarning } from '@/components/money/expected-money-warning'
 import { useGo } from '@/hooks/use-go'
 import { useOnline } from '@/hooks/use-online'
 import { deleteGoal } from '@/lib/api/goals'
@@ -48,7 +49,9 @@ export function DeleteGoalRow({ goal }: { goal: GoalDetail }): ReactElement {
         busy={removal.isPending}
         onConfirm={() => removal.mutate()}
         onClose={() => setAsking(false)}
-      />
+      >
+        <ExpectedMoneyWarning goalId={goal.id} />
+      </ConfirmDialog>
     </>
   )
 }

@@ -7,6 +7,7 @@ import { Column } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { ComingFee } from '@/components/money/coming-fee'
 import { useFormat } from '@/hooks/use-format'
 import { useGoalWords } from '@/hooks/use-goal-words'
 
@@ -20,8 +21,8 @@ export function CostSection({ plan }: { plan: Plan }): ReactElement {
   const words = useGoalWords()
   const { cost, course, fundsRate } = plan
   const rows = [
-    ['fee', course.feeRate, cost.firstYearFee],
-    ['funds', fundsRate, cost.firstYearFunds],
+    ['fee', format.rate(course.feeRate), cost.firstYearFee],
+    ['funds', format.percent(fundsRate), cost.firstYearFunds],
   ] as const
   return (
     <Section
@@ -34,11 +35,12 @@ export function CostSection({ plan }: { plan: Plan }): ReactElement {
           <ListRow
             key={name}
             label={t(`cost.${name}`)}
-            hint={t(`cost.${name}Hint`, { rate: format.percent(rate) })}
+            hint={t(`cost.${name}Hint`, { rate })}
             trailing={<Text variant="strong">{words.crowns(amount)}</Text>}
           />
         ))}
       </Column>
+      <ComingFee />
       {course.months > 12 && cost.totalFee > 0 && (
         <Text variant="small" color="secondary">
           {t('cost.total', {
