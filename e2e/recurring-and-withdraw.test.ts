@@ -58,46 +58,6 @@ test('acceptance 7: 2,500 CZK from a goal of 2,000 is refused, and 1,500 is not'
   expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('500.00')
 })
 
-test('a lost reply, a double click and Back make one withdrawal, and leave nothing behind', async () => {
-  const { page, goal, client, button, ...saver } = await open('', 2000)
-  const review = async () => {
-    await button('Withdraw').click()
-    await page.getByLabel('Amount from Střecha').fill('500')
-    await button('Continue').click()
-  }
-  let sent = 0
-  await page.route('**/api/withdrawals', async route => {
-    const response = await route.fetch()
-    await (++sent === 2 ? route.fulfill({ response }) : route.abort())
-  })
-
-  await review()
-  await button('Confirm and withdraw').dblclick()
-  await page.getByLabel('Password', { exact: true }).fill(client.password)
-  await page
-    .getByRole('dialog')
-    .getByText('Confirm', { exact: true })
-    .evaluate(label => {
-      label.click()
-      label.click()
-    })
-  await button('Try again').waitFor()
-  await button('Confirm and withdraw').click()
-  await saver.confirm()
-  await page.getByText('Your money is on its way').waitFor()
-  expect(await button('Try again').count()).toBe(0)
-  expect(sent).toBe(2)
-  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('1500.00')
-
-  await button('Done').click()
-  await review()
-  await button('Confirm and withdraw').click()
-  await page.getByRole('dialog').waitFor()
-  await page.goBack()
-  await page.getByRole('dialog').waitFor({ state: 'hidden' })
-  expect(sent).toBe(2)
-})
-
 test('acceptance 8: withdrawing all sells, pays and closes the goal', async () => {
   const { page, goal, client, button, ...saver } = await open('withdraw', 2000)
   await saver.choose('All')
@@ -115,30 +75,6 @@ test('acceptance 8: withdrawing all sells, pays and closes the goal', async () =
     status: 'closed',
     valueCzk: '0.00',
   })
-})
-
-test('the whole amount is quoted less its fee, shows on Home, and can be cancelled there', async () => {
-  const { page, goal, client, button, ...saver } = await open('withdraw', 100_000)
-  const asked = { goalId: goal.id, amountCzk: 100_000 }
-  const { payoutCzk } = await client.post('/withdrawals/preview', asked)
-  const payout = `${Number(payoutCzk).toLocaleString('en')} Kč`
-  expect(Number(payoutCzk)).toBeLessThan(100_000)
-  await page.getByLabel('Amount from Střecha').fill('100000')
-  await button('Continue').click()
-  await page.getByText(`You will get about${payout}`).waitFor()
-  await button('Confirm and withdraw').click()
-  await saver.confirm()
-  await page.getByText('Your money is on its way').waitFor()
-
-  await page.goto('/')
-  await page.getByText(`You are withdrawing about ${payout}`).click()
-  await button('Cancel the withdrawal').waitFor()
-  await enlargeText(page)
-  expect(await cutOff(page)).toEqual([])
-  await button('Cancel the withdrawal').click()
-  await button('Yes, cancel it').click()
-  await page.getByText('You cancelled this withdrawal').waitFor()
-  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('100000.00')
 })
 
 test('a standing order is started with a QR code, paused, resumed and cancelled', async () => {
@@ -194,4 +130,68 @@ test('a weekly card plan saves its card at the checkout, is changed, and is char
   expect((await client.get('/payments')).items).toMatchObject([
     { status: 'paid', amountCzk: '400.00' },
   ])
+})
+
+test('the whole amount is quoted less its fee, shows on Home, and can be cancelled there', async () => {
+  const { page, goal, client, button, ...saver } = await open('withdraw', 100_000)
+  const asked = { goalId: goal.id, amountCzk: 100_000 }
+  const { payoutCzk } = await client.post('/withdrawals/preview', asked)
+  const payout = `${Number(payoutCzk).toLocaleString('en')} Kč`
+  expect(Number(payoutCzk)).toBeLessThan(100_000)
+  await page.getByLabel('Amount from Střecha').fill('100000')
+  await button('Continue').click()
+  await page.getByText(`You will get about${payout}`).waitFor()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+
+  await page.goto('/')
+  await page.getByText(`You are withdrawing about ${payout}`).click()
+  await button('Cancel the withdrawal').waitFor()
+  await enlargeText(page)
+  expect(await cutOff(page)).toEqual([])
+  await button('Cancel the withdrawal').click()
+  await button('Yes, cancel it').click()
+  await page.getByText('You cancelled this withdrawal').waitFor()
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('100000.00')
+})
+
+test('a lost reply, a double click and Back make one withdrawal, and leave nothing behind', async () => {
+  const { page, goal, client, button, ...saver } = await open('', 2000)
+  const review = async () => {
+    await button('Withdraw').click()
+    await page.getByLabel('Amount from Střecha').fill('500')
+    await button('Continue').click()
+  }
+  let sent = 0
+  await page.route('**/api/withdrawals', async route => {
+    const response = await route.fetch()
+    await (++sent === 2 ? route.fulfill({ response }) : route.abort())
+  })
+
+  await review()
+  await button('Confirm and withdraw').dblclick()
+  await page.getByLabel('Password', { exact: true }).fill(client.password)
+  await page
+    .getByRole('dialog')
+    .getByText('Confirm', { exact: true })
+    .evaluate(label => {
+      label.click()
+      label.click()
+    })
+  await button('Try again').waitFor()
+  await button('Confirm and withdraw').click()
+  await saver.confirm()
+  await page.getByText('Your money is on its way').waitFor()
+  expect(await button('Try again').count()).toBe(0)
+  expect(sent).toBe(2)
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('1500.00')
+
+  await button('Done').click()
+  await review()
+  await button('Confirm and withdraw').click()
+  await page.getByRole('dialog').waitFor()
+  await page.goBack()
+  await page.getByRole('dialog').waitFor({ state: 'hidden' })
+  expect(sent).toBe(2)
 })
