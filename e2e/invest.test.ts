@@ -86,7 +86,10 @@ test('acceptance 4: a refused pay-later fails, orders nothing and shows an error
   await amount.fill('1000')
   await choose('Pay later')
   await page.getByText('Paying later is borrowing').waitFor()
-  const [key, bar] = await Promise.all([button('0').boundingBox(), button('Pay later').boundingBox()])
+  const [key, bar] = await Promise.all([
+    button('0').boundingBox(),
+    button('Pay later').boundingBox(),
+  ])
   expect(key.y + key.height).toBeLessThan(bar.y - 12)
   await button('Pay later').click()
   await button('Refuse the payment').click()
@@ -141,7 +144,10 @@ test('a bank order is found again, warns before its goal is deleted, and then ha
   await choose('Bank order')
   await button('Pay by bank order').click()
   await button('Done').click()
-  await page.getByText('We expect your transfer of 500 Kč').locator('visible=true').click()
+  await page
+    .getByText('We expect your transfer of 500 Kč')
+    .locator('visible=true')
+    .click()
   await page.getByRole('img', { name: 'QR payment code' }).waitFor()
   const order = page.url()
   await button('Done').click()

@@ -133,7 +133,10 @@ test('a weekly card plan saves its card at the checkout, is changed, and is char
 })
 
 test('the whole amount is quoted less its fee, shows on Home, and can be cancelled there', async () => {
-  const { page, goal, client, button, ...saver } = await open('withdraw', 100_000)
+  const { page, goal, client, button, ...saver } = await open(
+    'withdraw',
+    100_000
+  )
   const asked = { goalId: goal.id, amountCzk: 100_000 }
   const { payoutCzk } = await client.post('/withdrawals/preview', asked)
   const payout = `${Number(payoutCzk).toLocaleString('en')} Kč`

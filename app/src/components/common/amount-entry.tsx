@@ -22,7 +22,14 @@ interface Props extends FieldProps, KeypadProps {
 }
 
 /** A huge amount over a keypad. It is a real input, so typing and pasting work. */
-export function AmountEntry({ label, hint, error, onSubmit, children, ...keys }: Props): ReactElement {
+export function AmountEntry({
+  label,
+  hint,
+  error,
+  onSubmit,
+  children,
+  ...keys
+}: Props): ReactElement {
   const { colors } = useTheme()
   const noteId = useId()
   const hasKeypad = !useWide()
@@ -55,7 +62,8 @@ export function AmountEntry({ label, hint, error, onSubmit, children, ...keys }:
               autoComplete="off"
               autoFocus={Platform.OS === 'web'}
               inputMode={hasKeypad ? 'none' : 'decimal'}
-              style={typeScale[variant]}
+              // The caret shows the focus, and only an inline style beats the page's ring.
+              style={[typeScale[variant], { outlineWidth: 0 }]}
             />
           </Digits>
           <Currency variant="title" color="secondary">
@@ -93,7 +101,6 @@ const Typed = styled(TextInput)`
   width: 100%;
   padding: 0;
   text-align: center;
-  outline-width: 0;
   color: ${({ theme }) => theme.colors.text};
 `
 

@@ -28,7 +28,12 @@ export interface KeypadProps {
   compact?: boolean
 }
 
-export function Keypad({ value, onChange, decimals, compact }: KeypadProps): ReactElement {
+export function Keypad({
+  value,
+  onChange,
+  decimals,
+  compact,
+}: KeypadProps): ReactElement {
   const { t } = useTranslation()
   const { size } = useTheme()
   const { height } = useWindowDimensions()

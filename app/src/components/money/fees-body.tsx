@@ -12,12 +12,10 @@ import { feesQuery } from '@/lib/queries/profile'
 
 import { ComingFee } from './coming-fee'
 
-
 export function FeesBody(): ReactElement {
   const { t } = useTranslation('settings')
   const { money, percent, rate } = useFormat()
-  const { annualFeeRate, fundCosts, example } =
-    useSuspenseQuery(feesQuery).data
+  const { annualFeeRate, fundCosts, example } = useSuspenseQuery(feesQuery).data
   const [lowest, highest] = [
     percent(fundCosts.lowest),
     percent(fundCosts.highest),

@@ -15,12 +15,14 @@ import { BankOrder } from './bank-order'
 import { PaymentResult } from './payment-result'
 import { TakeBackButton } from './take-back-button'
 
-export function PaymentBody({ paymentId }: { paymentId: string }): ReactElement {
+export function PaymentBody({
+  paymentId,
+}: {
+  paymentId: string
+}): ReactElement {
   const { t } = useTranslation(['money', 'common'])
   const go = useGo()
-  const { data: payment } = useSuspenseQuery(
-    paymentQuery(paymentId)
-  )
+  const { data: payment } = useSuspenseQuery(paymentQuery(paymentId))
   const { goalId, status } = payment
 
   useEffect(() => {
@@ -51,7 +53,10 @@ export function PaymentBody({ paymentId }: { paymentId: string }): ReactElement 
     >
       <Section title={t('bank.title')} hint={t('bank.hint')}>
         <BankOrder order={payment} />
-<TakeBackButton subject="bankOrder" send={() => cancelBankOrder(paymentId)} />
+        <TakeBackButton
+          subject="bankOrder"
+          send={() => cancelBankOrder(paymentId)}
+        />
       </Section>
     </Page>
   )

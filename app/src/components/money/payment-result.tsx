@@ -28,7 +28,8 @@ const LOOKS = {
 
 function resultOf(payment: Payment): keyof typeof LOOKS {
   const { status, failure, method } = payment
-  if (isWaiting(payment)) return method === 'bank_order' ? 'goalClosed' : 'waiting'
+  if (isWaiting(payment))
+    return method === 'bank_order' ? 'goalClosed' : 'waiting'
   if (status === 'paid' || status === 'refunded') return status
   if (payment.owedBack) return 'owedBack'
   if (failure === 'expired' || failure === 'cancelled') return failure
@@ -44,7 +45,8 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
   const { goalId, checkoutUrl } = payment
   const result = resultOf(payment)
   const amount = format.money(payment.amountCzk)
-  const failed = !isWaiting(payment) && result !== 'paid' && result !== 'cancelled'
+  const failed =
+    !isWaiting(payment) && result !== 'paid' && result !== 'cancelled'
 
   return (
     <View key={result} role={failed ? 'alert' : 'status'}>
@@ -75,11 +77,12 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
         {result === 'goalClosed' ? (
           <Button label={t('closed.action')} onPress={() => go.to('Home')} />
         ) : (
-        <Button
-          label={t('toGoal')}
-          variant={result === 'paid' ? 'primary' : 'quiet'}
-          onPress={() => go.backTo('GoalDetail', { goalId })}
-        />)}
+          <Button
+            label={t('toGoal')}
+            variant={result === 'paid' ? 'primary' : 'quiet'}
+            onPress={() => go.backTo('GoalDetail', { goalId })}
+          />
+        )}
       </EmptyState>
       {paying && checkoutUrl && (
         <Checkout url={checkoutUrl} onClose={() => setPaying(false)} />

@@ -9,10 +9,7 @@ import {
   type PlanMethod,
   type RecurringPlan,
 } from '@autoinvest/contract/plans'
-import {
-  resumesOn,
-  type Schedule,
-} from '@autoinvest/core/calendar/schedule'
+import { resumesOn, type Schedule } from '@autoinvest/core/calendar/schedule'
 
 import { IdentityBanner } from '@/components/account/banners'
 import { Banner, OfflineBanner } from '@/components/common/banner'
@@ -96,10 +93,15 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
 
   const { frequency, dayOfPeriod } = schedule
   const asked = { goalId: goal.id, amountCzk: typed, frequency, dayOfPeriod }
-  const summary = t(`plan.${plan?.status === 'paused' ? 'summaryPaused' : 'summary'}.${frequency}`, {
-    amount: format.money(amount),
-    day: format.longDay(resumesOn(schedule, options.today, plan?.lastRunOn ?? null)),
-  })
+  const summary = t(
+    `plan.${plan?.status === 'paused' ? 'summaryPaused' : 'summary'}.${frequency}`,
+    {
+      amount: format.money(amount),
+      day: format.longDay(
+        resumesOn(schedule, options.today, plan?.lastRunOn ?? null)
+      ),
+    }
+  )
   const methods = PLAN_METHODS.filter(
     offered => offered !== 'card' || options.methods.includes('card')
   )

@@ -18,14 +18,12 @@ import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { useOnline } from '@/hooks/use-online'
-import { useAppDispatch } from '@/hooks/use-store'
 import { getPlan } from '@/lib/api/payments'
 import { refreshAll } from '@/lib/queries/client'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
 import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
-import { plannedSettled } from '@/store/slices/planned'
 
 import { BankOrder } from './bank-order'
 import { Checkout } from './checkout'
@@ -40,11 +38,14 @@ interface Props {
   onSaved: () => void
 }
 
-export function RecurringBody({ goalId, amount, onSaved }: Props): ReactElement {
+export function RecurringBody({
+  goalId,
+  amount,
+  onSaved,
+}: Props): ReactElement {
   const { t } = useTranslation('money')
   const format = useFormat()
   const go = useGo()
-  const dispatch = useAppDispatch()
   const online = useOnline()
   usePrefetchQuery(paymentOptionsQuery)
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
@@ -71,7 +72,6 @@ export function RecurringBody({ goalId, amount, onSaved }: Props): ReactElement 
         onSaved={async saved => {
           onSaved()
           await refreshAll()
-          dispatch(plannedSettled(goalId))
           setEditing(null)
           if (!plan || saved.account) setSettingUp(saved)
         }}

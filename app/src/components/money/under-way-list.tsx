@@ -14,7 +14,10 @@ interface Props {
   namesGoals: boolean
 }
 
-export default function UnderWayList({ items, namesGoals }: Props): ReactElement {
+export default function UnderWayList({
+  items,
+  namesGoals,
+}: Props): ReactElement {
   const { t } = useTranslation('money')
   const [unfolded, setUnfolded] = useState(false)
   // A phone's first screen must still have room for her goals.
@@ -26,7 +29,11 @@ export default function UnderWayList({ items, namesGoals }: Props): ReactElement
       ))}
       {items.length > few && (
         <Button
-          label={unfolded ? t('underWay.less') : t('underWay.more', { number: items.length - few })}
+          label={
+            unfolded
+              ? t('underWay.less')
+              : t('underWay.more', { number: items.length - few })
+          }
           variant="link"
           icon={unfolded ? 'chevron-up' : 'chevron-down'}
           compact

@@ -28,7 +28,13 @@ function useWording(item: UnderWayItem): Wording {
   const format = useFormat()
   const go = useGo()
   const worded = (
-    kind: 'checkout' | 'charge' | 'bank_order' | 'refund' | 'plan_without_card' | 'plan_paused',
+    kind:
+      | 'checkout'
+      | 'charge'
+      | 'bank_order'
+      | 'refund'
+      | 'plan_without_card'
+      | 'plan_paused',
     amountCzk: string
   ): Pick<Wording, 'label' | 'hint'> => ({
     label: t(`underWay.${kind}.label`, { amount: format.money(amountCzk) }),
@@ -40,7 +46,9 @@ function useWording(item: UnderWayItem): Wording {
       return {
         icon: 'id-card',
         label: t(`home:identity.${item.status}.title`),
-        hint: t(`home:identity.${item.status}.message`, { reason: item.reason }),
+        hint: t(`home:identity.${item.status}.message`, {
+          reason: item.reason,
+        }),
         action: () => go.to('Identity'),
       }
     case 'account_change':
@@ -86,7 +94,9 @@ function useWording(item: UnderWayItem): Wording {
           : `${format.decimal(item.amount)}\u00a0${currency}`
       return {
         icon: 'bank',
-        label: t(`underWay.transfer.${why === 'returning' ? why : 'waiting'}`, { amount }),
+        label: t(`underWay.transfer.${why === 'returning' ? why : 'waiting'}`, {
+          amount,
+        }),
         hint: t('underWay.transfer.hint', { day: format.day(item.date) }),
         action: t(`underWay.transfer.why.${why}`),
       }
@@ -102,13 +112,19 @@ export function UnderWayRow({ item, namesGoal }: Props): ReactElement {
   return (
     <>
       <ListRow
-        leading={<IconBadge name={icon} tone={item.needsAction ? 'warning' : 'info'} />}
+        leading={
+          <IconBadge name={icon} tone={item.needsAction ? 'warning' : 'info'} />
+        }
         label={label}
         hint={namesGoal && item.goal ? `${item.goal.name} · ${hint}` : hint}
         onPress={explains ? () => setExplaining(true) : action}
       />
       {explains && (
-        <Sheet visible={explaining} title={label} onClose={() => setExplaining(false)}>
+        <Sheet
+          visible={explaining}
+          title={label}
+          onClose={() => setExplaining(false)}
+        >
           <Text>{action}</Text>
         </Sheet>
       )}

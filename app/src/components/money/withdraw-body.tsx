@@ -34,7 +34,9 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
   // Read now, so that the review opens at once.
   usePrefetchQuery(paymentOptionsQuery)
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
-  const underWay = useUnderWay(goalId).filter(item => item.kind === 'withdrawal')
+  const underWay = useUnderWay(goalId).filter(
+    item => item.kind === 'withdrawal'
+  )
   const [all, setAll] = useState(false)
   const [typed, setTyped] = useState('')
   const [reviewed, setReviewed] = useState<Money | 'all' | null>(null)
@@ -81,7 +83,9 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
       <Section>
         <OfflineBanner />
         <RootedBanner />
-        {underWay.map(item => <UnderWayRow key={item.id} item={item} />)}
+        {underWay.map(item => (
+          <UnderWayRow key={item.id} item={item} />
+        ))}
         {available === 0n ? (
           <EmptyState
             icon="wallet"
@@ -122,7 +126,7 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
                 hint={t('withdraw.available', { most })}
                 error={error}
                 decimals
-                compact={underWay.length > 0}
+                compact={underWay.length > 1}
                 value={typed}
                 onChange={setTyped}
                 onSubmit={review}

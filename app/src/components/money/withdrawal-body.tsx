@@ -27,7 +27,11 @@ const HEADINGS = {
   cancelled: 'cancelled',
 } as const satisfies Record<Withdrawal['status'], string>
 
-export function WithdrawalBody({ withdrawalId }: { withdrawalId: string }): ReactElement {
+export function WithdrawalBody({
+  withdrawalId,
+}: {
+  withdrawalId: string
+}): ReactElement {
   const { t } = useTranslation(['money', 'common'])
   const go = useGo()
   const { data: withdrawal } = useSuspenseQuery(withdrawalQuery(withdrawalId))
@@ -43,7 +47,9 @@ export function WithdrawalBody({ withdrawalId }: { withdrawalId: string }): Reac
         <Button
           label={t('common:done')}
           onPress={() =>
-            all && !calledOff ? go.to('Home') : go.backTo('GoalDetail', { goalId })
+            all && !calledOff
+              ? go.to('Home')
+              : go.backTo('GoalDetail', { goalId })
           }
         />
       }
@@ -54,15 +60,26 @@ export function WithdrawalBody({ withdrawalId }: { withdrawalId: string }): Reac
           <Text variant="heading" level={2} align="center">
             {t(`progress.heading.${HEADINGS[status]}`)}
           </Text>
-          <Amount value={withdrawal.payoutCzk} variant="balance" color={calledOff ? 'secondary' : 'text'} />
+          <Amount
+            value={withdrawal.payoutCzk}
+            variant="balance"
+            color={calledOff ? 'secondary' : 'text'}
+          />
           {withdrawal.estimate && (
             <Text variant="small" color="secondary" align="center">
               {t('progress.estimate')}
             </Text>
           )}
         </Column>
-        {note && <Banner tone={status === 'rejected' ? 'danger' : 'info'} message={note} />}
-        {withdrawal.late && <Banner tone="warning" icon="clock" message={t('progress.late')} />}
+        {note && (
+          <Banner
+            tone={status === 'rejected' ? 'danger' : 'info'}
+            message={note}
+          />
+        )}
+        {withdrawal.late && (
+          <Banner tone="warning" icon="clock" message={t('progress.late')} />
+        )}
         {calledOff ? (
           <Text color="secondary">
             {t('progress.stays')} {all && t('progress.plansBack')}
@@ -71,7 +88,10 @@ export function WithdrawalBody({ withdrawalId }: { withdrawalId: string }): Reac
           <WithdrawalSteps withdrawal={withdrawal} />
         )}
         {withdrawal.canCancel && (
-          <TakeBackButton subject="withdrawal" send={() => cancelWithdrawal(withdrawalId)} />
+          <TakeBackButton
+            subject="withdrawal"
+            send={() => cancelWithdrawal(withdrawalId)}
+          />
         )}
       </Section>
     </Page>

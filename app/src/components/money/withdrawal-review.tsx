@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next'
 
 import type { Goal } from '@autoinvest/contract/goals'
 import { settlementDay } from '@autoinvest/core/calendar/working-days'
-import { type Money, moneyText, parseMoney } from '@autoinvest/core/money/amounts'
+import {
+  type Money,
+  moneyText,
+  parseMoney,
+} from '@autoinvest/core/money/amounts'
 
 import { WithdrawalPreview } from '@/components/algorithm/withdrawal-preview'
 import { Amount } from '@/components/common/amount'
@@ -83,7 +87,10 @@ export function WithdrawalReview({
           {payout === undefined && isPending ? (
             <Bone width={160} height={40} />
           ) : (
-            <Amount value={payout ?? (all ? goal.availableCzk : amount)} variant="balance" />
+            <Amount
+              value={payout ?? (all ? goal.availableCzk : amount)}
+              variant="balance"
+            />
           )}
         </Column>
         <Column gap="none">

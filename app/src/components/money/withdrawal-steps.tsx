@@ -14,7 +14,11 @@ function stepsDone({ status, sold }: Withdrawal): number {
   return sold ? 2 : 1
 }
 
-export function WithdrawalSteps({ withdrawal }: { withdrawal: Withdrawal }): ReactElement {
+export function WithdrawalSteps({
+  withdrawal,
+}: {
+  withdrawal: Withdrawal
+}): ReactElement {
   const { t } = useTranslation('money')
   const format = useFormat()
   const done = stepsDone(withdrawal)

@@ -38,7 +38,7 @@ export function InvestingSection(): ReactElement {
         icon="percent"
         label={t('fees.title')}
         value={
-          fees && t('fees.yearly', { rate: format.percent(fees.annualFeeRate) })
+          fees && t('fees.yearly', { rate: format.rate(fees.annualFeeRate) })
         }
         onPress={() => go.to('Fees')}
       />

@@ -53,7 +53,10 @@ function formatIn(language: Locale): Format {
     )
   const day = dated('day')
   const time = (instant: string): string => inPrague(new Date(instant)).time
-  const percent: Format['percent'] = (fraction, { places = 2, signed = false } = {}) => {
+  const percent: Format['percent'] = (
+    fraction,
+    { places = 2, signed = false } = {}
+  ) => {
     const points = Number((Number(fraction) * 100).toFixed(places))
     const sign = signed && points > 0 ? '+' : ''
     return sign + showPercent(String(points), language)

@@ -125,7 +125,8 @@ export async function listWithdrawals(
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
         payoutCzk: moneyText(payout),
-        estimate: row.stage === 'trading' && (reason.all || payout !== row.amount),
+        estimate:
+          row.stage === 'trading' && (reason.all || payout !== row.amount),
         askedCzk: reason.asked,
         feeCzk: reason.feeTaken,
         all: reason.all,
