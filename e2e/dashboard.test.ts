@@ -3,7 +3,7 @@ import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
 import { settled } from './support/browser.ts'
-import { cutOff, enlargeText } from './support/checks.ts'
+import { countBytes, cutOff, enlargeText } from './support/checks.ts'
 import { button, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-03-01T09:00:00Z')
@@ -126,6 +126,17 @@ test('the dashboard and all its words come with the first script', async () => {
   await page.getByText('We are verifying your identity').waitFor()
   await button(page, /By 6\sJan.*0% of 9,000.*Waiting for a first/).waitFor()
   await button(page, /^Notices/).waitFor()
+})
+
+test('a new visitor fetches at most 400 kB gzip to see Welcome', async () => {
+  const page = await app.open('/api/health')
+  const kilobytes = countBytes(page)
+
+  await page.goto('/')
+  await settled(page)
+
+  expect(await kilobytes('gzip')).toBeGreaterThan(200)
+  expect(await kilobytes('gzip')).toBeLessThanOrEqual(400)
 })
 
 test('old prices are flagged with their date', async () => {

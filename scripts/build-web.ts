@@ -6,6 +6,7 @@ import { promisify } from 'node:util'
 import zlib from 'node:zlib'
 
 import { APP_FOLDER, exportApp } from './expo.ts'
+import { checkWebOmissions } from './web-omissions.ts'
 
 const root = path.join(import.meta.dirname, '..')
 const dist = path.join(APP_FOLDER, 'dist')
@@ -16,7 +17,7 @@ const INPUTS = [
   'app/*.{ts,tsx,js,json}',
   'app/{src,assets,public}/**/*.*',
   '{core,contract}/src/**/*.ts',
-  'scripts/{build-web,expo}.ts',
+  'scripts/{build-web,expo,web-omissions}.ts',
   'yarn.lock',
 ]
 
@@ -44,6 +45,7 @@ async function compress(file: string): Promise<void> {
 const wanted = fingerprint()
 const stamp = path.join(dist, STAMP)
 if (!fs.existsSync(stamp) || fs.readFileSync(stamp, 'utf8') !== wanted) {
+  checkWebOmissions()
   console.error('Building the web app. The first build takes about a minute.')
   exportApp(staging, '--platform', 'web')
   await Promise.all(

@@ -1,3 +1,5 @@
+import { gzipSync } from 'node:zlib'
+
 import axe from 'axe-core'
 import type { Page } from 'playwright-core'
 
@@ -39,4 +41,19 @@ export async function enlargeText(page: Page): Promise<void> {
       text.style.fontSize = size * factor + 'px'
       text.style.lineHeight = line * factor + 'px'
     })`)
+}
+
+/** Starts to count what a page fetches. The result gives the kilobytes so far. */
+export function countBytes(page: Page) {
+  const files: Promise<{ gzip: number; sent: number }>[] = []
+  page.on('response', response => {
+    files.push(
+      response.body().then(async body => ({
+        gzip: gzipSync(body, { level: 9 }).length,
+        sent: (await response.request().sizes()).responseBodySize,
+      }))
+    )
+  })
+  return async (kind: 'gzip' | 'sent') =>
+    (await Promise.all(files)).reduce((sum, file) => sum + file[kind], 0) / 1000
 }
