@@ -54,6 +54,37 @@
         border-radius: 50%;
         background: white;
       }
+      .pull-area {
+        display: flex;
+        flex: 1;
+        flex-direction: column;
+        min-height: 0;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        .shimmer {
+          flex: 1;
+          background: linear-gradient(
+            to right,
+            transparent,
+            currentColor,
+            transparent
+          );
+          animation: shimmer 1.4s ease-in-out infinite;
+        }
+      }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
+      @keyframes shimmer {
+        from {
+          transform: translateX(-100%);
+        }
+        to {
+          transform: translateX(100%);
+        }
+      }
     </style>
   </head>
   <body>

@@ -43,3 +43,9 @@ export const TONES: Record<Tone, { ink: ColorName; ground: ColorName }> = {
   warning: { ink: 'warning', ground: 'warningTint' },
   danger: { ink: 'loss', ground: 'lossTint' },
 }
+
+/** A colour of the current theme, for a styled piece. */
+export const paint =
+  (name: ColorName) =>
+  ({ theme }: { theme: Theme }): string =>
+    theme.colors[name]

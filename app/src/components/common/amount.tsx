@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
+import { radius, space, typeScale } from '@autoinvest/contract/tokens'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { MoneyStyle } from '@autoinvest/core/money/display'
 
 import { useFormat } from '@/hooks/use-format'
-import { type Tone, TONES } from '@/lib/theme'
+import { paint, type Tone, TONES } from '@/lib/theme'
 
 import { Text, type TextProps } from './text'
 
-function toneOfChange(change: number): Tone {
+export function toneOfChange(change: number): Tone {
   if (change === 0) return 'neutral'
   return change > 0 ? 'success' : 'danger'
 }
+
+/** Splits `1 240,50 Kč` before its haléře. */
+const BEFORE_HALERE = /(?=[.,]\d\d\s)/
 
 interface AmountProps extends MoneyStyle, Omit<TextProps, 'children'> {
   /** The API's decimal string, or haléře. */
@@ -22,28 +25,27 @@ interface AmountProps extends MoneyStyle, Omit<TextProps, 'children'> {
   change?: boolean
 }
 
-/** Crowns in tabular figures, never abbreviated. */
+/** Crowns in tabular figures, never abbreviated. In a large total, haléře recede. */
 export function Amount({
   value,
   places,
   change,
   signed = change,
-  style,
+  variant = 'strong',
   ...text
 }: AmountProps): ReactElement {
-  const format = useFormat()
+  const written = useFormat().money(value, { places, signed })
+  const isLarge = typeScale[variant].fontSize >= typeScale.balance.fontSize
+  const [crowns, halere] = isLarge ? written.split(BEFORE_HALERE) : [written]
   return (
-    <Text
-      variant="strong"
+    <Figures
+      variant={variant}
       color={change ? TONES[toneOfChange(Number(value))].ink : 'text'}
       {...text}
-      style={[
-        { fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' },
-        style,
-      ]}
     >
-      {format.money(value, { places, signed })}
-    </Text>
+      {crowns}
+      {halere && <Receding>{halere}</Receding>}
+    </Figures>
   )
 }
 
@@ -59,20 +61,12 @@ export function Pill({
   tone = 'neutral',
   large,
 }: PillProps): ReactElement {
-  const { colors, radius, space } = useTheme()
   return (
-    <View
-      style={{
-        paddingHorizontal: space.sm,
-        paddingVertical: large ? space.xs : 2,
-        borderRadius: radius.control,
-        backgroundColor: colors[TONES[tone].ground],
-      }}
-    >
+    <Lozenge $tone={tone} $large={large}>
       <Text variant={large ? 'strong' : 'label'} color={TONES[tone].ink}>
         {label}
       </Text>
-    </View>
+    </Lozenge>
   )
 }
 
@@ -97,3 +91,22 @@ export function GainPill({
     />
   )
 }
+
+const Figures = styled(Text)`
+  flex-shrink: 0;
+  max-width: 100%;
+  font-variant: tabular-nums;
+`
+
+const Receding = styled.Text`
+  font-size: ${typeScale.subtitle.fontSize}px;
+  font-weight: 600;
+  color: ${paint('secondary')};
+`
+
+const Lozenge = styled.View<{ $tone: Tone; $large?: boolean }>`
+  max-width: 100%;
+  padding: ${({ $large }) => ($large ? space.xs : 2)}px ${space.sm}px;
+  border-radius: ${radius.control}px;
+  background-color: ${({ theme, $tone }) => theme.colors[TONES[$tone].ground]};
+`

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { radius, space } from '@autoinvest/contract/tokens'
 
 import { useOnline } from '@/hooks/use-online'
-import { type Tone, TONES } from '@/lib/theme'
+import { paint, type Tone, TONES } from '@/lib/theme'
 
 import { Icon, type IconName } from './icon'
-import { Column, Row } from './layout'
+import { Column } from './layout'
 import { Text } from './text'
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -33,26 +35,15 @@ export function Banner({
   icon = TONE_ICONS[tone],
   children,
 }: Props): ReactElement {
-  const { colors, radius, space } = useTheme()
   return (
-    <Row
-      role={tone === 'danger' ? 'alert' : 'status'}
-      align="flex-start"
-      style={{
-        padding: space.md,
-        borderRadius: radius.card,
-        backgroundColor: colors[TONES[tone].ground],
-      }}
-    >
+    <Box role={tone === 'danger' ? 'alert' : 'status'} $tone={tone}>
       <Icon name={icon} size={20} color={TONES[tone].ink} />
       <Column gap="xs" grow>
         {title && <Text variant="strong">{title}</Text>}
-        <Text variant="small" style={{ lineHeight: 20 }}>
-          {message}
-        </Text>
+        <Message variant="small">{message}</Message>
         {children}
       </Column>
-    </Row>
+    </Box>
   )
 }
 
@@ -63,3 +54,16 @@ export function OfflineBanner(): ReactElement | null {
     <Banner tone="neutral" icon="offline" message={t('offline')} />
   )
 }
+
+const Box = styled.View<{ $tone: Tone }>`
+  flex-direction: row;
+  align-items: flex-start;
+  gap: ${space.md}px;
+  padding: ${space.md}px;
+  border-radius: ${radius.card}px;
+  background-color: ${({ $tone }) => paint(TONES[$tone].ground)};
+`
+
+const Message = styled(Text)`
+  line-height: 20px;
+`

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { mark } from '@autoinvest/contract/tokens'
 
@@ -14,7 +14,7 @@ export function Brand(): ReactElement {
   const { t } = useTranslation()
   const { colors } = useTheme()
   return (
-    <Row gap="sm" style={{ flexShrink: 1 }}>
+    <Shrinking gap="sm">
       <View aria-hidden>
         <Svg width={28} height={28} viewBox={`0 0 ${mark.size} ${mark.size}`}>
           <Rect
@@ -27,6 +27,10 @@ export function Brand(): ReactElement {
         </Svg>
       </View>
       <Text variant="strong">{t('appName')}</Text>
-    </Row>
+    </Shrinking>
   )
 }
+
+const Shrinking = styled(Row)`
+  flex-shrink: 1;
+`

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react'
 import type { GestureResponderEvent, StyleProp, ViewStyle } from 'react-native'
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper'
-import { useTheme } from 'styled-components/native'
+import {
+  ActivityIndicator,
+  IconButton as PaperIconButton,
+  TouchableRipple,
+} from 'react-native-paper'
+import styled, { useTheme } from 'styled-components/native'
+
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
 import { useOneAtATime } from '@/hooks/use-one-at-a-time'
 import { useOnline } from '@/hooks/use-online'
@@ -9,7 +15,6 @@ import type { ColorName } from '@/lib/theme'
 
 import { Icon, type IconName } from './icon'
 import { Row } from './layout'
-import { Tappable } from './tappable'
 import { Text } from './text'
 
 const LOOKS = {
@@ -43,6 +48,7 @@ export interface ButtonProps {
 const isRepeatClick = (event?: GestureResponderEvent): boolean =>
   ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0) > 1
 
+/** Paper's ripple and spinner. Its own button would cut a long or enlarged label short. */
 export function Button({
   label,
   onPress,
@@ -56,7 +62,7 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactElement {
-  const { colors, radius, size, space } = useTheme()
+  const { colors } = useTheme()
   const online = useOnline()
   const press = useOneAtATime(onPress)
   const sends = busy !== undefined || needsNetwork
@@ -66,7 +72,7 @@ export function Button({
   const ground = look.ground && colors[off ? 'chip' : look.ground]
 
   return (
-    <TouchableRipple
+    <Face
       role="button"
       aria-busy={!!busy}
       borderless
@@ -76,22 +82,9 @@ export function Button({
       }}
       rippleColor={`${colors[ink]}26`}
       {...rest}
-      style={[
-        {
-          justifyContent: 'center',
-          maxWidth: '100%',
-          minHeight: compact || !ground ? size.touch : size.button,
-          paddingHorizontal: ground ? space.lg : space.sm,
-          paddingVertical: space.sm,
-          borderRadius: radius.button,
-          backgroundColor: ground,
-        },
-        compact && { alignSelf: 'flex-start' },
-        // A link's words line up with the text around it.
-        compact && !ground && { marginHorizontal: -space.sm },
-        grow && { flex: 1 },
-        style,
-      ]}
+      $filled={!!ground}
+      $compact={compact}
+      style={[{ backgroundColor: ground }, grow && { flex: 1 }, style]}
     >
       <Row gap="sm" justify="center">
         {busy && (
@@ -102,7 +95,7 @@ export function Button({
           {label}
         </Text>
       </Row>
-    </TouchableRipple>
+    </Face>
   )
 }
 
@@ -119,23 +112,40 @@ export function IconButton({
   icon,
   label,
   color,
+  onPress,
   ...rest
 }: IconButtonProps): ReactElement {
-  const { size } = useTheme()
+  const { colors } = useTheme()
   return (
-    <Tappable
+    <Round
       aria-label={label}
-      feedback="highlight"
+      icon={() => <Icon name={icon} color={color} />}
+      rippleColor={`${colors.text}14`}
+      hitSlop={0}
       {...rest}
-      style={{
-        width: size.touch,
-        height: size.touch,
-        borderRadius: size.touch / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
-      <Icon name={icon} color={color} />
-    </Tappable>
+      onPress={() => onPress()}
+    />
   )
 }
+
+/** A compact link's words line up with the text around it. */
+const Face = styled(TouchableRipple)<{ $filled: boolean; $compact?: boolean }>`
+  justify-content: center;
+  max-width: 100%;
+  min-height: ${({ $filled, $compact }) =>
+    $filled && !$compact ? size.button : size.touch}px;
+  padding-vertical: ${space.sm}px;
+  padding-horizontal: ${({ $filled }) => ($filled ? space.lg : space.sm)}px;
+  border-radius: ${radius.button}px;
+  ${({ $compact }) => $compact && 'align-self: flex-start;'}
+  ${({ $filled, $compact }) =>
+    $compact && !$filled && `margin-horizontal: ${-space.sm}px;`}
+`
+
+const Round = styled(PaperIconButton)`
+  width: ${size.touch}px;
+  height: ${size.touch}px;
+  margin: 0;
+  border-radius: ${size.touch / 2}px;
+  opacity: ${({ disabled }) => (disabled ? 0.45 : 1)};
+`

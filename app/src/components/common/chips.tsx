@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
-import { haptics } from '@/lib/device/haptics'
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
-import type { ChoicesProps } from './choices'
+import { type ChoicesProps, Option, radioProps } from './choices'
 import { Icon, type IconName } from './icon'
 import { Row } from './layout'
 import { Tappable, type TappableProps } from './tappable'
@@ -17,6 +17,7 @@ interface ChipProps extends Omit<TappableProps, 'children' | 'style'> {
   trailingIcon?: IconName
 }
 
+/** Not Paper's chip, which tells a browser nothing of being chosen. */
 export function Chip({
   label,
   selected,
@@ -24,130 +25,105 @@ export function Chip({
   trailingIcon,
   ...rest
 }: ChipProps): ReactElement {
-  const { colors, radius, size, space } = useTheme()
   const ink = selected ? 'accent' : 'secondary'
   const state = rest.role === 'radio' ? 'aria-checked' : 'aria-pressed'
   return (
-    <Tappable
-      {...{ [state]: selected }}
-      {...rest}
-      style={{
-        minHeight: size.touch,
-        maxWidth: '100%',
-        justifyContent: 'center',
-      }}
-    >
-      <Row
-        gap="xs"
-        justify="center"
-        style={{
-          minHeight: size.chip,
-          minWidth: size.touch,
-          paddingHorizontal: space.md,
-          borderWidth: 1,
-          borderRadius: radius.control,
-          borderColor: selected ? colors.accent : colors.chip,
-          backgroundColor: selected ? colors.accentTint : colors.chip,
-        }}
-      >
+    <TouchTarget {...{ [state]: selected }} {...rest}>
+      <Face $selected={selected}>
         {icon && <Icon name={icon} size={15} color={ink} />}
         <Text variant="label" color={ink}>
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={ink} />}
-      </Row>
-    </Tappable>
+      </Face>
+    </TouchTarget>
   )
 }
 
 /** Chips that wrap. Their touch targets supply the space between lines. */
 export function ChipRow({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Row gap="sm" wrap style={{ rowGap: 0 }}>
-      {children}
-    </Row>
-  )
+  return <Wrapping>{children}</Wrapping>
 }
 
 /** One choice out of several, as chips. */
-export function ChoiceChips<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>): ReactElement {
+export function ChoiceChips<Value>(choices: ChoicesProps<Value>): ReactElement {
   return (
-    <Row
-      gap="sm"
-      wrap
-      role="radiogroup"
-      aria-label={label}
-      style={{ rowGap: 0, maxWidth: '100%' }}
-    >
-      {options.map(option => (
+    <Wrapping role="radiogroup" aria-label={choices.label}>
+      {choices.options.map(option => (
         <Chip
           key={String(option.value)}
-          role="radio"
           label={option.label}
           icon={option.icon}
-          disabled={option.disabled}
-          selected={option.value === value}
-          onPress={() => {
-            haptics.tick()
-            onChange(option.value)
-          }}
+          selected={option.value === choices.value}
+          {...radioProps(option, choices)}
         />
       ))}
-    </Row>
+    </Wrapping>
   )
 }
 
 /** Two or three views or modes that share the width. */
-export function Toggle<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>): ReactElement {
-  const { colors, radius, size, space } = useTheme()
+export function Toggle<Value>(choices: ChoicesProps<Value>): ReactElement {
+  const { label, options, value } = choices
   return (
     <Row gap="sm" wrap align="stretch" role="radiogroup" aria-label={label}>
       {options.map(option => {
-        const chosen = option.value === value
-        const ink = chosen ? 'text' : 'secondary'
+        const ink = option.value === value ? 'text' : 'secondary'
         return (
-          <Tappable
+          <Segment
             key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={option.disabled}
-            onPress={() => {
-              haptics.tick()
-              onChange(option.value)
-            }}
-            style={{
-              // Options share the width, and move to a new line if their words need it.
-              flexGrow: 1,
-              minWidth: options.length === 2 ? '48%' : '25%',
-              maxWidth: '100%',
-              justifyContent: 'center',
-              minHeight: size.touch,
-              padding: space.sm,
-              borderWidth: 1.5,
-              borderRadius: radius.card,
-              borderColor: chosen ? colors.accent : colors.card,
-              backgroundColor: chosen ? colors.accentTint : colors.card,
-            }}
+            $ofTwo={options.length === 2}
+            {...radioProps(option, choices)}
           >
-            <Row gap="sm" justify="center">
-              {option.icon && <Icon name={option.icon} size={17} color={ink} />}
-              <Text variant="strong" color={ink} align="center">
-                {option.label}
-              </Text>
-            </Row>
-          </Tappable>
+            {option.icon && <Icon name={option.icon} size={17} color={ink} />}
+            <Text variant="strong" color={ink} align="center">
+              {option.label}
+            </Text>
+          </Segment>
         )
       })}
     </Row>
   )
 }
+
+const TouchTarget = styled(Tappable)`
+  justify-content: center;
+  min-height: ${size.touch}px;
+  max-width: 100%;
+`
+
+const Face = styled.View<{ $selected?: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  justify-content: center;
+  gap: ${space.xs}px;
+  min-height: ${size.chip}px;
+  min-width: ${size.touch}px;
+  padding: 0 ${space.md}px;
+  border-width: 1px;
+  border-radius: ${radius.control}px;
+  border-color: ${({ theme, $selected }) =>
+    theme.colors[$selected ? 'accent' : 'chip']};
+  background-color: ${({ theme, $selected }) =>
+    theme.colors[$selected ? 'accentTint' : 'chip']};
+`
+
+const Wrapping = styled.View`
+  flex-flow: row wrap;
+  align-items: center;
+  column-gap: ${space.sm}px;
+  max-width: 100%;
+`
+
+/** Segments share the width, and move to a new line if their words need it. */
+const Segment = styled(Option)<{ $ofTwo: boolean }>`
+  flex-direction: row;
+  flex-grow: 1;
+  align-items: center;
+  justify-content: center;
+  gap: ${space.sm}px;
+  min-width: ${({ $ofTwo }) => ($ofTwo ? 48 : 25)}%;
+  max-width: 100%;
+  min-height: ${size.touch}px;
+  padding: ${space.sm}px;
+`

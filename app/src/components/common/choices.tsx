@@ -1,12 +1,14 @@
-import type { ReactElement, ReactNode } from 'react'
-import { View, type ViewStyle } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import type { ReactElement } from 'react'
+import styled from 'styled-components/native'
+
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
 import { haptics } from '@/lib/device/haptics'
+import { paint } from '@/lib/theme'
 
 import { Icon, IconBadge, type IconName } from './icon'
 import { Column, Row } from './layout'
-import { Tappable } from './tappable'
+import { Tappable, type TappableProps } from './tappable'
 import { Text } from './text'
 
 export interface Choice<Value> {
@@ -25,46 +27,19 @@ export interface ChoicesProps<Value> {
   onChange: (value: Value) => void
 }
 
-interface OptionProps {
-  option: Choice<unknown>
-  chosen: boolean
-  onPress: () => void
-  style: ViewStyle
-  children: ReactNode
-}
-
-/** The outlined box of one answer. */
-function Option({
-  option,
-  chosen,
-  onPress,
-  style,
-  children,
-}: OptionProps): ReactElement {
-  const { colors, radius } = useTheme()
-  return (
-    <Tappable
-      role="radio"
-      aria-checked={chosen}
-      disabled={option.disabled}
-      onPress={() => {
-        haptics.tick()
-        onPress()
-      }}
-      style={[
-        {
-          borderWidth: 1.5,
-          borderRadius: radius.card,
-          borderColor: chosen ? colors.accent : colors.divider,
-          backgroundColor: chosen ? colors.accentTint : colors.card,
-        },
-        style,
-      ]}
-    >
-      {children}
-    </Tappable>
-  )
-}
+/** Makes a `Tappable` one answer of a radio group. */
+export const radioProps = <Value,>(
+  option: Pick<Choice<Value>, 'value' | 'disabled'>,
+  { value, onChange }: Pick<ChoicesProps<Value>, 'value' | 'onChange'>
+): TappableProps => ({
+  role: 'radio',
+  'aria-checked': option.value === value,
+  disabled: option.disabled,
+  onPress: () => {
+    haptics.tick()
+    onChange(option.value)
+  },
+})
 
 function Wording({ option }: { option: Choice<unknown> }): ReactElement {
   return (
@@ -79,94 +54,89 @@ function Wording({ option }: { option: Choice<unknown> }): ReactElement {
   )
 }
 
+/** Only a picture: Paper's radio button would be a second control inside the answer. */
 function Tick({ chosen }: { chosen: boolean }): ReactElement {
-  const { colors } = useTheme()
-  return (
-    <View
-      style={{
-        width: 22,
-        height: 22,
-        borderRadius: 11,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderWidth: chosen ? 0 : 1.5,
-        borderColor: colors.outline,
-        backgroundColor: chosen ? colors.button : undefined,
-      }}
-    >
-      {chosen && <Icon name="check" size={14} color="onButton" bold />}
-    </View>
+  return chosen ? (
+    <FullRing>
+      <Icon name="check" size={14} color="onButton" bold />
+    </FullRing>
+  ) : (
+    <Ring />
   )
 }
 
 /** One answer out of several, as rows with a tick. */
-export function ChoiceRows<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>): ReactElement {
-  const { size, space } = useTheme()
+export function ChoiceRows<Value>(choices: ChoicesProps<Value>): ReactElement {
   return (
-    <Column gap="sm" role="radiogroup" aria-label={label}>
-      {options.map(option => (
-        <Option
-          key={String(option.value)}
-          option={option}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={{
-            flexDirection: 'row',
-            alignItems: 'center',
-            gap: space.md,
-            minHeight: size.choice,
-            paddingHorizontal: space.lg,
-            paddingVertical: space.md,
-          }}
-        >
+    <Column gap="sm" role="radiogroup" aria-label={choices.label}>
+      {choices.options.map(option => (
+        <OptionRow key={String(option.value)} {...radioProps(option, choices)}>
           {option.icon && <Icon name={option.icon} color="accent" />}
           <Column gap="none" grow>
             <Wording option={option} />
           </Column>
-          <Tick chosen={option.value === value} />
-        </Option>
+          <Tick chosen={option.value === choices.value} />
+        </OptionRow>
       ))}
     </Column>
   )
 }
 
 /** One answer out of a few, as large tiles, two to a row. */
-export function ChoiceTiles<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoicesProps<Value>): ReactElement {
-  const { space } = useTheme()
+export function ChoiceTiles<Value>(choices: ChoicesProps<Value>): ReactElement {
   return (
-    <Row wrap align="stretch" role="radiogroup" aria-label={label}>
-      {options.map(option => (
-        <Option
-          key={String(option.value)}
-          option={option}
-          chosen={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={{
-            flexGrow: 1,
-            flexBasis: '40%',
-            gap: space.md,
-            padding: space.lg,
-          }}
-        >
+    <Row wrap align="stretch" role="radiogroup" aria-label={choices.label}>
+      {choices.options.map(option => (
+        <OptionTile key={String(option.value)} {...radioProps(option, choices)}>
           <Row justify="space-between" align="flex-start">
             {option.icon && <IconBadge name={option.icon} />}
-            <Tick chosen={option.value === value} />
+            <Tick chosen={option.value === choices.value} />
           </Row>
           <Column gap="xs">
             <Wording option={option} />
           </Column>
-        </Option>
+        </OptionTile>
       ))}
     </Row>
   )
 }
+
+/** The outlined box of one answer. */
+export const Option = styled(Tappable).attrs({ feedback: 'highlight' })`
+  border-width: 1.5px;
+  border-radius: ${radius.card}px;
+  border-color: ${({ theme, 'aria-checked': chosen }) =>
+    theme.colors[chosen ? 'accent' : 'divider']};
+  background-color: ${({ theme, 'aria-checked': chosen }) =>
+    theme.colors[chosen ? 'accentTint' : 'card']};
+`
+
+const OptionRow = styled(Option)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.md}px;
+  min-height: ${size.choice}px;
+  padding: ${space.md}px ${space.lg}px;
+`
+
+const OptionTile = styled(Option)`
+  flex-grow: 1;
+  flex-basis: 40%;
+  gap: ${space.md}px;
+  padding: ${space.lg}px;
+`
+
+const Ring = styled.View`
+  align-items: center;
+  justify-content: center;
+  width: 22px;
+  height: 22px;
+  border-width: 1.5px;
+  border-radius: 11px;
+  border-color: ${paint('outline')};
+`
+
+const FullRing = styled(Ring)`
+  border-width: 0;
+  background-color: ${paint('button')};
+`

@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import { haptics } from '@/lib/device/haptics'
 import { toast } from '@/lib/toast'
@@ -30,7 +31,7 @@ export function CopyRow({
   }
 
   return (
-    <Row style={{ paddingVertical: 6 }}>
+    <Line>
       <Column gap="none" grow>
         <Text variant="small" color="secondary">
           {label}
@@ -45,6 +46,10 @@ export function CopyRow({
         label={t('copy', { label })}
         onPress={() => void copy()}
       />
-    </Row>
+    </Line>
   )
 }
+
+const Line = styled(Row)`
+  padding-vertical: 6px;
+`

@@ -1,53 +1,55 @@
 import type { ReactElement } from 'react'
-import { Modal, ScrollView, View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import { Modal } from 'react-native'
+import styled, { useTheme } from 'styled-components/native'
+
+import { radius } from '@autoinvest/contract/tokens'
 
 import { useInFront } from '@/hooks/use-in-front'
 import { useWide } from '@/hooks/use-wide'
+import { paint } from '@/lib/theme'
 
 import { SheetBody, type SheetProps } from './sheet-body'
 import { Toasts } from './toasts'
 
 /** Holds the focus and closes on Escape. A narrow window gets it as a sheet. */
 export function Dialog({ visible, ...props }: SheetProps): ReactElement | null {
-  const { colors, radius } = useTheme()
+  const { colors } = useTheme()
   const wide = useWide()
   const inFront = useInFront()
   if (!visible || !inFront) return null
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
-      <View
-        style={{
-          flex: 1,
-          alignItems: 'center',
-          justifyContent: wide ? 'center' : 'flex-end',
-        }}
-      >
+      <Stage $wide={wide}>
         <div
           // The second half of the double click that opened it does not count.
           onClick={event => event.detail < 2 && props.onClose()}
           style={{ position: 'absolute', inset: 0, background: colors.scrim }}
         />
-        <ScrollView
-          style={[
-            {
-              flexGrow: 0,
-              width: '100%',
-              maxWidth: 520,
-              maxHeight: '90%',
-              borderWidth: 1,
-              borderColor: colors.divider,
-              borderRadius: radius.sheet,
-              backgroundColor: colors.section,
-            },
-            !wide && { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-          ]}
-        >
+        <Box $wide={wide}>
           <SheetBody {...props} />
-        </ScrollView>
-      </View>
+        </Box>
+      </Stage>
       {/* The dialog covers the app's own toasts. */}
       <Toasts />
     </Modal>
   )
 }
+
+const Stage = styled.View<{ $wide: boolean }>`
+  flex: 1;
+  align-items: center;
+  justify-content: ${({ $wide }) => ($wide ? 'center' : 'flex-end')};
+`
+
+const Box = styled.ScrollView<{ $wide: boolean }>`
+  flex-grow: 0;
+  width: 100%;
+  max-width: 520px;
+  max-height: 90%;
+  border-width: 1px;
+  border-color: ${paint('divider')};
+  border-radius: ${radius.sheet}px;
+  ${({ $wide }) =>
+    !$wide && 'border-bottom-left-radius: 0; border-bottom-right-radius: 0;'}
+  background-color: ${paint('section')};
+`

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { space } from '@autoinvest/contract/tokens'
 
 import type { Tone } from '@/lib/theme'
 
@@ -24,18 +26,8 @@ export function EmptyState({
   tone,
   children,
 }: Props): ReactElement {
-  const { space } = useTheme()
   return (
-    <Column
-      gap="xl"
-      align="center"
-      style={{
-        alignSelf: 'center',
-        width: '100%',
-        maxWidth: 400,
-        paddingVertical: space.xxl,
-      }}
-    >
+    <Middle gap="xl" align="center">
       <IconBadge name={icon} tone={tone} size={72} />
       <Column gap="sm">
         <Text variant="subtitle" level={2} align="center">
@@ -47,11 +39,18 @@ export function EmptyState({
           </Text>
         )}
       </Column>
-      {children && (
-        <Column gap="sm" style={{ alignSelf: 'stretch' }}>
-          {children}
-        </Column>
-      )}
-    </Column>
+      {children && <Actions gap="sm">{children}</Actions>}
+    </Middle>
   )
 }
+
+const Middle = styled(Column)`
+  align-self: center;
+  width: 100%;
+  max-width: 400px;
+  padding: ${space.xxl}px 0;
+`
+
+const Actions = styled(Column)`
+  align-self: stretch;
+`

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
-import { type ColorName, type Tone, TONES } from '@/lib/theme'
+import { type ColorName, paint, type Tone, TONES } from '@/lib/theme'
 
 import { ICONS } from './icons'
 
@@ -45,19 +45,18 @@ export function IconBadge({
   tone = 'info',
   size = 40,
 }: BadgeProps): ReactElement {
-  const { colors } = useTheme()
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size / 2,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors[TONES[tone].ground],
-      }}
-    >
+    <Disc $size={size} $tone={tone}>
       <Icon name={name} size={size / 2} color={TONES[tone].ink} />
-    </View>
+    </Disc>
   )
 }
+
+const Disc = styled.View<{ $size: number; $tone: Tone }>`
+  align-items: center;
+  justify-content: center;
+  width: ${({ $size }) => $size}px;
+  height: ${({ $size }) => $size}px;
+  border-radius: ${({ $size }) => $size / 2}px;
+  background-color: ${({ $tone }) => paint(TONES[$tone].ground)};
+`

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react'
 import { View, type ViewProps, type ViewStyle } from 'react-native'
+import { Divider as PaperDivider } from 'react-native-paper'
 import styled from 'styled-components/native'
 
-import { space } from '@autoinvest/contract/tokens'
+import { radius, space } from '@autoinvest/contract/tokens'
+
+import { paint } from '@/lib/theme'
 
 export interface StackProps extends ViewProps {
   gap?: keyof typeof space | 'none'
@@ -55,11 +58,17 @@ export function Row({ style, ...rest }: StackProps): ReactElement {
 export const Card = styled.View`
   gap: ${space.md}px;
   padding: ${space.lg}px;
-  border-radius: ${({ theme }) => theme.radius.card}px;
-  background-color: ${({ theme }) => theme.colors.card};
+  border-radius: ${radius.card}px;
+  background-color: ${paint('card')};
 `
 
-export const Divider = styled.View`
-  height: 1px;
-  background-color: ${({ theme }) => theme.colors.divider};
+export const Divider = styled(PaperDivider).attrs({ bold: true })``
+
+/** The two columns of a wide page, side by side in a `Row`. */
+export const Wider = styled(Column)`
+  flex: 3;
+`
+
+export const Narrower = styled(Column)`
+  flex: 2;
 `

@@ -1,17 +1,18 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { space } from '@autoinvest/contract/tokens'
 
 import { useWide } from '@/hooks/use-wide'
 
 import { IconButton } from './button'
-import { Row } from './layout'
+import { FadeIn } from './fade-in'
 import { Text } from './text'
 
 interface Props {
   title: string
-  /** Drawn in place of the title. */
+  /** Fades in, in place of the title. */
   folded?: ReactNode
   onBack?: () => void
   children?: ReactNode
@@ -24,32 +25,49 @@ export function PageHeader({
   children,
 }: Props): ReactElement {
   const { t } = useTranslation()
-  const { space } = useTheme()
   const wide = useWide()
-  const edge = wide ? 0 : space.xs
-  const inset = wide || onBack ? 0 : space.md
-  const topLevel = onBack ? 'heading' : 'subtitle'
+  // The title fades only when it returns.
+  const [wasFolded, setWasFolded] = useState(false)
+  if (folded && !wasFolded) setWasFolded(true)
+  const narrowVariant = onBack ? 'heading' : 'subtitle'
+
   return (
-    <Row
-      gap="xs"
-      style={{ minHeight: wide ? 76 : 52, paddingHorizontal: edge }}
-    >
+    <Bar $wide={wide}>
       {onBack && (
         <IconButton icon="chevron-left" label={t('back')} onPress={onBack} />
       )}
-      <View style={{ flex: 1, paddingLeft: inset, paddingVertical: space.xs }}>
+      <Middle
+        key={folded ? 'folded' : 'title'}
+        $inset={!wide && !onBack}
+        instant={!wasFolded}
+        rise={folded ? space.sm : -space.sm}
+      >
         {folded ??
           (title !== '' && (
             <Text
-              variant={wide ? 'title' : topLevel}
+              variant={wide ? 'title' : narrowVariant}
               level={1}
               numberOfLines={2}
             >
               {title}
             </Text>
           ))}
-      </View>
+      </Middle>
       {children}
-    </Row>
+    </Bar>
   )
 }
+
+const Bar = styled.View<{ $wide: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.xs}px;
+  min-height: ${({ $wide }) => ($wide ? 76 : 52)}px;
+  padding: 0 ${({ $wide }) => ($wide ? 0 : space.xs)}px;
+`
+
+const Middle = styled(FadeIn)<{ $inset: boolean }>`
+  flex: 1;
+  padding-vertical: ${space.xs}px;
+  padding-left: ${({ $inset }) => ($inset ? space.md : 0)}px;
+`

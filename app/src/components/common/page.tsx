@@ -7,28 +7,25 @@ import {
   useState,
 } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  Platform,
-  ScrollView,
-  type ScrollViewInstance,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native'
+import { Platform, ScrollView, type ScrollViewInstance } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
 import { useRefresh } from '@/hooks/use-refresh'
-import { useWide } from '@/hooks/use-wide'
+import { useTwoColumns, useWide } from '@/hooks/use-wide'
+import { paint } from '@/lib/theme'
 
 import { IconButton } from './button'
-import { Column, Row } from './layout'
+import { Column, Narrower, Row, Wider } from './layout'
+import { FormFooter, PinnedFooter } from './page-footer'
 import { PageHeader } from './page-header'
 import { PullToRefresh } from './pull-to-refresh'
 
 /** How far the page scrolls before `folded` replaces the title. */
 const FOLD_AT = 72
-const TWO_COLUMNS_FROM = 1100
+const isWeb = Platform.OS === 'web'
 
 export interface PageProps {
   /** The header's text and the browser tab's title. */
@@ -71,13 +68,12 @@ export function Page({
   children,
 }: PageProps): ReactElement {
   const { t } = useTranslation()
-  const { colors, radius, size, space } = useTheme()
   const navigation = useNavigation()
   const route = useRoute()
   const focused = useIsFocused()
   const insets = useSafeAreaInsets()
   const wide = useWide()
-  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM && !!aside
+  const twoColumns = useTwoColumns() && !!aside
   const refresh = useRefresh()
   const [scrolled, setScrolled] = useState(false)
   const [pastTop, setPastTop] = useState(false)
@@ -89,68 +85,28 @@ export function Page({
   const stacked = !inTabs && state?.routes[0]?.key !== route.key
   const goBack = stacked ? () => navigation.goBack() : undefined
   const bottom = inTabs ? 0 : insets.bottom
-  const gutter = wide ? space.xxl : 0
-  const centred: ViewStyle = {
-    width: '100%',
-    maxWidth: (twoColumns || full ? size.columns : size.column) + 2 * gutter,
-    alignSelf: 'center',
-    paddingHorizontal: gutter,
-  }
-  const sheetLike = plain && wide
-  const gap = plain ? 'none' : 'md'
-
-  // On a wide screen the buttons follow a form, instead of sitting far below it.
-  const barInFlow = sheetLike && scroll
-  const bar = footer ? (
-    <Column
-      gap="sm"
-      style={
-        barInFlow
-          ? { padding: space.xl + space.xs, paddingTop: space.xs }
-          : { padding: space.lg, paddingVertical: space.md }
-      }
-    >
-      {footer}
-    </Column>
-  ) : null
-  const panel: ViewStyle = {
-    backgroundColor: colors.section,
-    borderRadius: radius.card,
-  }
+  const measure = { $wide: wide, $full: twoColumns || full }
+  const isForm = plain && wide
+  const footerInFlow = isForm && scroll
 
   const main = (
-    <Column gap={gap} style={[sheetLike && panel, !scroll && { flex: 1 }]}>
+    <Main gap={plain ? 'none' : 'md'} grow={!scroll} $panel={isForm}>
       {children}
       {!twoColumns && aside}
-      {barInFlow && bar}
-    </Column>
+      {!!footer && footerInFlow && <FormFooter>{footer}</FormFooter>}
+    </Main>
   )
 
   return (
-    <View
-      style={{
-        flex: 1,
-        backgroundColor: plain && !wide ? colors.section : colors.page,
-        // A covered page must not take the keyboard's focus.
-        display: focused || Platform.OS !== 'web' ? 'flex' : 'none',
-      }}
-    >
-      <View
-        style={[
-          {
-            borderBottomWidth: 1,
-            borderColor: scrolled ? colors.divider : 'transparent',
-          },
-          !wide && { backgroundColor: colors.section },
-        ]}
-      >
-        <View style={centred}>
+    <Ground $plain={plain && !wide} $covered={!focused && isWeb}>
+      <Top $wide={wide} $ruled={scrolled}>
+        <Centred {...measure}>
           <PageHeader
             title={title}
             folded={pastTop ? folded : undefined}
             onBack={onBack === undefined ? goBack : (onBack ?? undefined)}
           >
-            {refreshable && Platform.OS === 'web' && (
+            {refreshable && isWeb && (
               <IconButton
                 icon="refresh"
                 label={t('refresh')}
@@ -160,14 +116,14 @@ export function Page({
             )}
             {actions}
           </PageHeader>
-        </View>
-      </View>
+        </Centred>
+      </Top>
       {scroll ? (
         <ScrollView
           ref={scrollRef}
           testID="page-scroll"
           // Lets the keyboard scroll a page that has no controls.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={isWeb ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           scrollEventThrottle={32}
           onScroll={({ nativeEvent: { contentOffset } }) => {
@@ -177,46 +133,59 @@ export function Page({
           refreshControl={
             refreshable ? <PullToRefresh {...refresh} /> : undefined
           }
-          contentContainerStyle={[
-            centred,
-            {
-              paddingBottom:
-                (wide ? space.xxl : space.md) + (footer ? 0 : bottom),
-            },
-          ]}
-        >
-          {twoColumns ? (
-            <Row gap="lg" align="flex-start">
-              <View style={{ flex: 3 }}>{main}</View>
-              <Column style={{ flex: 2 }}>{aside}</Column>
-            </Row>
-          ) : (
-            main
-          )}
-        </ScrollView>
-      ) : (
-        <View style={[centred, { flex: 1 }]}>{main}</View>
-      )}
-      {bar && !barInFlow && (
-        <View
-          style={{
-            paddingBottom: bottom,
-            backgroundColor: colors.section,
-            borderTopWidth: 1,
-            borderColor: colors.divider,
+          contentContainerStyle={{
+            paddingBottom:
+              (wide ? space.xxl : space.md) + (footer ? 0 : bottom),
           }}
         >
-          <View
-            style={{
-              width: '100%',
-              maxWidth: size.column,
-              alignSelf: 'center',
-            }}
-          >
-            {bar}
-          </View>
-        </View>
+          <Centred {...measure}>
+            {twoColumns ? (
+              <Row gap="lg" align="flex-start">
+                <Wider>{main}</Wider>
+                <Narrower>{aside}</Narrower>
+              </Row>
+            ) : (
+              main
+            )}
+          </Centred>
+        </ScrollView>
+      ) : (
+        <Filling {...measure}>{main}</Filling>
       )}
-    </View>
+      {!!footer && !footerInFlow && (
+        <PinnedFooter bottomInset={bottom}>{footer}</PinnedFooter>
+      )}
+    </Ground>
   )
 }
+
+/** A covered page is not displayed, so that it cannot take the keyboard's focus. */
+const Ground = styled.View<{ $plain?: boolean; $covered: boolean }>`
+  display: ${({ $covered }) => ($covered ? 'none' : 'flex')};
+  flex: 1;
+  background-color: ${({ $plain }) => paint($plain ? 'section' : 'page')};
+`
+
+const Top = styled.View<{ $wide: boolean; $ruled: boolean }>`
+  border-bottom-width: 1px;
+  border-color: ${({ $ruled }) => ($ruled ? paint('divider') : 'transparent')};
+  background-color: ${({ $wide }) => paint($wide ? 'page' : 'section')};
+`
+
+const Centred = styled.View<{ $wide: boolean; $full?: boolean }>`
+  align-self: center;
+  width: 100%;
+  max-width: ${({ $wide, $full }) =>
+    ($full ? size.columns : size.column) + ($wide ? 2 * space.xxl : 0)}px;
+  padding: 0 ${({ $wide }) => ($wide ? space.xxl : 0)}px;
+`
+
+const Filling = styled(Centred)`
+  flex: 1;
+`
+
+const Main = styled(Column)<{ $panel?: boolean }>`
+  border-radius: ${radius.card}px;
+  background-color: ${({ $panel }) =>
+    $panel ? paint('section') : 'transparent'};
+`

@@ -1,7 +1,8 @@
 import { type ReactElement, type TouchEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type RefreshControlProps, View } from 'react-native'
+import type { RefreshControlProps } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
+import styled from 'styled-components/native'
 
 const TRIGGER = 56
 
@@ -42,30 +43,23 @@ export function PullToRefresh({
   const height = refreshing ? TRIGGER : pull
   return (
     <div
-      style={{
-        display: 'flex',
-        flexDirection: 'column',
-        flex: 1,
-        minHeight: 0,
-      }}
+      className="pull-area"
       onTouchStart={begin}
       onTouchMove={move}
       onTouchEnd={end}
       onTouchCancel={end}
     >
       {height > 0 && (
-        <View
-          style={{
-            height,
-            justifyContent: 'center',
-            overflow: 'hidden',
-            opacity: height / TRIGGER,
-          }}
-        >
+        <Gap style={{ height, opacity: height / TRIGGER }}>
           <ActivityIndicator size={22} aria-label={t('loading')} />
-        </View>
+        </Gap>
       )}
       {children}
     </div>
   )
 }
+
+const Gap = styled.View`
+  justify-content: center;
+  overflow: hidden;
+`

@@ -1,21 +1,12 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View, type ViewStyle } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { css } from 'styled-components/native'
 
-import { size, space } from '@autoinvest/contract/tokens'
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
 import { Icon, type IconName } from './icon'
-import { Column, Row } from './layout'
+import { Column } from './layout'
 import { Tappable } from './tappable'
 import { Text } from './text'
-
-const ROW: ViewStyle = {
-  flexDirection: 'row',
-  alignItems: 'center',
-  gap: space.md,
-  minHeight: size.row + space.xs,
-  paddingVertical: space.sm,
-}
 
 export interface ListRowProps {
   label: string
@@ -46,7 +37,6 @@ export function ListRow({
   disabled,
   testID,
 }: ListRowProps): ReactElement {
-  const { radius } = useTheme()
   const content = (
     <>
       {leading ??
@@ -62,9 +52,9 @@ export function ListRow({
         )}
       </Column>
       {value && (
-        <Text color="secondary" align="right" style={{ maxWidth: '50%' }}>
+        <Value color="secondary" align="right">
           {value}
-        </Text>
+        </Value>
       )}
       {trailing ??
         (onPress && !danger && (
@@ -73,26 +63,16 @@ export function ListRow({
     </>
   )
   return onPress ? (
-    <Tappable
+    <PressedLine
       feedback="highlight"
       onPress={onPress}
       disabled={disabled}
       testID={testID}
-      style={[
-        ROW,
-        {
-          marginHorizontal: -space.sm,
-          paddingHorizontal: space.sm,
-          borderRadius: radius.button,
-        },
-      ]}
     >
       {content}
-    </Tappable>
+    </PressedLine>
   ) : (
-    <View testID={testID} style={ROW}>
-      {content}
-    </View>
+    <Line testID={testID}>{content}</Line>
   )
 }
 
@@ -111,20 +91,10 @@ export function DetailRow({
   strong,
 }: DetailRowProps): ReactElement {
   return (
-    <Row
-      justify="flex-end"
-      align="flex-start"
-      gap="lg"
-      wrap
-      style={{ paddingVertical: 6, rowGap: 0 }}
-    >
-      <Text
-        color={strong ? 'text' : 'secondary'}
-        bold={strong}
-        style={{ flexGrow: 1, flexBasis: '30%' }}
-      >
+    <Detail>
+      <Name color={strong ? 'text' : 'secondary'} bold={strong}>
         {label}
-      </Text>
+      </Name>
       {typeof value === 'string' || typeof value === 'number' ? (
         <Text variant="strong" align="right" selectable>
           {value}
@@ -132,6 +102,43 @@ export function DetailRow({
       ) : (
         value
       )}
-    </Row>
+    </Detail>
   )
 }
+
+const line = css`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.md}px;
+  min-height: ${size.row + space.xs}px;
+  padding-vertical: ${space.sm}px;
+`
+
+const Line = styled.View`
+  ${line}
+`
+
+/** Its highlight reaches a little past the words. */
+const PressedLine = styled(Tappable)`
+  ${line}
+  margin-horizontal: ${-space.sm}px;
+  padding-horizontal: ${space.sm}px;
+  border-radius: ${radius.button}px;
+`
+
+const Value = styled(Text)`
+  max-width: 50%;
+`
+
+const Detail = styled.View`
+  flex-flow: row wrap;
+  align-items: flex-start;
+  justify-content: flex-end;
+  column-gap: ${space.lg}px;
+  padding: 6px 0;
+`
+
+const Name = styled(Text)`
+  flex-grow: 1;
+  flex-basis: 30%;
+`

@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { radius, space } from '@autoinvest/contract/tokens'
 
 import { useWide } from '@/hooks/use-wide'
+import { paint } from '@/lib/theme'
 
 import { Column, Row, type StackProps } from './layout'
 import { Text } from './text'
@@ -28,34 +31,45 @@ export function Section({
   style,
   children,
 }: Props): ReactElement {
-  const { colors, radius, space } = useTheme()
   const wide = useWide()
+  // Rows bring padding of their own.
+  const ofRows = gap === 'none'
+  const padding = {
+    paddingTop: ofRows && !title ? space.sm : space.xl,
+    paddingBottom: ofRows ? space.md : space.xl,
+  }
   return (
-    <Column
-      style={[
-        {
-          backgroundColor: colors.section,
-          paddingHorizontal: wide ? space.xl + space.xs : space.lg,
-          // Rows bring padding of their own.
-          paddingTop: gap === 'none' && !title ? space.sm : space.xl,
-          paddingBottom: gap === 'none' ? space.md : space.xl,
-          borderRadius: wide ? radius.card : 0,
-        },
-        style,
-      ]}
-    >
+    <Band $wide={wide} style={[padding, style]}>
       {title !== undefined && (
         <Column gap="xs">
-          <Row>
-            <Text variant="heading" level={2} grow>
+          <Row wrap>
+            <Title variant="heading" level={2}>
               {title}
-            </Text>
-            {action && <Row style={{ marginVertical: -10 }}>{action}</Row>}
+            </Title>
+            {action && <Action>{action}</Action>}
           </Row>
           {hint && <Text color="secondary">{hint}</Text>}
         </Column>
       )}
       <Column gap={gap}>{children}</Column>
-    </Column>
+    </Band>
   )
 }
+
+const Band = styled.View<{ $wide: boolean }>`
+  gap: ${space.md}px;
+  padding-horizontal: ${({ $wide }) => ($wide ? space.xl + space.xs : space.lg)}px;
+  border-radius: ${({ $wide }) => ($wide ? radius.card : 0)}px;
+  background-color: ${paint('section')};
+`
+
+/** With large text, the action moves under the title. */
+const Title = styled(Text)`
+  flex-grow: 1;
+  flex-basis: 45%;
+`
+
+const Action = styled(Row)`
+  max-width: 100%;
+  margin-vertical: -10px;
+`

@@ -1,6 +1,14 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import { ProgressBar } from 'react-native-paper'
+import styled, { useTheme } from 'styled-components/native'
+
+import { radius } from '@autoinvest/contract/tokens'
+
+import { paint } from '@/lib/theme'
+
+const HEIGHT = 6
+/** The first hundred crowns towards a million still show. */
+const LEAST_SHOWN = 0.02
 
 interface Props {
   /** From 0 to 1. */
@@ -13,33 +21,28 @@ interface Props {
 
 /** Progress towards a target, a fund's weight, or the way through a flow. */
 export function ShareBar({ share, label, color }: Props): ReactElement {
-  const { colors, radius } = useTheme()
-  const percent = Math.min(Math.max(share, 0), 1) * 100
+  const { colors } = useTheme()
+  const filled = Math.min(Math.max(share, 0), 1)
   return (
-    <View
-      {...(label
-        ? {
-            role: 'progressbar',
-            'aria-label': label,
-            'aria-valuenow': Math.round(percent),
-          }
-        : { 'aria-hidden': true })}
-      style={{
-        height: 6,
-        overflow: 'hidden',
-        borderRadius: radius.bar,
-        backgroundColor: colors.divider,
-      }}
-    >
-      <View
-        style={{
-          flex: 1,
-          width: `${percent}%`,
-          minWidth: percent > 0 ? 6 : 0,
-          borderRadius: radius.bar,
-          backgroundColor: color ?? colors.button,
-        }}
+    <Slot aria-hidden={!label}>
+      <Bar
+        aria-label={label}
+        aria-valuenow={Math.round(filled * 100)}
+        progress={filled && Math.max(filled, LEAST_SHOWN)}
+        color={color ?? colors.button}
+        fillStyle={{ borderRadius: radius.bar }}
       />
-    </View>
+    </Slot>
   )
 }
+
+/** On the web, Paper's bar takes the whole height of its parent. */
+const Slot = styled.View`
+  height: ${HEIGHT}px;
+`
+
+const Bar = styled(ProgressBar)`
+  height: ${HEIGHT}px;
+  border-radius: ${radius.bar}px;
+  background-color: ${paint('divider')};
+`

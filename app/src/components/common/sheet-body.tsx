@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { space } from '@autoinvest/contract/tokens'
 
 import { IconButton } from './button'
 import { Column, Row } from './layout'
@@ -21,23 +22,30 @@ export function SheetBody({
   children,
 }: Omit<SheetProps, 'visible'>): ReactElement {
   const { t } = useTranslation()
-  const { space } = useTheme()
   return (
-    <Column gap="lg" style={{ padding: space.xl }}>
+    <Padded gap="lg">
       <Row>
         <Text variant="heading" level={2} grow>
           {title}
         </Text>
-        <View style={{ margin: -10 }}>
+        <Corner>
           <IconButton
             icon="close"
             color="secondary"
             label={t('close')}
             onPress={onClose}
           />
-        </View>
+        </Corner>
       </Row>
       {children}
-    </Column>
+    </Padded>
   )
 }
+
+const Padded = styled(Column)`
+  padding: ${space.xl}px;
+`
+
+const Corner = styled.View`
+  margin: -10px;
+`

@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { type DimensionValue, View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import type { DimensionValue } from 'react-native'
+import styled from 'styled-components/native'
+
+import { radius } from '@autoinvest/contract/tokens'
+
+import { paint } from '@/lib/theme'
 
 import { Column, Row } from './layout'
+import { Shimmer } from './shimmer'
 
 interface BoneProps {
   width?: DimensionValue
@@ -11,22 +16,17 @@ interface BoneProps {
   round?: boolean
 }
 
-/** One grey shape of a skeleton. */
+/** One shimmering shape of a skeleton. */
 export function Bone({
   width = '100%',
   height = 14,
   round,
 }: BoneProps): ReactElement {
-  const { colors, radius } = useTheme()
+  const borderRadius = round ? height / 2 : radius.control
   return (
-    <View
-      style={{
-        width,
-        height,
-        borderRadius: round ? height / 2 : radius.control,
-        backgroundColor: colors.chip,
-      }}
-    />
+    <Shape style={{ width, height, borderRadius }}>
+      <Shimmer />
+    </Shape>
   )
 }
 
@@ -61,3 +61,8 @@ export function BalanceSkeleton(): ReactElement {
     </Column>
   )
 }
+
+const Shape = styled.View`
+  overflow: hidden;
+  background-color: ${paint('chip')};
+`

@@ -1,6 +1,8 @@
 import NativeSlider from '@react-native-community/slider'
 import type { ReactElement } from 'react'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
+
+import { size } from '@autoinvest/contract/tokens'
 
 export interface SliderProps {
   /** Names the slider for screen readers. */
@@ -23,9 +25,9 @@ export function Slider({
   step = 1,
   onChange,
 }: SliderProps): ReactElement {
-  const { colors, size } = useTheme()
+  const { colors } = useTheme()
   return (
-    <NativeSlider
+    <Track
       accessibilityLabel={label}
       accessibilityValue={{ text: valueText }}
       value={value}
@@ -36,7 +38,10 @@ export function Slider({
       minimumTrackTintColor={colors.button}
       maximumTrackTintColor={colors.selected}
       thumbTintColor={colors.button}
-      style={{ height: size.touch }}
     />
   )
 }
+
+const Track = styled(NativeSlider)`
+  height: ${size.touch}px;
+`

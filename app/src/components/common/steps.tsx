@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import styled, { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { space } from '@autoinvest/contract/tokens'
+
+import { paint } from '@/lib/theme'
 
 import { Icon } from './icon'
 import { Column, Row } from './layout'
@@ -17,13 +21,6 @@ export interface Step {
 /** What has happened and what comes next, joined by a line. */
 export function Steps({ steps }: { steps: readonly Step[] }): ReactElement {
   const { t } = useTranslation()
-  const { colors, space } = useTheme()
-  const looks = {
-    done: { backgroundColor: colors.button },
-    failed: { backgroundColor: colors.dangerButton },
-    current: { borderWidth: 6, borderColor: colors.button },
-    next: { borderWidth: 1.5, borderColor: colors.outline },
-  }
   return (
     <View role="list">
       {steps.map(({ label, hint, state }, index) => {
@@ -34,7 +31,7 @@ export function Steps({ steps }: { steps: readonly Step[] }): ReactElement {
               <Dot
                 role="img"
                 aria-label={t(`stepState.${state}`)}
-                style={looks[state]}
+                $state={state}
               >
                 {(state === 'done' || state === 'failed') && (
                   <Icon
@@ -45,16 +42,7 @@ export function Steps({ steps }: { steps: readonly Step[] }): ReactElement {
                   />
                 )}
               </Dot>
-              {!last && (
-                <View
-                  style={{
-                    flex: 1,
-                    width: 2,
-                    backgroundColor:
-                      state === 'done' ? colors.button : colors.divider,
-                  }}
-                />
-              )}
+              {!last && <Thread $done={state === 'done'} />}
             </Column>
             <Column
               gap="none"
@@ -99,10 +87,26 @@ export function StepProgress({ step, count }: ProgressProps): ReactElement {
   )
 }
 
-const Dot = styled.View`
+const DOTS = {
+  done: { ring: 0, ink: 'button', ground: 'button' },
+  failed: { ring: 0, ink: 'dangerButton', ground: 'dangerButton' },
+  current: { ring: 6, ink: 'button', ground: 'section' },
+  next: { ring: 1.5, ink: 'outline', ground: 'section' },
+} as const
+
+const Dot = styled.View<{ $state: Step['state'] }>`
+  border-width: ${({ $state }) => DOTS[$state].ring}px;
+  border-color: ${({ $state }) => paint(DOTS[$state].ink)};
+  background-color: ${({ $state }) => paint(DOTS[$state].ground)};
   width: 22px;
   height: 22px;
   border-radius: 11px;
   align-items: center;
   justify-content: center;
+`
+
+const Thread = styled.View<{ $done: boolean }>`
+  flex-grow: 1;
+  width: 2px;
+  background-color: ${({ $done }) => paint($done ? 'button' : 'divider')};
 `

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
-import { Pressable } from 'react-native'
 import { Switch } from 'react-native-paper'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { Row } from './layout'
 import { ListRow, type ListRowProps } from './rows'
@@ -24,14 +23,13 @@ export function SwitchRow({
   return (
     <Row>
       {/* The words widen the touch target; the switch is the one control. */}
-      <Pressable
+      <Words
         accessible={false}
         tabIndex={-1}
         onPress={() => !disabled && onChange(!value)}
-        style={{ flex: 1 }}
       >
         <ListRow {...row} />
-      </Pressable>
+      </Words>
       <Switch
         aria-label={row.label}
         value={value}
@@ -42,3 +40,7 @@ export function SwitchRow({
     </Row>
   )
 }
+
+const Words = styled.Pressable`
+  flex: 1;
+`

@@ -1,11 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native'
+import { TouchableRipple } from 'react-native-paper'
 import { useTheme } from 'styled-components/native'
 
 export interface TappableProps extends Omit<
@@ -13,7 +15,7 @@ export interface TappableProps extends Omit<
   'style' | 'children' | 'onPress'
 > {
   onPress?: () => void
-  /** Rows highlight their ground; everything else fades. */
+  /** Rows and choices get Paper's ripple; everything else fades. */
   feedback?: 'fade' | 'highlight'
   style?: StyleProp<ViewStyle>
   children?: ReactNode
@@ -27,10 +29,10 @@ export function Tappable({
   role = 'button',
   onPress,
   style,
+  children,
   ...rest
 }: TappableProps): ReactElement {
   const { colors } = useTheme()
-  const [hovered, setHovered] = useState(false)
 
   // react-native-web answers the space bar only for buttons.
   const keys: object | false = Platform.OS === 'web' &&
@@ -41,22 +43,29 @@ export function Tappable({
         onPress?.()
       },
     }
+  const props = { role, onPress: () => onPress?.(), ...keys, ...rest }
+  const look = [style, rest.disabled && states.disabled]
 
-  const lookOf = (pressed: boolean): ViewStyle | false => {
-    if (rest.disabled) return { opacity: 0.45 }
-    if (feedback === 'fade') return pressed && { opacity: 0.6 }
-    return (pressed || hovered) && { backgroundColor: colors.pressed }
-  }
-
-  return (
+  return feedback === 'highlight' ? (
+    <TouchableRipple
+      borderless
+      rippleColor={`${colors.text}14`}
+      {...(props as object)}
+      style={look}
+    >
+      <>{children}</>
+    </TouchableRipple>
+  ) : (
     <Pressable
-      role={role}
-      onPress={() => onPress?.()}
-      onHoverIn={() => setHovered(true)}
-      onHoverOut={() => setHovered(false)}
-      {...keys}
-      {...rest}
-      style={({ pressed }) => [style, lookOf(pressed)]}
-    />
+      {...props}
+      style={({ pressed }) => [look, pressed && states.pressed]}
+    >
+      {children}
+    </Pressable>
   )
 }
+
+const states = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+})

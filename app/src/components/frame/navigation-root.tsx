@@ -7,9 +7,10 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { SandboxBanner } from '@/components/sandbox/sandbox-banner'
+import { paint } from '@/lib/theme'
 import { toast } from '@/lib/toast'
 
 import { SheetHost } from './gestures'
@@ -52,16 +53,22 @@ export function NavigationRoot<Params extends object>({
       }}
     >
       <SheetHost>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <SafeAreaView
-            edges={['top', 'left', 'right']}
-            style={{ flex: 1, backgroundColor: colors.section }}
-          >
+        <AboveKeyboard behavior="padding">
+          <Safe edges={['top', 'left', 'right']}>
             <SandboxBanner />
             {children}
-          </SafeAreaView>
-        </KeyboardAvoidingView>
+          </Safe>
+        </AboveKeyboard>
       </SheetHost>
     </NavigationContainer>
   )
 }
+
+const AboveKeyboard = styled(KeyboardAvoidingView)`
+  flex: 1;
+`
+
+const Safe = styled(SafeAreaView)`
+  flex: 1;
+  background-color: ${paint('section')};
+`

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import styled, { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { radius, size, space } from '@autoinvest/contract/tokens'
 
 import { Brand } from '@/components/common/brand'
 import { Icon, type IconName } from '@/components/common/icon'
 import { Column } from '@/components/common/layout'
 import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
+import { paint } from '@/lib/theme'
 
 export interface Destination {
   label: string
@@ -25,7 +28,6 @@ interface Props {
 
 export function SideNavigation({ destinations, footer }: Props): ReactElement {
   const { t } = useTranslation()
-  const { colors, radius, size, space } = useTheme()
   return (
     <Rail role="navigation" aria-label={t('tabs.label')}>
       <Top>
@@ -33,24 +35,13 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
       </Top>
       <List contentContainerStyle={{ flexGrow: 1 }}>
         {destinations.map(({ label, icon, hint, badge, current, onPress }) => (
-          <Tappable
+          <Place
             key={label}
             role="link"
             aria-current={current ? 'page' : undefined}
             feedback="highlight"
+            $current={current}
             onPress={onPress}
-            style={[
-              {
-                flexDirection: 'row',
-                alignItems: 'center',
-                gap: space.md,
-                minHeight: size.touch,
-                marginBottom: space.xs,
-                paddingHorizontal: space.md,
-                borderRadius: radius.button,
-              },
-              current && { backgroundColor: colors.chip },
-            ]}
           >
             <Icon name={icon} size={20} color={current ? 'text' : 'idle'} />
             <Column gap="none" grow>
@@ -64,19 +55,19 @@ export function SideNavigation({ destinations, footer }: Props): ReactElement {
               )}
             </Column>
             {badge}
-          </Tappable>
+          </Place>
         ))}
-        {footer && <Column style={{ marginTop: 'auto' }}>{footer}</Column>}
+        {footer && <Foot>{footer}</Foot>}
       </List>
     </Rail>
   )
 }
 
 const Rail = styled.View`
-  width: ${({ theme }) => theme.size.sideNavigation}px;
-  padding: ${({ theme }) => theme.space.md}px;
+  width: ${size.sideNavigation}px;
+  padding: ${space.md}px;
   border-right-width: 1px;
-  border-color: ${({ theme }) => theme.colors.divider};
+  border-color: ${paint('divider')};
 `
 
 const Top = styled.View`
@@ -85,4 +76,19 @@ const Top = styled.View`
 
 const List = styled.ScrollView`
   flex: 1;
+`
+
+const Place = styled(Tappable)<{ $current: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.md}px;
+  min-height: ${size.touch}px;
+  margin-bottom: ${space.xs}px;
+  padding: 0 ${space.md}px;
+  border-radius: ${radius.button}px;
+  ${({ theme, $current }) => $current && `background-color: ${theme.colors.chip};`}
+`
+
+const Foot = styled(Column)`
+  margin-top: auto;
 `

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import styled, { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
+
+import { size } from '@autoinvest/contract/tokens'
 
 import { Icon } from '@/components/common/icon'
 import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
 import { haptics } from '@/lib/device/haptics'
+import { paint } from '@/lib/theme'
 
 import type { Destination } from './side-navigation'
 
@@ -16,7 +19,6 @@ interface Props {
 
 export function TabBar({ destinations }: Props): ReactElement {
   const { t } = useTranslation()
-  const { size } = useTheme()
   const { bottom } = useSafeAreaInsets()
   return (
     <Bar
@@ -25,20 +27,13 @@ export function TabBar({ destinations }: Props): ReactElement {
       style={{ paddingBottom: bottom }}
     >
       {destinations.map(({ label, icon, current, onPress }) => (
-        <Tappable
+        <Tab
           key={label}
           role="tab"
           aria-selected={current}
           onPress={() => {
             haptics.tick()
             onPress()
-          }}
-          style={{
-            flex: 1,
-            alignItems: 'center',
-            justifyContent: 'center',
-            gap: 2,
-            minHeight: size.tabBar,
           }}
         >
           <Icon name={icon} color={current ? 'text' : 'idle'} bold={current} />
@@ -50,7 +45,7 @@ export function TabBar({ destinations }: Props): ReactElement {
           >
             {label}
           </Text>
-        </Tappable>
+        </Tab>
       ))}
     </Bar>
   )
@@ -58,7 +53,15 @@ export function TabBar({ destinations }: Props): ReactElement {
 
 const Bar = styled.View`
   flex-direction: row;
-  background-color: ${({ theme }) => theme.colors.section};
+  background-color: ${paint('section')};
   border-top-width: 1px;
-  border-color: ${({ theme }) => theme.colors.divider};
+  border-color: ${paint('divider')};
+`
+
+const Tab = styled(Tappable)`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  gap: 2px;
+  min-height: ${size.tabBar}px;
 `

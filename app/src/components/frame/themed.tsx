@@ -10,6 +10,7 @@ import {
   configureFonts,
   type MD3Theme,
   PaperProvider,
+  ThemeProvider as PaperThemeProvider,
   useTheme as usePaperTheme,
 } from 'react-native-paper'
 import { ThemeProvider } from 'styled-components/native'
@@ -17,6 +18,7 @@ import { ThemeProvider } from 'styled-components/native'
 import { Icon, isIconName } from '@/components/common/icon'
 import { Toasts } from '@/components/common/toasts'
 import { useLanguage } from '@/hooks/use-language'
+import { useReducedMotion } from '@/hooks/use-reduced-motion'
 import { useAppSelector } from '@/hooks/use-store'
 import { dressHost } from '@/lib/device/appearance'
 import { type Theme, themes } from '@/lib/theme'
@@ -30,11 +32,16 @@ const paperSettings = {
     isIconName(name) ? <Icon name={name} size={size} /> : null,
 }
 
-function paperTheme(base: MD3Theme, { scheme, colors }: Theme): MD3Theme {
+function paperTheme(
+  base: MD3Theme,
+  { scheme, colors }: Theme,
+  still: boolean
+): MD3Theme {
   return {
     ...base,
     dark: scheme === 'dark',
     fonts,
+    animation: { scale: still ? 0 : 1 },
     colors: {
       ...base.colors,
       primary: colors.accent,
@@ -61,7 +68,11 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
   const theme = themes[choice === 'device' ? device : choice]
   // Importing Paper's own themes by name would bundle the whole library.
   const base = usePaperTheme()
-  const paper = useMemo(() => paperTheme(base, theme), [base, theme])
+  const still = useReducedMotion()
+  const paper = useMemo(
+    () => paperTheme(base, theme, still),
+    [base, theme, still]
+  )
   const language = useLanguage()
 
   useEffect(() => dressHost(theme, language), [theme, language])
@@ -70,7 +81,8 @@ export function Themed({ children }: PropsWithChildren): ReactElement {
     <ThemeProvider theme={theme}>
       <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
       <PaperProvider theme={paper} settings={paperSettings}>
-        {children}
+        {/* The provider above overwrites a given theme's animation scale. */}
+        <PaperThemeProvider theme={paper}>{children}</PaperThemeProvider>
       </PaperProvider>
       <Toasts />
     </ThemeProvider>
