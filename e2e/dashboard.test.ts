@@ -179,7 +179,10 @@ test('screens have addresses, and Back and reload keep to them', async () => {
   await page.waitForURL(`**/goals/${goal.id}`)
   await page.reload()
   await heading(goal.name)
-  expect(await page.title()).toBe(`${goal.name} · Automatic Investing`)
+  await page.waitForFunction(
+    title => document.title === title,
+    `${goal.name} · Automatic Investing`
+  )
 
   await page.getByRole('link', { name: 'Settings' }).click()
   await page.waitForURL('**/settings')
