@@ -26,6 +26,15 @@ export const noticePreferencesChange = z.partialRecord(
   z.boolean()
 )
 
+/** The thing that a notice names, which opens when she taps it. */
+const noticeLink = z.discriminatedUnion('to', [
+  z.object({ to: z.literal('transaction'), id: z.string() }),
+  z.object({ to: z.literal('goal'), id: z.string() }),
+  z.object({ to: z.literal('statement'), month: z.string() }),
+  z.object({ to: z.enum(['home', 'fees', 'identity', 'bank_account']) }),
+])
+export type NoticeLink = z.infer<typeof noticeLink>
+
 const notice = z.object({
   id: z.string(),
   kind: z.enum([
@@ -48,6 +57,7 @@ const notice = z.object({
   title: z.string(),
   text: z.string(),
   goalId: z.string().nullable(),
+  link: noticeLink,
   createdAt: instant,
   read: z.boolean(),
   /** The client wants it as a notification on the phone. */

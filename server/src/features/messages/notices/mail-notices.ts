@@ -3,6 +3,7 @@ import type { Text } from '@autoinvest/contract/text'
 import { type Context, inTransaction } from '../../../context.ts'
 import { isAnyOf } from '../../../db/bulk.ts'
 import { queueMail } from '../mail/outbox.ts'
+import { linkOf, pathOf } from './links.ts'
 import { wants } from './preferences.ts'
 import { selectNotices } from './stored.ts'
 import { wordNotice } from './wording.ts'
@@ -36,7 +37,7 @@ export async function mailNotices(outer: Context): Promise<boolean> {
       .filter(notice => wants(notice.noticePreferences, notice.kind, 'email'))
       .map(({ email, locale, ...notice }) => {
         const { title, text } = wordNotice(notice, locale)
-        const footer = `${OPEN_THE_APP[locale]} ${ctx.config.publicUrl}`
+        const footer = `${OPEN_THE_APP[locale]} ${ctx.config.publicUrl}${pathOf(linkOf(notice))}`
         return { to: email, subject: title, text: `${text}\n\n${footer}` }
       })
     await queueMail(ctx, mails)

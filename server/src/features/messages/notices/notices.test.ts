@@ -40,6 +40,10 @@ it("lists each occasion once, in the caller's language, and remembers what was r
     await list(`?cursor=${nextCursor}`, { 'accept-language': 'cs' })
   ).items
   expect(deposit.text).toContain('„Chata <3“ jsme připsali 1\u00a0500\u00a0Kč')
+  expect([items[1].link, deposit.link]).toEqual([
+    { to: 'statement', month: '2027-03' },
+    { to: 'transaction', id: '1' },
+  ])
   expect(
     (await other.post('/notices/read', { throughId: items[0].id })).status
   ).toBe(404)

@@ -11,6 +11,7 @@ import type { Routes } from '../../../http/api.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { sendNothing } from '../../../http/replies.ts'
 import { notFound } from '../../../problem.ts'
+import { linkOf } from './links.ts'
 import { wants, withDefaults } from './preferences.ts'
 import { selectNotices } from './stored.ts'
 import { wordNotice } from './wording.ts'
@@ -44,6 +45,7 @@ export const noticeRoutes: Routes = (api, { db }) => {
           kind: row.kind,
           ...wordNotice(row, locale),
           goalId: row.facts.goalId ?? null,
+          link: linkOf(row),
           createdAt: row.createdAt.toISOString(),
           read: row.id <= (row.lastReadNotice ?? ''),
           announce: wants(row.noticePreferences, row.kind, 'phone'),

@@ -22,6 +22,7 @@ export function selectNotices(
     .selectFrom('notices')
     .innerJoin('users', 'users.id', 'notices.userId')
     .select(['notices.id', 'notices.createdAt', 'kind', 'facts'])
+    .select(sql<string>`substr(key, length(kind) + 2)`.as('occasion'))
     .select(['email', 'locale', 'noticePreferences', 'lastReadNotice'])
     .select(
       sql<

@@ -22,7 +22,7 @@ const WORDING: Record<NoticeKind, Wording> = {
   deposit_received: ({ amount, goal }) => ({
     cs: [
       'Vklad dorazil',
-      `Na cíl „${goal}“ jsme připsali ${amount}. O zbytek se postaráme my.`,
+      `Na cíl „${goal}“ jsme připsali ${amount}. Nemusíte už nic dělat.`,
     ],
     en: [
       'Your deposit has arrived',
@@ -82,7 +82,7 @@ const WORDING: Record<NoticeKind, Wording> = {
   statement_ready: ({ month }) => ({
     cs: [
       'Máte nový výpis',
-      `Výpis za ${month} najdete v aplikaci na kartě Aktivita.`,
+      `Výpis za ${month} najdete v aplikaci v části Aktivita.`,
     ],
     en: [
       'Your statement is ready',
@@ -92,7 +92,7 @@ const WORDING: Record<NoticeKind, Wording> = {
   fall: ({ month, percent }) => ({
     cs: [
       `Vaše investice klesly o ${percent}\u00a0%`,
-      `Hodnota vašich investic je nejméně o ${percent}\u00a0% nižší než na začátku měsíce (${month}). Poklesy k investování patří a nemusíte nic dělat. Dáváme vám o nich vědět, jak ukládá zákon.`,
+      `Hodnota vašich investic je nejméně o ${percent}\u00a0% nižší než na začátku měsíce (${month}). Poklesy k investování patří a nemusíte nic dělat. Podle zákona vám o nich musíme dát vědět.`,
     ],
     en: [
       `Your investments have fallen by ${percent}%`,
@@ -111,7 +111,7 @@ const WORDING: Record<NoticeKind, Wording> = {
   }),
   fee_change_off: ({ day }) => ({
     cs: [
-      'Změna poplatku se ruší',
+      'Poplatek se nakonec nemění',
       `Změnu poplatku, která měla platit od ${day}, jsme zrušili.`,
     ],
     en: [
@@ -147,7 +147,10 @@ const WORDING: Record<NoticeKind, Wording> = {
     ],
   }),
   iban_approved: ({ maskedIban }) => ({
-    cs: ['Nový účet je ověřený', `Výběry teď posíláme na účet ${maskedIban}.`],
+    cs: [
+      'Nový účet je ověřený',
+      `Vaše výběry teď posíláme na účet ${maskedIban}.`,
+    ],
     en: [
       'Your new bank account is verified',
       `Withdrawals now go to ${maskedIban}.`,
@@ -167,6 +170,8 @@ const WORDING: Record<NoticeKind, Wording> = {
 
 export interface StoredNotice {
   kind: NoticeKind
+  /** The `key` that it was made with. */
+  occasion: string
   facts: Record<string, string>
   goalName: string | null
 }

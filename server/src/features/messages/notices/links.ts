@@ -1,0 +1,52 @@
+import type { NoticeKind, NoticeLink } from '@autoinvest/contract/notices'
+
+import type { StoredNotice } from './wording.ts'
+
+type Linker = (notice: StoredNotice) => NoticeLink
+
+/** For a kind whose occasion is the id of a payment or a withdrawal. */
+const itsTransaction: Linker = ({ occasion }) => ({
+  to: 'transaction',
+  id: occasion,
+})
+const itsGoal: Linker = ({ facts }) => ({ to: 'goal', id: facts.goalId! })
+
+const LINKS: Record<NoticeKind, Linker> = {
+  deposit_received: itsTransaction,
+  payment_failed: itsTransaction,
+  plan_paused: itsGoal,
+  withdrawal_requested: itsTransaction,
+  withdrawal_paid: itsTransaction,
+  withdrawal_rejected: itsTransaction,
+  statement_ready: ({ facts }) => ({ to: 'statement', month: facts.month! }),
+  fall: () => ({ to: 'home' }),
+  fee_change: () => ({ to: 'fees' }),
+  fee_change_off: () => ({ to: 'fees' }),
+  identity_approved: () => ({ to: 'home' }),
+  identity_rejected: () => ({ to: 'identity' }),
+  iban_requested: () => ({ to: 'bank_account' }),
+  iban_approved: () => ({ to: 'bank_account' }),
+  iban_rejected: () => ({ to: 'bank_account' }),
+}
+
+export const linkOf: Linker = notice => LINKS[notice.kind](notice)
+
+/** Where the web app shows it, for a link in a mail. */
+export function pathOf(link: NoticeLink): string {
+  switch (link.to) {
+    case 'transaction':
+      return `/activity/${link.id}`
+    case 'goal':
+      return `/goals/${link.id}`
+    case 'statement':
+      return `/statements/${link.month}`
+    case 'home':
+      return '/'
+    case 'fees':
+      return '/fees'
+    case 'identity':
+      return '/identity'
+    case 'bank_account':
+      return '/settings/bank-account'
+  }
+}
