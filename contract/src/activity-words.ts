@@ -1,4 +1,5 @@
 import type { TransactionStatus, TransactionType } from './activity.ts'
+import type { FilterType } from './activity-filters.ts'
 import type { Text } from './text.ts'
 
 // The screen, the search, the CSV and the PDFs all name things alike.
@@ -12,6 +13,15 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   sell: { cs: 'Prodej', en: 'Sell' },
   reversal: { cs: 'Storno vkladu', en: 'Reversed deposit' },
   split: { cs: 'Štěpení fondu', en: 'Fund split' },
+}
+
+export const FILTER_NAMES: Record<FilterType, Text> = {
+  deposit: { cs: 'Vklady', en: 'Deposits' },
+  withdrawal: { cs: 'Výběry', en: 'Withdrawals' },
+  fee: { cs: 'Poplatky', en: 'Fees' },
+  rebalance: { cs: 'Úpravy složení', en: 'Mix adjustments' },
+  buy: { cs: 'Nákupy fondů', en: 'Fund purchases' },
+  sell: { cs: 'Prodeje fondů', en: 'Fund sales' },
 }
 
 export const STATUS_NAMES: Record<TransactionStatus, Text> = {

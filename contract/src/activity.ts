@@ -30,7 +30,7 @@ const filterFields = {
   goalId: named('goalId', id, { cs: 'ID cíle', en: "a goal's id" }).optional(),
   from: named('from', day, A_DAY).optional(),
   to: named('to', day, A_DAY).optional(),
-  /** Part of a goal's or a fund's name, an amount or a variable symbol. */
+  /** Words from a row: its goal, type, status, date, amount, symbol or funds. */
   q: z.string().max(MAX_SEARCH_LENGTH).optional(),
 }
 
@@ -151,6 +151,8 @@ export type TransactionDetail = z.infer<typeof transactionDetail>
 
 /** Of the rows that count: neither failed nor waiting to be booked. */
 export const activityTotals = z.object({
+  /** All the rows of the filter, also those that do not count. */
+  listed: z.int(),
   count: z.int(),
   paidInCzk: money,
   takenOutCzk: money,
@@ -187,16 +189,22 @@ const monthHeading = z.object({
 })
 export type MonthHeading = z.infer<typeof monthHeading>
 
-export const monthsQuery = z.object({ goalId: filterFields.goalId })
+export const monthsQuery = pageQuery.extend({
+  goalId: filterFields.goalId,
+  /** Starts with the month of this day. */
+  to: filterFields.to,
+})
+export type MonthsQuery = z.output<typeof monthsQuery>
 
 export const activityOverview = z.object({
   /** Newest first. */
   months: z.array(monthHeading),
+  nextCursor: z.string().nullable(),
   /** Every goal that can be filtered by, closed and deleted ones too. */
   goals: z.array(
     z.object({ id: z.string(), name: z.string(), ended: z.boolean() })
   ),
-  /** The years that have a summary, newest first. */
+  /** The years of these months, each of which has a summary. */
   years: z.array(z.int()),
   today: z.string(),
 })

@@ -33,6 +33,7 @@ export function readCursor<Key>(
 }
 
 const ID = z.tuple([id])
+const MONTH = z.tuple([z.string().regex(/^(19|20|21)\d\d-(0[1-9]|1[0-2])$/)])
 const SERIAL = z.tuple([
   z
     .string()
@@ -43,6 +44,11 @@ const SERIAL = z.tuple([
 /** For a list in the order of its time-ordered ids. */
 export const readIdCursor = (cursor: string | undefined): string | undefined =>
   readCursor(cursor, ID)?.[0]
+
+/** For a list in the order of its months. */
+export const readMonthCursor = (
+  cursor: string | undefined
+): string | undefined => readCursor(cursor, MONTH)?.[0]
 
 /** For a list in the order of its serial numbers. */
 export const readSerialCursor = (

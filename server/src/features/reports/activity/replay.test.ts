@@ -59,7 +59,15 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       await box.advance(12)
       await box.play('payouts', {})
     }
-    months = (await client.get('/transactions/months')).body.months
+    months = []
+    for (let cursor = ''; cursor !== null;) {
+      const { body } = await client.get(
+        `/transactions/months?limit=7&cursor=${cursor}`
+      )
+      expect(body.months.length).toBeLessThanOrEqual(7)
+      months.push(...body.months)
+      cursor = body.nextCursor
+    }
     ledger = await box.ctx.db.selectFrom('ledger').selectAll().execute()
   })
   afterAll(() => box.close())
@@ -122,7 +130,7 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       for (const { kind, amount } of trades)
         expect(text).toContain(printed(kind === 'buy' ? -amount : amount, true))
       // Cash is what the holdings leave of the closing value, so this checks their prices.
-      const cash = [...text.matchAll(/Hotovost \S+ % (\S[\d ]*,\d\d) Kč/g)].map(
+      const cash = [...text.matchAll(/Volné koruny \S+ % (\S[\d ]*,\d\d) Kč/g)].map(
         ([, amount]) => parseMoney(amount.replaceAll(' ', '').replace(',', '.'))
       )
       const signs = { deposit: 1n, sell: 1n, buy: -1n, payout: -1n, fee: -1n }

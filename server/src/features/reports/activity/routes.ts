@@ -78,12 +78,12 @@ export const activityRoutes: Routes = (api, ctx) => {
     '/transactions/months',
     {
       schema: {
-        summary: "Each month's sum and statement",
+        summary: "Each month's sum and statement, newest first",
         querystring: monthsQuery,
         response: { 200: overviewReply },
       },
     },
-    ({ userId, query }) => activityOverview(ctx, userId, query.goalId)
+    ({ userId, query }) => activityOverview(ctx, userId, query)
   )
 
   api.get(

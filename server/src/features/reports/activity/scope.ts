@@ -3,7 +3,7 @@ import type { Day } from '@autoinvest/core/calendar/days'
 import type { Fund } from '@autoinvest/core/portfolio/fund'
 import { type RawBuilder, sql } from 'kysely'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import { given } from '../../../db/bulk.ts'
 import { notFound } from '../../../problem.ts'
 import { liveMarket } from '../../market/live.ts'
@@ -30,6 +30,7 @@ interface Source {
   startedOn: RawBuilder<unknown>
   isWaiting: RawBuilder<unknown>
   tradesFund: RawBuilder<unknown>
+  stage: RawBuilder<unknown>
 }
 
 const MOVEMENTS: Source = {
@@ -42,6 +43,10 @@ const MOVEMENTS: Source = {
   isWaiting: sql`r.status in ('trading', 'ready') and r.posted_on is null`,
   tradesFund: sql`exists (select from orders o where o.movement_id = r.id
     and o.status <> 'rejected' and strpos(given.isins, o.isin) > 0)`,
+  stage: sql`case r.status
+    when 'failed' then (select status from payments where id = r.id)
+    when 'cancelled' then (select status from withdrawals where id = r.id)
+    else r.status end`,
 }
 
 const TRADES: Source = {
@@ -53,6 +58,7 @@ const TRADES: Source = {
   startedOn: sql`r.trade_on`,
   isWaiting: sql`r.status = 'open'`,
   tradesFund: sql`strpos(given.isins, r.isin) > 0`,
+  stage: sql`r.status`,
 }
 
 export async function scopeOf(
@@ -70,13 +76,15 @@ export async function scopeOf(
     )
     .execute()
   if (filter.goalId && goals.length === 0) throw notFound()
+  const streams = streamsFor(filter, goals, [...funds.values()], today(ctx))
+  const isTrade = ({ type }: Stream): boolean =>
+    type === 'buy' || type === 'sell'
   return {
     userId,
     goals: new Map(goals.map(goal => [goal.id, goal])),
     funds,
-    streams: streamsFor(filter, goals, [...funds.values()]),
-    source:
-      filter.type === 'buy' || filter.type === 'sell' ? TRADES : MOVEMENTS,
+    streams,
+    source: streams.some(isTrade) ? TRADES : MOVEMENTS,
     from: filter.from ?? '1900-01-01',
     to: filter.to ?? '2199-12-31',
   }
@@ -93,10 +101,21 @@ export function streamTable({ streams }: Scope): RawBuilder<unknown> {
       low: ['bigint', ({ amounts = ANY_AMOUNT }) => amounts[0]],
       high: ['bigint', ({ amounts = ANY_AMOUNT }) => amounts[1]],
       isins: ['text', stream => stream.isins?.join() ?? null],
+      stages: ['text', stream => stream.stages?.join() ?? null],
+      days: [
+        'text',
+        ({ dates: { year = '%', month = '%', day = '%' } = {} }) =>
+          `${year}-${month}-${day}`,
+      ],
+      first_day: ['date', ({ dates }) => `${dates?.year ?? 1900}-01-01`],
+      last_day: ['date', ({ dates }) => `${dates?.year ?? 2199}-12-31`],
     },
     streams
   )
 }
+
+export const isAtStage = (stage: RawBuilder<unknown>): RawBuilder<unknown> =>
+  sql`(given.stages is null or strpos(given.stages, ${stage}) > 0)`
 
 /** Whether row `r` belongs to stream `given`. */
 export function inStream({
@@ -108,14 +127,28 @@ export function inStream({
   // Whole crowns are what the index of amounts holds.
   const byCrowns = byAmount && streams.every(stream => stream.amounts)
   const byFund = streams.some(stream => stream.isins)
+  const byStage = streams.some(stream => stream.stages)
   return sql`r.user_id = ${userId} and r.goal_id = given.goal_id and ${source.type} = given.type
     ${byAmount ? sql`and r.amount between given.low and given.high` : sql``}
     ${byCrowns ? sql`and r.amount / 100 = given.low / 100` : sql``}
-    ${byFund ? sql`and (given.isins is null or ${source.tradesFund})` : sql``}`
+    ${byFund ? sql`and (given.isins is null or ${source.tradesFund})` : sql``}
+    ${byStage ? sql`and ${isAtStage(source.stage)}` : sql``}`
+}
+
+/** Whether a day is in the period, and among those that stream `given` was searched for. */
+export function isInPeriod(
+  { streams, from, to }: Scope,
+  day: RawBuilder<unknown>
+): RawBuilder<unknown> {
+  const inPeriod = sql`${day} between ${from} and ${to}`
+  if (!streams.some(stream => stream.dates)) return inPeriod
+  // The year is given twice, since only a range can use the index.
+  return sql`${inPeriod} and ${day} between given.first_day and given.last_day
+    and to_char(${day}, 'YYYY-MM-DD') like given.days`
 }
 
 /** Whether row `r` is booked, in stream `given` and in the period. */
 export function isBookedIn(scope: Scope): RawBuilder<unknown> {
-  const { source, from, to } = scope
-  return sql`${inStream(scope)} and ${source.isBooked} and ${source.bookedOn} between ${from} and ${to}`
+  const { isBooked, bookedOn } = scope.source
+  return sql`${inStream(scope)} and ${isBooked} and ${isInPeriod(scope, bookedOn)}`
 }

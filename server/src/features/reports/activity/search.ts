@@ -2,17 +2,31 @@ import type {
   ActivityFilter,
   TransactionType,
 } from '@autoinvest/contract/activity'
-import type { FilterType } from '@autoinvest/contract/activity-filters'
-import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import {
+  FILTER_TYPES,
+  type FilterType,
+} from '@autoinvest/contract/activity-filters'
+import { FILTER_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import { EXPOSURE_NAMES } from '@autoinvest/contract/fund-words'
+import type { Text } from '@autoinvest/contract/text'
+import type { Day } from '@autoinvest/core/calendar/days'
 import { CROWN, type Money } from '@autoinvest/core/money/amounts'
 import { readTypedMoney } from '@autoinvest/core/money/typed'
 import type { Fund } from '@autoinvest/core/portfolio/fund'
 import { plain } from '@autoinvest/core/text/plain'
 
+import { type Dates, datesIn } from './search-dates.ts'
+import { stagesIn } from './search-statuses.ts'
+
 export interface SearchedGoal {
   id: string
   name: string
   variableSymbol: string
+}
+
+interface SearchedFund {
+  isin: string
+  names: string
 }
 
 /**
@@ -26,6 +40,10 @@ export interface Stream {
   amounts?: [Money, Money]
   /** Only rows that trade one of these funds. */
   isins?: string[]
+  /** Only rows of these days. */
+  dates?: Dates
+  /** Only rows that are stored under one of these stages. */
+  stages?: string[]
 }
 
 const TIMELINE: TransactionType[] = [
@@ -58,41 +76,70 @@ function amountsIn(text: string): [Money, Money] | null {
 const isSymbolOf = (goal: SearchedGoal, text: string): boolean =>
   text.replaceAll(' ', '').replace(/^(vs:?)?0*/, '') === goal.variableSymbol
 
-/** Every word must be found: in the names, and what is left as a symbol, an amount or a fund. */
-function narrowed(
-  stream: Stream,
-  goal: SearchedGoal,
+const both = (text?: Text): string => (text ? `${text.cs} ${text.en}` : '')
+
+/** The words of a search that neither the goal's name nor the type's holds. */
+function wordsLeft(
   text: string,
-  funds: readonly Fund[]
-): Stream[] {
-  const { cs, en } = TYPE_NAMES[stream.type]
-  const names = plain(`${goal.name} ${cs} ${en}`)
+  goal: SearchedGoal,
+  type: TransactionType
+): string[] {
+  const group = FILTER_TYPES.find(one => typesOf(one).includes(type))
+  const names = plain(
+    `${goal.name} ${both(TYPE_NAMES[type])} ${both(group && FILTER_NAMES[group])}`
+  )
   const words = amountsIn(text) ? [text] : text.split(' ')
-  const left = words.filter(word => !names.includes(word))
-  const rest = left.join(' ')
-  if (rest === '' || isSymbolOf(goal, rest)) return [stream]
-  const amounts = amountsIn(rest)
-  if (amounts) return [{ ...stream, amounts }]
-  if (rest.length < SHORTEST_FUND_SEARCH) return []
-  const isins = funds
-    .filter(({ name, ticker, isin }) => {
-      const known = plain(`${name} ${ticker} ${isin}`)
-      return left.every(word => known.includes(word))
-    })
-    .map(fund => fund.isin)
-  return isins.length > 0 ? [{ ...stream, isins }] : []
+  return words.filter(word => !names.includes(word))
 }
 
+/** Reads words as the goal's symbol, an amount or a fund. Null if they are none. */
+function narrowing(
+  words: readonly string[],
+  goal: SearchedGoal,
+  funds: readonly SearchedFund[]
+): Pick<Stream, 'amounts' | 'isins'> | null {
+  const text = words.join(' ')
+  if (text === '' || isSymbolOf(goal, text)) return {}
+  const amounts = amountsIn(text)
+  if (amounts) return { amounts }
+  if (text.length < SHORTEST_FUND_SEARCH) return null
+  const isins = funds
+    .filter(({ names }) => words.every(word => names.includes(word)))
+    .map(fund => fund.isin)
+  return isins.length > 0 ? { isins } : null
+}
+
+/** Every word of `q` must be found: in the names, or as a date, a status or a narrowing. */
 export function streamsFor(
   { type, q = '' }: ActivityFilter,
   goals: readonly SearchedGoal[],
-  funds: readonly Fund[]
+  catalogue: readonly Fund[],
+  today: Day
 ): Stream[] {
   const text = plain(q).replace(/\s+/g, ' ').trim()
-  return goals.flatMap(goal =>
-    typesOf(type).flatMap(one => {
-      const stream = { goalId: goal.id, type: one }
-      return text ? narrowed(stream, goal, text, funds) : stream
-    })
-  )
+  const dated = datesIn(text, today)
+  const funds = catalogue.map(({ name, ticker, isin, exposure }) => ({
+    isin,
+    names: plain(`${name} ${ticker} ${isin} ${both(EXPOSURE_NAMES[exposure])}`),
+  }))
+
+  function searched(goal: SearchedGoal, type: TransactionType): Stream | [] {
+    const stream = { goalId: goal.id, type }
+    // A goal may well be called "Car 2027".
+    if (!text || wordsLeft(text, goal, type).length === 0) return stream
+    const words = wordsLeft(dated?.rest ?? text, goal, type)
+    const found = narrowing(words, goal, funds)
+    if (found) return { ...stream, ...found, dates: dated?.dates }
+    const status = stagesIn(words, type)
+    const besides = status && narrowing(status.left, goal, funds)
+    return besides
+      ? { ...stream, ...besides, dates: dated?.dates, stages: status.stages }
+      : []
+  }
+
+  const streamsOf = (types: TransactionType[]): Stream[] =>
+    goals.flatMap(goal => types.flatMap(one => searched(goal, one)))
+  const streams = streamsOf(typesOf(type))
+  // Words that only single trades have, such as "purchases", list those.
+  return streams.length > 0 || type ? streams : streamsOf(['buy', 'sell'])
 }

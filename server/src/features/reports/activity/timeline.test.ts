@@ -60,6 +60,7 @@ describe('a history of two goals', () => {
 
   it('counts a failed payment and an unpaid bank order nowhere, and the fee never as a withdrawal', async () => {
     expect((await client.get('/transactions/totals')).body).toMatchObject({
+      listed: 7,
       count: 6,
       paidInCzk: '101500.00',
       takenOutCzk: '500.00',
@@ -133,6 +134,27 @@ describe('a history of two goals', () => {
     ['18,98', ['fee 18.98']],
     ['18,97', []],
     ['vyber', ['withdrawal 500.00']],
+    ['střecha deposits', ['deposit 777.00', 'deposit 100000.00']],
+    ['výběry', ['withdrawal 500.00']],
+    ['poplatky', ['fee 0.17', 'fee 18.98']],
+    ['vklady American companies', ['deposit 1500.00', 'deposit 100000.00']],
+    ['failed', ['deposit 777.00']],
+    ['Nezdařilo se 777', ['deposit 777.00']],
+    ['refunded', []],
+    ['February 2027', ['fee 0.17', 'fee 18.98']],
+    ['únor střecha', ['fee 18.98']],
+    ['February 2028', []],
+    ['2027 výběr', ['withdrawal 500.00']],
+    ...[
+      '28.1.2027',
+      '28. 1.',
+      '28. ledna 2027',
+      '28 Jan',
+      'January 28, 2027',
+      '2027-01-28',
+    ].map(day => [day, ['withdrawal 500.00']]),
+    ['31.2.2027', []],
+    ['purchases 26.1. =2+3 s&p', ['buy 450.00']],
     ['%', []],
     ['9'.repeat(40), []],
   ])('finds %s', async (text, found) => {
@@ -203,6 +225,18 @@ describe('a history of two goals', () => {
       expect((await stranger.get(`/transactions${path}`)).status).toBe(404)
     expect(await list(stranger)).toEqual([])
     expect((await stranger.get('/transactions/totals')).body.count).toBe(0)
+  })
+
+  it('counts an open checkout among the rows, and not in their total', async () => {
+    const saver = await box.client()
+    await pay(saver, await makeGoal(box, saver), 600)
+    const totals = async q =>
+      (await saver.get(`/transactions/totals?q=${q}`)).body
+    expect(await totals('under way 3 Feb')).toMatchObject({
+      listed: 1,
+      count: 0,
+    })
+    expect(await totals('2 Feb')).toMatchObject({ listed: 0 })
   })
 
   it('heads the running month with its sum and the day of its statement', async () => {

@@ -1,6 +1,5 @@
 import type { ActivityTotals, Transaction } from '@autoinvest/contract/activity'
-import { addDays, type Day } from '@autoinvest/core/calendar/days'
-import { pragueInstant } from '@autoinvest/core/calendar/prague'
+import type { Day } from '@autoinvest/core/calendar/days'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import { type RawBuilder, sql } from 'kysely'
@@ -10,16 +9,22 @@ import { AT_CHECKOUT } from '../../saving/payments/payment.ts'
 import { type Cursor, cursorAfter, START, TAIL, TOP } from './cursor.ts'
 import { presentMovement, presentOrder, viewerAt } from './present.ts'
 import { movementRows, orderRows } from './rows.ts'
-import { inStream, isBookedIn, type Scope, streamTable } from './scope.ts'
+import {
+  inStream,
+  isAtStage,
+  isBookedIn,
+  isInPeriod,
+  type Scope,
+  streamTable,
+} from './scope.ts'
+
+const CHECKOUT_DAY = sql`(payments.created_at at time zone 'Europe/Prague')::date`
 
 function openCheckouts(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
-  const { from, to } = scope
   return sql`select payments.id, ${TOP}::date from ${streamTable(scope)}, payments
     where given.type = 'deposit' and given.isins is null and payments.goal_id = given.goal_id
-      and ${AT_CHECKOUT}
-      and payments.amount between given.low and given.high and payments.id < ${cursor.id}
-      and payments.created_at >= ${pragueInstant(from, '00:00')}
-      and payments.created_at < ${pragueInstant(addDays(to, 1), '00:00')}`
+      and ${AT_CHECKOUT} and ${isAtStage(sql`'checkout'`)} and ${isInPeriod(scope, CHECKOUT_DAY)}
+      and payments.amount between given.low and given.high and payments.id < ${cursor.id}`
 }
 
 /** The newest booked rows of each stream, below the cursor. */
@@ -43,12 +48,16 @@ function heads(
     ) head`
 }
 
+/** The rows that wait to be booked, open checkouts among them. */
 function waiting(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
-  const { source, userId, from, to } = scope
-  return sql`select r.id, ${TOP}::date from ${streamTable(scope)}, (
+  const { source, userId } = scope
+  const stored = sql`select r.id, ${TOP}::date from ${streamTable(scope)}, (
       select * from ${source.table} r where r.user_id = ${userId} and ${source.isWaiting} offset 0
     ) r
-    where ${inStream(scope)} and ${source.startedOn} between ${from} and ${to} and r.id < ${cursor.id}`
+    where ${inStream(scope)} and ${isInPeriod(scope, source.startedOn)} and r.id < ${cursor.id}`
+  return source.trades
+    ? stored
+    : sql`${stored} union all ${openCheckouts(scope, cursor)}`
 }
 
 /** One statement, so that a row which is being booked is seen exactly once. */
@@ -65,10 +74,7 @@ function pick(
   const parts = [...kinds.values()].map(streams =>
     heads({ ...scope, streams }, cursor, count)
   )
-  if (cursor.place === TOP) {
-    parts.push(waiting(scope, cursor))
-    if (!scope.source.trades) parts.push(openCheckouts(scope, cursor))
-  }
+  if (cursor.place === TOP) parts.push(waiting(scope, cursor))
   return sql`${sql.join(parts, sql` union all `)} order by place desc, id desc limit ${count}`
 }
 
@@ -106,14 +112,25 @@ export async function totalsOf(
   { db }: Context,
   scope: Scope
 ): Promise<ActivityTotals> {
-  const { rows } = await sql<{ type: string; count: bigint; amount: Money }>`
+  const counts = sql`r.status not in ('failed', 'cancelled')`
+  const { rows } = await sql<{
+    type: string | null
+    listed: bigint
+    count: bigint
+    amount: Money
+  }>`
     select given.type, total.* from ${streamTable(scope)}, lateral (
-      select count(*), coalesce(sum(r.amount), 0) as amount from ${scope.source.table} r
-      where ${isBookedIn(scope)} and r.status not in ('failed', 'cancelled')
-    ) total`.execute(db)
+      select count(*) as listed, count(*) filter (where ${counts}),
+        coalesce(sum(r.amount) filter (where ${counts}), 0) as amount
+      from ${scope.source.table} r where ${isBookedIn(scope)}
+    ) total
+    union all select null, count(*), 0, 0 from (${waiting(scope, START)}) waiting`.execute(
+    db
+  )
   const of = (type: string): Money =>
     sumBy(rows, row => (row.type === type ? row.amount : 0n))
   return {
+    listed: Number(sumBy(rows, row => row.listed)),
     count: Number(sumBy(rows, row => row.count)),
     paidInCzk: moneyText(of('deposit') - of('reversal')),
     takenOutCzk: moneyText(of('withdrawal')),

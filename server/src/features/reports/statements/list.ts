@@ -6,10 +6,9 @@ import {
   type Month,
   shiftMonth,
 } from '@autoinvest/core/calendar/days'
-import * as z from 'zod'
 
 import type { Db } from '../../../db/tables.ts'
-import { readCursor, toPage } from '../../../http/paging.ts'
+import { readMonthCursor, toPage } from '../../../http/paging.ts'
 
 const ISSUE_DAY = 5
 
@@ -17,7 +16,23 @@ const ISSUE_DAY = 5
 export const statementDay = (month: Month): Day =>
   dayInMonth(shiftMonth(month, 1), ISSUE_DAY)
 
-const monthKey = z.tuple([z.string().regex(/^\d{4}-\d\d$/)])
+const present =
+  (userId: string) =>
+  ({
+    id,
+    month,
+    createdAt,
+  }: {
+    id: string
+    month: Month
+    createdAt: Date
+  }): Statement => ({
+    id,
+    userId,
+    month,
+    fileUrl: `/api/statements/${id}/file`,
+    createdAt: createdAt.toISOString(),
+  })
 
 /** Newest first. */
 export async function listStatements(
@@ -25,25 +40,28 @@ export async function listStatements(
   userId: string,
   { cursor, limit }: PageQuery
 ): Promise<Page<Statement>> {
-  const [before = '9999'] = readCursor(cursor, monthKey) ?? []
   const rows = await db
     .selectFrom('statements')
     .select(['id', 'month', 'createdAt'])
     .where('userId', '=', userId)
-    .where('month', '<', before)
+    .where('month', '<', readMonthCursor(cursor) ?? '9999')
     .orderBy('month', 'desc')
     .limit(limit + 1)
     .execute()
-  return toPage(
-    rows,
-    limit,
-    row => [row.month],
-    ({ id, month, createdAt }) => ({
-      id,
-      userId,
-      month,
-      fileUrl: `/api/statements/${id}/file`,
-      createdAt: createdAt.toISOString(),
-    })
-  )
+  return toPage(rows, limit, row => [row.month], present(userId))
+}
+
+export async function statementsFor(
+  db: Db,
+  userId: string,
+  months: Month[]
+): Promise<Statement[]> {
+  if (months.length === 0) return []
+  const rows = await db
+    .selectFrom('statements')
+    .select(['id', 'month', 'createdAt'])
+    .where('userId', '=', userId)
+    .where('month', 'in', months)
+    .execute()
+  return rows.map(present(userId))
 }

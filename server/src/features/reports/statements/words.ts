@@ -19,7 +19,7 @@ const en = {
   value: 'Value',
   ownCosts: (share: string): string => `own costs ${share} a year`,
   pricedOn: (day: string): string => `Prices and rates of ${day}`,
-  cash: 'Cash',
+  cash: 'Plain crowns',
   total: 'In total',
   sinceStart: 'Result since the start',
   suits: 'Why this mix still suits you',
