@@ -123,6 +123,52 @@ test('the Statements chip leads to a statement and to the yearly summary', async
   await rows(page).filter({ hasText: '+700' }).waitFor()
 })
 
+test('Back closes a sheet, and closing one leaves no step behind', async () => {
+  const page = await app.open('/', { client })
+  const sheet = page.getByRole('dialog')
+  const fee = rows(page).filter({ hasText: '−5.42' })
+  await page.getByRole('tab', { name: 'Activity' }).click()
+  for (const opener of [fee, page.getByTestId('filter-period')]) {
+    await opener.click()
+    await sheet.waitFor()
+    await page.goBack()
+    await sheet.waitFor({ state: 'detached' })
+    expect(page.url()).toMatch(/\/activity$/)
+  }
+  await fee.click()
+  await sheet.getByRole('button', { name: 'Close' }).click()
+  await page.waitForURL(/\/activity$/)
+  await page.goBack()
+  await page.waitForURL(url => url.pathname === '/')
+})
+
+test('a notice and its mail open what they name, and a total says what it leaves out', async () => {
+  const page = await app.open('/notices', { client, width: 1280 })
+  const detail = page
+    .getByTestId('transaction-detail')
+    .filter({ visible: true })
+  await page.getByText(/added 1,500/).click()
+  await detail.getByText('+1,500').waitFor()
+  const opened = new URL(page.url()).pathname
+  await page.goBack()
+  await page.getByText('Your statement is ready').click()
+  await page.waitForURL(/statements\/2027-03$/)
+
+  const outbox = await fetch(
+    `${app.sandbox.url}/api/sandbox/outbox?to=${client.email}`
+  )
+  const mails = (await outbox.json()).items.map(mail => mail.text)
+  expect(mails.filter(text => text.endsWith(opened))).toHaveLength(1)
+
+  await client.post('/payments', {
+    goalId: roof.id,
+    method: 'card',
+    amountCzk: 333,
+  })
+  await page.goto(`${app.sandbox.url}/activity?q=deposits`)
+  await page.getByText('Total of 3 out of 4 items').waitFor()
+})
+
 test('a new saver sees only empty states', async () => {
   const page = await app.open('/activity', {
     client: await app.sandbox.newClient(),

@@ -43,6 +43,25 @@ test('a saver reads why her goal was rebalanced, and what the switches will do',
   expect(await cutOff(page)).toEqual([])
   await page.keyboard.press('Escape')
   await dialog(page).waitFor({ state: 'detached' })
+
+  await client.patch(`/goals/${goal.id}`, { brake: false })
+  await app.sandbox.post('/sandbox/market', {
+    assetClass: 'equity',
+    factor: 1.3,
+  })
+  await app.sandbox.advance(1)
+  await page.goto(app.sandbox.url)
+  await page.getByText(goal.name).first().click()
+  await page
+    .getByText(
+      /make up 57% of the goal, against the planned 50%. But the gap is spread/
+    )
+    .waitFor()
+  await button(page, /^Back to your mix/).click()
+  await dialog(page).waitFor()
+  await page.evaluate('history.back()')
+  await dialog(page).waitFor({ state: 'detached' })
+  await page.waitForURL(/goals/)
 })
 
 test('staff withdraw a fund, then try and publish the proposal', async () => {

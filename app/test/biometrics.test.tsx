@@ -137,6 +137,10 @@ test('a new notice becomes one local notification, unless its topic is off', asy
   await screen.findByLabelText('Notices, some are new')
   await act(refreshAll)
   expect(phone.notifications).toEqual([
-    { title: 'Your deposit has arrived', body: expect.stringContaining('500') },
+    {
+      title: 'Your deposit has arrived',
+      body: expect.stringContaining('500'),
+      data: { to: 'transaction', id: expect.any(String) },
+    },
   ])
 })

@@ -35,6 +35,13 @@ export const isGoingBack = (action: NavigationAction): boolean =>
 export const isByMenu = (action: NavigationAction): boolean =>
   'byMenu' in action
 
+/** Changes a tab's params as a step that Back undoes, such as opening a sheet. */
+export const stepInTab = (params: object): NavigationAction =>
+  Object.assign(CommonActions.setParams(params), { stepInTab: true })
+
+export const isStepInTab = (action: NavigationAction): boolean =>
+  'stepInTab' in action
+
 const toTab = (screen: string, params?: object): NavigationAction =>
   StackActions.popTo('Tabs', { screen, params })
 

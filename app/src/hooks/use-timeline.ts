@@ -1,13 +1,21 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import {
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query'
+import { useEffect, useMemo } from 'react'
 
 import type {
   ActivityFilter,
   ActivityOverview,
 } from '@autoinvest/contract/activity'
 
-import { overviewQuery, timelineQuery } from '@/lib/queries/activity'
-import { documentLines, type Line, timelineLines } from '@/lib/utils/timeline'
+import { monthsQuery, timelineQuery } from '@/lib/queries/activity'
+import {
+  documentLines,
+  lacksHeadings,
+  type Line,
+  timelineLines,
+} from '@/lib/utils/timeline'
 
 export interface Timeline {
   lines: Line[]
@@ -21,46 +29,62 @@ export interface Timeline {
   retry: () => void
 }
 
+const canGoOn = (query: UseInfiniteQueryResult): boolean =>
+  query.hasNextPage && !query.isFetchNextPageError
+
 export function useTimeline(
   filter: ActivityFilter,
   documents: boolean
 ): Timeline {
-  const all = useQuery(overviewQuery())
-  const months = useQuery(overviewQuery(documents ? undefined : filter.goalId))
-  const pages = useInfiniteQuery({
+  const all = useInfiniteQuery(monthsQuery({}))
+  const months = useInfiniteQuery(monthsQuery(documents ? {} : filter))
+  const rows = useInfiniteQuery({
     ...timelineQuery(filter),
     enabled: !documents,
   })
-  const { data, hasNextPage, isFetchNextPageError, fetchNextPage } = pages
-  const overview = months.data
 
+  const loaded = useMemo(
+    () => ({
+      headings: months.data?.pages.flatMap(page => page.months) ?? [],
+      rows: rows.data?.pages.flatMap(page => page.items) ?? [],
+      complete: !rows.data?.pages.at(-1)?.nextCursor,
+    }),
+    [months.data, rows.data]
+  )
+  const hasRows = rows.data !== undefined
   const lines = useMemo(() => {
-    const headings = overview?.months ?? []
-    if (documents) return documentLines(headings, overview?.years ?? [])
-    if (!data) return []
-    const rows = data.pages.flatMap(page => page.items)
-    return timelineLines(
-      { rows, headings, complete: !data.pages.at(-1)?.nextCursor },
-      filter
-    )
-  }, [data, documents, filter, overview])
+    if (documents) return documentLines(loaded.headings)
+    return hasRows ? timelineLines(loaded, filter) : []
+  }, [documents, filter, hasRows, loaded])
 
-  const lacksRows = !documents && (!data || isFetchNextPageError)
-  const error =
-    (lacksRows ? pages.error : null) ?? (overview ? null : months.error)
+  // Headings are paged apart from the rows, and must keep up with them.
+  const isBehind =
+    !documents &&
+    canGoOn(months) &&
+    !months.isFetching &&
+    lacksHeadings(loaded, filter)
+  const { fetchNextPage: loadHeadings } = months
+  useEffect(() => {
+    if (isBehind) void loadHeadings()
+  }, [isBehind, loaded, loadHeadings])
+
+  const list = documents ? months : rows
+  const failed = [list, months].find(
+    query => query.error && (!query.data || query.isFetchNextPageError)
+  )
   return {
     lines,
-    overview: all.data,
-    error,
-    loading:
-      !error && (documents ? !overview : !data || pages.isFetchingNextPage),
+    overview: all.data?.pages[0],
+    error: failed?.error ?? null,
+    loading: !failed && (!list.data || list.isFetchingNextPage),
     loadMore() {
-      if (!documents && hasNextPage && !isFetchNextPageError)
-        void fetchNextPage({ cancelRefetch: false })
+      if (canGoOn(list)) void list.fetchNextPage({ cancelRefetch: false })
     },
     retry() {
-      void months.refetch()
-      void (isFetchNextPageError ? fetchNextPage() : pages.refetch())
+      for (const query of new Set([list, months]))
+        void (query.isFetchNextPageError
+          ? query.fetchNextPage()
+          : query.refetch())
     },
   }
 }

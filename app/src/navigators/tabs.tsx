@@ -10,6 +10,7 @@ import Home from '@/screens/home/dashboard'
 
 import { useDestinations } from './destinations'
 import { preloadScreens, tabScreens } from './screens'
+import { withStepsInTabs } from './tab-history'
 
 const Tab = createBottomTabNavigator()
 
@@ -32,6 +33,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       backBehavior="fullHistory"
+      UNSTABLE_router={withStepsInTabs}
       screenOptions={{ headerShown: false }}
       screenLayout={screenLayout}
       tabBar={({ state }) => (

@@ -34,6 +34,7 @@ type MoneyParams = {
 }
 
 type ActivityParams = {
+  Transaction: { id: string }
   Statement: { month: string }
   YearlySummary: { year: string }
   SummaryFile: { year: string }
@@ -52,6 +53,8 @@ export type TabParams = {
         view?: string
         /** The open row. */
         id?: string
+        /** The open choice of a filter, or `export`. */
+        sheet?: string
       }
     | undefined
   Settings: undefined

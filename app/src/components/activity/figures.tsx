@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type {
   ActivityFilter,
@@ -11,7 +11,7 @@ import { SUM_NAMES } from '@autoinvest/contract/activity-words'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 
 import { Amount } from '@/components/common/amount'
-import { Card, Column, Row } from '@/components/common/layout'
+import { Card, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
@@ -30,7 +30,7 @@ interface FigureProps {
 function Figure({ label, total, ...amount }: FigureProps): ReactElement {
   const quiet = Number(amount.value) === 0 && !total
   return (
-    <Column gap="none" style={{ minWidth: '31.5%' }}>
+    <Cell>
       <Text variant="caption" color={total ? 'text' : 'secondary'} bold={total}>
         {label}
       </Text>
@@ -40,7 +40,7 @@ function Figure({ label, total, ...amount }: FigureProps): ReactElement {
         {...amount}
         {...(quiet && { color: 'secondary' })}
       />
-    </Column>
+    </Cell>
   )
 }
 
@@ -48,11 +48,10 @@ function Figure({ label, total, ...amount }: FigureProps): ReactElement {
 export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
   const { t } = useTranslation('activity')
   const { language } = useFormat()
-  const { space } = useTheme()
   const name = (part: keyof typeof SUM_NAMES): string =>
     SUM_NAMES[part][language]
   return (
-    <Card testID={`sum-${heading.month}`} style={{ padding: space.md }}>
+    <SumCard testID={`sum-${heading.month}`}>
       <Row gap="sm" wrap>
         <Figure label={name('opening')} value={heading.openingCzk} />
         <Figure label={name('paidIn')} value={heading.paidInCzk} signed />
@@ -68,11 +67,12 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
           total
         />
       </Row>
-    </Card>
+    </SumCard>
   )
 }
 
 const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
+const INSIDE_GOALS = ['rebalancedCzk', 'boughtCzk', 'soldCzk'] as const
 const TOTALS = {
   deposit: 'paidInCzk',
   withdrawal: 'takenOutCzk',
@@ -88,22 +88,15 @@ export function FilterTotals({
   filter: ActivityFilter
 }): ReactElement | null {
   const { t } = useTranslation('activity')
-  const { colors, space } = useTheme()
   const { data } = useQuery(totalsQuery(filter))
   if (!data?.count) return null
+  const isPartial = data.count < data.listed
   return (
-    <Card
-      testID="totals"
-      role="status"
-      style={{
-        gap: space.xs,
-        padding: space.md,
-        marginBottom: space.sm,
-        backgroundColor: colors.accentTint,
-      }}
-    >
+    <TotalsCard testID="totals" role="status">
       <Text variant="label" color="secondary">
-        {t('totals.count', { count: data.count })}
+        {isPartial
+          ? t('totals.some', { counted: data.count, count: data.listed })
+          : t('totals.count', { count: data.count })}
       </Text>
       {filter.type ? (
         <DetailRow
@@ -113,11 +106,33 @@ export function FilterTotals({
         />
       ) : (
         <Row gap="sm" wrap>
-          {FLOWS.map(part => (
+          {[
+            ...FLOWS,
+            ...INSIDE_GOALS.filter(part => Number(data[part]) > 0),
+          ].map(part => (
             <Figure key={part} label={t(`totals.${part}`)} value={data[part]} />
           ))}
         </Row>
       )}
-    </Card>
+      {isPartial && (
+        <Text variant="small" color="secondary">
+          {t('totals.leftOut')}
+        </Text>
+      )}
+    </TotalsCard>
   )
 }
+
+const Cell = styled.View`
+  min-width: 31.5%;
+`
+
+const SumCard = styled(Card)`
+  padding: ${({ theme }) => theme.space.md}px;
+`
+
+const TotalsCard = styled(SumCard)`
+  gap: ${({ theme }) => theme.space.xs}px;
+  margin-bottom: ${({ theme }) => theme.space.sm}px;
+  background-color: ${({ theme }) => theme.colors.accentTint};
+`

@@ -1,65 +1,36 @@
-import {
-  FILTER_TYPES,
-  type FilterType,
-} from '@autoinvest/contract/activity-filters'
-import { type ReactElement, useCallback, useState } from 'react'
+import { type ReactElement, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type {
-  ActivityFilter,
-  ActivityOverview,
-} from '@autoinvest/contract/activity'
+import type { ActivityOverview } from '@autoinvest/contract/activity'
+import { FILTER_NAMES } from '@autoinvest/contract/activity-words'
 
 import { Chip, ChipRow } from '@/components/common/chips'
-import { ChoiceRows } from '@/components/common/choices'
 import { Column } from '@/components/common/layout'
-import { Sheet } from '@/components/common/sheet'
+import type { ActivityAddress } from '@/hooks/use-activity-address'
 import { useFormat } from '@/hooks/use-format'
 
 import { FilterTotals } from './figures'
-import { PeriodDialog, periodName } from './period-dialog'
+import { periodName } from './period-dialog'
 import { SearchBox } from './search-box'
 
-/** A change to the address. Undefined removes a part of it. */
-export type FilterChange = ActivityFilter & { view?: 'statements' }
-
 interface Props {
-  filter: ActivityFilter
-  documents: boolean
+  address: ActivityAddress
   overview: ActivityOverview | undefined
-  onChange: (change: FilterChange) => void
-  onReset: () => void
 }
 
-export function FilterBar({
-  filter,
-  documents,
-  overview,
-  onChange,
-  onReset,
-}: Props): ReactElement {
+export function FilterBar({ address, overview }: Props): ReactElement {
   const { t } = useTranslation('activity')
   const format = useFormat()
-  const [open, setOpen] = useState<'type' | 'goal' | 'period' | null>(null)
+  const { filter, filtered, documents, change } = address
   const { type, goalId, from, to, q = '' } = filter
-  const goals = overview?.goals ?? []
-  const filtered = Object.values(filter).some(Boolean)
-  const close = (): void => setOpen(null)
-  const choose = (change: ActivityFilter): void => {
-    close()
-    onChange(change)
-  }
   const search = useCallback(
-    (text: string) => onChange({ q: text || undefined }),
-    [onChange]
+    (text: string) => change({ q: text || undefined }),
+    [change]
   )
+  const goal = overview?.goals.find(({ id }) => id === goalId)
   const chips = [
-    ['type', type && t(`types.${type}`)],
-    [
-      'goal',
-      goalId &&
-        (goals.find(goal => goal.id === goalId)?.name ?? t('filter.goal')),
-    ],
+    ['type', type && FILTER_NAMES[type][format.language]],
+    ['goal', goalId && (goal?.name ?? t('filter.goal'))],
     ['period', (from || to) && periodName(filter, format)],
   ] as const
 
@@ -74,60 +45,24 @@ export function FilterBar({
             label={chosen || t(`filter.${name}`)}
             selected={!!chosen}
             trailingIcon="chevron-down"
-            onPress={() => setOpen(name)}
+            onPress={() => address.openSheet(name)}
           />
         ))}
         <Chip
           icon="document"
           label={t('filter.statements')}
           selected={documents}
-          onPress={() =>
-            onChange({ view: documents ? undefined : 'statements' })
-          }
+          onPress={() => change({ view: documents ? undefined : 'statements' })}
         />
         {filtered && (
-          <Chip icon="close" label={t('filter.reset')} onPress={onReset} />
+          <Chip
+            icon="close"
+            label={t('filter.reset')}
+            onPress={address.reset}
+          />
         )}
       </ChipRow>
       {filtered && <FilterTotals filter={filter} />}
-
-      <Sheet visible={open === 'type'} title={t('filter.type')} onClose={close}>
-        <ChoiceRows<FilterType | ''>
-          label={t('filter.type')}
-          value={type ?? ''}
-          options={[
-            { value: '', label: t('types.all') },
-            ...FILTER_TYPES.map(value => ({
-              value,
-              label: t(`types.${value}`),
-            })),
-          ]}
-          onChange={value => choose({ type: value || undefined })}
-        />
-      </Sheet>
-      <Sheet visible={open === 'goal'} title={t('filter.goal')} onClose={close}>
-        <ChoiceRows
-          label={t('filter.goal')}
-          value={goalId ?? ''}
-          options={[
-            { value: '', label: t('filter.allGoals') },
-            ...goals.map(({ id, name, ended }) => ({
-              value: id,
-              label: name,
-              hint: ended ? t('filter.ended') : undefined,
-            })),
-          ]}
-          onChange={value => choose({ goalId: value || undefined })}
-        />
-      </Sheet>
-      {open === 'period' && overview && (
-        <PeriodDialog
-          period={{ from, to }}
-          today={overview.today}
-          onChange={choose}
-          onClose={close}
-        />
-      )}
     </Column>
   )
 }

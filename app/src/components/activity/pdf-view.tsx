@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react'
 import Pdf from 'react-native-pdf'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import { keepFile, type NamedFile } from '@/lib/device/files'
 
@@ -12,16 +12,13 @@ export interface PdfViewProps {
 }
 
 export function PdfView({ file, fallback }: PdfViewProps): ReactElement {
-  const { colors } = useTheme()
   const [failed, setFailed] = useState(false)
   const source = useMemo(() => ({ uri: keepFile(file) }), [file])
   if (failed) return fallback
-  return (
-    <Pdf
-      source={source}
-      fitPolicy={0}
-      onError={() => setFailed(true)}
-      style={{ flex: 1, backgroundColor: colors.page }}
-    />
-  )
+  return <Pages source={source} fitPolicy={0} onError={() => setFailed(true)} />
 }
+
+const Pages = styled(Pdf)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.page};
+`

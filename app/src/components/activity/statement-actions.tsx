@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { MonthHeading, Statement } from '@autoinvest/contract/activity'
 
@@ -68,7 +69,7 @@ export function StatementActions({
   const { month, statement, statementOn } = heading
   if (statement)
     return (
-      <Row gap="none" style={{ marginRight: -10 }}>
+      <Actions gap="none">
         <Chip
           icon="document"
           label={t('statement.short')}
@@ -76,7 +77,7 @@ export function StatementActions({
           onPress={() => go.to('Statement', { month })}
         />
         <ShareStatement statement={statement} />
-      </Row>
+      </Actions>
     )
   return statementOn ? (
     <Text variant="small" color="secondary" align="right">
@@ -84,3 +85,8 @@ export function StatementActions({
     </Text>
   ) : null
 }
+
+/** The icon's own padding reaches into the gutter. */
+const Actions = styled(Row)`
+  margin-right: -10px;
+`

@@ -1,12 +1,11 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type { MonthHeading } from '@autoinvest/contract/activity'
 
 import { IconBadge } from '@/components/common/icon'
-import { Row } from '@/components/common/layout'
+import { Column, Row } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
@@ -37,24 +36,17 @@ function Heading({
   stuck,
   children,
 }: HeadingProps): ReactElement {
-  const { colors, size } = useTheme()
   return (
-    <Row
+    <HeadingBar
       testID={stuck ? 'stuck-heading' : undefined}
-      justify="space-between"
-      style={{
-        minHeight: size.tabBar,
-        paddingHorizontal: gutter,
-        backgroundColor: colors.section,
-        borderBottomWidth: 1,
-        borderColor: stuck ? colors.divider : colors.section,
-      }}
+      $gutter={gutter}
+      $stuck={stuck}
     >
       <Text variant="heading" level={2}>
         {title}
       </Text>
       {children}
-    </Row>
+    </HeadingBar>
   )
 }
 
@@ -93,8 +85,8 @@ function StatementRow({
       />
     )
   return (
-    <Row gap="sm" style={{ marginRight: -12 }}>
-      <View style={{ flex: 1 }}>
+    <StatementLine gap="sm">
+      <Column grow>
         <ListRow
           leading={<IconBadge name="document" tone="neutral" />}
           label={label}
@@ -102,9 +94,9 @@ function StatementRow({
           trailing={false}
           onPress={() => go.to('Statement', { month })}
         />
-      </View>
+      </Column>
       <ShareStatement statement={statement} />
-    </Row>
+    </StatementLine>
   )
 }
 
@@ -127,19 +119,9 @@ export function TimelineLine({
 }: Props): ReactElement {
   const { t } = useTranslation('activity')
   const format = useFormat()
-  const { colors, space } = useTheme()
-  const inset = { paddingHorizontal: gutter }
   switch (line.kind) {
     case 'gap':
-      return (
-        <View
-          style={{
-            height: space.md,
-            marginTop: space.sm,
-            backgroundColor: colors.page,
-          }}
-        />
-      )
+      return <Gap />
     case 'underWay':
       return <Heading title={t('underWay')} gutter={gutter} stuck={stuck} />
     case 'year':
@@ -158,21 +140,21 @@ export function TimelineLine({
       )
     case 'sum':
       return (
-        <View style={[inset, { paddingBottom: space.sm }]}>
+        <SumInset $gutter={gutter}>
           <MonthSum heading={line.heading} />
-        </View>
+        </SumInset>
       )
     case 'summary':
       return (
-        <View style={inset}>
+        <Inset $gutter={gutter}>
           <SummaryRow year={line.year} />
-        </View>
+        </Inset>
       )
     case 'statement':
       return (
-        <View style={inset}>
+        <Inset $gutter={gutter}>
           <StatementRow heading={line.heading} today={today} />
-        </View>
+        </Inset>
       )
     default:
       return (
@@ -186,3 +168,33 @@ export function TimelineLine({
       )
   }
 }
+
+const Inset = styled.View<{ $gutter: number }>`
+  padding: 0 ${({ $gutter }) => $gutter}px;
+`
+
+const SumInset = styled(Inset)`
+  padding-bottom: ${({ theme }) => theme.space.sm}px;
+`
+
+const HeadingBar = styled(Inset)<{ $stuck: boolean }>`
+  flex-flow: row wrap;
+  align-items: center;
+  align-content: center;
+  justify-content: space-between;
+  column-gap: ${({ theme }) => theme.space.md}px;
+  min-height: ${({ theme }) => theme.size.tabBar}px;
+  background-color: ${({ theme }) => theme.colors.section};
+  border-bottom-width: 1px;
+  border-color: ${({ theme: { colors }, $stuck }) => ($stuck ? colors.divider : colors.section)};
+`
+
+const StatementLine = styled(Row)`
+  margin-right: -12px;
+`
+
+const Gap = styled.View`
+  height: ${({ theme }) => theme.space.md}px;
+  margin-top: ${({ theme }) => theme.space.sm}px;
+  background-color: ${({ theme }) => theme.colors.page};
+`

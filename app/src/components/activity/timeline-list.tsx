@@ -11,7 +11,7 @@ import {
   useRef,
 } from 'react'
 import { Platform, View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { LoadFailure } from '@/components/common/boundary'
 import { PullToRefresh } from '@/components/common/pull-to-refresh'
@@ -50,7 +50,7 @@ export function TimelineList({
   selectedId,
   onOpen,
 }: Props): ReactElement {
-  const { colors, radius, space } = useTheme()
+  const { space } = useTheme()
   const wide = useWide()
   const refresh = useRefresh()
   const { lines, loading, error } = timeline
@@ -82,14 +82,7 @@ export function TimelineList({
   )
 
   return (
-    <View
-      style={{
-        flex: 1,
-        overflow: 'hidden',
-        backgroundColor: colors.section,
-        borderRadius: wide ? radius.card : 0,
-      }}
-    >
+    <Panel $wide={wide}>
       <TabOrder>
         <FlashList
           ref={list}
@@ -125,6 +118,13 @@ export function TimelineList({
           }
         />
       </TabOrder>
-    </View>
+    </Panel>
   )
 }
+
+const Panel = styled.View<{ $wide: boolean }>`
+  flex: 4;
+  overflow: hidden;
+  background-color: ${({ theme }) => theme.colors.section};
+  border-radius: ${({ theme, $wide }) => ($wide ? theme.radius.card : 0)}px;
+`

@@ -1,17 +1,23 @@
 import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
-import type { FeeWorking, Progress } from '@autoinvest/contract/activity'
+import type {
+  FeeWorking,
+  Progress,
+  Transaction,
+} from '@autoinvest/contract/activity'
 import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
 
 import { Pill } from '@/components/common/amount'
 import { Button } from '@/components/common/button'
-import { Card, Column, Divider, Row } from '@/components/common/layout'
+import { Column, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Steps } from '@/components/common/steps'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
+import { useGo } from '@/hooks/use-go'
 import { transactionQuery } from '@/lib/queries/activity'
 
 import { TradeGroups } from './trade-groups'
@@ -21,6 +27,7 @@ import {
   TransactionAmount,
   TransactionBadge,
 } from './transaction-row'
+import { RowsCard, SumLine } from './working'
 
 function NextSteps({ steps, expectedOn }: Progress): ReactElement {
   const { t } = useTranslation('activity')
@@ -56,7 +63,7 @@ function FeeSum({
       <Text variant="strong" level={3}>
         {t('fee.title')}
       </Text>
-      <Card style={{ gap: 0 }}>
+      <RowsCard>
         <DetailRow
           label={t('fee.average')}
           value={format.money(fee.averageValueCzk, { places: 'exact' })}
@@ -66,13 +73,13 @@ function FeeSum({
           value={`× ${format.percent(fee.rate, { places: 4 })}`}
         />
         <DetailRow label={t('fee.days')} value={`× ${fee.days} ÷ 365`} />
-        <Divider style={{ marginVertical: 6 }} />
+        <SumLine />
         <DetailRow
           strong
           label={t('fee.result')}
           value={format.money(amount, { places: 'exact' })}
         />
-      </Card>
+      </RowsCard>
       <Text variant="small" color="secondary">
         {t('fee.note')}
       </Text>
@@ -80,10 +87,21 @@ function FeeSum({
   )
 }
 
+type Follow = (row: Transaction) => void
+
+/** Opens the screen of a payment or a withdrawal that is under way. */
+export function useFollow(): Follow {
+  const go = useGo()
+  return ({ id, type }) =>
+    type === 'deposit'
+      ? go.to('Payment', { paymentId: id })
+      : go.to('Withdrawal', { withdrawalId: id })
+}
+
 interface Props {
   id: string
-  /** Opens the screen of a payment or a withdrawal that is under way. */
-  onFollow: (type: 'deposit' | 'withdrawal') => void
+  /** From `useFollow`, which a sheet's content is too far from its screen to call. */
+  onFollow: Follow
 }
 
 /** What a row was, why it happened, and each trade inside it. */
@@ -96,10 +114,10 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
     <Column gap="xl" testID="transaction-detail">
       <Row wrap>
         <TransactionBadge row={row} size={52} />
-        <Column gap="none" style={{ maxWidth: '100%' }}>
+        <Headline>
           <Text color="secondary">{TYPE_NAMES[row.type][format.language]}</Text>
           <TransactionAmount row={row} variant="title" />
-        </Column>
+        </Headline>
       </Row>
       <Text>{row.explanation}</Text>
       {row.progress && <NextSteps {...row.progress} />}
@@ -107,14 +125,14 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
         <Button
           variant="quiet"
           label={t('detail.checkout')}
-          onPress={() => onFollow('deposit')}
+          onPress={() => onFollow(row)}
         />
       )}
       {row.type === 'withdrawal' && row.progress && (
         <Button
           variant="quiet"
           label={t('detail.follow')}
-          onPress={() => onFollow('withdrawal')}
+          onPress={() => onFollow(row)}
         />
       )}
       <Column gap="none">
@@ -138,3 +156,7 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
     </Column>
   )
 }
+
+const Headline = styled.View`
+  max-width: 100%;
+`

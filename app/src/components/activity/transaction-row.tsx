@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type {
   Progress,
@@ -18,6 +17,8 @@ import { Tappable } from '@/components/common/tappable'
 import { Text, type TextVariant } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import type { Tone } from '@/lib/theme'
+
+import { StepBar } from './step-bar'
 
 const LOOKS: Record<
   TransactionType,
@@ -68,52 +69,14 @@ export function TransactionAmount({
 }): ReactElement | null {
   if (row.type === 'split') return null
   const sign = isVoid(row) || isUnpaid(row) ? 0n : LOOKS[row.type].sign
+  const Figure = isVoid(row) ? VoidAmount : Amount
   return (
-    <Amount
+    <Figure
       variant={variant}
       value={parseMoney(row.amountCzk) * (sign || 1n)}
       signed={sign !== 0n}
       color={sign === 0n ? 'secondary' : 'text'}
-      style={isVoid(row) && { textDecorationLine: 'line-through' }}
     />
-  )
-}
-
-function StepBar({
-  steps,
-  note,
-}: Pick<Progress, 'steps'> & { note: string }): ReactElement {
-  const { t } = useTranslation('activity')
-  const { colors, radius } = useTheme()
-  const current = steps.findIndex(step => !step.done)
-  return (
-    <Column gap="sm">
-      <Row gap="xs" align="flex-start">
-        {steps.map(({ name, done }, index) => (
-          <Column key={name} gap="xs" grow>
-            <View
-              style={{
-                height: 4,
-                borderRadius: radius.bar,
-                opacity: index === current ? 0.35 : 1,
-                backgroundColor:
-                  done || index === current ? colors.button : colors.divider,
-              }}
-            />
-            <Text
-              variant="caption"
-              color={index === current ? 'text' : 'secondary'}
-              bold={index === current}
-            >
-              {t(`steps.${name}`)}
-            </Text>
-          </Column>
-        ))}
-      </Row>
-      <Text variant="small" color="accent">
-        {note}
-      </Text>
-    </Column>
   )
 }
 
@@ -130,7 +93,6 @@ const BADGE = 40
 function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
   const { t } = useTranslation('activity')
   const format = useFormat()
-  const { colors, space } = useTheme()
   const { language } = format
 
   function outlook({ expectedOn }: Progress): string {
@@ -141,16 +103,12 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
   }
 
   return (
-    <Tappable
+    <Touch
       testID="transaction"
       feedback="highlight"
       onPress={() => onOpen(row.id)}
-      style={{
-        gap: space.sm,
-        paddingHorizontal: gutter,
-        paddingVertical: 10,
-        backgroundColor: selected ? colors.accentTint : undefined,
-      }}
+      $gutter={gutter}
+      $selected={selected}
     >
       <Row>
         <TransactionBadge row={row} size={BADGE} />
@@ -168,7 +126,7 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
               .join(' · ')}
           </Text>
         </Column>
-        <Column gap="none" align="flex-end" style={{ maxWidth: '45%' }}>
+        <Trailing>
           <TransactionAmount row={row} />
           {isVoid(row) && (
             <Text variant="small" color="loss">
@@ -180,15 +138,34 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
               {t('withinGoal')}
             </Text>
           )}
-        </Column>
+        </Trailing>
       </Row>
       {row.progress && (
-        <View style={{ paddingLeft: BADGE + space.md }}>
+        <Indent>
           <StepBar steps={row.progress.steps} note={outlook(row.progress)} />
-        </View>
+        </Indent>
       )}
-    </Tappable>
+    </Touch>
   )
 }
 
 export const TransactionRow = memo(Line)
+
+const VoidAmount = styled(Amount)`
+  text-decoration-line: line-through;
+`
+
+const Touch = styled(Tappable)<{ $gutter: number; $selected: boolean }>`
+  gap: ${({ theme }) => theme.space.sm}px;
+  padding: 10px ${({ $gutter }) => $gutter}px;
+  ${({ theme, $selected }) => $selected && `background-color: ${theme.colors.accentTint}`};
+`
+
+const Trailing = styled.View`
+  align-items: flex-end;
+  max-width: 45%;
+`
+
+const Indent = styled.View`
+  padding-left: ${({ theme }) => BADGE + theme.space.md}px;
+`

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
 import {
@@ -11,12 +11,14 @@ import {
 
 import { Amount } from '@/components/common/amount'
 import { Banner } from '@/components/common/banner'
-import { Card, Column, Divider, Row } from '@/components/common/layout'
+import { Column, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { ShareBar } from '@/components/common/share-bar'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
+
+import { RowsCard, SumLine } from './working'
 
 interface Props {
   summary: YearlySummary
@@ -36,10 +38,10 @@ function Outcome({
 }): ReactElement {
   const say = useTaxWords()
   return (
-    <Card style={{ gap: 0 }}>
-      <Text variant="strong" level={3} style={{ marginBottom: 4 }}>
+    <RowsCard>
+      <OutcomeTitle variant="strong" level={3}>
         {title}
-      </Text>
+      </OutcomeTitle>
       <DetailRow
         label={say('proceeds')}
         value={<Amount value={outcome.proceedsCzk} places="exact" />}
@@ -52,7 +54,7 @@ function Outcome({
         label={say('gain')}
         value={<Amount value={outcome.gainCzk} places="exact" change />}
       />
-    </Card>
+    </RowsCard>
   )
 }
 
@@ -115,17 +117,12 @@ export function YearCosts({ summary: { costs } }: Props): ReactElement {
       label={say(part)}
       strong={part === 'total'}
       value={
-        <Row gap="sm" justify="flex-end" wrap style={{ flexShrink: 1 }}>
+        <Cost gap="sm" justify="flex-end" wrap>
           <Amount value={costs[part].amountCzk} places="exact" />
-          <Text
-            variant="small"
-            color="secondary"
-            align="right"
-            style={{ minWidth: 48 }}
-          >
+          <CostShare variant="small" color="secondary" align="right">
             {format.percent(costs[part].share)}
-          </Text>
-        </Row>
+          </CostShare>
+        </Cost>
       }
     />
   )
@@ -134,7 +131,7 @@ export function YearCosts({ summary: { costs } }: Props): ReactElement {
       <Column gap="none">
         {line('fee')}
         {line('funds')}
-        <Divider style={{ marginVertical: 6 }} />
+        <SumLine />
         {line('total')}
       </Column>
       <Text variant="small" color="secondary">
@@ -143,3 +140,15 @@ export function YearCosts({ summary: { costs } }: Props): ReactElement {
     </Section>
   )
 }
+
+const OutcomeTitle = styled(Text)`
+  margin-bottom: ${({ theme }) => theme.space.xs}px;
+`
+
+const Cost = styled(Row)`
+  flex-shrink: 1;
+`
+
+const CostShare = styled(Text)`
+  min-width: 48px;
+`

@@ -10,6 +10,7 @@ import type { Decision } from '@autoinvest/contract/algorithm'
 
 import { Boundary } from '@/components/common/boundary'
 import { Button } from '@/components/common/button'
+import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { IconBadge, type IconName } from '@/components/common/icon'
 import { Column, Divider } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
@@ -43,6 +44,7 @@ function History({ goalId }: Props): ReactElement | null {
   // The sheet keeps its content while it slides away.
   const [sheet, setSheet] = useState<{ id: string; visible: boolean }>()
   const shown = decisions.find(({ id }) => id === sheet?.id)
+  const close = (): void => setSheet(sheet && { ...sheet, visible: false })
   if (decisions.length === 0) return null
 
   return (
@@ -75,12 +77,9 @@ function History({ goalId }: Props): ReactElement | null {
           />
         )}
       </Column>
+      {sheet?.visible && <LeaveGuard stepBack={close} />}
       {shown && (
-        <Sheet
-          visible={!!sheet?.visible}
-          title={shown.title}
-          onClose={() => setSheet({ id: shown.id, visible: false })}
-        >
+        <Sheet visible={!!sheet?.visible} title={shown.title} onClose={close}>
           <DecisionDetail {...shown} />
         </Sheet>
       )}

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { TradePreview } from '@autoinvest/contract/algorithm'
 
@@ -48,11 +49,7 @@ export function PreviewFrame<Preview extends TradePreview>({
   if (Number(data.valueCzk) === 0) return null
 
   return (
-    <Column
-      gap="lg"
-      aria-busy={isPlaceholderData}
-      style={isPlaceholderData && { opacity: 0.5 }}
-    >
+    <Frame gap="lg" aria-busy={isPlaceholderData} $stale={isPlaceholderData}>
       <Text variant="heading" level={2}>
         {title}
       </Text>
@@ -70,6 +67,10 @@ export function PreviewFrame<Preview extends TradePreview>({
         </>
       )}
       {Number(data.soldCzk) > 0 && <TaxNote {...data} />}
-    </Column>
+    </Frame>
   )
 }
+
+const Frame = styled(Column)<{ $stale: boolean }>`
+  opacity: ${({ $stale }) => ($stale ? 0.5 : 1)};
+`

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { type Kind, KINDS } from '@autoinvest/core/advice/mix'
 
@@ -43,31 +42,34 @@ export function ShiftRow({
     >
       <Row gap="xs">
         <Text grow>{label}</Text>
-        <Text color="secondary" style={{ flexShrink: 0 }}>
-          {from}
-        </Text>
+        <Figure color="secondary">{from}</Figure>
         <Icon name="arrow-right" size={14} color="secondary" />
-        <Text variant="strong" style={{ flexShrink: 0 }}>
-          {to}
-        </Text>
+        <Figure variant="strong">{to}</Figure>
       </Row>
-      <View style={{ paddingVertical: 3 }}>
+      <Track>
         <ShareBar
           share={Number(before)}
           color={kind === 'cash' ? colors.outline : slices[KINDS.indexOf(kind)]}
         />
-        <View
-          style={{
-            position: 'absolute',
-            top: 0,
-            bottom: 0,
-            left: `${Math.min(Number(after) * 100, 99.5)}%`,
-            width: 2,
-            borderRadius: 1,
-            backgroundColor: colors.text,
-          }}
-        />
-      </View>
+        <Mark style={{ left: `${Math.min(Number(after) * 100, 99.5)}%` }} />
+      </Track>
     </Column>
   )
 }
+
+const Figure = styled(Text)`
+  flex-shrink: 0;
+`
+
+const Track = styled.View`
+  padding: 3px 0;
+`
+
+const Mark = styled.View`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  width: 2px;
+  border-radius: 1px;
+  background-color: ${({ theme }) => theme.colors.text};
+`

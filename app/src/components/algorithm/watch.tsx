@@ -107,25 +107,39 @@ export function Watch({
   state,
   drift,
   threshold,
+  furthest,
   brake,
   landing,
 }: Checkup): ReactElement {
   const { t } = useTranslation('algorithm')
   const format = useFormat()
-  const isExact = state === 'on_course' && Number(drift) < 0.0005
   const limits = {
     drift: format.percent(drift, { places: 1 }),
     threshold: format.percent(threshold),
   }
+
+  function whyNothing(): string {
+    if (Number(drift) < 0.0005) return t('state.on_course.exact', limits)
+    const gap = Math.abs(
+      Number(furthest?.weight) - Number(furthest?.targetWeight)
+    )
+    // The page shows kinds of holding, whose gap may be far wider than any one fund's.
+    if (!furthest || gap < Number(drift) + 0.005)
+      return t('state.on_course.text', limits)
+    return t('state.on_course.spread', {
+      ...limits,
+      kind: t(`kinds.${furthest.kind}`),
+      share: format.percent(furthest.weight, { places: 0 }),
+      planned: format.percent(furthest.targetWeight, { places: 0 }),
+    })
+  }
+
   return (
     <Column gap="lg">
       <Note
         {...LOOKS[state]}
         title={t(`state.${state}.title`)}
-        text={t(
-          isExact ? 'state.on_course.exact' : `state.${state}.text`,
-          limits
-        )}
+        text={state === 'on_course' ? whyNothing() : t(`state.${state}.text`)}
       />
       {brake && state !== 'closing' && <BrakeNote {...brake} />}
       {landing && state !== 'closing' && <LandingNote {...landing} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type { ClientNotice, NoticeKind } from '@autoinvest/contract/notices'
 
@@ -9,38 +9,35 @@ import { Column, Row } from '@/components/common/layout'
 import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
-import { useGo } from '@/hooks/use-go'
+import { useOpenLink } from '@/hooks/use-open-link'
 import type { Tone } from '@/lib/theme'
 
-type Destination = 'Activity' | 'Home' | 'Identity' | 'BankAccount' | 'Fees'
-
-const LOOKS: Record<NoticeKind, [IconName, Tone, Destination]> = {
-  deposit_received: ['deposit', 'success', 'Activity'],
-  payment_failed: ['card', 'danger', 'Activity'],
-  plan_paused: ['pause', 'warning', 'Home'],
-  withdrawal_requested: ['withdrawal', 'info', 'Activity'],
-  withdrawal_paid: ['withdrawal', 'info', 'Activity'],
-  withdrawal_rejected: ['withdrawal', 'danger', 'Activity'],
-  statement_ready: ['document', 'info', 'Activity'],
-  fall: ['info', 'warning', 'Home'],
-  fee_change: ['percent', 'info', 'Fees'],
-  fee_change_off: ['percent', 'info', 'Fees'],
-  identity_approved: ['shield', 'success', 'Home'],
-  identity_rejected: ['id-card', 'warning', 'Identity'],
-  iban_requested: ['bank', 'info', 'BankAccount'],
-  iban_approved: ['bank', 'success', 'BankAccount'],
-  iban_rejected: ['bank', 'warning', 'BankAccount'],
+const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
+  deposit_received: ['deposit', 'success'],
+  payment_failed: ['card', 'danger'],
+  plan_paused: ['pause', 'warning'],
+  withdrawal_requested: ['withdrawal', 'info'],
+  withdrawal_paid: ['withdrawal', 'info'],
+  withdrawal_rejected: ['withdrawal', 'danger'],
+  statement_ready: ['document', 'info'],
+  fall: ['info', 'warning'],
+  fee_change: ['percent', 'info'],
+  fee_change_off: ['percent', 'info'],
+  identity_approved: ['shield', 'success'],
+  identity_rejected: ['id-card', 'warning'],
+  iban_requested: ['bank', 'info'],
+  iban_approved: ['bank', 'success'],
+  iban_rejected: ['bank', 'warning'],
 }
 
 export function NoticeRow({ notice }: { notice: ClientNotice }): ReactElement {
   const { t } = useTranslation('settings')
-  const { space } = useTheme()
   const format = useFormat()
-  const go = useGo()
-  const [icon, tone, destination] = LOOKS[notice.kind]
+  const open = useOpenLink()
+  const [icon, tone] = LOOKS[notice.kind]
   return (
-    <Tappable onPress={() => go.to(destination)}>
-      <Row align="flex-start" style={{ paddingVertical: space.md }}>
+    <Tappable onPress={() => open(notice.link)}>
+      <Line align="flex-start">
         <IconBadge name={icon} tone={tone} />
         <Column gap="xs" grow>
           <Text variant="strong">{notice.title}</Text>
@@ -56,7 +53,11 @@ export function NoticeRow({ notice }: { notice: ClientNotice }): ReactElement {
             </Text>
           </Row>
         </Column>
-      </Row>
+      </Line>
     </Tappable>
   )
 }
+
+const Line = styled(Row)`
+  padding: ${({ theme }) => theme.space.md}px 0;
+`

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 
 import type { ClientNotice } from '@autoinvest/contract/notices'
 
-import { useGo } from '@/hooks/use-go'
+import { useOpenLink } from '@/hooks/use-open-link'
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store'
 import { notifications } from '@/lib/device/notifications'
 import { queryClient } from '@/lib/queries/client'
@@ -14,17 +14,18 @@ const POLL_MS = 60_000
 
 async function announce(notices: ClientNotice[]): Promise<void> {
   if (notices.length === 0 || !(await notifications.ask())) return
-  for (const { title, text } of notices) await notifications.show(title, text)
+  for (const { title, text, link } of notices)
+    await notifications.show(title, text, link)
 }
 
 /** Turns new notices into local notifications, while the app runs. */
 export function NoticeWatcher(): null {
   const dispatch = useAppDispatch()
-  const go = useGo()
+  const open = useOpenLink()
   const lastSeen = useAppSelector(state => state.account.lastNoticeId)
   const { data } = useQuery({ ...latestNoticesQuery, refetchInterval: POLL_MS })
 
-  useEffect(() => notifications.onPress(() => go.to('Notices')), [go])
+  useEffect(() => notifications.onPress(open), [open])
 
   useEffect(() => {
     if (!data) return

@@ -2,6 +2,7 @@ import type {
   ActivityFilter,
   ActivityOverview,
   ActivityTotals,
+  MonthsQuery,
   Transaction,
   TransactionDetail,
 } from '@autoinvest/contract/activity'
@@ -28,8 +29,10 @@ export const getTransactions = (
 export const getTotals = (filter: ActivityFilter): Promise<ActivityTotals> =>
   api.get('/transactions/totals', filter, { silent: true })
 
-export const getOverview = (goalId?: string): Promise<ActivityOverview> =>
-  api.get('/transactions/months', { goalId }, { inline: true })
+export const getOverview = (
+  query: Partial<MonthsQuery>
+): Promise<ActivityOverview> =>
+  api.get('/transactions/months', query, { inline: true })
 
 export const getTransaction = (id: string): Promise<TransactionDetail> =>
   api.get(`/transactions/${encodeURIComponent(id)}`, undefined, {

@@ -1,6 +1,8 @@
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
+import type { NoticeLink } from '@autoinvest/contract/notices'
+
 import { i18n } from '@/lib/lang'
 
 const channelId = 'notices'
@@ -30,15 +32,17 @@ export const notifications = {
     }
     return (await Notifications.requestPermissionsAsync()).granted
   },
-  async show(title: string, body: string): Promise<void> {
+  async show(title: string, body: string, link: NoticeLink): Promise<void> {
     await Notifications.scheduleNotificationAsync({
-      content: { title, body },
+      content: { title, body, data: link },
       trigger: Platform.OS === 'android' ? { channelId } : null,
     })
   },
-  onPress(listener: () => void): () => void {
-    const watch =
-      Notifications.addNotificationResponseReceivedListener(listener)
+  onPress(listener: (link: NoticeLink) => void): () => void {
+    const watch = Notifications.addNotificationResponseReceivedListener(
+      ({ notification }) =>
+        listener(notification.request.content.data as NoticeLink)
+    )
     return () => watch.remove()
   },
   clear: (): Promise<void> => Notifications.dismissAllNotificationsAsync(),

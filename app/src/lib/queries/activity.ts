@@ -10,11 +10,13 @@ import type {
   ActivityFilter,
   ActivityOverview,
   ActivityTotals,
+  Statement,
   Transaction,
   TransactionDetail,
 } from '@autoinvest/contract/activity'
 import type { Page } from '@autoinvest/contract/common'
 import type { YearlySummary } from '@autoinvest/contract/tax'
+import { isDay } from '@autoinvest/core/calendar/days'
 
 import {
   getFile,
@@ -25,17 +27,19 @@ import {
   getYearlySummary,
 } from '@/lib/api/activity'
 
-type Rows = Page<Transaction>
+type Paged<Reply> = UseInfiniteQueryOptions<
+  Reply,
+  Error,
+  InfiniteData<Reply>,
+  QueryKey,
+  string | undefined
+>
+
+const [FIRST_MONTHS, LATER_MONTHS] = [24, 120]
 
 export const timelineQuery = (
   filter: ActivityFilter
-): UseInfiniteQueryOptions<
-  Rows,
-  Error,
-  InfiniteData<Rows>,
-  QueryKey,
-  string | undefined
-> => ({
+): Paged<Page<Transaction>> => ({
   queryKey: ['transactions', filter],
   queryFn: ({ pageParam }) => getTransactions(filter, pageParam),
   initialPageParam: undefined,
@@ -48,9 +52,31 @@ export const totalsQuery = (filter: ActivityFilter): Read<ActivityTotals> => ({
   queryFn: () => getTotals(filter),
 })
 
-export const overviewQuery = (goalId?: string): Read<ActivityOverview> => ({
-  queryKey: ['activity-months', goalId],
-  queryFn: () => getOverview(goalId),
+export const monthsQuery = ({
+  goalId,
+  to,
+}: Pick<ActivityFilter, 'goalId' | 'to'>): Paged<ActivityOverview> => ({
+  queryKey: ['activity-months', goalId, to],
+  queryFn: ({ pageParam: cursor }) =>
+    getOverview({
+      goalId,
+      to,
+      cursor,
+      limit: cursor ? LATER_MONTHS : FIRST_MONTHS,
+    }),
+  initialPageParam: undefined,
+  getNextPageParam: page => page.nextCursor,
+})
+
+/** Null where the month has none, as for one that is no month at all. */
+export const statementQuery = (month: string): Read<Statement | null> => ({
+  queryKey: ['statement', month],
+  async queryFn() {
+    const to = `${month}-01`
+    if (!isDay(to)) return null
+    const [heading] = (await getOverview({ to, limit: 1 })).months
+    return heading?.month === month ? heading.statement : null
+  },
 })
 
 export const transactionQuery = (

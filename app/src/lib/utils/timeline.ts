@@ -45,6 +45,16 @@ interface Loaded {
   headings: readonly MonthHeading[]
 }
 
+/** Whether the list reaches further back than the headings that are loaded. */
+export function lacksHeadings(
+  { rows, complete, headings }: Loaded,
+  { from }: ActivityFilter
+): boolean {
+  const reached = (complete && from) || rows.at(-1)?.date
+  const oldest = headings.at(-1)?.month
+  return !!reached && !!oldest && monthOf(reached) < oldest
+}
+
 /** What is under way, then each month. One in which only prices moved stays, so each end is the next start. */
 export function timelineLines(
   { rows, complete, headings }: Loaded,
@@ -80,11 +90,9 @@ export function timelineLines(
 }
 
 /** Only the documents: each year's summary, then its statements. */
-export function documentLines(
-  headings: readonly MonthHeading[],
-  years: readonly number[]
-): Line[] {
-  return years.flatMap((year): Line[] => [
+export function documentLines(headings: readonly MonthHeading[]): Line[] {
+  const years = new Set(headings.map(({ month }) => Number(month.slice(0, 4))))
+  return [...years].flatMap((year): Line[] => [
     gapAbove(String(year)),
     { kind: 'year', key: String(year), year },
     { kind: 'summary', key: `summary-${year}`, year },

@@ -5,6 +5,11 @@ export const activityRoutes: RouteList = {
     path: 'activity',
     load: () => import('@/screens/activity/activity'),
   },
+  Transaction: {
+    path: 'activity/:id',
+    tab: 'Activity',
+    load: () => import('@/screens/activity/transaction'),
+  },
   Statement: {
     path: 'statements/:month',
     tab: 'Activity',

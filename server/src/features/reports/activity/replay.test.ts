@@ -130,8 +130,10 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       for (const { kind, amount } of trades)
         expect(text).toContain(printed(kind === 'buy' ? -amount : amount, true))
       // Cash is what the holdings leave of the closing value, so this checks their prices.
-      const cash = [...text.matchAll(/Volné koruny \S+ % (\S[\d ]*,\d\d) Kč/g)].map(
-        ([, amount]) => parseMoney(amount.replaceAll(' ', '').replace(',', '.'))
+      const cash = [
+        ...text.matchAll(/Volné koruny \S+ % (\S[\d ]*,\d\d) Kč/g),
+      ].map(([, amount]) =>
+        parseMoney(amount.replaceAll(' ', '').replace(',', '.'))
       )
       const signs = { deposit: 1n, sell: 1n, buy: -1n, payout: -1n, fee: -1n }
       expect(sumBy(cash, amount => amount)).toBe(
