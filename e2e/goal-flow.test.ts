@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
-import { cutOff } from './support/checks.ts'
-import { button, told } from './support/controls.ts'
+import { cutOff, enlargeText } from './support/checks.ts'
+import { button, seen, told } from './support/controls.ts'
 
 const app = useApp('--now', '2027-01-06T09:00:00Z')
 
@@ -40,10 +40,10 @@ test('five taps lead from the dashboard to a saved goal, and on to her monthly p
   expect(await goalsOf(client)).toMatchObject([
     { name: 'My own home', type: 'house', riskLevel: 3 },
   ])
-  await page.reload()
-  await button(page, 'Set up 1,000 Kč a month').tap()
+  const elsewhere = await app.open(new URL(page.url()).pathname, { client })
+  await button(elsewhere, 'Set up 1,000 Kč a month').tap()
   expect(
-    await page.getByLabel('Regular amount for My own home').inputValue()
+    await elsewhere.getByLabel('Regular amount for My own home').inputValue()
   ).toBe('1 000')
 })
 
@@ -93,7 +93,15 @@ test('bad input gets its message and is kept, and going back loses nothing', asy
     expect(await field.inputValue()).toBe(bad)
     await field.fill(good)
   }
+  await date.fill('')
+  await date.pressSequentially('06')
+  await button(page, 'Continue').click()
+  await page.getByRole('alert').getByText('Enter a valid date.').waitFor()
+  await date.fill('2035-06-30')
+  await amount.fill('250,000')
   await toPlan(page)
+  await page.reload()
+  await heading(page, typedName).waitFor()
 
   await button(page, 'Back').click()
   await heading(page, 'How much could you put in?').waitFor()
@@ -101,9 +109,11 @@ test('bad input gets its message and is kept, and going back loses nothing', asy
   expect(await name.inputValue()).toBe(typedName)
   await toPlan(page)
 
-  await page.route('**/api/goals', route => route.abort(), { times: 1 })
+  const loseReply = route => route.fetch().then(() => route.abort())
+  await page.route('**/api/goals', loseReply, { times: 1 })
   await button(page, 'Save goal').click()
   await page.getByText('Everything you entered is still here').waitFor()
+  await page.reload()
   await button(page, 'Save goal').dblclick()
   await heading(page, 'Your goal is ready').waitFor()
   await heading(page, typedName).waitFor()
@@ -166,6 +176,8 @@ test('the plan follows the sliders, mends an unlikely goal and opens each fund',
   await radio(page, 'Funds').first().click()
   await button(page, /^American companies/).click()
   await page.getByText('IE00B5BMR087').waitFor()
+  await enlargeText(page)
+  expect(await cutOff(page)).toEqual([])
 })
 
 test('a goal that is off track is mended, edited with before and after, and an empty one replaced and deleted', async () => {
@@ -216,7 +228,7 @@ test('a goal that is off track is mended, edited with before and after, and an e
 
 test('a retake points out a contradiction, and moves goals only once she confirms', async () => {
   const client = await app.sandbox.newClient()
-  await client.newGoal(0, { riskLevel: 4 })
+  await client.newGoal(50_000, { riskLevel: 4 })
   const page = await app.open('/questionnaire', { client })
   for (const answer of [
     'In more than ten years',
@@ -231,12 +243,87 @@ test('a retake points out a contradiction, and moves goals only once she confirm
     await radio(page, answer).click()
   }
   await heading(page, 'Take a second look').waitFor()
+  await page.reload()
   await button(page, /^By 40,000/).click()
   await radio(page, 'By 25,000 Kč').click()
   await heading(page, 'A careful investor').waitFor()
   await page.getByText('From “Bold” to “Balanced”').waitFor()
+  await seen(page, 'We will sell')
+  await seen(page, /^10,000\sKč of 100,000/)
   expect(await goalsOf(client)).toMatchObject([{ riskLevel: 4 }])
   await button(page, 'Confirm and change the goals').click()
   await told(page, 'Your answers are saved.')
   expect(await goalsOf(client)).toMatchObject([{ riskLevel: 3 }])
+})
+
+test('an edit tells what the goal’s page will, undoes nothing made elsewhere, and a replacement starts afresh', async () => {
+  const client = await app.sandbox.newClient({ riskScore: 4 })
+  const { id } = await client.newGoal(50_000, {
+    type: 'retirement',
+    plannedMonthlyCzk: 1000,
+  })
+  const path = `/goals/${id}`
+  const page = await app.open(path, { client })
+  const row = name => page.getByRole('group', { name })
+  const middle = () =>
+    page.getByTestId('middle-outcome').locator('visible=true').textContent()
+  const before = await middle()
+
+  await button(page, 'Edit').click()
+  await seen(page, 'You are only trying this monthly amount out')
+  await button(page, 'Change the name, amount or date').click()
+  await page.getByLabel('Goal name').fill('Penze')
+  await button(page, 'Continue').click()
+  await button(page, 'Review changes').click()
+  await seen(page, 'Nothing will be')
+  await client.patch(path, { riskLevel: 5 })
+  await button(page, 'Save changes').click()
+  await told(page, 'Your changes are saved.')
+  expect(await client.get(path)).toMatchObject({
+    name: 'Penze',
+    riskLevel: 5,
+    plannedMonthlyCzk: '1000.00',
+  })
+  const bolder = await middle()
+  expect(bolder).not.toBe(before)
+
+  await button(page, 'Edit').click()
+  await button(page, 'Replace with another goal').click()
+  await radio(page, /^Rainy-day fund/).click()
+  await button(page, 'Continue').click()
+  await button(page, 'Review changes').click()
+  await row('Risk: was Very bold, will be Balanced').waitFor()
+  await row(/^Planned monthly amount.*Not set/).waitFor()
+  const promised = await row(/^You could have/).getAttribute('aria-label')
+  await button(page, 'Save changes').click()
+  await told(page, 'Your changes are saved.')
+  expect(promised).toBe(
+    `You could have about: was ${bolder} in 25 years, will be ${await middle()} in 5 years`
+  )
+  expect((await client.get(path)).plannedMonthlyCzk).toBeNull()
+})
+
+test('planned amounts that the first release kept on the device move to the server', async () => {
+  const client = await app.sandbox.newClient()
+  const { id } = await client.newGoal(0)
+  const page = await app.open(`/goals/${id}`, { client })
+  await heading(page, 'Your goal is ready').waitFor()
+  const amounts = { initial: 5000, monthly: 1500 }
+  await page.addInitScript(
+    planned => {
+      const stored = JSON.parse(localStorage['persist:autoinvest'])
+      localStorage['persist:autoinvest'] = JSON.stringify({
+        ...stored,
+        planned,
+        _persist: '{"version":1,"rehydrated":true}',
+      })
+    },
+    JSON.stringify({ 'since-deleted': amounts, [id]: amounts })
+  )
+  await page.reload()
+  await button(page, 'Set up 1,500 Kč a month').waitFor()
+  expect(await client.get(`/goals/${id}`)).toMatchObject({
+    plannedInitialCzk: '5000.00',
+    plannedMonthlyCzk: '1500.00',
+  })
 })

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import { PieChart } from 'react-native-gifted-charts/dist/PieChart'
 import styled, { useTheme } from 'styled-components/native'
 
-import { Column } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 
 export interface Slice {
@@ -32,6 +31,7 @@ interface Props {
 const RADIUS = 110
 const LIFT = 6
 const HOLE = 84
+const INSET = RADIUS + LIFT - HOLE + 12
 /** How far inside the ring a thumb still counts. */
 const REACH = 20
 
@@ -62,7 +62,7 @@ export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
         onChoose(sliceAt(drawn, locationX, locationY) ?? chosen)
       }
     >
-      <View {...UNFOCUSABLE} style={{ pointerEvents: 'none' }}>
+      <Ring {...UNFOCUSABLE}>
         <PieChart
           donut
           data={drawn.map(({ share, color }) => ({ value: share, color }))}
@@ -75,16 +75,8 @@ export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
           sectionAutoFocus
           focusedPieIndex={drawn.indexOf(chosen)}
         />
-      </View>
-      <Column
-        gap="none"
-        justify="center"
-        style={{
-          position: 'absolute',
-          inset: RADIUS + LIFT - HOLE + 12,
-          pointerEvents: 'none',
-        }}
-      >
+      </Ring>
+      <Hole>
         <Text variant="label" align="center" maxFontSizeMultiplier={1.2}>
           {chosen.label}
         </Text>
@@ -103,7 +95,7 @@ export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
         >
           {chosen.caption}
         </Text>
-      </Column>
+      </Hole>
     </Frame>
   )
 }
@@ -111,4 +103,18 @@ export function Donut({ slices, chosen, onChoose }: Props): ReactElement {
 const Frame = styled.View`
   align-self: center;
   user-select: none;
+`
+
+const Ring = styled.View`
+  pointer-events: none;
+`
+
+const Hole = styled.View`
+  position: absolute;
+  top: ${INSET}px;
+  right: ${INSET}px;
+  bottom: ${INSET}px;
+  left: ${INSET}px;
+  justify-content: center;
+  pointer-events: none;
 `

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { Terms } from '@autoinvest/core/advice/plan'
 
@@ -18,12 +19,11 @@ export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
   return (
     <Column gap="none">
       <Text color="secondary">{t('outlook.estimate')}</Text>
-      <Button
+      <Link
         label={t('outlook.how')}
         variant="link"
         icon="help"
         compact
-        style={{ marginLeft: -8, marginBottom: -8 }}
         onPress={() => setOpen(true)}
       />
       <Sheet
@@ -49,3 +49,7 @@ export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
     </Column>
   )
 }
+
+const Link = styled(Button)`
+  margin-bottom: -${({ theme }) => theme.space.sm}px;
+`

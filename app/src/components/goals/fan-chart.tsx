@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View, type ViewStyle } from 'react-native'
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import type { Outlook } from '@autoinvest/core/advice/projection'
 import { addMonths, type Day } from '@autoinvest/core/calendar/days'
@@ -99,7 +99,7 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
   }
 
   return (
-    <View
+    <Chart
       role="img"
       aria-label={t('outlook.chart', {
         time: words.duration(end.month),
@@ -108,7 +108,6 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
         middle: words.about(end.middle),
         high: words.about(end.high),
       })}
-      style={{ gap: 6 }}
     >
       <View
         style={{ height }}
@@ -150,13 +149,9 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
           </Svg>
         )}
         {end.paidIn === 0 && (
-          <Text
-            color="secondary"
-            align="center"
-            style={{ position: 'absolute', top: '40%', width: '100%' }}
-          >
+          <Empty color="secondary" align="center">
             {t('outlook.empty')}
-          </Text>
+          </Empty>
         )}
         {grid.map(value => (
           <Text key={value} variant="caption" color="hint" style={above(value)}>
@@ -180,6 +175,16 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
           )
         )}
       </Row>
-    </View>
+    </Chart>
   )
 }
+
+const Chart = styled.View`
+  gap: 6px;
+`
+
+const Empty = styled(Text)`
+  position: absolute;
+  top: 40%;
+  width: 100%;
+`

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { Fixes } from '@autoinvest/core/advice/fixes'
 import type { Day } from '@autoinvest/core/calendar/days'
@@ -46,7 +47,7 @@ export function FixList({
     />
   )
   return (
-    <Card style={{ gap: 4, paddingBottom: 8 }}>
+    <Box>
       <Text variant="strong" level={3}>
         {t('fixes.title')}
       </Text>
@@ -75,6 +76,11 @@ export function FixList({
             () => onTarget(targetAmount)
           )}
       </Column>
-    </Card>
+    </Box>
   )
 }
+
+const Box = styled(Card)`
+  gap: ${({ theme }) => theme.space.xs}px;
+  padding-bottom: ${({ theme }) => theme.space.sm}px;
+`

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type { Plan } from '@autoinvest/core/advice/plan'
 import { fanOf } from '@autoinvest/core/advice/projection'
@@ -11,6 +10,7 @@ import type { Day } from '@autoinvest/core/calendar/days'
 import { Column, Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useGoalWords } from '@/hooks/use-goal-words'
+import type { ColorName } from '@/lib/theme'
 
 import { FanChart } from './fan-chart'
 
@@ -30,7 +30,6 @@ export function OutlookView({
   fromValue,
 }: Props): ReactElement {
   const { t } = useTranslation('goals')
-  const { colors } = useTheme()
   const words = useGoalWords()
   const { outlook, chance } = plan
 
@@ -49,23 +48,14 @@ export function OutlookView({
       {outlook.month > 0 && (
         <>
           <FanChart fan={fanOf(plan.course)} target={target} today={today} />
-          <Row align="flex-start" gap="sm">
+          <Row align="flex-start" gap="sm" wrap>
             <Key
               label={t(fromValue ? 'outlook.valueAndPaidIn' : 'outlook.paidIn')}
               value={words.crowns(outlook.paidIn)}
             >
-              <Row gap="none" style={{ gap: 3 }}>
-                {[0, 1, 2].map(dash => (
-                  <View
-                    key={dash}
-                    style={{
-                      width: 4,
-                      height: 2,
-                      backgroundColor: colors.secondary,
-                    }}
-                  />
-                ))}
-              </Row>
+              <Dash />
+              <Dash />
+              <Dash />
             </Key>
             {(['low', 'high'] as const).map(edge => (
               <Key
@@ -73,16 +63,7 @@ export function OutlookView({
                 label={t(`outlook.${edge}`)}
                 value={words.about(outlook[edge])}
               >
-                <View
-                  style={{
-                    width: 18,
-                    height: 8,
-                    backgroundColor: `${colors.accent}29`,
-                    borderColor: colors.accent,
-                    [edge === 'low' ? 'borderBottomWidth' : 'borderTopWidth']:
-                      1.5,
-                  }}
-                />
+                <Band $edge={edge} />
               </Key>
             ))}
           </Row>
@@ -105,15 +86,15 @@ function Key({
   children: ReactNode
 }): ReactElement {
   return (
-    <Column gap="none" grow>
-      <Row style={{ height: 14 }}>{children}</Row>
+    <Entry>
+      <Swatch>{children}</Swatch>
       <Text variant="small" color="secondary">
         {label}
       </Text>
       <Text variant={value.length > 12 ? 'caption' : 'strong'} bold>
         {value}
       </Text>
-    </Column>
+    </Entry>
   )
 }
 
@@ -125,23 +106,14 @@ function Chance({
   target: string
 }): ReactElement {
   const { t } = useTranslation('goals')
-  const { colors, radius } = useTheme()
   const count = Math.round(chance * 10)
   const extreme = count === 0 ? 'chance.almostNever' : 'chance.almostAlways'
-  const ink = chance >= ON_TRACK ? colors.gain : colors.warning
+  const ink = chance >= ON_TRACK ? 'gain' : 'warning'
   return (
     <Column gap="sm">
       <Row gap="xs" aria-hidden>
         {Array.from({ length: 10 }, (_, index) => (
-          <View
-            key={index}
-            style={{
-              flex: 1,
-              height: 8,
-              borderRadius: radius.bar,
-              backgroundColor: index < count ? ink : colors.divider,
-            }}
-          />
+          <Tenth key={index} $color={index < count ? ink : 'divider'} />
         ))}
       </Row>
       <Text variant="strong" aria-live="polite">
@@ -152,3 +124,36 @@ function Chance({
     </Column>
   )
 }
+
+const Entry = styled.View`
+  flex-grow: 1;
+`
+
+const Swatch = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: 3px;
+  height: 14px;
+`
+
+const Dash = styled.View`
+  width: 4px;
+  height: 2px;
+  background-color: ${({ theme }) => theme.colors.secondary};
+`
+
+const Band = styled.View<{ $edge: 'low' | 'high' }>`
+  width: 18px;
+  height: 8px;
+  background-color: ${({ theme }) => theme.colors.accent}29;
+  border-color: ${({ theme }) => theme.colors.accent};
+  border-top-width: ${({ $edge }) => ($edge === 'high' ? 1.5 : 0)}px;
+  border-bottom-width: ${({ $edge }) => ($edge === 'low' ? 1.5 : 0)}px;
+`
+
+const Tenth = styled.View<{ $color: ColorName }>`
+  flex: 1;
+  height: 8px;
+  border-radius: ${({ theme }) => theme.radius.bar}px;
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`

@@ -1,5 +1,6 @@
 import { type ComponentRef, type ReactElement, useEffect, useRef } from 'react'
-import { AccessibilityInfo, Platform, View } from 'react-native'
+import { AccessibilityInfo, Platform, type View } from 'react-native'
+import styled from 'styled-components/native'
 
 import { Text } from '@/components/common/text'
 
@@ -17,11 +18,16 @@ export function StepHeading({
     else if (document.activeElement?.tagName !== 'INPUT') view.current?.focus()
   }, [title])
   return (
-    <View ref={view} tabIndex={-1} style={{ gap: 6, outlineWidth: 0 }}>
+    <Heading ref={view} tabIndex={-1}>
       <Text variant="title" level={2}>
         {title}
       </Text>
       {lead && <Text color="secondary">{lead}</Text>}
-    </View>
+    </Heading>
   )
 }
+
+const Heading = styled.View`
+  gap: 6px;
+  outline-width: 0;
+`

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import type { Goal } from '@autoinvest/contract/goals'
 
@@ -52,25 +52,22 @@ interface ActionProps {
 }
 
 function Action({ icon, label, ...rest }: ActionProps): ReactElement {
-  const { colors, radius, space } = useTheme()
   return (
-    <Tappable
-      {...rest}
-      style={{
-        flexGrow: 1,
-        minWidth: '30%',
-        paddingHorizontal: space.sm,
-        alignItems: 'center',
-        gap: space.xs,
-        paddingVertical: space.md,
-        borderRadius: radius.card,
-        backgroundColor: colors.card,
-      }}
-    >
+    <Tile {...rest}>
       <Icon name={icon} color="accent" />
       <Text variant="label" align="center">
         {label}
       </Text>
-    </Tappable>
+    </Tile>
   )
 }
+
+const Tile = styled(Tappable)`
+  flex-grow: 1;
+  min-width: 30%;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.xs}px;
+  padding: ${({ theme }) => theme.space.md}px ${({ theme }) => theme.space.sm}px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  background-color: ${({ theme }) => theme.colors.card};
+`

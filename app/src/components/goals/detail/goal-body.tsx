@@ -1,28 +1,23 @@
 import { usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 
 import { planOf } from '@autoinvest/core/advice/plan'
 
 import { Decisions } from '@/components/algorithm/decisions'
-import { Button } from '@/components/common/button'
-import { Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { MixSection } from '../plan/mix-section'
 import { useAdvice } from '@/hooks/data/use-advice'
-import { useGo } from '@/hooks/use-go'
 import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
 import { wishOf } from '@/lib/utils/goal-draft'
 import { staysOpen } from '@/lib/utils/goal-state'
 
 import { HeldMixSection } from './held-mix-section'
+import { MoneyButtons } from './money-buttons'
 import { SettingsSection } from './settings-section'
 import { TrackSection } from './track-section'
 import { ValueSection } from './value-section'
 
 export function GoalBody({ goalId }: { goalId: string }): ReactElement {
-  const { t } = useTranslation('goals')
-  const go = useGo()
   usePrefetchQuery(goalChoicesQuery)
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
   const { terms, modelFor } = useAdvice()
@@ -45,27 +40,7 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
           <SettingsSection goal={goal} />
         </>
       }
-      footer={
-        isOpen &&
-        hasMoney && (
-          <Row>
-            <Button
-              label={t('detail.withdraw')}
-              variant="quiet"
-              grow
-              needsNetwork
-              disabled={Number(goal.availableCzk) === 0}
-              onPress={() => go.to('Withdraw', { goalId })}
-            />
-            <Button
-              label={t('detail.invest')}
-              grow
-              needsNetwork
-              onPress={() => go.to('Invest', { goalId })}
-            />
-          </Row>
-        )
-      }
+      footer={isOpen && hasMoney && <MoneyButtons goal={goal} />}
     >
       <ValueSection goal={goal} />
       {isOpen && goal.track !== 'notStarted' && (

@@ -1,15 +1,14 @@
 import { type ReactElement, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type ScrollViewInstance, View, type ViewInstance } from 'react-native'
+import styled from 'styled-components/native'
 
 import type { GoalDetail } from '@autoinvest/contract/goals'
 
 import { Button } from '@/components/common/button'
-import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
-
 import { useWide } from '@/hooks/use-wide'
 
 import { CostSection } from '../plan/cost-section'
@@ -80,13 +79,10 @@ export function PlanStep({
       footer={
         <>
           {!goal && <SaveTrouble error={saving.error} />}
-          <Column
-            gap={wide ? 'lg' : 'xs'}
-            style={wide ? { flexDirection: 'row' } : { marginTop: -6 }}
-          >
-            <View style={wide && { flex: 2 }}>
+          <Bar $wide={wide}>
+            <Figures $wide={wide}>
               <Glance proposal={proposal} onOpen={scrollTo} />
-            </View>
+            </Figures>
             <Button
               label={t(goal ? 'flow.review' : 'flow.save')}
               grow={wide}
@@ -94,7 +90,7 @@ export function PlanStep({
               busy={saving.busy}
               onPress={goal ? () => onVisit('review') : saving.onSave}
             />
-          </Column>
+          </Bar>
         </>
       }
     >
@@ -118,3 +114,13 @@ export function PlanStep({
     </Page>
   )
 }
+
+const Bar = styled.View<{ $wide: boolean }>`
+  flex-direction: ${({ $wide }) => ($wide ? 'row' : 'column')};
+  gap: ${({ theme, $wide }) => theme.space[$wide ? 'lg' : 'xs']}px;
+  margin-top: ${({ $wide }) => ($wide ? 0 : -6)}px;
+`
+
+const Figures = styled.View<{ $wide: boolean }>`
+  ${({ $wide }) => $wide && 'flex: 2;'}
+`

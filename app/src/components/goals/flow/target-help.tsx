@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import { inCrowns } from '@autoinvest/core/advice/goal'
 import { readTypedMoney } from '@autoinvest/core/money/typed'
@@ -39,12 +40,11 @@ export function TargetHelp({ type, onTarget }: Props): ReactElement {
 
   if (!open) {
     return (
-      <Button
+      <Link
         label={t('target.help.open')}
         variant="link"
         icon="help"
         compact
-        style={{ marginLeft: -8, marginVertical: -6 }}
         onPress={() => setOpen(true)}
       />
     )
@@ -74,3 +74,7 @@ export function TargetHelp({ type, onTarget }: Props): ReactElement {
     </Card>
   )
 }
+
+const Link = styled(Button)`
+  margin-vertical: -6px;
+`

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useTheme } from 'styled-components/native'
+import styled from 'styled-components/native'
 
 import { Icon } from '@/components/common/icon'
 import { Row } from '@/components/common/layout'
@@ -26,7 +26,6 @@ export function Glance({
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation('goals')
-  const { radius, size } = useTheme()
   const format = useFormat()
   const words = useGoalWords()
   const figures = {
@@ -37,29 +36,26 @@ export function Glance({
   return (
     <Row gap="xs" align="stretch">
       {TOPICS.map(topic => (
-        <Tappable
-          key={topic}
-          feedback="highlight"
-          onPress={() => onOpen(topic)}
-          style={{
-            flex: 1,
-            minHeight: size.touch,
-            justifyContent: 'center',
-            borderRadius: radius.control,
-          }}
-        >
+        <Figure key={topic} feedback="highlight" onPress={() => onOpen(topic)}>
           <Text variant="caption" color="secondary" align="center">
             {t(`glance.${topic}`)}
           </Text>
-          <Row gap="xs" justify="center">
+          <Row gap="xs" justify="center" wrap>
             {topic === 'badYear' && warnings.length > 0 && (
               <Icon name="warning" size={15} color="warning" bold />
             )}
             <Text variant="strong">{figures[topic]}</Text>
             <Icon name="chevron-down" size={14} color="accent" bold />
           </Row>
-        </Tappable>
+        </Figure>
       ))}
     </Row>
   )
 }
+
+const Figure = styled(Tappable)`
+  flex: 1;
+  min-height: ${({ theme }) => theme.size.touch}px;
+  justify-content: center;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+`

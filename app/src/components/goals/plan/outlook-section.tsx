@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { Goal } from '@autoinvest/contract/goals'
 import { addMonths } from '@autoinvest/core/calendar/days'
 
 import { Banner } from '@/components/common/banner'
-import { Column, Row } from '@/components/common/layout'
+import { Column } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { Slider, type SliderProps } from '@/components/common/slider'
 import { Text } from '@/components/common/text'
@@ -71,10 +72,7 @@ export function OutlookSection({
         fromValue={!!goal}
       />
       {/* Above the fixes, which come and go, so that a slider stays under the finger. */}
-      <Column
-        gap={wide ? 'xl' : 'none'}
-        style={wide && { flexDirection: 'row' }}
-      >
+      <Dials $wide={wide}>
         <Dial
           label={t('sliders.monthly')}
           valueText={words.crowns(choice.monthly)}
@@ -103,7 +101,7 @@ export function OutlookSection({
           max={levels.length - 1}
           onChange={index => onChange({ riskLevel: levels[index] })}
         />
-      </Column>
+      </Dials>
       {caution && <Banner tone="warning" message={t(`warning.${caution}`)} />}
       {goal && choice.monthly !== Number(goal.monthlyCzk) && (
         <Banner
@@ -134,15 +132,9 @@ export function OutlookSection({
 
 function Dial(slider: SliderProps): ReactElement {
   const wide = useWide()
-  const Caption = wide ? Column : Row
   return (
     <Column gap="none" grow={wide}>
-      <Caption
-        gap="none"
-        justify="space-between"
-        aria-hidden
-        style={{ marginBottom: -8 }}
-      >
+      <Caption $wide={wide} aria-hidden>
         <Text color="secondary">{slider.label}</Text>
         <Text variant="strong">{slider.valueText}</Text>
       </Caption>
@@ -150,3 +142,14 @@ function Dial(slider: SliderProps): ReactElement {
     </Column>
   )
 }
+
+const Dials = styled.View<{ $wide: boolean }>`
+  flex-direction: ${({ $wide }) => ($wide ? 'row' : 'column')};
+  gap: ${({ theme, $wide }) => ($wide ? theme.space.xl : 0)}px;
+`
+
+const Caption = styled.View<{ $wide: boolean }>`
+  flex-direction: ${({ $wide }) => ($wide ? 'column' : 'row')};
+  justify-content: space-between;
+  margin-bottom: -${({ theme }) => theme.space.sm}px;
+`

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
 import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
@@ -52,11 +52,10 @@ export function RiskSection({ proposal, onChange }: PlanProps): ReactElement {
         message={t(`risk.reason.${recommendation.riskReason}`, { level })}
       >
         {choice.riskLevel !== recommendation.riskLevel && (
-          <Button
+          <Link
             label={t('risk.follow', { level })}
             variant="link"
             compact
-            style={{ marginLeft: -8, marginVertical: -6 }}
             onPress={() => onChange({ riskLevel: recommendation.riskLevel })}
           />
         )}
@@ -78,7 +77,7 @@ function LevelCard({
   onChange,
 }: PlanProps & { riskLevel: number }): ReactElement {
   const { t } = useTranslation('goals')
-  const { colors, radius, slices, space } = useTheme()
+  const { slices } = useTheme()
   const { fontScale } = useWindowDimensions()
   const format = useFormat()
   const words = useGoalWords()
@@ -89,32 +88,24 @@ function LevelCard({
   const advised = riskLevel === proposal.recommendation.riskLevel
 
   return (
-    <Tappable
+    <LevelBox
       role="radio"
       aria-checked={chosen}
       onPress={() => {
         haptics.tick()
         onChange({ riskLevel })
       }}
-      style={{
-        flexGrow: 1,
-        flexBasis: 88 * fontScale,
-        gap: space.md,
-        padding: space.sm + 2,
-        borderWidth: 1.5,
-        borderRadius: radius.card,
-        borderColor: chosen ? colors.accent : colors.divider,
-        backgroundColor: chosen ? colors.accentTint : colors.card,
-      }}
+      $chosen={chosen}
+      style={{ flexBasis: 88 * fontScale }}
     >
-      <Column gap="none" style={{ flexGrow: 1 }}>
+      <Name>
         <Text variant="strong">{words.level(riskLevel)}</Text>
         {advised && (
           <Text variant="caption" color="accent" bold>
             {t('risk.recommended')}
           </Text>
         )}
-      </Column>
+      </Name>
       <Column gap="xs">
         <ShareBar share={parts.equity / 100} color={slices[0]} />
         <Text variant="caption" color="secondary">
@@ -133,7 +124,7 @@ function LevelCard({
         label={t('risk.cost')}
         value={format.percent(course.feeRate + fundsRate)}
       />
-    </Tappable>
+    </LevelBox>
   )
 }
 
@@ -160,3 +151,21 @@ function Figure({
     </Column>
   )
 }
+
+const Link = styled(Button)`
+  margin-vertical: -6px;
+`
+
+const LevelBox = styled(Tappable)<{ $chosen: boolean }>`
+  flex-grow: 1;
+  gap: ${({ theme }) => theme.space.md}px;
+  padding: 10px;
+  border-width: 1.5px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
+  border-color: ${({ theme, $chosen }) => theme.colors[$chosen ? 'accent' : 'divider']};
+  background-color: ${({ theme, $chosen }) => theme.colors[$chosen ? 'accentTint' : 'card']};
+`
+
+const Name = styled.View`
+  flex-grow: 1;
+`

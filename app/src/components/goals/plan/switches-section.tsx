@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import {
   BRAKE_FROM_LEVEL,
   suggestsBrake,
 } from '@autoinvest/core/advice/recommendation'
 
-import { Column, Divider } from '@/components/common/layout'
+import { Divider } from '@/components/common/layout'
 import { SwitchRow } from '@/components/common/switch-row'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
@@ -56,7 +57,7 @@ function Safeguard({
   const middleIf = (on: boolean): number =>
     proposal.planIf({ [name]: on }).outlook.middle
   return (
-    <Column gap="xs" style={{ marginTop: -8 }}>
+    <Block>
       <SwitchRow
         label={t(`switches.${name}.name`)}
         icon={name === 'brake' ? 'shield' : 'landing'}
@@ -75,6 +76,11 @@ function Safeguard({
           : t(`switches.${name}.unavailable`)}
       </Text>
       {isSuggested && <Text variant="small">{t(`switches.${name}.why`)}</Text>}
-    </Column>
+    </Block>
   )
 }
+
+const Block = styled.View`
+  gap: ${({ theme }) => theme.space.xs}px;
+  margin-top: -${({ theme }) => theme.space.sm}px;
+`
