@@ -43,6 +43,7 @@ export function toyGoal({
   const toy = {
     today,
     afterCutOff: false,
+    runDay,
     book: newBook(today),
     changes: noChanges(),
     target: targetOf(weights),
@@ -92,7 +93,7 @@ export function toyGoal({
             )
         }
         toy.afterCutOff = true
-        runDay(toy.book, toy.desk, {
+        toy.runDay(toy.book, toy.desk, {
           ...toy.rules,
           splits,
           endsMonth: toy.today === lastDayOf(monthOf(toy.today)),

@@ -8,8 +8,11 @@ import { moneyText, shareText, WHOLE } from '../money/amounts.ts'
 import { abs, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import { available, freeCash, freeLines, isClosing } from './book.ts'
+import { passDay, runDay } from './day.ts'
 import { takesAll } from './movement.ts'
 import { planSale, totalOf } from './planner.ts'
+import { valueIfQuiet } from './quiet.ts'
+import { goalValue } from './valuation.ts'
 import { cancelWithdrawal, payOut, reverseDeposit } from './withdrawing.ts'
 
 const FUNDS = [...'ABCDEF']
@@ -160,4 +163,35 @@ test('whatever happens, the ledger balances, nothing is negative, and all can be
       }
     )
   )
+})
+
+test('a day that is called quiet does nothing that could not be done later', () => {
+  let quietDays = 0
+  function checkedDay(book, desk, rules) {
+    const glance = { ...book, isBusy: book.movements.length > 0 }
+    const value = valueIfQuiet(glance, desk, rules)
+    const passed = value === null ? null : structuredClone(book)
+    runDay(book, desk, rules)
+    if (!passed) return
+    passDay(passed, { ...rules, ...desk })
+    expect([passed, value]).toEqual([book, goalValue(book, desk.quotes)])
+    quietDays++
+  }
+  const halt = fc.boolean().map(on => toy => (toy.rules.halted = on))
+  fc.assert(
+    fc.property(
+      fc.array(fc.oneof(STEPS.run, halt, ...Object.values(STEPS)), {
+        maxLength: 25,
+        size: 'max',
+      }),
+      steps => {
+        const toy = toyGoal({ fee: '0.0099' }).run()
+        toy.runDay = checkedDay
+        toy.pay(10_000)
+        for (const step of steps) step(toy)
+      }
+    ),
+    { numRuns: 60 }
+  )
+  expect(quietDays).toBeGreaterThan(100)
 })

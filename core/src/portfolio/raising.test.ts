@@ -3,6 +3,7 @@ import { expect, test } from 'vitest'
 import { driftedGoal, targetOf, toyGoal } from '../../test/toy-goal.ts'
 import { crowns, moneyText, parseShare } from '../money/amounts.ts'
 import { available } from './book.ts'
+import { parseMoney } from '../money/amounts.ts'
 import { fallSteps } from './fall.ts'
 import { accrue, feeDue, newAccrual } from './fee.ts'
 import { cancelWithdrawal, payOut, reverseDeposit } from './withdrawing.ts'
@@ -167,9 +168,13 @@ test('a fall is counted in tenths of the month, and a withdrawal is none', () =>
   const toy = fundedGoal(1000)
   const withdrawal = toy.withdraw(500)
   payOut(toy.run().book, toy.desk, withdrawal)
-  expect(fallSteps([toy.run().book])).toBe(0)
+  expect(
+    fallSteps([{ month: toy.run().book, value: parseMoney(toy.value()) }])
+  ).toBe(0)
   toy.closes = { A: '60', B: '60' }
-  expect(fallSteps([toy.run().book])).toBe(2)
+  expect(
+    fallSteps([{ month: toy.run().book, value: parseMoney(toy.value()) }])
+  ).toBe(2)
 })
 
 test('a withdrawal that is followed by one of all is paid in full', () => {

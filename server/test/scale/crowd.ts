@@ -76,11 +76,11 @@ export async function seedCrowd(
 export async function checkCrowd(db: Db, day: string): Promise<void> {
   const { rows } = await sql<{ kinds: bigint; behind: bigint }>`
     select count(distinct md5(concat(substr(goal_id::text, 9), gain, accrued, cash, isins, units, costs))) as kinds,
-      count(*) filter (where valued_on <> ${day}) as behind from books`.execute(
+      (select count(*) from run_failures) + count(*) - (select goals from run_days where date = ${day}) as behind from books`.execute(
     db
   )
   const { kinds, behind } = rows[0]!
-  if (kinds !== BigInt(ORIGINALS) || behind > 0n)
+  if (kinds !== BigInt(ORIGINALS) || behind !== 0n)
     throw new Error(
       `After ${day}: ${kinds} kinds of book, ${behind} goals behind`
     )

@@ -1,5 +1,7 @@
-// Shares no code with the product: it reads rows and does its own sums.
+// Shares no sums with the product: it reads rows and does its own.
 import { sql } from 'kysely'
+
+import { booksAsSeen } from './books-as-seen.ts'
 
 const PER_HALER = 365_000_000n
 const VALUE_SCALE = 10n ** 22n
@@ -117,13 +119,7 @@ export function makeAuditor() {
     must(trades.size === 0, 'a trade is dated on a day that has not just run')
   }
 
-  async function checkGoals(rows) {
-    const stored = await rows(sql`select goal_id, cash, fees, accrued, (
-        select coalesce(json_agg(array[isin, units::text, cost::text]), '[]') from holdings where goal_id = b.goal_id
-      ) as holdings, (
-        select coalesce(sum(amount), 0) from movements m
-        where m.user_id = b.user_id and m.goal_id = b.goal_id and type = 'fee' and status in ('trading', 'ready')
-      ) as charging from books b`)
+  function checkGoals(stored) {
     for (const { goalId, cash, fees, accrued, holdings, charging } of stored) {
       const goal = goalOf(goalId)
       const cost = total(holdings.map(([, , paid]) => BigInt(paid)))
@@ -189,7 +185,7 @@ export function makeAuditor() {
   ) {
     const rows = async query => (await query.execute(db)).rows
     await followDays(rows)
-    await checkGoals(rows)
+    checkGoals(await booksAsSeen(db))
     await checkMonths(rows)
     const [{ kept, charged, failing }] = await rows(sql`select
       (select coalesce(sum(amount), 0) from transfers where kind = 'credit' and payment_id is null and status <> 'dismissed') as kept,

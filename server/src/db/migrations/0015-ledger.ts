@@ -85,4 +85,15 @@ const runQuotes = `create view run_quotes as
     (quote->>3)::date as rate_date, (quote->>4)::bigint as rate
   from run_days, json_array_elements(market->'quotes') quote`
 
-export const ledger: string[] = [...twoAccounts, ...typedBooks, runQuotes]
+const failedSince = [
+  `alter table run_failures add since date`,
+  `update run_failures set since = coalesce((select valued_on + 1 from books where goal_id = run_failures.goal_id), date)`,
+  `alter table run_failures alter since set not null`,
+]
+
+export const ledger: string[] = [
+  ...twoAccounts,
+  ...typedBooks,
+  runQuotes,
+  ...failedSince,
+]

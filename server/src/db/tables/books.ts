@@ -119,6 +119,6 @@ export interface BookTables {
   }
   /** The ranges of clients that a day's run has still to do. */
   runRanges: { date: Day; firstUser: string; lastUser: string }
-  /** Goals that the run is behind on. */
-  runFailures: { goalId: string; date: Day; message: string }
+  /** Goals that the run is behind on: `since` is the first failure and `date` the latest. */
+  runFailures: { goalId: string; since: Day; date: Day; message: string }
 }

@@ -1,29 +1,44 @@
-import { isClosing, type Book } from '@autoinvest/core/portfolio/book'
+import { isClosing } from '@autoinvest/core/portfolio/book'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
 import { type Expression, sql, type SqlBool } from 'kysely'
 
+import type { Context } from '../../context.ts'
 import { isAnyOf } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
 import type { Strategy } from '../market/targets.ts'
+import { caughtUp, CHECKED_ON, type Lagging } from './catch-up.ts'
 import { readBook } from './stored.ts'
 
 /** A goal's book, with whose it is and the choices that decide its mix. */
-export interface GoalBook extends Strategy {
+export interface GoalBook extends Strategy, Lagging {
   goalId: string
   userId: string
   /** Neither closed nor deleted. */
   active: boolean
-  book: Book
 }
 
 /** Money can still be paid in or taken out, and its choices can change. */
 export const staysOpen = (goal: Pick<GoalBook, 'active' | 'book'>): boolean =>
   goal.active && !isClosing(goal.book)
 
+/** The clients whose ids lie between these two, both included. */
+export interface ClientRange {
+  firstUser: string
+  lastUser: string
+}
+
 /** Which goals to load. `lock` holds them until the transaction ends. */
-export type Selection = (
-  { goalIds: readonly string[] } | { firstUser: string; lastUser: string }
-) & { lock?: boolean }
+export type Selection = ({ goalIds: readonly string[] } | ClientRange) & {
+  lock?: boolean
+}
+
+export const STRATEGY_FIELDS = [
+  'family',
+  'riskLevel',
+  'brake',
+  'landing',
+  'targetDate',
+] as const
 
 async function attachMovements(
   db: Db,
@@ -67,7 +82,8 @@ async function attachMovements(
     byId.get(order.movementId)?.orders.push({ ...order, fill: null })
 }
 
-export async function loadBooks(
+/** Books as they were last written. Only the daily run wants them so. */
+export async function loadLagging(
   db: Db,
   selection: Selection
 ): Promise<GoalBook[]> {
@@ -79,7 +95,7 @@ export async function loadBooks(
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
     .selectAll('books')
-    .select(['family', 'riskLevel', 'brake', 'landing', 'targetDate'])
+    .select([CHECKED_ON, ...STRATEGY_FIELDS])
     .select(sql<boolean>`status = 'active' and deleted_at is null`.as('active'))
     .where(
       'goalIds' in selection
@@ -102,6 +118,7 @@ export async function loadBooks(
     brake: row.brake,
     landing: row.landing,
     targetDate: row.targetDate,
+    checkedOn: row.checkedOn,
     book: readBook(row),
   }))
   if (goals.length === 0) return goals
@@ -114,4 +131,11 @@ export async function loadBooks(
       : inRange('userId')
   await attachMovements(db, goals, ofClients)
   return goals
+}
+
+export async function loadBooks(
+  ctx: Context,
+  selection: Selection
+): Promise<GoalBook[]> {
+  return caughtUp(ctx, await loadLagging(ctx.db, selection))
 }

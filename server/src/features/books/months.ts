@@ -45,7 +45,7 @@ export async function monthSums(
   }: { userId: string; goalId?: string; from: Month; to: Month }
 ): Promise<MonthSum[]> {
   const market = await liveMarket(ctx)
-  const goals = await goalSnapshots(ctx.db, userId, goalId)
+  const goals = await goalSnapshots(ctx, userId, goalId)
   const closed = await ctx.db
     .selectFrom('goalMonths')
     .select(['goalId', 'month', 'opening', 'closing', ...TERM_NAMES])

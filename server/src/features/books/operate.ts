@@ -48,7 +48,7 @@ export async function readGoal(
 ): Promise<OpenGoal> {
   const [goal] = await withDesks(
     ctx,
-    await loadBooks(ctx.db, { goalIds: [goalId] })
+    await loadBooks(ctx, { goalIds: [goalId] })
   )
   if (goal?.userId !== userId) throw notFound()
   return goal
@@ -59,7 +59,7 @@ export async function readBusyGoals(
   ctx: Context,
   userId: string
 ): Promise<OpenGoal[]> {
-  const goals = await loadBooks(ctx.db, { firstUser: userId, lastUser: userId })
+  const goals = await loadBooks(ctx, { firstUser: userId, lastUser: userId })
   return withDesks(
     ctx,
     goals.filter(({ book }) => book.movements.length > 0)
@@ -75,7 +75,7 @@ export function changeGoals<T>(
   return inTransaction(outer, async ctx => {
     const goals = await withDesks(
       ctx,
-      await loadBooks(ctx.db, { goalIds, lock: true })
+      await loadBooks(ctx, { goalIds, lock: true })
     )
     const result = await work(
       new Map(goals.map(goal => [goal.goalId, goal])),

@@ -8,6 +8,7 @@ import {
   type Columns,
   columnsOf,
   insertMany,
+  isAnyOf,
   updateMany,
 } from '../../db/bulk.ts'
 import type { Db } from '../../db/tables.ts'
@@ -149,6 +150,19 @@ export async function saveBooks(
     db,
     written.map(({ goal, changes }) => [goal.goalId, changes.months])
   )
+}
+
+/** Takes ended goals out of the daily run. */
+export async function retireBooks(
+  db: Db,
+  goalIds: readonly string[]
+): Promise<void> {
+  if (goalIds.length === 0) return
+  await db
+    .updateTable('books')
+    .set({ retired: true })
+    .where(isAnyOf('goalId', goalIds))
+    .execute()
 }
 
 /** Puts payments that failed in the timeline. No money moved, so the ledger gets nothing. */

@@ -1,8 +1,10 @@
 import type { Book } from '@autoinvest/core/portfolio/book'
 import { type Selectable, sql } from 'kysely'
 
+import type { Context } from '../../context.ts'
 import { prepared } from '../../db/prepared.ts'
-import type { Db, Tables } from '../../db/tables.ts'
+import type { Tables } from '../../db/tables.ts'
+import { caughtUp, CHECKED_ON } from './catch-up.ts'
 import { readBook } from './stored.ts'
 
 const SHOWN = [
@@ -31,19 +33,20 @@ const readSnapshots = prepared('snapshots', db =>
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
     .selectAll('books')
-    .select(SHOWN)
+    .select([CHECKED_ON, ...SHOWN])
     .where('books.userId', '=', sql<string>`$1`)
     .orderBy('id')
 )
 
 /** All of a client's goals, closed and deleted too, or just one. Oldest first. */
 export async function goalSnapshots(
-  db: Db,
+  ctx: Context,
   userId: string,
   goalId?: string
 ): Promise<GoalSnapshot[]> {
-  const rows = await readSnapshots(db, userId)
-  return rows
+  const rows = await readSnapshots(ctx.db, userId)
+  const goals = rows
     .filter(({ id }) => goalId === undefined || id === goalId.toLowerCase())
     .map(row => Object.assign(row, { book: readBook(row) }))
+  return caughtUp(ctx, goals)
 }

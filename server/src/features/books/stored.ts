@@ -28,6 +28,17 @@ export const readFlows = (row: StoredFlows): Flow[] =>
     amount: row.flowAmounts[at]!,
   }))
 
+export const readAlignedTo = (
+  row: Pick<BookRow, 'alignedModel' | 'alignedBrake' | 'alignedLanding'>
+): Book['alignedTo'] =>
+  row.alignedModel === null
+    ? null
+    : {
+        modelId: row.alignedModel,
+        brakeSteps: row.alignedBrake,
+        landingSteps: row.alignedLanding,
+      }
+
 /** The book without its open movements. */
 export function readBook(row: BookRow): Book {
   return {
@@ -44,14 +55,7 @@ export function readBook(row: BookRow): Book {
       valueDays: row.valueDays,
       days: row.feeDays,
     },
-    alignedTo:
-      row.alignedModel === null
-        ? null
-        : {
-            modelId: row.alignedModel,
-            brakeSteps: row.alignedBrake,
-            landingSteps: row.alignedLanding,
-          },
+    alignedTo: readAlignedTo(row),
     movements: [],
     ...totals(total => row[total]),
   }

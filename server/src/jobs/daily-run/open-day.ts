@@ -31,6 +31,7 @@ import {
 
 export interface Run {
   day: Day
+  market: StoredRunMarket
   /** Read no earlier than the day was frozen, so it has that day's models. */
   catalogue: Catalogue
 }
@@ -119,15 +120,15 @@ async function listRanges(db: Db, day: Day): Promise<number> {
 }
 
 /**
- * Freezes the day's market and lists its ranges of clients. Gives their number,
- * or null while it is still worth waiting for the day's prices.
+ * Freezes the day's market and lists its ranges of clients. Gives null while
+ * it is still worth waiting for the day's prices.
  */
 export async function openDay(
   ctx: Context,
-  { day, catalogue }: Run,
+  { day, catalogue }: Omit<Run, 'market'>,
   previous: StoredRunMarket | undefined,
   patient: boolean
-): Promise<number | null> {
+): Promise<{ market: StoredRunMarket; ranges: number } | null> {
   const { db } = ctx
   const models = modelsOn(catalogue, day)
   const quotes = await quotesOn(db, day)
@@ -159,5 +160,5 @@ export async function openDay(
     })
     .execute()
   forget(ctx)
-  return listRanges(db, day)
+  return { market, ranges: await listRanges(db, day) }
 }

@@ -9,6 +9,7 @@ import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
 import { accountBalance, postEntries } from '../../features/books/ledger.ts'
+import { loadBooks } from '../../features/books/load.ts'
 import { checkBooks, verifyBooks } from '../../features/books/verify.ts'
 import { flatMarket } from '../../sandbox/market-source.ts'
 import { revealPrices } from '../../sandbox/market.ts'
@@ -21,12 +22,8 @@ async function fundedGoal(amount = 100_000) {
   await fund(box, goal, amount)
   return goal
 }
-const bookOf = goal =>
-  box.ctx.db
-    .selectFrom('books')
-    .selectAll()
-    .where('goalId', '=', goal.id)
-    .executeTakeFirstOrThrow()
+const bookOf = async goal =>
+  (await loadBooks(box.ctx, { goalIds: [goal.id] }))[0].book
 const ordersOf = goal =>
   box.ctx.db
     .selectFrom('orders')
@@ -46,7 +43,11 @@ test('a run waits for late prices, and running a date twice adds nothing', async
   await reveal()
   await runDueDays(box.ctx)
   const book = await bookOf(goal)
-  expect(book).toMatchObject({ valuedOn: '2027-01-04', cash: 0n, feeDays: 1 })
+  expect(book).toMatchObject({
+    valuedOn: '2027-01-04',
+    cash: 0n,
+    accrual: { days: 1 },
+  })
   await runDueDays(box.ctx, { until: '2027-01-04' })
   expect(await bookOf(goal)).toEqual(book)
 })
@@ -80,17 +81,38 @@ test('one failing goal does not stop the rest, and catches up once mended', asyn
   await box.advance(5)
   expect(await failures()).toEqual([{ goalId: broken.id }])
   expect([
-    (await bookOf(broken)).feeDays,
-    (await bookOf(sound)).feeDays,
+    (await bookOf(broken)).accrual.days,
+    (await bookOf(sound)).accrual.days,
   ]).toEqual([0, 2])
   await setFamily('classic')
   await box.advance(1)
-  expect({ ...(await bookOf(broken)), goalId: '', userId: '' }).toEqual({
-    ...(await bookOf(sound)),
-    goalId: '',
-    userId: '',
-  })
+  expect(await bookOf(broken)).toEqual(await bookOf(sound))
   expect(await failures()).toEqual([])
+})
+
+test('a quiet day writes nothing, and counts for a goal only once its range is done', async () => {
+  const { db } = box.ctx
+  const goal = await fundedGoal()
+  await box.advance(2)
+  const versions = async () =>
+    (await sql`select ctid, xmin, xmax from books order by goal_id`.execute(db))
+      .rows
+  const [written, before] = [await versions(), await bookOf(goal)]
+
+  await box.advance(3)
+
+  expect(await versions()).toEqual(written)
+  const { valuedOn, accrual } = await bookOf(goal)
+  expect([valuedOn, accrual.exact - before.accrual.exact]).toEqual([
+    addDays(before.valuedOn, 3),
+    3n * 10_000_000n * 9900n,
+  ])
+  await db
+    .insertInto('runRanges')
+    .values({ date: valuedOn, firstUser: goal.userId, lastUser: goal.userId })
+    .execute()
+  expect((await bookOf(goal)).valuedOn).toBe(addDays(valuedOn, -1))
+  await db.deleteFrom('runRanges').execute()
 })
 
 test('each further tenth of a fall is told once', async () => {

@@ -41,17 +41,22 @@ function nextRun(
       .limit(1)
       .executeTakeFirst()
     if (last && last.finishedAt === null)
-      return { day: last.date, catalogue: await readCatalogue(ctx.db) }
+      return {
+        day: last.date,
+        market: last.market,
+        catalogue: await readCatalogue(ctx.db),
+      }
     const before = last?.date ?? (await firstValuedOn(ctx))
     if (before === null || before >= limit) return null
     const run = {
       day: addDays(before, 1),
       catalogue: await readCatalogue(ctx.db),
     }
-    const ranges = await openDay(ctx, run, last?.market, patient)
-    if (ranges === null) return null
+    const opened = await openDay(ctx, run, last?.market, patient)
+    if (!opened) return null
+    const { market, ranges } = opened
     if (ranges > 1) ctx.wake(dailyRun.name, Math.min(ranges - 1, MAX_LANES))
-    return run
+    return { ...run, market }
   })
 }
 
@@ -96,7 +101,6 @@ function takeRange(
 
 async function finishDay({ db, clock }: Context, day: Day): Promise<boolean> {
   const { rows } = await sql`
-    with recovered as (delete from run_failures where date < ${day} and not exists (select from run_ranges))
     update run_days set finished_at = ${clock.now()}
     where date = ${day} and finished_at is null and not exists (select from run_ranges)
     returning date`.execute(db)

@@ -78,7 +78,7 @@ async function readGoals(
   userId: string
 ): Promise<ClientFile['goals']> {
   const { quotesFor } = await liveMarket(ctx)
-  const goals = await goalSnapshots(ctx.db, userId)
+  const goals = await goalSnapshots(ctx, userId)
   return goals.map(({ id, name, variableSymbol, status, deletedAt, book }) => ({
     id,
     name,

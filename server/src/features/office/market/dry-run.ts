@@ -72,7 +72,7 @@ export async function dryRunRange(
   let affected = 0
   for (let start = 0; start < rows.length; start += BATCH) {
     const goalIds = rows.slice(start, start + BATCH).map(row => row.id)
-    for (const goal of await loadBooks(ctx.db, { goalIds })) {
+    for (const goal of await loadBooks(ctx, { goalIds })) {
       // Its saver may have left this model since the range was listed.
       if (goal.family !== draft.family || goal.riskLevel !== draft.riskLevel)
         continue

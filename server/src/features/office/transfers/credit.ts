@@ -224,7 +224,7 @@ export async function foreseeCredits(
   credits: Credit[]
 ): Promise<void> {
   for (const batch of await batchesOf(ctx, credits)) {
-    for (const goal of await loadBooks(ctx.db, {
+    for (const goal of await loadBooks(ctx, {
       goalIds: [...batch.keys()],
     })) {
       if (staysOpen(goal)) continue

@@ -125,7 +125,7 @@ export const dashboardRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ userId, query }) =>
-      overview(ctx, userId, await goalSnapshots(ctx.db, userId), query.range)
+      overview(ctx, userId, await goalSnapshots(ctx, userId), query.range)
   )
 
   api.get(
@@ -139,7 +139,7 @@ export const dashboardRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ userId, params, query }) => {
-      const goals = await goalSnapshots(ctx.db, userId, params.id)
+      const goals = await goalSnapshots(ctx, userId, params.id)
       if (goals[0]?.deletedAt !== null) throw notFound()
       return overview(ctx, userId, goals, query.range)
     }

@@ -40,7 +40,7 @@ const isEmpty = (goal: StoredGoal, book: Book): boolean =>
 export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
   const goals = await findGoals(ctx.db, userId)
   const goalIds = goals.map(({ id }) => id)
-  const loaded = await loadBooks(ctx.db, { goalIds })
+  const loaded = await loadBooks(ctx, { goalIds })
   const books = new Map(loaded.map(({ goalId, book }) => [goalId, book]))
   const now = await currentTerms(ctx)
   const expectationOf = await readExpectations(ctx, goalIds)

@@ -13,7 +13,7 @@ export async function goalsOpenToOrders(
     .filter(payment => payment.method === 'bank_order')
     .map(payment => payment.goalId)
   if (goalIds.length === 0) return new Set()
-  const goals = await loadBooks(ctx.db, { goalIds })
+  const goals = await loadBooks(ctx, { goalIds })
   return new Set(goals.filter(staysOpen).map(goal => goal.goalId))
 }
 

@@ -1,0 +1,50 @@
+import { type Day, monthOf } from '../calendar/days.ts'
+import type { Holding } from '../ledger/balances.ts'
+import type { Money } from '../money/amounts.ts'
+import { sum } from '../money/decimal.ts'
+import type { Book, Desk } from './book.ts'
+import type { DayRules } from './day.ts'
+import { hasDrifted, linesOf } from './planner.ts'
+import { isSameRecipe } from './target.ts'
+import { holdingValue } from './valuation.ts'
+
+/** The part of a book that tells whether a day has work for it. */
+export interface Glance extends Pick<
+  Book,
+  'valuedOn' | 'cash' | 'alignedTo' | 'opening' | 'flows'
+> {
+  holdings: Pick<Holding, 'isin' | 'units'>[]
+  /** Something is under way. */
+  isBusy: boolean
+}
+
+/** A day that charges the fee, closes a month or splits a fund has work for every goal. */
+export const concernsAll = (day: Day, rules: DayRules): boolean =>
+  rules.endsMonth || day.endsWith('-01') || rules.splits.length > 0
+
+/**
+ * The goal's value if its day is quiet, which means that `runDay` would do no
+ * more than `passDay`, and that can be done later. Otherwise null.
+ */
+export function valueIfQuiet(
+  goal: Glance,
+  { day, quotes, target }: Pick<Desk, 'day' | 'quotes' | 'target'>,
+  rules: DayRules
+): Money | null {
+  if (
+    goal.isBusy ||
+    concernsAll(day, rules) ||
+    monthOf(goal.valuedOn) !== monthOf(day)
+  )
+    return null
+  const values = new Map<string, Money>()
+  for (const holding of goal.holdings)
+    values.set(holding.isin, holdingValue(holding, quotes))
+  const isOnTarget =
+    isSameRecipe(goal.alignedTo, target) &&
+    (target.crowns > 0n || goal.cash === 0n) &&
+    !hasDrifted(linesOf(target, values, goal.cash), rules.driftThreshold)
+  return isOnTarget || rules.halted
+    ? sum([...values.values()]) + goal.cash
+    : null
+}
