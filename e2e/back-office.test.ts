@@ -103,6 +103,8 @@ test('staff approve a withdrawal, download its payment file and mark it paid', a
   await app.sandbox.advance(3)
 
   const page = await openConsole('withdrawals')
+  await page.getByRole('row').getByRole('link').click()
+  await page.waitForURL(/withdrawals\/[\w-]+$/)
   await act(page, 'To approve', 'Approve')
   expect(await app.violations(page)).toEqual([])
   await page.goto('/admin/payment-files')
@@ -113,7 +115,11 @@ test('staff approve a withdrawal, download its payment file and mark it paid', a
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     '<InstdAmt Ccy="CZK">1500.00<'
   )
+  await page.getByRole('link', { name: 'payments-00001.xml' }).click()
+  await page.getByText('Waits for the bank').waitFor()
+  await page.reload()
   await act(page, 'payments-00001.xml', 'Mark paid')
+  await page.getByText('Waits for the bank').waitFor({ state: 'hidden' })
   expect(await app.violations(page)).toEqual([])
   expect((await client.get('/withdrawals')).items).toMatchObject([
     { status: 'paid' },

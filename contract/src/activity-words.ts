@@ -33,6 +33,7 @@ export const STATUS_NAMES: Record<TransactionStatus, Text> = {
   selling: { cs: 'Prodáváme', en: 'Selling' },
   approved: { cs: 'Schváleno', en: 'Approved' },
   cancelled: { cs: 'Zrušeno', en: 'Cancelled' },
+  returned: { cs: 'Platba se vrátila', en: 'Payment came back' },
   rejected: { cs: 'Zamítnuto', en: 'Rejected' },
   done: { cs: 'Hotovo', en: 'Done' },
   queued: { cs: 'Čeká na burzu', en: 'Queued' },

@@ -68,6 +68,7 @@ const status = z.enum([
   'requested',
   'selling',
   'approved',
+  'returned',
   'rejected',
   'cancelled',
   'done',

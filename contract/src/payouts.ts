@@ -1,6 +1,6 @@
 import * as z from 'zod'
 
-import { instant, money } from './common.ts'
+import { id, instant, money, pageQuery } from './common.ts'
 import { staffReason } from './staff.ts'
 
 export const PAYMENT_FORMATS = ['pain001', 'abo'] as const
@@ -8,6 +8,7 @@ export type PaymentFormat = (typeof PAYMENT_FORMATS)[number]
 
 export const openWithdrawal = z.object({
   id: z.string(),
+  clientId: z.string(),
   clientName: z.string(),
   goalName: z.string(),
   /** An estimate until `sold`. */
@@ -17,6 +18,10 @@ export const openWithdrawal = z.object({
   approved: z.boolean(),
   /** The number of the payment file that it is in. */
   fileNumber: z.number().nullable(),
+  /** The part that goes to what the client owes, and not to her account. */
+  withheldCzk: money,
+  /** It cannot be approved or filed until a queued reversal is decided. */
+  reversalWaits: z.boolean(),
   requestedAt: instant,
   settlesOn: z.string(),
 })
@@ -30,12 +35,25 @@ export const withdrawalRejection = z.object({
 
 const totals = z.array(z.object({ currency: z.string(), amount: money }))
 
+/** A payout that came back, and waits for its client to give another account. */
+export const bouncedPayout = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  clientName: z.string(),
+  amountCzk: money,
+  date: z.string(),
+})
+export type BouncedPayout = z.infer<typeof bouncedPayout>
+
+export const payoutResending = z.object({ reason: staffReason })
+
 export const duePayments = z.object({
   count: z.number(),
   totals,
   /** How many of them an ABO file can carry. */
   aboCount: z.number(),
   halted: z.boolean(),
+  bounced: z.array(bouncedPayout),
 })
 export type DuePayments = z.infer<typeof duePayments>
 
@@ -50,7 +68,25 @@ export const paymentFile = z.object({
   createdAt: instant,
   count: z.number(),
   totals,
-  /** Its withdrawals that are not yet marked paid. */
+  status: z.enum(['made', 'downloaded', 'paid']),
+  /** Its payments that are not yet marked paid. */
   unpaid: z.number(),
 })
 export type PaymentFile = z.infer<typeof paymentFile>
+
+export const filedPayment = z.object({
+  id: z.string(),
+  /** Null for a transfer that goes back to its sender. */
+  clientId: z.string().nullable(),
+  name: z.string(),
+  iban: z.string(),
+  variableSymbol: z.string().nullable(),
+  amount: money,
+  currency: z.string(),
+  /** What went to the client's debt, on top of `amount`. */
+  withheldCzk: money,
+  status: z.enum(['filed', 'paid', 'refused', 'bounced']),
+})
+export type FiledPayment = z.infer<typeof filedPayment>
+
+export const filedPaymentsQuery = pageQuery.extend({ fileId: id.optional() })

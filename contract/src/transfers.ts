@@ -8,6 +8,8 @@ import { says } from './text.ts'
 const QUEUE_REASONS = [
   'reversal',
   'possible_duplicate',
+  'possible_bounce',
+  'return_bounced',
   'foreign_currency',
   'under_minimum',
   'over_maximum',
@@ -83,6 +85,8 @@ export const queuedTransfer = z.object({
   canAssign: z.boolean(),
   canReturn: z.boolean(),
   canRepay: z.boolean(),
+  /** It is a reversal, or may be a payment of ours that came back. */
+  canBook: z.boolean(),
 })
 export type QueuedTransfer = z.infer<typeof queuedTransfer>
 
@@ -99,6 +103,10 @@ const variableSymbol = z
 
 /** A goal is named by its variable symbol, as staff and savers know it. */
 export const transferAssignment = z.object({ variableSymbol })
+/** Only a return that came back takes an account; any other goes to its sender. */
+export const transferReturn = z
+  .object({ iban: z.string().max(60).optional() })
+  .nullish()
 export const reversalBooking = z.object({ originalId: id })
 export const debtRepayment = z.object({ clientId: id })
 export const debtClosing = z.object({ reason: staffReason })

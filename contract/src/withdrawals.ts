@@ -36,9 +36,13 @@ export const withdrawal = z.object({
     'selling',
     'approved',
     'paid',
+    // The bank sent its payout back, and it waits to be sent again.
+    'returned',
     'rejected',
     'cancelled',
   ]),
+  /** It was rejected because the bank took a deposit back. */
+  reversed: z.boolean(),
   /** The saver may still take it back. */
   canCancel: z.boolean(),
   /** Its sales have filled. */

@@ -44,6 +44,7 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffBank:transfers.title'),
     queues: ['transfers'],
     load: () => import('@/screens/staff/transfers'),
+    loadItem: () => import('@/screens/staff/transfer'),
   },
   {
     path: 'withdrawals',
@@ -51,6 +52,7 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffBank:withdrawals.title'),
     queues: ['withdrawals'],
     load: () => import('@/screens/staff/withdrawals'),
+    loadItem: () => import('@/screens/staff/withdrawal'),
   },
   {
     path: 'payment-files',
@@ -58,6 +60,7 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffBank:files.title'),
     queues: ['duePayments'],
     load: () => import('@/screens/staff/payment-files'),
+    loadItem: () => import('@/screens/staff/payment-file'),
   },
   {
     path: 'held-prices',

@@ -56,8 +56,18 @@ export type Reason =
       rate: string
       final: boolean
     }
-  | { type: 'withdrawal'; all: boolean; asked: string; feeTaken: string }
-  | { type: 'reversal'; asked: string }
+  | {
+      type: 'withdrawal'
+      all: boolean
+      asked: string
+      feeTaken: string
+      /** A reversed deposit took its money. */
+      calledOff?: true
+      /** The part that went to its client's debt, and not to her account. */
+      debtRepaid?: string
+    }
+  /** `deposit` is the whole of what the bank took back, if several goals share it. */
+  | { type: 'reversal'; asked: string; deposit?: string }
   | { type: 'split'; isin: string; unitsBefore: string; unitsAfter: string }
 
 /** One thing that happens to a goal's money, with its orders inside. */

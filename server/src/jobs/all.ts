@@ -3,11 +3,13 @@ import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
+import { reversalsJob } from './reversals.ts'
 import { statementsJob } from './statements.ts'
 
 export const JOBS: Job[] = [
   dailyRun,
   paymentsJob,
+  reversalsJob,
   statementsJob,
   mailJob,
   clearExpired,

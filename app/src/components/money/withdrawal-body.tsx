@@ -23,6 +23,7 @@ const HEADINGS = {
   selling: 'underWay',
   approved: 'underWay',
   paid: 'paid',
+  returned: 'rejected',
   rejected: 'rejected',
   cancelled: 'cancelled',
 } as const satisfies Record<Withdrawal['status'], string>
@@ -80,11 +81,12 @@ export function WithdrawalBody({
         {withdrawal.late && (
           <Banner tone="warning" icon="clock" message={t('progress.late')} />
         )}
-        {calledOff ? (
+        {calledOff && !withdrawal.reversed && (
           <Text color="secondary">
             {t('progress.stays')} {all && t('progress.plansBack')}
           </Text>
-        ) : (
+        )}
+        {!calledOff && status !== 'returned' && (
           <WithdrawalSteps withdrawal={withdrawal} />
         )}
         {withdrawal.canCancel && (

@@ -1,7 +1,13 @@
 import type { ImportKind } from '@autoinvest/contract/import-kinds'
 import type { ImportReport } from '@autoinvest/contract/imports'
-import type { DuePayments, PaymentFormat } from '@autoinvest/contract/payouts'
 import type {
+  DuePayments,
+  OpenWithdrawal,
+  PaymentFile,
+  PaymentFormat,
+} from '@autoinvest/contract/payouts'
+import type {
+  QueuedTransfer,
   RelatedTransfers,
   SymbolOwner,
 } from '@autoinvest/contract/transfers'
@@ -71,3 +77,18 @@ export const makePaymentFile = (format: PaymentFormat): Promise<unknown> =>
 
 export const markFilePaid = (id: string): Promise<void> =>
   staffApi.post(`/staff/payment-files/${id}/paid`, {}, LONG_CALL)
+
+/** An item that has left its list is no failure to announce. */
+const QUIETLY = { silent: true }
+
+export const getTransfer = (id: string): Promise<QueuedTransfer> =>
+  staffApi.get(`/staff/transfers/${id}`, {}, QUIETLY)
+
+export const getWithdrawal = (id: string): Promise<OpenWithdrawal> =>
+  staffApi.get(`/staff/withdrawals/${id}`, {}, QUIETLY)
+
+export const getPaymentFile = (id: string): Promise<PaymentFile> =>
+  staffApi.get(`/staff/payment-files/${id}`, {}, QUIETLY)
+
+export const resendPayout = (id: string, reason: string): Promise<void> =>
+  staffApi.post(`/staff/bounced-payouts/${id}/resend`, { reason })

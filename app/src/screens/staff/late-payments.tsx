@@ -1,80 +1,14 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { LatePayment } from '@autoinvest/contract/payments'
-
-import { EmptyState } from '@/components/common/empty-state'
 import { Page } from '@/components/common/page'
-import { Section } from '@/components/common/section'
-import { Text } from '@/components/common/text'
-import { ActionButton } from '@/components/staff/action-button'
-import { PagedTable } from '@/components/staff/paged-table'
-import { useFormat } from '@/hooks/use-format'
-import { useWaited } from '@/hooks/use-waited'
-import { staffApi } from '@/lib/api/staff'
+import { LatePaymentQueue } from '@/components/staff/bank/late-payment-queue'
 
 export default function LatePayments(): ReactElement {
-  const { t } = useTranslation(['staff', 'money'])
-  const format = useFormat()
-  const waited = useWaited()
+  const { t } = useTranslation('staff')
   return (
     <Page title={t('late.title')} full refreshable>
-      <Section>
-        <Text color="secondary">{t('late.hint')}</Text>
-        <PagedTable<LatePayment>
-          path="/staff/late-payments"
-          label={t('late.title')}
-          keyOf={payment => payment.id}
-          empty={
-            <EmptyState
-              icon="check-circle"
-              tone="success"
-              title={t('late.empty')}
-              hint={t('late.emptyHint')}
-            />
-          }
-          columns={[
-            { title: t('late.client'), flex: 2.4, cell: ({ email }) => email },
-            {
-              title: t('late.payment'),
-              flex: 1.9,
-              cell: ({ method, providerRef, id }) =>
-                `${t(`money:method.${method}`)}\n${providerRef ?? id}`,
-            },
-            {
-              title: t('late.waiting'),
-              cell: ({ paidLateAt }) => waited(paidLateAt),
-            },
-            {
-              title: t('late.asked'),
-              flex: 1.3,
-              cell: ({ refundAskedAt }) =>
-                refundAskedAt
-                  ? format.dateTime(refundAskedAt)
-                  : t('late.notAccepted'),
-            },
-            {
-              title: t('money:amount'),
-              right: true,
-              cell: ({ amountCzk }) =>
-                format.money(amountCzk, { places: 'exact' }),
-            },
-          ]}
-          actionsFlex={1.5}
-          actions={({ id, amountCzk, email }) => (
-            <ActionButton
-              label={t('late.ask')}
-              title={t('late.askTitle')}
-              message={t('late.askHint', {
-                amount: format.money(amountCzk),
-                email,
-              })}
-              done={t('late.accepted')}
-              action={() => staffApi.post(`/staff/late-payments/${id}/refund`)}
-            />
-          )}
-        />
-      </Section>
+      <LatePaymentQueue />
     </Page>
   )
 }

@@ -1,5 +1,5 @@
 import type { ImportKind } from '@autoinvest/contract/import-kinds'
-import type { PaymentFormat } from '@autoinvest/contract/payouts'
+import type { FiledPayment, PaymentFormat } from '@autoinvest/contract/payouts'
 import type {
   QueuedTransfer,
   QueueReason,
@@ -41,6 +41,14 @@ export interface BankTables {
     /** What a booked reversal undoes: a transfer, or a filed payment. */
     originalId: string | null
     note: string | null
+    /** For a payout that came back: the withdrawal that it still has to pay. */
+    withdrawalId: string | null
+    /** For a payment that came back: the account that it must not go to again. */
+    bouncedIban: string | null
+    /** For a return that came back: the account that staff gave instead. */
+    returnIban: string | null
+    /** For a booked reversal: its sales are not over, so its debt is not known. */
+    recovering: boolean
   }
   paymentFiles: {
     id: string
@@ -48,7 +56,23 @@ export interface BankTables {
     format: PaymentFormat
     content: string
     createdAt: Date
+    downloadedAt: Date | null
   }
   /** Shares its id with the withdrawal or the transfer that it pays. */
-  filedPayments: { id: string; fileId: string; amount: Money; currency: string }
+  filedPayments: {
+    id: string
+    fileId: string
+    /** What the bank is asked to send. */
+    amount: Money
+    currency: string
+    status: FiledPayment['status']
+    /** Both null for a return. */
+    withdrawalId: string | null
+    userId: string | null
+    /** The part of the withdrawal that repays its client's debt instead. */
+    withheld: Money
+    name: string
+    iban: string
+    variableSymbol: string | null
+  }
 }

@@ -101,7 +101,8 @@ export interface BookTables {
   /** Shares its id with its movement, which has the amount. */
   withdrawals: OfGoal & {
     id: string
-    status: 'requested' | 'approved' | 'paid' | 'rejected' | 'cancelled'
+    status:
+      'requested' | 'approved' | 'paid' | 'returned' | 'rejected' | 'cancelled'
     iban: string
     requestedAt: Date
     settlesOn: Day

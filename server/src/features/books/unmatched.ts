@@ -8,7 +8,7 @@ import { postEntries } from './ledger.ts'
 
 /** A transfer whose crowns are at the bank, in no goal and in no payment file. */
 const IS_UNMATCHED = sql`currency = 'CZK' and status <> 'credited'
-  and (kind, status) in (('credit', 'queued'), ('credit', 'returned'), ('debit_reversal', 'queued'), ('debit_reversal', 'booked'))
+  and kind <> 'credit_reversal' and status in ('queued', 'returned', 'booked')
   and reason is distinct from 'possible_duplicate'
   and not exists (select from filed_payments where id = transfers.id)`
 

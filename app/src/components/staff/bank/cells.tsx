@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import styled from 'styled-components/native'
 
 import { Column } from '@/components/common/layout'
+import { Tappable } from '@/components/common/tappable'
 import { Text } from '@/components/common/text'
 import { useWide } from '@/hooks/use-wide'
 import type { Format } from '@/lib/utils/format'
@@ -22,18 +23,36 @@ interface Props {
   notes: (string | false | null)[]
   /** The table's first column, which heads a card in a narrow window. */
   first?: boolean
+  /** Makes the main line a link. */
+  onOpen?: () => void
+  /** Stands under the lines. */
+  mark?: ReactNode
 }
 
 /** A table cell of several lines. */
-export function Lines({ main, notes, first }: Props): ReactElement {
+export function Lines({
+  main,
+  notes,
+  first,
+  onOpen,
+  mark,
+}: Props): ReactElement {
   const align = useWide() || first ? 'left' : 'right'
   return (
-    <Cell gap="none">
-      <Text selectable bold={first} align={align}>
-        {main}
-      </Text>
+    <Cell gap="none" align={align === 'left' ? 'flex-start' : 'flex-end'}>
+      {onOpen ? (
+        <Tappable role="link" onPress={onOpen}>
+          <Text bold color="accent">
+            {main}
+          </Text>
+        </Tappable>
+      ) : (
+        <Line selectable bold={first} align={align}>
+          {main}
+        </Line>
+      )}
       {notes.filter(Boolean).map((note, index) => (
-        <Text
+        <Line
           key={index}
           variant="small"
           color="secondary"
@@ -41,8 +60,9 @@ export function Lines({ main, notes, first }: Props): ReactElement {
           align={align}
         >
           {note}
-        </Text>
+        </Line>
       ))}
+      {mark}
     </Cell>
   )
 }
@@ -53,5 +73,9 @@ export const Narrow = styled(Column)`
 `
 
 const Cell = styled(Column)`
+  max-width: 100%;
+`
+
+const Line = styled(Text)`
   max-width: 100%;
 `

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
+  type DuePayments as Due,
   PAYMENT_FORMATS,
   type PaymentFormat,
 } from '@autoinvest/contract/payouts'
@@ -11,22 +12,19 @@ import { Banner } from '@/components/common/banner'
 import { ChoiceRows } from '@/components/common/choices'
 import { Column, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
+import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
 import { getDuePayments, makePaymentFile } from '@/lib/api/staff-bank'
 
+import { BouncedPayouts } from './bounced-payouts'
 import { Narrow, showSum } from './cells'
 
-export function DuePayments(): ReactElement {
+function NextFile({ due }: { due: Due }): ReactElement {
   const { t } = useTranslation('staffBank')
   const format = useFormat()
   const [chosen, setChosen] = useState<PaymentFormat>('pain001')
-  const { data: due } = useSuspenseQuery({
-    queryKey: ['staff', 'due-payments'],
-    queryFn: getDuePayments,
-    staleTime: 0,
-  })
   if (due.count === 0) return <Text>{t('files.nothingDue')}</Text>
 
   const leftOut = chosen === 'abo' ? due.count - due.aboCount : 0
@@ -72,5 +70,22 @@ export function DuePayments(): ReactElement {
         </ActionButton>
       </Row>
     </Narrow>
+  )
+}
+
+export function DuePayments(): ReactElement {
+  const { t } = useTranslation('staffBank')
+  const { data: due } = useSuspenseQuery({
+    queryKey: ['staff', 'due-payments'],
+    queryFn: getDuePayments,
+    staleTime: 0,
+  })
+  return (
+    <>
+      <Section title={t('files.due')} hint={t('files.dueHint')}>
+        <NextFile due={due} />
+      </Section>
+      {due.bounced.length > 0 && <BouncedPayouts payouts={due.bounced} />}
+    </>
   )
 }

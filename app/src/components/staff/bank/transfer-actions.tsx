@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { QueuedTransfer } from '@autoinvest/contract/transfers'
 
 import { Boundary } from '@/components/common/boundary'
+import { Input } from '@/components/common/text-field'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
 import { decideTransfer } from '@/lib/api/staff-bank'
@@ -30,6 +31,9 @@ export function TransferActions({
   )
   const [originalId, setOriginalId] = useState('')
   const [clientId, setClientId] = useState('')
+  const [iban, setIban] = useState('')
+  const reversed = kind === 'credit_reversal'
+  const bounced = transfer.reason === 'return_bounced'
 
   async function decideOn(
     decision: 'book' | 'repay',
@@ -49,6 +53,7 @@ export function TransferActions({
           title={t('assign.title', { amount })}
           message={t('assign.message')}
           done={t('assign.done')}
+          unsaved={variableSymbol !== (transfer.variableSymbol ?? '')}
           action={() => decideTransfer(id, 'assign', { variableSymbol })}
         >
           <Twins transfer={transfer} />
@@ -81,18 +86,28 @@ export function TransferActions({
         <ActionButton
           label={t('return.label')}
           title={t('return.title', { amount })}
-          message={t('return.message', { account: transfer.senderIban })}
+          message={t(bounced ? 'return.bounced' : 'return.message', {
+            account: transfer.senderIban,
+          })}
           done={t('return.done')}
-          action={() => decideTransfer(id, 'return')}
+          unsaved={iban !== ''}
+          action={() => decideTransfer(id, 'return', { iban })}
         >
+          {bounced && (
+            <Input
+              label={t('return.account')}
+              value={iban}
+              onChangeText={setIban}
+            />
+          )}
           <Twins transfer={transfer} />
         </ActionButton>
       )}
-      {kind !== 'credit' && (
+      {transfer.canBook && (
         <ActionButton
-          label={t('book.label')}
-          title={t('book.title', { amount })}
-          message={t(`book.${kind}`)}
+          label={t(kind === 'credit' ? 'book.bounce' : 'book.label')}
+          title={t(reversed ? 'book.title' : 'book.bounceTitle', { amount })}
+          message={t(reversed ? 'book.reversed' : 'book.bounced')}
           done={t('book.done')}
           action={() => decideOn('book', { originalId })}
         >

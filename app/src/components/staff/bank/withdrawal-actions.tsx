@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next'
 
 import type { OpenWithdrawal } from '@autoinvest/contract/payouts'
 
-import { Banner } from '@/components/common/banner'
 import { SwitchRow } from '@/components/common/switch-row'
 import { ActionButton } from '@/components/staff/action-button'
 import { useFormat } from '@/hooks/use-format'
@@ -16,30 +15,33 @@ export function WithdrawalActions({
 }): ReactElement {
   const { t } = useTranslation('staffBank')
   const { id, sold, approved, clientName: name } = withdrawal
-  const amount = useFormat().money(withdrawal.amountCzk)
+  const format = useFormat()
+  const amount = format.money(withdrawal.amountCzk)
+  const withheld = Number(withdrawal.withheldCzk) > 0
   const filed = withdrawal.fileNumber !== null
   const [refusedByBank, setRefusedByBank] = useState(false)
   return (
     <>
-      {sold && !approved && (
+      {sold && !approved && !withdrawal.reversalWaits && (
         <ActionButton
           label={t('approve.label')}
           title={t('approve.title', { amount })}
-          message={t('approve.message', { name })}
+          message={t(withheld ? 'approve.debtFirst' : 'approve.message', {
+            name,
+            debt: format.money(withdrawal.withheldCzk),
+          })}
           done={t('approve.done')}
           action={() => decideWithdrawal(id, 'approve')}
         />
       )}
-      {approved && (
+      {filed && (
         <ActionButton
           label={t('paid.label')}
           title={t('paid.title', { amount })}
           message={t('paid.message')}
           done={t('paid.done')}
           action={() => decideWithdrawal(id, 'paid')}
-        >
-          {!filed && <Banner tone="warning" message={t('paid.unfiled')} />}
-        </ActionButton>
+        />
       )}
       <ActionButton
         label={t('reject.label')}

@@ -4,10 +4,10 @@ import type { StoredNotice } from './wording.ts'
 
 type Linker = (notice: StoredNotice) => NoticeLink
 
-/** For a kind whose occasion is the id of a payment or a withdrawal. */
+/** For a kind whose occasion starts with the id of a payment or a withdrawal. */
 const itsTransaction: Linker = ({ occasion }) => ({
   to: 'transaction',
-  id: occasion,
+  id: occasion.split('/')[0]!,
 })
 const itsGoal: Linker = ({ facts }) => ({ to: 'goal', id: facts.goalId! })
 
@@ -18,6 +18,12 @@ const LINKS: Record<NoticeKind, Linker> = {
   withdrawal_requested: itsTransaction,
   withdrawal_paid: itsTransaction,
   withdrawal_rejected: itsTransaction,
+  deposit_reversed: itsGoal,
+  reversal_shared: itsGoal,
+  withdrawal_called_off: itsTransaction,
+  debt_owed: itsGoal,
+  debt_repaid: itsTransaction,
+  payout_bounced: () => ({ to: 'bank_account' }),
   statement_ready: ({ facts }) => ({ to: 'statement', month: facts.month! }),
   fall: () => ({ to: 'home' }),
   fee_change: () => ({ to: 'fees' }),

@@ -6,11 +6,16 @@ import type { Context } from '../../../context.ts'
 import { insertMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import { hurryMail } from '../mail/outbox.ts'
+import type { BANK_WORDING } from './bank-wording.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
 export type NoticeFacts =
   | {
-      kind: 'deposit_received' | 'payment_failed' | 'withdrawal_paid'
+      kind:
+        | 'deposit_received'
+        | 'payment_failed'
+        | 'withdrawal_paid'
+        | keyof typeof BANK_WORDING
       goalId: string
       amountCzk: string
     }

@@ -4,6 +4,7 @@ import { parseMoney, parseShare } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
 
 import { show } from '../../../files/pdf/show.ts'
+import { BANK_WORDING } from './bank-wording.ts'
 
 interface Parts {
   amount: string
@@ -19,6 +20,7 @@ interface Parts {
 type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
 
 const WORDING: Record<NoticeKind, Wording> = {
+  ...BANK_WORDING,
   deposit_received: ({ amount, goal }) => ({
     cs: [
       'Vklad dorazil',

@@ -1,6 +1,6 @@
 import type { DuePayments } from '@autoinvest/contract/payouts'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
-import { sumBy } from '@autoinvest/core/money/decimal'
+import { min, sumBy } from '@autoinvest/core/money/decimal'
 import { type RawBuilder, sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
@@ -10,8 +10,23 @@ import {
   type OutgoingPayment,
 } from '../../../files/bank/payment-file.ts'
 import { HALTED } from '../../market/trading.ts'
+import { openDebts } from '../transfers/debts.ts'
+import { reversalWaitsFor } from '../transfers/originals.ts'
 
-export type DuePayment = OutgoingPayment & { id: string }
+/** Money owed to a client for a withdrawal. `id` is its own, or its bounce's. */
+export interface Payout {
+  id: string
+  withdrawalId: string
+  userId: string
+  /** What goes to her account. */
+  amount: Money
+  /** What repays her debt instead. */
+  withheld: Money
+}
+
+export type DuePayment = OutgoingPayment &
+  Pick<Payout, 'id' | 'withheld'> &
+  Record<'withdrawalId' | 'userId', string | null>
 
 const unfiled = (table: string): RawBuilder<boolean> =>
   sql`not exists (select from filed_payments where id = ${sql.id(table, 'id')})`
@@ -22,73 +37,93 @@ const NO_REVERSAL_WAITS = sql<boolean>`not exists (
     and r.amount = transfers.amount and r.date >= transfers.date
     and r.variable_symbol is not distinct from transfers.variable_symbol)`
 
+const selectBounced = ({ db }: Context) =>
+  db
+    .selectFrom('transfers')
+    .innerJoin('goals', 'goals.id', 'transfers.goalId')
+    .innerJoin('kycProfiles', 'kycProfiles.userId', 'goals.userId')
+    .select(['transfers.id', 'goals.userId', 'fullName as name', 'amount'])
+    .where('transfers.status', '=', sql.lit('booked'))
+    .where('withdrawalId', 'is not', null)
+    .where(unfiled('transfers'))
+    .orderBy('transfers.id')
+
 /**
- * All that waits for a payment file: approved withdrawals, returns, and payouts
- * that the bank reversed. `lock` keeps the withdrawals from being rejected.
+ * Approved withdrawals, and those that came back and now have another account.
+ * A client's debt comes off them first. `lock` keeps them from being rejected.
  */
-export async function readDue(
-  { db }: Context,
+export async function readPayouts(
+  ctx: Context,
   lock: boolean
-): Promise<DuePayment[]> {
-  const withdrawals = await db
+): Promise<
+  (Payout & Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'>)[]
+> {
+  const withdrawals = await ctx.db
     .selectFrom('withdrawals')
     .innerJoin('movements', 'movements.id', 'withdrawals.id')
     .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
     .select([
       'withdrawals.id',
+      'withdrawals.id as withdrawalId',
+      'goals.userId',
+    ])
+    .select([
       'withdrawals.iban',
       'fullName as name',
       'amount',
       'variableSymbol',
     ])
     .where('withdrawals.status', '=', sql.lit('approved'))
-    .where('amount', '>', 0n)
     .where(unfiled('withdrawals'))
+    .where(({ not }) => not(reversalWaitsFor('goals.userId')))
     .orderBy('withdrawals.id')
     .$if(lock, query => query.forUpdate('withdrawals'))
     .execute()
-  const repayments = await db
-    .selectFrom('transfers')
-    .innerJoin('goals', 'goals.id', 'transfers.goalId')
-    .innerJoin('kycProfiles', 'kycProfiles.userId', 'goals.userId')
-    .select([
-      'transfers.id',
-      'iban',
-      'fullName as name',
-      'amount',
-      'goals.variableSymbol',
-    ])
-    .where('transfers.status', '=', sql.lit('booked'))
-    .where('kind', '=', 'debit_reversal')
-    .where(unfiled('transfers'))
-    .orderBy('transfers.id')
+  const again = await selectBounced(ctx)
+    .select(['withdrawalId', 'iban', 'goals.variableSymbol'])
+    .whereRef('iban', 'is distinct from', 'bouncedIban')
+    .where(({ not }) => not(reversalWaitsFor('goals.userId')))
+    .$narrowType<{ withdrawalId: string }>()
     .execute()
-  const returns = await db
+  const debts = await openDebts(ctx)
+  return [...again, ...withdrawals].map(payout => {
+    const debt = debts.get(payout.userId) ?? 0n
+    const withheld = min(debt, payout.amount)
+    debts.set(payout.userId, debt - withheld)
+    return { ...payout, amount: payout.amount - withheld, withheld }
+  })
+}
+
+/** All that waits for a payment file: payouts, and transfers that go back. */
+export async function readDue(
+  ctx: Context,
+  lock: boolean
+): Promise<DuePayment[]> {
+  const payouts = await readPayouts(ctx, lock)
+  const returns = await ctx.db
     .selectFrom('transfers')
-    .select([
-      'id',
-      'otherIban as iban',
-      'otherName as name',
-      'amount',
-      'currency',
-      'variableSymbol',
-      'date',
-    ])
+    .select(['id', 'otherName as name', 'amount', 'currency'])
+    .select(['variableSymbol', 'date'])
+    .select(sql<string>`coalesce(return_iban, other_iban)`.as('iban'))
     .where('status', '=', sql.lit('returned'))
     .where(NO_REVERSAL_WAITS)
     .where(unfiled('transfers'))
     .orderBy('id')
-    .$narrowType<{ iban: string }>()
     .execute()
   return [
-    ...[...withdrawals, ...repayments].map(payout => ({
-      ...payout,
-      currency: 'CZK',
-      message: 'Výběr z investice',
-    })),
+    ...payouts
+      .filter(payout => payout.amount > 0n)
+      .map(payout => ({
+        ...payout,
+        currency: 'CZK',
+        message: 'Výběr z investice',
+      })),
     ...returns.map(({ date, ...payment }) => ({
       ...payment,
+      withdrawalId: null,
+      userId: null,
+      withheld: 0n,
       message: `Vrácení platby z ${date}`,
     })),
   ].map(payment => ({ ...payment, reference: payment.id.replaceAll('-', '') }))
@@ -107,7 +142,18 @@ export function totalsOf(
 
 export async function summariseDue(ctx: Context): Promise<DuePayments> {
   const due = await readDue(ctx, false)
+  const bounced = await selectBounced(ctx)
+    .select('date')
+    .whereRef('iban', '=', 'bouncedIban')
+    .execute()
   return {
+    bounced: bounced.map(({ id, userId, name, amount, date }) => ({
+      id,
+      clientId: userId,
+      clientName: name,
+      amountCzk: moneyText(amount),
+      date,
+    })),
     count: due.length,
     totals: totalsOf(due),
     aboCount: due.filter(fitsAbo).length,

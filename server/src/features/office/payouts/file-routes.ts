@@ -1,19 +1,22 @@
 import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import {
   duePayments,
+  filedPayment,
+  filedPaymentsQuery,
   newPaymentFile,
   paymentFile,
 } from '@autoinvest/contract/payouts'
 import * as z from 'zod'
 
 import type { Routes } from '../../../http/api.ts'
-import { readCursor } from '../../../http/paging.ts'
+import { readCursor, readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendDownload, sendNothing } from '../../../http/replies.ts'
+import { onlyItem } from '../only-item.ts'
 import { summariseDue } from './due.ts'
+import { listFiledPayments, listPaymentFiles } from './file-list.ts'
 import {
   createPaymentFile,
   downloadPaymentFile,
-  listPaymentFiles,
   markFilePaid,
 } from './files.ts'
 
@@ -43,7 +46,38 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
     ({ query }) =>
       listPaymentFiles(
         ctx,
-        readCursor(query.cursor, fileCursor)?.[0],
+        { before: readCursor(query.cursor, fileCursor)?.[0] },
+        query.limit
+      )
+  )
+
+  api.get(
+    '/staff/payment-files/:id',
+    {
+      schema: {
+        summary: 'One payment file',
+        params: byId,
+        response: { 200: paymentFile },
+      },
+    },
+    async ({ params }) =>
+      onlyItem(await listPaymentFiles(ctx, { only: params.id }, 1))
+  )
+
+  api.get(
+    '/staff/filed-payments',
+    {
+      schema: {
+        summary: 'Whom payment files pay, and what became of each payment',
+        querystring: filedPaymentsQuery,
+        response: { 200: page(filedPayment) },
+      },
+    },
+    ({ query }) =>
+      listFiledPayments(
+        ctx,
+        query.fileId,
+        readIdCursor(query.cursor),
         query.limit
       )
   )
@@ -72,7 +106,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
     '/staff/payment-files/:id/paid',
     {
       schema: {
-        summary: "Mark all of a file's withdrawals paid",
+        summary: "Mark all of a file's payments paid",
         params: byId,
         response: NO_CONTENT,
       },

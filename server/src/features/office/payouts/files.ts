@@ -1,45 +1,46 @@
-import type { Page } from '@autoinvest/contract/common'
 import type { PaymentFile, PaymentFormat } from '@autoinvest/contract/payouts'
 import { isWorkingDay } from '@autoinvest/core/calendar/working-days'
 import { addDays, type Day } from '@autoinvest/core/calendar/days'
-import type { Money } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction, today } from '../../../context.ts'
-import { insertMany, isAnyOf } from '../../../db/bulk.ts'
+import { insertMany } from '../../../db/bulk.ts'
 import { readSetting } from '../../../db/settings.ts'
 import {
   fitsAbo,
   writeAbo,
   writePain001,
 } from '../../../files/bank/payment-file.ts'
-import { toPage } from '../../../http/paging.ts'
 import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
+import { bookUnmatched } from '../../books/unmatched.ts'
 import { HALTED } from '../../market/trading.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { lockTransfers } from '../transfers/receive.ts'
-import { payWithdrawal } from '../../saving/withdrawals/service.ts'
-import { readDue, totalsOf } from './due.ts'
+import { readDue } from './due.ts'
+import { listPaymentFiles, nameOf } from './file-list.ts'
+import { payFiled, settleCovered } from './pay.ts'
 
 const FORMATS = {
-  pain001: { write: writePain001, extension: 'xml', type: 'application/xml' },
-  abo: { write: writeAbo, extension: 'kpc', type: 'text/plain' },
+  pain001: { write: writePain001, type: 'application/xml' },
+  abo: { write: writeAbo, type: 'text/plain' },
 }
-
-const nameOf = (file: { number: number; format: PaymentFormat }): string =>
-  `payments-${String(file.number).padStart(5, '0')}.${FORMATS[file.format].extension}`
 
 const firstWorkingDay = (from: Day): Day =>
   isWorkingDay(from) ? from : firstWorkingDay(addDays(from, 1))
 
 /** Puts all that is due, and that the format can carry, into one new file. */
-export function createPaymentFile(
+export async function createPaymentFile(
   outer: Context,
-  staffId: string,
+  staffId: string | null,
   format: PaymentFormat
 ): Promise<PaymentFile> {
+  // On its own, so that it stays done even if no file comes of the rest.
+  await inTransaction(outer, async ctx => {
+    await lockTransfers(ctx)
+    await settleCovered(ctx)
+  })
   return inTransaction(outer, async ctx => {
     const { db } = ctx
     await lockTransfers(ctx)
@@ -71,7 +72,7 @@ export function createPaymentFile(
     })
     await db
       .insertInto('paymentFiles')
-      .values({ ...file, content })
+      .values({ ...file, content, downloadedAt: null })
       .execute()
     await insertMany(
       db,
@@ -81,8 +82,18 @@ export function createPaymentFile(
         file_id: ['uuid', () => file.id],
         amount: ['bigint', payment => payment.amount],
         currency: ['text', payment => payment.currency],
+        withdrawal_id: ['uuid', payment => payment.withdrawalId],
+        user_id: ['uuid', payment => payment.userId],
+        withheld: ['bigint', payment => payment.withheld],
+        name: ['text', payment => payment.name],
+        iban: ['text', payment => payment.iban],
+        variable_symbol: ['text', payment => payment.variableSymbol],
       },
       payments
+    )
+    await bookUnmatched(
+      ctx,
+      payments.map(payment => payment.id)
     )
     await audit(
       ctx,
@@ -95,58 +106,8 @@ export function createPaymentFile(
         count: payments.length,
       }
     )
-    return (await listPaymentFiles(ctx, undefined, 1)).items[0]!
+    return (await listPaymentFiles(ctx, { only: file.id }, 1)).items[0]!
   })
-}
-
-/** Newest first. */
-export async function listPaymentFiles(
-  { db }: Context,
-  before: number | undefined,
-  limit: number
-): Promise<Page<PaymentFile>> {
-  const files = await db
-    .selectFrom('paymentFiles')
-    .select(['id', 'number', 'format', 'createdAt'])
-    .$if(before !== undefined, query => query.where('number', '<', before!))
-    .orderBy('number', 'desc')
-    .limit(limit + 1)
-    .execute()
-  const sums = await db
-    .selectFrom('filedPayments')
-    .leftJoin('withdrawals', 'withdrawals.id', 'filedPayments.id')
-    .select(['fileId', 'currency'])
-    .select(sql<Money>`sum(amount)`.as('amount'))
-    .select(sql<number>`count(*)::int`.as('count'))
-    .select(
-      sql<number>`count(*) filter (where status = 'approved')::int`.as('unpaid')
-    )
-    .where(
-      isAnyOf(
-        'fileId',
-        files.map(file => file.id)
-      )
-    )
-    .groupBy(['fileId', 'currency'])
-    .orderBy('currency')
-    .execute()
-  return toPage(
-    files,
-    limit,
-    file => [String(file.number)],
-    file => {
-      const own = sums.filter(sum => sum.fileId === file.id)
-      return {
-        id: file.id,
-        number: file.number,
-        name: nameOf(file),
-        createdAt: file.createdAt.toISOString(),
-        count: own.reduce((total, { count }) => total + count, 0),
-        totals: totalsOf(own),
-        unpaid: own.reduce((total, { unpaid }) => total + unpaid, 0),
-      }
-    }
-  )
 }
 
 /** The same bytes every time. */
@@ -156,9 +117,10 @@ export async function downloadPaymentFile(
   id: string
 ): Promise<{ name: string; type: string; content: string }> {
   const file = await ctx.db
-    .selectFrom('paymentFiles')
-    .selectAll()
+    .updateTable('paymentFiles')
+    .set({ downloadedAt: sql`coalesce(downloaded_at, ${ctx.clock.now()})` })
     .where('id', '=', id)
+    .returningAll()
     .executeTakeFirst()
   if (!file) throw notFound()
   await audit(
@@ -175,38 +137,28 @@ export async function downloadPaymentFile(
   }
 }
 
-/** Books every withdrawal of a file that the bank has carried out. */
+/** Books every open payment of a file that the bank has carried out. */
 export function markFilePaid(
   outer: Context,
-  staffId: string,
+  staffId: string | null,
   id: string
 ): Promise<void> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
-    const unpaid = await ctx.db
-      .selectFrom('filedPayments')
-      .innerJoin('withdrawals', 'withdrawals.id', 'filedPayments.id')
-      .select('withdrawals.id')
-      .where('fileId', '=', id)
-      .where('status', '=', 'approved')
-      // The order in which books are locked.
-      .orderBy('userId')
-      .orderBy('goalId')
-      .execute()
-    if (unpaid.length === 0) {
+    const count = await payFiled(ctx, 'fileId', id)
+    if (count === 0) {
       throw alreadyDecided({
-        cs: 'V tomto souboru už žádný výběr na označení nečeká.',
-        en: 'No withdrawal in this file is waiting to be marked paid.',
+        cs: 'V tomto souboru už žádná platba na potvrzení nečeká.',
+        en: 'No payment in this file is waiting to be marked paid.',
       })
     }
-    for (const withdrawal of unpaid) await payWithdrawal(ctx, withdrawal.id)
     await audit(
       ctx,
       staffId,
       'payment_file.paid',
       id,
       touching.paymentFile(id),
-      { count: unpaid.length }
+      { count }
     )
   })
 }

@@ -9,6 +9,7 @@ import { verifyBooks } from '../../books/verify.ts'
 import { requireApproved } from '../../people/identity/approval.ts'
 import { HALTED } from '../../market/trading.ts'
 
+const FOREIGN_IBAN = 'NL91ABNA0417164300'
 const box = useSandbox()
 let staff: Awaited<ReturnType<typeof backOffice>>
 beforeAll(async () => void (staff = await backOffice(box)))
@@ -59,6 +60,9 @@ test('a withdrawal is approved, filed once for the verified account, and paid', 
     approved: true,
     fileNumber: file.number,
   })
+  const stateOf = async () =>
+    (await staff.get(`/staff/payment-files/${file.id}`)).body.status
+  expect([file.status, await stateOf()]).toEqual(['made', 'downloaded'])
 
   expect(
     (await staff.post(`/staff/payment-files/${file.id}/paid`)).status
@@ -67,8 +71,11 @@ test('a withdrawal is approved, filed once for the verified account, and paid', 
   expect(await value()).toBe('500.00')
   expect(await contentOf(file)).toBe(content)
   expect((await staff.get('/staff/payment-files')).body.items).toMatchObject([
-    { count: 1, unpaid: 0 },
+    { count: 1, unpaid: 0, status: 'paid' },
   ])
+  expect(
+    (await staff.get(`/staff/filed-payments?fileId=${file.id}`)).body.items
+  ).toMatchObject([{ id, iban, amount: '1500.00', status: 'paid' }])
 })
 
 test('a withdrawal that is not approved is neither filed nor paid', async () => {
@@ -96,11 +103,13 @@ test('a filed withdrawal is rejected only once the bank has refused it', async (
   expect(await value()).toBe('2000.00')
 })
 
-test('no file is made while payouts are halted', async () => {
+test('no file is made while payouts are halted, and nothing is paid without one', async () => {
   const { id } = await approved(500)
   await writeSetting(box.ctx.db, HALTED, true)
   expect((await newFile()).body.code).toBe('halted')
   await writeSetting(box.ctx.db, HALTED, false)
+  expect((await act(id, 'paid')).body.code).toBe('not_filed')
+  await newFile()
   expect((await act(id, 'paid')).status).toBe(204)
 })
 
@@ -126,23 +135,75 @@ test('a return goes back whole to its sender, and ABO leaves a foreign one for p
   expect(await contentOf(rest)).toContain('<IBAN>NL91ABNA0417164300</IBAN>')
 })
 
-test('a payout that the bank reversed is paid again', async () => {
-  const { id, symbol, iban } = await approved(601)
+test('a payout that comes back says so, and waits for another account or for staff', async () => {
+  const { id, symbol, iban, client } = await approved(601)
+  const status = async () =>
+    (await client.get(`/transactions/${id}`)).body.status
+  async function bounce(originalId: string, date: string) {
+    await staff.statement([{ amount: 60_100, symbol, date, reversal: true }])
+    const [line] = await staff.queued(symbol)
+    expect((await staff.decide(line, 'book', { originalId })).status).toBe(204)
+    expect([await status(), (await newFile()).body.code]).toEqual([
+      'returned',
+      'nothing_due',
+    ])
+    return line.id
+  }
   await newFile()
-  await act(id, 'paid')
-  await staff.statement([{ amount: 60_100, symbol, reversal: true }])
-  const [reversal] = await staff.queued(symbol)
+  const first = await bounce(id, '2027-01-04')
   expect(
-    (
-      await staff.post(`/staff/transfers/${reversal.id}/book`, {
-        originalId: id,
-      })
-    ).status
-  ).toBe(204)
-  expect(await contentOf((await newFile()).body)).toMatch(
-    new RegExp(`>601.00<.*${iban}`, 's')
+    (await client.get('/notices')).body.items.map(notice => notice.kind)
+  ).toContain('payout_bounced')
+  expect(
+    (await staff.get('/staff/payment-files/due')).body.bounced
+  ).toMatchObject([{ id: first, amountCzk: '601.00' }])
+  await staff.post(`/staff/bounced-payouts/${first}/resend`, {
+    reason: 'She phoned',
+  })
+  expect(await contentOf((await newFile()).body)).toContain(iban)
+
+  await bounce(first, '2027-01-05')
+  await box.ctx.db
+    .updateTable('kycProfiles')
+    .set({ iban: FOREIGN_IBAN })
+    .where('userId', '=', client.id)
+    .execute()
+  const { body: file } = await newFile()
+  expect(await contentOf(file)).toMatch(
+    new RegExp(`>601.00<.*${FOREIGN_IBAN}`, 's')
   )
-  expect((await newFile()).body.code).toBe('nothing_due')
+  await staff.post(`/staff/payment-files/${file.id}/paid`)
+  expect([await status(), (await newFile()).body.code]).toEqual([
+    'paid',
+    'nothing_due',
+  ])
+})
+
+test('a return that comes back, even as a plain credit, can go to another account', async () => {
+  await staff.statement([{ amount: 70_100, symbol: '33' }])
+  const [credit] = await staff.queued('33')
+  await staff.decide(credit, 'return')
+  await newFile()
+  await staff.upload(
+    'bank?ownAccount=true',
+    'Datum;Objem;VS;Zpráva\n5.1.2027;701;33;Vraceni platby z 2027-01-04'
+  )
+  const [line] = await staff.queued('33')
+  expect(line).toMatchObject({ reason: 'possible_bounce', canBook: true })
+  await staff.decide(line, 'book', { originalId: credit.id })
+  expect(await staff.queued('33')).toMatchObject([
+    {
+      reason: 'return_bounced',
+      canAssign: true,
+      canReturn: true,
+      canBook: false,
+    },
+  ])
+  expect(
+    (await staff.decide(line, 'return', { iban: SENDER_IBAN })).status
+  ).toBe(400)
+  await staff.decide(line, 'return', { iban: FOREIGN_IBAN })
+  expect(await contentOf((await newFile()).body)).toContain(FOREIGN_IBAN)
 })
 
 test('a transfer that the bank has reversed is not sent back as well', async () => {

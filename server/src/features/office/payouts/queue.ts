@@ -1,6 +1,7 @@
 import type { Page } from '@autoinvest/contract/common'
 import type { OpenWithdrawal } from '@autoinvest/contract/payouts'
 import { moneyText } from '@autoinvest/core/money/amounts'
+import { min } from '@autoinvest/core/money/decimal'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
@@ -8,16 +9,19 @@ import { toPage } from '../../../http/paging.ts'
 import { Problem } from '../../../problem.ts'
 import type { QueueSize } from '../queue-size.ts'
 import { rejectWithdrawal } from '../../saving/withdrawals/service.ts'
+import { openDebts } from '../transfers/debts.ts'
+import { reversalWaitsFor } from '../transfers/originals.ts'
+import { lockTransfers } from '../transfers/receive.ts'
 
 const IS_OPEN = sql<boolean>`withdrawals.status in ('requested', 'approved')`
 
-/** Oldest first. */
+/** Oldest first. `only` asks about one of them. */
 export async function listOpenWithdrawals(
-  { db }: Context,
-  after: string | undefined,
+  ctx: Context,
+  { after, only }: { after?: string; only?: string },
   limit: number
 ): Promise<Page<OpenWithdrawal>> {
-  const rows = await db
+  const rows = await ctx.db
     .selectFrom('withdrawals')
     .innerJoin('movements', 'movements.id', 'withdrawals.id')
     .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
@@ -40,19 +44,27 @@ export async function listOpenWithdrawals(
       'goals.name as goalName',
       'number as fileNumber',
     ])
+    .select(['withdrawals.userId as clientId', 'withheld'])
+    .select(reversalWaitsFor('withdrawals.userId').as('reversalWaits'))
     .where(IS_OPEN)
+    .$if(only !== undefined, query => query.where('withdrawals.id', '=', only!))
     .$if(after !== undefined, query =>
       query.where('withdrawals.id', '>', after!)
     )
     .orderBy('withdrawals.id')
     .limit(limit + 1)
     .execute()
+  const debts = await openDebts(ctx)
   return toPage(
     rows,
     limit,
     row => [row.id],
-    ({ status, progress, reason, amount, requestedAt, ...row }) => ({
+    ({ status, progress, reason, amount, requestedAt, withheld, ...row }) => ({
       ...row,
+      withheldCzk: moneyText(
+        withheld ?? min(amount, debts.get(row.clientId) ?? 0n)
+      ),
+      reversalWaits: row.reversalWaits && row.fileNumber === null,
       amountCzk: moneyText(amount),
       all: reason.type === 'withdrawal' && reason.all,
       sold: progress === 'ready',
@@ -77,12 +89,13 @@ export async function rejectUnlessFiled(
   id: string,
   { reason, refusedByBank }: { reason: string; refusedByBank: boolean }
 ): Promise<void> {
-  // Rejecting first takes the row's lock, so a file in the making is seen below.
+  await lockTransfers(ctx)
   await rejectWithdrawal(ctx, id, reason)
   const filed = await ctx.db
-    .selectFrom('filedPayments')
-    .select('id')
+    .updateTable('filedPayments')
+    .set({ status: 'refused' })
     .where('id', '=', id)
+    .returning('id')
     .executeTakeFirst()
   if (!filed || refusedByBank) return
   throw new Problem(409, 'already_filed', {

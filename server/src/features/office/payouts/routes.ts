@@ -1,6 +1,7 @@
 import { byId, page, pageQuery } from '@autoinvest/contract/common'
 import {
   openWithdrawal,
+  payoutResending,
   withdrawalRejection,
 } from '@autoinvest/contract/payouts'
 
@@ -10,10 +11,8 @@ import { readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
-import {
-  approveWithdrawal,
-  payWithdrawal,
-} from '../../saving/withdrawals/service.ts'
+import { onlyItem } from '../only-item.ts'
+import { approvePayout, markWithdrawalPaid, resendPayout } from './pay.ts'
 import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
 
 const STEPS = [
@@ -21,13 +20,13 @@ const STEPS = [
     'approve',
     'Approve a withdrawal whose sales have filled',
     'withdrawal.approved',
-    approveWithdrawal,
+    approvePayout,
   ],
   [
     'paid',
-    'Book a withdrawal that the bank has paid',
+    'Book a filed withdrawal that the bank has paid',
     'withdrawal.paid',
-    payWithdrawal,
+    markWithdrawalPaid,
   ],
 ] as const
 
@@ -42,7 +41,50 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
       },
     },
     ({ query }) =>
-      listOpenWithdrawals(outer, readIdCursor(query.cursor), query.limit)
+      listOpenWithdrawals(
+        outer,
+        { after: readIdCursor(query.cursor) },
+        query.limit
+      )
+  )
+
+  api.get(
+    '/staff/withdrawals/:id',
+    {
+      schema: {
+        summary: 'One withdrawal, until it is paid',
+        params: byId,
+        response: { 200: openWithdrawal },
+      },
+    },
+    async ({ params }) =>
+      onlyItem(await listOpenWithdrawals(outer, { only: params.id }, 1))
+  )
+
+  api.post(
+    '/staff/bounced-payouts/:id/resend',
+    {
+      schema: {
+        summary: 'Let a payout that came back go to the same account again',
+        params: byId,
+        body: payoutResending,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ params, staffId, body }, reply) => {
+      await inTransaction(outer, async ctx => {
+        await resendPayout(ctx, params.id)
+        await audit(
+          ctx,
+          staffId,
+          'payout.resent',
+          params.id,
+          touching.payments([params.id]),
+          body
+        )
+      })
+      return sendNothing(reply)
+    }
   )
 
   for (const [path, summary, action, take] of STEPS) {

@@ -13,6 +13,7 @@ import { isSent } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
+import { accountBalance } from '../../books/ledger.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import { liveMarket } from '../../market/live.ts'
 import { quotesOn } from '../../market/quotes.ts'
@@ -58,14 +59,10 @@ export async function netOrders(
 /** What the bank and the custodian should hold for clients. */
 export async function readCustody(ctx: Context): Promise<Custody> {
   const { db } = ctx
-  const crowns = await sql<{ cash: Money; fees: Money; unmatched: Money }>`
-    select coalesce(sum(cash), 0) as cash, coalesce(sum(fees), 0) as fees,
-      (select coalesce(sum(amount), 0) from transfers
-       where currency = 'CZK' and status <> 'credited' and (kind, status) in (
-           ('credit', 'queued'), ('credit', 'returned'), ('debit_reversal', 'queued'), ('debit_reversal', 'booked'))
-         and reason is distinct from 'possible_duplicate'
-         and not exists (select from filed_payments where id = transfers.id)) as unmatched
+  const crowns = await sql<{ cash: Money; fees: Money }>`
+    select coalesce(sum(cash), 0) as cash, coalesce(sum(fees), 0) as fees
     from books`.execute(db)
+  const unmatched = (await accountBalance(db, 'unmatched')).crowns
   const held = await sql<{ isin: string; ticker: string; units: Units }>`
     select isin, ticker, units
     from (select isin, sum(units) as units from holdings group by isin) totals
@@ -75,7 +72,7 @@ export async function readCustody(ctx: Context): Promise<Custody> {
   const quotes = market.quotesFor({
     valuedOn: (await lastRunDay(db)) ?? market.day,
   })
-  const { cash, fees, unmatched } = crowns.rows[0]!
+  const { cash, fees } = crowns.rows[0]!
   return {
     goalCashCzk: moneyText(cash),
     unmatchedCzk: moneyText(unmatched),

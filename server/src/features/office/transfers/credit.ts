@@ -179,7 +179,7 @@ async function batchesOf(
   const goals = await ctx.db
     .selectFrom('goals')
     .innerJoin('users', 'users.id', 'goals.userId')
-    .select(['goals.id', 'variableSymbol', 'kycStatus'])
+    .select(['goals.id', 'userId', 'variableSymbol', 'kycStatus'])
     .where('variableSymbol', 'in', sql<string>`(select symbol from ${symbols})`)
     // The order in which books are locked, kept from batch to batch.
     .orderBy('userId')
@@ -189,18 +189,21 @@ async function batchesOf(
   for (const credit of credits) credit.reason = 'unknown_symbol'
   const batches: Map<string, Credit[]>[] = []
   let room = 0
-  for (const { id, variableSymbol, kycStatus } of goals) {
+  let lastClient = ''
+  for (const { id, userId, variableSymbol, kycStatus } of goals) {
     const own = bySymbol.get(variableSymbol)!
     const approved = kycStatus === 'approved'
     for (const credit of own)
       credit.reason = approved ? null : 'kyc_not_approved'
     if (!approved) continue
-    if (room <= 0) {
+    // Each batch reads all of its clients' open orders, so no client is in two.
+    if (room <= 0 && userId !== lastClient) {
       batches.push(new Map())
       room = CREDITS_AT_ONCE
     }
     batches.at(-1)!.set(id, own)
     room -= own.length
+    lastClient = userId
   }
   return batches
 }

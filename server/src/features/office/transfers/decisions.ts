@@ -1,18 +1,24 @@
+import { ibanOf } from '@autoinvest/contract/account-number'
+import type { AuditAction } from '@autoinvest/contract/audit-words'
 import { moneyText } from '@autoinvest/core/money/amounts'
-import { reverseDeposit } from '@autoinvest/core/portfolio/withdrawing'
+import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../../context.ts'
 import { plainSymbol } from '../../../files/bank/symbol.ts'
-import { alreadyDecided, Problem } from '../../../problem.ts'
-import { changeGoals } from '../../books/operate.ts'
-import { owedBy, postDebt } from '../../books/shortfalls.ts'
+import { alreadyDecided, invalidField, Problem } from '../../../problem.ts'
+import { postDebt } from '../../books/shortfalls.ts'
+import { bookUnmatched } from '../../books/unmatched.ts'
 import { audit } from '../../people/staff/audit.ts'
-import { touching } from '../../people/staff/touched.ts'
+import { type Touched, touching } from '../../people/staff/touched.ts'
+import { settleCovered } from '../payouts/pay.ts'
+import { bookBounce } from './bounces.ts'
+import { openDebtOf } from './debts.ts'
+import { findOriginals } from './originals.ts'
+import { takeDepositBack } from './reversals.ts'
 import { type Credit, creditBySymbol } from './credit.ts'
 import {
   canAssign,
   canReturn,
-  findOriginals,
   mayRepay,
   readTransfer,
   type Transfer,
@@ -26,9 +32,13 @@ export interface Decision {
   id: string
 }
 
-type Outcome = {
-  status: 'credited' | 'returned' | 'dismissed' | 'booked' | 'repaid'
-} & Partial<Pick<Transfer, 'goalId' | 'paymentId' | 'originalId' | 'note'>>
+const goalsOfReversal = (id: string): Touched => sql`
+  select g.user_id, g.id from transfers t join goals g on g.id = t.goal_id where t.id = ${id}
+  union select m.user_id, m.goal_id from transfers t join goals g on g.id = t.goal_id
+    join movements m on m.user_id = g.user_id and m.type = 'reversal' and m.status = 'trading'
+  where t.id = ${id}`
+
+type Outcome = Partial<Transfer> & Pick<Transfer, 'status'>
 
 function decide(
   outer: Context,
@@ -50,13 +60,16 @@ function decide(
       .set(outcome)
       .where('id', '=', id)
       .execute()
-    const { status, ...detail } = outcome
+    await bookUnmatched(ctx, [id, outcome.originalId ?? id])
+    if (outcome.withdrawalId) await settleCovered(ctx)
+    const { status, recovering, bouncedIban, ...detail } = outcome
     await audit(
       ctx,
       staffId,
-      `transfer.${status}`,
+      bouncedIban ? 'transfer.bounced' : (`transfer.${status}` as AuditAction),
       id,
-      touching.payments([id]),
+      // A reversal may reach all of its client's goals.
+      recovering ? goalsOfReversal(id) : touching.payments([id]),
       detail
     )
   })
@@ -94,12 +107,22 @@ export function assignTransfer(
   })
 }
 
-/** It leaves, whole, in the next payment file. */
+/** It leaves, whole, in the next payment file. One that came back needs another account. */
 export function returnTransfer(
   ctx: Context,
-  decision: Decision
+  decision: Decision,
+  typedIban: string = ''
 ): Promise<void> {
   return decide(ctx, decision, transfer => {
+    if (transfer.reason === 'return_bounced') {
+      const returnIban = ibanOf(typedIban)
+      if (returnIban && returnIban !== transfer.bouncedIban)
+        return { status: 'returned', returnIban }
+      throw invalidField('iban', {
+        cs: 'Zadejte platný účet, jiný než ten, ze kterého se platba vrátila.',
+        en: 'Enter a valid account, other than the one that the payment came back from.',
+      })
+    }
     if (canReturn(transfer)) return { status: 'returned' }
     throw new Problem(409, 'not_returnable', {
       cs: 'Vrátit lze jen příchozí platbu, u které výpis uvádí platný účet odesílatele.',
@@ -125,7 +148,7 @@ export function repayDebt(
 ): Promise<void> {
   return decide(outer, decision, async (transfer, ctx) => {
     const { amount } = transfer
-    if (!mayRepay(transfer) || amount > (await owedBy(ctx.db, clientId))) {
+    if (!mayRepay(transfer) || amount > (await openDebtOf(ctx, clientId))) {
       throw new Problem(409, 'not_a_repayment', {
         cs: 'Dluh může splatit jen příchozí platba v korunách, která není vyšší než to, co klient dluží.',
         en: 'Only a credit in crowns, of no more than the client owes, can repay a debt.',
@@ -144,11 +167,11 @@ export function closeDebt(
 ): Promise<void> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
-    const owed = await owedBy(ctx.db, id)
+    const owed = await openDebtOf(ctx, id)
     if (owed === 0n)
       throw alreadyDecided({
-        cs: 'Tento klient už nic nedluží.',
-        en: 'This client no longer owes anything.',
+        cs: 'Tento klient už nic nedluží, nebo jeho dluh splatí výběr, který je v platebním souboru.',
+        en: 'This client owes nothing, or a withdrawal in a payment file will repay it.',
       })
     await postDebt(ctx, id, 'repayment', owed)
     await audit(ctx, staffId, 'debt.closed', id, touching.clients([id]), {
@@ -158,27 +181,9 @@ export function closeDebt(
   })
 }
 
-async function takeBack(
-  outer: Context,
-  goalId: string,
-  reversal: Transfer
-): Promise<void> {
-  await changeGoals(outer, [goalId], async (goals, ctx) => {
-    const { book, desk } = goals.get(goalId)!
-    reverseDeposit(book, desk, reversal.amount, reversal.id)
-    // The daily run settles it, so it must see even a long-closed goal again.
-    await ctx.db
-      .updateTable('books')
-      .set({ retired: false })
-      .where('goalId', '=', goalId)
-      .execute()
-  })
-}
-
 /**
- * A reversed credit comes out of the goal that got it, or cancels a credit that
- * no goal got, or revives the debt that it repaid. A reversed payout is owed
- * again, and goes into the next file.
+ * A reversed credit comes out of its client's goals, or cancels a credit that no
+ * goal got, or revives the debt that it repaid. Money coming in is a bounce.
  */
 export function bookReversal(
   outer: Context,
@@ -186,28 +191,26 @@ export function bookReversal(
   originalId: string
 ): Promise<void> {
   return decide(outer, decision, async (reversal, ctx) => {
-    const [original] =
-      reversal.kind === 'credit'
-        ? []
-        : await findOriginals(ctx, reversal, originalId)
+    const [original] = await findOriginals(ctx, reversal, originalId)
     if (!original) {
       throw new Problem(409, 'not_its_original', {
         cs: 'Storno lze zaúčtovat jen proti dřívější platbě o stejné částce, která ještě nebyla stornována ani vrácena.',
         en: 'A reversal can be booked only against an earlier payment of its amount that has been neither reversed nor returned.',
       })
     }
+    if (reversal.kind !== 'credit_reversal')
+      return bookBounce(ctx, reversal, original)
     const { goalId, userId } = original
-    if (reversal.kind === 'credit_reversal') {
-      const { status } = await readTransfer(ctx, originalId)
-      await ctx.db
-        .updateTable('transfers')
-        .set({ status: 'reversed' })
-        .where('id', '=', originalId)
-        .execute()
-      if (status === 'repaid')
-        await postDebt(ctx, userId!, 'shortfall', reversal.amount)
-      else if (goalId) await takeBack(ctx, goalId, reversal)
-    }
-    return { status: 'booked', originalId, goalId }
+    const { id, amount } = reversal
+    const { status } = await readTransfer(ctx, originalId)
+    await ctx.db
+      .updateTable('transfers')
+      .set({ status: 'reversed' })
+      .where('id', '=', originalId)
+      .execute()
+    if (!goalId || !userId) return { status: 'booked', originalId }
+    if (status === 'repaid') await postDebt(ctx, userId, 'shortfall', amount)
+    else await takeDepositBack(ctx, { id, amount, goalId, userId })
+    return { status: 'booked', originalId, goalId, recovering: true }
   })
 }

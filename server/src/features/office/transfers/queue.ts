@@ -5,11 +5,7 @@ import type {
   RelatedTransfers,
   SymbolOwner,
 } from '@autoinvest/contract/transfers'
-import {
-  type Money,
-  moneyText,
-  parseMoney,
-} from '@autoinvest/core/money/amounts'
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
@@ -17,24 +13,26 @@ import type { Tables } from '../../../db/tables.ts'
 import { plainSymbol } from '../../../files/bank/symbol.ts'
 import { toPage } from '../../../http/paging.ts'
 import { notFound, Problem } from '../../../problem.ts'
-import { readDebtors } from '../../books/shortfalls.ts'
 import type { QueueSize } from '../queue-size.ts'
 import { amountFault } from './credit.ts'
+import { openDebts } from './debts.ts'
+import { RELATED_SHOWN } from './originals.ts'
 
 export type Transfer = Tables['transfers']
 
-type Original = RelatedTransfer & Record<'goalId' | 'userId', string | null>
-
-const RELATED_SHOWN = 20
+/** A return that came back is its sender's money again, however the bank marked it. */
+const isMoneyIn = ({ kind, reason }: Transfer): boolean =>
+  kind === 'credit' || reason === 'return_bounced'
 
 export const canAssign = (transfer: Transfer): boolean =>
-  transfer.kind === 'credit' && amountFault(transfer) === null
+  isMoneyIn(transfer) && amountFault(transfer) === null
 
 export const canReturn = (transfer: Transfer): boolean =>
-  transfer.kind === 'credit' && transfer.otherIban !== null
+  transfer.reason === 'return_bounced' ||
+  (transfer.kind === 'credit' && transfer.otherIban !== null)
 
 export const mayRepay = (transfer: Transfer): boolean =>
-  transfer.kind === 'credit' && transfer.currency === 'CZK'
+  isMoneyIn(transfer) && transfer.currency === 'CZK'
 
 export const unknownSymbol = (): Problem =>
   new Problem(
@@ -47,7 +45,10 @@ export const unknownSymbol = (): Problem =>
     { field: 'variableSymbol' }
   )
 
-function present(transfer: Transfer, debts: Money[]): QueuedTransfer {
+function present(
+  transfer: Transfer & { matchesPayment: boolean },
+  debts: Money[]
+): QueuedTransfer {
   const { id, kind, date, currency, variableSymbol, bankId, message } = transfer
   return {
     id,
@@ -65,26 +66,34 @@ function present(transfer: Transfer, debts: Money[]): QueuedTransfer {
     canAssign: canAssign(transfer),
     canReturn: canReturn(transfer),
     canRepay: mayRepay(transfer) && debts.some(owed => owed >= transfer.amount),
+    canBook:
+      transfer.reason !== 'return_bounced' &&
+      (kind !== 'credit' || transfer.matchesPayment),
   }
 }
 
-/** Oldest first. */
+const MATCHES_PAYMENT = sql<boolean>`exists (
+  select from filed_payments f
+  where f.amount = transfers.amount and f.currency = transfers.currency and f.status in ('filed', 'paid')
+    and (f.variable_symbol = transfers.variable_symbol or f.iban = transfers.other_iban))`
+
+/** Oldest first. `only` asks about one of them. */
 export async function listQueued(
-  { db }: Context,
-  after: string | undefined,
+  ctx: Context,
+  { after, only }: { after?: string; only?: string },
   limit: number
 ): Promise<Page<QueuedTransfer>> {
-  const rows = await db
+  const rows = await ctx.db
     .selectFrom('transfers')
     .selectAll()
+    .select(MATCHES_PAYMENT.as('matchesPayment'))
     .where('status', '=', sql.lit('queued'))
     .$if(after !== undefined, query => query.where('id', '>', after!))
+    .$if(only !== undefined, query => query.where('id', '=', only!))
     .orderBy('id')
     .limit(limit + 1)
     .execute()
-  const debts = (await readDebtors(db)).map(({ owedCzk }) =>
-    parseMoney(owedCzk)
-  )
+  const debts = [...(await openDebts(ctx)).values()]
   return toPage(
     rows,
     limit,
@@ -176,42 +185,4 @@ export function findTwins(
     .orderBy('id')
     .limit(RELATED_SHOWN)
     .execute()
-}
-
-/**
- * What a reversal may undo, the likeliest first: a credit of its amount that
- * is still here, or a payout of its amount. `only` asks about one of them.
- */
-export async function findOriginals(
-  { db }: Context,
-  reversal: Transfer,
-  only: string | null = null
-): Promise<Original[]> {
-  const credits = sql`
-    select t.id, t.date, t.variable_symbol, t.bank_id, t.goal_id, t.other_name
-    from transfers t
-    where t.kind = 'credit' and t.amount = ${reversal.amount}
-      and t.currency = ${reversal.currency} and t.date <= ${reversal.date}
-      and t.status in ('credited', 'repaid', 'queued', 'returned')
-      and not (t.status = 'queued' and t.reason = 'possible_duplicate')
-      and not exists (select from filed_payments f where f.id = t.id)`
-  const payouts = sql`
-    select m.id, m.posted_on as date, g.variable_symbol, '' as bank_id, m.goal_id, '' as other_name
-    from withdrawals w join movements m using (id) join goals g on g.id = w.goal_id
-    where w.status = 'paid' and m.amount = ${reversal.amount} and ${reversal.currency} = 'CZK'
-    union all
-    select t.id, t.date, t.variable_symbol, '', t.goal_id, ''
-    from transfers t join filed_payments using (id)
-    where t.status = 'booked' and t.amount = ${reversal.amount} and t.currency = ${reversal.currency}`
-  const { rows } = await sql<Original>`
-    select o.id, o.date, o.variable_symbol, o.bank_id, o.goal_id, g.user_id,
-      coalesce(k.full_name, o.other_name) as name
-    from (${reversal.kind === 'credit_reversal' ? credits : payouts}) o
-    left join goals g on g.id = o.goal_id
-    left join kyc_profiles k on k.user_id = g.user_id
-    where not exists (select from transfers r where r.original_id = o.id)
-      ${only ? sql`and o.id = ${only}` : sql``}
-    order by o.variable_symbol is distinct from ${reversal.variableSymbol}, o.date desc, o.id
-    limit ${RELATED_SHOWN}`.execute(db)
-  return rows
 }

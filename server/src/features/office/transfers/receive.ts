@@ -1,4 +1,5 @@
 import type { QueueReason } from '@autoinvest/contract/transfers'
+import { plain } from '@autoinvest/core/text/plain'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../../context.ts'
@@ -6,6 +7,7 @@ import { type Columns, given, insertMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import type { Tables } from '../../../db/tables.ts'
 import type { Statement } from '../../../files/bank/statement.ts'
+import { bookUnmatched } from '../../books/unmatched.ts'
 import { amountFault, creditBySymbol, foreseeCredits } from './credit.ts'
 import { type Arrival, newArrivals, type Sighting } from './recognise.ts'
 
@@ -40,9 +42,14 @@ export async function lockTransfers({ db }: Context): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('transfers'))`.execute(db)
 }
 
+/** The messages of our own payments, and a bank's words for sending one back. */
+const SENT_BACK =
+  /vyber z investice|vraceni platby|vracena (?:platba|uhrada)|returned payment/
+
 function faultOf(arrival: Arrival): QueueReason | null {
   if (arrival.doubtful) return 'possible_duplicate'
   if (arrival.kind !== 'credit') return 'reversal'
+  if (SENT_BACK.test(plain(arrival.message))) return 'possible_bounce'
   return (
     amountFault(arrival) ??
     (arrival.symbolsConflict ? 'conflicting_symbols' : null)
@@ -115,6 +122,10 @@ export function receiveStatements(
         imported_at: ['timestamptz', () => now],
       },
       transfers
+    )
+    await bookUnmatched(
+      ctx,
+      transfers.flatMap(({ id, reason }) => (reason ? id : []))
     )
     return transfers
   })

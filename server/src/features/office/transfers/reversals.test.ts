@@ -2,6 +2,7 @@ import { v7 as uuid } from 'uuid'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
 import { backOffice, saverWithGoal } from '../../../../test/back-office.ts'
+import { makeGoal } from '../../../../test/funded-goal.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { verifyBooks } from '../../books/verify.ts'
 
@@ -69,6 +70,130 @@ describe('a reversal', () => {
     expect(await staff.queued('77')).toEqual([])
   })
 
+  const book = async (symbol: string, amount: number) => {
+    const { reversal, originalId } = await reverse(symbol, amount)
+    expect((await staff.decide(reversal, 'book', { originalId })).status).toBe(
+      204
+    )
+  }
+  const told = async client =>
+    (await client.get('/notices')).body.items.map(notice => notice.kind)
+  const seen = async (client, id) =>
+    (await client.get(`/withdrawals/${id}`)).body
+  const owed = async client =>
+    (await staff.get(`/staff/clients/${client.id}`)).body.owedCzk
+  const approve = (id: string) => staff.post(`/staff/withdrawals/${id}/approve`)
+  async function sell() {
+    await box.advance(1)
+    while (
+      (await staff.get('/staff/withdrawals')).body.items.some(
+        item => !item.sold
+      )
+    )
+      await box.advance(1)
+  }
+
+  test('comes before an unpaid withdrawal, which waits while the reversal is queued', async () => {
+    const [sold, approved] = [
+      await saverWithGoal(box),
+      await saverWithGoal(box),
+    ]
+    await staff.statement(
+      [sold, approved].map(({ symbol }) => ({ amount: 3_000_000, symbol }))
+    )
+    const first = await sold.withdraw({ amountCzk: 29_000 })
+    const second = await approved.withdraw({ amountCzk: 29_000 })
+    await sell()
+    await approve(second.id)
+    const queued = [
+      await reverse(sold.symbol, 3_000_000),
+      await reverse(approved.symbol, 3_000_000),
+    ]
+    expect((await approve(first.id)).body.code).toBe('reversal_waits')
+    expect((await box.play('payouts', {})).paid).toBe(0)
+
+    for (const { reversal, originalId } of queued)
+      await staff.decide(reversal, 'book', { originalId })
+    await sell()
+    expect((await box.play('payouts', {})).paid).toBe(0)
+    expect(await seen(sold.client, first.id)).toMatchObject({
+      status: 'rejected',
+      note: expect.stringContaining('the bank took a deposit back'),
+    })
+    expect([
+      await sold.value(),
+      await approved.value(),
+      await owed(sold.client),
+    ]).toEqual(['0.00', '0.00', '0.00'])
+    expect(await told(approved.client)).toEqual(
+      expect.arrayContaining(['deposit_reversed', 'withdrawal_called_off'])
+    )
+  })
+
+  test('leaves a filed withdrawal and takes from her other goal, also what a fall in prices left short', async () => {
+    const { client, symbol, withdraw } = await saverWithGoal(box)
+    const other = await makeGoal(box, client)
+    await staff.statement([
+      { amount: 1_000_000, symbol },
+      { amount: 2_000_000, symbol: other.variableSymbol },
+    ])
+    const { id } = await withdraw({ amountCzk: 4000 })
+    await sell()
+    await approve(id)
+    await staff.post('/staff/payment-files', {})
+    await book(symbol, 1_000_000)
+    await box.play('market', { assetClass: 'equity', factor: 0.95 })
+    await box.advance(5)
+    await box.play('payouts', {})
+
+    expect((await seen(client, id)).status).toBe('paid')
+    const { items } = (await client.get('/transactions')).body
+    const taken = items.filter(row => row.type === 'reversal')
+    expect(taken).toHaveLength(3)
+    expect(
+      taken.reduce((total, row) => total + Math.round(row.amountCzk * 100), 0)
+    ).toBe(1_000_000)
+    expect(await owed(client)).toBe('0.00')
+    expect(await told(client)).toContain('reversal_shared')
+  })
+
+  test('leaves a debt that her next payouts repay first', async () => {
+    const { client, symbol, withdraw } = await saverWithGoal(box)
+    await staff.statement([{ amount: 60_000, symbol }])
+    await withdraw({ all: true })
+    await box.advance(1)
+    await box.play('payouts', {})
+    await book(symbol, 60_000)
+    await box.advance(1)
+    expect([await owed(client), await told(client)]).toEqual([
+      '600.00',
+      expect.arrayContaining(['debt_owed']),
+    ])
+
+    const next = await makeGoal(box, client)
+    await staff.statement([{ amount: 500_000, symbol: next.variableSymbol }])
+    const covered = await withdraw({ goalId: next.id, amountCzk: 200 })
+    const { id } = await withdraw({ goalId: next.id, amountCzk: 1000 })
+    await sell()
+    for (const each of [covered.id, id]) await approve(each)
+    const { body: file } = await staff.post('/staff/payment-files', {})
+    expect(file).toMatchObject({ count: 1, totals: [{ amount: '600.00' }] })
+    const closing = await staff.post(`/staff/clients/${client.id}/close-debt`, {
+      reason: 'Twice',
+    })
+    expect(closing.status).toBe(409)
+    await staff.post(`/staff/payment-files/${file.id}/paid`)
+    expect(await owed(client)).toBe('0.00')
+    expect(await seen(client, covered.id)).toMatchObject({
+      status: 'paid',
+      payoutCzk: '0.00',
+    })
+    expect((await client.get(`/transactions/${id}`)).body.explanation).toMatch(
+      /400.*went to what you owed.*600/
+    )
+    expect(await told(client)).toContain('debt_repaid')
+  })
+
   test('of money that was withdrawn long ago is owed by the client', async () => {
     const { client, goal, symbol, withdraw } = await saverWithGoal(box)
     await staff.statement([{ amount: 40_300, symbol }])
@@ -82,12 +207,12 @@ describe('a reversal', () => {
     expect(await ledgerOf(goal, 'shortfall')).toEqual([{ amount: 40_300n }])
     toldToDebtor = async () =>
       (await client.get(`/transactions/${reversal.id}`)).body.explanation
-    const owed = { email: client.email, owedCzk: '403.00' }
+    const debtor = { email: client.email, owedCzk: '403.00' }
     expect((await staff.get(`/staff/clients/${client.id}`)).body).toMatchObject(
-      owed
+      debtor
     )
     expect((await staff.get('/staff/custody')).body.debtors).toMatchObject([
-      owed,
+      debtor,
     ])
   })
 

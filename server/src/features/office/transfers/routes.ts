@@ -8,11 +8,13 @@ import {
   symbolOwner,
   transferAssignment,
   transferDismissal,
+  transferReturn,
 } from '@autoinvest/contract/transfers'
 
 import type { Routes } from '../../../http/api.ts'
 import { readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
+import { onlyItem } from '../only-item.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import {
   assignTransfer,
@@ -22,8 +24,8 @@ import {
   repayDebt,
   returnTransfer,
 } from './decisions.ts'
+import { findOriginals } from './originals.ts'
 import {
-  findOriginals,
   findOwner,
   findSenderGoals,
   findTwins,
@@ -42,7 +44,21 @@ export const transferRoutes: Routes = (api, ctx) => {
         response: { 200: page(queuedTransfer) },
       },
     },
-    ({ query }) => listQueued(ctx, readIdCursor(query.cursor), query.limit)
+    ({ query }) =>
+      listQueued(ctx, { after: readIdCursor(query.cursor) }, query.limit)
+  )
+
+  api.get(
+    '/staff/transfers/:id',
+    {
+      schema: {
+        summary: 'One transfer, while it waits for staff',
+        params: byId,
+        response: { 200: queuedTransfer },
+      },
+    },
+    async ({ params }) =>
+      onlyItem(await listQueued(ctx, { only: params.id }, 1))
   )
 
   api.get(
@@ -65,8 +81,7 @@ export const transferRoutes: Routes = (api, ctx) => {
           ? await readDebtors(ctx.db, transfer.amount)
           : [],
         senderGoals: await findSenderGoals(ctx, transfer),
-        originals:
-          transfer.kind === 'credit' ? [] : await findOriginals(ctx, transfer),
+        originals: await findOriginals(ctx, transfer),
       }
     }
   )
@@ -107,11 +122,12 @@ export const transferRoutes: Routes = (api, ctx) => {
       schema: {
         summary: 'Send a transfer back in the next payment file',
         params: byId,
+        body: transferReturn,
         response: NO_CONTENT,
       },
     },
-    async ({ params, staffId }, reply) => {
-      await returnTransfer(ctx, { staffId, ...params })
+    async ({ params, staffId, body }, reply) => {
+      await returnTransfer(ctx, { staffId, ...params }, body?.iban)
       return sendNothing(reply)
     }
   )
@@ -120,7 +136,8 @@ export const transferRoutes: Routes = (api, ctx) => {
     '/staff/transfers/:id/book',
     {
       schema: {
-        summary: 'Book a reversal against its original',
+        summary:
+          'Book a reversal, or a payment that came back, against its original',
         params: byId,
         body: reversalBooking,
         response: NO_CONTENT,

@@ -13,6 +13,7 @@ import {
 import type { Reason } from '@autoinvest/core/portfolio/movement'
 
 import { show } from '../../../files/pdf/show.ts'
+import { bankNote } from '../../saving/withdrawals/bank-note.ts'
 import { whyLess } from '../../saving/withdrawals/list.ts'
 import type { MovementRow, OrderRow } from './rows.ts'
 
@@ -133,9 +134,10 @@ function withdrawal(
     row.stage === 'trading'
       ? null
       : (row.rejection ?? whyLess(row.amount, reason)?.[to])
-  return [request[to], outcomes[row.stage]?.[to], note]
-    .filter(Boolean)
-    .join(' ')
+  const outcome =
+    bankNote(row.withdrawalStatus, row.amount, reason, to) ??
+    outcomes[row.stage]?.[to]
+  return [request[to], outcome, note].filter(Boolean).join(' ')
 }
 
 const czechPlural = new Intl.PluralRules('cs')
@@ -168,14 +170,24 @@ function fee({ month, final }: ReasonOf<'fee'>): Text {
 
 function reversal(
   { stage, amount }: MovementRow,
-  asked: Money,
+  reason: ReasonOf<'reversal'>,
   debt: Money,
   to: Locale
 ): string {
-  const cause = {
-    cs: `Banka vzala zpět vklad ${showMoney(asked, to)}, a tak ho z cíle odečítáme.`,
-    en: `The bank took back a deposit of ${showMoney(asked, to)}, so it comes out of the goal.`,
-  }[to]
+  const asked = parseMoney(reason.asked)
+  const deposit = showMoney(parseMoney(reason.deposit ?? reason.asked), to)
+  const part = showMoney(asked, to)
+  const cause = (
+    reason.deposit
+      ? {
+          cs: `Banka vzala zpět vklad ${deposit}. Na tento cíl z toho připadá ${part}.`,
+          en: `The bank took back a deposit of ${deposit}. This goal's part of it is ${part}.`,
+        }
+      : {
+          cs: `Banka vzala zpět vklad ${deposit}, a tak ho odečítáme z tohoto cíle.`,
+          en: `The bank took back a deposit of ${deposit}, so it comes out of the goal.`,
+        }
+  )[to]
   if (stage !== 'done' || amount === asked) return cause
   if (debt === 0n)
     return {
@@ -224,7 +236,7 @@ export function explain(
     case 'fee':
       return fee(reason)[to]
     case 'reversal':
-      return reversal(row, parseMoney(reason.asked), debt, to)
+      return reversal(row, reason, debt, to)
     case 'split':
       return split(reason, glossary, to)
     case 'rebalance': {

@@ -20,6 +20,7 @@ import type { Caller } from '../../../http/api.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
 import { readBusyGoals } from '../../books/operate.ts'
+import { bankNote } from './bank-note.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
 
@@ -124,7 +125,8 @@ export async function listWithdrawals(
         id: row.id,
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
-        payoutCzk: moneyText(payout),
+        payoutCzk: moneyText(payout - parseMoney(reason.debtRepaid ?? '0')),
+        reversed: reason.calledOff ?? false,
         estimate:
           row.stage === 'trading' && (reason.all || payout !== row.amount),
         askedCzk: reason.asked,
@@ -136,7 +138,11 @@ export async function listWithdrawals(
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,
         late: isUnpaid && row.settlesOn < today(ctx),
-        note: row.rejection ?? whyLess(row.amount, reason)?.[locale] ?? null,
+        note:
+          row.rejection ??
+          bankNote(row.status, row.amount, reason, locale) ??
+          whyLess(row.amount, reason)?.[locale] ??
+          null,
       }
     }
   )

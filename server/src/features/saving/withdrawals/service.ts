@@ -166,13 +166,22 @@ export function approveWithdrawal(outer: Context, id: string): Promise<void> {
   )
 }
 
-/** Books a payout that the bank has made. The last one closes the goal. */
-export function payWithdrawal(outer: Context, id: string): Promise<void> {
+/**
+ * Books a payout that the bank has made, all but what was `withheld` for its
+ * client's debt. The last one closes the goal.
+ */
+export function payWithdrawal(
+  outer: Context,
+  id: string,
+  withheld: Money = 0n
+): Promise<void> {
   return decide(
     outer,
     id,
     { from: ['approved'], to: 'paid' },
     async ({ book, desk, goalId, userId }, movement, ctx) => {
+      if (withheld > 0n && movement.reason.type === 'withdrawal')
+        movement.reason.debtRepaid = moneyText(withheld)
       payOut(book, desk, movement)
       if (takesAll(movement))
         await ctx.db
@@ -180,13 +189,14 @@ export function payWithdrawal(outer: Context, id: string): Promise<void> {
           .set({ status: 'closed' })
           .where('id', '=', goalId)
           .execute()
+      if (withheld > 0n && withheld === movement.amount) return
       await notify(ctx, [
         {
           kind: 'withdrawal_paid',
           userId,
           key: id,
           goalId,
-          amountCzk: moneyText(movement.amount),
+          amountCzk: moneyText(movement.amount - withheld),
         },
       ])
     }
