@@ -223,6 +223,14 @@ test('nothing is cut off at 320 px with the text doubled', async () => {
       expect(await cutOff(visitor), path).toEqual([])
     }
   }
+
+  await guest.setViewportSize({ width: 320, height: 568 })
+  await guest.goto('/reset-password#token=old')
+  await fillIn(guest, { 'Nové heslo': 'a brand new one' })
+  await seen(guest, 'Tento odkaz vypršel')
+  await enlargeText(guest)
+  const { y, height } = await button(guest, 'Uložit heslo').boundingBox()
+  expect(y + height).toBeLessThan(568)
 })
 
 test('signing out offline empties the device and the other tabs, and ends the cookie on reconnecting', async () => {

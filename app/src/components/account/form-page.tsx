@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
+import { type ScrollViewInstance, View } from 'react-native'
 
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
@@ -18,7 +19,7 @@ interface Props extends Pick<
   submission: Submission
 }
 
-/** Fields over one pinned button, with the server's refusal beside that button. */
+/** Fields over one pinned button. A refusal scrolls with them, as large text would push the button away. */
 export function FormPage({
   top,
   lead,
@@ -28,13 +29,14 @@ export function FormPage({
   children,
   ...page
 }: Props): ReactElement {
+  const scroll = useRef<ScrollViewInstance>(null)
   return (
     <Page
       {...page}
       plain
+      scrollRef={scroll}
       footer={
         <>
-          {refusal && <Banner tone="danger" message={refusal} />}
           <Button
             label={submitLabel}
             busy={busy}
@@ -50,6 +52,11 @@ export function FormPage({
         {top}
         {lead && <Text color="secondary">{lead}</Text>}
         {children}
+        {refusal && (
+          <View onLayout={() => scroll.current?.scrollToEnd({ animated: false })}>
+            <Banner tone="danger" message={refusal} />
+          </View>
+        )}
       </Section>
     </Page>
   )
