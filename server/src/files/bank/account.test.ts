@@ -1,5 +1,6 @@
+import { ibanOf } from '@autoinvest/contract/account-number'
 import { expect, test } from 'vitest'
-import { ibanOf, namesAccount, nationalForm } from './account.ts'
+import { namesAccount, nationalForm } from './account.ts'
 
 const IBAN = 'CZ6508000000192000145399'
 

@@ -4,8 +4,6 @@ import {
   czechParts,
 } from '@autoinvest/contract/account-number'
 
-export { ibanOf } from '@autoinvest/contract/account-number'
-
 /** `19-2000145399/0800` for a Czech IBAN, and null for any other. */
 export function nationalForm(iban: string): string | null {
   const parts = CZECH_IBAN.test(iban) && czechParts(iban)

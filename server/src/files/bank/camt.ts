@@ -1,10 +1,10 @@
+import { ibanOf } from '@autoinvest/contract/account-number'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sum } from '@autoinvest/core/money/decimal'
 import { dayReader } from '../dates.ts'
 import { FileError, shown } from '../file-error.ts'
 import { currencyCodeOf } from '../cells.ts'
 import { moneyOf } from '../numbers.ts'
-import { ibanOf } from './account.ts'
 import {
   bankIdOf,
   freeText,

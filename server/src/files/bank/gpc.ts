@@ -1,8 +1,9 @@
+import { ibanOf } from '@autoinvest/contract/account-number'
 import type { Day } from '@autoinvest/core/calendar/days'
 import { dayFrom } from '../dates.ts'
 import { FileError, shown } from '../file-error.ts'
 import { splitLines } from '../lines.ts'
-import { ibanOf, namesAccount } from './account.ts'
+import { namesAccount } from './account.ts'
 import {
   addsUp,
   bankIdOf,

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto'
 import { existsSync, readFileSync } from 'node:fs'
 
+import { ibanOf } from '@autoinvest/contract/account-number'
 import { beforeAll, expect, test } from 'vitest'
 
 import { backOffice, saverWithGoal } from '../../../../test/back-office.ts'
 import { gpc } from '../../../../test/bank-files.ts'
 import { publicData } from '../../../../test/public-data.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
-import { ibanOf } from '../../../files/bank/account.ts'
 import { applyImport, previewImport } from './service.ts'
 
 const box = useSandbox()

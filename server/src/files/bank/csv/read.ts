@@ -1,3 +1,4 @@
+import { ibanOf } from '@autoinvest/contract/account-number'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { abs } from '@autoinvest/core/money/decimal'
 import { columnOf, currencyCodeOf } from '../../cells.ts'
@@ -5,7 +6,6 @@ import { type DayReader, dayReader } from '../../dates.ts'
 import { FileError, shown } from '../../file-error.ts'
 import { moneyOf } from '../../numbers.ts'
 import { folded, readTable } from '../../table.ts'
-import { ibanOf } from '../account.ts'
 import {
   addsUp,
   bankIdOf,
