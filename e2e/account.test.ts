@@ -79,7 +79,7 @@ test('staff reject an identity, the saver sees why and tries again, and staff ap
 
   const page = await app.open('/', { client, width: 320 })
   await seen(page, 'The ID has expired.')
-  await button(page, 'Correct my details').click()
+  await button(page, /We could not verify your identity/).click()
   await fillIn(page, {
     'Birth number': '900101/0018',
     'ID card or passport number': '207654321',

@@ -53,7 +53,9 @@ export function FormPage({
         {lead && <Text color="secondary">{lead}</Text>}
         {children}
         {refusal && (
-          <View onLayout={() => scroll.current?.scrollToEnd({ animated: false })}>
+          <View
+            onLayout={() => scroll.current?.scrollToEnd({ animated: false })}
+          >
             <Banner tone="danger" message={refusal} />
           </View>
         )}
