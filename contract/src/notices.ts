@@ -41,6 +41,7 @@ const notice = z.object({
     'deposit_received',
     'payment_failed',
     'plan_paused',
+    'standing_order_missed',
     'withdrawal_requested',
     'withdrawal_paid',
     'withdrawal_rejected',

@@ -20,7 +20,7 @@ export interface Course {
   /** From today to the end, with a fraction for the first step. */
   months: number
   /** What is there today, and then what is paid in by the end of each step. */
-  deposits: number[]
+  deposits: Float64Array
   /**
    * Without a date the end moves on each day. The part of an instalment that it
    * has moved towards is counted, or the outlook would jump on every due date.
@@ -69,7 +69,7 @@ export function depositsUntil(
 ): Pick<Course, 'months' | 'deposits'> {
   const months = monthsUntil(today, end)
   const steps = Math.ceil(months)
-  const deposits = new Array<number>(steps + 1).fill(0)
+  const deposits = new Float64Array(steps + 1)
   deposits[0] = initial + onTheWay
   if (steps === 0) return { months, deposits }
 

@@ -62,8 +62,11 @@ export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
   const { today } = terms
   const end = outlookEnd(wish, today)
   const regular = [...wish.expected.regular, monthlyFrom(today, wish.monthly)]
+  const expected = { regular, onTheWay: wish.expected.onTheWay }
+  const { months, deposits } = depositsUntil(today, end, wish.initial, expected)
   return {
-    ...depositsUntil(today, end, wish.initial, { ...wish.expected, regular }),
+    months,
+    deposits,
     partInstalment: wish.targetDate
       ? 0
       : regular.reduce(

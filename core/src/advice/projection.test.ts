@@ -16,7 +16,7 @@ const base = {
 
 const courseOf = ({ initial, monthly, ...rest }) => ({
   ...rest,
-  deposits: [initial, ...Array(rest.months).fill(monthly)],
+  deposits: Float64Array.of(initial, ...Array(rest.months).fill(monthly)),
   partInstalment: 0,
 })
 

@@ -38,24 +38,24 @@ export function monthlyGrowth(course: Course): {
  */
 export function outcomesOf(course: Course, steps = stepsOf(course)): Outcomes {
   const { mean, variance } = monthlyGrowth(course)
+  const { deposits } = course
   const expected = new Float64Array(steps + 1)
-  for (let step = steps, growth = 0; step >= 0; step--) {
-    if (step < steps)
-      growth += lengthOf(course, step) * investedIn(course, step) * mean
-    expected[step] = course.deposits[step]! * Math.exp(growth)
+  const spread = new Float64Array(steps + 1)
+  expected[steps] =
+    deposits[steps]! + (steps === stepsOf(course) ? course.partInstalment : 0)
+  for (let step = steps - 1, growth = 0; step >= 0; step--) {
+    const invested = investedIn(course, step)
+    const months = lengthOf(course, step) * invested
+    growth += months * mean
+    expected[step] = deposits[step]! * Math.exp(growth)
+    spread[step] = months * invested * variance
   }
-  expected[steps]! += steps === stepsOf(course) ? course.partInstalment : 0
 
   // A step's shock moves everything that was paid in before it.
-  const spread = new Float64Array(steps + 1)
   let explained = 0
   for (let step = 0, exposed = 0; step < steps; step++) {
     exposed += expected[step]!
-    spread[step] =
-      exposed *
-      lengthOf(course, step) *
-      investedIn(course, step) ** 2 *
-      variance
+    spread[step]! *= exposed
     explained += exposed * spread[step]!
   }
   const scale = Math.sqrt(explained) || 1
@@ -107,7 +107,7 @@ export interface Outlook {
 
 export function outlookOf(course: Course, steps = stepsOf(course)): Outlook {
   const outcomes = outcomesOf(course, steps)
-  const deposits = course.deposits.slice(0, steps + 1)
+  const deposits = course.deposits.subarray(0, steps + 1)
   return {
     month: monthsAfter(course, steps),
     paidIn: deposits.reduce((sum, deposit) => sum + deposit),

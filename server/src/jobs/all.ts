@@ -4,11 +4,13 @@ import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
 import { reversalsJob } from './reversals.ts'
+import { standingOrdersJob } from './standing-orders.ts'
 import { statementsJob } from './statements.ts'
 
 export const JOBS: Job[] = [
   dailyRun,
   paymentsJob,
+  standingOrdersJob,
   reversalsJob,
   statementsJob,
   mailJob,

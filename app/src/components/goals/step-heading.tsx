@@ -18,7 +18,8 @@ export function StepHeading({
     else if (document.activeElement?.tagName !== 'INPUT') view.current?.focus()
   }, [title])
   return (
-    <Heading ref={view} tabIndex={-1}>
+    // Only an inline style outranks the page's focus ring.
+    <Heading ref={view} tabIndex={-1} style={{ outlineWidth: 0 }}>
       <Text variant="title" level={2}>
         {title}
       </Text>
@@ -29,5 +30,4 @@ export function StepHeading({
 
 const Heading = styled.View`
   gap: 6px;
-  outline-width: 0;
 `

@@ -15,6 +15,7 @@ import type { Tone } from '@/lib/theme'
 const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   deposit_received: ['deposit', 'success'],
   payment_failed: ['card', 'danger'],
+  standing_order_missed: ['bank', 'warning'],
   plan_paused: ['pause', 'warning'],
   withdrawal_requested: ['withdrawal', 'info'],
   withdrawal_paid: ['withdrawal', 'info'],

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { Goal } from '@autoinvest/contract/goals'
 
@@ -94,7 +95,7 @@ export function PlannedMonthly({ goal }: Props): ReactElement | null {
       icon="repeat"
       message={t('start.monthlyLeft', { amount: words.crowns(planned) })}
     >
-      <Row gap="sm" wrap>
+      <Buttons gap="sm" wrap>
         <Button
           label={t('start.monthly', { amount: words.crowns(monthly) })}
           compact
@@ -109,7 +110,11 @@ export function PlannedMonthly({ goal }: Props): ReactElement | null {
           busy={drop.isPending}
           onPress={() => drop.mutate()}
         />
-      </Row>
+      </Buttons>
     </Banner>
   )
 }
+
+const Buttons = styled(Row)`
+  margin-top: ${({ theme }) => theme.space.sm}px;
+`

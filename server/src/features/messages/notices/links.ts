@@ -15,6 +15,7 @@ const LINKS: Record<NoticeKind, Linker> = {
   deposit_received: itsTransaction,
   payment_failed: itsTransaction,
   plan_paused: itsGoal,
+  standing_order_missed: itsGoal,
   withdrawal_requested: itsTransaction,
   withdrawal_paid: itsTransaction,
   withdrawal_rejected: itsTransaction,

@@ -22,6 +22,7 @@ export type NoticeFacts =
   | { kind: 'withdrawal_requested'; goalId: string; amountCzk?: string }
   | { kind: 'withdrawal_rejected'; goalId: string; reason: string }
   | { kind: 'plan_paused'; goalId: string }
+  | { kind: 'standing_order_missed'; goalId: string; amountCzk: string }
   | { kind: 'statement_ready'; month: Month }
   | { kind: 'fall'; month: Month; percent: string }
   | { kind: 'fee_change'; day: Day; rate: string }

@@ -11,6 +11,7 @@ const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
   deposit_received: 'deposits',
   payment_failed: 'failedPayments',
   plan_paused: 'failedPayments',
+  standing_order_missed: 'failedPayments',
   withdrawal_requested: null,
   withdrawal_paid: null,
   withdrawal_rejected: 'withdrawals',

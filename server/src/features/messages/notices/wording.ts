@@ -41,6 +41,16 @@ const WORDING: Record<NoticeKind, Wording> = {
       `The payment of ${amount} to “${goal}” did not go through, so nothing was invested. You can try again.`,
     ],
   }),
+  standing_order_missed: ({ amount, goal }) => ({
+    cs: [
+      'Peníze z trvalého příkazu nechodí',
+      `Na cíl „${goal}“ nepřišly poslední dvě platby po ${amount}, a tak s tímto příkazem v odhadu už nepočítáme. Zkontrolujte ho prosím ve své bance.`,
+    ],
+    en: [
+      'Your standing order has stopped arriving',
+      `The last two payments of ${amount} to “${goal}” have not arrived, so the estimate no longer counts on this order. Please check it at your bank.`,
+    ],
+  }),
   plan_paused: ({ goal }) => ({
     cs: [
       'Pravidelné investování je pozastavené',
