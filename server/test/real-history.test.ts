@@ -1,10 +1,13 @@
 import { existsSync } from 'node:fs'
 
 import { daysBetween } from '@autoinvest/core/calendar/days'
+import { isSuspect, MOVE_LIMITS } from '@autoinvest/core/portfolio/ticks'
 import { expect, onTestFinished, test } from 'vitest'
 
 import { settleStart } from '../src/cli/commands/sandbox-start.ts'
 import { verifyBooks } from '../src/features/books/verify.ts'
+import { tickOf } from '../src/features/market/ticks.ts'
+import { readMarketFolder } from '../src/files/market-folder.ts'
 import { replayedMarket } from '../src/sandbox/market-source.ts'
 import { publicData } from './public-data.ts'
 import { startSandbox } from './sandbox.ts'
@@ -60,5 +63,28 @@ test.skipIf(!existsSync(FOLDER))(
     )
     expect((await start({})).market.kind).toBe('history')
     await expect(start({ market: 'flat' })).rejects.toThrow('another DATA_DIR')
+  }
+)
+
+test.skipIf(!existsSync(FOLDER))(
+  'only two real closes and one rate would have waited for staff',
+  async () => {
+    const { funds, prices, rates } = await readMarketFolder(FOLDER)
+    const jumps = (ticks, limit) =>
+      ticks
+        .filter(({ close }, at) =>
+          isSuspect(ticks[at - 1]?.close ?? close, close, limit)
+        )
+        .map(tick => tick.date)
+    const euro = rates.filter(rate => rate.base === 'EUR').map(tickOf)
+    expect([
+      ...funds.flatMap(({ isin, assetClass }) =>
+        jumps(
+          prices.filter(price => price.isin === isin),
+          MOVE_LIMITS[assetClass]
+        )
+      ),
+      ...jumps(euro, MOVE_LIMITS.rate),
+    ]).toEqual(['2020-03-12', '2020-03-12', '2020-03-16'])
   }
 )

@@ -53,11 +53,11 @@ export function repick(
 ): Weight[] {
   const mix = new Map<string, Weight>()
   for (const { isin, weight } of weights) {
-    const held = funds.find(fund => fund.isin === isin)!
-    const best = pickFund(funds, family, held.exposure) ?? held
+    const current = funds.find(fund => fund.isin === isin)!
+    const best = pickFund(funds, family, current.exposure) ?? current
     const stays =
-      held.approved && fitsFamily(held, family) && held.ter <= best.ter
-    const fund = stays ? held : best
+      current.approved && fitsFamily(current, family) && current.ter <= best.ter
+    const fund = stays ? current : best
     mix.set(fund.isin, {
       isin: fund.isin,
       assetClass: fund.assetClass,

@@ -103,12 +103,12 @@ export function FundList(): ReactElement {
             { title: 'TER', flex: 0.6, cell: ({ ter }) => format.percent(ter) },
             {
               title: t('funds.inModels'),
-              flex: 0.7,
+              flex: 0.95,
               cell: ({ models }) => models,
             },
             {
               title: t('status'),
-              flex: 1.3,
+              flex: 1.2,
               cell: ({ approved }) => (
                 <Pill
                   label={t(approved ? 'funds.approved' : 'funds.unapproved')}

@@ -139,6 +139,7 @@ export function ModelList(): ReactElement {
                 cell: slot => <Status {...slot} />,
               },
             ]}
+            actionsFlex={2.6}
             actions={slot => <Actions {...slot} />}
           />
         </Section>

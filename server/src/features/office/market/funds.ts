@@ -19,7 +19,9 @@ import { lockFunds, storeFunds } from '../../market/store.ts'
 export async function listFunds(ctx: Context): Promise<StaffFund[]> {
   const catalogue = await readCatalogue(ctx.db)
   const quotes = await quotesOn(ctx.db, today(ctx))
-  const held = modelsOn(catalogue, '9999-12-31').flatMap(model => model.weights)
+  const inModels = modelsOn(catalogue, '9999-12-31').flatMap(
+    model => model.weights
+  )
   const splits = await ctx.db
     .selectFrom('expectedSplits')
     .selectAll()
@@ -32,7 +34,7 @@ export async function listFunds(ctx: Context): Promise<StaffFund[]> {
     .map(fund => ({
       ...fund,
       ter: shareText(fund.ter),
-      models: held.filter(({ isin }) => isin === fund.isin).length,
+      models: inModels.filter(({ isin }) => isin === fund.isin).length,
       lastCloseOn: quotes.get(fund.isin)?.date ?? null,
       splitExpectedOn:
         splits.find(
