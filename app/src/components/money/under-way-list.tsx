@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import type { UnderWayItem } from '@autoinvest/contract/under-way'
 
 import { Button } from '@/components/common/button'
+import { Column, Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { useWide } from '@/hooks/use-wide'
 
@@ -21,25 +22,27 @@ export default function UnderWayList({
   const { t } = useTranslation('money')
   const [unfolded, setUnfolded] = useState(false)
   // A phone's first screen must still have room for her goals.
-  const few = useWide() ? 3 : 1
+  const hidden = useWide() || unfolded ? 0 : items.length - 1
   return (
     <Section gap="none">
-      {items.slice(0, unfolded ? undefined : few).map(item => (
-        <UnderWayRow key={item.id} item={item} namesGoal={namesGoals} />
-      ))}
-      {items.length > few && (
-        <Button
-          label={
-            unfolded
-              ? t('underWay.less')
-              : t('underWay.more', { number: items.length - few })
-          }
-          variant="link"
-          icon={unfolded ? 'chevron-up' : 'chevron-down'}
-          compact
-          onPress={() => setUnfolded(!unfolded)}
-        />
-      )}
+      <Row>
+        <Column gap="none" grow>
+          {items.slice(0, items.length - hidden).map(item => (
+            <UnderWayRow key={item.id} item={item} namesGoal={namesGoals} />
+          ))}
+        </Column>
+        {hidden > 0 && (
+          <Column>
+            <Button
+              label={`+${hidden}`}
+              aria-label={t('underWay.more', { number: hidden })}
+              variant="quiet"
+              compact
+              onPress={() => setUnfolded(true)}
+            />
+          </Column>
+        )}
+      </Row>
     </Section>
   )
 }

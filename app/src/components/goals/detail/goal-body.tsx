@@ -5,6 +5,7 @@ import { planOf } from '@autoinvest/core/advice/plan'
 
 import { Decisions } from '@/components/algorithm/decisions'
 import { Page } from '@/components/common/page'
+import { UnderWay } from '@/components/money/under-way'
 import { MixSection } from '../plan/mix-section'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
@@ -42,6 +43,7 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
       }
       footer={isOpen && hasMoney && <MoneyButtons goal={goal} />}
     >
+      <UnderWay goalId={goalId} />
       <ValueSection goal={goal} />
       {isOpen && goal.track !== 'notStarted' && (
         <TrackSection goal={goal} plan={plan} />
