@@ -5,10 +5,10 @@ import { cutOff, enlargeText } from './support/checks.ts'
 
 const app = useApp('--now', '2027-03-23T08:00:00Z')
 
-async function open(screen, crowns = 0) {
+async function open(screen, crowns = 0, days = 1) {
   const client = await app.sandbox.newClient()
   const goal = await client.newGoal(crowns)
-  if (crowns > 0) await app.sandbox.advance(1)
+  if (crowns > 0) await app.sandbox.advance(days)
   const path = `/goals/${goal.id}/${screen}`
   const page = await app.open(path, { client, width: 320 })
   return {
@@ -135,7 +135,8 @@ test('a weekly card plan saves its card at the checkout, is changed, and is char
 test('the whole amount is quoted less its fee, shows on Home, and can be cancelled there', async () => {
   const { page, goal, client, button, ...saver } = await open(
     'withdraw',
-    100_000
+    100_000,
+    6
   )
   const asked = { goalId: goal.id, amountCzk: 100_000 }
   const { payoutCzk } = await client.post('/withdrawals/preview', asked)

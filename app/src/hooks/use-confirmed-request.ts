@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import { useState } from 'react'
 
 import { useConfirmation } from '@/hooks/use-confirmation'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
@@ -22,7 +21,6 @@ export function useConfirmedRequest<Request, Reply>(
 ): ConfirmedRequest<Request> {
   const confirm = useConfirmation()
   const keys = useIdempotencyKey()
-  const [asking, setAsking] = useState(false)
   const { mutate, isPending } = useMutation({
     mutationFn: ([request, confirmation]: [Request, string]) =>
       call(request, { confirmation, idempotencyKey: keys.keyFor(request) }),
@@ -38,9 +36,8 @@ export function useConfirmedRequest<Request, Reply>(
     if (isPending) return
     // Its offer to try again must not race this attempt.
     toast.dropFailure()
-    setAsking(true)
-    const confirmation = await confirm(purpose).finally(() => setAsking(false))
+    const confirmation = await confirm(purpose)
     if (confirmation) mutate([request, confirmation])
   })
-  return { send, busy: asking || isPending }
+  return { send, busy: isPending }
 }

@@ -22,8 +22,9 @@ export function DeleteGoalRow({ goal }: { goal: GoalDetail }): ReactElement {
     mutationFn: () => deleteGoal(goal.id),
     onSettled: () => setAsking(false),
     onSuccess: () => {
-      toast.success(t('manage.deleted'))
       go.to('Home')
+      // After the dialog has gone, as it takes its own toasts with it.
+      setTimeout(() => toast.success(t('manage.deleted')))
       // This goal's own reads would now fail.
       void queryClient.invalidateQueries({
         predicate: ({ queryKey }) => !queryKey.includes(goal.id),
