@@ -133,9 +133,9 @@ const en: Words = {
   back: (done, share, kind) =>
     `${kind === 'equity' ? 'Your mix' : 'That part'} ${done ? 'is' : 'will be'} back at ${share}.`,
   inShares: (done, share) =>
-    `Shares ${done ? 'now' : 'will'} make up ${share} of this goal.`,
+    `That ${done ? 'brought' : 'will bring'} shares to ${share} of this goal.`,
   inCrowns: (done, share) =>
-    `${share} of this goal ${done ? 'is now' : 'will be'} out of the market.`,
+    `Plain crowns ${done ? 'then made' : 'will make'} up ${share} of the goal.`,
   calledOff:
     'We called the trades off, because you changed the goal or money was about to leave it.',
 }
@@ -224,9 +224,9 @@ const cs: Words = {
   percent: points => `${points}\u00a0%`,
   back: (done, share) => `Podíl ${done ? 'je' : 'bude'} zpět na ${share}.`,
   inShares: (done, share) =>
-    `Akcie ${done ? 'teď tvoří' : 'budou tvořit'} ${share} cíle.`,
+    `Akcie ${done ? 'pak tvořily' : 'budou tvořit'} ${share} cíle.`,
   inCrowns: (done, share) =>
-    `Stranou v korunách ${done ? 'je teď' : 'bude'} ${share} cíle.`,
+    `Stranou v korunách ${done ? 'pak bylo' : 'bude'} ${share} cíle.`,
   calledOff:
     'Obchody jsme zrušili, protože jste cíl změnili nebo z něj měly odejít peníze.',
 }

@@ -102,7 +102,7 @@ test.each([
     aim(),
     aim('four'),
     {},
-    /from risk level 3 to 4, so we sold 2,000 Kč of bonds and bought shares\. Shares now make up 70%/,
+    /from risk level 3 to 4, so we sold 2,000 Kč of bonds and bought shares\. That brought shares to 70%/,
   ],
   [
     aim(),
@@ -128,7 +128,7 @@ test.each([
     aim(),
     aim('three', 0, 1),
     {},
-    /two years away, so we sold 3,333.34 Kč of .* and kept the money in plain crowns\. 33%/,
+    /two years away, so we sold 3,333.34 Kč of .* and kept the money in plain crowns\. Plain crowns then made up 33%/,
   ],
   [
     aim('three', 0, 1),

@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { openEmbedded } from '../../src/db/embedded.ts'
 import { verifyBooks } from '../../src/features/books/verify.ts'
 import { startSandbox } from '../sandbox.ts'
-import { liveThroughStory, lookAround } from './story.ts'
+import { explainRebalances, liveThroughStory, lookAround } from './story.ts'
 
 const at = (name: string) => join(import.meta.dirname, name)
 const { NEW_FIXTURE } = process.env
@@ -43,6 +43,11 @@ test.each(globSync('*.json', { cwd: import.meta.dirname }))(
     onTestFinished(box.close)
     await box.clock.moveTo(new Date(now))
     expect(await lookAround(box, signIn)).toEqual(seen)
+    expect(await explainRebalances(box, signIn)).toEqual(
+      seen.transactions
+        .filter(row => row.includes(' rebalance '))
+        .map(row => expect.stringContaining(`sold ${row.split(' ')[2]} Kč of`))
+    )
 
     await box.advance(31)
     expect(await box.play('payouts', {})).toEqual({ paid: 1 })

@@ -81,3 +81,17 @@ export async function lookAround(box: TestSandbox, signIn: object) {
     statements,
   }
 }
+
+/** A rebalance is worded from its stored reason each time that it is read. */
+export async function explainRebalances(box: TestSandbox, signIn: object) {
+  const client = box.caller(
+    (await box.api.post('/auth/login', signIn)).body.accessToken
+  )
+  const { items } = (await client.get('/transactions?type=rebalance')).body
+  const texts = []
+  for (const { id } of items)
+    texts.push((await client.get(`/transactions/${id}`)).body.explanation)
+  return texts.map(text =>
+    text.replaceAll('\u00a0', ' ').replace(/(?<=\d),(?=\d)/g, '')
+  )
+}

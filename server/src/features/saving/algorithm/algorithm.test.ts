@@ -1,10 +1,12 @@
 import { addDays, addMonths, weekday } from '@autoinvest/core/calendar/days'
 import { PRICE_ONE } from '@autoinvest/core/money/amounts'
+import { sql } from 'kysely'
 import { afterAll, expect, test } from 'vitest'
 
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { today } from '../../../context.ts'
+import { targets } from '../../../db/migrations/0010-targets.ts'
 import { madeUpMarket } from '../../../sandbox/market-source.ts'
 import { verifyBooks } from '../../books/verify.ts'
 
@@ -189,6 +191,80 @@ test('shares may pass the threshold together while no single fund does, and the 
     state: 'on_course',
     furthest: { kind: 'equity', weight: '0.759036', targetWeight: '0.7' },
   })
+})
+
+test('undoing a switch before the cut-off sells nothing, as its preview says', async () => {
+  const goal = await invested(10_000)
+  await goal.client.patch(goal.path, { family: 'sustainable' })
+  await box.advance(1)
+  expect(await goal.decisions()).toMatchObject([{ doneOn: null }])
+  const undo = { family: 'classic' }
+  const preview = await goal.client.post(`${goal.path}/change-preview`, undo)
+  expect(preview.body.trades).toEqual([])
+  await goal.client.patch(goal.path, undo)
+  await box.advance(2)
+  expect(await goal.decisions()).toEqual([])
+  expect(await goal.read('/checkup')).toMatchObject({
+    state: 'on_course',
+    drift: '0',
+  })
+})
+
+test('targets and reasons that the first release stored as keys and tuples migrate', async () => {
+  const model = '0194f3a0-0000-7000-8000-000000000001'
+  const old = (from: string, to: string) =>
+    JSON.stringify({
+      type: 'rebalance',
+      cause: 'brake',
+      from,
+      to,
+      threshold: '0.05',
+      lines: [
+        ['A', '1.00', '0.6'],
+        ['CASH', '2.00', '0.4'],
+      ],
+    })
+  const [books, reasons] = await box.ctx.db.transaction().execute(async db => {
+    // Temporary tables hide the real ones of the same names.
+    const run = async (text: string) =>
+      (await sql.raw<{ reason: object }>(text).execute(db)).rows
+    const table = (name: string, values: string, columns: string) =>
+      run(
+        `create temp table ${name} (${columns}) on commit drop as values ${values}`
+      )
+    await table('books', `(''), ('${model}/2/1')`, 'aligned_to')
+    await table(
+      'run_days',
+      `(1, '{"brake":{"steps":1}}'::json)`,
+      'date, market'
+    )
+    await table(
+      'movements',
+      `('rebalance', 1, '${old('m/1/0', 'm/0/2')}'::json), ('rebalance', 2, '${old('', 'm/0/0')}')`,
+      'type, created_on, reason'
+    )
+    for (const statement of targets) await run(statement)
+    return [
+      await run('select * from books'),
+      await run('select reason from movements order by created_on'),
+    ]
+  })
+  expect(books).toEqual([
+    { alignedModel: null, alignedBrake: 0, alignedLanding: 0 },
+    { alignedModel: model, alignedBrake: 2, alignedLanding: 1 },
+  ])
+  expect(reasons.map(row => row.reason)).toMatchObject([
+    {
+      from: { modelId: 'm', brakeSteps: 1, landingSteps: 0 },
+      to: { modelId: 'm', brakeSteps: 0, landingSteps: 2 },
+      brakeOn: false,
+      lines: [
+        { isin: 'A', value: '1.00', weight: '0.6' },
+        { isin: null, value: '2.00', weight: '0.4' },
+      ],
+    },
+    { from: null, brakeOn: true },
+  ])
 })
 
 test('a preview refuses what the step itself would, and trades nothing for a rename', async () => {
