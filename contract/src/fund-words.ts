@@ -1,4 +1,4 @@
-import type { Text } from './text.ts'
+import type { Locale, Text } from './text.ts'
 
 /** What a fund holds, in a saver's words. The screens show them, and search finds them. */
 export const EXPOSURE_NAMES: Partial<Record<string, Text>> = {
@@ -23,3 +23,9 @@ export const EXPOSURE_NAMES: Partial<Record<string, Text>> = {
     en: 'Bonds of states and firms',
   },
 }
+
+/** Staff may list a kind of holding that has no name of ours. */
+export const exposureName = (
+  exposure: string,
+  language: Locale
+): string | undefined => EXPOSURE_NAMES[exposure]?.[language]

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next'
 
 import type { NamedHolding } from '@autoinvest/contract/algorithm'
+import { exposureName } from '@autoinvest/contract/fund-words'
+
+import { useFormat } from './use-format'
 
 /** What a fund holds, in a saver's words; its own name where we have none. */
 export function useHoldingName(): (holding: NamedHolding) => string {
-  const { t } = useTranslation(['goals', 'funds'])
+  const { t } = useTranslation('goals')
+  const { language } = useFormat()
   return ({ kind, exposure, name }) =>
     kind === 'cash'
       ? t('kind.cash')
-      : t(`funds:exposure.${exposure}.name`, { defaultValue: name })
+      : (exposureName(exposure, language) ?? name)
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Trade } from '@autoinvest/contract/activity'
 import { STATUS_NAMES } from '@autoinvest/contract/activity-words'
+import { exposureName } from '@autoinvest/contract/fund-words'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 
@@ -12,10 +13,10 @@ import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 
 function TradeLine({ trade }: { trade: Trade }): ReactElement {
-  const { t } = useTranslation(['activity', 'funds'])
+  const { t } = useTranslation('activity')
   const format = useFormat()
   const { units, price, rate, currency, fundName, exposure } = trade
-  const name = t(`funds:exposure.${exposure}.name`, { defaultValue: fundName })
+  const name = exposureName(exposure, format.language) ?? fundName
   const terms =
     units && price && rate
       ? t(currency === 'CZK' ? 'trade.inCrowns' : 'trade.abroad', {

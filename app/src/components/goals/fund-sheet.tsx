@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { exposureName } from '@autoinvest/contract/fund-words'
 import type { DescribedFund } from '@autoinvest/contract/goal-advice'
 import type { AssetClass } from '@autoinvest/core/portfolio/fund'
 
@@ -40,7 +41,10 @@ export function FundSheet({ fund, share, ...sheet }: Props): ReactElement {
   const words = useGoalWords()
   const exposure = exposureOf(fund)
   return (
-    <Sheet title={t(`exposure.${exposure}.name`)} {...sheet}>
+    <Sheet
+      title={exposureName(exposure, format.language) ?? fund.name}
+      {...sheet}
+    >
       {(['holds', 'why'] as const).map(topic => (
         <Column key={topic} gap="xs">
           <Text variant="label" color="secondary">

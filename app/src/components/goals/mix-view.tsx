@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import styled, { useTheme } from 'styled-components/native'
 
+import { exposureName } from '@autoinvest/contract/fund-words'
 import { type Kind, KINDS, wholePercents } from '@autoinvest/core/advice/mix'
 import { sumBy } from '@autoinvest/core/money/decimal'
 
@@ -48,7 +49,7 @@ function blend(ink: string, ground: string, strength: number): string {
 }
 
 export function MixView({ lines, ofHundred }: Props): ReactElement {
-  const { t } = useTranslation(['goals', 'funds'])
+  const { t } = useTranslation('goals')
   const { colors, slices: palette } = useTheme()
   const format = useFormat()
   const { funds } = useAdvice()
@@ -85,7 +86,7 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
       return {
         ...slice,
         key: fund.isin,
-        label: t(`funds:exposure.${exposureOf(fund)}.name`),
+        label: exposureName(exposureOf(fund), format.language) ?? fund.name,
         hint: undefined,
         color: blend(
           slice.color,

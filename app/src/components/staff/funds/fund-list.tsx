@@ -2,6 +2,7 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { exposureName } from '@autoinvest/contract/fund-words'
 import type { StaffFund } from '@autoinvest/contract/staff-market'
 
 import { Pill } from '@/components/common/amount'
@@ -41,7 +42,7 @@ function ApprovalButton({
 }
 
 export function FundList(): ReactElement {
-  const { t } = useTranslation(['staffAlgorithm', 'funds'])
+  const { t } = useTranslation('staffAlgorithm')
   const format = useFormat()
   const { data: funds } = useSuspenseQuery(fundsQuery)
   const [open, setOpen] = useState<{
@@ -92,9 +93,7 @@ export function FundList(): ReactElement {
               title: t('funds.exposure'),
               flex: 1.5,
               cell: ({ exposure: code, sustainable }) => {
-                const exposure = t(`funds:exposure.${code}.name`, {
-                  defaultValue: code,
-                })
+                const exposure = exposureName(code, format.language) ?? code
                 return sustainable
                   ? t('funds.sustainableKind', { exposure })
                   : exposure
