@@ -82,7 +82,12 @@ describe("a dealer's day", () => {
     const { goal } = savers[0]
     await box.ctx.db
       .insertInto('runFailures')
-      .values({ goalId: goal.id, since: '2027-01-05', date: '2027-01-05', message: 'No price' })
+      .values({
+        goalId: goal.id,
+        since: '2027-01-05',
+        date: '2027-01-05',
+        message: 'No price',
+      })
       .execute()
     await box.clock.moveTo(new Date('2027-01-14T08:00:00Z'))
     const day = await read('today')
