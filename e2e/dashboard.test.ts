@@ -107,6 +107,17 @@ test('a fall gets a calming word, and no -100% once all is withdrawn', async () 
   await page.getByText(/10(\.00)?%/).waitFor()
 
   await show({
+    valueCzk: '51.00',
+    netDepositsCzk: '180.00',
+    gainCzk: '-129.00',
+    gainPercent: '-71.67',
+    yearlyReturn: '-0.0258',
+  })
+  await page.getByText(/measured against 180\sKč: deposits less with/).waitFor()
+  await button(page, /^Yearly return −2\.6% a year/).click()
+  await page.getByText(/^A savings account would need/).waitFor()
+
+  await show({
     valueCzk: '0.00',
     netDepositsCzk: '500.00',
     gainCzk: '-500.00',
@@ -137,6 +148,26 @@ test('a new visitor fetches at most 400 kB gzip to see Welcome', async () => {
 
   expect(await kilobytes('gzip')).toBeGreaterThan(200)
   expect(await kilobytes('gzip')).toBeLessThanOrEqual(400)
+})
+
+test("a phone's first screen shows two goals, and the balance folds into the header", async () => {
+  const client = await app.sandbox.newClient()
+  const target = { targetAmount: 90_000, targetDate: '2037-01-06' }
+  for (const crowns of [5000, 3000, 2000]) await client.newGoal(crowns, target)
+  await app.sandbox.advance(3)
+  const page = await app.open('/', { client })
+  await page.emulateMedia({ reducedMotion: 'no-preference' })
+  await settled(page)
+
+  const second = page.getByTestId('goal-card').nth(1).getByText('Střecha')
+  const { y, height } = await second.boundingBox()
+  expect(y + height).toBeLessThan(
+    (await page.getByRole('tablist').boundingBox()).y
+  )
+
+  const total = await balance(page).innerText()
+  await page.getByText('Euros earning interest').scrollIntoViewIfNeeded()
+  await page.getByText(total).nth(1).waitFor()
 })
 
 test('old prices are flagged with their date', async () => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { persistor } from '@/store'
+import { persistor, store } from '@/store'
 import { endSession } from '@/store/session'
 
 import { usePhoneApp } from './app'
@@ -48,6 +48,31 @@ test('acceptance 12: pulling to refresh updates the value and the "as of" time',
 
   await waitFor(() => expect(balance()).toHaveTextContent(/^5,700.00/))
   expect(screen.getByTestId('as-of')).toHaveTextContent(/2027 12:0\d/)
+})
+
+test('offline, another range brings back no older balance', async () => {
+  const { goal } = await openFundedDashboard()
+  const refresh = () =>
+    act(async () =>
+      screen.getByTestId('page-scroll').props.refreshControl.props.onRefresh()
+    )
+  const choose = async (name: RegExp) =>
+    fireEvent.press(await screen.findByRole('radio', { name }))
+  await app.sandbox.advance(2)
+  await refresh()
+  await choose(/^1M/)
+  await screen.findByText('Gain in the last month')
+  await app.sandbox.payIn(goal, 700)
+  await refresh()
+  await waitFor(() => expect(balance()).toHaveTextContent(/^5,[67]/))
+  const latest = store.getState().dashboard.last
+
+  await app.setOnline(false)
+  await choose(/^All/)
+
+  await screen.findByRole('radio', { name: /^1M/, checked: true })
+  expect(balance()).toHaveTextContent(/^5,[67]/)
+  expect(store.getState().dashboard.last).toEqual(latest)
 })
 
 test('signing out removes the cached dashboard and the tokens, also offline', async () => {

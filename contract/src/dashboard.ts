@@ -1,4 +1,5 @@
 import { GOAL_TYPES } from '@autoinvest/core/advice/goal'
+import { KINDS } from '@autoinvest/core/advice/mix'
 import * as z from 'zod'
 
 import { decimal, instant, money, unlessEmpty } from './common.ts'
@@ -25,6 +26,8 @@ const balance = z.object({
   gainCzk: money,
   /** Per cent with two places; null unless net deposits are positive. */
   gainPercent: decimal.nullable(),
+  /** Money-weighted, as a fraction; null until the first deposit's anniversary. */
+  yearlyReturn: decimal.nullable(),
 })
 export type Balance = z.infer<typeof balance>
 
@@ -53,8 +56,18 @@ const dashboardGoal = balance.extend({
 })
 export type DashboardGoal = z.infer<typeof dashboardGoal>
 
+const mixPart = z.object({
+  kind: z.enum(KINDS),
+  valueCzk: money,
+  /** Whole per cent; the parts total 100. */
+  percent: z.int(),
+})
+export type MixPart = z.infer<typeof mixPart>
+
 export const dashboard = performance.extend({
   /** Closed and deleted goals count in the totals, but deleted ones are not listed. */
   goals: z.array(dashboardGoal),
+  /** What all the money is in. The parts add up to `valueCzk`. */
+  mix: z.array(mixPart),
 })
 export type Dashboard = z.infer<typeof dashboard>

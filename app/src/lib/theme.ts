@@ -7,6 +7,7 @@ import {
   sliceColors,
   space,
 } from '@autoinvest/contract/tokens'
+import type { Kind } from '@autoinvest/core/advice/mix'
 
 export type ColorName = keyof Palette
 
@@ -49,3 +50,12 @@ export const paint =
   (name: ColorName) =>
   ({ theme }: { theme: Theme }): string =>
     theme.colors[name]
+
+/** Each kind of holding has one colour, wherever a mix is drawn. */
+export const kindColor = ({ slices, colors }: Theme, kind: Kind): string =>
+  ({
+    equity: slices[0],
+    bond: slices[1],
+    money_market: slices[2],
+    cash: colors.outline,
+  })[kind]

@@ -3,10 +3,10 @@ import styled from 'styled-components/native'
 
 import { radius, size, space } from '@autoinvest/contract/tokens'
 
-import { type ChoicesProps, Option, radioProps } from './choices'
+import { type ChoicesProps, Option } from './choices'
 import { Icon, type IconName } from './icon'
 import { Row } from './layout'
-import { Tappable, type TappableProps } from './tappable'
+import { radioProps, Tappable, type TappableProps } from './tappable'
 import { Text } from './text'
 
 interface ChipProps extends Omit<TappableProps, 'children' | 'style'> {

@@ -3,12 +3,11 @@ import styled from 'styled-components/native'
 
 import { radius, size, space } from '@autoinvest/contract/tokens'
 
-import { haptics } from '@/lib/device/haptics'
 import { paint } from '@/lib/theme'
 
 import { Icon, IconBadge, type IconName } from './icon'
 import { Column, Row } from './layout'
-import { Tappable, type TappableProps } from './tappable'
+import { radioProps, Tappable } from './tappable'
 import { Text } from './text'
 
 export interface Choice<Value> {
@@ -26,20 +25,6 @@ export interface ChoicesProps<Value> {
   value: Value | null | undefined
   onChange: (value: Value) => void
 }
-
-/** Makes a `Tappable` one answer of a radio group. */
-export const radioProps = <Value,>(
-  option: Pick<Choice<Value>, 'value' | 'disabled'>,
-  { value, onChange }: Pick<ChoicesProps<Value>, 'value' | 'onChange'>
-): TappableProps => ({
-  role: 'radio',
-  'aria-checked': option.value === value,
-  disabled: option.disabled,
-  onPress: () => {
-    haptics.tick()
-    onChange(option.value)
-  },
-})
 
 function Wording({ option }: { option: Choice<unknown> }): ReactElement {
   return (

@@ -57,7 +57,7 @@ export function BalanceSkeleton(): ReactElement {
       <Bone width={96} />
       <Bone width={200} height={34} />
       <Bone width={140} />
-      <Bone height={200} />
+      <Bone height={160} />
     </Column>
   )
 }

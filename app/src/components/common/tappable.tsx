@@ -10,6 +10,8 @@ import {
 import { TouchableRipple } from 'react-native-paper'
 import { useTheme } from 'styled-components/native'
 
+import { haptics } from '@/lib/device/haptics'
+
 export interface TappableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPress'
@@ -20,6 +22,23 @@ export interface TappableProps extends Omit<
   style?: StyleProp<ViewStyle>
   children?: ReactNode
 }
+
+/** Makes a `Tappable` one answer of a radio group. */
+export const radioProps = <Value,>(
+  option: { value: Value; disabled?: boolean },
+  {
+    value,
+    onChange,
+  }: { value?: Value | null; onChange: (value: Value) => void }
+): TappableProps => ({
+  role: 'radio',
+  'aria-checked': option.value === value,
+  disabled: option.disabled,
+  onPress: () => {
+    haptics.tick()
+    onChange(option.value)
+  },
+})
 
 const TICKED_BY_SPACE = ['radio', 'checkbox', 'switch', 'tab']
 

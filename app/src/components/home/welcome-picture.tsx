@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg'
-import { useTheme } from 'styled-components/native'
+import styled, { useTheme } from 'styled-components/native'
 
-import { mark } from '@autoinvest/contract/tokens'
+import { mark, radius } from '@autoinvest/contract/tokens'
+
+import { paint } from '@/lib/theme'
 
 const GROUND = 196
 const COIN = { width: 52, height: 11, pitch: 14 }
@@ -17,16 +18,9 @@ const STACKS = [
 
 /** Stacks of coins that grow from left to right, each with a seedling on top. */
 export function WelcomePicture({ height }: { height: number }): ReactElement {
-  const { colors, radius, slices } = useTheme()
+  const { colors, slices } = useTheme()
   return (
-    <View
-      aria-hidden
-      style={{
-        height,
-        borderRadius: radius.sheet,
-        backgroundColor: colors.accentTint,
-      }}
-    >
+    <Ground aria-hidden style={{ height }}>
       <Svg width="100%" height="100%" viewBox="0 0 360 220">
         <Circle cx={70} cy={58} r={30} fill={colors.button} opacity={0.1} />
         <Circle cx={70} cy={58} r={18} fill={colors.button} opacity={0.16} />
@@ -64,6 +58,11 @@ export function WelcomePicture({ height }: { height: number }): ReactElement {
           opacity={0.25}
         />
       </Svg>
-    </View>
+    </Ground>
   )
 }
+
+const Ground = styled.View`
+  border-radius: ${radius.sheet}px;
+  background-color: ${paint('accentTint')};
+`

@@ -1,15 +1,14 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import type { ChartRange } from '@autoinvest/contract/dashboard'
 import type { GoalDetail } from '@autoinvest/contract/goals'
 
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { LoadFailure } from '@/components/common/boundary'
-import { PerformanceView } from '@/components/common/performance'
+import { PerformanceView } from '@/components/performance/performance-view'
 import { Section } from '@/components/common/section'
 import { BalanceSkeleton } from '@/components/common/skeleton'
+import { useRanged } from '@/hooks/data/use-ranged'
 import { goalPerformanceQuery } from '@/lib/queries/goals'
 import { staysOpen } from '@/lib/utils/goal-state'
 
@@ -27,7 +26,11 @@ export function ValueSection({ goal }: { goal: GoalDetail }): ReactElement {
       {isClosed && <Banner tone="neutral" message={t('detail.closed')} />}
       {goal.closing && <Banner message={t('detail.closing')} />}
       <MissedOrders goal={goal} />
-      {isUnfunded ? <Start goal={goal} /> : <Value goalId={goal.id} />}
+      {isUnfunded ? (
+        <Start goal={goal} />
+      ) : (
+        <Value key={goal.id} goalId={goal.id} />
+      )}
       {staysOpen(goal) && (!isUnfunded || Number(goal.monthlyCzk) > 0) && (
         <PlannedMonthly goal={goal} />
       )}
@@ -38,22 +41,13 @@ export function ValueSection({ goal }: { goal: GoalDetail }): ReactElement {
 
 function Value({ goalId }: { goalId: string }): ReactElement {
   const { t } = useTranslation('goals')
-  const [range, setRange] = useState<ChartRange>('All')
-  const { data, error, refetch } = useQuery({
-    ...goalPerformanceQuery(goalId, range),
-    placeholderData: keepPreviousData,
-  })
+  const { data, error, retry, ...ranges } = useRanged(range =>
+    goalPerformanceQuery(goalId, range)
+  )
   if (data)
-    return (
-      <PerformanceView
-        data={data}
-        label={t('detail.value')}
-        range={range}
-        onRange={setRange}
-      />
-    )
+    return <PerformanceView data={data} label={t('detail.value')} {...ranges} />
   return error ? (
-    <LoadFailure error={error} onRetry={refetch} />
+    <LoadFailure error={error} onRetry={retry} />
   ) : (
     <BalanceSkeleton />
   )

@@ -1,3 +1,5 @@
+import { parseMoney } from '@autoinvest/core/money/amounts'
+import { sumBy } from '@autoinvest/core/money/decimal'
 import { expect, test } from 'vitest'
 
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
@@ -14,6 +16,8 @@ test('a new client sees nothing made up', async () => {
     range: 'All',
     valueCzk: '0.00',
     gainPercent: null,
+    yearlyReturn: null,
+    mix: [],
     pricesAsOf: null,
     series: [],
     goals: [],
@@ -132,4 +136,30 @@ test('a goal closed long ago still counts in the totals and the chart', async ()
     pricesAsOf: '2026-07-07',
     stale: true,
   })
+})
+
+test('the yearly return counts each deposit from its day, and the mix adds up to the total', async () => {
+  await box.advance(7)
+  const client = await box.client()
+  const [first, second] = [await makeGoal(box, client), await makeGoal(box, client)]
+  await fund(box, first, 10_000)
+  await box.advance(200)
+  await box.play('market', { assetClass: 'equity', factor: 1.2 })
+  await box.advance(4)
+  await fund(box, second, 30_000)
+  await box.advance(160)
+  expect((await dashboardOf(client)).yearlyReturn).toBeNull()
+  await box.advance(1)
+  await fund(box, first, 500)
+
+  const home = await dashboardOf(client, '1M')
+  const growth = 1 + Number(home.yearlyReturn)
+  expect(home.valueCzk).toBe('41500.00')
+  expect(10_000 * growth + 30_000 * growth ** (161 / 365) + 500).toBeCloseTo(41_500, -0.5)
+  expect(home.goals.map(goal => goal.yearlyReturn)).toEqual(['0.1000', null])
+  expect((await client.get(`/goals/${first.id}/performance`)).body.yearlyReturn).toBe('0.1000')
+  expect(home.mix.map(({ kind, percent }) => [kind, percent])).toEqual([
+    ['equity', 51], ['bond', 33], ['money_market', 15], ['cash', 1],
+  ])
+  expect(sumBy(home.mix, part => parseMoney(part.valueCzk))).toBe(4_150_000n)
 })

@@ -7,6 +7,7 @@ import {
   rangeQuery,
   type Balance,
 } from '@autoinvest/contract/dashboard'
+import type { Day } from '@autoinvest/core/calendar/days'
 import { isStale } from '@autoinvest/core/calendar/working-days'
 import { netDeposits } from '@autoinvest/core/ledger/balances'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
@@ -16,21 +17,32 @@ import {
   goalValue,
   pricedOn,
 } from '@autoinvest/core/portfolio/valuation'
+import {
+  type OwnFlow,
+  yearlyReturn,
+} from '@autoinvest/core/portfolio/yearly-return'
 
 import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { notFound } from '../../../problem.ts'
 import { type GoalSnapshot, goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
+import { mixOf } from './mix.ts'
+import { ownFlows } from './own-flows.ts'
 import { pastPoints } from './series.ts'
 
 interface Figures {
   value: Money
   deposited: Money
   net: Money
+  flows: OwnFlow[]
 }
 
-function present({ value, deposited, net }: Figures): Balance {
+function present(
+  { value, deposited, net, flows }: Figures,
+  today: Day
+): Balance {
+  const yearly = yearlyReturn(flows, value, today)
   const percent = gainPercent(value - net, net)
   return {
     valueCzk: moneyText(value),
@@ -38,6 +50,10 @@ function present({ value, deposited, net }: Figures): Balance {
     netDepositsCzk: moneyText(net),
     gainCzk: moneyText(value - net),
     gainPercent: percent === null ? null : formatScaled(percent, 2),
+    yearlyReturn:
+      yearly === null
+        ? null
+        : formatScaled(BigInt(Math.round(yearly * 10_000)), 4),
   }
 }
 
@@ -48,19 +64,22 @@ async function overview(
   range: ChartRange = 'All'
 ): Promise<Dashboard> {
   const market = await liveMarket(ctx)
-  const valued = goals.map(goal => {
+  const flows = await ownFlows(ctx.db, userId, goals, market.day)
+  const valued = goals.map((goal, at) => {
     const { book } = goal
     return {
       goal,
       value: goalValue(book, market.quotesFor(book)),
       deposited: book.deposited,
       net: netDeposits(book),
+      flows: flows[at]!,
     }
   })
   const total = {
     value: sumBy(valued, part => part.value),
     deposited: sumBy(valued, part => part.deposited),
     net: sumBy(valued, part => part.net),
+    flows: flows.flat(),
   }
   const points = [
     ...(await pastPoints(ctx.db, userId, goals, range, market.day)),
@@ -81,7 +100,11 @@ async function overview(
     : null
 
   return {
-    ...present(total),
+    ...present(total, market.day),
+    mix: mixOf(
+      goals.map(goal => goal.book),
+      market
+    ),
     range,
     rangeGainCzk: moneyText(total.value - total.net - gainBefore),
     pricesAsOf,
@@ -108,7 +131,7 @@ async function overview(
           riskLevel,
           targetDate,
           targetAmount: targetAmount === null ? null : moneyText(targetAmount),
-          ...present(figures),
+          ...present(figures, market.day),
         })
       ),
   }
