@@ -88,7 +88,10 @@ async function drawOverview() {
     name: 'Our home',
     type: 'house',
     riskLevel: 4,
+    targetAmount: 250_000,
+    targetDate: '2037-01-06',
   })
+  await client.newGoal(30_000, { name: 'A rainy day', type: 'other' })
   for (let month = 0; month < 34; month++) {
     await sandbox.advance(30)
     await sandbox.payIn(goal, 2000)

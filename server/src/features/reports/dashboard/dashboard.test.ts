@@ -141,7 +141,10 @@ test('a goal closed long ago still counts in the totals and the chart', async ()
 test('the yearly return counts each deposit from its day, and the mix adds up to the total', async () => {
   await box.advance(7)
   const client = await box.client()
-  const [first, second] = [await makeGoal(box, client), await makeGoal(box, client)]
+  const [first, second] = [
+    await makeGoal(box, client),
+    await makeGoal(box, client),
+  ]
   await fund(box, first, 10_000)
   await box.advance(200)
   await box.play('market', { assetClass: 'equity', factor: 1.2 })
@@ -155,11 +158,19 @@ test('the yearly return counts each deposit from its day, and the mix adds up to
   const home = await dashboardOf(client, '1M')
   const growth = 1 + Number(home.yearlyReturn)
   expect(home.valueCzk).toBe('41500.00')
-  expect(10_000 * growth + 30_000 * growth ** (161 / 365) + 500).toBeCloseTo(41_500, -0.5)
+  expect(10_000 * growth + 30_000 * growth ** (161 / 365) + 500).toBeCloseTo(
+    41_500,
+    -0.5
+  )
   expect(home.goals.map(goal => goal.yearlyReturn)).toEqual(['0.1000', null])
-  expect((await client.get(`/goals/${first.id}/performance`)).body.yearlyReturn).toBe('0.1000')
+  expect(
+    (await client.get(`/goals/${first.id}/performance`)).body.yearlyReturn
+  ).toBe('0.1000')
   expect(home.mix.map(({ kind, percent }) => [kind, percent])).toEqual([
-    ['equity', 51], ['bond', 33], ['money_market', 15], ['cash', 1],
+    ['equity', 51],
+    ['bond', 33],
+    ['money_market', 15],
+    ['cash', 1],
   ])
   expect(sumBy(home.mix, part => parseMoney(part.valueCzk))).toBe(4_150_000n)
 })
