@@ -35,7 +35,7 @@ const unfiled = (table: string): RawBuilder<boolean> =>
 const NO_REVERSAL_WAITS = sql<boolean>`not exists (
   select from transfers r where r.status = 'queued' and r.kind = 'credit_reversal'
     and r.amount = transfers.amount and r.date >= transfers.date
-    and r.variable_symbol is not distinct from transfers.variable_symbol)`
+    and (r.variable_symbol is null or r.variable_symbol = transfers.variable_symbol))`
 
 const selectBounced = ({ db }: Context) =>
   db
