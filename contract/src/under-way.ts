@@ -23,6 +23,7 @@ export const underWayItem = z.discriminatedUnion('kind', [
   }),
   item(['account_change'], {}),
   item(['checkout', 'bank_order', 'refund'], { amountCzk: money }),
+  item(['payout_returned'], { amountCzk: money }),
   item(['plan_without_card', 'plan_paused'], { amountCzk: money }),
   item(['withdrawal'], {
     amountCzk: money,

@@ -75,6 +75,17 @@ function useWording(item: UnderWayItem): Wording {
         ...worded(item.kind, item.amountCzk),
         action: () => item.goal && go.to('Recurring', { goalId: item.goal.id }),
       }
+    case 'payout_returned':
+      return {
+        icon: 'bank',
+        label: t('underWay.payout_returned.label', {
+          amount: format.money(item.amountCzk),
+        }),
+        hint: t(
+          `underWay.payout_returned.${item.needsAction ? 'hint' : 'again'}`
+        ),
+        action: () => go.to('BankAccount'),
+      }
     case 'withdrawal':
       return {
         icon: 'withdrawal',

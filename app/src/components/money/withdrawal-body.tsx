@@ -23,7 +23,7 @@ const HEADINGS = {
   selling: 'underWay',
   approved: 'underWay',
   paid: 'paid',
-  returned: 'rejected',
+  returned: 'returned',
   rejected: 'rejected',
   cancelled: 'cancelled',
 } as const satisfies Record<Withdrawal['status'], string>

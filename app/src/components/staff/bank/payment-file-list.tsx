@@ -55,7 +55,6 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
       ) : (
         <ActionButton
           label={t('files.downloadAgain')}
-          variant="link"
           title={t('files.againTitle', { number })}
           message={t('files.againMessage')}
           done={t('files.downloaded')}

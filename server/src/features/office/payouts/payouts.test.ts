@@ -157,6 +157,9 @@ test('a payout that comes back says so, and waits for another account or for sta
   expect(
     (await staff.get('/staff/payment-files/due')).body.bounced
   ).toMatchObject([{ id: first, amountCzk: '601.00' }])
+  expect((await client.get('/under-way')).body.items).toMatchObject([
+    { kind: 'payout_returned', amountCzk: '601.00', needsAction: true },
+  ])
   await staff.post(`/staff/bounced-payouts/${first}/resend`, {
     reason: 'She phoned',
   })

@@ -75,3 +75,27 @@ export const withdrawals: Source = async (ctx, saver) => {
     needsAction: false,
   }))
 }
+
+/** Payouts that came back. She must act while her account is still the one that refused them. */
+export const returnedPayouts: Source = async ({ db }, { userId, goal }) => {
+  const rows = await db
+    .selectFrom('withdrawals as w')
+    .innerJoin('transfers as t', 't.withdrawalId', 'w.id')
+    .innerJoin('kycProfiles as k', 'k.userId', 'w.userId')
+    .select(['w.id', 'w.goalId', 't.amount', 't.bouncedIban', 'k.iban'])
+    .where('w.userId', '=', userId)
+    .where('w.status', '=', 'returned')
+    .where('t.status', '=', sql.lit('booked'))
+    .where(
+      sql<boolean>`not exists (select from filed_payments where id = t.id and status <> 'filed')`
+    )
+    .limit(MOST)
+    .execute()
+  return rows.map(({ id, goalId, amount, bouncedIban, iban }) => ({
+    kind: 'payout_returned',
+    id,
+    goal: goal(goalId),
+    amountCzk: moneyText(amount),
+    needsAction: bouncedIban === iban,
+  }))
+}

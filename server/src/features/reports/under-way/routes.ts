@@ -2,7 +2,7 @@ import { underWay } from '@autoinvest/contract/under-way'
 
 import type { Routes } from '../../../http/api.ts'
 import { accountChange, identityCheck } from './account.ts'
-import { payments, stuckPlans, withdrawals } from './money.ts'
+import { payments, returnedPayouts, stuckPlans, withdrawals } from './money.ts'
 import type { Saver, Source } from './source.ts'
 import { waitingTransfers } from './transfers.ts'
 
@@ -10,6 +10,7 @@ import { waitingTransfers } from './transfers.ts'
 const SOURCES: Source[] = [
   identityCheck,
   accountChange,
+  returnedPayouts,
   withdrawals,
   waitingTransfers,
   stuckPlans,
