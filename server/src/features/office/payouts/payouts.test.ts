@@ -160,6 +160,9 @@ test('a payout that comes back says so, and waits for another account or for sta
   expect((await client.get('/under-way')).body.items).toMatchObject([
     { kind: 'payout_returned', amountCzk: '601.00', needsAction: true },
   ])
+  expect(
+    (await client.get('/transactions?q=vr%C3%A1tila')).body.items
+  ).toMatchObject([{ id }])
   await staff.post(`/staff/bounced-payouts/${first}/resend`, {
     reason: 'She phoned',
   })

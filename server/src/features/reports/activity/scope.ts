@@ -46,6 +46,8 @@ const MOVEMENTS: Source = {
   stage: sql`case r.status
     when 'failed' then (select status from payments where id = r.id)
     when 'cancelled' then (select status from withdrawals where id = r.id)
+    when 'done' then coalesce((select status from withdrawals
+      where r.type = 'withdrawal' and id = r.id and status = 'returned'), 'done')
     else r.status end`,
 }
 

@@ -30,6 +30,7 @@ const STAGES: Partial<Record<TransactionType, Stages>> = {
     selling: ['trading', 'ready'],
     approved: ['ready'],
     paid: ['done'],
+    returned: ['returned'],
     cancelled: ['cancelled'],
     rejected: ['rejected'],
   },
