@@ -138,11 +138,12 @@ test('the whole amount is quoted less its fee, shows on Home, and can be cancell
     100_000,
     6
   )
-  const asked = { goalId: goal.id, amountCzk: 100_000 }
+  const { availableCzk } = await client.get(`/goals/${goal.id}`)
+  const asked = { goalId: goal.id, amountCzk: availableCzk }
   const { payoutCzk } = await client.post('/withdrawals/preview', asked)
-  const payout = `${Number(payoutCzk).toLocaleString('en')} Kč`
-  expect(Number(payoutCzk)).toBeLessThan(100_000)
-  await page.getByLabel('Amount from Střecha').fill('100000')
+  const payout = `${Number(payoutCzk).toLocaleString('en', { minimumFractionDigits: 2 })} Kč`
+  expect(Number(payoutCzk)).toBeLessThan(Number(availableCzk))
+  await page.getByLabel('Amount from Střecha').fill(availableCzk)
   await button('Continue').click()
   await page.getByText(`You will get about${payout}`).waitFor()
   await button('Confirm and withdraw').click()
@@ -157,7 +158,9 @@ test('the whole amount is quoted less its fee, shows on Home, and can be cancell
   await button('Cancel the withdrawal').click()
   await button('Yes, cancel it').click()
   await page.getByText('You cancelled this withdrawal').waitFor()
-  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe('100000.00')
+  expect((await client.get(`/goals/${goal.id}`)).availableCzk).toBe(
+    availableCzk
+  )
 })
 
 test('a lost reply, a double click and Back make one withdrawal, and leave nothing behind', async () => {
