@@ -155,7 +155,7 @@ test('a notice and its mail open what they name, and a total says what it leaves
 
   const { items } = await app.sandbox.get(`/sandbox/outbox?to=${client.email}`)
   const mail = items.find(({ text }) => /\b700\sKč/.test(text))
-  await page.goto(mail.text.split(' ').at(-1))
+  await page.goto(/http\S+/.exec(mail.text)[0])
   await detail.getByText('+700').waitFor()
 
   await client.post('/payments', {

@@ -1,4 +1,4 @@
-import { timelineLines } from './timeline'
+import { lacksHeadings, timelineLines } from './timeline'
 
 const row = (id: string, date: string, progress: object | null = null) =>
   ({ id, date, progress }) as never
@@ -29,4 +29,18 @@ test("leaves out a month's sum where the rows below would not add up to it", () 
   expect(keys(true, { from: '2027-02-02', to: '2027-04-29' })).toBe(
     'under-way b 2027-04 a 2027-03 sum-2027-03 2027-02 c'
   )
+})
+
+test('asks for older headings once the rows or the period reach past them', () => {
+  const lacks = (loaded: number, complete: boolean, filter = {}) =>
+    lacksHeadings(
+      { rows, complete, headings: headings.slice(0, loaded) },
+      filter
+    )
+  expect([lacks(2, false), lacks(3, false), lacks(3, true)]).toEqual([
+    true,
+    false,
+    false,
+  ])
+  expect(lacks(3, true, { from: '2027-01-01' })).toBe(true)
 })
