@@ -46,6 +46,7 @@ export interface Terms {
 
 export interface Plan {
   course: Course
+  endsOn: Day
   /** Today's mix in calm markets. */
   target: Target
   parts: Record<Kind, number>
@@ -96,6 +97,7 @@ export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
   )
   return {
     course,
+    endsOn: outlookEnd(wish, terms.today),
     target,
     parts: partsOfHundred(target.funds),
     outlook: outlookOf(course),

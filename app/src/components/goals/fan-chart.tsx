@@ -17,7 +17,7 @@ import type { ColorName } from '@/lib/theme'
 interface Props {
   fan: Outlook[]
   target: number | null
-  today: Day
+  endsOn: Day
 }
 
 type Curve = Exclude<keyof Outlook, 'month'>
@@ -35,7 +35,7 @@ function gridStep(top: number): number {
   return [5, 2, 1].map(factor => factor * power).find(step => step <= top / 2)!
 }
 
-export function FanChart({ fan, target, today }: Props): ReactElement {
+export function FanChart({ fan, target, endsOn }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const { colors } = useTheme()
   const format = useFormat()
@@ -92,7 +92,7 @@ export function FanChart({ fan, target, today }: Props): ReactElement {
       )
   )
   const dateAt = (months: number): string => {
-    const day = addMonths(today, Math.round(months))
+    const day = addMonths(endsOn, Math.round(months - end.month))
     return end.month < 48
       ? `${Number(day.slice(5, 7))}/${day.slice(0, 4)}`
       : day.slice(0, 4)

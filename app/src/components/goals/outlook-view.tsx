@@ -5,7 +5,6 @@ import styled from 'styled-components/native'
 import type { Plan } from '@autoinvest/core/advice/plan'
 import { fanOf } from '@autoinvest/core/advice/projection'
 import { ON_TRACK } from '@autoinvest/core/advice/track'
-import type { Day } from '@autoinvest/core/calendar/days'
 
 import { Column, Row } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
@@ -17,18 +16,12 @@ import { FanChart } from './fan-chart'
 interface Props {
   plan: Plan
   target: number | null
-  today: Day
   /** The plan starts from a goal's value, which is not all paid in. */
   fromValue?: boolean
 }
 
 /** What the money may become: the middle outcome, the fan around it, and the chance. */
-export function OutlookView({
-  plan,
-  target,
-  today,
-  fromValue,
-}: Props): ReactElement {
+export function OutlookView({ plan, target, fromValue }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const words = useGoalWords()
   const { outlook, chance } = plan
@@ -47,7 +40,11 @@ export function OutlookView({
       </Column>
       {outlook.month > 0 && (
         <>
-          <FanChart fan={fanOf(plan.course)} target={target} today={today} />
+          <FanChart
+            fan={fanOf(plan.course)}
+            target={target}
+            endsOn={plan.endsOn}
+          />
           <Row align="flex-start" gap="sm" wrap>
             <Key
               label={t(fromValue ? 'outlook.valueAndPaidIn' : 'outlook.paidIn')}

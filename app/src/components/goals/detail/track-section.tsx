@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { GoalDetail } from '@autoinvest/contract/goals'
 import { fixesOf } from '@autoinvest/core/advice/fixes'
-import { dateHasCome, outlookEnd } from '@autoinvest/core/advice/goal'
+import { dateHasCome } from '@autoinvest/core/advice/goal'
 import { paymentsUntil } from '@autoinvest/core/advice/payments'
 import type { Plan } from '@autoinvest/core/advice/plan'
 
@@ -41,7 +41,7 @@ export function TrackSection({
   const isBehind = track === 'uncertain' || track === 'offTrack'
   const fixes = isBehind && fixesOf(wish, modelFor(goal), terms)
   const { regular, onTheWay } = wish.expected
-  const { count, total } = paymentsUntil(regular, outlookEnd(goal, terms.today))
+  const { count, total } = paymentsUntil(regular, plan.endsOn)
 
   return (
     <Section
@@ -61,7 +61,6 @@ export function TrackSection({
           <OutlookView
             plan={plan}
             target={track === 'reached' ? null : wish.targetAmount}
-            today={terms.today}
             fromValue
           />
           <Text>

@@ -68,7 +68,6 @@ export function OutlookSection({
       <OutlookView
         plan={plan}
         target={choice.targetAmount}
-        today={terms.today}
         fromValue={!!goal}
       />
       {/* Above the fixes, which come and go, so that a slider stays under the finger. */}
