@@ -30,7 +30,7 @@ export async function withDatabase<T>(
       (await modeOf(db)) ?? ('url' in database ? 'production' : 'sandbox')
     refuseUnlessMeant(mode)
     announce(database, mode)
-    await migrate(db)
+    await migrate(db, console.error)
     await claimDatabase(db, mode)
     const edges =
       mode === 'sandbox'

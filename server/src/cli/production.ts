@@ -40,9 +40,9 @@ function stopOnSignal(ctx: Context): Process['onStop'] {
 }
 
 /** On a connection of its own, since a migration may wait longer than a request. */
-async function prepareDatabase(url: string): Promise<void> {
+async function prepareDatabase(url: string, log: Context['log']): Promise<void> {
   const { db, close } = openPostgres(url)
-  await migrate(db)
+  await migrate(db, line => log.info(line))
   await claimDatabase(db, 'production')
   await close()
 }
@@ -58,7 +58,7 @@ export async function startProcess(role: 'api' | 'worker'): Promise<Process> {
   const log = createLogger('info').child({ role })
   const url = setting(env, 'DATABASE_URL')
   log.info({ database: nameOf({ url }) }, 'opening the database')
-  await prepareDatabase(url)
+  await prepareDatabase(url, log)
   const working = role === 'worker'
   const { bossOptions, close, ...database } = working
     ? openPostgres(url)

@@ -19,38 +19,62 @@ import { marketChecks } from './migrations/0014-market-checks.ts'
 import { ledger } from './migrations/0015-ledger.ts'
 import type { Db } from './tables.ts'
 
-/** One string a statement, because the embedded database takes no more. */
-const step = (statements: string[]): Migration => ({
-  async up(db) {
-    for (const statement of statements) await sql.raw(statement).execute(db)
-  },
-})
-
-/** A released step never changes; a change of schema is a new step. */
-const STEPS: Record<string, Migration> = {
-  '0001-clients': step(clients),
-  '0002-market': step(market),
-  '0003-goals': step(goals),
-  '0004-books': step(books),
-  '0005-payments': step(payments),
-  '0006-staff': step(staff),
-  '0007-bank': step(bank),
-  '0008-statements': step(statements),
-  '0008a-plain-names': step(plainNames),
-  '0009-goal-plans': step(goalPlans),
-  '0010-targets': step(targets),
-  '0011-deposits': step(deposits),
-  '0012-sign-in': step(signIn),
-  '0013-bank-files': step(bankFiles),
-  '0014-market-checks': step(marketChecks),
-  '0015-ledger': step(ledger),
+/** A released step never changes; a change of schema is a new step. One string is one statement. */
+const STEPS: Record<string, string[]> = {
+  '0001-clients': clients,
+  '0002-market': market,
+  '0003-goals': goals,
+  '0004-books': books,
+  '0005-payments': payments,
+  '0006-staff': staff,
+  '0007-bank': bank,
+  '0008-statements': statements,
+  '0008a-plain-names': plainNames,
+  '0009-goal-plans': goalPlans,
+  '0010-targets': targets,
+  '0011-deposits': deposits,
+  '0012-sign-in': signIn,
+  '0013-bank-files': bankFiles,
+  '0014-market-checks': marketChecks,
+  '0015-ledger': ledger,
 }
 
-export async function migrate(db: Db): Promise<void> {
-  const migrator = new Migrator({
-    db: db.withoutPlugins(),
-    provider: { getMigrations: async () => STEPS },
+const REPORT_EVERY_MS = 10_000
+
+/**
+ * Applies the steps that a database lacks, in one transaction, so an upgrade
+ * that is killed leaves it as it was. `report` hears how an upgrade goes.
+ */
+export async function migrate(db: Db, report?: (line: string) => void): Promise<void> {
+  const names = Object.keys(STEPS)
+  const started = performance.now()
+  let first: string | undefined
+  let place = ''
+  function tell(): void {
+    // A new database is ready at once.
+    if (first === undefined || first === names[0]) return
+    const seconds = Math.round((performance.now() - started) / 1000)
+    report?.(`Upgrading the database, ${seconds} s so far: ${place}`)
+  }
+  const step = (name: string, statements: string[]): Migration => ({
+    async up(db) {
+      first ??= name
+      const pending = names.slice(names.indexOf(first))
+      for (const [at, statement] of statements.entries()) {
+        place = `step ${pending.indexOf(name) + 1} of ${pending.length} (${name}), statement ${at + 1} of ${statements.length}`
+        if (at === 0) tell()
+        await sql.raw(statement).execute(db)
+      }
+    },
   })
-  const { error } = await migrator.migrateToLatest()
+  const migrations = Object.fromEntries(
+    Object.entries(STEPS).map(([name, statements]) => [name, step(name, statements)])
+  )
+  const timer = setInterval(tell, REPORT_EVERY_MS)
+  const { error } = await new Migrator({
+    db: db.withoutPlugins(),
+    provider: { getMigrations: async () => migrations },
+  }).migrateToLatest()
+  clearInterval(timer)
   if (error) throw error
 }

@@ -20,7 +20,7 @@ const COPIED = [
 
 /** A copy's ids start with its number, which keeps them in order as real ones are. */
 function copyOf(column: string, type: string): string {
-  if (type === 'uuid')
+  if (type === 'uuid' && !column.includes('model'))
     return `(lpad(to_hex(n), 8, '0') || substr(${column}::text, 9))::uuid`
   return column === 'email' || column === 'variable_symbol'
     ? `n || '-' || ${column}`

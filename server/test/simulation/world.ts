@@ -55,7 +55,7 @@ export async function makeWorld(seed: number, databaseUrl: string) {
     sendTransfer: transfer =>
       void transfers.push({
         ...transfer,
-        id: String(transfers.length + 1),
+        id: String(1_000_001 + transfers.length),
         date: today(box.ctx),
       }),
   }

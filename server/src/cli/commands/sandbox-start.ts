@@ -35,7 +35,7 @@ export async function settleStart(
   db: Db,
   flags: { market?: string; now?: Date }
 ): Promise<{ market: MarketSource; now?: Date }> {
-  await migrate(db)
+  await migrate(db, console.error)
   await claimDatabase(db, 'sandbox')
   const kept = await readSetting(db, MARKET)
   const asked =
