@@ -4,14 +4,15 @@ import { expect, test } from 'vitest'
 import { targetOf, toyGoal } from '../../test/toy-goal.ts'
 import { applyEntry, emptyBalances } from '../ledger/balances.ts'
 import { postingTo } from '../ledger/entry.ts'
-import { moneyText, shareText, WHOLE } from '../money/amounts.ts'
+import { moneyText, shareText, WHOLE, worth } from '../money/amounts.ts'
 import { abs, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 import { available, freeCash, freeLines, isClosing } from './book.ts'
-import { passDay, runDay } from './day.ts'
+import { runDay } from './day.ts'
 import { takesAll } from './movement.ts'
 import { planSale, totalOf } from './planner.ts'
-import { valueIfQuiet } from './quiet.ts'
+import { quickValuer } from './quick-worth.ts'
+import { passQuietDays, valueIfQuiet } from './quiet.ts'
 import { goalValue } from './valuation.ts'
 import { cancelWithdrawal, payOut, reverseDeposit } from './withdrawing.ts'
 
@@ -173,7 +174,7 @@ test('a day that is called quiet does nothing that could not be done later', () 
     const passed = value === null ? null : structuredClone(book)
     runDay(book, desk, rules)
     if (!passed) return
-    passDay(passed, { ...rules, ...desk })
+    passQuietDays(passed, [{ ...rules, ...desk, quotes: new Map(desk.quotes) }])
     expect([passed, value]).toEqual([book, goalValue(book, desk.quotes)])
     quietDays++
   }
@@ -194,4 +195,19 @@ test('a day that is called quiet does nothing that could not be done later', () 
     { numRuns: 60 }
   )
   expect(quietDays).toBeGreaterThan(100)
+})
+
+test('the quick valuation is exact, at half a haléř and for any size', () => {
+  const price = fc.bigInt({ min: 10n ** 9n, max: 10n ** 18n })
+  const halers = fc.nat(18).chain(digits => fc.bigInt(0n, 10n ** BigInt(digits)))
+  fc.assert(
+    fc.property(price, halers, fc.bigInt(-2n, 2n), (price, halers, nudge) => {
+      const units = abs(((2n * halers + 1n) * 10n ** 22n) / (2n * price) + nudge)
+      const holdings = [{ isin: 'A', units }, { isin: 'A', units: units / 3n }]
+      expect(quickValuer(holdings)(new Map([['A', { price }]]))).toBe(
+        worth(units, price) + worth(units / 3n, price)
+      )
+    }),
+    { numRuns: 2000 }
+  )
 })

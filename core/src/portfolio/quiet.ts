@@ -1,10 +1,13 @@
 import { type Day, monthOf } from '../calendar/days.ts'
-import type { Holding } from '../ledger/balances.ts'
+import { type Holding, netDeposits } from '../ledger/balances.ts'
 import type { Money } from '../money/amounts.ts'
 import { sum } from '../money/decimal.ts'
 import type { Book, Desk } from './book.ts'
-import type { DayRules } from './day.ts'
+import type { DayRules, PastDay } from './day.ts'
+import { accrue } from './fee.ts'
+import { recordGain } from './history.ts'
 import { hasDrifted, linesOf } from './planner.ts'
+import { quickValuer } from './quick-worth.ts'
 import { isSameRecipe } from './target.ts'
 import { holdingValue } from './valuation.ts'
 
@@ -47,4 +50,16 @@ export function valueIfQuiet(
   return isOnTarget || rules.halted
     ? sum([...values.values()]) + goal.cash
     : null
+}
+
+/** `passDay` for each of these days that the book still lacks, for every goal on a month's last day. */
+export function passQuietDays(book: Book, days: readonly PastDay[]): void {
+  const valueAt = quickValuer(book.holdings)
+  const gainWithoutFunds = book.cash - netDeposits(book)
+  for (const { day, quotes, feeRate } of days) {
+    if (day <= book.valuedOn) continue
+    const funds = valueAt(quotes)
+    accrue(book.accrual, funds, feeRate)
+    recordGain(book, day, funds + gainWithoutFunds)
+  }
 }

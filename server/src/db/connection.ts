@@ -15,7 +15,7 @@ const [INT8, DATE, NUMERIC] = [20, 1082, 1700]
 const [INT8_ARRAY, DATE_ARRAY, NUMERIC_ARRAY] = [1016, 1182, 1231]
 
 /** For arrays of numbers and dates, which PostgreSQL never quotes. */
-const elements = (text: string): string[] =>
+export const elements = (text: string): string[] =>
   text === '{}' ? [] : text.slice(1, -1).split(',')
 
 /**

@@ -1,3 +1,5 @@
+import type { Day } from '@autoinvest/core/calendar/days'
+
 import type { Context } from '../context.ts'
 
 /**
@@ -11,6 +13,11 @@ export interface Job {
    * ahead it runs the job then on each day, and every job once at the end.
    */
   dueAt?: string
+  /**
+   * The first day on which it has work if nothing trades or is paid until then,
+   * or null for none. A skip leaps over quiet days if every job with `dueAt` tells it.
+   */
+  nextDueOn?: (ctx: Context) => Promise<Day | null>
   everyMinutes: number
   /** How many runs one worker makes at once. */
   lanes?: number

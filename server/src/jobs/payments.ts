@@ -1,3 +1,4 @@
+import type { Day } from '@autoinvest/core/calendar/days'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../context.ts'
@@ -19,10 +20,19 @@ async function hasWork(ctx: Context): Promise<boolean> {
   return rows.length > 0
 }
 
+async function nextDueOn(ctx: Context): Promise<Day | null> {
+  const { rows } = await sql<{ day: Day | null }>`select case
+    when exists (select from payments where ${AT_CHECKOUT}) or exists (select from payments where ask_at is not null)
+    then ${today(ctx)}::date
+    else (select min(next_run_at) from recurring_plans where status = 'active') end as day`.execute(ctx.db)
+  return rows[0]!.day
+}
+
 /** Expires checkouts, charges plans, and asks for late payments to be refunded. */
 export const paymentsJob: Job = {
   name: PAYMENTS_JOB,
   dueAt: '00:00',
+  nextDueOn,
   everyMinutes: 1,
   async run(ctx) {
     if (!(await hasWork(ctx))) return

@@ -5,6 +5,7 @@ import type { Job } from './job.ts'
 export const reversalsJob: Job = {
   name: 'reversals',
   dueAt: '00:00',
+  nextDueOn: async (): Promise<null> => null,
   everyMinutes: 15,
   run: finishReversals,
 }

@@ -78,10 +78,20 @@ function takeBatch(outer: Context): Promise<boolean> {
   })
 }
 
+async function nextDueOn(ctx: Context): Promise<Day> {
+  const { rows } = await sql<{ last: Month | null; batches: boolean }>`
+    select coalesce(max(month), (select to_char(min(date) - interval '1 month', 'YYYY-MM') from run_days)) as last,
+      exists (select from statement_batches) as batches
+    from statement_months`.execute(ctx.db)
+  const { last, batches } = rows[0]!
+  return last && !batches ? statementDay(shiftMonth(last, 1)) : today(ctx)
+}
+
 /** Any number of workers share a month's clients, and missed months are caught up in order. */
 export const statementsJob: Job = {
   name: 'statements',
   dueAt: '00:00',
+  nextDueOn,
   everyMinutes: 10,
   async run(ctx) {
     for (;;) {

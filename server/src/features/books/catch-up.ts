@@ -7,7 +7,8 @@ import {
   monthOf,
 } from '@autoinvest/core/calendar/days'
 import type { Book } from '@autoinvest/core/portfolio/book'
-import { passDay, type PastDay } from '@autoinvest/core/portfolio/day'
+import type { PastDay } from '@autoinvest/core/portfolio/day'
+import { passQuietDays } from '@autoinvest/core/portfolio/quiet'
 import { type AliasedRawBuilder, sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
@@ -70,14 +71,11 @@ export async function prepareCatchUp(
   for (const goal of goals) {
     const last = lastQuietDay(goal)
     if (last > goal.book.valuedOn && !missed.has(last))
-      missed.set(last, await daysUpTo(ctx, last))
+      missed.set(last, (await daysUpTo(ctx, last)).filter(({ day }) => day <= last))
   }
   return goal => {
-    const last = lastQuietDay(goal)
-    for (const past of missed.get(last) ?? []) {
-      if (past.day > goal.book.valuedOn && past.day <= last)
-        passDay(goal.book, past)
-    }
+    const days = missed.get(lastQuietDay(goal))
+    if (days) passQuietDays(goal.book, days)
   }
 }
 

@@ -13,13 +13,11 @@ export const DRIFT_THRESHOLD: Setting<string> = {
 /** Stops trading and payouts. */
 export const HALTED: Setting<boolean> = { key: 'halted', initial: false }
 
-export async function feeRateOn(db: Db, day: Day): Promise<Share> {
-  const { rate } = await db
-    .selectFrom('feeRates')
-    .select('rate')
-    .where('validFrom', '<=', day)
-    .orderBy('validFrom', 'desc')
-    .limit(1)
-    .executeTakeFirstOrThrow()
-  return rate
+/** Reads every dated fee rate, and gives the one in force on any day. */
+export async function readFeeRates(db: Db): Promise<(day: Day) => Share> {
+  const rates = await db.selectFrom('feeRates').select(['validFrom', 'rate']).orderBy('validFrom').execute()
+  return day => rates.findLast(({ validFrom }) => validFrom <= day)!.rate
 }
+
+export const feeRateOn = async (db: Db, day: Day): Promise<Share> =>
+  (await readFeeRates(db))(day)

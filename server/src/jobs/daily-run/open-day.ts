@@ -1,33 +1,15 @@
 import { addDays, type Day } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
-import {
-  isTradingDay,
-  isWorkingDay,
-} from '@autoinvest/core/calendar/working-days'
-import { shareText } from '@autoinvest/core/money/amounts'
-import {
-  type Brake,
-  RELEASED_BRAKE,
-  stepBrake,
-  watchedMix,
-} from '@autoinvest/core/portfolio/brake'
-import type { Model, Weight } from '@autoinvest/core/portfolio/fund'
-import { quotesAfter } from '@autoinvest/core/portfolio/splits'
+import type { Split } from '@autoinvest/core/portfolio/splits'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
-import { sql } from 'kysely'
+import { type Selectable, sql } from 'kysely'
 
 import { type Context, forget } from '../../context.ts'
-import { readSetting } from '../../db/settings.ts'
-import type { Db } from '../../db/tables.ts'
+import type { Db, Tables } from '../../db/tables.ts'
 import type { StoredRunMarket } from '../../db/tables/books.ts'
-import { type Catalogue, modelsOn } from '../../features/market/models.ts'
+import type { Catalogue } from '../../features/market/models.ts'
 import { quotesOn } from '../../features/market/quotes.ts'
-import { freezeQuotes, thawQuotes } from '../../features/market/run-market.ts'
-import {
-  DRIFT_THRESHOLD,
-  feeRateOn,
-  HALTED,
-} from '../../features/market/trading.ts'
+import { hasItsPrices, prepareFreezing, warmUp } from './freeze.ts'
 
 export interface Run {
   day: Day
@@ -38,39 +20,13 @@ export interface Run {
 
 /** How long into the next day a run waits for its closes and rates. */
 const WAITS_UNTIL = '15:00'
-const RANGE_SIZE = 1000
-const BRAKE_WARM_UP_DAYS = 120
+export const RANGE_SIZE = 1000
 
-/** The brake on the eve of the very first run, from the prices before it. */
-async function warmUp(
-  db: Db,
-  day: Day,
-  mix: Weight[]
-): Promise<[Brake, Quotes]> {
-  let state: [Brake, Quotes] = [RELEASED_BRAKE, new Map()]
-  for (
-    let past = addDays(day, -BRAKE_WARM_UP_DAYS);
-    past < day;
-    past = addDays(past, 1)
-  ) {
-    if (!isTradingDay(past)) continue
-    const quotes = await quotesOn(db, past)
-    state = [stepBrake(state[0], mix, state[1], quotes), quotes]
-  }
-  return state
-}
+export const lastRun = (db: Db): Promise<Selectable<Tables['runDays']> | undefined> =>
+  db.selectFrom('runDays').selectAll().orderBy('date', 'desc').limit(1).executeTakeFirst()
 
-function hasItsPrices(day: Day, models: Model[], quotes: Quotes): boolean {
-  if (!isTradingDay(day)) return true
-  return models.every(({ weights }) =>
-    weights.every(({ isin }) => {
-      const quote = quotes.get(isin)
-      return (
-        quote?.date === day && (quote.rateDate === day || !isWorkingDay(day))
-      )
-    })
-  )
-}
+export const waitingSplits = (db: Db): Promise<(Split & { date: Day })[]> =>
+  db.selectFrom('splits').selectAll().where('appliedOn', 'is', null).orderBy('date').execute()
 
 /** Marks the splits whose first close is now in use as this day's. */
 async function takeSplits(
@@ -78,12 +34,7 @@ async function takeSplits(
   day: Day,
   quotes: Quotes
 ): Promise<StoredRunMarket['splits']> {
-  const waiting = await db
-    .selectFrom('splits')
-    .selectAll()
-    .where('appliedOn', 'is', null)
-    .orderBy('date')
-    .execute()
+  const waiting = await waitingSplits(db)
   const due = waiting.filter(
     ({ isin, date }) => date <= (quotes.get(isin)?.date ?? '')
   )
@@ -130,27 +81,14 @@ export async function openDay(
   patient: boolean
 ): Promise<{ market: StoredRunMarket; ranges: number } | null> {
   const { db } = ctx
-  const models = modelsOn(catalogue, day)
   const quotes = await quotesOn(db, day)
   const mayWait =
     patient && ctx.clock.now() < pragueInstant(addDays(day, 1), WAITS_UNTIL)
-  if (mayWait && !hasItsPrices(day, models, quotes)) return null
+  if (mayWait && !hasItsPrices(day, catalogue, quotes)) return null
 
-  const mix = watchedMix(models)
-  const splits = await takeSplits(db, day, quotes)
-  const [brake, before] = previous
-    ? [previous.brake, thawQuotes(previous)]
-    : await warmUp(db, day, mix)
-  const market: StoredRunMarket = {
-    quotes: freezeQuotes(quotes),
-    modelIds: models.map(model => model.id),
-    feeRate: shareText(await feeRateOn(db, day)),
-    driftThreshold: await readSetting(db, DRIFT_THRESHOLD),
-    halted: await readSetting(db, HALTED),
-    // A split is no move of the market, so yesterday's prices are scaled to it.
-    brake: stepBrake(brake, mix, splits.reduce(quotesAfter, before), quotes),
-    splits,
-  }
+  const freeze = await prepareFreezing(db, catalogue)
+  const eve = previous ?? (await warmUp(db, day, catalogue))
+  const market = freeze(day, eve, quotes, await takeSplits(db, day, quotes))
   await db
     .insertInto('runDays')
     .values({

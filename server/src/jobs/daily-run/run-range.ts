@@ -23,7 +23,7 @@ interface Valued extends MonthSoFar {
   userId: string
 }
 
-function fallNotices(goals: Valued[], day: Day): Notice[] {
+export function fallNotices(goals: Valued[], day: Day): Notice[] {
   const month = monthOf(day)
   const notices: Notice[] = []
   for (const [userId, own] of Map.groupBy(goals, goal => goal.userId)) {
@@ -53,27 +53,33 @@ function quietValue(
   }
 }
 
+/** Tells the goals that a day leaves alone from those that it has work for. */
+export function sortOut(
+  goals: GoalGlance[],
+  { day, market, catalogue }: Run
+): { quiet: Valued[]; busyIds: string[] } {
+  const thawed = thawMarket(day, market, catalogue)
+  const [quiet, busyIds]: [Valued[], string[]] = [[], []]
+  for (const goal of goals) {
+    if (goal.valuedOn >= day) continue
+    const value = quietValue(goal, day, thawed)
+    if (value === null) busyIds.push(goal.goalId)
+    else quiet.push({ userId: goal.userId, month: goal, value })
+  }
+  return { quiet, busyIds }
+}
+
 /** Takes one range of clients through a day. Only the goals that have work are locked and written. */
-export async function runRange(
-  ctx: Context,
-  run: Run,
-  range: ClientRange
-): Promise<Tally> {
+export async function runRange(ctx: Context, run: Run, range: ClientRange): Promise<Tally> {
   const { day } = run
-  const market = thawMarket(day, run.market, run.catalogue)
-  const valued: Valued[] = []
+  let valued: Valued[] = []
   let done: Done[] = []
-  if (concernsAll(day, market.rules)) {
+  if (concernsAll(day, thawMarket(day, run.market, run.catalogue).rules)) {
     done = await runBooks(ctx, run, range)
   } else {
-    const goalIds: string[] = []
-    for (const goal of await glanceAt(ctx.db, range)) {
-      if (goal.valuedOn >= day) continue
-      const value = quietValue(goal, day, market)
-      if (value === null) goalIds.push(goal.goalId)
-      else valued.push({ userId: goal.userId, month: goal, value })
-    }
-    if (goalIds.length > 0) done = await runBooks(ctx, run, { goalIds })
+    const { quiet, busyIds } = sortOut(await glanceAt(ctx.db, range), run)
+    valued = quiet
+    if (busyIds.length > 0) done = await runBooks(ctx, run, { goalIds: busyIds })
   }
   for (const {
     goal: { userId, book },

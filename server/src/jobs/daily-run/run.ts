@@ -6,11 +6,11 @@ import { type Context, inTransaction } from '../../context.ts'
 import { readCatalogue } from '../../features/market/models.ts'
 import { lockRuns } from '../../features/market/run-market.ts'
 import type { Job } from '../job.ts'
-import { openDay, type Run } from './open-day.ts'
+import { lastRun, openDay, type Run } from './open-day.ts'
 import { runRange } from './run-range.ts'
 
 /** Xetra closes at 17:30, which leaves staff time to import the day's prices. */
-const RUNS_AT = '20:00'
+export const RUNS_AT = '20:00'
 const MAX_LANES = 8
 
 export interface RunOptions {
@@ -34,12 +34,7 @@ function nextRun(
 ): Promise<Run | null> {
   return inTransaction(outer, async ctx => {
     await lockRuns(ctx.db)
-    const last = await ctx.db
-      .selectFrom('runDays')
-      .select(['date', 'market', 'finishedAt'])
-      .orderBy('date', 'desc')
-      .limit(1)
-      .executeTakeFirst()
+    const last = await lastRun(ctx.db)
     if (last && last.finishedAt === null)
       return {
         day: last.date,
