@@ -2,6 +2,7 @@ import type { Day } from '@autoinvest/core/calendar/days'
 import type { Share } from '@autoinvest/core/money/amounts'
 import { type Brake, RELEASED_BRAKE } from '@autoinvest/core/portfolio/brake'
 import type { Model } from '@autoinvest/core/portfolio/fund'
+import { quotesAfter, undoing } from '@autoinvest/core/portfolio/splits'
 import type { Target } from '@autoinvest/core/portfolio/target'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
@@ -40,17 +41,15 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
 
   function quotesFor({ valuedOn }: { valuedOn: Day }): Quotes {
     return splits.reduce(
-      (scaled, { isin, date, newUnits, oldUnits, appliedOn }) => {
+      (scaled, split) => {
+        const { isin, date, appliedOn } = split
         const quote = scaled.get(isin)
         // A run that began after this market was read has applied it too.
         const applied = appliedOn
           ? appliedOn <= valuedOn
           : date <= valuedOn && valuedOn > (lastRun?.date ?? valuedOn)
         if (!quote || quote.date < date || applied) return scaled
-        return new Map(scaled).set(isin, {
-          ...quote,
-          price: (quote.price * BigInt(newUnits)) / BigInt(oldUnits),
-        })
+        return quotesAfter(scaled, undoing(split))
       },
       quotes
     )

@@ -16,7 +16,8 @@ const CHECKS = {
       where type in ('withdrawal', 'fee', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
     ) sides group by id, kind, isin, date having sum(amount) <> 0 or sum(units) <> 0`,
   "Order %: its price is not its day's close and rate": sql`
-    select id from orders left join run_quotes quote on quote.date = filled_on and quote.isin = orders.isin
+    with quote as materialized (select * from run_quotes)
+    select id from orders left join quote on quote.date = filled_on and quote.isin = orders.isin
     where status = 'filled' and (orders.close, orders.rate, orders.rate_date)
       is distinct from (quote.close, quote.rate, quote.rate_date)`,
   'Order %: it is open, but its movement is not': sql`

@@ -5,7 +5,7 @@ import type {
 import type { Day } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
 import { type Price, priceText } from '@autoinvest/core/money/amounts'
-import type { Split } from '@autoinvest/core/portfolio/splits'
+import { priceAfter, type Split } from '@autoinvest/core/portfolio/splits'
 import { fitsSplit } from '@autoinvest/core/portfolio/ticks'
 import { sql } from 'kysely'
 import type * as z from 'zod'
@@ -128,7 +128,7 @@ async function recordSplit(
       en: 'A later close of this fund is already in use, so a split cannot be recorded for this day.',
     })
   }
-  const expected = (previousClose * BigInt(oldUnits)) / BigInt(newUnits)
+  const expected = priceAfter(previousClose, { newUnits, oldUnits })
   if (!fitsSplit(previousClose, expected, close)) {
     const text = {
       cs: `Po takovém štěpení by cena byla kolem ${priceText(expected)}, ne ${priceText(close)}.`,
