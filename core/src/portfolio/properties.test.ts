@@ -199,11 +199,18 @@ test('a day that is called quiet does nothing that could not be done later', () 
 
 test('the quick valuation is exact, at half a haléř and for any size', () => {
   const price = fc.bigInt({ min: 10n ** 9n, max: 10n ** 18n })
-  const halers = fc.nat(18).chain(digits => fc.bigInt(0n, 10n ** BigInt(digits)))
+  const halers = fc
+    .nat(18)
+    .chain(digits => fc.bigInt(0n, 10n ** BigInt(digits)))
   fc.assert(
     fc.property(price, halers, fc.bigInt(-2n, 2n), (price, halers, nudge) => {
-      const units = abs(((2n * halers + 1n) * 10n ** 22n) / (2n * price) + nudge)
-      const holdings = [{ isin: 'A', units }, { isin: 'A', units: units / 3n }]
+      const units = abs(
+        ((2n * halers + 1n) * 10n ** 22n) / (2n * price) + nudge
+      )
+      const holdings = [
+        { isin: 'A', units },
+        { isin: 'A', units: units / 3n },
+      ]
       expect(quickValuer(holdings)(new Map([['A', { price }]]))).toBe(
         worth(units, price) + worth(units / 3n, price)
       )

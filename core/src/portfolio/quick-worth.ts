@@ -11,7 +11,12 @@ const floatPrices = new WeakMap<Quotes, Map<string, number>>()
 function pricesOf(quotes: Quotes): Map<string, number> {
   let prices = floatPrices.get(quotes)
   if (!prices) {
-    prices = new Map([...quotes].map(([isin, { price }]) => [isin, Number(price) / VALUE_SCALE]))
+    prices = new Map(
+      [...quotes].map(([isin, { price }]) => [
+        isin,
+        Number(price) / VALUE_SCALE,
+      ])
+    )
     floatPrices.set(quotes, prices)
   }
   return prices
@@ -28,14 +33,16 @@ export function quickValuer(
   const units = holdings.map(holding => Number(holding.units))
   return quotes => {
     const prices = pricesOf(quotes)
-    let [sure, rest] = [0, 0n]
+    let sure = 0
+    let rest = 0n
     for (let at = 0; at < units.length; at++) {
       const holding = holdings[at]!
       const value = units[at]! * (prices.get(holding.isin) ?? NaN)
       const rounded = Math.round(value)
-      if (0.5 - Math.abs(value - rounded) > (sure + value) * RELATIVE_ERROR) sure += rounded
+      if (0.5 - Math.abs(value - rounded) > (sure + value) * RELATIVE_ERROR)
+        sure += rounded
       else rest += holdingValue(holding, quotes)
     }
-    return rest + BigInt(sure)
+    return rest === 0n ? BigInt(sure) : rest + BigInt(sure)
   }
 }

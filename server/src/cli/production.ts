@@ -40,7 +40,10 @@ function stopOnSignal(ctx: Context): Process['onStop'] {
 }
 
 /** On a connection of its own, since a migration may wait longer than a request. */
-async function prepareDatabase(url: string, log: Context['log']): Promise<void> {
+async function prepareDatabase(
+  url: string,
+  log: Context['log']
+): Promise<void> {
   const { db, close } = openPostgres(url)
   await migrate(db, line => log.info(line))
   await claimDatabase(db, 'production')

@@ -29,7 +29,7 @@ test.each([
 })
 
 test('arrays keep their rows, and an average can be read', async () => {
-  const lists = [ODD, [], ['x']]
+  const lists = [ODD, [], ['x'], ['null']]
   const table = given(
     {
       at: ['int', at => at],
@@ -48,7 +48,7 @@ test('arrays keep their rows, and an average can be read', async () => {
     lists.map(notes => ({
       notes,
       amounts: notes.map(() => -(2n ** 62n)),
-      mean: '1.0',
+      mean: '1.5',
     }))
   )
 })

@@ -55,11 +55,20 @@ const names = (columns: object): RawBuilder<unknown> =>
 const array = (type: SqlType, cells: Cell[]): RawBuilder<unknown> =>
   sql`${arrayLiteral(type, cells)}::${sql.raw(type)}[]`
 
+const isBareWord = (cell: Cell): boolean =>
+  typeof cell === 'string' && /^(?!null$)\w+$/i.test(cell)
+
 /** `unnest` would flatten an array of arrays, so each row's is sent as text. */
 function arrayColumn(type: SqlType, cells: Cell[]): RawBuilder<unknown> {
   const inner = type.slice(0, -2) as PlainType
-  const texts = cells.map(cell => arrayLiteral(inner, cell as Cell[]))
-  return sql`unnest(${array('text', texts)})::${sql.raw(type)}`
+  const isFree = FREE_TEXT.has(inner)
+  const texts = (cells as Cell[][]).map(list =>
+    // Quoting twice is slow, and numbers and ISINs need none.
+    (isFree ? list.every(isBareWord) : !list.includes(null))
+      ? `"{${list.join()}}"`
+      : quoted(arrayLiteral(inner, list))
+  )
+  return sql`unnest(${`{${texts.join()}}`}::text[])::${sql.raw(type)}`
 }
 
 /** A column with its repeats sent once, since parsing them takes much of a write. */

@@ -45,7 +45,10 @@ const REPORT_EVERY_MS = 10_000
  * Applies the steps that a database lacks, in one transaction, so an upgrade
  * that is killed leaves it as it was. `report` hears how an upgrade goes.
  */
-export async function migrate(db: Db, report?: (line: string) => void): Promise<void> {
+export async function migrate(
+  db: Db,
+  report?: (line: string) => void
+): Promise<void> {
   const names = Object.keys(STEPS)
   const started = performance.now()
   let first: string | undefined
@@ -68,7 +71,10 @@ export async function migrate(db: Db, report?: (line: string) => void): Promise<
     },
   })
   const migrations = Object.fromEntries(
-    Object.entries(STEPS).map(([name, statements]) => [name, step(name, statements)])
+    Object.entries(STEPS).map(([name, statements]) => [
+      name,
+      step(name, statements),
+    ])
   )
   const timer = setInterval(tell, REPORT_EVERY_MS)
   const { error } = await new Migrator({

@@ -1,7 +1,12 @@
 import { CompiledQuery, type DatabaseConnection, PostgresDialect } from 'kysely'
 import pg from 'pg'
 
-import { type Connection, elements, PARSERS, queryBuilder } from './connection.ts'
+import {
+  type Connection,
+  elements,
+  PARSERS,
+  queryBuilder,
+} from './connection.ts'
 import { statementName } from './prepared.ts'
 
 const TEXT_ARRAY = 1009
@@ -30,9 +35,13 @@ export function openPostgres(
   const types = new pg.TypeOverrides()
   for (const [oid, parse] of Object.entries(PARSERS))
     types.setTypeParser(Number(oid), parse)
-  const readTexts = types.getTypeParser(TEXT_ARRAY) as unknown as (text: string) => string[]
+  const readTexts = types.getTypeParser(TEXT_ARRAY) as unknown as (
+    text: string
+  ) => string[]
   // Lists of ISINs need no unquoting, which would take a third of the daily run.
-  types.setTypeParser(TEXT_ARRAY, text => (/"|NULL|^.[{]/.test(text) ? readTexts(text) : elements(text)))
+  types.setTypeParser(TEXT_ARRAY, text =>
+    /"|NULL|^.[{]/.test(text) ? readTexts(text) : elements(text)
+  )
   const pool = new pg.Pool({
     Client: PreparingClient,
     connectionString,

@@ -24,7 +24,9 @@ async function nextDueOn(ctx: Context): Promise<Day | null> {
   const { rows } = await sql<{ day: Day | null }>`select case
     when exists (select from payments where ${AT_CHECKOUT}) or exists (select from payments where ask_at is not null)
     then ${today(ctx)}::date
-    else (select min(next_run_at) from recurring_plans where status = 'active') end as day`.execute(ctx.db)
+    else (select min(next_run_at) from recurring_plans where status = 'active') end as day`.execute(
+    ctx.db
+  )
   return rows[0]!.day
 }
 

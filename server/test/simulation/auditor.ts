@@ -45,7 +45,9 @@ function book(
   if (kind === 'deposit') goal.in += amount
   if (kind === 'payout' || kind === 'reversal') goal.out += amount
   if (kind === 'fee') goal.fees += amount
-  const cash = { deposit: amount, sell: amount, shortfall: 0n, repayment: 0n }[kind] ?? -amount
+  const cash =
+    { deposit: amount, sell: amount, shortfall: 0n, repayment: 0n }[kind] ??
+    -amount
   goal.cash += cash
   const month = goal.months.get(date.slice(0, 7)) ?? {}
   goal.months.set(date.slice(0, 7), {

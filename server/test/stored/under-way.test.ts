@@ -16,14 +16,17 @@ import { liveTwoMonths, lookClosely, wobbly } from './under-way.ts'
 const at = (name: string) => join(import.meta.dirname, 'under-way', name)
 
 test('what was under way in 0.1.0 ends, to the haléř, as that release would have ended it', async () => {
-  const { now, signIns, seen, later } = JSON.parse(await readFile(at('0.1.0.json'), 'utf8'))
+  const { now, signIns, seen, later } = JSON.parse(
+    await readFile(at('0.1.0.json'), 'utf8')
+  )
   const box = await startSandbox({
     connection: await openEmbedded(null, await openAsBlob(at('0.1.0.backup'))),
     market: wobbly(flatMarket()),
   })
   onTestFinished(box.close)
   const { db } = box.ctx
-  const look = () => Promise.all(signIns.map(signIn => lookClosely(box, signIn)))
+  const look = () =>
+    Promise.all(signIns.map(signIn => lookClosely(box, signIn)))
   await box.clock.moveTo(new Date(now))
 
   expect(await look()).toEqual(seen)

@@ -6,7 +6,8 @@ export const wobbly = market => ({
   ...market,
   on(day: string) {
     const { prices, rates } = market.on(day)
-    const wobble = (at: number) => BigInt((Number(day.slice(8)) * (at + 3)) % 13)
+    const wobble = (at: number) =>
+      BigInt((Number(day.slice(8)) * (at + 3)) % 13)
     return {
       rates,
       prices: prices.map((price, at) => ({
@@ -21,9 +22,14 @@ export const wobbly = market => ({
 export async function leaveMuchUnderWay(box: TestSandbox) {
   const signIn = await liveThroughStory(box)
   const client = await box.client()
-  const goal = (await client.post('/goals', { name: 'Klid', type: 'house' })).body
+  const goal = (await client.post('/goals', { name: 'Klid', type: 'house' }))
+    .body
   const transfer = (variableSymbol: string, amountCzk: number) =>
-    box.play('transfers', { variableSymbol, amountCzk, bankId: `under-way-${amountCzk}` })
+    box.play('transfers', {
+      variableSymbol,
+      amountCzk,
+      bankId: `under-way-${amountCzk}`,
+    })
   await transfer(goal.variableSymbol, 123_456)
   await box.advance(3)
   await box.play('payouts', {})
@@ -31,7 +37,11 @@ export async function leaveMuchUnderWay(box: TestSandbox) {
   await box.play('advance', { minutes: 12 * 60 })
   await transfer(goal.variableSymbol, 3000)
   await transfer('1', 777)
-  await client.post('/withdrawals', { goalId: goal.id, amountCzk: 40_000 }, await client.confirmed())
+  await client.post(
+    '/withdrawals',
+    { goalId: goal.id, amountCzk: 40_000 },
+    await client.confirmed()
+  )
   return [signIn, { email: client.email, password: client.password }]
 }
 
@@ -44,7 +54,9 @@ export async function liveTwoMonths(box: TestSandbox) {
 
 /** `lookAround`, with each month's sum and each goal's holdings and chart. */
 export async function lookClosely(box: TestSandbox, signIn: object) {
-  const client = box.caller((await box.api.post('/auth/login', signIn)).body.accessToken)
+  const client = box.caller(
+    (await box.api.post('/auth/login', signIn)).body.accessToken
+  )
   const read = async (path: string) => (await client.get(path)).body
   const text = (rows, ...fields: string[]) =>
     rows.map(row => fields.map(field => row[field]).join(' ')).join(', ')
@@ -62,6 +74,15 @@ export async function lookClosely(box: TestSandbox, signIn: object) {
   return {
     ...(await lookAround(box, signIn)),
     holdingsAndCharts: goals,
-    months: text(months, 'month', 'openingCzk', 'paidInCzk', 'takenOutCzk', 'feeCzk', 'marketCzk', 'closingCzk'),
+    months: text(
+      months,
+      'month',
+      'openingCzk',
+      'paidInCzk',
+      'takenOutCzk',
+      'feeCzk',
+      'marketCzk',
+      'closingCzk'
+    ),
   }
 }

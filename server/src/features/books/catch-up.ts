@@ -71,7 +71,10 @@ export async function prepareCatchUp(
   for (const goal of goals) {
     const last = lastQuietDay(goal)
     if (last > goal.book.valuedOn && !missed.has(last))
-      missed.set(last, (await daysUpTo(ctx, last)).filter(({ day }) => day <= last))
+      missed.set(
+        last,
+        (await daysUpTo(ctx, last)).filter(({ day }) => day <= last)
+      )
   }
   return goal => {
     const days = missed.get(lastQuietDay(goal))

@@ -1,5 +1,9 @@
 import type { Day } from '@autoinvest/core/calendar/days'
-import { isBlank, type Changes } from '@autoinvest/core/portfolio/book'
+import {
+  type Book,
+  isBlank,
+  type Changes,
+} from '@autoinvest/core/portfolio/book'
 import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
@@ -15,7 +19,7 @@ import type { Db } from '../../db/tables.ts'
 import { insertEntries } from './ledger.ts'
 import type { GoalBook } from './load.ts'
 import { appendMonthEnds } from './month-ends.ts'
-import { BOOK_COLUMNS, MONTH_COLUMNS } from './stored.ts'
+import { BOOK_COLUMNS, DAILY_COLUMNS, MONTH_COLUMNS } from './stored.ts'
 
 type OfGoal = Pick<GoalBook, 'goalId' | 'userId'>
 type Owned = OfGoal & Pick<GoalBook, 'book'>
@@ -33,12 +37,16 @@ const OWNER: Columns<Row<unknown>> = {
   goal_id: ['uuid', ([goal]) => goal.goalId],
 }
 
-const BOOK: Columns<Owned> = {
+const bookColumns = (columns: Columns<Book>): Columns<Owned> => ({
   goal_id: ['uuid', goal => goal.goalId],
-  ...columnsOf(BOOK_COLUMNS, (goal: Owned) => goal.book),
+  ...columnsOf(columns, (goal: Owned) => goal.book),
   // A change, such as a reversal, brings a retired goal back into the daily run.
   retired: ['boolean', () => false],
-}
+})
+const [BOOK, DAILY_BOOK] = [
+  bookColumns(BOOK_COLUMNS),
+  bookColumns(DAILY_COLUMNS),
+]
 
 const MOVEMENT: Columns<Row<Movement>> = {
   id: ['uuid', ([, movement]) => movement.id],
@@ -109,12 +117,14 @@ export async function saveBooks(
     }
     return rows
   }
-  await updateMany(
-    db,
-    'books',
-    BOOK,
-    changed.map(({ goal }) => goal)
-  )
+  const [moved, unmoved]: [Owned[], Owned[]] = [[], []]
+  for (const { goal, changes } of changed) {
+    const group =
+      changes.entries.length + changes.months.length > 0 ? moved : unmoved
+    group.push(goal)
+  }
+  await updateMany(db, 'books', BOOK, moved)
+  await updateMany(db, 'books', DAILY_BOOK, unmoved)
   await insertEntries(
     db,
     rowsOf(changes => changes.entries)

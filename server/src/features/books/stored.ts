@@ -83,6 +83,7 @@ const ARRAYS: Columns<Pick<Book, 'holdings' | 'flows' | 'gains'>> = {
 }
 
 const STATE: Columns<Book> = {
+  gains: ['bigint[]', book => book.gains],
   valued_on: ['date', book => book.valuedOn],
   accrued: ['bigint', ({ accrual }) => accrual.exact],
   carried: ['bigint', ({ accrual }) => accrual.carried],
@@ -93,10 +94,13 @@ const STATE: Columns<Book> = {
   aligned_landing: ['int', ({ alignedTo }) => alignedTo?.landingSteps ?? 0],
 }
 
+/** All that can change in a book with no new entry and no closed month. */
+export const DAILY_COLUMNS: Columns<Book> = { ...amounts(['gain']), ...STATE }
+
 export const BOOK_COLUMNS: Columns<Book> = {
-  ...amounts(['cash', 'opening', 'gain', ...TOTAL_NAMES]),
+  ...amounts(['cash', 'opening', ...TOTAL_NAMES]),
   ...ARRAYS,
-  ...STATE,
+  ...DAILY_COLUMNS,
 }
 
 export const MONTH_COLUMNS: Columns<ClosedMonth> = {

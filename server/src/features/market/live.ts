@@ -40,19 +40,16 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
   const models = modelsOn(catalogue, day)
 
   function quotesFor({ valuedOn }: { valuedOn: Day }): Quotes {
-    return splits.reduce(
-      (scaled, split) => {
-        const { isin, date, appliedOn } = split
-        const quote = scaled.get(isin)
-        // A run that began after this market was read has applied it too.
-        const applied = appliedOn
-          ? appliedOn <= valuedOn
-          : date <= valuedOn && valuedOn > (lastRun?.date ?? valuedOn)
-        if (!quote || quote.date < date || applied) return scaled
-        return quotesAfter(scaled, undoing(split))
-      },
-      quotes
-    )
+    return splits.reduce((scaled, split) => {
+      const { isin, date, appliedOn } = split
+      const quote = scaled.get(isin)
+      // A run that began after this market was read has applied it too.
+      const applied = appliedOn
+        ? appliedOn <= valuedOn
+        : date <= valuedOn && valuedOn > (lastRun?.date ?? valuedOn)
+      if (!quote || quote.date < date || applied) return scaled
+      return quotesAfter(scaled, undoing(split))
+    }, quotes)
   }
 
   const feeRate = await feeRateOn(db, day)

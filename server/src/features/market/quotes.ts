@@ -30,15 +30,20 @@ export async function quotesOnEach(db: Db, days: Day[]): Promise<Quotes[]> {
     ) fx on true
     where fx.rate is not null or price.currency = 'CZK'`.execute(db)
   const byDay = Map.groupBy(rows, row => row.day)
-  return days.map(day => new Map(
-    (byDay.get(day) ?? []).map(({ isin, approved, date, close, rateDate, rate }) => [
-      isin,
-      {
-        ...makeQuote(date, close, rateDate ?? date, rate ?? PRICE_ONE),
-        unapproved: !approved,
-      },
-    ])
-  ))
+  return days.map(
+    day =>
+      new Map(
+        (byDay.get(day) ?? []).map(
+          ({ isin, approved, date, close, rateDate, rate }) => [
+            isin,
+            {
+              ...makeQuote(date, close, rateDate ?? date, rate ?? PRICE_ONE),
+              unapproved: !approved,
+            },
+          ]
+        )
+      )
+  )
 }
 
 export const quotesOn = async (db: Db, day: Day): Promise<Quotes> =>

@@ -15,7 +15,11 @@ export const HALTED: Setting<boolean> = { key: 'halted', initial: false }
 
 /** Reads every dated fee rate, and gives the one in force on any day. */
 export async function readFeeRates(db: Db): Promise<(day: Day) => Share> {
-  const rates = await db.selectFrom('feeRates').select(['validFrom', 'rate']).orderBy('validFrom').execute()
+  const rates = await db
+    .selectFrom('feeRates')
+    .select(['validFrom', 'rate'])
+    .orderBy('validFrom')
+    .execute()
   return day => rates.findLast(({ validFrom }) => validFrom <= day)!.rate
 }
 

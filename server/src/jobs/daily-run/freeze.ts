@@ -1,7 +1,14 @@
 import { addDays, type Day } from '@autoinvest/core/calendar/days'
-import { isTradingDay, isWorkingDay } from '@autoinvest/core/calendar/working-days'
+import {
+  isTradingDay,
+  isWorkingDay,
+} from '@autoinvest/core/calendar/working-days'
 import { shareText } from '@autoinvest/core/money/amounts'
-import { RELEASED_BRAKE, stepBrake, watchedMix } from '@autoinvest/core/portfolio/brake'
+import {
+  RELEASED_BRAKE,
+  stepBrake,
+  watchedMix,
+} from '@autoinvest/core/portfolio/brake'
 import { quotesAfter, type Split } from '@autoinvest/core/portfolio/splits'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
@@ -11,7 +18,11 @@ import type { StoredRunMarket } from '../../db/tables/books.ts'
 import { type Catalogue, modelsOn } from '../../features/market/models.ts'
 import { quotesOnEach } from '../../features/market/quotes.ts'
 import { freezeQuotes, thawQuotes } from '../../features/market/run-market.ts'
-import { DRIFT_THRESHOLD, HALTED, readFeeRates } from '../../features/market/trading.ts'
+import {
+  DRIFT_THRESHOLD,
+  HALTED,
+  readFeeRates,
+} from '../../features/market/trading.ts'
 
 /** What a day's brake needs of the day before. */
 export type Eve = Pick<StoredRunMarket, 'brake' | 'quotes'>
@@ -19,7 +30,11 @@ export type Eve = Pick<StoredRunMarket, 'brake' | 'quotes'>
 const BRAKE_WARM_UP_DAYS = 120
 
 /** The eve of the very first run, from the prices before it. */
-export async function warmUp(db: Db, day: Day, catalogue: Catalogue): Promise<Eve> {
+export async function warmUp(
+  db: Db,
+  day: Day,
+  catalogue: Catalogue
+): Promise<Eve> {
   const mix = watchedMix(modelsOn(catalogue, day))
   const days = Array.from({ length: BRAKE_WARM_UP_DAYS }, (_, at) =>
     addDays(day, at - BRAKE_WARM_UP_DAYS)
@@ -34,12 +49,18 @@ export async function warmUp(db: Db, day: Day, catalogue: Catalogue): Promise<Ev
 }
 
 /** Whether every fund of the models has this day's own close and rate, if it is to get them. */
-export function hasItsPrices(day: Day, catalogue: Catalogue, quotes: Quotes): boolean {
+export function hasItsPrices(
+  day: Day,
+  catalogue: Catalogue,
+  quotes: Quotes
+): boolean {
   if (!isTradingDay(day)) return true
   return modelsOn(catalogue, day).every(({ weights }) =>
     weights.every(({ isin }) => {
       const quote = quotes.get(isin)
-      return quote?.date === day && (quote.rateDate === day || !isWorkingDay(day))
+      return (
+        quote?.date === day && (quote.rateDate === day || !isWorkingDay(day))
+      )
     })
   )
 }
@@ -48,7 +69,9 @@ export function hasItsPrices(day: Day, catalogue: Catalogue, quotes: Quotes): bo
 export async function prepareFreezing(
   db: Db,
   catalogue: Catalogue
-): Promise<(day: Day, eve: Eve, quotes: Quotes, splits: Split[]) => StoredRunMarket> {
+): Promise<
+  (day: Day, eve: Eve, quotes: Quotes, splits: Split[]) => StoredRunMarket
+> {
   const feeRateOn = await readFeeRates(db)
   const driftThreshold = await readSetting(db, DRIFT_THRESHOLD)
   const halted = await readSetting(db, HALTED)

@@ -22,11 +22,23 @@ export interface Run {
 const WAITS_UNTIL = '15:00'
 export const RANGE_SIZE = 1000
 
-export const lastRun = (db: Db): Promise<Selectable<Tables['runDays']> | undefined> =>
-  db.selectFrom('runDays').selectAll().orderBy('date', 'desc').limit(1).executeTakeFirst()
+export const lastRun = (
+  db: Db
+): Promise<Selectable<Tables['runDays']> | undefined> =>
+  db
+    .selectFrom('runDays')
+    .selectAll()
+    .orderBy('date', 'desc')
+    .limit(1)
+    .executeTakeFirst()
 
 export const waitingSplits = (db: Db): Promise<(Split & { date: Day })[]> =>
-  db.selectFrom('splits').selectAll().where('appliedOn', 'is', null).orderBy('date').execute()
+  db
+    .selectFrom('splits')
+    .selectAll()
+    .where('appliedOn', 'is', null)
+    .orderBy('date')
+    .execute()
 
 /** Marks the splits whose first close is now in use as this day's. */
 async function takeSplits(

@@ -18,18 +18,31 @@ import { RUNS_AT } from './run.ts'
  * nobody is to be told of a fall, and gives how many that were. It stores what
  * their runs would have: the frozen markets. Only for one range of goals.
  */
-export function runQuietDays(outer: Context, first: Day, limit: Day): Promise<number> {
+export function runQuietDays(
+  outer: Context,
+  first: Day,
+  limit: Day
+): Promise<number> {
   return inTransaction(outer, async ctx => {
     const { db } = ctx
     await lockRuns(db)
     const last = await lastRun(db)
-    if (!last?.finishedAt || last.date !== addDays(first, -1) || last.goals > RANGE_SIZE) return 0
+    if (
+      !last?.finishedAt ||
+      last.date !== addDays(first, -1) ||
+      last.goals > RANGE_SIZE
+    )
+      return 0
     const goals = await glanceAt(db, { firstUser: NIL, lastUser: MAX })
-    if (goals.some(goal => goal.isBusy) || (await waitingSplits(db)).length > 0) return 0
+    if (goals.some(goal => goal.isBusy) || (await waitingSplits(db)).length > 0)
+      return 0
 
     const catalogue = await readCatalogue(db)
     const freeze = await prepareFreezing(db, catalogue)
-    const days = Array.from({ length: daysBetween(first, limit) + 1 }, (_, at) => addDays(first, at))
+    const days = Array.from(
+      { length: daysBetween(first, limit) + 1 },
+      (_, at) => addDays(first, at)
+    )
     const runs: (Run & { goals: number })[] = []
     for (const quotes of await quotesOnEach(db, days)) {
       const day = days[runs.length]!
@@ -39,7 +52,8 @@ export function runQuietDays(outer: Context, first: Day, limit: Day): Promise<nu
       if (busyIds.length > 0 || fallNotices(quiet, day).length > 0) break
       runs.push({ day, market, catalogue, goals: quiet.length })
     }
-    const ranAt = ({ day }: Run): string => pragueInstant(day, RUNS_AT).toISOString()
+    const ranAt = ({ day }: Run): string =>
+      pragueInstant(day, RUNS_AT).toISOString()
     forget(ctx)
     return insertMany(
       db,

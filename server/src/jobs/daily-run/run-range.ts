@@ -70,7 +70,11 @@ export function sortOut(
 }
 
 /** Takes one range of clients through a day. Only the goals that have work are locked and written. */
-export async function runRange(ctx: Context, run: Run, range: ClientRange): Promise<Tally> {
+export async function runRange(
+  ctx: Context,
+  run: Run,
+  range: ClientRange
+): Promise<Tally> {
   const { day } = run
   let valued: Valued[] = []
   let done: Done[] = []
@@ -79,7 +83,8 @@ export async function runRange(ctx: Context, run: Run, range: ClientRange): Prom
   } else {
     const { quiet, busyIds } = sortOut(await glanceAt(ctx.db, range), run)
     valued = quiet
-    if (busyIds.length > 0) done = await runBooks(ctx, run, { goalIds: busyIds })
+    if (busyIds.length > 0)
+      done = await runBooks(ctx, run, { goalIds: busyIds })
   }
   for (const {
     goal: { userId, book },
