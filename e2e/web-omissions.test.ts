@@ -6,6 +6,7 @@ test.each([
   ['const Photo = styled.Image``', /styled\.Image/],
   ["import { Trans, useTranslation } from 'react-i18next'", /Trans/],
   ["import Svg, {\n  SvgXml,\n} from 'react-native-svg'", /SVG/],
+  ["import { Link } from '@react-navigation/native'", /links/],
   ['<Animated.FlatList />', /animated lists/],
   ["axios.create({ adapter: 'fetch' })", /fetch adapter/],
   ['const Stack = createStackNavigator()', /headers/],

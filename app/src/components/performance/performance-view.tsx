@@ -5,7 +5,8 @@ import styled from 'styled-components/native'
 import type { Performance } from '@autoinvest/contract/dashboard'
 
 import { Banner } from '@/components/common/banner'
-import { Column, Narrower, Row, Wider } from '@/components/common/layout'
+import { Icon } from '@/components/common/icon'
+import { Card, Column, Narrower, Row, Wider } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { useWide } from '@/hooks/use-wide'
@@ -68,9 +69,12 @@ export function PerformanceView({
       <Ranges {...ranges} />
     </Column>
   ) : (
-    <Text variant="small" color="secondary" align={spread ? 'center' : 'left'}>
-      {t('chart.tooShort')}
-    </Text>
+    <NoChart $tall={spread}>
+      <Icon name="line-chart" size={20} color="secondary" />
+      <Text variant="small" color="secondary">
+        {t('chart.tooShort')}
+      </Text>
+    </NoChart>
   )
   const calming = isDown && (
     <Banner tone="neutral" message={t('performance.down')} />
@@ -114,4 +118,11 @@ export function PerformanceView({
 
 const Spread = styled(Row)`
   gap: 48px;
+`
+
+const NoChart = styled(Card)<{ $tall?: boolean }>`
+  flex-direction: row;
+  flex-grow: ${({ $tall }) => ($tall ? 1 : 0)};
+  align-items: center;
+  justify-content: center;
 `
