@@ -35,6 +35,7 @@ export function Figures({ data }: { data: Performance }): ReactElement {
   const [explained, setExplained] = useState(false)
   const withdrawn =
     parseMoney(data.depositedCzk) - parseMoney(data.netDepositsCzk)
+  const hasReturn = Number(data.valueCzk) > 0 || data.yearlyReturn !== null
   const name = (label: string): ReactElement => (
     <Text variant="small" color="secondary">
       {label}
@@ -48,7 +49,7 @@ export function Figures({ data }: { data: Performance }): ReactElement {
           {name(t('performance.deposited'))}
           <Amount value={data.depositedCzk} />
         </Cell>
-        {(Number(data.valueCzk) > 0 || data.yearlyReturn !== null) && (
+        {hasReturn && (
           <Cell>
             <Opener
               aria-expanded={explained}
@@ -75,7 +76,7 @@ export function Figures({ data }: { data: Performance }): ReactElement {
           </Cell>
         )}
       </Grid>
-      {explained && (
+      {hasReturn && explained && (
         <Banner tone="neutral" message={t('performance.yearlyMeans')} />
       )}
     </Column>
