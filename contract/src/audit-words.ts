@@ -6,6 +6,12 @@ const named = (cs: string, en: string): Text => ({ cs, en })
 export const AUDIT_ACTIONS = {
   'staff.add': named('Přidání zaměstnance', 'Staff account added'),
   'staff.remove': named('Odebrání zaměstnance', 'Staff account removed'),
+  'staff.role': named('Změna role', 'Role changed'),
+  'proposal.made': named('Podání návrhu', 'Proposal made'),
+  'proposal.approved': named('Schválení návrhu', 'Proposal approved'),
+  'proposal.declined': named('Zamítnutí návrhu', 'Proposal declined'),
+  'proposal.withdrawn': named('Stažení návrhu', 'Proposal withdrawn'),
+  'proposal.outdated': named('Návrh přestal platit', 'Proposal out of date'),
   'staff.sign_in': named('Přihlášení', 'Signed in'),
   'staff.sign_in_refused': named('Odmítnuté přihlášení', 'Sign-in refused'),
   'keys.rotate': named('Výměna klíčů', 'Keys rotated'),

@@ -2,6 +2,7 @@ import * as z from 'zod'
 
 import { NO_PASSWORD } from './auth.ts'
 import { instant, page, pageQuery } from './common.ts'
+import { STAFF_ROLES } from './staff-roles.ts'
 import { says } from './text.ts'
 
 const NO_EMAIL = says({
@@ -46,6 +47,7 @@ export type StaffSignIn = z.infer<typeof staffSignIn>
 export const staffSession = z.object({
   accessToken: z.string(),
   email: z.string(),
+  role: z.enum(STAFF_ROLES),
 })
 export type StaffSession = z.infer<typeof staffSession>
 

@@ -1,3 +1,4 @@
+import type { StaffRole } from '@autoinvest/contract/staff-roles'
 import { openAsBlob } from 'node:fs'
 
 import type { KyselyPlugin } from 'kysely'
@@ -95,9 +96,12 @@ export async function startSandbox({
       })
       return { ...made, ...caller(token), token, confirmed }
     },
-    async staff() {
-      const email = `${uuid()}@example.com`
-      const { id, accessToken } = await enterAsStaff(sandbox.ctx, email)
+    /** Always the same admin, unless a role asks for a new colleague. */
+    async staff(role?: StaffRole) {
+      const { id, email, accessToken } = await enterAsStaff(
+        sandbox.ctx,
+        role ? { email: `${uuid()}@example.com`, role } : {}
+      )
       return { id, email, token: accessToken, ...caller(accessToken) }
     },
   }

@@ -17,6 +17,7 @@ import { signIn } from './migrations/0012-sign-in.ts'
 import { bankFiles } from './migrations/0013-bank-files.ts'
 import { marketChecks } from './migrations/0014-market-checks.ts'
 import { ledger } from './migrations/0015-ledger.ts'
+import { controls } from './migrations/0016-controls.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -37,6 +38,7 @@ const STEPS: Record<string, string[]> = {
   '0013-bank-files': bankFiles,
   '0014-market-checks': marketChecks,
   '0015-ledger': ledger,
+  '0016-controls': controls,
 }
 
 const REPORT_EVERY_MS = 10_000

@@ -9,6 +9,7 @@ import { latePaymentRoutes } from './office/late-payments.ts'
 import { marketRoutes } from './office/market/routes.ts'
 import { paymentFileRoutes } from './office/payouts/file-routes.ts'
 import { withdrawalQueueRoutes } from './office/payouts/routes.ts'
+import { proposalRoutes } from './office/proposals/routes.ts'
 import { queueRoutes } from './office/queues.ts'
 import { settingsRoutes } from './office/settings/routes.ts'
 import { todayRoutes } from './office/today/routes.ts'
@@ -50,6 +51,7 @@ export const ROUTES: Routes[] = [
   planRoutes,
   importRoutes,
   paymentFileRoutes,
+  proposalRoutes,
   questionnaireRoutes,
   settingsRoutes,
   staffRoutes,

@@ -7,7 +7,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import Negotiator from 'negotiator'
 
 import type { Context } from '../context.ts'
-import { notFound, unauthorized } from '../problem.ts'
+import { notFound, Problem, unauthorized } from '../problem.ts'
 import type { Api, Guards, Routes } from './api.ts'
 import { sendError, validatorCompiler } from './errors.ts'
 import { probeRoutes } from './probes.ts'
@@ -15,6 +15,7 @@ import { limitRequests, type RateLimits } from './rate-limits.ts'
 import { serializerCompiler } from './replies.ts'
 import { RequestLog } from './request-log.ts'
 import { addSecurityHeaders } from './security-headers.ts'
+import { mayDo } from './staff-action.ts'
 import { serveWebApp } from './web-app.ts'
 
 export interface ServerParts {
@@ -39,10 +40,20 @@ function localeOf(request: FastifyRequest): Locale {
 const isStaffRoute = (url: string | undefined): boolean =>
   url?.startsWith('/api/staff/') ?? false
 
+const wrongRole = (): Problem =>
+  new Problem(403, 'wrong_role', {
+    cs: 'Vaše role k tomu nemá oprávnění.',
+    en: 'Your role may not do this.',
+  })
+
 function guardRoutes(api: Api, guards: Guards): void {
+  api.decorate('staffActions', new Map())
   api.addHook('onRoute', route => {
     const scheme = isStaffRoute(route.url) ? 'staff' : 'client'
+    const action = route.config?.staff
+    if (action) api.staffActions.set(`${route.method} ${route.url}`, action)
     route.schema = {
+      ...(action && { 'x-roles': action.roles, 'x-audits': action.audits }),
       tags: [route.url.split('/')[2] ?? ''],
       security: route.config?.public ? [] : [{ [scheme]: [] }],
       ...route.schema,
@@ -52,13 +63,20 @@ function guardRoutes(api: Api, guards: Guards): void {
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store')
     if (request.routeOptions.config.public) return
-    const staff = isStaffRoute(request.routeOptions.url)
+    const { url, config } = request.routeOptions
     const token = /^Bearer (.+)$/i.exec(
       request.headers.authorization ?? ''
     )?.[1]
-    const owner = token && (await (staff ? guards.staff : guards.client)(token))
-    if (!owner) throw unauthorized()
-    request[staff ? 'staffId' : 'userId'] = owner
+    if (isStaffRoute(url)) {
+      const member = token && (await guards.staff(token))
+      if (!member) throw unauthorized()
+      request.staffId = member.staffId
+      if (!mayDo(member.role, config.staff)) throw wrongRole()
+    } else {
+      const userId = token && (await guards.client(token))
+      if (!userId) throw unauthorized()
+      request.userId = userId
+    }
   })
 }
 

@@ -69,7 +69,8 @@ type ReplyOf<Op> = Op extends { responses: infer Replies }
     : Json<Replies[Extract<keyof Replies, Success>], void>
   : never
 
-type Success = 200 | 201 | 202
+/** 202 is left out: it is no result, but a staff action that waits for a colleague. */
+type Success = 200 | 201
 
 export type Query<Path extends string, V extends Verb = 'get'> = QueryOf<
   Operation<V, Path>

@@ -1,3 +1,6 @@
+import type { ProposalStatus, Shown } from '@autoinvest/contract/proposals'
+import type { StaffRole } from '@autoinvest/contract/staff-roles'
+import type { Text } from '@autoinvest/contract/text'
 import type { Generated } from 'kysely'
 
 import type { Json } from './columns.ts'
@@ -6,6 +9,7 @@ export interface StaffTables {
   staff: {
     id: string
     email: string
+    role: StaffRole
     passwordHash: string
     /** Encrypted. */
     totpSecret: string
@@ -20,6 +24,23 @@ export interface StaffTables {
     staffId: string
     tokenHash: string
     expiresAt: Date
+  }
+  /** Staff actions that need a colleague to agree. */
+  proposals: {
+    id: string
+    /** The method and address of its route. */
+    action: string
+    input: Json<{ params: unknown; body: unknown }>
+    title: Json<Text>
+    shown: Json<Shown>
+    /** Of the action, its input and what was shown. */
+    digest: string
+    status: ProposalStatus
+    proposedBy: string
+    proposedAt: Date
+    decidedBy: string | null
+    decidedAt: Date | null
+    reason: string | null
   }
   /** What the rate limits have counted, by minute since 1970. */
   requestCounts: { minute: number; key: string; hits: number }

@@ -13,6 +13,7 @@ import { failedMailWaiting } from './failed-mail.ts'
 import { latePaymentsWaiting } from './late-payments.ts'
 import { readDue } from './payouts/due.ts'
 import { withdrawalQueueSize } from './payouts/queue.ts'
+import { proposalsWaiting } from './proposals/list.ts'
 import { transferQueueSize } from './transfers/queue.ts'
 import type { QueueSize } from './queue-size.ts'
 
@@ -28,6 +29,7 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
   ibanChanges: sizeOfReviews(waitingIbanChanges),
   failedMail: failedMailWaiting,
   latePayments: latePaymentsWaiting,
+  proposals: proposalsWaiting,
   transfers: transferQueueSize,
   withdrawals: withdrawalQueueSize,
 }

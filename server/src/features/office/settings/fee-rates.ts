@@ -1,3 +1,4 @@
+import type { Shown } from '@autoinvest/contract/proposals'
 import { addDays, type Day } from '@autoinvest/core/calendar/days'
 import { type Share, shareText } from '@autoinvest/core/money/amounts'
 import { max, min } from '@autoinvest/core/money/decimal'
@@ -9,6 +10,7 @@ import { feeRateOn } from '../../market/trading.ts'
 import { notifyAll } from '../../messages/notices/notify.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
+import { fact } from '../proposals/facts.ts'
 
 const NOTICE_DAYS = 30
 
@@ -42,6 +44,28 @@ async function checkNotice(
     en: `Clients would pay more than they have been told. A rise needs ${NOTICE_DAYS} days' notice, so it can start on ${earliest} at the earliest.`,
   }
   throw new Problem(422, 'short_notice', text, { field: 'validFrom' })
+}
+
+/** What a colleague agrees to. `rate` is null to call a change off. */
+export async function showFeeChange(
+  ctx: Context,
+  validFrom: Day,
+  rate: Share | null
+): Promise<Shown> {
+  await checkNotice(ctx, validFrom, rate)
+  const planned = await feeRateOn(ctx.db, validFrom)
+  const wanted = rate ?? (await feeRateOn(ctx.db, addDays(validFrom, -1)))
+  return {
+    title:
+      rate === null
+        ? { cs: 'Odvolat změnu poplatku', en: 'Call off a change of the fee' }
+        : { cs: 'Změnit roční poplatek', en: 'Change the yearly fee' },
+    facts: [
+      fact('Ode dne', 'From', { day: validFrom }),
+      fact('Měl platit poplatek', 'The fee was to be', { share: shareText(planned) }),
+      fact('Bude platit poplatek', 'The fee will be', { share: shareText(wanted) }),
+    ],
+  }
 }
 
 export function scheduleFee(

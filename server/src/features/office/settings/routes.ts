@@ -19,7 +19,8 @@ import { ASSUMPTIONS } from '../../saving/goals/terms.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../market/trading.ts'
-import { cancelFee, scheduleFee } from './fee-rates.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
+import { cancelFee, scheduleFee, showFeeChange } from './fee-rates.ts'
 
 async function readSettings(ctx: Context): Promise<TradingSettings> {
   const rates = await ctx.db
@@ -64,35 +65,40 @@ export const settingsRoutes: Routes = (api, outer) => {
     () => readSettings(outer)
   )
 
-  api.post(
-    '/staff/settings/fee-rates',
-    {
-      schema: {
-        summary: 'Set the yearly fee from a future day; a rise needs 30 days',
-        body: newFeeRate,
-        response,
-      },
+  addTwoPersonRoute(api, outer, {
+    method: 'POST',
+    url: '/staff/settings/fee-rates',
+    roles: ['admin'],
+    audits: ['fee.schedule'],
+    schema: {
+      summary: 'Set the yearly fee from a future day; a rise needs 30 days',
+      body: newFeeRate,
+      response,
     },
-    async ({ body, staffId }) => {
-      await scheduleFee(outer, staffId, body.validFrom, parseShare(body.rate))
-      return readSettings(outer)
-    }
-  )
+    show: (ctx, { body }) =>
+      showFeeChange(ctx, body.validFrom, parseShare(body.rate)),
+    async run(ctx, { body, staffId }) {
+      await scheduleFee(ctx, staffId, body.validFrom, parseShare(body.rate))
+      return readSettings(ctx)
+    },
+  })
 
-  api.delete(
-    '/staff/settings/fee-rates/:validFrom',
-    {
-      schema: {
-        summary: 'Call off a fee change that has not begun',
-        params: newFeeRate.pick({ validFrom: true }),
-        response,
-      },
+  addTwoPersonRoute(api, outer, {
+    method: 'DELETE',
+    url: '/staff/settings/fee-rates/:validFrom',
+    roles: ['admin'],
+    audits: ['fee.cancel'],
+    schema: {
+      summary: 'Call off a fee change that has not begun',
+      params: newFeeRate.pick({ validFrom: true }),
+      response,
     },
-    async ({ params, staffId }) => {
-      await cancelFee(outer, staffId, params.validFrom)
-      return readSettings(outer)
-    }
-  )
+    show: (ctx, { params }) => showFeeChange(ctx, params.validFrom, null),
+    async run(ctx, { params, staffId }) {
+      await cancelFee(ctx, staffId, params.validFrom)
+      return readSettings(ctx)
+    },
+  })
 
   api.put(
     '/staff/settings/drift',

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto'
 
+import type { StaffRole } from '@autoinvest/contract/staff-roles'
 import { hash } from '@node-rs/argon2'
 import { Secret, TOTP } from 'otpauth'
 import { v7 as uuid } from 'uuid'
@@ -40,11 +41,13 @@ export function authenticator(
 /** Makes an account, or brings back a removed one. Its secrets are shown only now. */
 export async function addStaff(
   outer: Context,
-  email: string
+  email: string,
+  role: StaffRole = 'admin'
 ): Promise<StaffCredentials> {
   const password = randomBytes(18).toString('base64url')
   const secret = new Secret({ size: 20 })
   const secrets = {
+    role,
     passwordHash: await hash(password),
     totpSecret: seal(outer.config.keys, placeOf(email), secret.base32),
     totpStep: 0,
@@ -69,7 +72,7 @@ export async function addStaff(
       )
     await ctx.db.deleteFrom('staffSessions').where('staffId', '=', id).execute()
     await liftLock(ctx, lockKey(email))
-    await audit(ctx, null, 'staff.add', email, NO_CLIENT)
+    await audit(ctx, null, 'staff.add', email, NO_CLIENT, { role })
     return { id, password, totp: totpOf(email, secret) }
   })
 }
@@ -85,6 +88,20 @@ export function removeStaff(outer: Context, email: string): Promise<void> {
       .returning('id')
       .executeTakeFirstOrThrow(() => new Error(`${email} has no account.`))
     await audit(ctx, null, 'staff.remove', email, NO_CLIENT)
+  })
+}
+
+/** It counts from the member's next request. */
+export function setRole(outer: Context, email: string, role: StaffRole): Promise<void> {
+  return inTransaction(outer, async ctx => {
+    await ctx.db
+      .updateTable('staff')
+      .set({ role })
+      .where('email', '=', email)
+      .where('removedAt', 'is', null)
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Error(`${email} has no account.`))
+    await audit(ctx, null, 'staff.role', email, NO_CLIENT, { role })
   })
 }
 

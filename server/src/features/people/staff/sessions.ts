@@ -1,4 +1,5 @@
 import type { StaffSession, StaffSignIn } from '@autoinvest/contract/staff'
+import type { StaffRole } from '@autoinvest/contract/staff-roles'
 import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { hash, verify } from '@node-rs/argon2'
 import type { Selectable } from 'kysely'
@@ -28,7 +29,7 @@ export interface OpenedSession extends StaffSession {
 
 export function openSession(
   outer: Context,
-  { id: staffId, email }: { id: string; email: string }
+  { id: staffId, email, role }: { id: string; email: string; role: StaffRole }
 ): Promise<OpenedSession> {
   const [id, sessionToken, now] = [uuid(), newToken(), outer.clock.real()]
   return inTransaction(outer, async ctx => {
@@ -47,7 +48,7 @@ export function openSession(
       .execute()
     await audit(ctx, staffId, 'staff.sign_in', email, NO_CLIENT)
     const accessToken = await issueAccessToken(ctx, 'staff', id)
-    return { email, accessToken, sessionToken }
+    return { email, role, accessToken, sessionToken }
   })
 }
 
@@ -99,28 +100,35 @@ export async function signIn(
   })
 }
 
+interface LiveSession {
+  id: string
+  staffId: string
+  email: string
+  role: StaffRole
+}
+
 function liveSession(
   { db, clock }: Context,
   column: 'id' | 'tokenHash',
   value: string
-): Promise<{ id: string; staffId: string; email: string } | undefined> {
+): Promise<LiveSession | undefined> {
   return db
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['staffSessions.id', 'staffId', 'email'])
+    .select(['staffSessions.id', 'staffId', 'email', 'role'])
     .where(`staffSessions.${column}`, '=', value)
     .where('expiresAt', '>', clock.real())
     .where('removedAt', 'is', null)
     .executeTakeFirst()
 }
 
-/** Asks the database each time, so that a sign-out or a removal counts at once. */
+/** Asks the database each time, so that a sign-out, a removal or a new role counts at once. */
 export async function staffBehind(
   ctx: Context,
   accessToken: string
-): Promise<string | null> {
+): Promise<LiveSession | undefined> {
   const id = await readAccessToken(ctx, 'staff', accessToken)
-  return (id && (await liveSession(ctx, 'id', id))?.staffId) ?? null
+  return id ? liveSession(ctx, 'id', id) : undefined
 }
 
 export async function renewSession(
@@ -130,7 +138,7 @@ export async function renewSession(
   const session = await liveSession(ctx, 'tokenHash', hashOf(sessionToken))
   if (!session) throw unauthorized()
   const accessToken = await issueAccessToken(ctx, 'staff', session.id)
-  return { email: session.email, accessToken }
+  return { email: session.email, role: session.role, accessToken }
 }
 
 export async function closeSession(
