@@ -32,7 +32,9 @@ export interface Caller {
 /** Each turns a bearer token into its owner, or null. */
 export interface Guards {
   client: (token: string) => Promise<string | null>
-  staff: (token: string) => Promise<{ staffId: string; role: StaffRole } | undefined>
+  staff: (
+    token: string
+  ) => Promise<{ staffId: string; role: StaffRole } | undefined>
 }
 
 declare module 'fastify' {

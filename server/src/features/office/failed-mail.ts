@@ -9,6 +9,7 @@ import { type Context, inTransaction } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { readSerialCursor, toPage } from '../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../http/staff-action.ts'
 import { notFound } from '../../problem.ts'
 import { hurryMail } from '../messages/mail/outbox.ts'
 import { audit } from '../people/staff/audit.ts'
@@ -67,6 +68,7 @@ export const failedMailRoutes: Routes = (api, outer) => {
   api.get(
     '/staff/failed-mail',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Mail whose last try failed, oldest first',
         querystring: pageQuery,
@@ -105,6 +107,7 @@ export const failedMailRoutes: Routes = (api, outer) => {
   api.post(
     '/staff/failed-mail/retry',
     {
+      config: staffAction(['operator', 'compliance'], 'mail.retry'),
       schema: {
         summary: 'Try all failed mail again now',
         response: NO_CONTENT,
@@ -119,6 +122,7 @@ export const failedMailRoutes: Routes = (api, outer) => {
   api.post(
     '/staff/failed-mail/:mailId/dismiss',
     {
+      config: staffAction(['operator', 'compliance'], 'mail.dismiss'),
       schema: {
         summary: 'Give a failed mail up, saying why',
         params: byMailId,

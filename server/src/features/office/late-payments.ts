@@ -6,6 +6,7 @@ import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
 import { readIdCursor, toPage } from '../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../http/staff-action.ts'
 import { Problem } from '../../problem.ts'
 import { audit } from '../people/staff/audit.ts'
 import { touching } from '../people/staff/touched.ts'
@@ -35,6 +36,7 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/late-payments',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Payments that came too late and are still owed back',
         querystring: pageQuery,
@@ -70,6 +72,7 @@ export const latePaymentRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/late-payments/:id/refund',
     {
+      config: staffAction(['operator'], 'payment.refund'),
       schema: {
         summary: 'Ask the checkout again to refund a late payment',
         params: byId,

@@ -2,6 +2,7 @@ import { type QueueSizes, queueSizes } from '@autoinvest/contract/staff'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
+import { STAFF_READS } from '../../http/staff-action.ts'
 import { quarantineSize } from './market/quarantine.ts'
 import { modelsWaiting } from './market/model-slots.ts'
 import {
@@ -47,6 +48,7 @@ export const queueRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/queues',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'How much waits in each queue, and since when',
         response: { 200: queueSizes },

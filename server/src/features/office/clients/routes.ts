@@ -7,9 +7,11 @@ import {
   rejection,
   waitingReviews,
 } from '@autoinvest/contract/staff-clients'
+import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 
 import type { Routes } from '../../../http/api.ts'
 import { sendNothing } from '../../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { findClients, readClientFile } from './client-files.ts'
@@ -31,6 +33,7 @@ export const staffClientRoutes: Routes = (api, ctx) => {
     api.get(
       path,
       {
+        config: STAFF_READS,
         schema: {
           summary: `The ${name} that wait, oldest first`,
           querystring: pageQuery,
@@ -43,6 +46,13 @@ export const staffClientRoutes: Routes = (api, ctx) => {
       api.post(
         `${path}/:id/${verdict}`,
         {
+          config: staffAction(
+            ['operator', 'compliance'],
+            'identity.approved',
+            'identity.rejected',
+            'iban.approved',
+            'iban.rejected'
+          ),
           schema: { summary: `Decide one of the ${name}`, params: byId, body },
         },
         async ({ staffId, params, body }, reply) => {
@@ -56,6 +66,7 @@ export const staffClientRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/clients',
     {
+      config: staffAction(STAFF_ROLES, 'client.searched'),
       schema: {
         summary: 'Find a client by name, e-mail or variable symbol',
         querystring: clientSearch,
@@ -78,6 +89,7 @@ export const staffClientRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/clients/:id',
     {
+      config: staffAction(STAFF_ROLES, 'identity.viewed'),
       schema: {
         summary: "A client's identity and goals; the look is audited",
         params: byId,

@@ -1,3 +1,4 @@
+import type { AuditAction } from '@autoinvest/contract/audit-words'
 import { MAX_IMPORT_BYTES } from '@autoinvest/contract/import-kinds'
 import {
   importedFileParams,
@@ -6,6 +7,7 @@ import {
   type ImportReport,
   importReport,
 } from '@autoinvest/contract/imports'
+import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 import type { FastifyRequest } from 'fastify'
 import type * as z from 'zod'
 
@@ -13,6 +15,7 @@ import { FileError } from '../../../files/file-error.ts'
 import { isZip } from '../../../files/zip.ts'
 import type { Routes } from '../../../http/api.ts'
 import { sendDownload } from '../../../http/replies.ts'
+import { staffAction } from '../../../http/staff-action.ts'
 import { Problem } from '../../../problem.ts'
 import { downloadKept } from './kept-files.ts'
 import { applyImport, previewImport, type Upload } from './service.ts'
@@ -52,7 +55,8 @@ export const importRoutes: Routes = (api, ctx) => {
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body)
   )
-  const route = (summary: string) => ({
+  const route = (summary: string, ...audits: AuditAction[]) => ({
+    config: staffAction(['operator'], ...audits),
     bodyLimit: MAX_IMPORT_BYTES,
     schema: {
       summary,
@@ -66,6 +70,7 @@ export const importRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/imports/:kind/files/:sha256',
     {
+      config: staffAction(STAFF_ROLES, 'import.downloaded'),
       schema: {
         summary: 'Download an imported file, by the hash in its audit entry',
         params: importedFileParams,
@@ -87,7 +92,12 @@ export const importRoutes: Routes = (api, ctx) => {
 
   api.post(
     '/staff/imports/:kind',
-    route('Import a file, all or nothing'),
+    route(
+      'Import a file, all or nothing',
+      'import.applied',
+      'model.import',
+      'model.publish'
+    ),
     request =>
       withUpload(request, upload => applyImport(ctx, upload, request.staffId))
   )

@@ -20,6 +20,7 @@ import type * as z from 'zod'
 
 import type { Routes } from '../../../http/api.ts'
 import { wholePage } from '../../../http/paging.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { dryRunRange } from './dry-run.ts'
@@ -45,13 +46,17 @@ export const marketRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/staff/funds',
-    { schema: { summary: 'Every fund', response: funds } },
+    {
+      config: STAFF_READS,
+      schema: { summary: 'Every fund', response: funds },
+    },
     () => listFunds(ctx).then(wholePage)
   )
 
   api.post(
     '/staff/funds/standard',
     {
+      config: staffAction(['operator'], 'fund.add'),
       schema: {
         summary: 'Add the built-in funds that are missing, unapproved',
         response: funds,
@@ -66,6 +71,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.patch(
     '/staff/funds/:isin',
     {
+      config: staffAction(['operator'], 'fund.edit'),
       schema: {
         summary: "Edit a fund's details",
         params: byIsin,
@@ -82,6 +88,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/funds/:isin/approval',
     {
+      config: staffAction(['operator'], 'fund.approve', 'fund.unapprove'),
       schema: {
         summary: 'Approve a fund, or withdraw its approval',
         params: byIsin,
@@ -98,6 +105,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/models',
     {
+      config: STAFF_READS,
       schema: {
         summary: "Each model's versions, and the picker's proposals",
         response: { 200: page(modelSlot) },
@@ -109,6 +117,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/models/dry-run',
     {
+      config: staffAction(['operator'], 'model.dry-run'),
       schema: {
         summary: 'What a draft model would trade, a range of goals at a time',
         body: dryRunRequest,
@@ -128,6 +137,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/models',
     {
+      config: staffAction(['operator'], 'model.publish'),
       schema: {
         summary: 'Publish a new version of a model',
         body: newModel,
@@ -143,6 +153,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.delete(
     '/staff/models/:family/:riskLevel/draft',
     {
+      config: staffAction(['operator'], 'model.discard'),
       schema: {
         summary: 'Discard an imported model that waits',
         params: bySlot,
@@ -158,6 +169,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/funds/:isin/expected-splits',
     {
+      config: staffAction(['operator'], 'price.expect_split'),
       schema: {
         summary: "Have a fund's close quarantined on the day of a coming split",
         params: byIsin,
@@ -174,6 +186,7 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/held-prices',
     {
+      config: STAFF_READS,
       schema: {
         summary:
           'Quarantined closes and rates: they moved too far, or a split was expected',
@@ -186,6 +199,12 @@ export const marketRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/held-prices/:code/:date',
     {
+      config: staffAction(
+        ['operator'],
+        'price.confirm',
+        'price.correct',
+        'price.split'
+      ),
       schema: {
         summary:
           'Confirm a quarantined close or rate, correct it, or record a split',

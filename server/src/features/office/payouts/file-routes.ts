@@ -11,6 +11,7 @@ import * as z from 'zod'
 import type { Routes } from '../../../http/api.ts'
 import { readCursor, readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendDownload, sendNothing } from '../../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { onlyItem } from '../only-item.ts'
 import { summariseDue } from './due.ts'
 import { listFiledPayments, listPaymentFiles } from './file-list.ts'
@@ -26,6 +27,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/payment-files/due',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'What the next payment file would hold',
         response: { 200: duePayments },
@@ -37,6 +39,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/payment-files',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Payment files, newest first',
         querystring: pageQuery,
@@ -54,6 +57,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/payment-files/:id',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'One payment file',
         params: byId,
@@ -67,6 +71,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/filed-payments',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Whom payment files pay, and what became of each payment',
         querystring: filedPaymentsQuery,
@@ -85,6 +90,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/payment-files',
     {
+      config: staffAction(['operator'], 'payment_file.created'),
       schema: {
         summary: 'Put approved withdrawals and returns into a new payment file',
         body: newPaymentFile,
@@ -97,7 +103,10 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/staff/payment-files/:id/content',
-    { schema: { summary: 'Download a payment file', params: byId } },
+    {
+      config: staffAction(['operator'], 'payment_file.downloaded'),
+      schema: { summary: 'Download a payment file', params: byId },
+    },
     async ({ params, staffId }, reply) =>
       sendDownload(reply, await downloadPaymentFile(ctx, staffId, params.id))
   )
@@ -105,6 +114,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/payment-files/:id/paid',
     {
+      config: staffAction(['operator'], 'payment_file.paid'),
       schema: {
         summary: "Mark all of a file's payments paid",
         params: byId,

@@ -9,6 +9,7 @@ import { inTransaction } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { onlyItem } from '../only-item.ts'
@@ -34,6 +35,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   api.get(
     '/staff/withdrawals',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Withdrawals that are not yet paid, oldest first',
         querystring: pageQuery,
@@ -51,6 +53,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   api.get(
     '/staff/withdrawals/:id',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'One withdrawal, until it is paid',
         params: byId,
@@ -64,6 +67,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   api.post(
     '/staff/bounced-payouts/:id/resend',
     {
+      config: staffAction(['operator'], 'payout.resent'),
       schema: {
         summary: 'Let a payout that came back go to the same account again',
         params: byId,
@@ -90,7 +94,10 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   for (const [path, summary, action, take] of STEPS) {
     api.post(
       `/staff/withdrawals/:id/${path}`,
-      { schema: { summary, params: byId, response: NO_CONTENT } },
+      {
+        config: staffAction(['operator'], action),
+        schema: { summary, params: byId, response: NO_CONTENT },
+      },
       async ({ params, staffId }, reply) => {
         await inTransaction(outer, async ctx => {
           await take(ctx, params.id)
@@ -110,6 +117,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   api.post(
     '/staff/withdrawals/:id/reject',
     {
+      config: staffAction(['operator', 'compliance'], 'withdrawal.rejected'),
       schema: {
         summary: 'Reject a withdrawal and invest its cash again',
         params: byId,

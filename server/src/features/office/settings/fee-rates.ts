@@ -62,8 +62,12 @@ export async function showFeeChange(
         : { cs: 'Změnit roční poplatek', en: 'Change the yearly fee' },
     facts: [
       fact('Ode dne', 'From', { day: validFrom }),
-      fact('Měl platit poplatek', 'The fee was to be', { share: shareText(planned) }),
-      fact('Bude platit poplatek', 'The fee will be', { share: shareText(wanted) }),
+      fact('Měl platit poplatek', 'The fee was to be', {
+        share: shareText(planned),
+      }),
+      fact('Bude platit poplatek', 'The fee will be', {
+        share: shareText(wanted),
+      }),
     ],
   }
 }

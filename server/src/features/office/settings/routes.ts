@@ -15,6 +15,7 @@ import {
   writeSetting,
 } from '../../../db/settings.ts'
 import type { Routes } from '../../../http/api.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { ASSUMPTIONS } from '../../saving/goals/terms.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
@@ -61,7 +62,10 @@ export const settingsRoutes: Routes = (api, outer) => {
 
   api.get(
     '/staff/settings',
-    { schema: { summary: 'The fee, threshold and assumptions', response } },
+    {
+      config: STAFF_READS,
+      schema: { summary: 'The fee, threshold and assumptions', response },
+    },
     () => readSettings(outer)
   )
 
@@ -103,6 +107,7 @@ export const settingsRoutes: Routes = (api, outer) => {
   api.put(
     '/staff/settings/drift',
     {
+      config: staffAction(['admin'], 'settings.change'),
       schema: {
         summary: 'Set the drift threshold',
         body: driftChange,
@@ -118,6 +123,7 @@ export const settingsRoutes: Routes = (api, outer) => {
   api.put(
     '/staff/settings/assumptions',
     {
+      config: staffAction(['admin'], 'settings.change'),
       schema: {
         summary: 'Set what projections assume',
         body: assumptions,
@@ -133,6 +139,11 @@ export const settingsRoutes: Routes = (api, outer) => {
   api.put(
     '/staff/halt',
     {
+      config: staffAction(
+        ['operator', 'compliance'],
+        'trading.halt',
+        'trading.resume'
+      ),
       schema: {
         summary: 'Halt or resume trading and payouts',
         body: haltChange,

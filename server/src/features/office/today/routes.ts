@@ -5,11 +5,13 @@ import {
   nettedQuery,
   workingDay,
 } from '@autoinvest/contract/operations'
+import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 import { stringify } from 'csv-stringify/sync'
 
 import { today } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { CSV, sendDownload } from '../../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
 import { netOrders, readCustody } from './dealing.ts'
@@ -19,6 +21,7 @@ export const todayRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/today',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'The last run, and the age of prices and rates',
         response: { 200: workingDay },
@@ -30,6 +33,7 @@ export const todayRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/orders',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Open orders, netted per fund and day',
         querystring: nettedQuery,
@@ -41,7 +45,10 @@ export const todayRoutes: Routes = (api, ctx) => {
 
   api.get(
     '/staff/orders.csv',
-    { schema: { summary: 'Netted orders as CSV', querystring: nettedQuery } },
+    {
+      config: staffAction(STAFF_ROLES, 'orders.export'),
+      schema: { summary: 'Netted orders as CSV', querystring: nettedQuery },
+    },
     async ({ query, staffId }, reply) => {
       const rows = await netOrders(ctx, query.tradeOn)
       const day = query.tradeOn ?? today(ctx)
@@ -70,6 +77,7 @@ export const todayRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/custody',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'What the bank and the custodian should hold',
         response: { 200: custody },

@@ -14,6 +14,7 @@ import {
 import type { Routes } from '../../../http/api.ts'
 import { readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
+import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { onlyItem } from '../only-item.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import {
@@ -38,6 +39,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/transfers',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Transfers and reversals that wait for staff, oldest first',
         querystring: pageQuery,
@@ -51,6 +53,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/transfers/:id',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'One transfer, while it waits for staff',
         params: byId,
@@ -64,6 +67,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/transfers/:id/related',
     {
+      config: STAFF_READS,
       schema: {
         summary:
           "The transfers that it may repeat or reverse, and its sender's goals",
@@ -89,6 +93,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.get(
     '/staff/transfers/:id/owner',
     {
+      config: STAFF_READS,
       schema: {
         summary: 'Whose goal a variable symbol is, before assigning to it',
         params: byId,
@@ -103,6 +108,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/transfers/:id/assign',
     {
+      config: staffAction(['operator'], 'transfer.credited'),
       schema: {
         summary: 'Pay a transfer into a goal',
         params: byId,
@@ -119,6 +125,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/transfers/:id/return',
     {
+      config: staffAction(['operator'], 'transfer.returned'),
       schema: {
         summary: 'Send a transfer back in the next payment file',
         params: byId,
@@ -135,6 +142,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/transfers/:id/book',
     {
+      config: staffAction(['operator'], 'transfer.booked', 'transfer.bounced'),
       schema: {
         summary:
           'Book a reversal, or a payment that came back, against its original',
@@ -152,6 +160,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/transfers/:id/repay',
     {
+      config: staffAction(['operator'], 'transfer.repaid'),
       schema: {
         summary: "Count a transfer towards a client's debt",
         params: byId,
@@ -168,6 +177,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/clients/:id/close-debt',
     {
+      config: staffAction(['operator'], 'debt.closed'),
       schema: {
         summary: 'Close a debt that the dealer has made good',
         params: byId,
@@ -184,6 +194,7 @@ export const transferRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/transfers/:id/dismiss',
     {
+      config: staffAction(['operator'], 'transfer.dismissed'),
       schema: {
         summary: "Set aside what is no client's money",
         params: byId,

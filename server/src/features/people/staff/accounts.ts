@@ -92,7 +92,11 @@ export function removeStaff(outer: Context, email: string): Promise<void> {
 }
 
 /** It counts from the member's next request. */
-export function setRole(outer: Context, email: string, role: StaffRole): Promise<void> {
+export function setRole(
+  outer: Context,
+  email: string,
+  role: StaffRole
+): Promise<void> {
   return inTransaction(outer, async ctx => {
     await ctx.db
       .updateTable('staff')
