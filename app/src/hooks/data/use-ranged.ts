@@ -14,17 +14,20 @@ export interface Ranged<Reply> {
   onRange: (range: ChartRange) => void
 }
 
-/** A balance with a chart whose range can be chosen. The query's key ends in the range. */
+/**
+ * A balance with a chart whose range can be chosen. The query's key ends in the
+ * range. A caller that stores the latest reply itself passes it as `stored`.
+ */
 export function useRanged<Reply extends Performance>(
   queryOf: (range: ChartRange) => UseQueryOptions<Reply>,
-  stored: Reply | null = null
+  stored?: Reply | null
 ): Ranged<Reply> {
   const [range, onRange] = useState(stored?.range ?? 'All')
   const query = queryOf(range)
   const { data: loaded, error, refetch } = useQuery(query)
-  const [latest, setLatest] = useState(stored)
+  const [latest, setLatest] = useState<Reply | null>(null)
   if (loaded && loaded !== latest) setLatest(loaded)
-  const data = loaded ?? latest
+  const data = loaded ?? (stored === undefined ? latest : stored)
 
   // What was read for another range holds an older balance, which must not come back.
   const family = JSON.stringify(query.queryKey.slice(0, -1))

@@ -42,7 +42,10 @@ const waiting = new Set<() => void>()
 /** Calls `retry` when the connection returns or the retry toast is pressed. */
 export function onRecovery(retry: () => void): () => void {
   waiting.add(retry)
-  const unsubscribe = onlineManager.subscribe(online => online && retry())
+  // Subscribing can report a change at once, before the caller can unsubscribe.
+  const unsubscribe = onlineManager.subscribe(online => {
+    if (online) queueMicrotask(() => waiting.has(retry) && retry())
+  })
   return () => {
     waiting.delete(retry)
     unsubscribe()
