@@ -7,7 +7,7 @@ import { useFormat } from './use-format'
 
 /** What a fund holds, in a saver's words; its own name where we have none. */
 export function useHoldingName(): (holding: NamedHolding) => string {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation()
   const { language } = useFormat()
   return ({ kind, exposure, name }) =>
     kind === 'cash'

@@ -43,7 +43,7 @@ export function ChangePreview({ goalId, change }: Props): ReactElement {
 
 /** Each kind's share before and after, rounded so that both sides total 100. */
 export function MixChange({ trades, mix, braked }: TradePreview): ReactElement {
-  const { t } = useTranslation(['algorithm', 'goals'])
+  const { t } = useTranslation(['algorithm', 'common'])
   if (trades.length === 0)
     return <Text color="secondary">{t('preview.nothing')}</Text>
   const rounded = (side: 'before' | 'after'): string[] =>
@@ -59,7 +59,7 @@ export function MixChange({ trades, mix, braked }: TradePreview): ReactElement {
           kind={kind}
           before={before[index]!}
           after={after[index]!}
-          label={t(`goals:kind.${kind}`)}
+          label={t(`common:kind.${kind}`)}
           places={0}
         />
       ))}

@@ -13,6 +13,7 @@ import { ListRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useFormat } from '@/hooks/use-format'
+import { kindColor } from '@/lib/theme'
 
 import { Donut, type Slice } from './donut'
 import { exposureOf, FundSheet } from './fund-sheet'
@@ -49,8 +50,8 @@ function blend(ink: string, ground: string, strength: number): string {
 }
 
 export function MixView({ lines, ofHundred }: Props): ReactElement {
-  const { t } = useTranslation('goals')
-  const { colors, slices: palette } = useTheme()
+  const { t } = useTranslation(['goals', 'common'])
+  const theme = useTheme()
   const format = useFormat()
   const { funds } = useAdvice()
   const [view, setView] = useState<'kinds' | 'funds'>('kinds')
@@ -60,13 +61,12 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
   const total = lines.reduce((sum, line) => sum + Number(line.amount), 0)
   const sliceOf = (kind: Kind, group: MixLine[]): Part => {
     const amount = sumBy(group, line => line.amount)
+    const words = kind === 'cash' && !ofHundred ? 'waiting' : kind
     return {
       key: kind,
-      label: t(kind === 'cash' && !ofHundred ? 'mix.waiting' : `kind.${kind}`),
-      hint: t(
-        kind === 'cash' && !ofHundred ? 'mix.waitingHint' : `kindHint.${kind}`
-      ),
-      color: kind === 'cash' ? colors.outline : palette[KINDS.indexOf(kind)]!,
+      label: t(`common:kind.${words}`),
+      hint: t(`common:kindHint.${words}`),
+      color: kindColor(theme, kind),
       share: Number(amount) / total,
       figure: format.money(amount),
       planned: ofHundred
@@ -90,7 +90,7 @@ export function MixView({ lines, ofHundred }: Props): ReactElement {
         hint: undefined,
         color: blend(
           slice.color,
-          colors.onButton,
+          theme.colors.onButton,
           SHADES[index % SHADES.length]!
         ),
       }
