@@ -47,6 +47,12 @@ const KINDS = {
   repayment: { payer: 'bank', payee: 'owed' },
   unmatched: { payer: 'bank', payee: 'unmatched' },
   resolved: { payer: 'unmatched', payee: 'bank' },
+  sweep: { payer: 'fees', payee: 'bank' },
+  // These go either way, so each entry names its accounts.
+  settlement: { payer: 'broker', payee: 'bank' },
+  charge: { payer: 'house', payee: 'acquirer' },
+  adjustment: { payer: 'house', payee: 'bank' },
+  opening: { payer: 'house', payee: 'bank' },
 } as const satisfies Record<string, Kind>
 
 export type EntryKind = keyof typeof KINDS

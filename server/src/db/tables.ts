@@ -6,6 +6,7 @@ import type { ClientTables } from './tables/clients.ts'
 import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
 import type { PaymentTables } from './tables/payments.ts'
+import type { ReconciliationTables } from './tables/reconciliation.ts'
 import type { StaffTables } from './tables/staff.ts'
 import type { StatementTables } from './tables/statements.ts'
 
@@ -15,6 +16,7 @@ export type Tables = BookTables &
   GoalTables &
   MarketTables &
   PaymentTables &
+  ReconciliationTables &
   StaffTables &
   StatementTables
 

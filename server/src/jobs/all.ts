@@ -3,6 +3,7 @@ import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
+import { reconcileJob } from './reconcile.ts'
 import { reversalsJob } from './reversals.ts'
 import { standingOrdersJob } from './standing-orders.ts'
 import { statementsJob } from './statements.ts'
@@ -12,6 +13,7 @@ export const JOBS: Job[] = [
   paymentsJob,
   standingOrdersJob,
   reversalsJob,
+  reconcileJob,
   statementsJob,
   mailJob,
   clearExpired,

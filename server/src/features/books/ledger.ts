@@ -66,7 +66,7 @@ export async function accountBalance(
   day?: Day
 ): Promise<{ crowns: Money; units: Map<string, Units> }> {
   const rows = await db
-    .selectFrom('postings')
+    .selectFrom('dayPostings')
     .select('isin')
     .select(sql<Money>`sum(crowns)`.as('crowns'))
     .select(sql<Units>`sum(units)`.as('units'))
