@@ -4,7 +4,6 @@ import type { Job } from './job.ts'
 /** Keeps the ledger's daily totals up, so that comparing the books stays quick. */
 export const reconcileJob: Job = {
   name: 'reconcile',
-  dueAt: '00:00',
   everyMinutes: 1,
   run: ctx => totalLedger(ctx.db),
 }
