@@ -1,7 +1,7 @@
 import { type Money, moneyText } from '../money/amounts.ts'
 import { min, sum } from '../money/decimal.ts'
 import { available, type Book, type Desk, end } from './book.ts'
-import type { Movement, Order } from './movement.ts'
+import { isSent, type Movement, type Order } from './movement.ts'
 import { cancelQueued, place } from './orders.ts'
 import { reverseDeposit } from './withdrawing.ts'
 
@@ -37,7 +37,7 @@ function makeRoom(part: Part<Goal>, wanted: Money, { stands }: Reversal): void {
     if (available(book, desk.quotes) >= wanted) break
     if (movement.reason.type !== 'withdrawal' || stands(movement)) continue
     part.sent.push(
-      ...movement.orders.filter(order => order.tradeOn < desk.tradeOn)
+      ...movement.orders.filter(order => isSent(order, desk.tradeOn))
     )
     cancelQueued({ ...desk, tradeOn: '' }, movement)
     movement.reason.calledOff = true
