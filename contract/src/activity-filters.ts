@@ -5,6 +5,7 @@ export const FILTER_TYPES = [
   'deposit',
   'withdrawal',
   'fee',
+  'interest',
   'rebalance',
   'buy',
   'sell',

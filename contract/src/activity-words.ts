@@ -8,6 +8,7 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   deposit: { cs: 'Vklad', en: 'Deposit' },
   withdrawal: { cs: 'Výběr', en: 'Withdrawal' },
   fee: { cs: 'Poplatek', en: 'Fee' },
+  interest: { cs: 'Úrok', en: 'Interest' },
   rebalance: { cs: 'Úprava složení', en: 'Mix adjustment' },
   buy: { cs: 'Nákup', en: 'Buy' },
   sell: { cs: 'Prodej', en: 'Sell' },
@@ -19,6 +20,7 @@ export const FILTER_NAMES: Record<FilterType, Text> = {
   deposit: { cs: 'Vklady', en: 'Deposits' },
   withdrawal: { cs: 'Výběry', en: 'Withdrawals' },
   fee: { cs: 'Poplatky', en: 'Fees' },
+  interest: { cs: 'Úroky', en: 'Interest' },
   rebalance: { cs: 'Úpravy složení', en: 'Mix adjustments' },
   buy: { cs: 'Nákupy fondů', en: 'Fund purchases' },
   sell: { cs: 'Prodeje fondů', en: 'Fund sales' },
@@ -46,6 +48,7 @@ export const SUM_NAMES = {
   paidIn: { cs: 'Vloženo', en: 'Paid in' },
   takenOut: { cs: 'Vybráno', en: 'Taken out' },
   fee: { cs: 'Poplatek', en: 'Fee' },
+  interest: { cs: 'Úrok', en: 'Interest' },
   market: { cs: 'Vývoj trhu', en: 'Market change' },
   closing: { cs: 'Na konci', en: 'At the end' },
 } satisfies Record<string, Text>

@@ -146,6 +146,8 @@ export const transactionDetail = transaction.extend({
   explanation: z.string(),
   variableSymbol: z.string(),
   fee: feeWorking.nullable(),
+  /** Worked out as the fee is, on the goal's crowns. */
+  interest: feeWorking.nullable(),
   trades: z.array(trade),
 })
 export type TransactionDetail = z.infer<typeof transactionDetail>
@@ -158,6 +160,7 @@ export const activityTotals = z.object({
   paidInCzk: money,
   takenOutCzk: money,
   feeCzk: money,
+  interestCzk: money,
   rebalancedCzk: money,
   boughtCzk: money,
   soldCzk: money,
@@ -173,13 +176,14 @@ export const statement = z.object({
 })
 export type Statement = z.infer<typeof statement>
 
-/** opening + paid in − taken out − fee + market = closing. */
+/** opening + paid in − taken out − fee + interest + market = closing. */
 const monthHeading = z.object({
   month: z.string(),
   openingCzk: money,
   paidInCzk: money,
   takenOutCzk: money,
   feeCzk: money,
+  interestCzk: money,
   marketCzk: money,
   /** For the running month, the value now. */
   closingCzk: money,

@@ -66,7 +66,7 @@ export const decision = z.object({
   decidedOn: z.string(),
   /** Null while its orders are open. */
   doneOn: z.string().nullable(),
-  cause: z.enum(['drift', 'model', 'brake', 'landing', 'idle_cash']),
+  cause: z.enum(['drift', 'model', 'brake', 'landing', 'crowns', 'idle_cash']),
   title: z.string(),
   text: z.string(),
   /** The goal as the algorithm saw it, and what it aimed at. */

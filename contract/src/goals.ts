@@ -4,6 +4,7 @@ import {
   MAX_NAME_LENGTH,
   TARGET_LIMITS,
 } from '@autoinvest/core/advice/goal'
+import { tenthsOf } from '@autoinvest/core/advice/mix'
 import { TRACKS } from '@autoinvest/core/advice/track'
 import { addMonths, type Day } from '@autoinvest/core/calendar/days'
 import { FREQUENCIES } from '@autoinvest/core/calendar/schedule'
@@ -94,6 +95,20 @@ const NO_LEVEL = says({
   en: 'The risk level is a whole number from 1 to 5.',
 })
 
+const NO_TENTHS = says({
+  cs: 'Část v korunách je 0 až 1 po desetinách, například 0.8.',
+  en: 'The crown share is 0 to 1 in steps of a tenth, such as 0.8.',
+})
+
+/** Read as a number of tenths. */
+const crownShare = z
+  .union([z.string().max(12, NO_TENTHS), z.number()], NO_TENTHS)
+  .transform((input, issues): number => {
+    const tenths = tenthsOf(input)
+    if (tenths === null) issues.addIssue(NO_TENTHS)
+    return tenths ?? z.NEVER
+  })
+
 export const newGoal = z.object({
   name: goalName,
   type: z.enum(GOAL_TYPES),
@@ -105,6 +120,8 @@ export const newGoal = z.object({
   family: z.enum(FAMILIES).optional(),
   brake: z.boolean().optional(),
   landing: z.boolean().optional(),
+  /** The part kept in crowns, as a fraction in tenths. */
+  crownShare: crownShare.optional(),
   /** What she means to pay and has not set up. No outlook counts on these. */
   plannedMonthlyCzk: plannedAmount.nullish(),
   plannedInitialCzk: plannedAmount.nullish(),
@@ -153,6 +170,7 @@ export const goal = z.object({
   family: z.enum(FAMILIES),
   brake: z.boolean(),
   landing: z.boolean(),
+  crownShare: decimal,
   modelId: z.string(),
   status: z.enum(['active', 'closed']),
   /** Null until the client's identity is approved. */
@@ -196,7 +214,7 @@ export const goalDetail = goal.extend({
     })
   ),
   cashCzk: money,
-  /** Today's target after both switches. What it leaves of 1 is cash. */
+  /** Today's target after both switches. What it leaves of 1 is kept in crowns. */
   target: z.array(fundWeight),
   projection,
   canDelete: z.boolean(),

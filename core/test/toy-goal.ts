@@ -18,7 +18,7 @@ import {
 } from '../src/portfolio/valuation.ts'
 import { requestWithdrawal } from '../src/portfolio/withdrawing.ts'
 
-export function targetOf(weights: Record<string, string>, landingSteps = 0) {
+export function targetOf(weights: Record<string, string>, landingSteps = 0, crownTenths = 0) {
   const lines = Object.entries(weights).map(([isin, weight]) => ({
     isin,
     assetClass: 'equity' as const,
@@ -28,7 +28,8 @@ export function targetOf(weights: Record<string, string>, landingSteps = 0) {
   return shapeTarget(
     { id, family: 'classic', riskLevel: 3, version: 1, weights: lines },
     0,
-    landingSteps
+    landingSteps,
+ crownTenths
   )
 }
 
@@ -50,6 +51,7 @@ export function toyGoal({
     closes: {} as Record<string, string | null>,
     rules: {
       feeRate: parseShare(fee),
+      interestRate: 0n,
       driftThreshold: parseShare('0.05'),
       tradeCost: 0n,
       halted: false,

@@ -10,6 +10,15 @@ export type Kind = (typeof KINDS)[number]
 export const fractionOf = (share: Share): number =>
   Number(share) / Number(WHOLE)
 
+/** A fraction such as 0.8 in tenths; null unless it is whole tenths from 0 to 1. */
+export function tenthsOf(fraction: string | number): number | null {
+  if (!/^\d*\.?\d+$/.test(String(fraction))) return null
+  const tenths = Math.round(Number(fraction) * 10)
+  // A caller's own arithmetic may have left 0.30000000000000004.
+  const isWhole = Math.abs(Number(fraction) * 10 - tenths) < 1e-9
+  return isWhole && tenths <= 10 ? tenths : null
+}
+
 /** Whatever the funds leave of the whole is cash. */
 export function weightOf(funds: Weight[], kind: Kind): Share {
   return kind === 'cash'

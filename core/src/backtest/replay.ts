@@ -38,6 +38,7 @@ export interface Trial {
   brake: boolean
   /** Takes the last day as the goal's date. */
   landing: boolean
+  crownTenths: number
   initial: Money
   monthly: Money
   feeRate: Share
@@ -65,6 +66,7 @@ export interface Replay {
   points: Point[]
   rebalances: (Decided & { day: Day })[]
   fees: Money
+  interest: Money
 }
 
 function modelOf({ versions }: Timeline, { family, riskLevel }: Trial): Model {
@@ -169,7 +171,7 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
   const first = days[0]!.day
   const landings = trial.landing ? landingDays(days.at(-1)!.day) : []
   const targets = [0, 1, 2].map(brake =>
-    [0, 1, 2].map(landed => shapeTarget(model, brake, landed))
+    [0, 1, 2].map(landed => shapeTarget(model, brake, landed, trial.crownTenths))
   )
   const isBand = trial.strategy === 'band'
   const book = newBook(first)
@@ -190,7 +192,7 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
   let [ids, deposits, depositOn] = [0, 0, first]
 
   for (const [index, market] of days.entries()) {
-    const { day, quotes, brakeSteps } = market
+    const { day, quotes, brakeSteps, interestRate } = market
     const tomorrow = days[index + 1]?.day ?? addDays(day, 1)
     const landed = landings.filter(step => step <= day).length
     const desk: Desk = {
@@ -210,6 +212,7 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
     runDay(book, sellsEvenly ? { ...desk, target: asHeld(book, desk) } : desk, {
       ...trial,
       driftThreshold: isBand ? trial.driftThreshold : WHOLE,
+      interestRate,
       halted: false,
       endsMonth,
       splits: [],
@@ -241,5 +244,5 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
         : []
     }
   )
-  return { trial, points, rebalances, fees: book.fees }
+  return { trial, points, rebalances, fees: book.fees, interest: book.interest }
 }

@@ -2,6 +2,7 @@ import { addDays, type Day } from '../calendar/days.ts'
 import { type Price, PRICE_ONE, type Share } from '../money/amounts.ts'
 import { RELEASED_BRAKE, stepBrake, watchedMix } from '../portfolio/brake.ts'
 import type { Family, Fund, Model } from '../portfolio/fund.ts'
+import { type DatedRate, rateOn } from '../portfolio/interest.ts'
 import { makeQuote, type Quote, type Quotes } from '../portfolio/valuation.ts'
 
 /** What a market folder holds. */
@@ -14,6 +15,8 @@ export interface History {
   }[]
   prices: { date: Day; isin: string; close: Price }[]
   rates: { date: Day; base: string; quote: string; rate: Price }[]
+  /** The rates on crowns, oldest first. */
+  interest: DatedRate[]
 }
 
 /** A calendar day as its evening's run would have seen it. */
@@ -21,6 +24,7 @@ export interface MarketDay {
   day: Day
   quotes: Quotes
   brakeSteps: number
+  interestRate: Share
 }
 
 export interface Timeline {
@@ -71,7 +75,7 @@ export function timelineOf(history: History): Timeline {
       if (fx) quotes.set(isin, makeQuote(date, close, fx.date, fx.rate))
     }
     brake = stepBrake(brake, mix, days.at(-1)?.quotes ?? quotes, quotes)
-    days.push({ day, quotes, brakeSteps: brake.steps })
+    days.push({ day, quotes, brakeSteps: brake.steps, interestRate: rateOn(history.interest, day) })
   }
   return { funds, versions, days }
 }

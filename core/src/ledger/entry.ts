@@ -40,6 +40,7 @@ const KINDS = {
   reversal: { payer: 'goal', payee: 'bank', term: 'paidIn' },
   payout: { payer: 'goal', payee: 'bank', term: 'takenOut' },
   fee: { payer: 'goal', payee: 'fees', term: 'fee' },
+  interest: { payer: 'house', payee: 'goal', term: 'interest' },
   buy: { payer: 'goal', payee: 'house', term: 'market' },
   sell: { payer: 'house', payee: 'goal', term: 'market' },
   split: { payer: 'goal', payee: 'issuer', term: 'market' },

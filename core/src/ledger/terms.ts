@@ -11,6 +11,7 @@ export const TERMS = {
   paidIn: { sign: 1n, total: 'deposited', isOwn: true },
   takenOut: { sign: -1n, total: 'withdrawn', isOwn: true },
   fee: { sign: -1n, total: 'fees', isOwn: false },
+  interest: { sign: 1n, total: 'interest', isOwn: false },
 } as const
 
 export type Term = keyof typeof TERMS

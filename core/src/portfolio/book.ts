@@ -12,7 +12,10 @@ import { goalValue, holdingValues, type Quotes } from './valuation.ts'
 
 /** Everything that the rules need to know of one goal's money. */
 export interface Book extends Balances, OpenMonth {
+  /** The fee that it owes since the last charge. */
   accrual: Accrual
+  /** The interest that it has earned since the last credit. */
+  interestAccrual: Accrual
   /** The target that its holdings were last brought to, once it has had any. */
   alignedTo: Recipe | null
   /** What is under way, oldest first. */
@@ -50,6 +53,7 @@ export function newBook(createdOn: Day): Book {
     gains: [],
     flows: [],
     accrual: newAccrual(),
+    interestAccrual: newAccrual(),
     alignedTo: null,
     movements: [],
   }

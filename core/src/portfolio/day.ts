@@ -5,16 +5,18 @@ import { sum } from '../money/decimal.ts'
 import { begin, type Book, type Desk, end, post } from './book.ts'
 import { accrue } from './fee.ts'
 import { closeMonth, recordGain } from './history.ts'
+import { accrueInterest, creditInterest } from './interest.ts'
 import { finishInvesting, rebalance } from './investing.ts'
 import { type Movement, takesMoney } from './movement.ts'
 import { fillOrders } from './orders.ts'
-import { chargeMonthlyFee, settle } from './raising.ts'
+import { chargeMonthlyFee, settle, sweepIntoClosing } from './raising.ts'
 import { type Split, unitsAfter } from './splits.ts'
 import { holdingValues, type Quotes } from './valuation.ts'
 
 /** What holds for every goal on one day. */
 export interface DayRules {
   feeRate: Share
+  interestRate: Share
   driftThreshold: Share
   /** What each trade loses to the spread. Only a backtest sets it above 0. */
   tradeCost: Share
@@ -25,7 +27,7 @@ export interface DayRules {
 }
 
 /** All that decides what a day with no trade does to a book. */
-export interface PastDay extends Pick<DayRules, 'feeRate'> {
+export interface PastDay extends Pick<DayRules, 'feeRate' | 'interestRate'> {
   day: Day
   quotes: Quotes
 }
@@ -77,18 +79,28 @@ export function trade(book: Book, desk: Desk, cost: Share): void {
 }
 
 /**
- * What every day does to a book, trade or no trade: the fee accrues and the
- * gain is noted. Gives what each holding is worth.
+ * What every day does to a book, trade or no trade: the fee and interest
+ * accrue, and the gain is noted. Gives what each holding is worth.
  */
 export function passDay(
   book: Book,
-  { day, quotes, feeRate }: PastDay
+  { day, quotes, feeRate, interestRate }: PastDay
 ): Money[] {
   const worths = holdingValues(book, quotes)
   const funds = sum(worths)
   accrue(book.accrual, funds, feeRate)
+  accrueInterest(book, day, interestRate)
   recordGain(book, day, funds + book.cash - netDeposits(book))
   return worths
+}
+
+function creditMonthlyInterest(book: Book, desk: Desk): void {
+  const amount = creditInterest(book, desk, false)
+  if (amount === 0n) return
+  // The day has been valued already, and its gain must include this.
+  book.gain += amount
+  book.gains[book.gains.length - 1] = book.gain
+  sweepIntoClosing(book, desk)
 }
 
 /** Takes a book through `desk.day`, the day after its `valuedOn`. */
@@ -102,6 +114,7 @@ export function runDay(book: Book, desk: Desk, rules: DayRules): void {
     trade(book, desk, rules.tradeCost)
 
   const worths = passDay(book, { ...rules, day: desk.day, quotes: desk.quotes })
+  if (rules.endsMonth) creditMonthlyInterest(book, desk)
   if (!rules.halted) rebalance(book, desk, rules.driftThreshold, worths)
   if (rules.endsMonth) chargeMonthlyFee(book, desk)
 }

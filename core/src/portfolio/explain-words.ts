@@ -36,6 +36,8 @@ export interface Words {
   brakeOff: Cause
   landing: (steps: number) => Cause
   lifted: Cause
+  moreCrowns: Cause
+  fewerCrowns: Cause
   idle: (amount: string) => Cause
   did: Verbs
   doing: Verbs
@@ -95,6 +97,8 @@ const en: Words = {
     'soft landing eased',
     'you changed the date or switched the soft landing off',
   ],
+  moreCrowns: ['more in crowns', 'you chose to keep more of this goal in crowns'],
+  fewerCrowns: ['less in crowns', 'you chose to keep less of this goal in crowns'],
   idle: amount => [
     'cash put back to work',
     `${amount} was lying idle in this goal`,
@@ -187,6 +191,8 @@ const cs: Words = {
     'změna měkkého přistání',
     'změnili jste termín nebo vypnuli měkké přistání',
   ],
+  moreCrowns: ['větší část v korunách', 'zvýšili jste část, která zůstává v korunách'],
+  fewerCrowns: ['menší část v korunách', 'snížili jste část, která zůstává v korunách'],
   idle: amount => [
     'investování volných korun',
     `v cíli zůstaly volné peníze (${amount})`,

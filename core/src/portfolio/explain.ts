@@ -19,6 +19,7 @@ import {
 import type { Fund, Model } from './fund.ts'
 import type { MovementStatus, Order, Reason } from './movement.ts'
 import { type Line, totalOf } from './planner.ts'
+import { crownsMovedBy, keptInCrowns } from './target.ts'
 
 export type RebalanceReason = Extract<Reason, { type: 'rebalance' }>
 
@@ -120,9 +121,11 @@ function changesOfTarget(
   if (to.brakeSteps > from.brakeSteps) causes.push(words.braking)
   if (to.brakeSteps < from.brakeSteps)
     causes.push(marketsMovedBrake(reason) ? words.released : words.brakeOff)
-  if (to.landingSteps > from.landingSteps)
-    causes.push(words.landing(to.landingSteps))
-  if (to.landingSteps < from.landingSteps) causes.push(words.lifted)
+  const movedBy = crownsMovedBy(from, to)
+  const rose = keptInCrowns(to) > keptInCrowns(from)
+  if (movedBy === 'crowns') causes.push(rose ? words.moreCrowns : words.fewerCrowns)
+  if (movedBy === 'landing')
+    causes.push(rose ? words.landing(to.landingSteps) : words.lifted)
   return causes
 }
 
@@ -175,7 +178,7 @@ function newMix(
   const inShares = words.inShares(isDone, percent(targetOf('equity'), words))
   if (targetOf('cash') === 0n) return inShares
   const inCrowns = words.inCrowns(isDone, percent(targetOf('cash'), words))
-  return reason.cause === 'landing' ? inCrowns : `${inShares} ${inCrowns}`
+  return reason.cause === 'landing' || reason.cause === 'crowns' ? inCrowns : `${inShares} ${inCrowns}`
 }
 
 /** Why a rebalance happened and what it did, in plain words. */

@@ -1,13 +1,13 @@
 import { type Money, type Share, WHOLE } from '../money/amounts.ts'
 import { divideRounded } from '../money/decimal.ts'
 
-/** The fee earned since the last charge. */
+/** A fee or interest that has built up since it was last settled. */
 export interface Accrual {
   /** Unrounded, in `1 / (365 × 1,000,000)` of a haléř, `carried` included. */
   exact: bigint
-  /** What the last charge left over, on the same scale. */
+  /** What the last settling left over, on the same scale. */
   carried: bigint
-  /** The sum of each day's value of the funds. */
+  /** The sum of each day's amount that it was counted on. */
   valueDays: Money
   days: number
 }
@@ -20,12 +20,12 @@ export function newAccrual(carried: bigint = 0n): Accrual {
 
 export function accrue(
   accrual: Accrual,
-  fundsValue: Money,
+  amount: Money,
   yearlyRate: Share
 ): void {
-  if (fundsValue === 0n) return
-  accrual.exact += fundsValue * yearlyRate
-  accrual.valueDays += fundsValue
+  if (amount === 0n) return
+  accrual.exact += amount * yearlyRate
+  accrual.valueDays += amount
   accrual.days += 1
 }
 
@@ -33,7 +33,7 @@ export function feeDue(accrual: Accrual): Money {
   return accrual.exact / ACCRUAL_PER_HALER
 }
 
-/** The average value and the average rate that explain a charge. */
+/** The average value and the average rate that explain a charge or a credit. */
 export function feeBasis({ exact, carried, valueDays, days }: Accrual): {
   averageValue: Money
   rate: Share

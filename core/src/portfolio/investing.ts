@@ -22,7 +22,7 @@ import type { Movement, RebalanceCause } from './movement.ts'
 import { cancelQueued, place } from './orders.ts'
 import { hasDrifted, type Line, planDeposit, planRebalance } from './planner.ts'
 import { sweepIntoClosing } from './raising.ts'
-import { isSameRecipe, recipeOf, type Target } from './target.ts'
+import { crownsMovedBy, isSameRecipe, recipeOf, type Target } from './target.ts'
 
 function spread(book: Book, desk: Desk, movement: Movement): void {
   for (const { isin, amount } of planDeposit(movement.amount, desk.target)) {
@@ -122,7 +122,7 @@ function causeOf(book: Book, { target }: Desk): RebalanceCause {
   const before = book.alignedTo
   if (isSameRecipe(before, target)) return 'drift'
   if (before?.modelId !== target.modelId) return 'model'
-  return before.landingSteps === target.landingSteps ? 'brake' : 'landing'
+  return crownsMovedBy(before, target) ?? 'brake'
 }
 
 /**

@@ -24,14 +24,24 @@ export interface Order {
 }
 
 export type MovementType =
-  'deposit' | 'withdrawal' | 'fee' | 'rebalance' | 'reversal' | 'split'
+  'deposit' | 'withdrawal' | 'fee' | 'interest' | 'rebalance' | 'reversal' | 'split'
 
 /** `ready` is a withdrawal that has its money and waits for the payout. */
 export type MovementStatus =
   'trading' | 'ready' | 'done' | 'cancelled' | 'failed'
 
 export type RebalanceCause =
-  'drift' | 'model' | 'brake' | 'landing' | 'idle_cash'
+  'drift' | 'model' | 'brake' | 'landing' | 'crowns' | 'idle_cash'
+
+/** How a fee or interest came about: average value × yearly rate × days ÷ 365. */
+export interface Working {
+  month: Month
+  days: number
+  averageValue: string
+  rate: string
+  /** Settled with a withdrawal, and not at the month's end. */
+  final: boolean
+}
 
 /** Why a movement happened, with its inputs. Numbers are decimal strings. */
 export type Reason =
@@ -48,19 +58,21 @@ export type Reason =
       /** Each fund, and the crowns with no ISIN: its value and target weight. */
       lines: { isin: string | null; value: string; weight: string }[]
     }
-  | {
-      type: 'fee'
-      month: Month
-      days: number
-      averageValue: string
-      rate: string
-      final: boolean
-    }
+  | ({ type: 'fee' } & Working)
+  | ({
+      type: 'interest'
+      /** What these days earned, unrounded, on the scale of an `Accrual`. */
+      earned: string
+      /** The last of them. */
+      until: Day
+    } & Working)
   | {
       type: 'withdrawal'
       all: boolean
       asked: string
       feeTaken: string
+      /** The last days' interest that came with taking everything. */
+      interestAdded?: string
       /** A reversed deposit took its money. */
       calledOff?: true
       /** The part that went to its client's debt, and not to her account. */

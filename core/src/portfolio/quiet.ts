@@ -6,6 +6,7 @@ import type { Book, Desk } from './book.ts'
 import type { DayRules, PastDay } from './day.ts'
 import { accrue } from './fee.ts'
 import { recordGain } from './history.ts'
+import { accrueInterest } from './interest.ts'
 import { hasDrifted, linesOf } from './planner.ts'
 import { quickValuer } from './quick-worth.ts'
 import { isSameRecipe } from './target.ts'
@@ -56,10 +57,11 @@ export function valueIfQuiet(
 export function passQuietDays(book: Book, days: readonly PastDay[]): void {
   const valueAt = quickValuer(book.holdings)
   const gainWithoutFunds = book.cash - netDeposits(book)
-  for (const { day, quotes, feeRate } of days) {
+  for (const { day, quotes, feeRate, interestRate } of days) {
     if (day <= book.valuedOn) continue
     const funds = valueAt(quotes)
     accrue(book.accrual, funds, feeRate)
+    accrueInterest(book, day, interestRate)
     recordGain(book, day, funds + gainWithoutFunds)
   }
 }

@@ -12,6 +12,7 @@ import {
   post,
 } from './book.ts'
 import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
+import { creditInterest } from './interest.ts'
 import { type Movement, takesAll, takesMoney } from './movement.ts'
 import { place } from './orders.ts'
 import { planSale, totalOf } from './planner.ts'
@@ -73,7 +74,7 @@ function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
 }
 
 export function chargeMonthlyFee(book: Book, desk: Desk): void {
-  if (book.holdings.length === 0) return
+  if (book.holdings.length === 0 && freeCash(book) === 0n) return
   const fee = beginFee(book, desk, false)
   if (fee) raise(book, desk, fee)
 }
@@ -114,6 +115,11 @@ export function settle(book: Book, desk: Desk, movement: Movement): void {
   if (movement.orders.length > 0 || (lacks && isInvesting(book))) return
 
   if (movement.reason.type === 'withdrawal') {
+    const interest = takesAll(movement) ? creditInterest(book, desk, true) : 0n
+    if (interest > 0n) {
+      movement.reason.interestAdded = moneyText(interest)
+      sweepIntoClosing(book, desk)
+    }
     // Of two withdrawals that empty a goal together, the closing one pays the fee.
     const isLast = takesAll(movement) || !isClosing(book)
     if (isLast && book.holdings.length === 0 && !isInvesting(book)) {

@@ -11,6 +11,11 @@ export interface Recipe {
   brakeSteps: number
   /** How many thirds the soft landing keeps in crowns: 0 to 2. */
   landingSteps: number
+  /**
+   * How many tenths the saver keeps in crowns: 0 to 10. Of this and the soft
+   * landing only the larger counts, and the other is 0.
+   */
+  crownTenths: number
 }
 
 /** The mix that a goal aims at today. Its funds and crowns total 100 %. */
@@ -25,16 +30,35 @@ export function recipeOf({
   modelId,
   brakeSteps,
   landingSteps,
+  crownTenths,
 }: Target): Recipe {
-  return { modelId, brakeSteps, landingSteps }
+  return { modelId, brakeSteps, landingSteps, crownTenths }
 }
 
 export function isSameRecipe(one: Recipe | null, other: Recipe): boolean {
   return (
     one?.modelId === other.modelId &&
     one.brakeSteps === other.brakeSteps &&
-    one.landingSteps === other.landingSteps
+    one.landingSteps === other.landingSteps &&
+    one.crownTenths === other.crownTenths
   )
+}
+
+/** What a recipe keeps in crowns, in thirtieths. */
+export const keptInCrowns = ({
+  landingSteps,
+  crownTenths,
+}: Pick<Recipe, 'landingSteps' | 'crownTenths'>): number =>
+  Math.max(landingSteps * 10, crownTenths * 3)
+
+/** Which of the two moved the part in crowns: the one behind the larger part. */
+export function crownsMovedBy(
+  from: Recipe,
+  to: Recipe
+): 'landing' | 'crowns' | null {
+  const [before, after] = [keptInCrowns(from), keptInCrowns(to)]
+  if (before === after) return null
+  return (after > before ? to : from).landingSteps > 0 ? 'landing' : 'crowns'
 }
 
 const MAX_BRAKE_STEP: Share = 100_000n
@@ -74,16 +98,19 @@ function braked(funds: Weight[], steps: number): Weight[] {
 export function shapeTarget(
   model: Model,
   brake: number | 'off',
-  landingSteps: number
+  landingSteps: number,
+  crownTenths: number = 0
 ): Target {
   const brakeSteps = brake === 'off' ? 0 : brake
   const mix = braked(model.weights, brakeSteps)
-  const invested =
-    (sumBy(mix, fund => fund.weight) * BigInt(3 - landingSteps)) / 3n
+  const kept = keptInCrowns({ landingSteps, crownTenths })
+  const isLanding = kept > crownTenths * 3
+  const invested = (sumBy(mix, fund => fund.weight) * BigInt(30 - kept)) / 30n
   return {
     modelId: model.id,
     brakeSteps,
-    landingSteps,
+    landingSteps: isLanding ? landingSteps : 0,
+    crownTenths: isLanding ? 0 : crownTenths,
     brakeOn: brake !== 'off',
     funds: rescaled(mix, invested),
     crowns: WHOLE - invested,

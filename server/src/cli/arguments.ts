@@ -1,3 +1,4 @@
+import { tenthsOf } from '@autoinvest/core/advice/mix'
 import { type Day, isDay } from '@autoinvest/core/calendar/days'
 import { InvalidArgumentError } from 'commander'
 
@@ -41,3 +42,9 @@ export const decimalArgument =
       `Give a number from 0 to ${most}, with at most two decimal places.`
     )
   }
+
+export function tenthsArgument(text: string): number {
+  const tenths = tenthsOf(text.replace(',', '.'))
+  if (tenths !== null) return tenths
+  throw new InvalidArgumentError('Give 0 to 1 in steps of a tenth, such as 0.8.')
+}

@@ -7,6 +7,7 @@ import {
   dayArgument,
   decimalArgument,
   instantArgument,
+  tenthsArgument,
   wholeArgument,
 } from './arguments.ts'
 
@@ -128,6 +129,7 @@ program
   )
   .option('--brake', 'use the market brake')
   .option('--landing', 'land softly on the last day')
+  .option('--crowns <share>', 'the part kept in crowns, such as 0.8, at the rates of interest.csv', tenthsArgument)
   .option(
     '--initial <crowns>',
     'the first deposit',

@@ -19,6 +19,7 @@ import { marketChecks } from './migrations/0014-market-checks.ts'
 import { ledger } from './migrations/0015-ledger.ts'
 import { controls } from './migrations/0016-controls.ts'
 import { reconciliation } from './migrations/0017-reconciliation.ts'
+import { crowns } from './migrations/0020-crowns.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -41,6 +42,7 @@ const STEPS: Record<string, string[]> = {
   '0015-ledger': ledger,
   '0016-controls': controls,
   '0017-reconciliation': reconciliation,
+  '0020-crowns': crowns,
 }
 
 const REPORT_EVERY_MS = 10_000

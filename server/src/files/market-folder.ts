@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import type { History } from '@autoinvest/core/backtest/timeline'
@@ -6,6 +7,7 @@ import type { Fund } from '@autoinvest/core/portfolio/fund'
 import { FileError } from './file-error.ts'
 import type { Lined } from './cells.ts'
 import { readFunds } from './market/funds.ts'
+import { readInterest } from './market/interest.ts'
 import { readModels } from './market/models.ts'
 import { type PriceRow, readPrices } from './market/prices.ts'
 import type { RateRow } from './market/rate-row.ts'
@@ -49,7 +51,7 @@ export function checkAgainstFunds(
 const oldestFirst = (a: { date: Day }, b: { date: Day }): number =>
   Number(a.date > b.date) - Number(a.date < b.date)
 
-/** Reads funds.csv, models.csv, prices.csv and rates.csv from one folder. */
+/** Reads funds.csv, models.csv, prices.csv and rates.csv from one folder, and interest.csv if it is there. */
 export async function readMarketFolder(dir: string): Promise<MarketData> {
   async function read<T>(
     name: string,
@@ -83,7 +85,9 @@ export async function readMarketFolder(dir: string): Promise<MarketData> {
     return rows
   })
   const rates = await read('rates.csv', readRates)
+  const interest = existsSync(join(dir, 'interest.csv')) ? await read('interest.csv', readInterest) : []
   return {
+ interest: interest.map(({ date, rate }) => ({ date, rate })),
     funds: funds.map(({ line, ...fund }) => fund),
     models: models.map(({ family, riskLevel, weights }) => ({
       family,

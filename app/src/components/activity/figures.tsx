@@ -44,7 +44,7 @@ function Figure({ label, total, ...amount }: FigureProps): ReactElement {
   )
 }
 
-/** Start + paid in − taken out − fee ± market = end. */
+/** Start + paid in − taken out − fee + interest ± market = end. */
 export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
   const { t } = useTranslation('activity')
   const { language } = useFormat()
@@ -60,6 +60,7 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
           value={-parseMoney(heading.takenOutCzk)}
         />
         <Figure label={name('fee')} value={-parseMoney(heading.feeCzk)} />
+        {Number(heading.interestCzk) > 0 && (<Figure label={name('interest')} value={heading.interestCzk} signed />)}
         <Figure label={name('market')} value={heading.marketCzk} change />
         <Figure
           label={heading.running ? t('now') : name('closing')}
@@ -72,11 +73,12 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
 }
 
 const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
-const INSIDE_GOALS = ['rebalancedCzk', 'boughtCzk', 'soldCzk'] as const
+const SHOWN_IF_ANY = ['interestCzk', 'rebalancedCzk', 'boughtCzk', 'soldCzk'] as const
 const TOTALS = {
   deposit: 'paidInCzk',
   withdrawal: 'takenOutCzk',
   fee: 'feeCzk',
+  interest: 'interestCzk',
   rebalance: 'rebalancedCzk',
   buy: 'boughtCzk',
   sell: 'soldCzk',
@@ -108,7 +110,7 @@ export function FilterTotals({
         <Row gap="sm" wrap>
           {[
             ...FLOWS,
-            ...INSIDE_GOALS.filter(part => Number(data[part]) > 0),
+            ...SHOWN_IF_ANY.filter(part => Number(data[part]) > 0),
           ].map(part => (
             <Figure key={part} label={t(`totals.${part}`)} value={data[part]} />
           ))}

@@ -49,11 +49,13 @@ function NextSteps({ steps, expectedOn }: Progress): ReactElement {
   )
 }
 
-function FeeSum({
-  fee,
+function Working({
+  of,
+  working,
   amount,
 }: {
-  fee: FeeWorking
+  of: 'fee' | 'interest'
+  working: FeeWorking
   amount: string
 }): ReactElement {
   const { t } = useTranslation('activity')
@@ -65,23 +67,23 @@ function FeeSum({
       </Text>
       <RowsCard>
         <DetailRow
-          label={t('fee.average')}
-          value={format.money(fee.averageValueCzk, { places: 'exact' })}
+          label={t(`${of}.average`)}
+          value={format.money(working.averageValueCzk, { places: 'exact' })}
         />
         <DetailRow
           label={t('fee.rate')}
-          value={`× ${format.percent(fee.rate, { places: 4 })}`}
+          value={`× ${format.percent(working.rate, { places: 4 })}`}
         />
-        <DetailRow label={t('fee.days')} value={`× ${fee.days} ÷ 365`} />
+        <DetailRow label={t('fee.days')} value={`× ${working.days} ÷ 365`} />
         <SumLine />
         <DetailRow
           strong
-          label={t('fee.result')}
+          label={t(`${of}.result`)}
           value={format.money(amount, { places: 'exact' })}
         />
       </RowsCard>
       <Text variant="small" color="secondary">
-        {t('fee.note')}
+        {t(`${of}.note`)}
       </Text>
     </Column>
   )
@@ -151,7 +153,8 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
           <DetailRow label={t('detail.symbol')} value={row.variableSymbol} />
         )}
       </Column>
-      {row.fee && <FeeSum fee={row.fee} amount={row.amountCzk} />}
+      {row.fee && <Working of="fee" working={row.fee} amount={row.amountCzk} />}
+{row.interest && <Working of="interest" working={row.interest} amount={row.amountCzk} />}
       <TradeGroups trades={row.trades} />
     </Column>
   )

@@ -27,6 +27,7 @@ const LOOKS: Record<
   deposit: { icon: 'deposit', tone: 'success', sign: 1n },
   withdrawal: { icon: 'withdrawal', tone: 'info', sign: -1n },
   fee: { icon: 'percent', tone: 'neutral', sign: -1n },
+  interest: { icon: 'piggy-bank', tone: 'success', sign: 1n },
   rebalance: { icon: 'scale', tone: 'neutral', sign: 0n },
   buy: { icon: 'plus', tone: 'info', sign: 0n },
   sell: { icon: 'minus', tone: 'info', sign: 0n },

@@ -25,6 +25,8 @@ export interface BacktestFlags extends Pick<
   risk: number
   brake?: boolean
   landing?: boolean
+  /** In tenths. */
+  crowns?: number
   initial: number
   monthly: number
   costBp: number
@@ -43,6 +45,7 @@ const trialOf = ({
   brake,
   landing,
   riskLevel: flags.risk,
+  crownTenths: flags.crowns ?? 0,
   initial: crowns(flags.initial),
   monthly: crowns(flags.monthly),
   tradeCost: BigInt(Math.round(flags.costBp * 100)),

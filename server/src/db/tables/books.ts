@@ -42,6 +42,8 @@ export interface StoredRunMarket {
   quotes: [string, Day, string, Day, string, boolean?][]
   modelIds: string[]
   feeRate: string
+  /** Left out while crowns earn nothing. */
+  interestRate?: string
   driftThreshold: string
   halted: boolean
   brake: Brake
@@ -61,12 +63,17 @@ export interface BookTables {
       carried: bigint
       valueDays: Money
       feeDays: number
+      interestAccrued: bigint
+ interestCarried: bigint
+ crownDays: Money
+ interestDays: number
       valuedOn: Day
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
       alignedModel: string | null
       alignedBrake: number
       alignedLanding: number
+ alignedCrowns: number
     }
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }

@@ -22,6 +22,7 @@ export interface GoalTables {
     riskLevel: number
     brake: Generated<boolean>
     landing: Generated<boolean>
+    crownTenths: Generated<number>
     /** What she means to pay and has not set up. */
     plannedMonthly: Money | null
     plannedInitial: Money | null

@@ -2,6 +2,7 @@ import type { Day } from '@autoinvest/core/calendar/days'
 import type { Price, Share } from '@autoinvest/core/money/amounts'
 import type { Split } from '@autoinvest/core/portfolio/splits'
 import type { Currency, Family, Fund } from '@autoinvest/core/portfolio/fund'
+import type { DatedRate } from '@autoinvest/core/portfolio/interest'
 import type { Generated } from 'kysely'
 
 import type { Json } from './columns.ts'
@@ -42,5 +43,6 @@ export interface MarketTables {
   splits: Split & { date: Day; appliedOn: Day | null }
   /** The fund's first close from that day on waits for staff, however little it moves. */
   expectedSplits: { isin: string; date: Day }
+  interestRates: DatedRate
   feeRates: { validFrom: Day; rate: Share }
 }

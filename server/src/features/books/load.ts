@@ -37,6 +37,7 @@ export const STRATEGY_FIELDS = [
   'riskLevel',
   'brake',
   'landing',
+  'crownTenths',
   'targetDate',
 ] as const
 
@@ -117,6 +118,7 @@ export async function loadLagging(
     riskLevel: row.riskLevel,
     brake: row.brake,
     landing: row.landing,
+ crownTenths: row.crownTenths,
     targetDate: row.targetDate,
     checkedOn: row.checkedOn,
     book: readBook(row),

@@ -29,7 +29,7 @@ export const readFlows = (row: StoredFlows): Flow[] =>
   }))
 
 export const readAlignedTo = (
-  row: Pick<BookRow, 'alignedModel' | 'alignedBrake' | 'alignedLanding'>
+  row: Pick<BookRow, 'alignedModel' | 'alignedBrake' | 'alignedLanding' | 'alignedCrowns'>
 ): Book['alignedTo'] =>
   row.alignedModel === null
     ? null
@@ -37,6 +37,7 @@ export const readAlignedTo = (
         modelId: row.alignedModel,
         brakeSteps: row.alignedBrake,
         landingSteps: row.alignedLanding,
+ crownTenths: row.alignedCrowns,
       }
 
 /** The book without its open movements. */
@@ -54,6 +55,12 @@ export function readBook(row: BookRow): Book {
       carried: row.carried,
       valueDays: row.valueDays,
       days: row.feeDays,
+    },
+    interestAccrual: {
+      exact: row.interestAccrued,
+      carried: row.interestCarried,
+      valueDays: row.crownDays,
+      days: row.interestDays,
     },
     alignedTo: readAlignedTo(row),
     movements: [],
@@ -89,9 +96,14 @@ const STATE: Columns<Book> = {
   carried: ['bigint', ({ accrual }) => accrual.carried],
   value_days: ['bigint', ({ accrual }) => accrual.valueDays],
   fee_days: ['int', ({ accrual }) => accrual.days],
+  interest_accrued: ['bigint', book => book.interestAccrual.exact],
+  interest_carried: ['bigint', book => book.interestAccrual.carried],
+  crown_days: ['bigint', book => book.interestAccrual.valueDays],
+  interest_days: ['int', book => book.interestAccrual.days],
   aligned_model: ['uuid', ({ alignedTo }) => alignedTo?.modelId ?? null],
   aligned_brake: ['int', ({ alignedTo }) => alignedTo?.brakeSteps ?? 0],
   aligned_landing: ['int', ({ alignedTo }) => alignedTo?.landingSteps ?? 0],
+  aligned_crowns: ['int', ({ alignedTo }) => alignedTo?.crownTenths ?? 0],
 }
 
 /** All that can change in a book with no new entry and no closed month. */

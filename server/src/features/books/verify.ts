@@ -45,7 +45,7 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
     db
       .selectFrom('movements')
       .select(['goalId', 'status', 'createdOn', 'amount', 'reason'])
-      .where(sql<boolean>`type = 'fee'`)
+      .where(sql<boolean>`type in ('fee', 'interest')`)
       .orderBy('goalId')
   )
   const entries = await openCursor(

@@ -3,11 +3,13 @@ import type { Share } from '@autoinvest/core/money/amounts'
 import { type Brake, RELEASED_BRAKE } from '@autoinvest/core/portfolio/brake'
 import type { Model } from '@autoinvest/core/portfolio/fund'
 import { quotesAfter, undoing } from '@autoinvest/core/portfolio/splits'
+import type { DatedRate } from '@autoinvest/core/portfolio/interest'
 import type { Target } from '@autoinvest/core/portfolio/target'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { type Context, remembered, today } from '../../context.ts'
 import { type FundCosts, readFundCosts } from './fund-costs.ts'
+import { readInterestRates } from './interest-rates.ts'
 import { feeRateOn } from './trading.ts'
 import { type Catalogue, modelsOn, readCatalogue } from './models.ts'
 import { quotesOn } from './quotes.ts'
@@ -19,6 +21,8 @@ export interface LiveMarket extends Catalogue {
   /** The version in force of each family and risk level. */
   models: Model[]
   feeRate: Share
+  /** Oldest first, announced ones included. */
+  interestRates: DatedRate[]
   costOn: FundCosts
   brake: Brake
   targetFor: (goal: Strategy) => Target
@@ -58,6 +62,7 @@ async function readMarket({ db }: Context, day: Day): Promise<LiveMarket> {
     day,
     models,
     feeRate,
+    interestRates: await readInterestRates(db),
     costOn: await readFundCosts(db),
     brake,
     targetFor: targetsOn(day, models, brake.steps),

@@ -14,6 +14,7 @@ export interface Strategy {
   riskLevel: number
   brake: boolean
   landing: boolean
+  crownTenths: number
   targetDate: Day | null
 }
 
@@ -29,17 +30,17 @@ export function targetsOn(
     landings.get(date) ??
     landings.set(date, landingStepsOn(day, date)).get(date)!
 
-  return ({ family, riskLevel, brake, landing, targetDate }) => {
+  return ({ family, riskLevel, brake, landing, crownTenths, targetDate }) => {
     const braked = brake ? brakeSteps : 'off'
     const landed = landing && targetDate ? landingSteps(targetDate) : 0
-    const key = `${family}${riskLevel}${braked}${landed}`
+    const key = `${family}${riskLevel}${braked}${landed}${crownTenths}`
     const target = known.get(key)
     if (target) return target
     const model = models.find(
       other => other.family === family && other.riskLevel === riskLevel
     )
     if (model)
-      return known.set(key, shapeTarget(model, braked, landed)).get(key)!
+      return known.set(key, shapeTarget(model, braked, landed, crownTenths)).get(key)!
     throw new Problem(409, 'no_model', {
       cs: 'Tuto skladbu investic teď nenabízíme. Zvolte prosím jinou.',
       en: 'We do not offer this mix at the moment. Please choose another.',

@@ -9,12 +9,14 @@ import {
   stepBrake,
   watchedMix,
 } from '@autoinvest/core/portfolio/brake'
+import { rateOn } from '@autoinvest/core/portfolio/interest'
 import { quotesAfter, type Split } from '@autoinvest/core/portfolio/splits'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { readSetting } from '../../db/settings.ts'
 import type { Db } from '../../db/tables.ts'
 import type { StoredRunMarket } from '../../db/tables/books.ts'
+import { readInterestRates } from '../../features/market/interest-rates.ts'
 import { type Catalogue, modelsOn } from '../../features/market/models.ts'
 import { quotesOnEach } from '../../features/market/quotes.ts'
 import { freezeQuotes, thawQuotes } from '../../features/market/run-market.ts'
@@ -73,16 +75,19 @@ export async function prepareFreezing(
   (day: Day, eve: Eve, quotes: Quotes, splits: Split[]) => StoredRunMarket
 > {
   const feeRateOn = await readFeeRates(db)
+  const interestRates = await readInterestRates(db)
   const driftThreshold = await readSetting(db, DRIFT_THRESHOLD)
   const halted = await readSetting(db, HALTED)
   return (day, eve, quotes, splits) => {
     const models = modelsOn(catalogue, day)
     // A split is no move of the market, so yesterday's prices are scaled to it.
     const before = splits.reduce(quotesAfter, thawQuotes(eve))
+    const interest = rateOn(interestRates, day)
     return {
       quotes: freezeQuotes(quotes),
       modelIds: models.map(model => model.id),
       feeRate: shareText(feeRateOn(day)),
+      ...(interest > 0n && { interestRate: shareText(interest) }),
       driftThreshold,
       halted,
       brake: stepBrake(eve.brake, watchedMix(models), before, quotes),

@@ -13,6 +13,7 @@ import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
 
 import { type Mark, marksOf } from '../month-ends.ts'
+import { interestDifferences } from './interest.ts'
 import type { Rebuilt } from './rebuild.ts'
 
 /** All that is stored of one goal's money. */
@@ -20,6 +21,7 @@ export interface StoredGoal {
   book: Book
   months: ClosedMonth[]
   marks: Mark[]
+  /** Its fees and its credits of interest. */
   fees: Pick<Movement, 'status' | 'createdOn' | 'amount' | 'reason'>[]
 }
 
@@ -152,6 +154,7 @@ export function compareGoal(stored: StoredGoal, rebuilt: Rebuilt): string[] {
   return [
     ...differences(figuresOf(stored), figuresOf(rebuilt)),
     ...feeDifferences(stored, rebuilt),
+    ...interestDifferences(stored.book, stored.fees, rebuilt),
     ...(isCharted ? [] : ['its chart differs from its months']),
   ]
 }

@@ -1,6 +1,7 @@
 import { addDays, type Day } from '@autoinvest/core/calendar/days'
 import type { Entry } from '@autoinvest/core/ledger/entry'
-import type { Money } from '@autoinvest/core/money/amounts'
+import type { Money, Share } from '@autoinvest/core/money/amounts'
+import { max } from '@autoinvest/core/money/decimal'
 import { type Book, newBook } from '@autoinvest/core/portfolio/book'
 import { passDay, type PastDay } from '@autoinvest/core/portfolio/day'
 import {
@@ -15,6 +16,8 @@ export interface Rebuilt {
   months: ClosedMonth[]
   /** Each day on which it had funds: their value, and the fee that accrued. */
   feeDays: { day: Day; value: Money; accrued: bigint }[]
+  /** Each day with a rate on crowns: the most that it had of them that day. */
+  interestDays: { day: Day; crowns: Money; rate: Share }[]
 }
 
 /** Lives a goal's days again up to `valuedOn`, from its entries in order of date. */
@@ -23,9 +26,10 @@ export async function rebuild(
   valuedOn: Day,
   markets: ReadonlyMap<Day, PastDay>
 ): Promise<Rebuilt> {
-  const rebuilt: Rebuilt = { book: newBook(valuedOn), months: [], feeDays: [] }
+  const rebuilt: Rebuilt = { book: newBook(valuedOn), months: [], feeDays: [], interestDays: [] }
   const { book, months, feeDays } = rebuilt
   let day: Day | undefined
+  let crowns = 0n
 
   function valueDaysBefore(end: Day): void {
     while (day !== undefined && day < end && day <= valuedOn) {
@@ -36,6 +40,9 @@ export async function rebuild(
       const value = book.accrual.valueDays - valueDays
       if (value > 0n)
         feeDays.push({ day, value, accrued: book.accrual.exact - exact })
+      if (crowns > 0n && market.interestRate > 0n)
+        rebuilt.interestDays.push({ day, crowns, rate: market.interestRate })
+      crowns = book.cash
       day = addDays(day, 1)
       const month = day.endsWith('-01') && day <= valuedOn && closeMonth(book)
       if (month) months.push(month)
@@ -46,6 +53,7 @@ export async function rebuild(
     day ??= entry.date
     valueDaysBefore(entry.date)
     recordEntry(book, entry)
+    crowns = max(crowns, book.cash)
   }
   valueDaysBefore(addDays(valuedOn, 1))
   return rebuilt

@@ -8,12 +8,12 @@ const CHECKS = {
   'Movement %: its entries differ from its amount or its orders': sql`
     select id from (
       select movement_id as id, kind, isin, date, amount, units from ledger
-      where kind in ('deposit', 'payout', 'fee', 'reversal', 'buy', 'sell')
+      where kind in ('deposit', 'payout', 'fee', 'interest', 'reversal', 'buy', 'sell')
       union all
       select movement_id, side, isin, filled_on, -amount, -units from orders where status = 'filled'
       union all
       select id, replace(type, 'withdrawal', 'payout'), null, posted_on, -amount, 0 from movements
-      where type in ('withdrawal', 'fee', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
+      where type in ('withdrawal', 'fee', 'interest', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
     ) sides group by id, kind, isin, date having sum(amount) <> 0 or sum(units) <> 0`,
   "Order %: its price is not its day's close and rate": sql`
     with quote as materialized (select * from run_quotes)

@@ -1,4 +1,5 @@
-import type { TransactionDetail } from '@autoinvest/contract/activity'
+import type { FeeWorking, TransactionDetail } from '@autoinvest/contract/activity'
+import type { Working } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
@@ -17,6 +18,8 @@ import {
 } from './present.ts'
 import { movementRows } from './rows.ts'
 import { scopeOf } from './scope.ts'
+
+const presentWorking = ({ month, averageValue, rate, days }: Working): FeeWorking => ({ month, averageValueCzk: averageValue, rate, days })
 
 /** A movement with its trades, or a single trade with its movement's reason. */
 export async function transactionDetail(
@@ -57,15 +60,8 @@ export async function transactionDetail(
     ...(single ? presentOrder(single, viewer) : presentMovement(row, viewer)),
     explanation: explain(row, orders, await liveMarket(ctx), locale, debt),
     variableSymbol: scope.goals.get(row.goalId)!.variableSymbol,
-    fee:
-      reason.type === 'fee' && !single
-        ? {
-            month: reason.month,
-            averageValueCzk: reason.averageValue,
-            rate: reason.rate,
-            days: reason.days,
-          }
-        : null,
+    fee: reason.type === 'fee' && !single ? presentWorking(reason) : null,
+    interest: reason.type === 'interest' ? presentWorking(reason) : null,
     trades: (single ? [single] : orders).map(order =>
       presentTrade(order, viewer)
     ),

@@ -10,7 +10,7 @@ import {
   explainRebalance,
   type Glossary,
 } from '@autoinvest/core/portfolio/explain'
-import type { Reason } from '@autoinvest/core/portfolio/movement'
+import type { Reason, Working } from '@autoinvest/core/portfolio/movement'
 
 import { show } from '../../../files/pdf/show.ts'
 import { bankNote } from '../../saving/withdrawals/bank-note.ts'
@@ -145,7 +145,7 @@ const CZECH_DAYS: Record<string, string> = { one: 'den', few: 'dny' }
 
 /** `100,000.00 Kč × 0.99% a year × 31 days ÷ 365` */
 export function feeFormula(
-  { averageValue, rate, days }: ReasonOf<'fee'>,
+  { averageValue, rate, days }: Working,
   to: Locale
 ): string {
   const value = show(to).money(averageValue)
@@ -165,6 +165,18 @@ function fee({ month, final }: ReasonOf<'fee'>): Text {
   return {
     cs: `Toto je poplatek za ${show('cs').month(month)}, jediný, který nám platíte. Počítáme ho každý den z hodnoty vašich fondů a jednou měsíčně ho strháváme přímo z cíle.`,
     en: `Our only fee, for ${show('en').month(month)}. It is counted each day on the value of your funds, and paid once a month out of the goal.`,
+  }
+}
+
+function interest({ month, final }: Working): Text {
+  if (final)
+    return {
+      cs: 'Vybrali jste z cíle všechno, a tak jsme úrok za poslední dny připsali hned.',
+      en: 'You took everything out of the goal, so we added the interest for the last days at once.',
+    }
+  return {
+    cs: `Toto je úrok za ${show('cs').month(month)}. Počítáme ho každý den z korun, které v cíli máte, a na konci měsíce ho do cíle připíšeme.`,
+    en: `Your interest for ${show('en').month(month)}. It is counted each day on the crowns in this goal, and added to it at the month's end.`,
   }
 }
 
@@ -235,6 +247,8 @@ export function explain(
       return withdrawal(row, reason, to)
     case 'fee':
       return fee(reason)[to]
+    case 'interest':
+      return interest(reason)[to]
     case 'reversal':
       return reversal(row, reason, debt, to)
     case 'split':

@@ -73,13 +73,14 @@ export async function activityOverview(
   const months = sums.map(sum => {
     const running = sum.month === monthOf(day)
     const statement = statements.get(sum.month) ?? null
-    const active = sum.paidIn !== 0n || sum.takenOut + sum.fee > 0n
+    const active = sum.paidIn !== 0n || sum.takenOut + sum.fee + sum.interest > 0n
     return {
       month: sum.month,
       openingCzk: moneyText(sum.opening),
       paidInCzk: moneyText(sum.paidIn),
       takenOutCzk: moneyText(sum.takenOut),
       feeCzk: moneyText(sum.fee),
+      interestCzk: moneyText(sum.interest),
       marketCzk: moneyText(sum.market),
       closingCzk: moneyText(sum.closing),
       running,

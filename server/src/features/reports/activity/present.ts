@@ -39,6 +39,7 @@ const SIGNS: Record<MovementType, bigint> = {
   deposit: 1n,
   withdrawal: -1n,
   fee: -1n,
+  interest: 1n,
   reversal: -1n,
   rebalance: 0n,
   split: 0n,
@@ -55,6 +56,7 @@ const STEPS: Record<MovementType, StepName[]> = {
   reversal: ['order', 'sale', 'payout'],
   rebalance: ['order', 'sale', 'purchase'],
   split: [],
+  interest: [],
 }
 
 /** Something that is late is expected today, never in the past. */

@@ -50,6 +50,7 @@ const TIMELINE: TransactionType[] = [
   'deposit',
   'withdrawal',
   'fee',
+  'interest',
   'rebalance',
   'reversal',
   'split',

@@ -135,6 +135,7 @@ export async function totalsOf(
     paidInCzk: moneyText(of('deposit') - of('reversal')),
     takenOutCzk: moneyText(of('withdrawal')),
     feeCzk: moneyText(of('fee')),
+    interestCzk: moneyText(of('interest')),
     rebalancedCzk: moneyText(of('rebalance')),
     boughtCzk: moneyText(of('buy')),
     soldCzk: moneyText(of('sell')),

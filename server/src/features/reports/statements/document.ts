@@ -34,13 +34,14 @@ export interface Issue {
 
 type Sum = Record<keyof typeof SUM_NAMES, Money>
 
-/** With their signs, so that the first five add up to the last. */
+/** With their signs, so that the others add up to the last. */
 function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
   return [
     [SUM_NAMES.opening[locale], show.money(sum.opening)],
     [SUM_NAMES.paidIn[locale], show.signed(sum.paidIn)],
     [SUM_NAMES.takenOut[locale], show.signed(-sum.takenOut)],
     [SUM_NAMES.fee[locale], show.signed(-sum.fee)],
+    ...(sum.interest === 0n ? [] : [[SUM_NAMES.interest[locale], show.signed(sum.interest)] satisfies [string, string]]),
     [SUM_NAMES.market[locale], show.signed(sum.market)],
     [SUM_NAMES.closing[locale], show.money(sum.closing)],
   ]
@@ -54,7 +55,8 @@ function summary(draft: Draft): void {
   figures(paper, sumInWords(draft, sum))
   paper.paragraph(
     words.performance(
-      show.signed(sum.market - sum.fee),
+      sum.interest > 0n,
+ show.signed(sum.market + sum.interest - sum.fee),
       show.signed(gain),
       facts.netDeposits > 0n
         ? show.percent(shareOf(gain, facts.netDeposits))
@@ -65,6 +67,8 @@ function summary(draft: Draft): void {
 
 /** In points: a goal's name stays with its sum and its first funds. */
 const GOAL_OPENING = 160
+/** In points: all columns of a goal's sum but the first. */
+const SUM_WIDTH = 425
 
 function goalSection(draft: Draft, goal: GoalMonth): void {
   const { paper, facts, words, show } = draft
@@ -87,7 +91,7 @@ function goalSection(draft: Draft, goal: GoalMonth): void {
       paper,
       parts.map(([title], index) => ({
         title,
-        width: index ? 85 : undefined,
+        width: index ? SUM_WIDTH / (parts.length - 1) : undefined,
         right: index > 0,
       })),
       [{ cells: parts.map(([, value]) => value) }]

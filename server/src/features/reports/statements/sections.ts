@@ -128,6 +128,8 @@ function noteOn(
       return method ? METHODS[method][locale] : ''
     case 'fee':
       return words.forMonth(show.month(reason.month))
+    case 'interest':
+      return feeFormula(reason, locale)
     case 'split':
       return `${reason.isin} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
     case 'rebalance':

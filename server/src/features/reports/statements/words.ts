@@ -7,8 +7,8 @@ const en = {
   currency: 'Currency',
   crowns: 'Czech crowns',
   month: 'Your month',
-  performance: (month: string, ever: string, share: string | null): string =>
-    `This month's result, the market's change less the fee, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
+  performance: (earned: boolean, month: string, ever: string, share: string | null): string =>
+    `This month's result, the market's change${earned ? ' and interest' : ''} less the fee, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
   goals: 'Your goals',
   symbol: 'Variable symbol',
   fund: 'Fund',
@@ -63,8 +63,8 @@ const cs: Words = {
   currency: 'Měna',
   crowns: 'české koruny',
   month: 'Váš měsíc',
-  performance: (month, ever, share) =>
-    `Výsledek za tento měsíc, tedy vývoj trhu po odečtení poplatku, je ${month}. Výsledek od začátku je ${ever}${share ? `, což je ${share} z toho, co jste vložili a nevybrali` : ''}.`,
+  performance: (earned, month, ever, share) =>
+    `Výsledek za tento měsíc, tedy vývoj trhu${earned ? ' a úrok' : ''} po odečtení poplatku, je ${month}. Výsledek od začátku je ${ever}${share ? `, což je ${share} z toho, co jste vložili a nevybrali` : ''}.`,
   goals: 'Vaše cíle',
   symbol: 'Variabilní symbol',
   fund: 'Fond',

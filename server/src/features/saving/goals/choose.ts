@@ -42,6 +42,7 @@ export function startingChoices(saver: Saver, market: LiveMarket): Choices {
     family: recommend(purpose, saver, market.models, market.day).family,
     brake: false,
     landing: false,
+    crownTenths: 0,
   }
 }
 
@@ -84,6 +85,7 @@ export function choose(
     family = before.family,
     brake = before.brake && riskLevel >= BRAKE_FROM_LEVEL,
     landing = before.landing && targetDate !== null,
+    crownShare: crownTenths = before.crownTenths,
     plannedMonthlyCzk = type === before.type ? before.plannedMonthly : null,
     plannedInitialCzk = type === before.type ? before.plannedInitial : null,
   } = asked
@@ -123,6 +125,7 @@ export function choose(
     family,
     brake,
     landing,
+    crownTenths,
     plannedMonthly: plannedMonthlyCzk || null,
     plannedInitial: plannedInitialCzk || null,
   }

@@ -65,6 +65,7 @@ export function presentGoal(
     family: goal.family,
     brake: goal.brake,
     landing: goal.landing,
+    crownShare: String(goal.crownTenths / 10),
     modelId: model.id,
     status: goal.status,
     variableSymbol: goal.kycStatus === 'approved' ? goal.variableSymbol : null,

@@ -3,6 +3,7 @@ import { planOf } from '@autoinvest/core/advice/plan'
 import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
+import { interestDue } from '@autoinvest/core/portfolio/interest'
 import { retarget } from '@autoinvest/core/portfolio/investing'
 import { goalValue } from '@autoinvest/core/portfolio/valuation'
 import { v7 as uuid } from 'uuid'
@@ -35,7 +36,7 @@ import { currentTerms } from './terms.ts'
 const MAX_GOALS = 100
 
 const isEmpty = (goal: StoredGoal, book: Book): boolean =>
-  holdsNothing(book) && book.movements.length === 0 && !goal.hasOpenCheckout
+  holdsNothing(book) && book.movements.length === 0 && interestDue(book) === 0n && !goal.hasOpenCheckout
 
 export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
   const goals = await findGoals(ctx.db, userId)
