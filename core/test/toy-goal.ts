@@ -18,7 +18,11 @@ import {
 } from '../src/portfolio/valuation.ts'
 import { requestWithdrawal } from '../src/portfolio/withdrawing.ts'
 
-export function targetOf(weights: Record<string, string>, landingSteps = 0, crownTenths = 0) {
+export function targetOf(
+  weights: Record<string, string>,
+  landingSteps = 0,
+  crownTenths = 0
+) {
   const lines = Object.entries(weights).map(([isin, weight]) => ({
     isin,
     assetClass: 'equity' as const,
@@ -29,7 +33,7 @@ export function targetOf(weights: Record<string, string>, landingSteps = 0, crow
     { id, family: 'classic', riskLevel: 3, version: 1, weights: lines },
     0,
     landingSteps,
- crownTenths
+    crownTenths
   )
 }
 

@@ -171,7 +171,9 @@ export function replay(timeline: Timeline, trial: Trial): Replay {
   const first = days[0]!.day
   const landings = trial.landing ? landingDays(days.at(-1)!.day) : []
   const targets = [0, 1, 2].map(brake =>
-    [0, 1, 2].map(landed => shapeTarget(model, brake, landed, trial.crownTenths))
+    [0, 1, 2].map(landed =>
+      shapeTarget(model, brake, landed, trial.crownTenths)
+    )
   )
   const isBand = trial.strategy === 'band'
   const book = newBook(first)

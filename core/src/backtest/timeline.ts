@@ -75,7 +75,12 @@ export function timelineOf(history: History): Timeline {
       if (fx) quotes.set(isin, makeQuote(date, close, fx.date, fx.rate))
     }
     brake = stepBrake(brake, mix, days.at(-1)?.quotes ?? quotes, quotes)
-    days.push({ day, quotes, brakeSteps: brake.steps, interestRate: rateOn(history.interest, day) })
+    days.push({
+      day,
+      quotes,
+      brakeSteps: brake.steps,
+      interestRate: rateOn(history.interest, day),
+    })
   }
   return { funds, versions, days }
 }

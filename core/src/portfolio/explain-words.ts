@@ -97,8 +97,14 @@ const en: Words = {
     'soft landing eased',
     'you changed the date or switched the soft landing off',
   ],
-  moreCrowns: ['more in crowns', 'you chose to keep more of this goal in crowns'],
-  fewerCrowns: ['less in crowns', 'you chose to keep less of this goal in crowns'],
+  moreCrowns: [
+    'more in crowns',
+    'you chose to keep more of this goal in crowns',
+  ],
+  fewerCrowns: [
+    'less in crowns',
+    'you chose to keep less of this goal in crowns',
+  ],
   idle: amount => [
     'cash put back to work',
     `${amount} was lying idle in this goal`,
@@ -191,8 +197,14 @@ const cs: Words = {
     'změna měkkého přistání',
     'změnili jste termín nebo vypnuli měkké přistání',
   ],
-  moreCrowns: ['větší část v korunách', 'zvýšili jste část, která zůstává v korunách'],
-  fewerCrowns: ['menší část v korunách', 'snížili jste část, která zůstává v korunách'],
+  moreCrowns: [
+    'větší část v korunách',
+    'zvýšili jste část, která zůstává v korunách',
+  ],
+  fewerCrowns: [
+    'menší část v korunách',
+    'snížili jste část, která zůstává v korunách',
+  ],
   idle: amount => [
     'investování volných korun',
     `v cíli zůstaly volné peníze (${amount})`,

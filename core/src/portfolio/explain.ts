@@ -123,7 +123,8 @@ function changesOfTarget(
     causes.push(marketsMovedBrake(reason) ? words.released : words.brakeOff)
   const movedBy = crownsMovedBy(from, to)
   const rose = keptInCrowns(to) > keptInCrowns(from)
-  if (movedBy === 'crowns') causes.push(rose ? words.moreCrowns : words.fewerCrowns)
+  if (movedBy === 'crowns')
+    causes.push(rose ? words.moreCrowns : words.fewerCrowns)
   if (movedBy === 'landing')
     causes.push(rose ? words.landing(to.landingSteps) : words.lifted)
   return causes
@@ -178,7 +179,9 @@ function newMix(
   const inShares = words.inShares(isDone, percent(targetOf('equity'), words))
   if (targetOf('cash') === 0n) return inShares
   const inCrowns = words.inCrowns(isDone, percent(targetOf('cash'), words))
-  return reason.cause === 'landing' || reason.cause === 'crowns' ? inCrowns : `${inShares} ${inCrowns}`
+  return reason.cause === 'landing' || reason.cause === 'crowns'
+    ? inCrowns
+    : `${inShares} ${inCrowns}`
 }
 
 /** Why a rebalance happened and what it did, in plain words. */

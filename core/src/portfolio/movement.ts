@@ -24,7 +24,13 @@ export interface Order {
 }
 
 export type MovementType =
-  'deposit' | 'withdrawal' | 'fee' | 'interest' | 'rebalance' | 'reversal' | 'split'
+  | 'deposit'
+  | 'withdrawal'
+  | 'fee'
+  | 'interest'
+  | 'rebalance'
+  | 'reversal'
+  | 'split'
 
 /** `ready` is a withdrawal that has its money and waits for the payout. */
 export type MovementStatus =

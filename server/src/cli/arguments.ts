@@ -46,5 +46,7 @@ export const decimalArgument =
 export function tenthsArgument(text: string): number {
   const tenths = tenthsOf(text.replace(',', '.'))
   if (tenths !== null) return tenths
-  throw new InvalidArgumentError('Give 0 to 1 in steps of a tenth, such as 0.8.')
+  throw new InvalidArgumentError(
+    'Give 0 to 1 in steps of a tenth, such as 0.8.'
+  )
 }

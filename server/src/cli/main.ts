@@ -129,7 +129,11 @@ program
   )
   .option('--brake', 'use the market brake')
   .option('--landing', 'land softly on the last day')
-  .option('--crowns <share>', 'the part kept in crowns, such as 0.8, at the rates of interest.csv', tenthsArgument)
+  .option(
+    '--crowns <share>',
+    'the part kept in crowns, such as 0.8, at the rates of interest.csv',
+    tenthsArgument
+  )
   .option(
     '--initial <crowns>',
     'the first deposit',

@@ -85,9 +85,11 @@ export async function readMarketFolder(dir: string): Promise<MarketData> {
     return rows
   })
   const rates = await read('rates.csv', readRates)
-  const interest = existsSync(join(dir, 'interest.csv')) ? await read('interest.csv', readInterest) : []
+  const interest = existsSync(join(dir, 'interest.csv'))
+    ? await read('interest.csv', readInterest)
+    : []
   return {
- interest: interest.map(({ date, rate }) => ({ date, rate })),
+    interest: interest.map(({ date, rate }) => ({ date, rate })),
     funds: funds.map(({ line, ...fund }) => fund),
     models: models.map(({ family, riskLevel, weights }) => ({
       family,

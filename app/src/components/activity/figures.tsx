@@ -60,7 +60,9 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
           value={-parseMoney(heading.takenOutCzk)}
         />
         <Figure label={name('fee')} value={-parseMoney(heading.feeCzk)} />
-        {Number(heading.interestCzk) > 0 && (<Figure label={name('interest')} value={heading.interestCzk} signed />)}
+        {Number(heading.interestCzk) > 0 && (
+          <Figure label={name('interest')} value={heading.interestCzk} signed />
+        )}
         <Figure label={name('market')} value={heading.marketCzk} change />
         <Figure
           label={heading.running ? t('now') : name('closing')}
@@ -73,7 +75,12 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
 }
 
 const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
-const SHOWN_IF_ANY = ['interestCzk', 'rebalancedCzk', 'boughtCzk', 'soldCzk'] as const
+const SHOWN_IF_ANY = [
+  'interestCzk',
+  'rebalancedCzk',
+  'boughtCzk',
+  'soldCzk',
+] as const
 const TOTALS = {
   deposit: 'paidInCzk',
   withdrawal: 'takenOutCzk',

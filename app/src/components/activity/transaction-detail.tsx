@@ -154,7 +154,9 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
         )}
       </Column>
       {row.fee && <Working of="fee" working={row.fee} amount={row.amountCzk} />}
-{row.interest && <Working of="interest" working={row.interest} amount={row.amountCzk} />}
+      {row.interest && (
+        <Working of="interest" working={row.interest} amount={row.amountCzk} />
+      )}
       <TradeGroups trades={row.trades} />
     </Column>
   )

@@ -33,6 +33,7 @@ const ICONS: Record<Decision['cause'], IconName> = {
   model: 'swap',
   brake: 'shield',
   landing: 'landing',
+  crowns: 'piggy-bank',
   idle_cash: 'sprout',
 }
 

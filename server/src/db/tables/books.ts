@@ -64,16 +64,16 @@ export interface BookTables {
       valueDays: Money
       feeDays: number
       interestAccrued: bigint
- interestCarried: bigint
- crownDays: Money
- interestDays: number
+      interestCarried: bigint
+      crownDays: Money
+      interestDays: number
       valuedOn: Day
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
       alignedModel: string | null
       alignedBrake: number
       alignedLanding: number
- alignedCrowns: number
+      alignedCrowns: number
     }
   /** A view of `books`. */
   holdings: OfGoal & { isin: string; units: Units; cost: Money }

@@ -32,7 +32,8 @@ const readRange = prepared('glances', db =>
       'flowAmounts',
       'alignedModel',
       'alignedBrake',
-      'alignedLanding', 'alignedCrowns',
+      'alignedLanding',
+      'alignedCrowns',
     ])
     .select(STRATEGY_FIELDS)
     .select(
@@ -58,7 +59,7 @@ export async function glanceAt(
     riskLevel: row.riskLevel,
     brake: row.brake,
     landing: row.landing,
- crownTenths: row.crownTenths,
+    crownTenths: row.crownTenths,
     targetDate: row.targetDate,
     isBusy: row.isBusy,
     valuedOn: row.valuedOn,

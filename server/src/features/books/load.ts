@@ -118,7 +118,7 @@ export async function loadLagging(
     riskLevel: row.riskLevel,
     brake: row.brake,
     landing: row.landing,
- crownTenths: row.crownTenths,
+    crownTenths: row.crownTenths,
     targetDate: row.targetDate,
     checkedOn: row.checkedOn,
     book: readBook(row),

@@ -29,7 +29,10 @@ export const readFlows = (row: StoredFlows): Flow[] =>
   }))
 
 export const readAlignedTo = (
-  row: Pick<BookRow, 'alignedModel' | 'alignedBrake' | 'alignedLanding' | 'alignedCrowns'>
+  row: Pick<
+    BookRow,
+    'alignedModel' | 'alignedBrake' | 'alignedLanding' | 'alignedCrowns'
+  >
 ): Book['alignedTo'] =>
   row.alignedModel === null
     ? null
@@ -37,7 +40,7 @@ export const readAlignedTo = (
         modelId: row.alignedModel,
         brakeSteps: row.alignedBrake,
         landingSteps: row.alignedLanding,
- crownTenths: row.alignedCrowns,
+        crownTenths: row.alignedCrowns,
       }
 
 /** The book without its open movements. */

@@ -16,7 +16,10 @@ export async function storeInterestRates(
   await insertMany(
     db,
     'interest_rates',
-    { date: ['date', ({ date }) => date], rate: ['bigint', ({ rate }) => rate] },
+    {
+      date: ['date', ({ date }) => date],
+      rate: ['bigint', ({ rate }) => rate],
+    },
     rates,
     sql`on conflict (date) do update set rate = excluded.rate`
   )

@@ -22,6 +22,6 @@ export async function readPastDays(
     day: date,
     quotes: thawQuotes(market),
     feeRate: parseShare(market.feeRate),
- interestRate: parseShare(market.interestRate ?? '0'),
+    interestRate: parseShare(market.interestRate ?? '0'),
   }))
 }

@@ -74,7 +74,7 @@ export function thawMarket(
     targetFor: targetsOn(day, models, stored.brake.steps),
     rules: {
       feeRate: parseShare(stored.feeRate),
- interestRate: parseShare(stored.interestRate ?? '0'),
+      interestRate: parseShare(stored.interestRate ?? '0'),
       driftThreshold: parseShare(stored.driftThreshold),
       tradeCost: 0n,
       halted: stored.halted,

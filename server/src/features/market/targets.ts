@@ -40,7 +40,9 @@ export function targetsOn(
       other => other.family === family && other.riskLevel === riskLevel
     )
     if (model)
-      return known.set(key, shapeTarget(model, braked, landed, crownTenths)).get(key)!
+      return known
+        .set(key, shapeTarget(model, braked, landed, crownTenths))
+        .get(key)!
     throw new Problem(409, 'no_model', {
       cs: 'Tuto skladbu investic teď nenabízíme. Zvolte prosím jinou.',
       en: 'We do not offer this mix at the moment. Please choose another.',

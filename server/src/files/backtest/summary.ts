@@ -47,7 +47,8 @@ export function describe({
 }: Replay): [title: string, terms: string] {
   const monthly =
     trial.monthly > 0n ? ` and ${crownsOf(trial.monthly)} a month` : ''
-  const crowns = trial.crownTenths > 0 ? ` with ${trial.crownTenths * 10} % in crowns` : ''
+  const crowns =
+    trial.crownTenths > 0 ? ` with ${trial.crownTenths * 10} % in crowns` : ''
   return [
     `The ${trial.family} model at risk ${trial.riskLevel}${crowns}, ${points[1]!.day} to ${points.at(-1)!.day}`,
     `${crownsOf(trial.initial)} at the start${monthly}; fee ${formatScaled(trial.feeRate, 4, 0)} % a year; ${formatScaled(trial.tradeCost, 2, 0)} basis points a trade; band of ${formatScaled(trial.driftThreshold, 4, 0)} points.`,
@@ -68,7 +69,9 @@ export function comparison(replays: Replay[]): string[][] {
       'Mean drift, points': (figures.meanDrift * 100).toFixed(1),
       'Paid in': crownsOf(run.points.at(-1)!.paidIn),
       'Fees paid': crownsOf(run.fees),
-      ...(replays.some(({ interest }) => interest > 0n) && { 'Interest earned': crownsOf(run.interest) }),
+      ...(replays.some(({ interest }) => interest > 0n) && {
+        'Interest earned': crownsOf(run.interest),
+      }),
       'Final value': crownsOf(run.points.at(-1)!.value),
     }
   })

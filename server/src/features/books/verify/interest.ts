@@ -26,7 +26,11 @@ interface Period {
  * limits the crowns that earned. The frozen rates must then give the interest.
  */
 function fits(period: Period, known: Rebuilt['interestDays']): boolean {
-  const { days, earned, crownDays: [least, most] } = period
+  const {
+    days,
+    earned,
+    crownDays: [least, most],
+  } = period
   if (days === 0) return earned === 0n && most === 0n
   if (days > known.length) return false
   const rates = known.map(day => day.rate)
@@ -55,7 +59,12 @@ export function interestDifferences(
     const rate = parseShare(reason.rate)
     if (abs(about * rate - earned) > about + days * (rate + 1n))
       found.push(`${name} does not give its amount`)
-    periods.push({ ...reason, name, earned, crownDays: [about - days, about + days] })
+    periods.push({
+      ...reason,
+      name,
+      earned,
+      crownDays: [about - days, about + days],
+    })
   }
   periods.sort((a, b) => a.until.localeCompare(b.until))
   const { exact, carried, valueDays, days } = book.interestAccrual
@@ -79,7 +88,9 @@ export function interestDifferences(
       ({ day }) => day > after && day <= period.until
     )
     if (!fits(period, known))
-      found.push(`${period.name} differs from the ledger's crowns and the days' rates`)
+      found.push(
+        `${period.name} differs from the ledger's crowns and the days' rates`
+      )
   })
   return found
 }

@@ -26,7 +26,12 @@ export async function rebuild(
   valuedOn: Day,
   markets: ReadonlyMap<Day, PastDay>
 ): Promise<Rebuilt> {
-  const rebuilt: Rebuilt = { book: newBook(valuedOn), months: [], feeDays: [], interestDays: [] }
+  const rebuilt: Rebuilt = {
+    book: newBook(valuedOn),
+    months: [],
+    feeDays: [],
+    interestDays: [],
+  }
   const { book, months, feeDays } = rebuilt
   let day: Day | undefined
   let crowns = 0n

@@ -1,4 +1,7 @@
-import type { FeeWorking, TransactionDetail } from '@autoinvest/contract/activity'
+import type {
+  FeeWorking,
+  TransactionDetail,
+} from '@autoinvest/contract/activity'
 import type { Working } from '@autoinvest/core/portfolio/movement'
 import { sql } from 'kysely'
 
@@ -19,7 +22,17 @@ import {
 import { movementRows } from './rows.ts'
 import { scopeOf } from './scope.ts'
 
-const presentWorking = ({ month, averageValue, rate, days }: Working): FeeWorking => ({ month, averageValueCzk: averageValue, rate, days })
+const presentWorking = ({
+  month,
+  averageValue,
+  rate,
+  days,
+}: Working): FeeWorking => ({
+  month,
+  averageValueCzk: averageValue,
+  rate,
+  days,
+})
 
 /** A movement with its trades, or a single trade with its movement's reason. */
 export async function transactionDetail(

@@ -73,7 +73,8 @@ export async function activityOverview(
   const months = sums.map(sum => {
     const running = sum.month === monthOf(day)
     const statement = statements.get(sum.month) ?? null
-    const active = sum.paidIn !== 0n || sum.takenOut + sum.fee + sum.interest > 0n
+    const active =
+      sum.paidIn !== 0n || sum.takenOut + sum.fee + sum.interest > 0n
     return {
       month: sum.month,
       openingCzk: moneyText(sum.opening),

@@ -41,7 +41,14 @@ function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
     [SUM_NAMES.paidIn[locale], show.signed(sum.paidIn)],
     [SUM_NAMES.takenOut[locale], show.signed(-sum.takenOut)],
     [SUM_NAMES.fee[locale], show.signed(-sum.fee)],
-    ...(sum.interest === 0n ? [] : [[SUM_NAMES.interest[locale], show.signed(sum.interest)] satisfies [string, string]]),
+    ...(sum.interest === 0n
+      ? []
+      : [
+          [SUM_NAMES.interest[locale], show.signed(sum.interest)] satisfies [
+            string,
+            string,
+          ],
+        ]),
     [SUM_NAMES.market[locale], show.signed(sum.market)],
     [SUM_NAMES.closing[locale], show.money(sum.closing)],
   ]
@@ -56,7 +63,7 @@ function summary(draft: Draft): void {
   paper.paragraph(
     words.performance(
       sum.interest > 0n,
- show.signed(sum.market + sum.interest - sum.fee),
+      show.signed(sum.market + sum.interest - sum.fee),
       show.signed(gain),
       facts.netDeposits > 0n
         ? show.percent(shareOf(gain, facts.netDeposits))

@@ -7,7 +7,12 @@ const en = {
   currency: 'Currency',
   crowns: 'Czech crowns',
   month: 'Your month',
-  performance: (earned: boolean, month: string, ever: string, share: string | null): string =>
+  performance: (
+    earned: boolean,
+    month: string,
+    ever: string,
+    share: string | null
+  ): string =>
     `This month's result, the market's change${earned ? ' and interest' : ''} less the fee, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
   goals: 'Your goals',
   symbol: 'Variable symbol',

@@ -36,7 +36,10 @@ import { currentTerms } from './terms.ts'
 const MAX_GOALS = 100
 
 const isEmpty = (goal: StoredGoal, book: Book): boolean =>
-  holdsNothing(book) && book.movements.length === 0 && interestDue(book) === 0n && !goal.hasOpenCheckout
+  holdsNothing(book) &&
+  book.movements.length === 0 &&
+  interestDue(book) === 0n &&
+  !goal.hasOpenCheckout
 
 export async function listGoals(ctx: Context, userId: string): Promise<Goal[]> {
   const goals = await findGoals(ctx.db, userId)
