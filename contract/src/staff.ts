@@ -51,6 +51,12 @@ export const staffSession = z.object({
 })
 export type StaffSession = z.infer<typeof staffSession>
 
+export const permissions = z.object({
+  role: z.enum(STAFF_ROLES),
+  /** By the names that the audit trail gives them. */
+  may: z.array(z.string()),
+})
+
 export const queueSizes = z.record(
   z.string(),
   z.object({ count: z.number(), oldestAt: instant.nullable() })

@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { IMPORT_KINDS } from '@autoinvest/contract/import-kinds'
+import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 import { Argument, Option, program } from 'commander'
 
 import manifest from '../../../package.json' with { type: 'json' }
@@ -79,7 +80,14 @@ staff
   .command('add')
   .description('make an account, and print its password and authenticator key')
   .argument('<email>')
-  .action(async email => (await staffCommands()).add(email))
+  .addOption(new Option('--role <role>').choices(STAFF_ROLES).default('admin'))
+  .action(async (email, { role }) => (await staffCommands()).add(email, role))
+staff
+  .command('role')
+  .description("change an account's role")
+  .argument('<email>')
+  .addArgument(new Argument('<role>').choices(STAFF_ROLES))
+  .action(async (email, role) => (await staffCommands()).giveRole(email, role))
 staff
   .command('remove')
   .description('close an account and end its sessions')
@@ -87,7 +95,7 @@ staff
   .action(async email => (await staffCommands()).remove(email))
 staff
   .command('list')
-  .description('print the address of each account')
+  .description('print the address and role of each account')
   .action(async () => (await staffCommands()).list())
 
 program

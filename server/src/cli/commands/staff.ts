@@ -1,9 +1,11 @@
 import { staffEmail } from '@autoinvest/contract/staff'
+import type { StaffRole } from '@autoinvest/contract/staff-roles'
 
 import {
   addStaff,
   checkDataKeys,
   removeStaff,
+  setRole,
 } from '../../features/people/staff/accounts.ts'
 import { withDatabase } from '../database.ts'
 
@@ -13,16 +15,22 @@ function emailOf(typed: string): string {
   return data
 }
 
-export async function add(typed: string): Promise<void> {
+export async function add(typed: string, role: StaffRole): Promise<void> {
   const email = emailOf(typed)
   const { password, totp } = await withDatabase(async ctx => {
     await checkDataKeys(ctx)
-    return addStaff(ctx, email)
+    return addStaff(ctx, email, role)
   })
   console.log(`Added ${email}. These are shown only once:`)
   console.log(`Password: ${password}`)
   console.log(`Authenticator key: ${totp.secret.base32}`)
   console.log(`Authenticator link: ${totp}`)
+}
+
+export async function giveRole(typed: string, role: StaffRole): Promise<void> {
+  const email = emailOf(typed)
+  await withDatabase(ctx => setRole(ctx, email, role))
+  console.log(`${email} now has the role ${role}.`)
 }
 
 export async function remove(typed: string): Promise<void> {
@@ -35,10 +43,10 @@ export async function list(): Promise<void> {
   const accounts = await withDatabase(({ db }) =>
     db
       .selectFrom('staff')
-      .select('email')
+      .select(['email', 'role'])
       .where('removedAt', 'is', null)
       .orderBy('email')
       .execute()
   )
-  for (const { email } of accounts) console.log(email)
+  for (const { email, role } of accounts) console.log(`${email}\t${role}`)
 }

@@ -18,5 +18,10 @@ export const controls: string[] = [
      reason text,
      check (status <> 'approved' or decided_by <> proposed_by)
    )`,
+  `alter table payment_files add agreed_open int`,
+  `create table uploaded_transfers (
+     transfer_id uuid primary key,
+     staff_id uuid not null references staff
+   )`,
   `create unique index proposals_waiting on proposals (digest) where status = 'waiting'`,
 ]

@@ -57,6 +57,8 @@ export interface BankTables {
     content: string
     createdAt: Date
     downloadedAt: Date | null
+    /** How many payments were open when two people agreed to its next download. */
+    agreedOpen: number | null
   }
   /** Shares its id with the withdrawal or the transfer that it pays. */
   filedPayments: {

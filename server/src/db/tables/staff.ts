@@ -42,6 +42,8 @@ export interface StaffTables {
     decidedAt: Date | null
     reason: string | null
   }
+  /** Who uploaded the statement that brought a transfer, if it came through the console. */
+  uploadedTransfers: { transferId: string; staffId: string }
   /** What the rate limits have counted, by minute since 1970. */
   requestCounts: { minute: number; key: string; hits: number }
   auditTrail: {

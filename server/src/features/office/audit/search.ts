@@ -33,6 +33,8 @@ const ABOUT = sql<About>`lateral (
     from transfers t where t.id = ${SUBJECT_ID}
   union all select '#' || number, null, null
     from payment_files p where p.id = ${SUBJECT_ID}
+  union all select concat_ws(' / ', title->>'cs', title->>'en'), null, null
+    from proposals r where r.id = ${SUBJECT_ID}
   union all select ticker || ' · ' || isin, null, null
     from funds where isin = subject
   limit 1)`.as('about')

@@ -1,3 +1,5 @@
+import type { Shown } from '@autoinvest/contract/proposals'
+
 import { type Context, inTransaction } from '../../../context.ts'
 import { alreadyDecided, notFound, type Problem } from '../../../problem.ts'
 import { notify } from '../../messages/notices/notify.ts'
@@ -8,6 +10,7 @@ import {
   refuseOpenWithdrawal,
 } from '../../people/identity/bank-account.ts'
 import { maskIban } from '../../people/identity/masked-iban.ts'
+import { fact } from '../proposals/facts.ts'
 
 export interface Review {
   staffId: string | null
@@ -72,6 +75,27 @@ export function reviewIdentity(
         : { kind: 'identity_approved', ...occasion },
     ])
   })
+}
+
+/** What a colleague agrees to. */
+export async function showIbanChange(ctx: Context, id: string): Promise<Shown> {
+  const { fullName, email, before, after, status } = await ctx.db
+    .selectFrom('ibanChanges')
+    .innerJoin('kycProfiles', 'kycProfiles.userId', 'ibanChanges.userId')
+    .innerJoin('users', 'users.id', 'ibanChanges.userId')
+    .select(['fullName', 'users.email', 'ibanChanges.status'])
+    .select(['kycProfiles.iban as before', 'ibanChanges.iban as after'])
+    .where('ibanChanges.id', '=', id)
+    .executeTakeFirstOrThrow(notFound)
+  if (status !== 'pending_review') throw noLongerWaiting()
+  return {
+    title: { cs: 'Změnit účet pro výplaty', en: 'Change a payout account' },
+    facts: [
+      fact('Klient', 'Client', `${fullName}, ${email}`),
+      fact('Dosavadní účet', 'Account until now', before),
+      fact('Nový účet', 'New account', after),
+    ],
+  }
 }
 
 export function reviewIbanChange(

@@ -10,26 +10,30 @@ import {
 import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 
 import type { Routes } from '../../../http/api.ts'
-import { sendNothing } from '../../../http/replies.ts'
+import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
 import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { findClients, readClientFile } from './client-files.ts'
 import { listReviews, waitingIbanChanges, waitingIdentities } from './queues.ts'
-import { reviewIbanChange, reviewIdentity } from './reviews.ts'
+import { reviewIbanChange, reviewIdentity, showIbanChange } from './reviews.ts'
+
+const REVIEWERS = ['operator', 'compliance'] as const
 
 const QUEUES = [
-  ['/staff/identities', 'identity checks', waitingIdentities, reviewIdentity],
-  ['/staff/iban-changes', 'IBAN changes', waitingIbanChanges, reviewIbanChange],
+  ['/staff/identities', 'identity checks', waitingIdentities],
+  ['/staff/iban-changes', 'IBAN changes', waitingIbanChanges],
 ] as const
 
 const VERDICTS = [
-  ['approve', approval],
-  ['reject', rejection],
+  ['/staff/identities/:id/approve', 'Approve an identity', approval, reviewIdentity, 'identity.approved'],
+  ['/staff/identities/:id/reject', 'Reject an identity', rejection, reviewIdentity, 'identity.rejected'],
+  ['/staff/iban-changes/:id/reject', 'Reject a new payout account', rejection, reviewIbanChange, 'iban.rejected'],
 ] as const
 
-export const staffClientRoutes: Routes = (api, ctx) => {
-  for (const [path, name, queue, review] of QUEUES) {
+export const staffClientRoutes: Routes = (api, outer) => {
+  for (const [path, name, queue] of QUEUES) {
     api.get(
       path,
       {
@@ -40,28 +44,30 @@ export const staffClientRoutes: Routes = (api, ctx) => {
           response: { 200: waitingReviews },
         },
       },
-      ({ query }) => listReviews(ctx, queue, query)
+      ({ query }) => listReviews(outer, queue, query)
     )
-    for (const [verdict, body] of VERDICTS) {
-      api.post(
-        `${path}/:id/${verdict}`,
-        {
-          config: staffAction(
-            ['operator', 'compliance'],
-            'identity.approved',
-            'identity.rejected',
-            'iban.approved',
-            'iban.rejected'
-          ),
-          schema: { summary: `Decide one of the ${name}`, params: byId, body },
-        },
-        async ({ staffId, params, body }, reply) => {
-          await review(ctx, params.id, { ...body, staffId })
-          return sendNothing(reply)
-        }
-      )
-    }
   }
+
+  for (const [path, summary, body, review, action] of VERDICTS) {
+    api.post(
+      path,
+      { config: staffAction(REVIEWERS, action), schema: { summary, params: byId, body } },
+      async ({ staffId, params, body: verdict }, reply) => {
+        await review(outer, params.id, { ...verdict, staffId })
+        return sendNothing(reply)
+      }
+    )
+  }
+
+  addTwoPersonRoute(api, outer, {
+    method: 'POST',
+    url: '/staff/iban-changes/:id/approve',
+    roles: REVIEWERS,
+    audits: ['iban.approved'],
+    schema: { summary: 'Approve a new payout account', params: byId, body: approval, response: NO_CONTENT },
+    show: (ctx, { params }) => showIbanChange(ctx, params.id),
+    run: (ctx, { staffId, params, body }) => reviewIbanChange(ctx, params.id, { ...body, staffId }),
+  })
 
   api.get(
     '/staff/clients',
@@ -74,9 +80,9 @@ export const staffClientRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, query }) => {
-      const found = await findClients(ctx, query.q)
+      const found = await findClients(outer, query.q)
       await audit(
-        ctx,
+        outer,
         staffId,
         'client.searched',
         query.q,
@@ -97,9 +103,9 @@ export const staffClientRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, params }) => {
-      const file = await readClientFile(ctx, params.id)
+      const file = await readClientFile(outer, params.id)
       await audit(
-        ctx,
+        outer,
         staffId,
         'identity.viewed',
         file.id,

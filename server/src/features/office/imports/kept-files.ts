@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto'
 
 import type { ImportKind } from '@autoinvest/contract/import-kinds'
+import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
 import { notFound } from '../../../problem.ts'
@@ -38,6 +39,12 @@ export async function keepFile(
     .returning('kind')
     .execute()
   return added.length > 0
+}
+
+/** A colleague who is asked to pay a transfer out is told who brought it in. */
+export async function noteUploader({ db }: Context, staffId: string, transferIds: readonly string[]): Promise<void> {
+  await sql`insert into uploaded_transfers
+    select unnest(${transferIds}::uuid[]), ${staffId}::uuid on conflict do nothing`.execute(db)
 }
 
 export async function downloadKept(

@@ -1,4 +1,5 @@
 import type { Context } from '../../../context.ts'
+import { hasColleague } from '../../people/staff/colleagues.ts'
 import { importFunds } from './funds.ts'
 import { importModels } from './models.ts'
 import type { Outcome } from './outcome.ts'
@@ -6,19 +7,20 @@ import type { ImportFile } from './read.ts'
 import { importPrices, importRates } from './ticks.ts'
 
 /** Call it in a transaction, unless it is a `preview`, which locks and stores nothing. */
-export function importMarket(
+export async function importMarket(
   ctx: Context,
   file: Exclude<ImportFile, { kind: 'bank' }>,
   { staffId, preview }: { staffId: string | null; preview: boolean }
 ): Promise<Outcome> {
+  const overseen = await hasColleague(ctx, staffId)
   switch (file.kind) {
     case 'funds':
       return importFunds(ctx, file.rows, preview)
     case 'models':
-      return importModels(ctx, file.rows, { staffId, preview })
+      return importModels(ctx, file.rows, { staffId, preview, overseen })
     case 'prices':
-      return importPrices(ctx, file.rows, preview)
+      return importPrices(ctx, file.rows, preview, overseen)
     case 'rates':
-      return importRates(ctx, file.rows, preview)
+      return importRates(ctx, file.rows, preview, overseen)
   }
 }

@@ -30,12 +30,13 @@ const WAITS: Text = {
 
 /**
  * Publishes only a model's first version, which no goal follows yet. A change
- * would trade savers' money, so it waits as a draft for staff's dry run.
+ * would trade savers' money, so it waits as a draft for staff's dry run. So
+ * does a first version that a colleague must agree to.
  */
 export async function importModels(
   ctx: Context,
   rows: readonly LinedRow[],
-  { staffId, preview }: { staffId: string | null; preview: boolean }
+  { staffId, preview, overseen }: { staffId: string | null; preview: boolean; overseen?: boolean }
 ): Promise<Outcome> {
   if (!preview) await lockFunds(ctx.db)
   const catalogue = await readCatalogue(ctx.db)
@@ -51,7 +52,7 @@ export async function importModels(
     const current = newestVersion({ versions: inForce }, row)
     if ([newest, current].some(model => model && hasSameWeights(model, row))) {
       counts.known += 1
-    } else if (newest || isFarTooBold(row, catalogue.funds)) {
+    } else if (newest || overseen || isFarTooBold(row, catalogue.funds)) {
       counts.queued += 1
       if (!preview) await keepDraft(ctx, staffId, row)
     } else {

@@ -87,7 +87,7 @@ export const importRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/imports/:kind/preview',
     route('What importing a file would do'),
-    request => withUpload(request, upload => previewImport(ctx, upload))
+    request => withUpload(request, upload => previewImport(ctx, upload, request.staffId))
   )
 
   api.post(

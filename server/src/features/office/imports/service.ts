@@ -7,7 +7,7 @@ import { type Context, inTransaction } from '../../../context.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { importStatements, previewStatements } from './bank.ts'
-import { isKept, keepFile, sha256Of } from './kept-files.ts'
+import { isKept, keepFile, noteUploader, sha256Of } from './kept-files.ts'
 import { importMarket } from './market.ts'
 import type { Outcome } from './outcome.ts'
 import { readAside } from './read-aside.ts'
@@ -83,6 +83,7 @@ export async function applyImport(
       file.kind === 'bank'
         ? await importStatements(ctx, file.statements, { repeated, ownAccount })
         : await importMarket(ctx, file, { staffId, preview: false })
+    if (staffId) await noteUploader(ctx, staffId, outcome.transferIds ?? [])
     const result = report(file, outcome, sha256, locale)
     const { sample, warnings, namesNoAccount, ...detail } = result
     await audit(
@@ -99,7 +100,8 @@ export async function applyImport(
 
 export async function previewImport(
   ctx: Context,
-  upload: Upload
+  upload: Upload,
+  staffId: string | null = null
 ): Promise<ImportReport> {
   const { kind, bytes, locale, ownAccount = false } = upload
   const file = await read(ctx, upload)
@@ -108,6 +110,6 @@ export async function previewImport(
   const outcome =
     file.kind === 'bank'
       ? await previewStatements(ctx, file.statements, options)
-      : await importMarket(ctx, file, { staffId: null, preview: true })
+      : await importMarket(ctx, file, { staffId, preview: true })
   return report(file, outcome, sha256, locale)
 }

@@ -41,11 +41,24 @@ function alreadyUsed(tick: Tick, known: Tick, line: number): FileError {
   return new FileError(text, line)
 }
 
-/** Harmless to repeat. A tick that moves too far is quarantined, with those behind it. */
+const needsTwo = ({ code, date }: Tick, line?: number): FileError =>
+  new FileError(
+    {
+      cs: `Soubor by změnil nebo uvolnil hodnotu ${code} pro ${date}, a k tomu jsou potřeba dva lidé. Rozhodněte o ní mezi zadrženými cenami, nebo soubor načtěte na příkazové řádce.`,
+      en: `The file would change or release the figure of ${code} for ${date}, which takes two people. Decide on it among the quarantined prices, or import the file on the command line.`,
+    },
+    line
+  )
+
+/**
+ * Harmless to repeat. A tick that moves too far is quarantined, with those behind it.
+ * An `overseen` member may only add ticks, or she could ease a suspect one through in steps.
+ */
 async function importTicks(
   ctx: Context,
   rows: readonly Lined<PriceRow | RateRow>[],
-  preview: boolean
+  preview: boolean,
+  overseen: boolean
 ): Promise<Outcome> {
   const { db } = ctx
   if (!preview) {
@@ -62,10 +75,14 @@ async function importTicks(
     if ([known.close, known.correctedFrom].includes(tick.close)) return false
     if (!known.quarantined && tick.date <= runUpTo)
       throw alreadyUsed(tick, known, rows[index]!.line)
+    if (overseen) throw needsTwo(tick, rows[index]!.line)
     replacing.add(tick)
     return true
   })
+  const held = [...stored.values()].filter(tick => tick.quarantined)
   const screened = await screen(db, stored, fresh)
+  const released = held.find(tick => !tick.quarantined)
+  if (overseen && released) throw needsTwo(released)
   if (!preview) await writeTicks(ctx, screened, 'replace')
   const sound = fresh.filter(tick => !tick.quarantined)
   const changed = sound.filter(tick => replacing.has(tick)).length
@@ -80,22 +97,24 @@ async function importTicks(
 export async function importPrices(
   ctx: Context,
   rows: readonly Lined<PriceRow>[],
-  preview = false
+  preview = false,
+  overseen = false
 ): Promise<Outcome> {
   checkAgainstFunds(rows, await readFunds(ctx.db))
   refuseFutureRows(ctx, rows)
   refuseEarlyCloses(ctx, rows)
-  return importTicks(ctx, rows, preview)
+  return importTicks(ctx, rows, preview, overseen)
 }
 
 /** Keeps only the currencies that funds trade in. */
 export async function importRates(
   ctx: Context,
   all: readonly Lined<RateRow>[],
-  preview = false
+  preview = false,
+  overseen = false
 ): Promise<Outcome> {
   refuseFutureRows(ctx, all)
   const rows = all.filter(row => NEEDED.includes(row.base))
-  const outcome = await importTicks(ctx, rows, preview)
+  const outcome = await importTicks(ctx, rows, preview, overseen)
   return { ...outcome, ignored: all.length - rows.length }
 }

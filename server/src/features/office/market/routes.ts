@@ -29,6 +29,8 @@ import { decideOnPrice, expectSplit, listQuarantined } from './quarantine.ts'
 import { discardDraft, stated, subjectOf } from './model-drafts.ts'
 import { listSlots, publishAsStaff } from './model-slots.ts'
 import type { ModelDraft } from '../../market/publish.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
+import { showModel, showVerdict } from './shown.ts'
 
 const draftOf = ({
   family,
@@ -40,7 +42,7 @@ const draftOf = ({
   weights: weights.map(({ isin, percent }) => ({ isin, weight: percent })),
 })
 
-export const marketRoutes: Routes = (api, ctx) => {
+export const marketRoutes: Routes = (api, outer) => {
   const funds = { 200: page(staffFund) }
   const quarantine = { 200: page(quarantinedPrice) }
 
@@ -50,7 +52,7 @@ export const marketRoutes: Routes = (api, ctx) => {
       config: STAFF_READS,
       schema: { summary: 'Every fund', response: funds },
     },
-    () => listFunds(ctx).then(wholePage)
+    () => listFunds(outer).then(wholePage)
   )
 
   api.post(
@@ -63,8 +65,8 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId }) => {
-      await addStandardFunds(ctx, staffId)
-      return listFunds(ctx).then(wholePage)
+      await addStandardFunds(outer, staffId)
+      return listFunds(outer).then(wholePage)
     }
   )
 
@@ -80,8 +82,8 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, params, body }) => {
-      await editFund(ctx, staffId, params.isin, body)
-      return listFunds(ctx).then(wholePage)
+      await editFund(outer, staffId, params.isin, body)
+      return listFunds(outer).then(wholePage)
     }
   )
 
@@ -97,8 +99,8 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, params, body }) => {
-      await setApproval(ctx, staffId, params.isin, body)
-      return listFunds(ctx).then(wholePage)
+      await setApproval(outer, staffId, params.isin, body)
+      return listFunds(outer).then(wholePage)
     }
   )
 
@@ -111,7 +113,7 @@ export const marketRoutes: Routes = (api, ctx) => {
         response: { 200: page(modelSlot) },
       },
     },
-    () => listSlots(ctx).then(wholePage)
+    () => listSlots(outer).then(wholePage)
   )
 
   api.post(
@@ -125,30 +127,29 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, body }) => {
-      const sums = await dryRunRange(ctx, draftOf(body), body.cursor ?? null)
+      const sums = await dryRunRange(outer, draftOf(body), body.cursor ?? null)
       if (!body.cursor)
-        await audit(ctx, staffId, 'model.dry-run', subjectOf(body), NO_CLIENT, {
+        await audit(outer, staffId, 'model.dry-run', subjectOf(body), NO_CLIENT, {
           weights: stated(draftOf(body).weights),
         })
       return sums
     }
   )
 
-  api.post(
-    '/staff/models',
-    {
-      config: staffAction(['operator'], 'model.publish'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/models',
+ roles: ['operator'],
+ audits: ['model.publish'],
       schema: {
         summary: 'Publish a new version of a model',
         body: newModel,
         response: { 200: publishedModel, 201: publishedModel },
       },
-    },
-    async ({ staffId, body }, reply) => {
-      const published = await publishAsStaff(ctx, staffId, draftOf(body), body)
-      return reply.status(published.added ? 201 : 200).send(published)
-    }
-  )
+ show: (ctx, { body }) => showModel(ctx, draftOf(body), body),
+ run: (ctx, { staffId, body }) => publishAsStaff(ctx, staffId, draftOf(body), body),
+status: published => (published.added ? 201 : 200),
+  })
 
   api.delete(
     '/staff/models/:family/:riskLevel/draft',
@@ -161,8 +162,8 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, params }) => {
-      await discardDraft(ctx, staffId, params)
-      return listSlots(ctx).then(wholePage)
+      await discardDraft(outer, staffId, params)
+      return listSlots(outer).then(wholePage)
     }
   )
 
@@ -178,8 +179,8 @@ export const marketRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ staffId, params, body }) => {
-      await expectSplit(ctx, staffId, { ...params, ...body })
-      return listFunds(ctx).then(wholePage)
+      await expectSplit(outer, staffId, { ...params, ...body })
+      return listFunds(outer).then(wholePage)
     }
   )
 
@@ -193,18 +194,16 @@ export const marketRoutes: Routes = (api, ctx) => {
         response: quarantine,
       },
     },
-    () => listQuarantined(ctx).then(wholePage)
+    () => listQuarantined(outer).then(wholePage)
   )
 
-  api.post(
-    '/staff/held-prices/:code/:date',
-    {
-      config: staffAction(
-        ['operator'],
-        'price.confirm',
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/held-prices/:code/:date',
+ roles: ['operator'],
+ audits: ['price.confirm',
         'price.correct',
-        'price.split'
-      ),
+        'price.split'],
       schema: {
         summary:
           'Confirm a quarantined close or rate, correct it, or record a split',
@@ -212,10 +211,10 @@ export const marketRoutes: Routes = (api, ctx) => {
         body: priceVerdict,
         response: quarantine,
       },
-    },
-    async ({ staffId, params, body }) => {
-      await decideOnPrice(ctx, staffId, params, body)
-      return listQuarantined(ctx).then(wholePage)
-    }
-  )
+ show: (ctx, { params, body }) => showVerdict(ctx, params, body),
+ async run(ctx, { staffId, params, body }) {
+await decideOnPrice(ctx, staffId, params, body)
+return listQuarantined(ctx).then(wholePage)
+},
+  })
 }

@@ -13,17 +13,21 @@ import { readCursor, readIdCursor } from '../../../http/paging.ts'
 import { NO_CONTENT, sendDownload, sendNothing } from '../../../http/replies.ts'
 import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { onlyItem } from '../only-item.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { summariseDue } from './due.ts'
 import { listFiledPayments, listPaymentFiles } from './file-list.ts'
 import {
   createPaymentFile,
   downloadPaymentFile,
   markFilePaid,
+  settleBeforeFiling,
 } from './files.ts'
+import { releaseFile } from './release.ts'
+import { showPaymentFile, showRelease } from './shown.ts'
 
 const fileCursor = z.tuple([z.coerce.number().pipe(z.int32())])
 
-export const paymentFileRoutes: Routes = (api, ctx) => {
+export const paymentFileRoutes: Routes = (api, outer) => {
   api.get(
     '/staff/payment-files/due',
     {
@@ -33,7 +37,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
         response: { 200: duePayments },
       },
     },
-    () => summariseDue(ctx)
+    () => summariseDue(outer)
   )
 
   api.get(
@@ -48,7 +52,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
     },
     ({ query }) =>
       listPaymentFiles(
-        ctx,
+        outer,
         { before: readCursor(query.cursor, fileCursor)?.[0] },
         query.limit
       )
@@ -65,7 +69,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ params }) =>
-      onlyItem(await listPaymentFiles(ctx, { only: params.id }, 1))
+      onlyItem(await listPaymentFiles(outer, { only: params.id }, 1))
   )
 
   api.get(
@@ -80,26 +84,41 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
     },
     ({ query }) =>
       listFiledPayments(
-        ctx,
+        outer,
         query.fileId,
         readIdCursor(query.cursor),
         query.limit
       )
   )
 
-  api.post(
-    '/staff/payment-files',
-    {
-      config: staffAction(['operator'], 'payment_file.created'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/payment-files',
+ roles: ['operator'],
+ audits: ['payment_file.created'],
       schema: {
         summary: 'Put approved withdrawals and returns into a new payment file',
         body: newPaymentFile,
         response: { 201: paymentFile },
       },
+first: settleBeforeFiling,
+ show: (ctx, { body }) => showPaymentFile(ctx, body.format),
+ run: (ctx, { staffId, body }) => createPaymentFile(ctx, staffId, body.format),
+  })
+
+  addTwoPersonRoute(api, outer, {
+    method: 'POST',
+    url: '/staff/payment-files/:id/release',
+    roles: ['operator'],
+    audits: ['payment_file.released'],
+    schema: {
+      summary: 'Allow one download of a file that no colleague has just agreed to',
+      params: byId,
+      response: NO_CONTENT,
     },
-    async ({ staffId, body }, reply) =>
-      reply.status(201).send(await createPaymentFile(ctx, staffId, body.format))
-  )
+    show: (ctx, { params }) => showRelease(ctx, params.id),
+    run: (ctx, { staffId, params }) => releaseFile(ctx, staffId, params.id),
+  })
 
   api.get(
     '/staff/payment-files/:id/content',
@@ -108,7 +127,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
       schema: { summary: 'Download a payment file', params: byId },
     },
     async ({ params, staffId }, reply) =>
-      sendDownload(reply, await downloadPaymentFile(ctx, staffId, params.id))
+      sendDownload(reply, await downloadPaymentFile(outer, staffId, params.id))
   )
 
   api.post(
@@ -122,7 +141,7 @@ export const paymentFileRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ params, staffId }, reply) => {
-      await markFilePaid(ctx, staffId, params.id)
+      await markFilePaid(outer, staffId, params.id)
       return sendNothing(reply)
     }
   )

@@ -12,15 +12,17 @@ import {
   writeAbo,
   writePain001,
 } from '../../../files/bank/payment-file.ts'
-import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
+import { alreadyDecided, Problem } from '../../../problem.ts'
 import { bookUnmatched } from '../../books/unmatched.ts'
 import { HALTED } from '../../market/trading.ts'
 import { audit } from '../../people/staff/audit.ts'
+import { hasColleague } from '../../people/staff/colleagues.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { lockTransfers } from '../transfers/receive.ts'
-import { readDue } from './due.ts'
+import { type DuePayment, readDue } from './due.ts'
 import { listPaymentFiles, nameOf } from './file-list.ts'
 import { payFiled, settleCovered } from './pay.ts'
+import { refuseUnagreed } from './release.ts'
 
 const FORMATS = {
   pain001: { write: writePain001, type: 'application/xml' },
@@ -30,21 +32,17 @@ const FORMATS = {
 const firstWorkingDay = (from: Day): Day =>
   isWorkingDay(from) ? from : firstWorkingDay(addDays(from, 1))
 
-/** Puts all that is due, and that the format can carry, into one new file. */
-export async function createPaymentFile(
-  outer: Context,
-  staffId: string | null,
-  format: PaymentFormat
-): Promise<PaymentFile> {
-  // On its own, so that it stays done even if no file comes of the rest.
-  await inTransaction(outer, async ctx => {
+/** On its own, so that it stays done even if no file comes of the rest. */
+export const settleBeforeFiling = (outer: Context): Promise<void> =>
+  inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
     await settleCovered(ctx)
   })
-  return inTransaction(outer, async ctx => {
-    const { db } = ctx
+
+/** What a new file would pay. Refuses if none can be made. */
+export async function lockPayable(ctx: Context, format: PaymentFormat): Promise<DuePayment[]> {
     await lockTransfers(ctx)
-    if (await readSetting(db, HALTED)) {
+    if (await readSetting(ctx.db, HALTED)) {
       throw new Problem(409, 'halted', {
         cs: 'Výplaty jsou zastaveny, proto teď soubor plateb vytvořit nelze.',
         en: 'Payouts are halted, so no payment file can be made now.',
@@ -59,6 +57,19 @@ export async function createPaymentFile(
         en: 'No payment is waiting for a file of this format.',
       })
     }
+return payments
+}
+
+/** Puts all that is due, and that the format can carry, into one new file. */
+export async function createPaymentFile(
+  outer: Context,
+  staffId: string | null,
+  format: PaymentFormat
+): Promise<PaymentFile> {
+  await settleBeforeFiling(outer)
+  return inTransaction(outer, async ctx => {
+    const { db } = ctx
+    const payments = await lockPayable(ctx, format)
     const { number } = await db
       .selectFrom('paymentFiles')
       .select(sql<number>`coalesce(max(number), 0) + 1`.as('number'))
@@ -70,9 +81,11 @@ export async function createPaymentFile(
       payer: ctx.config.dealer,
       payments,
     })
+    // Where its maker has a colleague, it comes here only as an approved proposal.
+    const agreedOpen = (await hasColleague(ctx, staffId)) ? payments.length : null
     await db
       .insertInto('paymentFiles')
-      .values({ ...file, content, downloadedAt: null })
+      .values({ ...file, content, downloadedAt: null, agreedOpen })
       .execute()
     await insertMany(
       db,
@@ -111,18 +124,19 @@ export async function createPaymentFile(
 }
 
 /** The same bytes every time. */
-export async function downloadPaymentFile(
-  ctx: Context,
+export function downloadPaymentFile(
+  outer: Context,
   staffId: string,
   id: string
 ): Promise<{ name: string; type: string; content: string }> {
+return inTransaction(outer, async ctx => {
+await refuseUnagreed(ctx, staffId, id)
   const file = await ctx.db
     .updateTable('paymentFiles')
-    .set({ downloadedAt: sql`coalesce(downloaded_at, ${ctx.clock.now()})` })
+    .set({ agreedOpen: null, downloadedAt: sql`coalesce(downloaded_at, ${ctx.clock.now()})` })
     .where('id', '=', id)
     .returningAll()
-    .executeTakeFirst()
-  if (!file) throw notFound()
+    .executeTakeFirstOrThrow()
   await audit(
     ctx,
     staffId,
@@ -135,6 +149,7 @@ export async function downloadPaymentFile(
     type: FORMATS[file.format].type,
     content: file.content,
   }
+})
 }
 
 /** Books every open payment of a file that the bank has carried out. */

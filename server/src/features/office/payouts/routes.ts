@@ -13,8 +13,10 @@ import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { onlyItem } from '../only-item.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { approvePayout, markWithdrawalPaid, resendPayout } from './pay.ts'
 import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
+import { showRejection } from './shown.ts'
 
 const STEPS = [
   [
@@ -114,30 +116,22 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
     )
   }
 
-  api.post(
-    '/staff/withdrawals/:id/reject',
-    {
-      config: staffAction(['operator', 'compliance'], 'withdrawal.rejected'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/withdrawals/:id/reject',
+ roles: ['operator', 'compliance'],
+ audits: ['withdrawal.rejected'],
       schema: {
         summary: 'Reject a withdrawal and invest its cash again',
         params: byId,
         body: withdrawalRejection,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await inTransaction(outer, async ctx => {
-        await rejectUnlessFiled(ctx, params.id, body)
-        await audit(
-          ctx,
-          staffId,
-          'withdrawal.rejected',
-          params.id,
-          touching.payments([params.id]),
-          body
-        )
-      })
-      return sendNothing(reply)
-    }
-  )
+ show: async (ctx, { params, body }) => body.refusedByBank ? showRejection(ctx, params.id, body.reason) : null,
+ async run(ctx, { staffId, params: { id }, body }) {
+await rejectUnlessFiled(ctx, id, body)
+const touched = touching.payments([id])
+await audit(ctx, staffId, 'withdrawal.rejected', id, touched, body)
+},
+  })
 }

@@ -26,6 +26,8 @@ interface TwoPersonRoute<Params, Body, Result> extends Omit<
     body?: z.ZodType<Body>
     response: Record<number, z.ZodType>
   }
+  /** Housekeeping that needs no colleague, and stays done if the action is refused. */
+  first?: (ctx: Context) => Promise<void>
   /**
    * What the colleague sees, or null where this case needs none. It is read
    * again when she approves, and must come out the same. So it takes the locks
@@ -81,6 +83,7 @@ export function addTwoPersonRoute<Params, Body, Result>(
       const sent = asSent.get(request)!
       const { show, run } = colleague(sent)
       const action = `${method} ${request.routeOptions.url}`
+      await route.first?.(outer)
       const [status, result] = await inTransaction(outer, async ctx => {
         const shown = (await hasColleague(ctx, staffId)) && (await show(ctx))
         if (shown) {

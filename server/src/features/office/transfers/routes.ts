@@ -13,9 +13,10 @@ import {
 
 import type { Routes } from '../../../http/api.ts'
 import { readIdCursor } from '../../../http/paging.ts'
-import { NO_CONTENT, sendNothing } from '../../../http/replies.ts'
-import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
+import { NO_CONTENT } from '../../../http/replies.ts'
+import { STAFF_READS } from '../../../http/staff-action.ts'
 import { onlyItem } from '../only-item.ts'
+import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import {
   assignTransfer,
@@ -34,8 +35,9 @@ import {
   mayRepay,
   readTransfer,
 } from './queue.ts'
+import { showAssignment, showBooking, showDebtClosing, showDismissal, showRepayment, showReturn } from './shown.ts'
 
-export const transferRoutes: Routes = (api, ctx) => {
+export const transferRoutes: Routes = (api, outer) => {
   api.get(
     '/staff/transfers',
     {
@@ -47,7 +49,7 @@ export const transferRoutes: Routes = (api, ctx) => {
       },
     },
     ({ query }) =>
-      listQueued(ctx, { after: readIdCursor(query.cursor) }, query.limit)
+      listQueued(outer, { after: readIdCursor(query.cursor) }, query.limit)
   )
 
   api.get(
@@ -61,7 +63,7 @@ export const transferRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ params }) =>
-      onlyItem(await listQueued(ctx, { only: params.id }, 1))
+      onlyItem(await listQueued(outer, { only: params.id }, 1))
   )
 
   api.get(
@@ -78,14 +80,14 @@ export const transferRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ params }) => {
-      const transfer = await readTransfer(ctx, params.id)
+      const transfer = await readTransfer(outer, params.id)
       return {
-        twins: await findTwins(ctx, transfer),
+        twins: await findTwins(outer, transfer),
         debtors: mayRepay(transfer)
-          ? await readDebtors(ctx.db, transfer.amount)
+          ? await readDebtors(outer.db, transfer.amount)
           : [],
-        senderGoals: await findSenderGoals(ctx, transfer),
-        originals: await findOriginals(ctx, transfer),
+        senderGoals: await findSenderGoals(outer, transfer),
+        originals: await findOriginals(outer, transfer),
       }
     }
   )
@@ -102,47 +104,44 @@ export const transferRoutes: Routes = (api, ctx) => {
       },
     },
     async ({ params, query }) =>
-      findOwner(ctx, await readTransfer(ctx, params.id), query.variableSymbol)
+      findOwner(outer, await readTransfer(outer, params.id), query.variableSymbol)
   )
 
-  api.post(
-    '/staff/transfers/:id/assign',
-    {
-      config: staffAction(['operator'], 'transfer.credited'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/transfers/:id/assign',
+ roles: ['operator'],
+ audits: ['transfer.credited'],
       schema: {
         summary: 'Pay a transfer into a goal',
         params: byId,
         body: transferAssignment,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await assignTransfer(ctx, { staffId, ...params }, body.variableSymbol)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showAssignment(ctx, params.id, body.variableSymbol),
+ run: (ctx, { staffId, params, body }) => assignTransfer(ctx, { staffId, ...params }, body.variableSymbol),
+  })
 
-  api.post(
-    '/staff/transfers/:id/return',
-    {
-      config: staffAction(['operator'], 'transfer.returned'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/transfers/:id/return',
+ roles: ['operator'],
+ audits: ['transfer.returned'],
       schema: {
         summary: 'Send a transfer back in the next payment file',
         params: byId,
         body: transferReturn,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await returnTransfer(ctx, { staffId, ...params }, body?.iban)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showReturn(ctx, params.id, body?.iban),
+ run: (ctx, { staffId, params, body }) => returnTransfer(ctx, { staffId, ...params }, body?.iban),
+  })
 
-  api.post(
-    '/staff/transfers/:id/book',
-    {
-      config: staffAction(['operator'], 'transfer.booked', 'transfer.bounced'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/transfers/:id/book',
+ roles: ['operator'],
+ audits: ['transfer.booked', 'transfer.bounced'],
       schema: {
         summary:
           'Book a reversal, or a payment that came back, against its original',
@@ -150,61 +149,52 @@ export const transferRoutes: Routes = (api, ctx) => {
         body: reversalBooking,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await bookReversal(ctx, { staffId, ...params }, body.originalId)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showBooking(ctx, params.id, body.originalId),
+ run: (ctx, { staffId, params, body }) => bookReversal(ctx, { staffId, ...params }, body.originalId),
+  })
 
-  api.post(
-    '/staff/transfers/:id/repay',
-    {
-      config: staffAction(['operator'], 'transfer.repaid'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/transfers/:id/repay',
+ roles: ['operator'],
+ audits: ['transfer.repaid'],
       schema: {
         summary: "Count a transfer towards a client's debt",
         params: byId,
         body: debtRepayment,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await repayDebt(ctx, { staffId, ...params }, body.clientId)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showRepayment(ctx, params.id, body.clientId),
+ run: (ctx, { staffId, params, body }) => repayDebt(ctx, { staffId, ...params }, body.clientId),
+  })
 
-  api.post(
-    '/staff/clients/:id/close-debt',
-    {
-      config: staffAction(['operator'], 'debt.closed'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/clients/:id/close-debt',
+ roles: ['operator'],
+ audits: ['debt.closed'],
       schema: {
         summary: 'Close a debt that the dealer has made good',
         params: byId,
         body: debtClosing,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await closeDebt(ctx, { staffId, ...params }, body.reason)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showDebtClosing(ctx, params.id, body.reason),
+ run: (ctx, { staffId, params, body }) => closeDebt(ctx, { staffId, ...params }, body.reason),
+  })
 
-  api.post(
-    '/staff/transfers/:id/dismiss',
-    {
-      config: staffAction(['operator'], 'transfer.dismissed'),
+  addTwoPersonRoute(api, outer, {
+ method: 'POST',
+ url: '/staff/transfers/:id/dismiss',
+ roles: ['operator'],
+ audits: ['transfer.dismissed'],
       schema: {
         summary: "Set aside what is no client's money",
         params: byId,
         body: transferDismissal,
         response: NO_CONTENT,
       },
-    },
-    async ({ params, staffId, body }, reply) => {
-      await dismissTransfer(ctx, { staffId, ...params }, body.reason)
-      return sendNothing(reply)
-    }
-  )
+ show: (ctx, { params, body }) => showDismissal(ctx, params.id, body.reason),
+ run: (ctx, { staffId, params, body }) => dismissTransfer(ctx, { staffId, ...params }, body.reason),
+  })
 }

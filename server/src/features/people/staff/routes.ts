@@ -1,4 +1,5 @@
 import {
+  permissions,
   type StaffSession,
   staffSession,
   staffSignIn,
@@ -8,6 +9,8 @@ import type { FastifyReply } from 'fastify'
 import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { sendNothing } from '../../../http/replies.ts'
+import { mayDo, STAFF_READS } from '../../../http/staff-action.ts'
+import { roleOf } from './colleagues.ts'
 import { cookieOptions, sendRetryAfter } from '../auth/transport.ts'
 import {
   closeSession,
@@ -55,6 +58,19 @@ export const staffRoutes: Routes = (api, ctx) => {
       schema: { summary: "An access token for the session's cookie", response },
     },
     ({ cookies }) => renewSession(ctx, cookies[COOKIE] ?? '')
+  )
+
+  api.get(
+    '/staff/permissions',
+    {
+      config: STAFF_READS,
+      schema: { summary: "What the caller's role may do", response: { 200: permissions } },
+    },
+    async ({ staffId }) => {
+      const role = (await roleOf(ctx, staffId))!
+      const actions = [...api.staffActions.values()].filter(action => mayDo(role, action))
+      return { role, may: [...new Set(actions.flatMap(({ audits }) => audits))] }
+    }
   )
 
   api.post(
