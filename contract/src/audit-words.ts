@@ -45,7 +45,10 @@ export const AUDIT_ACTIONS = {
     'Stažení platebního souboru',
     'Payment file downloaded'
   ),
-  'payment_file.released': named('Povolení stáhnout soubor', 'Download of a file allowed'),
+  'payment_file.released': named(
+    'Povolení stáhnout soubor',
+    'Download of a file allowed'
+  ),
   'payment_file.paid': named('Vyplacení souboru', 'Payment file paid'),
   'payment.refund': named('Žádost o vrácení platby', 'Refund asked for'),
   'mail.retry': named('Nové odeslání e-mailů', 'Failed mail tried again'),

@@ -24,7 +24,7 @@ export const draft = (riskLevel, percents, rest = {}) => ({
 })
 
 /**
- * Two members of staff and a market that the test sets.
+ * One member of staff in two sessions, and a market that the test sets.
  * On PostgreSQL, since the embedded database hides races.
  */
 export function useDealer() {

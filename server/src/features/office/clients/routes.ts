@@ -27,9 +27,27 @@ const QUEUES = [
 ] as const
 
 const VERDICTS = [
-  ['/staff/identities/:id/approve', 'Approve an identity', approval, reviewIdentity, 'identity.approved'],
-  ['/staff/identities/:id/reject', 'Reject an identity', rejection, reviewIdentity, 'identity.rejected'],
-  ['/staff/iban-changes/:id/reject', 'Reject a new payout account', rejection, reviewIbanChange, 'iban.rejected'],
+  [
+    '/staff/identities/:id/approve',
+    'Approve an identity',
+    approval,
+    reviewIdentity,
+    'identity.approved',
+  ],
+  [
+    '/staff/identities/:id/reject',
+    'Reject an identity',
+    rejection,
+    reviewIdentity,
+    'identity.rejected',
+  ],
+  [
+    '/staff/iban-changes/:id/reject',
+    'Reject a new payout account',
+    rejection,
+    reviewIbanChange,
+    'iban.rejected',
+  ],
 ] as const
 
 export const staffClientRoutes: Routes = (api, outer) => {
@@ -51,7 +69,10 @@ export const staffClientRoutes: Routes = (api, outer) => {
   for (const [path, summary, body, review, action] of VERDICTS) {
     api.post(
       path,
-      { config: staffAction(REVIEWERS, action), schema: { summary, params: byId, body } },
+      {
+        config: staffAction(REVIEWERS, action),
+        schema: { summary, params: byId, body },
+      },
       async ({ staffId, params, body: verdict }, reply) => {
         await review(outer, params.id, { ...verdict, staffId })
         return sendNothing(reply)
@@ -64,9 +85,15 @@ export const staffClientRoutes: Routes = (api, outer) => {
     url: '/staff/iban-changes/:id/approve',
     roles: REVIEWERS,
     audits: ['iban.approved'],
-    schema: { summary: 'Approve a new payout account', params: byId, body: approval, response: NO_CONTENT },
+    schema: {
+      summary: 'Approve a new payout account',
+      params: byId,
+      body: approval,
+      response: NO_CONTENT,
+    },
     show: (ctx, { params }) => showIbanChange(ctx, params.id),
-    run: (ctx, { staffId, params, body }) => reviewIbanChange(ctx, params.id, { ...body, staffId }),
+    run: (ctx, { staffId, params, body }) =>
+      reviewIbanChange(ctx, params.id, { ...body, staffId }),
   })
 
   api.get(

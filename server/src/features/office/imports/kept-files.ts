@@ -42,9 +42,15 @@ export async function keepFile(
 }
 
 /** A colleague who is asked to pay a transfer out is told who brought it in. */
-export async function noteUploader({ db }: Context, staffId: string, transferIds: readonly string[]): Promise<void> {
+export async function noteUploader(
+  { db }: Context,
+  staffId: string,
+  transferIds: readonly string[]
+): Promise<void> {
   await sql`insert into uploaded_transfers
-    select unnest(${transferIds}::uuid[]), ${staffId}::uuid on conflict do nothing`.execute(db)
+    select unnest(${transferIds}::uuid[]), ${staffId}::uuid on conflict do nothing`.execute(
+    db
+  )
 }
 
 export async function downloadKept(

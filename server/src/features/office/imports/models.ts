@@ -36,7 +36,11 @@ const WAITS: Text = {
 export async function importModels(
   ctx: Context,
   rows: readonly LinedRow[],
-  { staffId, preview, overseen }: { staffId: string | null; preview: boolean; overseen?: boolean }
+  {
+    staffId,
+    preview,
+    overseen,
+  }: { staffId: string | null; preview: boolean; overseen?: boolean }
 ): Promise<Outcome> {
   if (!preview) await lockFunds(ctx.db)
   const catalogue = await readCatalogue(ctx.db)

@@ -87,7 +87,8 @@ export const importRoutes: Routes = (api, ctx) => {
   api.post(
     '/staff/imports/:kind/preview',
     route('What importing a file would do'),
-    request => withUpload(request, upload => previewImport(ctx, upload, request.staffId))
+    request =>
+      withUpload(request, upload => previewImport(ctx, upload, request.staffId))
   )
 
   api.post(

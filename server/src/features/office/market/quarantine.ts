@@ -143,18 +143,22 @@ async function recordSplit(
 }
 
 /** Refuses unless this tick is the one that waits, at the figure that staff have `seen`. */
-export async function lockSuspect(ctx: Context, { code, date }: Pick<Tick, 'code' | 'date'>, seen?: Price): Promise<Suspect> {
-    await lockFunds(ctx.db)
-    const suspect = (await findSuspects(ctx.db)).find(
-      tick => tick.code === code && tick.date === date
-    )
-    if (!suspect || suspect.close !== (seen ?? suspect.close)) {
-      throw alreadyDecided({
-        cs: 'Tato cena není na řadě. Možná ji už vyřídil někdo jiný.',
-        en: 'This close is not the one that waits. Someone else may have dealt with it.',
-      })
-    }
-return suspect
+export async function lockSuspect(
+  ctx: Context,
+  { code, date }: Pick<Tick, 'code' | 'date'>,
+  seen?: Price
+): Promise<Suspect> {
+  await lockFunds(ctx.db)
+  const suspect = (await findSuspects(ctx.db)).find(
+    tick => tick.code === code && tick.date === date
+  )
+  if (!suspect || suspect.close !== (seen ?? suspect.close)) {
+    throw alreadyDecided({
+      cs: 'Tato cena není na řadě. Možná ji už vyřídil někdo jiný.',
+      en: 'This close is not the one that waits. Someone else may have dealt with it.',
+    })
+  }
+  return suspect
 }
 
 /** A corrected close is screened like a new one, so a slip of the finger stays quarantined. */

@@ -129,26 +129,34 @@ export const marketRoutes: Routes = (api, outer) => {
     async ({ staffId, body }) => {
       const sums = await dryRunRange(outer, draftOf(body), body.cursor ?? null)
       if (!body.cursor)
-        await audit(outer, staffId, 'model.dry-run', subjectOf(body), NO_CLIENT, {
-          weights: stated(draftOf(body).weights),
-        })
+        await audit(
+          outer,
+          staffId,
+          'model.dry-run',
+          subjectOf(body),
+          NO_CLIENT,
+          {
+            weights: stated(draftOf(body).weights),
+          }
+        )
       return sums
     }
   )
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/models',
- roles: ['operator'],
- audits: ['model.publish'],
-      schema: {
-        summary: 'Publish a new version of a model',
-        body: newModel,
-        response: { 200: publishedModel, 201: publishedModel },
-      },
- show: (ctx, { body }) => showModel(ctx, draftOf(body), body),
- run: (ctx, { staffId, body }) => publishAsStaff(ctx, staffId, draftOf(body), body),
-status: published => (published.added ? 201 : 200),
+    method: 'POST',
+    url: '/staff/models',
+    roles: ['operator'],
+    audits: ['model.publish'],
+    schema: {
+      summary: 'Publish a new version of a model',
+      body: newModel,
+      response: { 200: publishedModel, 201: publishedModel },
+    },
+    show: (ctx, { body }) => showModel(ctx, draftOf(body), body),
+    run: (ctx, { staffId, body }) =>
+      publishAsStaff(ctx, staffId, draftOf(body), body),
+    status: published => (published.added ? 201 : 200),
   })
 
   api.delete(
@@ -198,23 +206,21 @@ status: published => (published.added ? 201 : 200),
   )
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/held-prices/:code/:date',
- roles: ['operator'],
- audits: ['price.confirm',
-        'price.correct',
-        'price.split'],
-      schema: {
-        summary:
-          'Confirm a quarantined close or rate, correct it, or record a split',
-        params: byTick,
-        body: priceVerdict,
-        response: quarantine,
-      },
- show: (ctx, { params, body }) => showVerdict(ctx, params, body),
- async run(ctx, { staffId, params, body }) {
-await decideOnPrice(ctx, staffId, params, body)
-return listQuarantined(ctx).then(wholePage)
-},
+    method: 'POST',
+    url: '/staff/held-prices/:code/:date',
+    roles: ['operator'],
+    audits: ['price.confirm', 'price.correct', 'price.split'],
+    schema: {
+      summary:
+        'Confirm a quarantined close or rate, correct it, or record a split',
+      params: byTick,
+      body: priceVerdict,
+      response: quarantine,
+    },
+    show: (ctx, { params, body }) => showVerdict(ctx, params, body),
+    async run(ctx, { staffId, params, body }) {
+      await decideOnPrice(ctx, staffId, params, body)
+      return listQuarantined(ctx).then(wholePage)
+    },
   })
 }

@@ -1,19 +1,33 @@
 import type { Shown } from '@autoinvest/contract/proposals'
 import type { NewModel, priceVerdict } from '@autoinvest/contract/staff-market'
-import { type Price, priceText, shareText } from '@autoinvest/core/money/amounts'
+import {
+  type Price,
+  priceText,
+  shareText,
+} from '@autoinvest/core/money/amounts'
 import type * as z from 'zod'
 
 import { type Context, today } from '../../../context.ts'
 import { readCatalogue } from '../../market/models.ts'
-import { type ModelDraft, newestVersion, scheduledFrom } from '../../market/publish.ts'
+import {
+  type ModelDraft,
+  newestVersion,
+  scheduledFrom,
+} from '../../market/publish.ts'
 import { lockFunds } from '../../market/store.ts'
 import type { Tick } from '../../market/ticks.ts'
 import { fact } from '../proposals/facts.ts'
 import { lockSuspect } from './quarantine.ts'
 
 const VERDICTS = {
-  confirm: { cs: 'Potvrdit zadrženou cenu nebo kurz', en: 'Confirm a quarantined close or rate' },
-  correct: { cs: 'Opravit zadrženou cenu nebo kurz', en: 'Correct a quarantined close or rate' },
+  confirm: {
+    cs: 'Potvrdit zadrženou cenu nebo kurz',
+    en: 'Confirm a quarantined close or rate',
+  },
+  correct: {
+    cs: 'Opravit zadrženou cenu nebo kurz',
+    en: 'Correct a quarantined close or rate',
+  },
   split: { cs: 'Zapsat štěpení fondu', en: "Record a fund's split" },
 }
 
@@ -33,9 +47,17 @@ export async function showVerdict(
       fact('Fond nebo měna', 'Fund or currency', name),
       fact('Den', 'Day', { day: date }),
       fact('Zadržená hodnota', 'Quarantined figure', priced(close)),
-      ...(verdict.action === 'correct' ? [fact('Opravená hodnota', 'Corrected to', priced(used))] : []),
+      ...(verdict.action === 'correct'
+        ? [fact('Opravená hodnota', 'Corrected to', priced(used))]
+        : []),
       ...(verdict.action === 'split'
-        ? [fact('Nové podíly za staré', 'New units for old', `${verdict.newUnits} : ${verdict.oldUnits}`)]
+        ? [
+            fact(
+              'Nové podíly za staré',
+              'New units for old',
+              `${verdict.newUnits} : ${verdict.oldUnits}`
+            ),
+          ]
         : []),
       fact('Srovnáváme se dnem', 'Compared with', { day: previousDate }),
       fact('Hodnota toho dne', "That day's figure", priced(previousClose)),
@@ -44,7 +66,10 @@ export async function showVerdict(
   }
 }
 
-const FAMILY_NAMES = {"classic": {"cs": "Klasické", "en": "Classic"}, "sustainable": {"cs": "Udržitelné", "en": "Sustainable"}}
+const FAMILY_NAMES = {
+  classic: { cs: 'Klasické', en: 'Classic' },
+  sustainable: { cs: 'Udržitelné', en: 'Sustainable' },
+}
 
 export async function showModel(
   ctx: Context,
@@ -59,7 +84,10 @@ export async function showModel(
     share: shareText(weights.find(line => line.isin === isin)?.weight ?? 0n),
   })
   const day = today(ctx)
-  const calledOff = scheduledFrom(catalogue, draft, { day, validFrom: validFrom ?? day })
+  const calledOff = scheduledFrom(catalogue, draft, {
+    day,
+    validFrom: validFrom ?? day,
+  })
   const isins = new Set([...draft.weights, ...before].map(line => line.isin))
   return {
     title: { cs: 'Zveřejnit model', en: 'Publish a model' },
@@ -67,9 +95,17 @@ export async function showModel(
       fact('Řada', 'Family', FAMILY_NAMES[draft.family]),
       fact('Riziko', 'Risk level', String(draft.riskLevel)),
       fact('Nová verze', 'New version', String((newest?.version ?? 0) + 1)),
-      fact('Platí od', 'Starts on', validFrom ? { day: validFrom } : { cs: 'schválení', en: 'approval' }),
+      fact(
+        'Platí od',
+        'Starts on',
+        validFrom ? { day: validFrom } : { cs: 'schválení', en: 'approval' }
+      ),
       ...calledOff.map(({ version }) =>
-        fact('Zruší naplánovanou verzi', 'Calls off the scheduled version', String(version))
+        fact(
+          'Zruší naplánovanou verzi',
+          'Calls off the scheduled version',
+          String(version)
+        )
       ),
     ],
     items: [...isins].map(isin => ({

@@ -92,18 +92,19 @@ export const paymentFileRoutes: Routes = (api, outer) => {
   )
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/payment-files',
- roles: ['operator'],
- audits: ['payment_file.created'],
-      schema: {
-        summary: 'Put approved withdrawals and returns into a new payment file',
-        body: newPaymentFile,
-        response: { 201: paymentFile },
-      },
-first: settleBeforeFiling,
- show: (ctx, { body }) => showPaymentFile(ctx, body.format),
- run: (ctx, { staffId, body }) => createPaymentFile(ctx, staffId, body.format),
+    method: 'POST',
+    url: '/staff/payment-files',
+    roles: ['operator'],
+    audits: ['payment_file.created'],
+    schema: {
+      summary: 'Put approved withdrawals and returns into a new payment file',
+      body: newPaymentFile,
+      response: { 201: paymentFile },
+    },
+    first: settleBeforeFiling,
+    show: (ctx, { body }) => showPaymentFile(ctx, body.format),
+    run: (ctx, { staffId, body }) =>
+      createPaymentFile(ctx, staffId, body.format),
   })
 
   addTwoPersonRoute(api, outer, {
@@ -112,7 +113,8 @@ first: settleBeforeFiling,
     roles: ['operator'],
     audits: ['payment_file.released'],
     schema: {
-      summary: 'Allow one download of a file that no colleague has just agreed to',
+      summary:
+        'Allow one download of a file that no colleague has just agreed to',
       params: byId,
       response: NO_CONTENT,
     },

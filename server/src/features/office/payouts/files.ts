@@ -40,24 +40,27 @@ export const settleBeforeFiling = (outer: Context): Promise<void> =>
   })
 
 /** What a new file would pay. Refuses if none can be made. */
-export async function lockPayable(ctx: Context, format: PaymentFormat): Promise<DuePayment[]> {
-    await lockTransfers(ctx)
-    if (await readSetting(ctx.db, HALTED)) {
-      throw new Problem(409, 'halted', {
-        cs: 'Výplaty jsou zastaveny, proto teď soubor plateb vytvořit nelze.',
-        en: 'Payouts are halted, so no payment file can be made now.',
-      })
-    }
-    const payments = (await readDue(ctx, true)).filter(
-      payment => format !== 'abo' || fitsAbo(payment)
-    )
-    if (payments.length === 0) {
-      throw new Problem(409, 'nothing_due', {
-        cs: 'Na soubor tohoto formátu žádná platba nečeká.',
-        en: 'No payment is waiting for a file of this format.',
-      })
-    }
-return payments
+export async function lockPayable(
+  ctx: Context,
+  format: PaymentFormat
+): Promise<DuePayment[]> {
+  await lockTransfers(ctx)
+  if (await readSetting(ctx.db, HALTED)) {
+    throw new Problem(409, 'halted', {
+      cs: 'Výplaty jsou zastaveny, proto teď soubor plateb vytvořit nelze.',
+      en: 'Payouts are halted, so no payment file can be made now.',
+    })
+  }
+  const payments = (await readDue(ctx, true)).filter(
+    payment => format !== 'abo' || fitsAbo(payment)
+  )
+  if (payments.length === 0) {
+    throw new Problem(409, 'nothing_due', {
+      cs: 'Na soubor tohoto formátu žádná platba nečeká.',
+      en: 'No payment is waiting for a file of this format.',
+    })
+  }
+  return payments
 }
 
 /** Puts all that is due, and that the format can carry, into one new file. */
@@ -82,7 +85,9 @@ export async function createPaymentFile(
       payments,
     })
     // Where its maker has a colleague, it comes here only as an approved proposal.
-    const agreedOpen = (await hasColleague(ctx, staffId)) ? payments.length : null
+    const agreedOpen = (await hasColleague(ctx, staffId))
+      ? payments.length
+      : null
     await db
       .insertInto('paymentFiles')
       .values({ ...file, content, downloadedAt: null, agreedOpen })
@@ -129,27 +134,30 @@ export function downloadPaymentFile(
   staffId: string,
   id: string
 ): Promise<{ name: string; type: string; content: string }> {
-return inTransaction(outer, async ctx => {
-await refuseUnagreed(ctx, staffId, id)
-  const file = await ctx.db
-    .updateTable('paymentFiles')
-    .set({ agreedOpen: null, downloadedAt: sql`coalesce(downloaded_at, ${ctx.clock.now()})` })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirstOrThrow()
-  await audit(
-    ctx,
-    staffId,
-    'payment_file.downloaded',
-    id,
-    touching.paymentFile(id)
-  )
-  return {
-    name: nameOf(file),
-    type: FORMATS[file.format].type,
-    content: file.content,
-  }
-})
+  return inTransaction(outer, async ctx => {
+    await refuseUnagreed(ctx, staffId, id)
+    const file = await ctx.db
+      .updateTable('paymentFiles')
+      .set({
+        agreedOpen: null,
+        downloadedAt: sql`coalesce(downloaded_at, ${ctx.clock.now()})`,
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow()
+    await audit(
+      ctx,
+      staffId,
+      'payment_file.downloaded',
+      id,
+      touching.paymentFile(id)
+    )
+    return {
+      name: nameOf(file),
+      type: FORMATS[file.format].type,
+      content: file.content,
+    }
+  })
 }
 
 /** Books every open payment of a file that the bank has carried out. */

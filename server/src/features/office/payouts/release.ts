@@ -33,7 +33,13 @@ export async function releaseFile(
     .set({ agreedOpen: OPEN_PAYMENTS })
     .where('id', '=', id)
     .execute()
-  await audit(ctx, staffId, 'payment_file.released', id, touching.paymentFile(id))
+  await audit(
+    ctx,
+    staffId,
+    'payment_file.released',
+    id,
+    touching.paymentFile(id)
+  )
 }
 
 /** The bank pays whatever file it is given, so each download is a payout. */

@@ -117,21 +117,22 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
   }
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/withdrawals/:id/reject',
- roles: ['operator', 'compliance'],
- audits: ['withdrawal.rejected'],
-      schema: {
-        summary: 'Reject a withdrawal and invest its cash again',
-        params: byId,
-        body: withdrawalRejection,
-        response: NO_CONTENT,
-      },
- show: async (ctx, { params, body }) => body.refusedByBank ? showRejection(ctx, params.id, body.reason) : null,
- async run(ctx, { staffId, params: { id }, body }) {
-await rejectUnlessFiled(ctx, id, body)
-const touched = touching.payments([id])
-await audit(ctx, staffId, 'withdrawal.rejected', id, touched, body)
-},
+    method: 'POST',
+    url: '/staff/withdrawals/:id/reject',
+    roles: ['operator', 'compliance'],
+    audits: ['withdrawal.rejected'],
+    schema: {
+      summary: 'Reject a withdrawal and invest its cash again',
+      params: byId,
+      body: withdrawalRejection,
+      response: NO_CONTENT,
+    },
+    show: async (ctx, { params, body }) =>
+      body.refusedByBank ? showRejection(ctx, params.id, body.reason) : null,
+    async run(ctx, { staffId, params: { id }, body }) {
+      await rejectUnlessFiled(ctx, id, body)
+      const touched = touching.payments([id])
+      await audit(ctx, staffId, 'withdrawal.rejected', id, touched, body)
+    },
   })
 }

@@ -74,7 +74,13 @@ function sourceFacts(source: Source): Shown['facts'] {
           paid
         ),
     ...(uploadedBy
-      ? [fact('Výpis s touto platbou nahrál(a)', 'Its statement was uploaded by', uploadedBy)]
+      ? [
+          fact(
+            'Výpis s touto platbou nahrál(a)',
+            'Its statement was uploaded by',
+            uploadedBy
+          ),
+        ]
       : []),
   ]
 }
@@ -87,19 +93,29 @@ async function showPayees(
   return {
     facts: [
       fact('Počet plateb', 'Payments', String(payees.length)),
-      ...totalsOf(payees).map(total => fact('Celkem odejde', 'Leaves in all', total)),
+      ...totalsOf(payees).map(total =>
+        fact('Celkem odejde', 'Leaves in all', total)
+      ),
     ],
-    items: payees.map(({ id, withdrawalId, name, iban, withheld, ...payee }) => ({
-      title: name || iban,
-      facts: [
-        withdrawalId
-          ? fact('Výběr', 'Withdrawal', sum(payee.amount))
-          : fact('Vrácení platby', 'Returned transfer', sum(payee.amount, payee.currency)),
-        fact('Na účet', 'To the account', iban),
-        ...(withheld > 0n ? [fact('Sraženo na dluh', 'Kept for a debt', sum(withheld))] : []),
-        ...(sources.get(withdrawalId ?? id) ?? []).flatMap(sourceFacts),
-      ],
-    })),
+    items: payees.map(
+      ({ id, withdrawalId, name, iban, withheld, ...payee }) => ({
+        title: name || iban,
+        facts: [
+          withdrawalId
+            ? fact('Výběr', 'Withdrawal', sum(payee.amount))
+            : fact(
+                'Vrácení platby',
+                'Returned transfer',
+                sum(payee.amount, payee.currency)
+              ),
+          fact('Na účet', 'To the account', iban),
+          ...(withheld > 0n
+            ? [fact('Sraženo na dluh', 'Kept for a debt', sum(withheld))]
+            : []),
+          ...(sources.get(withdrawalId ?? id) ?? []).flatMap(sourceFacts),
+        ],
+      })
+    ),
   }
 }
 
@@ -135,8 +151,14 @@ export async function showRelease(
   const settled = payees.filter(payee => payee.status !== 'filed').length
   return {
     title: file.downloadedAt
-      ? { cs: 'Stáhnout soubor plateb znovu', en: 'Download a payment file again' }
-      : { cs: 'Stáhnout starší soubor plateb', en: 'Download an earlier payment file' },
+      ? {
+          cs: 'Stáhnout soubor plateb znovu',
+          en: 'Download a payment file again',
+        }
+      : {
+          cs: 'Stáhnout starší soubor plateb',
+          en: 'Download an earlier payment file',
+        },
     facts: [
       fact('Soubor', 'File', nameOf(file)),
       ...facts,
@@ -169,7 +191,13 @@ export async function showRejection(
       cs: 'Zamítnout výběr, který banka neprovedla',
       en: 'Reject a withdrawal that the bank did not carry out',
     },
-    facts: [fact('Důvod, který klient uvidí', 'The reason, which the client reads', reason)],
+    facts: [
+      fact(
+        'Důvod, který klient uvidí',
+        'The reason, which the client reads',
+        reason
+      ),
+    ],
     items: (await showPayees(ctx, payees)).items,
   }
 }

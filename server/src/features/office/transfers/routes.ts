@@ -35,7 +35,14 @@ import {
   mayRepay,
   readTransfer,
 } from './queue.ts'
-import { showAssignment, showBooking, showDebtClosing, showDismissal, showRepayment, showReturn } from './shown.ts'
+import {
+  showAssignment,
+  showBooking,
+  showDebtClosing,
+  showDismissal,
+  showRepayment,
+  showReturn,
+} from './shown.ts'
 
 export const transferRoutes: Routes = (api, outer) => {
   api.get(
@@ -104,97 +111,111 @@ export const transferRoutes: Routes = (api, outer) => {
       },
     },
     async ({ params, query }) =>
-      findOwner(outer, await readTransfer(outer, params.id), query.variableSymbol)
+      findOwner(
+        outer,
+        await readTransfer(outer, params.id),
+        query.variableSymbol
+      )
   )
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/transfers/:id/assign',
- roles: ['operator'],
- audits: ['transfer.credited'],
-      schema: {
-        summary: 'Pay a transfer into a goal',
-        params: byId,
-        body: transferAssignment,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showAssignment(ctx, params.id, body.variableSymbol),
- run: (ctx, { staffId, params, body }) => assignTransfer(ctx, { staffId, ...params }, body.variableSymbol),
+    method: 'POST',
+    url: '/staff/transfers/:id/assign',
+    roles: ['operator'],
+    audits: ['transfer.credited'],
+    schema: {
+      summary: 'Pay a transfer into a goal',
+      params: byId,
+      body: transferAssignment,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) =>
+      showAssignment(ctx, params.id, body.variableSymbol),
+    run: (ctx, { staffId, params, body }) =>
+      assignTransfer(ctx, { staffId, ...params }, body.variableSymbol),
   })
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/transfers/:id/return',
- roles: ['operator'],
- audits: ['transfer.returned'],
-      schema: {
-        summary: 'Send a transfer back in the next payment file',
-        params: byId,
-        body: transferReturn,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showReturn(ctx, params.id, body?.iban),
- run: (ctx, { staffId, params, body }) => returnTransfer(ctx, { staffId, ...params }, body?.iban),
+    method: 'POST',
+    url: '/staff/transfers/:id/return',
+    roles: ['operator'],
+    audits: ['transfer.returned'],
+    schema: {
+      summary: 'Send a transfer back in the next payment file',
+      params: byId,
+      body: transferReturn,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) => showReturn(ctx, params.id, body?.iban),
+    run: (ctx, { staffId, params, body }) =>
+      returnTransfer(ctx, { staffId, ...params }, body?.iban),
   })
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/transfers/:id/book',
- roles: ['operator'],
- audits: ['transfer.booked', 'transfer.bounced'],
-      schema: {
-        summary:
-          'Book a reversal, or a payment that came back, against its original',
-        params: byId,
-        body: reversalBooking,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showBooking(ctx, params.id, body.originalId),
- run: (ctx, { staffId, params, body }) => bookReversal(ctx, { staffId, ...params }, body.originalId),
+    method: 'POST',
+    url: '/staff/transfers/:id/book',
+    roles: ['operator'],
+    audits: ['transfer.booked', 'transfer.bounced'],
+    schema: {
+      summary:
+        'Book a reversal, or a payment that came back, against its original',
+      params: byId,
+      body: reversalBooking,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) =>
+      showBooking(ctx, params.id, body.originalId),
+    run: (ctx, { staffId, params, body }) =>
+      bookReversal(ctx, { staffId, ...params }, body.originalId),
   })
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/transfers/:id/repay',
- roles: ['operator'],
- audits: ['transfer.repaid'],
-      schema: {
-        summary: "Count a transfer towards a client's debt",
-        params: byId,
-        body: debtRepayment,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showRepayment(ctx, params.id, body.clientId),
- run: (ctx, { staffId, params, body }) => repayDebt(ctx, { staffId, ...params }, body.clientId),
+    method: 'POST',
+    url: '/staff/transfers/:id/repay',
+    roles: ['operator'],
+    audits: ['transfer.repaid'],
+    schema: {
+      summary: "Count a transfer towards a client's debt",
+      params: byId,
+      body: debtRepayment,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) =>
+      showRepayment(ctx, params.id, body.clientId),
+    run: (ctx, { staffId, params, body }) =>
+      repayDebt(ctx, { staffId, ...params }, body.clientId),
   })
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/clients/:id/close-debt',
- roles: ['operator'],
- audits: ['debt.closed'],
-      schema: {
-        summary: 'Close a debt that the dealer has made good',
-        params: byId,
-        body: debtClosing,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showDebtClosing(ctx, params.id, body.reason),
- run: (ctx, { staffId, params, body }) => closeDebt(ctx, { staffId, ...params }, body.reason),
+    method: 'POST',
+    url: '/staff/clients/:id/close-debt',
+    roles: ['operator'],
+    audits: ['debt.closed'],
+    schema: {
+      summary: 'Close a debt that the dealer has made good',
+      params: byId,
+      body: debtClosing,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) =>
+      showDebtClosing(ctx, params.id, body.reason),
+    run: (ctx, { staffId, params, body }) =>
+      closeDebt(ctx, { staffId, ...params }, body.reason),
   })
 
   addTwoPersonRoute(api, outer, {
- method: 'POST',
- url: '/staff/transfers/:id/dismiss',
- roles: ['operator'],
- audits: ['transfer.dismissed'],
-      schema: {
-        summary: "Set aside what is no client's money",
-        params: byId,
-        body: transferDismissal,
-        response: NO_CONTENT,
-      },
- show: (ctx, { params, body }) => showDismissal(ctx, params.id, body.reason),
- run: (ctx, { staffId, params, body }) => dismissTransfer(ctx, { staffId, ...params }, body.reason),
+    method: 'POST',
+    url: '/staff/transfers/:id/dismiss',
+    roles: ['operator'],
+    audits: ['transfer.dismissed'],
+    schema: {
+      summary: "Set aside what is no client's money",
+      params: byId,
+      body: transferDismissal,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) => showDismissal(ctx, params.id, body.reason),
+    run: (ctx, { staffId, params, body }) =>
+      dismissTransfer(ctx, { staffId, ...params }, body.reason),
   })
 }

@@ -56,7 +56,11 @@ async function readDebtor(
   }
 }
 
-export const showAssignment = (ctx: Context, id: string, symbol: string): Promise<Shown | null> =>
+export const showAssignment = (
+  ctx: Context,
+  id: string,
+  symbol: string
+): Promise<Shown | null> =>
   withTransfer(ctx, id, async transfer => {
     const owner = await findOwner(ctx, transfer, symbol)
     if (owner.fromVerifiedAccount) return null
@@ -72,7 +76,11 @@ export const showAssignment = (ctx: Context, id: string, symbol: string): Promis
     }
   })
 
-export const showRepayment = (ctx: Context, id: string, clientId: string): Promise<Shown | null> =>
+export const showRepayment = (
+  ctx: Context,
+  id: string,
+  clientId: string
+): Promise<Shown | null> =>
   withTransfer(ctx, id, async transfer => {
     const { iban, facts } = await readDebtor(ctx, clientId)
     if (iban === transfer.otherIban) return null
@@ -84,47 +92,89 @@ export const showRepayment = (ctx: Context, id: string, clientId: string): Promi
   })
 
 /** A return to its sender's own account waits for the payment file's colleague instead. */
-export const showReturn = (ctx: Context, id: string, typedIban: string = ''): Promise<Shown | null> =>
+export const showReturn = (
+  ctx: Context,
+  id: string,
+  typedIban: string = ''
+): Promise<Shown | null> =>
   withTransfer(ctx, id, ({ reason }) =>
     reason === 'return_bounced'
       ? {
-          title: { cs: 'Vrátit platbu na jiný účet', en: 'Return a transfer to another account' },
-          facts: [fact('Odejde na účet', 'Goes to the account', ibanOf(typedIban) ?? '')],
+          title: {
+            cs: 'Vrátit platbu na jiný účet',
+            en: 'Return a transfer to another account',
+          },
+          facts: [
+            fact(
+              'Odejde na účet',
+              'Goes to the account',
+              ibanOf(typedIban) ?? ''
+            ),
+          ],
         }
       : null
   )
 
-export const showDismissal = (ctx: Context, id: string, reason: string): Promise<Shown | null> =>
+export const showDismissal = (
+  ctx: Context,
+  id: string,
+  reason: string
+): Promise<Shown | null> =>
   withTransfer(ctx, id, ({ kind }) => ({
     title:
       kind === 'credit'
-        ? { cs: 'Vyřadit platbu, která není klientova', en: "Set aside a transfer that is no client's money" }
-        : { cs: 'Vyřadit storno bez zaúčtování', en: 'Set a reversal aside unbooked' },
+        ? {
+            cs: 'Vyřadit platbu, která není klientova',
+            en: "Set aside a transfer that is no client's money",
+          }
+        : {
+            cs: 'Vyřadit storno bez zaúčtování',
+            en: 'Set a reversal aside unbooked',
+          },
     facts: [fact('Důvod', 'Reason', reason)],
   }))
 
-export const showBooking = (ctx: Context, id: string, originalId: string): Promise<Shown | null> =>
+export const showBooking = (
+  ctx: Context,
+  id: string,
+  originalId: string
+): Promise<Shown | null> =>
   withTransfer(ctx, id, async transfer => {
     const [original] = await findOriginals(ctx, transfer, originalId)
     if (!original) return null
     return {
       title:
         transfer.kind === 'credit_reversal'
-          ? { cs: 'Zaúčtovat storno a vzít vklad zpět', en: 'Book a reversal and take the deposit back' }
-          : { cs: 'Zaúčtovat platbu, která se nám vrátila', en: 'Book a payment that came back' },
+          ? {
+              cs: 'Zaúčtovat storno a vzít vklad zpět',
+              en: 'Book a reversal and take the deposit back',
+            }
+          : {
+              cs: 'Zaúčtovat platbu, která se nám vrátila',
+              en: 'Book a payment that came back',
+            },
       facts: [
         fact('Původní platba patří', 'The original belongs to', original.name),
-        fact('Původní platba ze dne', 'The original is dated', { day: original.date }),
+        fact('Původní platba ze dne', 'The original is dated', {
+          day: original.date,
+        }),
         fact('Její symbol', 'Its symbol', original.variableSymbol ?? ''),
       ],
     }
   })
 
-export async function showDebtClosing(ctx: Context, clientId: string, reason: string): Promise<Shown> {
+export async function showDebtClosing(
+  ctx: Context,
+  clientId: string,
+  reason: string
+): Promise<Shown> {
   await lockTransfers(ctx)
   const { facts } = await readDebtor(ctx, clientId)
   return {
-    title: { cs: 'Uzavřít dluh, který uhradil obchodník', en: 'Close a debt that the dealer has made good' },
+    title: {
+      cs: 'Uzavřít dluh, který uhradil obchodník',
+      en: 'Close a debt that the dealer has made good',
+    },
     facts: [...facts, fact('Důvod', 'Reason', reason)],
   }
 }

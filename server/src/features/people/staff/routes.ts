@@ -64,12 +64,20 @@ export const staffRoutes: Routes = (api, ctx) => {
     '/staff/permissions',
     {
       config: STAFF_READS,
-      schema: { summary: "What the caller's role may do", response: { 200: permissions } },
+      schema: {
+        summary: "What the caller's role may do",
+        response: { 200: permissions },
+      },
     },
     async ({ staffId }) => {
       const role = (await roleOf(ctx, staffId))!
-      const actions = [...api.staffActions.values()].filter(action => mayDo(role, action))
-      return { role, may: [...new Set(actions.flatMap(({ audits }) => audits))] }
+      const actions = [...api.staffActions.values()].filter(action =>
+        mayDo(role, action)
+      )
+      return {
+        role,
+        may: [...new Set(actions.flatMap(({ audits }) => audits))],
+      }
     }
   )
 
