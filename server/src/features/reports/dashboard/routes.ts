@@ -64,7 +64,10 @@ async function overview(
   range: ChartRange = 'All'
 ): Promise<Dashboard> {
   const market = await liveMarket(ctx)
-  const flows = await ownFlows(ctx.db, userId, goals, market.day)
+  const [flows, past] = await Promise.all([
+    ownFlows(ctx.db, userId, goals, market.day),
+    pastPoints(ctx.db, userId, goals, range, market.day),
+  ])
   const valued = goals.map((goal, at) => {
     const { book } = goal
     return {
@@ -81,10 +84,7 @@ async function overview(
     net: sumBy(valued, part => part.net),
     flows: flows.flat(),
   }
-  const points = [
-    ...(await pastPoints(ctx.db, userId, goals, range, market.day)),
-    { date: market.day, ...total },
-  ]
+  const points = [...past, { date: market.day, ...total }]
   const first = points.findIndex(
     point => point.value !== 0n || point.net !== 0n
   )
