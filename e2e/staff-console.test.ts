@@ -35,18 +35,22 @@ it('refuses a wrong sign-in, and keeps a right one until signing out', async () 
   await page.getByText('Staff console').waitFor()
 })
 
-it("downloads the day's orders, and halts trading for a reason", async () => {
+it("downloads the day's tickets, and halts trading for a reason", async () => {
   await (await app.sandbox.newClient()).newGoal(10_000)
-  const page = await enter('/admin')
+  await app.sandbox.advance(1)
+  const page = await enter('/admin/tickets')
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('button', { name: 'Download CSV' }).click(),
   ])
   expect(await readFile(await download.path(), 'utf8')).toMatch(
-    /^tradeOn,status,isin,.*\n2027-01-04,queued,/
+    /^tradeOn,isin,.*\n2027-01-04,\w+,\w+,buy,\d+,/
   )
   expect(await app.violations(page)).toEqual([])
+  await page.getByRole('link', { name: 'House' }).click()
+  await page.getByText('Worth at the latest prices').waitFor()
 
+  await page.getByRole('link', { name: 'Today' }).click()
   await page.getByRole('button', { name: 'Halt' }).click()
   await page.getByRole('dialog').getByRole('button', { name: 'Halt' }).click()
   await page.getByText('Give a reason.').waitFor()

@@ -4,6 +4,8 @@ export const IMPORT_KINDS = [
   'bank',
   'prices',
   'rates',
+  'fills',
+  'custody',
   'funds',
   'models',
 ] as const

@@ -45,24 +45,6 @@ export const workingDay = z.object({
 })
 export type WorkingDay = z.infer<typeof workingDay>
 
-export const nettedOrder = z.object({
-  tradeOn: day,
-  /** `queued` totals can still change; `sent` ones are past their cut-off. */
-  status: z.enum(['queued', 'sent']),
-  isin: z.string(),
-  ticker: z.string(),
-  orders: z.number(),
-  buyCzk: money,
-  sellCzk: money,
-  /** Negative when the dealer sells. */
-  netCzk: money,
-  /** An estimate at the latest close. */
-  netUnits: decimal.nullable(),
-})
-export type NettedOrder = z.infer<typeof nettedOrder>
-export const nettedOrders = z.object({ items: z.array(nettedOrder) })
-export const nettedQuery = z.object({ tradeOn: day.optional() })
-
 export const custody = z.object({
   /** The goals' cash, with what waits to be invested or paid out. */
   goalCashCzk: money,

@@ -23,6 +23,7 @@ export async function startSandbox({
   now = MONDAY,
   market = flatMarket(),
   databaseUrl = '',
+  unplayed = [] as string[],
   connection = undefined as Connection | undefined,
   plugin = undefined as KyselyPlugin | undefined,
   log = pino({ level: 'error' }),
@@ -38,6 +39,7 @@ export async function startSandbox({
     now: new Date(now),
     webDir: null,
     standIn: false,
+    unplayed,
   })
 
   /** Calls `/api…` in English; each method gives `{ status, body, headers, raw }`. */

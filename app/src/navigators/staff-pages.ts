@@ -29,6 +29,18 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffBank:imports.title'),
     load: () => import('@/screens/staff/imports'),
   },
+  {
+    path: 'tickets',
+    icon: 'clipboard',
+    label: () => i18n.t('staffBroker:tickets.title'),
+    load: () => import('@/screens/staff/tickets'),
+  },
+  {
+    path: 'house',
+    icon: 'wallet',
+    label: () => i18n.t('staffBroker:house.title'),
+    load: () => import('@/screens/staff/house'),
+  },
   // Queues
   {
     path: 'verification',

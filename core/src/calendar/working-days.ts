@@ -56,6 +56,12 @@ function nthAfter(day: Day, count: number, counts: (day: Day) => boolean): Day {
 export const nextTradingDay = (day: Day): Day => nthAfter(day, 1, isTradingDay)
 export const nextWorkingDay = (day: Day): Day => nthAfter(day, 1, isWorkingDay)
 
+export function tradingDayBefore(day: Day, count: number = 1): Day {
+  if (count === 0) return day
+  const eve = addDays(day, -1)
+  return tradingDayBefore(eve, count - Number(isTradingDay(eve)))
+}
+
 function addWorkingDays(day: Day, count: number): Day {
   return nthAfter(day, count, isWorkingDay)
 }

@@ -48,6 +48,9 @@ const KINDS = {
   repayment: { payer: 'bank', payee: 'owed' },
   unmatched: { payer: 'bank', payee: 'unmatched' },
   resolved: { payer: 'unmatched', payee: 'bank' },
+  /** The house buys from the broker. A sale names them the other way round. */
+  fill: { payer: 'house', payee: 'broker' },
+  commission: { payer: 'house', payee: 'broker' },
   sweep: { payer: 'fees', payee: 'bank' },
   // These go either way, so each entry names its accounts.
   settlement: { payer: 'broker', payee: 'bank' },

@@ -19,6 +19,7 @@ import { marketChecks } from './migrations/0014-market-checks.ts'
 import { ledger } from './migrations/0015-ledger.ts'
 import { controls } from './migrations/0016-controls.ts'
 import { reconciliation } from './migrations/0017-reconciliation.ts'
+import { broker } from './migrations/0018-broker.ts'
 import { crowns } from './migrations/0020-crowns.ts'
 import type { Db } from './tables.ts'
 
@@ -42,6 +43,7 @@ const STEPS: Record<string, string[]> = {
   '0015-ledger': ledger,
   '0016-controls': controls,
   '0017-reconciliation': reconciliation,
+  '0018-broker': broker,
   '0020-crowns': crowns,
 }
 

@@ -2,6 +2,7 @@ import type { Kysely } from 'kysely'
 
 import type { BankTables } from './tables/bank.ts'
 import type { BookTables } from './tables/books.ts'
+import type { BrokerTables } from './tables/broker.ts'
 import type { ClientTables } from './tables/clients.ts'
 import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
@@ -12,6 +13,7 @@ import type { StatementTables } from './tables/statements.ts'
 
 export type Tables = BookTables &
   BankTables &
+  BrokerTables &
   ClientTables &
   GoalTables &
   MarketTables &

@@ -2,6 +2,7 @@ import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
 import { noticeRoutes } from './messages/notices/routes.ts'
 import { auditRoutes } from './office/audit/routes.ts'
+import { brokerRoutes } from './office/broker/routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
 import { failedMailRoutes } from './office/failed-mail.ts'
 import { importRoutes } from './office/imports/routes.ts'
@@ -37,6 +38,7 @@ export const ROUTES: Routes[] = [
   activityRoutes,
   algorithmRoutes,
   authRoutes,
+  brokerRoutes,
   profileRoutes,
   identityRoutes,
   staffClientRoutes,

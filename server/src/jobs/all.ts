@@ -7,9 +7,11 @@ import { reconcileJob } from './reconcile.ts'
 import { reversalsJob } from './reversals.ts'
 import { standingOrdersJob } from './standing-orders.ts'
 import { statementsJob } from './statements.ts'
+import { ticketsJob } from './tickets.ts'
 
 export const JOBS: Job[] = [
   dailyRun,
+  ticketsJob,
   paymentsJob,
   standingOrdersJob,
   reversalsJob,

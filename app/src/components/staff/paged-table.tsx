@@ -1,5 +1,5 @@
 import { useSuspenseInfiniteQuery } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Page } from '@autoinvest/contract/common'
@@ -17,7 +17,11 @@ interface Props<Item> extends Omit<TableProps<Item>, 'items'> {
   params?: object
 }
 
-function Pages<Item>({ path, params, ...table }: Props<Item>): ReactElement {
+/** The items read so far, and the button that reads more while there are any. */
+export function usePages<Item>(
+  path: Props<Item>['path'],
+  params?: object
+): { items: Item[]; more: ReactNode } {
   const { t } = useTranslation('staff')
   const list = useSuspenseInfiniteQuery({
     queryKey: ['staff', 'pages', path, params],
@@ -27,17 +31,25 @@ function Pages<Item>({ path, params, ...table }: Props<Item>): ReactElement {
     getNextPageParam: page => page.nextCursor ?? undefined,
     staleTime: 0,
   })
+  return {
+    items: list.data.pages.flatMap(page => page.items),
+    more: list.hasNextPage && (
+      <Button
+        label={t('table.more')}
+        variant="quiet"
+        busy={list.isFetchingNextPage}
+        onPress={list.fetchNextPage}
+      />
+    ),
+  }
+}
+
+function Pages<Item>({ path, params, ...table }: Props<Item>): ReactElement {
+  const { items, more } = usePages(path, params)
   return (
     <>
-      <Table {...table} items={list.data.pages.flatMap(page => page.items)} />
-      {list.hasNextPage && (
-        <Button
-          label={t('table.more')}
-          variant="quiet"
-          busy={list.isFetchingNextPage}
-          onPress={list.fetchNextPage}
-        />
-      )}
+      <Table {...table} items={items} />
+      {more}
     </>
   )
 }

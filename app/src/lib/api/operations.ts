@@ -1,7 +1,7 @@
 import type { StatedAssumptions } from '@autoinvest/contract/assumptions'
+import type { House } from '@autoinvest/contract/broker'
 import type {
   Custody,
-  NettedOrder,
   TradingSettings,
   WorkingDay,
 } from '@autoinvest/contract/operations'
@@ -11,8 +11,7 @@ import { staffApi } from './staff'
 export const getWorkingDay = (): Promise<WorkingDay> =>
   staffApi.get('/staff/today')
 
-export const getNettedOrders = (): Promise<{ items: NettedOrder[] }> =>
-  staffApi.get('/staff/orders')
+export const getHouse = (): Promise<House> => staffApi.get('/staff/house')
 
 export const getCustody = (): Promise<Custody> => staffApi.get('/staff/custody')
 

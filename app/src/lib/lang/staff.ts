@@ -1,9 +1,11 @@
 import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
+import csBroker from './cs/staff-broker.json'
 import csClients from './cs/staff-clients.json'
 import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
+import enBroker from './en/staff-broker.json'
 import enClients from './en/staff-clients.json'
 import enStaff from './en/staff.json'
 import { addTexts } from './index'
@@ -12,12 +14,14 @@ export const staffTexts = {
   cs: {
     staff: csStaff,
     staffBank: csBank,
+    staffBroker: csBroker,
     staffClients: csClients,
     staffAlgorithm: csAlgorithm,
   },
   en: {
     staff: enStaff,
     staffBank: enBank,
+    staffBroker: enBroker,
     staffClients: enClients,
     staffAlgorithm: enAlgorithm,
   },

@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query'
 
 import {
   getCustody,
-  getNettedOrders,
+  getHouse,
   getTradingSettings,
   getWorkingDay,
 } from '@/lib/api/operations'
@@ -13,9 +13,9 @@ export const workingDayQuery = queryOptions({
   staleTime: 0,
 })
 
-export const nettedOrdersQuery = queryOptions({
-  queryKey: ['staff', 'orders'],
-  queryFn: getNettedOrders,
+export const houseQuery = queryOptions({
+  queryKey: ['staff', 'house'],
+  queryFn: getHouse,
   staleTime: 0,
 })
 

@@ -9,6 +9,7 @@ import type { Db, Tables } from '../../db/tables.ts'
 import type { StoredRunMarket } from '../../db/tables/books.ts'
 import type { Catalogue } from '../../features/market/models.ts'
 import { quotesOn } from '../../features/market/quotes.ts'
+import { splitHouseUnits } from '../../features/office/broker/splits.ts'
 import { hasItsPrices, prepareFreezing, warmUp } from './freeze.ts'
 
 export interface Run {
@@ -109,6 +110,7 @@ export async function openDay(
       startedAt: ctx.clock.now(),
     })
     .execute()
+  if (market.splits.length > 0) await splitHouseUnits(ctx)
   forget(ctx)
   return { market, ranges: await listRanges(db, day) }
 }

@@ -19,7 +19,16 @@ const COUNTS = [
   'known',
   'ignored',
 ] as const
-const DECIMALS = ['amount', 'close', 'rate', 'ter', 'weight']
+const DECIMALS = [
+  'amount',
+  'close',
+  'rate',
+  'ter',
+  'weight',
+  'units',
+  'price',
+  'commission',
+]
 
 export function ImportCounts({
   report,

@@ -8,7 +8,6 @@ import { CustodyTotals } from '@/components/staff/today/custody-totals'
 import { HaltSwitch } from '@/components/staff/today/halt-switch'
 import { LastRun } from '@/components/staff/today/last-run'
 import { MarketAge } from '@/components/staff/today/market-age'
-import { NettedOrders } from '@/components/staff/today/netted-orders'
 import { workingDayQuery } from '@/lib/queries/operations'
 
 export function WorkingDay(): ReactElement {
@@ -19,11 +18,6 @@ export function WorkingDay(): ReactElement {
       <HaltSwitch halted={day.halted} />
       <LastRun day={day} />
       <MarketAge day={day} />
-      <Section title={t('orders.title')} hint={t('orders.hint')}>
-        <Boundary>
-          <NettedOrders />
-        </Boundary>
-      </Section>
       <Section title={t('custody.title')} hint={t('custody.hint')}>
         <Boundary>
           <CustodyTotals />

@@ -1,5 +1,7 @@
 import type { Context } from '../../../context.ts'
 import { hasColleague } from '../../people/staff/colleagues.ts'
+import { importCustody } from './custody.ts'
+import { importFills } from './fills.ts'
 import { importFunds } from './funds.ts'
 import { importModels } from './models.ts'
 import type { Outcome } from './outcome.ts'
@@ -10,10 +12,18 @@ import { importPrices, importRates } from './ticks.ts'
 export async function importMarket(
   ctx: Context,
   file: Exclude<ImportFile, { kind: 'bank' }>,
-  { staffId, preview }: { staffId: string | null; preview: boolean }
+  {
+    staffId,
+    preview,
+    repeated,
+  }: { staffId: string | null; preview: boolean; repeated: boolean }
 ): Promise<Outcome> {
   const overseen = await hasColleague(ctx, staffId)
   switch (file.kind) {
+    case 'custody':
+      return importCustody(ctx, file.rows, preview)
+    case 'fills':
+      return importFills(ctx, file.rows, { preview, repeated })
     case 'funds':
       return importFunds(ctx, file.rows, preview)
     case 'models':

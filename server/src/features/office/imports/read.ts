@@ -2,10 +2,13 @@ import type { ImportKind } from '@autoinvest/contract/import-kinds'
 import type { ImportReport } from '@autoinvest/contract/imports'
 import type { Text } from '@autoinvest/contract/text'
 import { moneyText, priceText, shareText } from '@autoinvest/core/money/amounts'
+import { formatScaled } from '@autoinvest/core/money/decimal'
 import validator from 'validator'
 
 import type { StatementItem } from '../../../files/bank/statement.ts'
 import { readStatements } from '../../../files/bank/statements.ts'
+import { readPositions } from '../../../files/broker/custody.ts'
+import { readFills } from '../../../files/broker/fills.ts'
 import { FileError } from '../../../files/file-error.ts'
 import { readFunds } from '../../../files/market/funds.ts'
 import { readModels } from '../../../files/market/models.ts'
@@ -14,6 +17,8 @@ import { readRates } from '../../../files/market/rates.ts'
 
 export type ImportFile =
   | { kind: 'bank'; statements: ReturnType<typeof readStatements> }
+  | { kind: 'custody'; rows: ReturnType<typeof readPositions> }
+  | { kind: 'fills'; rows: ReturnType<typeof readFills> }
   | { kind: 'funds'; rows: ReturnType<typeof readFunds> }
   | { kind: 'models'; rows: ReturnType<typeof readModels> }
   | ({ kind: 'prices' } & PriceFile)
@@ -44,6 +49,10 @@ export function readImport(
   switch (kind) {
     case 'bank':
       return { kind, statements: readStatements(bytes, ownIban) }
+    case 'custody':
+      return { kind, rows: readPositions(bytes) }
+    case 'fills':
+      return { kind, rows: readFills(bytes) }
     case 'funds':
       return { kind, rows: readRealFunds(bytes) }
     case 'models':
@@ -93,6 +102,21 @@ export function plainRows(
         .flatMap(({ items }) => items.filter(item => item.kind === 'credit'))
         .slice(0, limit)
         .map(plainItem)
+    case 'custody':
+      return file.rows
+        .slice(0, limit)
+        .map(({ line, ...row }) => ({
+          ...row,
+          units: formatScaled(row.units, 12, 0),
+        }))
+    case 'fills':
+      return file.rows.slice(0, limit).map(({ line, ...row }) => ({
+        ...row,
+        units: formatScaled(row.units, 12, 0),
+        price: priceText(row.price),
+        commission: priceText(row.commission),
+        rate: row.rate === null ? null : priceText(row.rate),
+      }))
     case 'funds':
       return file.rows.slice(0, limit).map(({ line, approved, ...fund }) => ({
         ...fund,

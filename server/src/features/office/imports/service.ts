@@ -82,7 +82,7 @@ export async function applyImport(
     const outcome =
       file.kind === 'bank'
         ? await importStatements(ctx, file.statements, { repeated, ownAccount })
-        : await importMarket(ctx, file, { staffId, preview: false })
+        : await importMarket(ctx, file, { staffId, preview: false, repeated })
     if (staffId) await noteUploader(ctx, staffId, outcome.transferIds ?? [])
     const result = report(file, outcome, sha256, locale)
     const { sample, warnings, namesNoAccount, ...detail } = result
@@ -110,6 +110,10 @@ export async function previewImport(
   const outcome =
     file.kind === 'bank'
       ? await previewStatements(ctx, file.statements, options)
-      : await importMarket(ctx, file, { staffId, preview: true })
+      : await importMarket(ctx, file, {
+          staffId,
+          preview: true,
+          repeated: options.repeated,
+        })
   return report(file, outcome, sha256, locale)
 }

@@ -61,7 +61,10 @@ test('a fund that loses approval is no longer bought, and gets a proposal whose 
       ({ isin }) => isin === ISIN.IS3N
     )
   expect((await bought()).valueCzk).toBe('840.00')
-  expect((await staff.get('/staff/orders')).body.items).toEqual([])
+  const { items: tickets } = (await staff.get('/staff/tickets')).body
+  expect(tickets.filter(({ isin }) => isin === ISIN.IS3N)).toMatchObject([
+    { units: '1' },
+  ])
   const listed = async () =>
     (await staff.get('/staff/today')).body.prices.map(({ code }) => code)
   expect(await listed()).toContain(ISIN.IS3N)
