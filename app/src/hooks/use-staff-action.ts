@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query'
 
 import { useOneAtATime } from '@/hooks/use-one-at-a-time'
+import { waitsForColleague } from '@/lib/api/staff'
 import { refreshAll } from '@/lib/queries/client'
 import { toast } from '@/lib/toast'
 
@@ -29,6 +30,7 @@ export function useStaffAction(
         toast.success((result as Partial<Outcome> | null)?.done ?? done)
       )
     },
+    onError: error => waitsForColleague(error) && onClose(),
     // A refusal often means that a colleague was quicker.
     onSettled: () => void refreshAll(),
   })

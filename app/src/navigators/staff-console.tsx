@@ -22,7 +22,9 @@ import { useTranslation } from 'react-i18next'
 import { screenLayout } from '@/components/common/boundary'
 import { NavigationRoot } from '@/components/frame/navigation-root'
 import { ConsoleFrame } from '@/components/staff/console-frame'
+import { ProposedDialog } from '@/components/staff/proposals/proposed-dialog'
 import { itemRoute, listRoute } from '@/hooks/use-console'
+import { useMay } from '@/hooks/use-may'
 import {
   resumeStaffSession,
   staffEmail,
@@ -90,6 +92,8 @@ interface FrameProps extends PropsWithChildren {
 function Frame({ state, dispatch, children }: FrameProps): ReactElement {
   // Draws the labels again when the language changes.
   useTranslation()
+  const may = useMay()
+  const offered = STAFF_PAGES.filter(({ does }) => !does || may(does))
   const open = state.routes[state.index]!
   const { preventedRoutes } = usePreventRemoveContext()
 
@@ -102,7 +106,7 @@ function Frame({ state, dispatch, children }: FrameProps): ReactElement {
 
   return (
     <ConsoleFrame
-      links={STAFF_PAGES.map(({ path, icon, label, queues }) => ({
+      links={offered.map(({ path, icon, label, queues }) => ({
         icon,
         queues,
         label: label(),
@@ -111,6 +115,7 @@ function Frame({ state, dispatch, children }: FrameProps): ReactElement {
       }))}
     >
       {children}
+<ProposedDialog onOpen={id => dispatch(StackActions.push('proposals', { screen: itemRoute('proposals'), params: { id } }))} />
     </ConsoleFrame>
   )
 }

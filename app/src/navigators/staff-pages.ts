@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react'
 
+import type { AuditAction } from '@autoinvest/contract/audit-words'
+
 import type { IconName } from '@/components/common/icon'
 import { i18n } from '@/lib/lang'
 
@@ -10,6 +12,8 @@ export interface StaffPage {
   label: () => string
   /** The server's queues that it works through, counted beside its label. */
   queues?: string[]
+  /** For a page that is of no use to a role that may not do this. */
+  does?: AuditAction
   load: () => Promise<{ default: ComponentType }>
   /** The screen of one open item, at `/admin/path/id`. */
   loadItem?: StaffPage['load']
@@ -27,6 +31,7 @@ export const STAFF_PAGES: StaffPage[] = [
     path: 'imports',
     icon: 'upload',
     label: () => i18n.t('staffBank:imports.title'),
+    does: 'import.applied',
     load: () => import('@/screens/staff/imports'),
   },
   {
@@ -42,6 +47,14 @@ export const STAFF_PAGES: StaffPage[] = [
     load: () => import('@/screens/staff/house'),
   },
   // Queues
+  {
+    path: 'proposals',
+    icon: 'check-circle',
+    label: () => i18n.t('staffProposals:title'),
+    queues: ['proposals'],
+    load: () => import('@/screens/staff/proposals'),
+    loadItem: () => import('@/screens/staff/proposal'),
+  },
   {
     path: 'verification',
     icon: 'id-card',

@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { AuditAction } from '@autoinvest/contract/audit-words'
 import { staffReason } from '@autoinvest/contract/staff'
 
 import { Button, type ButtonProps } from '@/components/common/button'
@@ -8,6 +9,7 @@ import { Input } from '@/components/common/text-field'
 import { useStaffAction } from '@/hooks/use-staff-action'
 
 import { DraftDialog } from './draft'
+import { May } from './may'
 
 export interface ActionProps {
   title: string
@@ -75,7 +77,9 @@ export function ActionDialog({
 }
 
 type Props = Omit<ActionProps, 'confirmLabel'> &
-  Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'disabled'>
+  Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'disabled'> & {
+/** Hides it from the roles that may not do this. An auditor never sees it. */
+does?: AuditAction }
 
 /** A compact button that opens an `ActionDialog`. */
 export function ActionButton({
@@ -83,11 +87,12 @@ export function ActionButton({
   variant = 'quiet',
   icon,
   disabled,
+  does,
   ...dialog
 }: Props): ReactElement {
   const [open, setOpen] = useState(false)
   return (
-    <>
+    <May does={does}>
       <Button
         {...{ label, variant, icon, disabled }}
         compact
@@ -101,6 +106,6 @@ export function ActionButton({
           onClose={() => setOpen(false)}
         />
       )}
-    </>
+    </May>
   )
 }

@@ -18,7 +18,7 @@ import {
 import { dueDayOf, useOverdue, useWaited } from '@/hooks/use-waited'
 import { useWide } from '@/hooks/use-wide'
 import { signOutStaff, staffEmail } from '@/lib/api/staff'
-import { queueSizesQuery } from '@/lib/queries/staff'
+import { permissionsQuery, queueSizesQuery } from '@/lib/queries/staff'
 
 export interface ConsoleLink extends Destination {
   /** The queues whose items it counts. */
@@ -26,13 +26,15 @@ export interface ConsoleLink extends Destination {
 }
 
 function Account(): ReactElement {
-  const { t } = useTranslation('staff')
+  const { t } = useTranslation(['staff', 'staffProposals'])
+  const role = useQuery(permissionsQuery).data?.role
   const signOut = useMutation({ mutationFn: signOutStaff })
   return (
     <Column gap="xs">
       <Divider />
       <Email variant="small" color="secondary">
         {staffEmail()}
+{role && `\n${t(`staffProposals:roles.${role}`)}`}
       </Email>
       <Row gap="none" justify="space-between">
         <Button label={t('signOut')} variant="link" onPress={signOut.mutate} />

@@ -18,7 +18,7 @@ import { enterSandboxConsole, signInStaff } from '@/lib/api/staff'
 import { healthQuery } from '@/lib/queries/staff'
 
 export function SignInForm(): ReactElement {
-  const { t } = useTranslation('staff')
+  const { t } = useTranslation(['staff', 'staffProposals'])
   const sandbox = useQuery(healthQuery).data?.mode === 'sandbox'
   const { control, handleSubmit } = useZodForm(
     staffSignIn,
@@ -46,8 +46,9 @@ export function SignInForm(): ReactElement {
             label={t('signIn.enter')}
             compact
             busy={enter.isPending}
-            onPress={enter.mutate}
+            onPress={() => enter.mutate({})}
           />
+<Button label={t('staffProposals:enterAs')} variant="quiet" compact onPress={() => enter.mutate({ email: 'colleague@example.com' })} />
         </Banner>
       )}
       <TextField

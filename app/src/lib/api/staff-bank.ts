@@ -13,10 +13,7 @@ import type {
 } from '@autoinvest/contract/transfers'
 
 import type { Body } from './routes'
-import { staffApi } from './staff'
-
-/** A large statement takes far longer than an ordinary call may. */
-const LONG_CALL = { timeout: 300_000 }
+import { downloadFile, LONG_CALL, staffApi } from './staff'
 
 const UPLOAD = {
   ...LONG_CALL,
@@ -74,6 +71,12 @@ export const getDuePayments = (): Promise<DuePayments> =>
 
 export const makePaymentFile = (format: PaymentFormat): Promise<unknown> =>
   staffApi.post('/staff/payment-files', { format }, LONG_CALL)
+
+/** Asks first, since an earlier file or a second download needs a colleague. */
+export async function downloadPaymentFile(id: string, name: string): Promise<void> {
+  await staffApi.post(`/staff/payment-files/${id}/release`, {}, LONG_CALL)
+  await downloadFile(`/staff/payment-files/${id}/content`, name)
+}
 
 export const markFilePaid = (id: string): Promise<void> =>
   staffApi.post(`/staff/payment-files/${id}/paid`, {}, LONG_CALL)

@@ -2,11 +2,13 @@ import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
 import csBroker from './cs/staff-broker.json'
 import csClients from './cs/staff-clients.json'
+import csProposals from './cs/staff-proposals.json'
 import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
 import enBroker from './en/staff-broker.json'
 import enClients from './en/staff-clients.json'
+import enProposals from './en/staff-proposals.json'
 import enStaff from './en/staff.json'
 import { addTexts } from './index'
 
@@ -16,6 +18,7 @@ export const staffTexts = {
     staffBank: csBank,
     staffBroker: csBroker,
     staffClients: csClients,
+    staffProposals: csProposals,
     staffAlgorithm: csAlgorithm,
   },
   en: {
@@ -23,6 +26,7 @@ export const staffTexts = {
     staffBank: enBank,
     staffBroker: enBroker,
     staffClients: enClients,
+    staffProposals: enProposals,
     staffAlgorithm: enAlgorithm,
   },
 }

@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query'
 
-import { getHealth, getQueueSizes } from '@/lib/api/staff'
+import { getHealth, getPermissions, getQueueSizes } from '@/lib/api/staff'
 
 const POLL_MS = 30_000
 
@@ -8,6 +8,12 @@ const POLL_MS = 30_000
 export const healthQuery = queryOptions({
   queryKey: ['staff', 'health'],
   queryFn: getHealth,
+  refetchInterval: POLL_MS,
+})
+
+export const permissionsQuery = queryOptions({
+  queryKey: ['staff', 'permissions'],
+  queryFn: getPermissions,
   refetchInterval: POLL_MS,
 })
 

@@ -48,7 +48,7 @@ export function BouncedPayouts({
           },
         ]}
         actions={({ id, amountCzk }) => (
-          <ActionButton
+          <ActionButton does="payout.resent"
             label={t('bounced.resend')}
             title={t('bounced.resendTitle', {
               amount: format.money(amountCzk),

@@ -14,6 +14,7 @@ import { ChoiceChips } from '@/components/common/chips'
 import { Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { May } from '@/components/staff/may'
 import { ApiError, messageOf } from '@/lib/api/errors'
 import { previewImport } from '@/lib/api/staff-bank'
 
@@ -63,7 +64,8 @@ export function Importer(): ReactElement {
         />
         <Text color="secondary">{t(`imports.hints.${kind}`)}</Text>
         <Row>
-          <Button
+          <May does="import.applied">
+<Button
             label={t('imports.choose')}
             icon="upload"
             variant={preview.data ? 'quiet' : 'primary'}
@@ -73,6 +75,7 @@ export function Importer(): ReactElement {
             disabled={importing}
             onPress={() => chooseFile(preview.mutate)}
           />
+</May>
         </Row>
         {preview.error && (
           <Banner

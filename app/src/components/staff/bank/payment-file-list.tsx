@@ -10,11 +10,11 @@ import { Section } from '@/components/common/section'
 import { ActionButton } from '@/components/staff/action-button'
 import { Overdue } from '@/components/staff/overdue'
 import { PagedTable } from '@/components/staff/paged-table'
+import { May } from '@/components/staff/may'
 import { useConsole } from '@/hooks/use-console'
 import { useFormat } from '@/hooks/use-format'
 import { dueDayOf } from '@/hooks/use-waited'
-import { downloadFile } from '@/lib/api/staff'
-import { getPaymentFile, markFilePaid } from '@/lib/api/staff-bank'
+import { downloadPaymentFile, getPaymentFile, markFilePaid } from '@/lib/api/staff-bank'
 import { refreshAll } from '@/lib/queries/client'
 
 import { Lines, showSum } from './cells'
@@ -26,7 +26,7 @@ const TONES = { made: 'warning', downloaded: 'info', paid: 'success' } as const
 function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
   const { t } = useTranslation('staffBank')
   const download = () =>
-    downloadFile(`/staff/payment-files/${id}/content`, name)
+    downloadPaymentFile(id, name)
   const first = useMutation({
     mutationFn: download,
     onSettled: () => void refreshAll(),
@@ -34,7 +34,7 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
   return (
     <>
       {status !== 'paid' && (
-        <ActionButton
+        <ActionButton does="payment_file.paid"
           label={t('paid.label')}
           title={t('files.paidTitle', { number })}
           message={t('files.paidMessage')}
@@ -43,7 +43,8 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
         />
       )}
       {status === 'made' ? (
-        <Button
+        <May does="payment_file.downloaded">
+<Button
           label={t('files.download')}
           icon="download"
           variant="quiet"
@@ -52,8 +53,9 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
           busy={first.isPending}
           onPress={() => first.mutate()}
         />
+</May>
       ) : (
-        <ActionButton
+        <ActionButton does="payment_file.downloaded"
           label={t('files.downloadAgain')}
           title={t('files.againTitle', { number })}
           message={t('files.againMessage')}

@@ -48,7 +48,7 @@ export function TransferActions({
   return (
     <>
       {transfer.canAssign && (
-        <ActionButton
+        <ActionButton does="transfer.credited"
           label={t('assign.label')}
           title={t('assign.title', { amount })}
           message={t('assign.message')}
@@ -65,7 +65,7 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canRepay && (
-        <ActionButton
+        <ActionButton does="transfer.repaid"
           label={t('repay.label')}
           title={t('repay.title', { amount })}
           message={t('repay.message')}
@@ -83,7 +83,7 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canReturn && (
-        <ActionButton
+        <ActionButton does="transfer.returned"
           label={t('return.label')}
           title={t('return.title', { amount })}
           message={t(bounced ? 'return.bounced' : 'return.message', {
@@ -104,7 +104,7 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canBook && (
-        <ActionButton
+        <ActionButton does="transfer.booked"
           label={t(kind === 'credit' ? 'book.bounce' : 'book.label')}
           title={t(reversed ? 'book.title' : 'book.bounceTitle', { amount })}
           message={t(reversed ? 'book.reversed' : 'book.bounced')}
@@ -121,7 +121,7 @@ export function TransferActions({
           </Boundary>
         </ActionButton>
       )}
-      <ActionButton
+      <ActionButton does="transfer.dismissed"
         label={t('dismiss.label')}
         variant="link"
         title={t('dismiss.title', { amount })}

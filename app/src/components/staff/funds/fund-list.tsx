@@ -16,6 +16,7 @@ import { FundDialog } from '@/components/staff/funds/fund-dialog'
 import { FundName } from '@/components/staff/funds/fund-name'
 import { ComingSplitDialog } from '@/components/staff/quarantine/price-dialogs'
 import { Table } from '@/components/staff/table'
+import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { addStandardFunds, setApproval } from '@/lib/api/staff-market'
 import { fundsQuery } from '@/lib/queries/staff-market'
@@ -29,7 +30,7 @@ function ApprovalButton({
   const { t } = useTranslation('staffAlgorithm')
   const step = approved ? 'unapprove' : 'approve'
   return (
-    <ActionButton
+    <ActionButton does="fund.approve"
       label={t(`funds.${step}.label`)}
       title={t(`funds.${step}.title`)}
       message={t(`funds.${step}.message`, { name, models })}
@@ -63,7 +64,7 @@ export function FundList(): ReactElement {
               title={t('funds.empty')}
               hint={t('funds.emptyHint')}
             >
-              <ActionButton
+              <ActionButton does="fund.add"
                 label={t('funds.standard.label')}
                 title={t('funds.standard.label')}
                 message={t('funds.standard.message')}
@@ -119,20 +120,24 @@ export function FundList(): ReactElement {
           actionsFlex={3.1}
           actions={fund => (
             <>
-              <Button
+              <May does="fund.edit">
+<Button
                 label={t('edit')}
                 aria-label={`${t('edit')}: ${fund.ticker}`}
                 variant="quiet"
                 compact
                 onPress={() => setOpen({ fund, Form: FundDialog })}
               />
-              <Button
+</May>
+              <May does="price.expect_split">
+<Button
                 label={t('prices.split')}
                 aria-label={`${t('prices.split')}: ${fund.ticker}`}
                 variant="quiet"
                 compact
                 onPress={() => setOpen({ fund, Form: ComingSplitDialog })}
               />
+</May>
               <ApprovalButton {...fund} />
             </>
           )}

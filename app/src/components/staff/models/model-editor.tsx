@@ -19,6 +19,7 @@ import { Row } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { DraftGuard } from '@/components/staff/draft'
+import { May } from '@/components/staff/may'
 import { useDryRun } from '@/hooks/data/use-dry-run'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
@@ -106,7 +107,8 @@ export function ModelEditor({
         hint={t(total === WHOLE ? 'dryRun.hint' : 'dryRun.needsWhole')}
       >
         <Row>
-          <Button
+          <May does="model.dry-run">
+<Button
             label={t('dryRun.start')}
             variant={tally?.finished ? 'quiet' : 'primary'}
             compact
@@ -115,6 +117,7 @@ export function ModelEditor({
             disabled={total !== WHOLE}
             onPress={form.handleSubmit(() => startDryRun())}
           />
+</May>
         </Row>
         {tally && <DryRunResult tally={tally} funds={funds} />}
         {tally?.finished && (

@@ -53,7 +53,7 @@ export function PublishButton({
   }
 
   return (
-    <ActionButton
+    <ActionButton does="model.publish"
       label={t('publish.label')}
       variant="primary"
       title={t('publish.title', { name })}

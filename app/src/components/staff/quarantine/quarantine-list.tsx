@@ -19,6 +19,7 @@ import {
 } from '@/components/staff/quarantine/price-dialogs'
 import { Overdue } from '@/components/staff/overdue'
 import { Table } from '@/components/staff/table'
+import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { decideOnPrice } from '@/lib/api/staff-market'
 import { quarantineQuery } from '@/lib/queries/staff-market'
@@ -99,7 +100,7 @@ export function QuarantineList(): ReactElement {
           actionsFlex={3.3}
           actions={price => (
             <>
-              <ActionButton
+              <ActionButton does="price.confirm"
                 label={t('prices.confirm')}
                 title={t('prices.confirmTitle')}
                 message={t('prices.confirmMessage', {
@@ -110,21 +111,25 @@ export function QuarantineList(): ReactElement {
                 done={t('prices.confirmed')}
                 action={() => decideOnPrice(price, { action: 'confirm' })}
               />
-              <Button
+              <May does="price.correct">
+<Button
                 label={t('prices.correct')}
                 variant="quiet"
                 compact
                 needsNetwork
                 onPress={() => setOpen({ price, Form: CorrectionDialog })}
               />
+</May>
               {price.isin && (
-                <Button
+                <May does="price.split">
+<Button
                   label={t('prices.split')}
                   variant="quiet"
                   compact
                   needsNetwork
                   onPress={() => setOpen({ price, Form: SplitDialog })}
                 />
+</May>
               )}
             </>
           )}

@@ -18,6 +18,7 @@ import { Section } from '@/components/common/section'
 import { TextField } from '@/components/common/text-field'
 import { ActionButton, ActionDialog } from '@/components/staff/action-button'
 import { useReportDraft } from '@/components/staff/draft'
+import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { cancelFee, scheduleFee } from '@/lib/api/operations'
@@ -96,7 +97,7 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
         {feeRates.map(fee => {
           const { validFrom: from, rate } = fee
           const cancel = from !== null && from > today && (
-            <ActionButton
+            <ActionButton does="fee.cancel"
               label={t('fee.cancel')}
               title={t('fee.cancelQuestion')}
               message={t('fee.cancelMessage')}
@@ -122,7 +123,9 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
           )
         })}
       </Column>
-      <NewFee today={today} />
+      <May does="fee.schedule">
+<NewFee today={today} />
+</May>
     </Section>
   )
 }

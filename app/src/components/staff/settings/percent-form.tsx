@@ -7,6 +7,7 @@ import { Button } from '@/components/common/button'
 import { Row } from '@/components/common/layout'
 import { TextField } from '@/components/common/text-field'
 import { useReportDraft } from '@/components/staff/draft'
+import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { refreshAll } from '@/lib/queries/client'
@@ -79,13 +80,15 @@ export function PercentForm<Fractions extends Texts>({
           </FieldSlot>
         ))}
       </Row>
-      <Button
+      <May does="settings.change">
+<Button
         label={saveLabel}
         compact
         needsNetwork
         busy={isPending}
         onPress={submit}
       />
+</May>
     </>
   )
 }

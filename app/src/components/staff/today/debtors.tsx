@@ -46,7 +46,7 @@ export function Debtors({ debtors }: { debtors: Debtor[] }): ReactElement {
           },
         ]}
         actions={({ id, fullName, email, owedCzk }) => (
-          <ActionButton
+          <ActionButton does="debt.closed"
             label={t('debts.close')}
             title={t('debts.closeTitle', { amount: format.money(owedCzk) })}
             message={t('debts.closeMessage', { name: fullName ?? email })}
