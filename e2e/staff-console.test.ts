@@ -124,3 +124,41 @@ it('gives an open item an address, guards a draft and marks what is overdue', as
   await page.waitForURL(`**/admin/clients/${id}`)
   await seen(page, 'Birth number')
 })
+
+// Last, since a second account makes every later action wait.
+it('lets an action wait for a colleague, and shows an auditor no controls', async () => {
+  await app.sandbox.post('/sandbox/staff', { email: 'colleague@example.com' })
+  const page = await enter('/admin/settings')
+  async function propose(day: string) {
+    await page.getByLabel('New yearly rate').fill('0,5')
+    await page.getByLabel('Starts on').fill(day)
+    await button(page, 'Schedule the change').click()
+    await button(page.getByRole('dialog'), 'Schedule the change').click()
+    await seen(page, 'Nothing has happened yet')
+    await button(page, 'Open the proposal').click()
+    await seen(page, 'This proposal is yours')
+  }
+  await propose('2027-08-01')
+  await button(page, 'Approve as the colleague').click()
+  await told(page, 'The proposal has been approved')
+  await page.getByRole('link', { name: 'Settings' }).click()
+  await propose('2027-09-01')
+
+  await button(page, 'Sign out').click()
+  await button(page, 'Enter as a second member').click()
+  await page.getByRole('link', { name: /Proposals.*1/ }).click()
+  await page.getByRole('link', { name: 'Change the yearly fee' }).first().click()
+  await seen(page, 'The fee will be')
+  expect(await app.violations(page)).toEqual([])
+  await button(page, 'Decline').click()
+  await page.getByLabel('no client will see it').fill('Too early')
+  await page.keyboard.press('Enter')
+  await told(page, 'The proposal has been declined')
+
+  await app.sandbox.post('/sandbox/staff', { email: 'colleague@example.com', role: 'auditor' })
+  await page.goto(`${app.sandbox.url}/admin/settings`)
+  await seen(page, 'Auditor, read only')
+  await seen(page, '0.5% a year')
+  expect(await button(page.getByRole('main'), /Save|Schedule|Call off/).count()).toBe(0)
+  expect(await page.getByRole('link', { name: 'Import' }).count()).toBe(0)
+})

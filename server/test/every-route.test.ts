@@ -1,3 +1,4 @@
+import { STAFF_ROLES } from '@autoinvest/contract/staff-roles'
 import { QUESTIONS } from '@autoinvest/core/advice/questionnaire'
 import { sql } from 'kysely'
 import { beforeAll, describe, expect, it } from 'vitest'
@@ -23,6 +24,8 @@ const IDENTITY = {
   idDocNumber: '203456789',
   iban: 'CZ5508000000001234567899',
 }
+const TAKE_TWO =
+  /^(payment_file\.(created|released)|iban\.approved|transfer\.(credited|booked|repaid|dismissed)|debt\.|price\.(confirm|correct|split)|model\.publish|fee\.)/
 const NEW_PASSWORD = 'a long walk by the Vltava'
 
 const logged: string[] = []
@@ -126,6 +129,9 @@ const callerFor = ({ name, guard }: Operation) =>
 
 let cases = 0
 const unaudited = new Set<string>()
+const undeclared = new Set<string>()
+const auditedAfter = async (id: bigint) =>
+  (await sql`select action from audit_trail where id > ${id}`.execute(box.ctx.db)).rows.map(row => row.action)
 const lastAudited = async () =>
   (await sql`select max(id) from audit_trail`.execute(box.ctx.db)).rows[0].max
 
@@ -138,7 +144,7 @@ async function send(
 ) {
   cases++
   const writes = operation.method !== 'get'
-  const byStaff = writes && operation.guard === 'staff'
+  const byStaff = operation.guard === 'staff'
   const audited = byStaff && (await lastAudited())
   if (writes) await sql`begin`.execute(box.ctx.db)
   const reply = await who[operation.method](
@@ -146,8 +152,13 @@ async function send(
     Buffer.isBuffer(parts.body) ? parts.body : JSON.stringify(parts.body),
     { 'content-type': 'application/json', ...who.confirmation, ...headers }
   )
-  if (byStaff && reply.status < 300 && audited === (await lastAudited()))
-    unaudited.add(operation.name)
+  if (byStaff && reply.status < 300) {
+    const actions = await auditedAfter(audited)
+    if (writes && actions.length === 0) unaudited.add(operation.name)
+    for (const action of actions)
+      if (!operation.audits?.includes(action))
+        undeclared.add(`${operation.name}: ${action}`)
+  }
   if (writes) await sql`rollback`.execute(box.ctx.db)
   if (writes && reply.status < 300) box.ctx.memory.clear()
   return reply
@@ -318,6 +329,34 @@ describe('every route', () => {
 
   it('has audited every change that staff made', () => {
     expect([...unaudited]).toEqual(['POST /staff/models/dry-run'])
+    expect([...undeclared]).toEqual([])
+  })
+
+  it('declares, if it is for staff, who may and what is audited', () =>
+    sweep(guarded('staff'), ({ method, path, roles, audits }, report) => {
+      if (!roles) return report('declares nothing')
+      if (method === 'get') return
+      if (roles.includes('auditor')) report('lets an auditor write')
+      if (audits.length === 0 && !path.endsWith('/preview')) report('audits nothing')
+    }))
+
+  it('takes two people wherever its audit entry is one of these', () =>
+    sweep(guarded('staff'), ({ name, audits, takesTwo }, report) => {
+      // Where there is a colleague, an import keeps even a first model as a draft.
+      if (takesTwo || name === 'POST /staff/imports/{kind}') return
+      for (const action of audits) if (TAKE_TWO.test(action)) report(action)
+    }))
+
+  it('is open to the roles that it declares, and to no other', async () => {
+    for (const role of STAFF_ROLES) {
+      const member = await box.staff(role)
+      await sweep(guarded('staff'), async (operation, report) => {
+        const { status, body } = await send(operation, partsFor(operation), member)
+        const may = role === 'admin' || operation.roles.includes(role)
+        if (may === (body?.code === 'wrong_role') || status >= 500)
+          report(`${status} for ${role}`)
+      })
+    }
   })
 
   it('has logged no secret, identity number or query string', () => {

@@ -15,6 +15,10 @@ export interface Operation {
   name: string
   guard: 'client' | 'staff' | null
   schemas: { params; query; body? }
+  /** What a staff route declares. */
+  roles?: string[]
+  audits?: string[]
+  takesTwo: boolean
 }
 
 export type Parts = { params: object; query: object; body?: unknown }
@@ -36,6 +40,9 @@ export function operationsOf(document): Operation[] {
         path,
         name: `${method.toUpperCase()} ${path}`,
         guard: Object.keys(operation.security?.[0] ?? {})[0] ?? null,
+        roles: operation['x-roles'],
+        audits: operation['x-audits'],
+        takesTwo: '202' in operation.responses,
         schemas: {
           params: parameters('path'),
           query: parameters('query'),
