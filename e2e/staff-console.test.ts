@@ -147,7 +147,10 @@ it('lets an action wait for a colleague, and shows an auditor no controls', asyn
   await button(page, 'Sign out').click()
   await button(page, 'Enter as a second member').click()
   await page.getByRole('link', { name: /Proposals.*1/ }).click()
-  await page.getByRole('link', { name: 'Change the yearly fee' }).first().click()
+  await page
+    .getByRole('link', { name: 'Change the yearly fee' })
+    .first()
+    .click()
   await seen(page, 'The fee will be')
   expect(await app.violations(page)).toEqual([])
   await button(page, 'Decline').click()
@@ -155,10 +158,15 @@ it('lets an action wait for a colleague, and shows an auditor no controls', asyn
   await page.keyboard.press('Enter')
   await told(page, 'The proposal has been declined')
 
-  await app.sandbox.post('/sandbox/staff', { email: 'colleague@example.com', role: 'auditor' })
+  await app.sandbox.post('/sandbox/staff', {
+    email: 'colleague@example.com',
+    role: 'auditor',
+  })
   await page.goto(`${app.sandbox.url}/admin/settings`)
   await seen(page, 'Auditor, read only')
   await seen(page, '0.5% a year')
-  expect(await button(page.getByRole('main'), /Save|Schedule|Call off/).count()).toBe(0)
+  expect(
+    await button(page.getByRole('main'), /Save|Schedule|Call off/).count()
+  ).toBe(0)
   expect(await page.getByRole('link', { name: 'Import' }).count()).toBe(0)
 })

@@ -131,7 +131,11 @@ let cases = 0
 const unaudited = new Set<string>()
 const undeclared = new Set<string>()
 const auditedAfter = async (id: bigint) =>
-  (await sql`select action from audit_trail where id > ${id}`.execute(box.ctx.db)).rows.map(row => row.action)
+  (
+    await sql`select action from audit_trail where id > ${id}`.execute(
+      box.ctx.db
+    )
+  ).rows.map(row => row.action)
 const lastAudited = async () =>
   (await sql`select max(id) from audit_trail`.execute(box.ctx.db)).rows[0].max
 
@@ -337,7 +341,8 @@ describe('every route', () => {
       if (!roles) return report('declares nothing')
       if (method === 'get') return
       if (roles.includes('auditor')) report('lets an auditor write')
-      if (audits.length === 0 && !path.endsWith('/preview')) report('audits nothing')
+      if (audits.length === 0 && !path.endsWith('/preview'))
+        report('audits nothing')
     }))
 
   it('takes two people wherever its audit entry is one of these', () =>
@@ -351,7 +356,11 @@ describe('every route', () => {
     for (const role of STAFF_ROLES) {
       const member = await box.staff(role)
       await sweep(guarded('staff'), async (operation, report) => {
-        const { status, body } = await send(operation, partsFor(operation), member)
+        const { status, body } = await send(
+          operation,
+          partsFor(operation),
+          member
+        )
         const may = role === 'admin' || operation.roles.includes(role)
         if (may === (body?.code === 'wrong_role') || status >= 500)
           report(`${status} for ${role}`)

@@ -115,7 +115,16 @@ function Frame({ state, dispatch, children }: FrameProps): ReactElement {
       }))}
     >
       {children}
-<ProposedDialog onOpen={id => dispatch(StackActions.push('proposals', { screen: itemRoute('proposals'), params: { id } }))} />
+      <ProposedDialog
+        onOpen={id =>
+          dispatch(
+            StackActions.push('proposals', {
+              screen: itemRoute('proposals'),
+              params: { id },
+            })
+          )
+        }
+      />
     </ConsoleFrame>
   )
 }

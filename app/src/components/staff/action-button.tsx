@@ -78,8 +78,9 @@ export function ActionDialog({
 
 type Props = Omit<ActionProps, 'confirmLabel'> &
   Pick<ButtonProps, 'label' | 'variant' | 'icon' | 'disabled'> & {
-/** Hides it from the roles that may not do this. An auditor never sees it. */
-does?: AuditAction }
+    /** Hides it from the roles that may not do this. An auditor never sees it. */
+    does?: AuditAction
+  }
 
 /** A compact button that opens an `ActionDialog`. */
 export function ActionButton({

@@ -34,7 +34,7 @@ function Account(): ReactElement {
       <Divider />
       <Email variant="small" color="secondary">
         {staffEmail()}
-{role && `\n${t(`staffProposals:roles.${role}`)}`}
+        {role && `\n${t(`staffProposals:roles.${role}`)}`}
       </Email>
       <Row gap="none" justify="space-between">
         <Button label={t('signOut')} variant="link" onPress={signOut.mutate} />

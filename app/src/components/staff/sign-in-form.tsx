@@ -48,7 +48,12 @@ export function SignInForm(): ReactElement {
             busy={enter.isPending}
             onPress={() => enter.mutate({})}
           />
-<Button label={t('staffProposals:enterAs')} variant="quiet" compact onPress={() => enter.mutate({ email: 'colleague@example.com' })} />
+          <Button
+            label={t('staffProposals:enterAs')}
+            variant="quiet"
+            compact
+            onPress={() => enter.mutate({ email: 'colleague@example.com' })}
+          />
         </Banner>
       )}
       <TextField

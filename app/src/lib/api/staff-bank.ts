@@ -73,7 +73,10 @@ export const makePaymentFile = (format: PaymentFormat): Promise<unknown> =>
   staffApi.post('/staff/payment-files', { format }, LONG_CALL)
 
 /** Asks first, since an earlier file or a second download needs a colleague. */
-export async function downloadPaymentFile(id: string, name: string): Promise<void> {
+export async function downloadPaymentFile(
+  id: string,
+  name: string
+): Promise<void> {
   await staffApi.post(`/staff/payment-files/${id}/release`, {}, LONG_CALL)
   await downloadFile(`/staff/payment-files/${id}/content`, name)
 }

@@ -55,14 +55,20 @@ export const waitsForColleague = (error: unknown): boolean =>
   error instanceof ApiError && error.status === 202
 
 /** What waits for a colleague is thrown, so that no caller goes on as if it were done. */
-function stopIfProposed<Write extends (...args: never[]) => Promise<unknown>>(write: Write): Write {
+function stopIfProposed<Write extends (...args: never[]) => Promise<unknown>>(
+  write: Write
+): Write {
   return (async (...args) => {
     const reply = await write(...args)
     const { proposalId } = (reply ?? {}) as { proposalId?: string }
     if (!proposalId) return reply
     justProposed.set(proposalId)
     void refreshAll()
-    throw new ApiError('refused', i18n.t('staffProposals:proposed.message'), 202)
+    throw new ApiError(
+      'refused',
+      i18n.t('staffProposals:proposed.message'),
+      202
+    )
   }) as Write
 }
 
@@ -77,8 +83,9 @@ export const staffApi: Api = {
 export const signInStaff = (body: StaffSignIn): Promise<void> =>
   staffApi.post('/staff/auth/login', body, QUIETLY).then(setSession)
 
-export const enterSandboxConsole = (member: Body<'/sandbox/staff'>): Promise<void> =>
-  staffApi.post('/sandbox/staff', member).then(setSession)
+export const enterSandboxConsole = (
+  member: Body<'/sandbox/staff'>
+): Promise<void> => staffApi.post('/sandbox/staff', member).then(setSession)
 
 export const signOutStaff = (): Promise<void> =>
   staffApi.post('/staff/auth/logout').then(() => setSession(null))

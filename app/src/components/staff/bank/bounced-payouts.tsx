@@ -48,7 +48,8 @@ export function BouncedPayouts({
           },
         ]}
         actions={({ id, amountCzk }) => (
-          <ActionButton does="payout.resent"
+          <ActionButton
+            does="payout.resent"
             label={t('bounced.resend')}
             title={t('bounced.resendTitle', {
               amount: format.money(amountCzk),

@@ -43,7 +43,8 @@ function NextFile({ due }: { due: Due }): ReactElement {
       </Column>
       {due.halted && <Banner tone="warning" message={t('files.halted')} />}
       <Row>
-        <ActionButton does="payment_file.created"
+        <ActionButton
+          does="payment_file.created"
           label={t('files.create')}
           variant="primary"
           disabled={due.halted}

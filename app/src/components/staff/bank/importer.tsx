@@ -65,17 +65,17 @@ export function Importer(): ReactElement {
         <Text color="secondary">{t(`imports.hints.${kind}`)}</Text>
         <Row>
           <May does="import.applied">
-<Button
-            label={t('imports.choose')}
-            icon="upload"
-            variant={preview.data ? 'quiet' : 'primary'}
-            compact
-            needsNetwork
-            busy={preview.isPending}
-            disabled={importing}
-            onPress={() => chooseFile(preview.mutate)}
-          />
-</May>
+            <Button
+              label={t('imports.choose')}
+              icon="upload"
+              variant={preview.data ? 'quiet' : 'primary'}
+              compact
+              needsNetwork
+              busy={preview.isPending}
+              disabled={importing}
+              onPress={() => chooseFile(preview.mutate)}
+            />
+          </May>
         </Row>
         {preview.error && (
           <Banner

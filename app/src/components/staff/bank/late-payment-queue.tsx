@@ -61,7 +61,8 @@ export function LatePaymentQueue(): ReactElement {
         ]}
         actionsFlex={1.5}
         actions={({ id, amountCzk, email }) => (
-          <ActionButton does="payment.refund"
+          <ActionButton
+            does="payment.refund"
             label={t('late.ask')}
             title={t('late.askTitle')}
             message={t('late.askHint', {

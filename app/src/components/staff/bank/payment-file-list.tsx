@@ -14,7 +14,11 @@ import { May } from '@/components/staff/may'
 import { useConsole } from '@/hooks/use-console'
 import { useFormat } from '@/hooks/use-format'
 import { dueDayOf } from '@/hooks/use-waited'
-import { downloadPaymentFile, getPaymentFile, markFilePaid } from '@/lib/api/staff-bank'
+import {
+  downloadPaymentFile,
+  getPaymentFile,
+  markFilePaid,
+} from '@/lib/api/staff-bank'
 import { refreshAll } from '@/lib/queries/client'
 
 import { Lines, showSum } from './cells'
@@ -25,8 +29,7 @@ const TONES = { made: 'warning', downloaded: 'info', paid: 'success' } as const
 
 function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
   const { t } = useTranslation('staffBank')
-  const download = () =>
-    downloadPaymentFile(id, name)
+  const download = () => downloadPaymentFile(id, name)
   const first = useMutation({
     mutationFn: download,
     onSettled: () => void refreshAll(),
@@ -34,7 +37,8 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
   return (
     <>
       {status !== 'paid' && (
-        <ActionButton does="payment_file.paid"
+        <ActionButton
+          does="payment_file.paid"
           label={t('paid.label')}
           title={t('files.paidTitle', { number })}
           message={t('files.paidMessage')}
@@ -44,18 +48,19 @@ function FileActions({ id, name, number, status }: PaymentFile): ReactElement {
       )}
       {status === 'made' ? (
         <May does="payment_file.downloaded">
-<Button
-          label={t('files.download')}
-          icon="download"
-          variant="quiet"
-          compact
-          needsNetwork
-          busy={first.isPending}
-          onPress={() => first.mutate()}
-        />
-</May>
+          <Button
+            label={t('files.download')}
+            icon="download"
+            variant="quiet"
+            compact
+            needsNetwork
+            busy={first.isPending}
+            onPress={() => first.mutate()}
+          />
+        </May>
       ) : (
-        <ActionButton does="payment_file.downloaded"
+        <ActionButton
+          does="payment_file.downloaded"
           label={t('files.downloadAgain')}
           title={t('files.againTitle', { number })}
           message={t('files.againMessage')}

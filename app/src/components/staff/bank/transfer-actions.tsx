@@ -48,7 +48,8 @@ export function TransferActions({
   return (
     <>
       {transfer.canAssign && (
-        <ActionButton does="transfer.credited"
+        <ActionButton
+          does="transfer.credited"
           label={t('assign.label')}
           title={t('assign.title', { amount })}
           message={t('assign.message')}
@@ -65,7 +66,8 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canRepay && (
-        <ActionButton does="transfer.repaid"
+        <ActionButton
+          does="transfer.repaid"
           label={t('repay.label')}
           title={t('repay.title', { amount })}
           message={t('repay.message')}
@@ -83,7 +85,8 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canReturn && (
-        <ActionButton does="transfer.returned"
+        <ActionButton
+          does="transfer.returned"
           label={t('return.label')}
           title={t('return.title', { amount })}
           message={t(bounced ? 'return.bounced' : 'return.message', {
@@ -104,7 +107,8 @@ export function TransferActions({
         </ActionButton>
       )}
       {transfer.canBook && (
-        <ActionButton does="transfer.booked"
+        <ActionButton
+          does="transfer.booked"
           label={t(kind === 'credit' ? 'book.bounce' : 'book.label')}
           title={t(reversed ? 'book.title' : 'book.bounceTitle', { amount })}
           message={t(reversed ? 'book.reversed' : 'book.bounced')}
@@ -121,7 +125,8 @@ export function TransferActions({
           </Boundary>
         </ActionButton>
       )}
-      <ActionButton does="transfer.dismissed"
+      <ActionButton
+        does="transfer.dismissed"
         label={t('dismiss.label')}
         variant="link"
         title={t('dismiss.title', { amount })}

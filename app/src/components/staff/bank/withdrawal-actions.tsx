@@ -23,7 +23,8 @@ export function WithdrawalActions({
   return (
     <>
       {sold && !approved && !withdrawal.reversalWaits && (
-        <ActionButton does="withdrawal.approved"
+        <ActionButton
+          does="withdrawal.approved"
           label={t('approve.label')}
           title={t('approve.title', { amount })}
           message={t(withheld ? 'approve.debtFirst' : 'approve.message', {
@@ -35,7 +36,8 @@ export function WithdrawalActions({
         />
       )}
       {filed && (
-        <ActionButton does="withdrawal.paid"
+        <ActionButton
+          does="withdrawal.paid"
           label={t('paid.label')}
           title={t('paid.title', { amount })}
           message={t('paid.message')}
@@ -43,7 +45,8 @@ export function WithdrawalActions({
           action={() => decideWithdrawal(id, 'paid')}
         />
       )}
-      <ActionButton does="withdrawal.rejected"
+      <ActionButton
+        does="withdrawal.rejected"
         label={t('reject.label')}
         variant="dangerLink"
         title={t('reject.title', { amount })}

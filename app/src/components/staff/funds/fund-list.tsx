@@ -30,7 +30,8 @@ function ApprovalButton({
   const { t } = useTranslation('staffAlgorithm')
   const step = approved ? 'unapprove' : 'approve'
   return (
-    <ActionButton does="fund.approve"
+    <ActionButton
+      does="fund.approve"
       label={t(`funds.${step}.label`)}
       title={t(`funds.${step}.title`)}
       message={t(`funds.${step}.message`, { name, models })}
@@ -64,7 +65,8 @@ export function FundList(): ReactElement {
               title={t('funds.empty')}
               hint={t('funds.emptyHint')}
             >
-              <ActionButton does="fund.add"
+              <ActionButton
+                does="fund.add"
                 label={t('funds.standard.label')}
                 title={t('funds.standard.label')}
                 message={t('funds.standard.message')}
@@ -121,23 +123,23 @@ export function FundList(): ReactElement {
           actions={fund => (
             <>
               <May does="fund.edit">
-<Button
-                label={t('edit')}
-                aria-label={`${t('edit')}: ${fund.ticker}`}
-                variant="quiet"
-                compact
-                onPress={() => setOpen({ fund, Form: FundDialog })}
-              />
-</May>
+                <Button
+                  label={t('edit')}
+                  aria-label={`${t('edit')}: ${fund.ticker}`}
+                  variant="quiet"
+                  compact
+                  onPress={() => setOpen({ fund, Form: FundDialog })}
+                />
+              </May>
               <May does="price.expect_split">
-<Button
-                label={t('prices.split')}
-                aria-label={`${t('prices.split')}: ${fund.ticker}`}
-                variant="quiet"
-                compact
-                onPress={() => setOpen({ fund, Form: ComingSplitDialog })}
-              />
-</May>
+                <Button
+                  label={t('prices.split')}
+                  aria-label={`${t('prices.split')}: ${fund.ticker}`}
+                  variant="quiet"
+                  compact
+                  onPress={() => setOpen({ fund, Form: ComingSplitDialog })}
+                />
+              </May>
               <ApprovalButton {...fund} />
             </>
           )}

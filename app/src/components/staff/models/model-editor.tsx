@@ -108,16 +108,16 @@ export function ModelEditor({
       >
         <Row>
           <May does="model.dry-run">
-<Button
-            label={t('dryRun.start')}
-            variant={tally?.finished ? 'quiet' : 'primary'}
-            compact
-            needsNetwork
-            busy={running}
-            disabled={total !== WHOLE}
-            onPress={form.handleSubmit(() => startDryRun())}
-          />
-</May>
+            <Button
+              label={t('dryRun.start')}
+              variant={tally?.finished ? 'quiet' : 'primary'}
+              compact
+              needsNetwork
+              busy={running}
+              disabled={total !== WHOLE}
+              onPress={form.handleSubmit(() => startDryRun())}
+            />
+          </May>
         </Row>
         {tally && <DryRunResult tally={tally} funds={funds} />}
         {tally?.finished && (

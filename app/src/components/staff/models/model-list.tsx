@@ -65,7 +65,8 @@ function Actions(slot: ModelSlot): ReactElement {
     <>
       {imported && opens(t('models.try'), 'imported')}
       {imported && (
-        <ActionButton does="model.discard"
+        <ActionButton
+          does="model.discard"
           label={t('models.discard')}
           title={t('models.discardTitle')}
           message={t('models.discardMessage', { name })}

@@ -53,7 +53,8 @@ export function PublishButton({
   }
 
   return (
-    <ActionButton does="model.publish"
+    <ActionButton
+      does="model.publish"
       label={t('publish.label')}
       variant="primary"
       title={t('publish.title', { name })}

@@ -20,7 +20,11 @@ export function Facts({ facts }: Pick<Shown, 'facts'>): ReactElement {
   return (
     <>
       {facts.map(({ label, value }, index) => (
-        <DetailRow key={index} label={label[format.language]} value={showFact(format, value)} />
+        <DetailRow
+          key={index}
+          label={label[format.language]}
+          value={showFact(format, value)}
+        />
       ))}
     </>
   )

@@ -9,20 +9,36 @@ import { Button } from '@/components/common/button'
 import { Row } from '@/components/common/layout'
 import { ActionButton } from '@/components/staff/action-button'
 import { useStaffAction } from '@/hooks/use-staff-action'
-import { approveProposal, declineProposal, playColleague, withdrawProposal } from '@/lib/api/proposals'
+import {
+  approveProposal,
+  declineProposal,
+  playColleague,
+  withdrawProposal,
+} from '@/lib/api/proposals'
 import { staffEmail } from '@/lib/api/staff'
 import { healthQuery } from '@/lib/queries/staff'
 
 function AuthorActions({ id }: Pick<Proposal, 'id'>): ReactElement {
   const { t } = useTranslation('staffProposals')
   const sandbox = useQuery(healthQuery).data?.mode === 'sandbox'
-  const play = useStaffAction(() => playColleague(id), t('approve.done'), () => {})
+  const play = useStaffAction(
+    () => playColleague(id),
+    t('approve.done'),
+    () => {}
+  )
   return (
     <>
       <Banner message={t('own')} />
       <Row gap="sm" wrap>
         {sandbox && (
-          <Button label={t('play')} icon="flask" compact needsNetwork busy={play.busy} onPress={play.run} />
+          <Button
+            label={t('play')}
+            icon="flask"
+            compact
+            needsNetwork
+            busy={play.busy}
+            onPress={play.run}
+          />
         )}
         <ActionButton
           label={t('withdraw.label')}

@@ -19,7 +19,9 @@ import { ProposalStatus } from './proposal-status'
 
 const ITEMS_AT_ONCE = 50
 
-function Items({ items }: Required<Pick<WholeProposal, 'items'>>): ReactElement {
+function Items({
+  items,
+}: Required<Pick<WholeProposal, 'items'>>): ReactElement {
   const { t } = useTranslation('staffProposals')
   const format = useFormat()
   const [count, setCount] = useState(ITEMS_AT_ONCE)
@@ -28,12 +30,20 @@ function Items({ items }: Required<Pick<WholeProposal, 'items'>>): ReactElement 
       {items.slice(0, count).map(({ title, facts }, index) => (
         <Column key={index} gap="xs">
           {index > 0 && <Divider />}
-          <Text bold selectable>{showFact(format, title)}</Text>
-          <Column gap="none"><Facts facts={facts} /></Column>
+          <Text bold selectable>
+            {showFact(format, title)}
+          </Text>
+          <Column gap="none">
+            <Facts facts={facts} />
+          </Column>
         </Column>
       ))}
       {items.length > count && (
-        <Button label={t('more', { left: items.length - count })} variant="quiet" onPress={() => setCount(count + ITEMS_AT_ONCE)} />
+        <Button
+          label={t('more', { left: items.length - count })}
+          variant="quiet"
+          onPress={() => setCount(count + ITEMS_AT_ONCE)}
+        />
       )}
     </Section>
   )
@@ -47,22 +57,45 @@ export function ProposalBody({ id }: { id: string }): ReactElement {
     queryFn: () => getProposal(id),
     staleTime: 0,
   })
-  const { title, status, facts, items = [], decidedBy, decidedAt, reason } = proposal
-  const signed = (who: string, at: string): string => `${who}, ${format.dateTime(at)}`
+  const {
+    title,
+    status,
+    facts,
+    items = [],
+    decidedBy,
+    decidedAt,
+    reason,
+  } = proposal
+  const signed = (who: string, at: string): string =>
+    `${who}, ${format.dateTime(at)}`
 
   return (
     <>
-      <Section title={title[format.language]} action={<ProposalStatus status={status} />} gap="none">
+      <Section
+        title={title[format.language]}
+        action={<ProposalStatus status={status} />}
+        gap="none"
+      >
         <Facts facts={facts} />
       </Section>
       {items.length > 0 && <Items items={items} />}
       <Section title={t('decision')}>
         <Column gap="none">
-          <DetailRow label={t('proposedBy')} value={signed(proposal.proposedBy, proposal.proposedAt)} />
-          {decidedBy && decidedAt && <DetailRow label={t('decidedBy')} value={signed(decidedBy, decidedAt)} />}
+          <DetailRow
+            label={t('proposedBy')}
+            value={signed(proposal.proposedBy, proposal.proposedAt)}
+          />
+          {decidedBy && decidedAt && (
+            <DetailRow
+              label={t('decidedBy')}
+              value={signed(decidedBy, decidedAt)}
+            />
+          )}
           {reason && <DetailRow label={t('reason')} value={reason} />}
         </Column>
-        {status === 'outdated' && <Banner tone="warning" message={t('outdated')} />}
+        {status === 'outdated' && (
+          <Banner tone="warning" message={t('outdated')} />
+        )}
         {status === 'waiting' && <ProposalActions {...proposal} />}
       </Section>
     </>

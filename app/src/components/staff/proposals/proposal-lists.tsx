@@ -18,13 +18,21 @@ export function ProposalLists(): ReactElement {
   const { t } = useTranslation('staffProposals')
   const format = useFormat()
   const { openItem } = useConsole()
-  const list = { path: '/staff/proposals', keyOf: ({ id }: Proposal) => id } as const
+  const list = {
+    path: '/staff/proposals',
+    keyOf: ({ id }: Proposal) => id,
+  } as const
   const columns: TableColumn<Proposal>[] = [
     {
       title: t('one'),
       flex: 2,
       cell: ({ id, title, proposedAt }) => (
-        <Lines first main={title[format.language]} notes={[format.dateTime(proposedAt)]} onOpen={() => openItem(id)} />
+        <Lines
+          first
+          main={title[format.language]}
+          notes={[format.dateTime(proposedAt)]}
+          onOpen={() => openItem(id)}
+        />
       ),
     },
     { title: t('proposedBy'), flex: 1.4, cell: ({ proposedBy }) => proposedBy },
@@ -38,9 +46,21 @@ export function ProposalLists(): ReactElement {
           label={t('waiting')}
           columns={[
             ...columns,
-            { title: t('waited'), cell: ({ proposedAt }) => <Waiting queue="proposals" since={proposedAt} /> },
+            {
+              title: t('waited'),
+              cell: ({ proposedAt }) => (
+                <Waiting queue="proposals" since={proposedAt} />
+              ),
+            },
           ]}
-          empty={<EmptyState icon="check-circle" tone="success" title={t('empty')} hint={t('emptyHint')} />}
+          empty={
+            <EmptyState
+              icon="check-circle"
+              tone="success"
+              title={t('empty')}
+              hint={t('emptyHint')}
+            />
+          }
         />
       </Section>
       <Section title={t('decided')}>
@@ -48,7 +68,13 @@ export function ProposalLists(): ReactElement {
           {...list}
           label={t('decided')}
           params={{ status: 'decided' }}
-          columns={[...columns, { title: t('state'), cell: ({ status }) => <ProposalStatus status={status} /> }]}
+          columns={[
+            ...columns,
+            {
+              title: t('state'),
+              cell: ({ status }) => <ProposalStatus status={status} />,
+            },
+          ]}
           empty={t('noneDecided')}
         />
       </Section>

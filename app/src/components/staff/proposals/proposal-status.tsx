@@ -13,7 +13,9 @@ const TONES = {
   outdated: 'warning',
 } as const
 
-export function ProposalStatus({ status }: Pick<Proposal, 'status'>): ReactElement {
+export function ProposalStatus({
+  status,
+}: Pick<Proposal, 'status'>): ReactElement {
   const { t } = useTranslation('staffProposals')
   return <Pill label={t(`states.${status}`)} tone={TONES[status]} />
 }

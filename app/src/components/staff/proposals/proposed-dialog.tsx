@@ -5,7 +5,11 @@ import { ConfirmDialog } from '@/components/common/confirm-dialog'
 import { justProposed } from '@/lib/api/staff'
 
 /** Says that an action has not happened yet, whichever page it was asked on. */
-export function ProposedDialog({ onOpen }: { onOpen: (id: string) => void }): ReactNode {
+export function ProposedDialog({
+  onOpen,
+}: {
+  onOpen: (id: string) => void
+}): ReactNode {
   const { t } = useTranslation('staffProposals')
   const id = useSyncExternalStore(justProposed.watch, justProposed.get)
   if (id === null) return null

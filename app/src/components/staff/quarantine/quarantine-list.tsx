@@ -100,7 +100,8 @@ export function QuarantineList(): ReactElement {
           actionsFlex={3.3}
           actions={price => (
             <>
-              <ActionButton does="price.confirm"
+              <ActionButton
+                does="price.confirm"
                 label={t('prices.confirm')}
                 title={t('prices.confirmTitle')}
                 message={t('prices.confirmMessage', {
@@ -112,24 +113,24 @@ export function QuarantineList(): ReactElement {
                 action={() => decideOnPrice(price, { action: 'confirm' })}
               />
               <May does="price.correct">
-<Button
-                label={t('prices.correct')}
-                variant="quiet"
-                compact
-                needsNetwork
-                onPress={() => setOpen({ price, Form: CorrectionDialog })}
-              />
-</May>
-              {price.isin && (
-                <May does="price.split">
-<Button
-                  label={t('prices.split')}
+                <Button
+                  label={t('prices.correct')}
                   variant="quiet"
                   compact
                   needsNetwork
-                  onPress={() => setOpen({ price, Form: SplitDialog })}
+                  onPress={() => setOpen({ price, Form: CorrectionDialog })}
                 />
-</May>
+              </May>
+              {price.isin && (
+                <May does="price.split">
+                  <Button
+                    label={t('prices.split')}
+                    variant="quiet"
+                    compact
+                    needsNetwork
+                    onPress={() => setOpen({ price, Form: SplitDialog })}
+                  />
+                </May>
               )}
             </>
           )}

@@ -97,7 +97,8 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
         {feeRates.map(fee => {
           const { validFrom: from, rate } = fee
           const cancel = from !== null && from > today && (
-            <ActionButton does="fee.cancel"
+            <ActionButton
+              does="fee.cancel"
               label={t('fee.cancel')}
               title={t('fee.cancelQuestion')}
               message={t('fee.cancelMessage')}
@@ -124,8 +125,8 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
         })}
       </Column>
       <May does="fee.schedule">
-<NewFee today={today} />
-</May>
+        <NewFee today={today} />
+      </May>
     </Section>
   )
 }

@@ -81,14 +81,14 @@ export function PercentForm<Fractions extends Texts>({
         ))}
       </Row>
       <May does="settings.change">
-<Button
-        label={saveLabel}
-        compact
-        needsNetwork
-        busy={isPending}
-        onPress={submit}
-      />
-</May>
+        <Button
+          label={saveLabel}
+          compact
+          needsNetwork
+          busy={isPending}
+          onPress={submit}
+        />
+      </May>
     </>
   )
 }

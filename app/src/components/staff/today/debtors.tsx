@@ -46,7 +46,8 @@ export function Debtors({ debtors }: { debtors: Debtor[] }): ReactElement {
           },
         ]}
         actions={({ id, fullName, email, owedCzk }) => (
-          <ActionButton does="debt.closed"
+          <ActionButton
+            does="debt.closed"
             label={t('debts.close')}
             title={t('debts.closeTitle', { amount: format.money(owedCzk) })}
             message={t('debts.closeMessage', { name: fullName ?? email })}

@@ -16,13 +16,18 @@ const decide = (who, { body }, verdict = 'approve', why = {}) =>
 const read = async ({ body }) =>
   (await eva.get(`/staff/proposals/${body.proposalId}`)).body
 const linesOf = ({ facts }) =>
-  facts.map(({ label, value }) => `${label.en}: ${value.amount ?? value.share ?? value}`)
+  facts.map(
+    ({ label, value }) => `${label.en}: ${value.amount ?? value.share ?? value}`
+  )
 const newFile = () => eva.post('/staff/payment-files', {})
 const files = async () => (await eva.get('/staff/payment-files')).body.items
 const download = ({ id }) => eva.get(`/staff/payment-files/${id}/content`)
 const release = ({ id }) => eva.post(`/staff/payment-files/${id}/release`)
 const newFee = (rate: string, days = 60) =>
-  eva.post('/staff/settings/fee-rates', { rate, validFrom: addDays(today(box.ctx), days) })
+  eva.post('/staff/settings/fee-rates', {
+    rate,
+    validFrom: addDays(today(box.ctx), days),
+  })
 
 async function agreed(asked) {
   expect(asked.status).toBe(202)
@@ -30,7 +35,10 @@ async function agreed(asked) {
 }
 
 async function invent(crowns: number, symbol: string, more = {}) {
-  await eva.statement([{ amount: crowns * 100, symbol, date: today(box.ctx), ...more }], { opening: null })
+  await eva.statement(
+    [{ amount: crowns * 100, symbol, date: today(box.ctx), ...more }],
+    { opening: null }
+  )
   return (await eva.queued(symbol)).at(-1)
 }
 
@@ -105,7 +113,9 @@ describe('with a colleague, nobody alone makes money leave', () => {
     ])
     await invent(300, saver.symbol)
     const third = await box.staff('operator')
-    const replies = await Promise.all([colleague, third].map(who => decide(who, asked)))
+    const replies = await Promise.all(
+      [colleague, third].map(who => decide(who, asked))
+    )
     expect(replies.map(reply => reply.status).sort()).toEqual([200, 409])
     const [file, ...earlier] = await files()
     expect([file.count, earlier.length]).toEqual([2, 1])
@@ -114,7 +124,10 @@ describe('with a colleague, nobody alone makes money leave', () => {
 
     // Paid by the bank and invested again, it would be hers twice.
     const refused = { reason: 'Closed account', refusedByBank: true }
-    const rejection = await eva.post(`/staff/withdrawals/${saver.id}/reject`, refused)
+    const rejection = await eva.post(
+      `/staff/withdrawals/${saver.id}/reject`,
+      refused
+    )
     expect(rejection.status).toBe(202)
     await eva.post(`/staff/payment-files/${file.id}/paid`)
     expect((await decide(colleague, rejection)).body.code).toBe('facts_changed')
@@ -123,7 +136,9 @@ describe('with a colleague, nobody alone makes money leave', () => {
   it("by giving a stranger's transfer to a goal, setting it aside or booking a reversal", async () => {
     const saver = await saverWithGoal(box)
     const [first, second] = [await invent(900, '43'), await invent(800, '44')]
-    const assigned = await eva.decide(first, 'assign', { variableSymbol: saver.symbol })
+    const assigned = await eva.decide(first, 'assign', {
+      variableSymbol: saver.symbol,
+    })
     expect(await saver.value()).toBe('0.00')
     await agreed(assigned)
     expect(await saver.value()).toBe('900.00')
@@ -141,7 +156,8 @@ describe('with a colleague, nobody alone makes money leave', () => {
     const [{ id }] = (await eva.get('/staff/iban-changes')).body.items
     const asked = await eva.post(`/staff/iban-changes/${id}/approve`)
     expect(linesOf(await read(asked))).toContain(`New account: ${iban}`)
-    const inForce = async () => (await eva.get(`/staff/clients/${client.id}`)).body.identity.iban
+    const inForce = async () =>
+      (await eva.get(`/staff/clients/${client.id}`)).body.identity.iban
     expect(await inForce()).not.toBe(iban)
     await agreed(asked)
     expect(await inForce()).toBe(iban)
@@ -156,16 +172,24 @@ describe('with a colleague, nobody alone makes money leave', () => {
 describe('with a colleague, nobody alone', () => {
   const held = async () => (await eva.get('/staff/held-prices')).body.items
   const importClose = (date: string, close: string) =>
-    eva.upload('prices', `date,isin,close,currency\n${date},${ISIN.EUNL},${close},EUR`)
+    eva.upload(
+      'prices',
+      `date,isin,close,currency\n${date},${ISIN.EUNL},${close},EUR`
+    )
 
   it('accepts a quarantined price, outright or eased through by imports', async () => {
     while (new Date(today(box.ctx)).getUTCDay() !== 1) await box.advance(1)
-    const [saturday, sunday] = [-2, -1].map(days => addDays(today(box.ctx), days))
+    const [saturday, sunday] = [-2, -1].map(days =>
+      addDays(today(box.ctx), days)
+    )
     await importClose(sunday, '33')
     for (const day of [saturday, sunday])
-      expect((await importClose(day, '36.2')).body.message).toMatch(/two people|dva lidé/)
+      expect((await importClose(day, '36.2')).body.message).toMatch(
+        /two people|dva lidé/
+      )
 
-    const verdict = body => eva.post(`/staff/held-prices/${ISIN.EUNL}/${sunday}`, body)
+    const verdict = body =>
+      eva.post(`/staff/held-prices/${ISIN.EUNL}/${sunday}`, body)
     const confirmed = await verdict({ action: 'confirm' })
     expect(linesOf(await read(confirmed))).toContain('Move: -0.175')
     expect(await held()).toMatchObject([{ close: '33.00' }])
@@ -179,7 +203,8 @@ describe('with a colleague, nobody alone', () => {
 
   it('publishes a model', async () => {
     const versions = async () =>
-      (await eva.get('/staff/models')).body.items.flatMap(slot => slot.versions).length
+      (await eva.get('/staff/models')).body.items.flatMap(slot => slot.versions)
+        .length
     const before = await versions()
     const asked = await eva.post('/staff/models', draft(5, { EUNL: '100' }))
     expect(await versions()).toBe(before)
@@ -195,7 +220,9 @@ describe('with a colleague, nobody alone', () => {
     expect((await newFee('0.02', 5)).body.code).toBe('short_notice')
     const asked = await newFee('0.008')
     expect(await notices()).toBe(before)
-    const played = await box.api.post(`/sandbox/proposals/${asked.body.proposalId}/approve`)
+    const played = await box.api.post(
+      `/sandbox/proposals/${asked.body.proposalId}/approve`
+    )
     expect([played.status, await notices()]).toEqual([204, before + 1])
     const { items } = (await eva.get('/staff/audit?limit=2')).body
     expect(items).toMatchObject([
