@@ -233,4 +233,13 @@ test('an empty system gets the built-in funds unapproved, proposals once they ar
   await empty.advance(1)
   for (const { id } of goals)
     expect((await saver.get(`/goals/${id}`)).body.cashCzk).toBe('0.00')
+
+  // With a colleague, even a first version waits.
+  await empty.staff('operator')
+  const second = await first.post(
+    '/staff/imports/models',
+    `family,riskLevel,isin,weight\nclassic,2,${ISIN.EUNA},1`,
+    { 'content-type': 'text/csv' }
+  )
+  expect(second.body).toMatchObject({ added: 0, queued: 1 })
 })
