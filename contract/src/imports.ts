@@ -23,7 +23,9 @@ const importCounts = z.object({
   known: z.number(),
   /** Stored, but waiting for staff: unmatched transfers and held prices. */
   queued: z.number(),
-  /** Of no use here: debits, unbooked lines, missing closes and other currencies' rates. */
+  /** A statement's new debits. */
+  debits: z.number(),
+  /** Of no use here: unbooked lines, missing closes and other currencies' rates. */
   ignored: z.number(),
 })
 export type ImportCounts = z.infer<typeof importCounts>

@@ -76,7 +76,7 @@ export type PaymentFile = z.infer<typeof paymentFile>
 
 export const filedPayment = z.object({
   id: z.string(),
-  /** Null for a transfer that goes back to its sender. */
+  /** Null for a transfer that goes back to its sender, and for the dealer's fees. */
   clientId: z.string().nullable(),
   name: z.string(),
   iban: z.string(),

@@ -29,7 +29,14 @@ export const TRANSFER_STATUSES = [
   'booked',
   'repaid',
   'reversed',
+  /** The house's, or a duplicate. */
   'dismissed',
+  /** It paid a filed payment, a trade or card payments. */
+  'settled',
+  /** A debit that matches nothing. */
+  'unexplained',
+  /** A debit from before any was stored, which the opening balance takes in. */
+  'earlier',
 ] as const
 export type TransferStatus = (typeof TRANSFER_STATUSES)[number]
 
@@ -85,6 +92,8 @@ export const queuedTransfer = z.object({
   canAssign: z.boolean(),
   canReturn: z.boolean(),
   canRepay: z.boolean(),
+  /** The charge that would make it the acquirer's payout of whole days, if it can be one. */
+  cardChargeCzk: money.nullable(),
   /** It is a reversal, or may be a payment of ours that came back. */
   canBook: z.boolean(),
 })

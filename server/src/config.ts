@@ -13,6 +13,8 @@ export interface Dealer {
   companyId: string
   /** The account that savers pay into and are paid from. */
   iban: string
+  /** The dealer's own account, which fees are swept to. */
+  ownIban?: string
 }
 
 /** A card or pay-later checkout that the operator runs. */

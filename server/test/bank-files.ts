@@ -7,6 +7,8 @@ export interface Transfer {
   date?: string
   id?: string
   reversal?: boolean
+  /** The other party's Czech IBAN, in GPC. */
+  account?: string
 }
 
 export interface StatementOptions {
@@ -14,6 +16,8 @@ export interface StatementOptions {
   iban?: string
   /** Null leaves the balances out. */
   opening?: number | null
+  /** The statement's own date, in GPC. */
+  closedOn?: string
 }
 
 export const OWN_IBAN = 'CZ6508000000192000145399'
@@ -22,13 +26,14 @@ const DATE = '2027-01-04'
 
 const pad = (value: string | number, width: number) =>
   String(value).padStart(width, '0')
+const gpcDay = (date: string) => date.slice(2).split('-').reverse().join('')
 const decimal = (amount: number) => formatScaled(BigInt(amount), 2)
 const closingOf = (opening: number, transfers: Transfer[]) =>
   transfers.reduce((total, { amount }) => total + amount, opening)
 
 export function gpc(
   transfers: Transfer[],
-  { iban = OWN_IBAN, opening = 0 }: StatementOptions = {}
+  { iban = OWN_IBAN, opening = 0, closedOn = '2027-01-31' }: StatementOptions = {}
 ): string {
   const account = iban.slice(8)
   const balance = (amount: number) =>
@@ -36,12 +41,12 @@ export function gpc(
   const totals =
     opening === null
       ? ''
-      : `010127${balance(opening)}${balance(closingOf(opening, transfers))}${pad(0, 30)}001310127`
+      : `010127${balance(opening)}${balance(closingOf(opening, transfers))}${pad(0, 30)}001${gpcDay(closedOn)}`
   const items = transfers.map(
-    ({ amount, symbol = '', date = DATE, id = '', reversal }) => {
-      const day = date.slice(2).split('-').reverse().join('')
+    ({ amount, symbol = '', date = DATE, id = '', reversal, account: other = SENDER_IBAN }) => {
+      const day = gpcDay(date)
       const code = (amount > 0 ? '23' : '15')[reversal ? 1 : 0]
-      return `075${account}${SENDER_IBAN.slice(8)}${pad(id, 13)}${pad(Math.abs(amount), 12)}${code}${pad(symbol, 10)}0001000000${pad(0, 10)}${day}${'Jana Novakova'.padEnd(20)}01101${day}`
+      return `075${account}${other.slice(8)}${pad(id, 13)}${pad(Math.abs(amount), 12)}${code}${pad(symbol, 10)}00${other.slice(4, 8)}0000${pad(0, 10)}${day}${'Jana Novakova'.padEnd(20)}01101${day}`
     }
   )
   const header = `074${account}${'Obchodnik a.s.'.padEnd(20)}${totals}`

@@ -74,6 +74,10 @@ const SETTINGS = {
     text.transform(typed => ibanOf(typed)).pipe(text.startsWith('CZ')),
     'a Czech bank account with correct check digits',
   ],
+  DEALER_OWN_IBAN: [
+    text.transform(typed => ibanOf(typed)).pipe(text).optional(),
+    'a bank account with correct check digits',
+  ],
   CARD_CHECKOUT_URL: CHECKOUT_URL,
   CARD_CHECKOUT_SECRET: CHECKOUT_SECRET,
   PAY_LATER_CHECKOUT_URL: CHECKOUT_URL,
@@ -159,6 +163,7 @@ export function productionConfig(env: Environment): Config {
         address: setting(env, 'DEALER_ADDRESS'),
         companyId: setting(env, 'DEALER_ID'),
         iban: setting(env, 'DEALER_IBAN'),
+        ownIban: setting(env, 'DEALER_OWN_IBAN'),
       }
     },
     get checkouts() {

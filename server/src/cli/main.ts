@@ -74,6 +74,12 @@ program
   .description('rebuild every balance from the ledger; exits 1 on a difference')
   .action(async () => (await import('./commands/verify.ts')).verify())
 
+program
+  .command('reconcile')
+  .description('compare the books with the bank, the broker and the custodian; exits 1 on a difference')
+  .option('--json', 'print JSON')
+  .action(async flags => (await import('./commands/reconcile.ts')).reconcile(flags))
+
 const staff = program.command('staff').description('manage staff accounts')
 const staffCommands = () => import('./commands/staff.ts')
 staff

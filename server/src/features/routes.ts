@@ -12,6 +12,7 @@ import { paymentFileRoutes } from './office/payouts/file-routes.ts'
 import { withdrawalQueueRoutes } from './office/payouts/routes.ts'
 import { proposalRoutes } from './office/proposals/routes.ts'
 import { queueRoutes } from './office/queues.ts'
+import { reconciliationRoutes } from './office/reconciliation/routes.ts'
 import { settingsRoutes } from './office/settings/routes.ts'
 import { todayRoutes } from './office/today/routes.ts'
 import { transferRoutes } from './office/transfers/routes.ts'
@@ -59,6 +60,7 @@ export const ROUTES: Routes[] = [
   staffRoutes,
   auditRoutes,
   queueRoutes,
+  reconciliationRoutes,
   statementRoutes,
   taxRoutes,
   todayRoutes,

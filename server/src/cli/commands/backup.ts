@@ -9,7 +9,6 @@ import { dumpPostgres, loadPostgres } from '../../db/dump.ts'
 import { openEmbedded } from '../../db/embedded.ts'
 import { modeOf } from '../../db/mode.ts'
 import { openPostgres } from '../../db/postgres.ts'
-import { HALTED } from '../../features/market/trading.ts'
 import {
   announce,
   chosenDatabase,
@@ -20,18 +19,10 @@ import {
   refuseUnlessMeant,
   sandboxAsked,
 } from '../chosen-database.ts'
+import { markRestored } from '../mark-restored.ts'
 import { typedPath } from '../places.ts'
 
 const OWNER_ONLY = 0o600
-
-/** Payouts made since the backup would otherwise be made again. */
-const HALT = `
-  with halt as (
-    insert into settings values ('${HALTED.key}', 'true')
-    on conflict (key) do update set value = 'true'
-  )
-  insert into audit_trail (action, subject, detail, at)
-  values ('system.restore', 'database', '{}', '${new Date().toISOString()}')`
 
 function requireSandboxAsked(): void {
   if (!sandboxAsked())
@@ -90,7 +81,7 @@ async function restorePostgres(url: string, file: string): Promise<void> {
     throw new Error(
       'That database has tables in it. Create an empty one and name it in DATABASE_URL.'
     )
-  await loadPostgres(url, file, HALT)
+  await loadPostgres(url, file, markRestored())
   const restored = openPostgres(url)
   announce({ url }, (await modeOf(restored.db).finally(restored.close))!)
 }
@@ -112,7 +103,7 @@ async function restoreEmbedded(folder: string, file: string): Promise<void> {
         cause,
       })
     })
-    await sql.raw(HALT).execute(db).finally(close)
+    await sql.raw(markRestored()).execute(db).finally(close)
     await mkdir(folder, { recursive: true })
     await rename(join(draft, 'postgres'), join(folder, 'postgres'))
     announce({ folder }, 'sandbox')
@@ -128,6 +119,6 @@ export async function restore(typed: string): Promise<void> {
     ? restorePostgres(database.url, file)
     : restoreEmbedded(database.folder, file))
   console.log(
-    'Restored, with trading and payouts halted. Compare the open withdrawals with the bank, then resume on the Today page of the staff console.'
+    'Restored, with trading and payouts halted. Import the prices and statements since the backup, and resume on the Today page. The Reconciliation page says what payments still wait for.'
   )
 }

@@ -69,6 +69,7 @@ function showReport(report: ImportReport): void {
     [report.changed, 'changed'],
     [report.queued, 'waiting for staff'],
     [report.known, 'already known'],
+    [report.debits, 'debits'],
     [report.ignored, 'not needed'],
   ]
     .filter(([count], index) => count !== 0 || index === 0)

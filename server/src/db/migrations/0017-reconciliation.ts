@@ -24,6 +24,7 @@ const bankLines = [
      alter file_id drop not null,
      add sweep boolean not null default false,
      add debited boolean not null default false`,
+  `create index sweeps_filed on filed_payments (id) where sweep and status = 'filed'`,
   `create table bank_days (date date primary key, moved numeric not null)`,
   `create table bank_statements (
      id bigint generated always as identity primary key,
@@ -31,7 +32,6 @@ const bankLines = [
      last_day date not null,
      opening numeric not null,
      closing numeric not null,
-     empty boolean not null,
      unique (last_day, first_day, opening, closing)
    )`,
   `create table expected_movements (
@@ -51,6 +51,7 @@ const bankLines = [
      amount bigint not null check (amount > 0),
      primary key (withdrawal_id, line_id)
    )`,
+  `create index prepayments_of_line on prepayments (line_id)`,
   `create table sign_offs (
      id uuid primary key,
      date date not null,

@@ -16,11 +16,11 @@ export interface BankTables {
     content: Uint8Array
     importedAt: Date
   }
-  /** Each credit and reversal that a statement has shown, once. */
+  /** Each line that a statement has shown, once. */
   transfers: {
     id: string
     account: string
-    kind: QueuedTransfer['kind']
+    kind: QueuedTransfer['kind'] | 'debit'
     date: Day
     amount: Money
     currency: string
@@ -49,6 +49,8 @@ export interface BankTables {
     returnIban: string | null
     /** For a booked reversal: its sales are not over, so its debt is not known. */
     recovering: boolean
+    /** What a settled line paid: a filed payment or its file, a withdrawal, or an expected movement. */
+    settles: string | null
   }
   paymentFiles: {
     id: string
@@ -63,12 +65,17 @@ export interface BankTables {
   /** Shares its id with the withdrawal or the transfer that it pays. */
   filedPayments: {
     id: string
-    fileId: string
+    /** Null if a restore lost its file. */
+    fileId: string | null
+    /** It takes fees to the dealer's own account. */
+    sweep: boolean
+    /** A statement has shown it leave. */
+    debited: boolean
     /** What the bank is asked to send. */
     amount: Money
     currency: string
     status: FiledPayment['status']
-    /** Both null for a return. */
+    /** Both null for a return or a sweep. */
     withdrawalId: string | null
     userId: string | null
     /** The part of the withdrawal that repays its client's debt instead. */

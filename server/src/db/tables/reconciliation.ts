@@ -1,7 +1,10 @@
+import type { Reconciliation } from '@autoinvest/contract/reconciliation'
 import type { Day } from '@autoinvest/core/calendar/days'
 import type { Account, EntryKind } from '@autoinvest/core/ledger/entry'
 import type { Money, Units } from '@autoinvest/core/money/amounts'
 import type { Generated } from 'kysely'
+
+import type { Json } from './columns.ts'
 
 export interface ReconciliationTables {
   /** A view: `postings` for sums by day, which it gives quickly however long the ledger is. */
@@ -22,8 +25,6 @@ export interface ReconciliationTables {
     lastDay: Day
     opening: Money
     closing: Money
-    /** It has no lines, so its days are only its date. */
-    empty: boolean
   }
   /** Money that is to pass between the bank and another account of the ledger. */
   expectedMovements: {
@@ -41,4 +42,12 @@ export interface ReconciliationTables {
   }
   /** What the bank paid on a withdrawal through a file that a restore lost. */
   prepayments: { lineId: string; withdrawalId: string; amount: Money }
+  signOffs: {
+    id: string
+    date: Day
+    staffId: string
+    at: Date
+    note: string
+    report: Json<Reconciliation>
+  }
 }

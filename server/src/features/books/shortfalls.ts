@@ -1,4 +1,5 @@
 import type { Debtor } from '@autoinvest/contract/transfers'
+import type { Account } from '@autoinvest/core/ledger/entry'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
@@ -49,7 +50,8 @@ export async function postDebt(
   ctx: Context,
   userId: string,
   kind: 'shortfall' | 'repayment',
-  amount: Money
+  amount: Money,
+  against: Account = 'bank'
 ): Promise<string> {
   const cause = await ctx.db
     .selectFrom('ledger')
@@ -58,6 +60,7 @@ export async function postDebt(
     .where('userId', '=', userId)
     .orderBy('id', 'desc')
     .executeTakeFirstOrThrow()
-  await postEntries(ctx, [{ ...cause, kind, amount }])
+  const side = kind === 'repayment' ? { payer: against } : { payee: against }
+  await postEntries(ctx, [{ ...cause, ...side, kind, amount }])
   return cause.goalId!
 }

@@ -1,4 +1,5 @@
 import { type QueueSizes, queueSizes } from '@autoinvest/contract/staff'
+import { pragueInstant } from '@autoinvest/core/calendar/prague'
 
 import type { Context } from '../../context.ts'
 import type { Routes } from '../../http/api.ts'
@@ -17,6 +18,7 @@ import { withdrawalQueueSize } from './payouts/queue.ts'
 import { proposalsWaiting } from './proposals/list.ts'
 import { transferQueueSize } from './transfers/queue.ts'
 import type { QueueSize } from './queue-size.ts'
+import { findDifferences } from './reconciliation/report.ts'
 
 /** The work that waits for staff, by the name that its console page gives. */
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
@@ -24,6 +26,11 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
     count: (await readDue(ctx, false)).length,
     oldest: null,
   }),
+  async differences(ctx) {
+    const open = await findDifferences(ctx)
+    const oldest = open[0] ? pragueInstant(open[0].since, '00:00') : null
+    return { count: open.length, oldest }
+  },
   heldPrices: quarantineSize,
   models: modelsWaiting,
   identities: sizeOfReviews(waitingIdentities),

@@ -1,4 +1,5 @@
 import { ibanOf } from '@autoinvest/contract/account-number'
+import { type Day, isDay } from '@autoinvest/core/calendar/days'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sum } from '@autoinvest/core/money/decimal'
 import { dayReader } from '../dates.ts'
@@ -120,6 +121,13 @@ function balancesOf(
     : null
 }
 
+/** Only a balance in crowns speaks of the clients' money. */
+function closingDay(stated: XmlRecord[]): Day | undefined {
+  const closing = stated.find(bal => bal.first('Tp/CdOrPrtry/Cd') === 'CLBD')
+  const day = closing?.first('Dt/Dt', 'Dt/DtTm').slice(0, 10) ?? ''
+  return isDay(day) && closing?.first('Amt@Ccy') === 'CZK' ? day : undefined
+}
+
 /** Reads camt.053 of any version. Entries that are not booked are left out. */
 export function readCamt(text: string): Statement[] {
   const day = dayReader()
@@ -178,6 +186,7 @@ export function readCamt(text: string): Statement[] {
       format: 'camt',
       accounts: account ? [account] : [],
       balances: balancesOf(balances, items),
+      closedOn: closingDay(balances),
       items,
       unbooked,
     })

@@ -79,11 +79,15 @@ function strayLine(line: Line, underHeader: boolean): FileError {
   )
 }
 
+function dayOf(digits: string): Day | null {
+  const [, date, month, year] = /^(\d\d)(\d\d)(\d\d)$/.exec(digits) ?? []
+  return dayFrom(year, month, date)
+}
+
 function bookingDate(line: Line): Day {
   const due = at(line, 123, 128)
   const digits = /[1-9]/.test(due) ? due : at(line, 92, 97)
-  const [, date, month, year] = /^(\d\d)(\d\d)(\d\d)$/.exec(digits) ?? []
-  const day = dayFrom(year, month, date)
+  const day = dayOf(digits)
   if (day) return day
   throw new FileError(
     {
@@ -136,6 +140,7 @@ function statementOf(
     format: 'gpc',
     accounts: [...owners].map(account),
     balances: balancesOf(header),
+    closedOn: dayOf(at(header, 109, 114)) ?? undefined,
     unbooked: 0,
     items: items.map((line): StatementItem => ({
       line: line.number,

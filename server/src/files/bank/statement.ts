@@ -36,13 +36,15 @@ export interface Statement {
   /** Each way in which it names its own account; a plain CSV names none. */
   accounts: string[]
   balances: { opening: Money; closing: Money } | null
+  /** The day of its closing balance, if it gives one. */
+  closedOn?: Day
   /** Debits too. */
   items: StatementItem[]
   /** How many lines were left out because the bank has not booked them. */
   unbooked: number
 }
 
-export function signedAmount({ kind, amount }: StatementItem): Money {
+export function signedAmount({ kind, amount }: Pick<StatementItem, 'kind' | 'amount'>): Money {
   return kind === 'credit' || kind === 'debit_reversal' ? amount : -amount
 }
 

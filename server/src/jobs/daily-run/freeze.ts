@@ -25,6 +25,7 @@ import {
   HALTED,
   readFeeRates,
 } from '../../features/market/trading.ts'
+import { readRestore, wasMissed } from '../../features/office/reconciliation/restore.ts'
 
 /** What a day's brake needs of the day before. */
 export type Eve = Pick<StoredRunMarket, 'brake' | 'quotes'>
@@ -78,6 +79,7 @@ export async function prepareFreezing(
   const interestRates = await readInterestRates(db)
   const driftThreshold = await readSetting(db, DRIFT_THRESHOLD)
   const halted = await readSetting(db, HALTED)
+  const restore = await readRestore(db)
   return (day, eve, quotes, splits) => {
     const models = modelsOn(catalogue, day)
     // A split is no move of the market, so yesterday's prices are scaled to it.
@@ -89,7 +91,8 @@ export async function prepareFreezing(
       feeRate: shareText(feeRateOn(day)),
       ...(interest > 0n && { interestRate: shareText(interest) }),
       driftThreshold,
-      halted,
+      // The halt of a restore is not for the days before it, which did trade.
+      halted: wasMissed(restore, day) ? restore!.wasHalted : halted,
       brake: stepBrake(eve.brake, watchedMix(models), before, quotes),
       splits,
     }

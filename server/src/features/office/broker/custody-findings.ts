@@ -12,7 +12,7 @@ import { today } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
 import type { Db } from '../../../db/tables.ts'
 import { postEntries } from '../../books/ledger.ts'
-import { between } from '../reconciliation/expected.ts'
+import { between } from '../reconciliation/house.ts'
 import {
   cs,
   en,

@@ -7,11 +7,8 @@ import { type Context, today } from '../../../context.ts'
 import type { Statement } from '../../../files/bank/statement.ts'
 import { FileError, inEntry } from '../../../files/file-error.ts'
 import { Problem } from '../../../problem.ts'
-import {
-  foresee,
-  type Received,
-  receiveStatements,
-} from '../transfers/receive.ts'
+import { takeInStatements } from '../reconciliation/match.ts'
+import { foresee, type Received } from '../transfers/receive.ts'
 import type { Outcome } from './outcome.ts'
 
 export interface BankOptions {
@@ -60,14 +57,17 @@ function outcomeOf(
   { repeated }: BankOptions
 ): Outcome {
   const items = statements.flatMap(statement => statement.items)
-  const debits = items.filter(item => item.kind === 'debit').length
+  const debits = fresh.filter(line => line.kind === 'debit')
+  const credits = fresh.filter(line => line.kind !== 'debit')
   const unbooked = statements.reduce((count, each) => count + each.unbooked, 0)
-  const credited = fresh.filter(transfer => transfer.reason === null)
+  const credited = credits.filter(transfer => transfer.reason === null)
+  const queued = credits.filter(line => line.reason && line.status === 'queued')
   return {
-    added: credited.length,
-    queued: fresh.length - credited.length,
-    known: items.length - debits - fresh.length,
-    ignored: debits + unbooked,
+    added: credits.length - queued.length,
+    queued: queued.length,
+    debits: debits.length,
+    known: items.length - fresh.length,
+    ignored: unbooked,
     transferIds: fresh.map(transfer => transfer.id),
     credited: sumBy(credited, transfer => transfer.amount),
     namesNoAccount: !repeated && namesNoAccount(statements),
@@ -105,7 +105,7 @@ export async function importStatements(
   }
   return outcomeOf(
     statements,
-    await receiveStatements(ctx, statements),
+    await takeInStatements(ctx, statements),
     options
   )
 }

@@ -47,15 +47,16 @@ function report(
   sha256: string,
   locale: Locale
 ): ImportReport {
-  const { added = 0, changed = 0, known = 0, queued = 0 } = outcome
+  const { added = 0, changed = 0, known = 0, queued = 0, debits = 0 } = outcome
   const ignored =
     (outcome.ignored ?? 0) + (file.kind === 'prices' ? file.missing.length : 0)
   return {
-    read: added + changed + known + queued + ignored,
+    read: added + changed + known + queued + debits + ignored,
     added,
     changed,
     known,
     queued,
+    debits,
     ignored,
     creditedCzk:
       outcome.credited === undefined ? null : moneyText(outcome.credited),

@@ -1,6 +1,6 @@
 import type { DuePayments } from '@autoinvest/contract/payouts'
 import { type Money, moneyText } from '@autoinvest/core/money/amounts'
-import { min, sumBy } from '@autoinvest/core/money/decimal'
+import { max, min, sumBy } from '@autoinvest/core/money/decimal'
 import { type RawBuilder, sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
@@ -12,6 +12,7 @@ import {
 import { HALTED } from '../../market/trading.ts'
 import { openDebts } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
+import { dueSweep } from './sweep.ts'
 
 /** Money owed to a client for a withdrawal. `id` is its own, or its bounce's. */
 export interface Payout {
@@ -26,7 +27,7 @@ export interface Payout {
 
 export type DuePayment = OutgoingPayment &
   Pick<Payout, 'id' | 'withheld'> &
-  Record<'withdrawalId' | 'userId', string | null>
+  Record<'withdrawalId' | 'userId', string | null> & { sweep?: boolean }
 
 const unfiled = (table: string): RawBuilder<boolean> =>
   sql`not exists (select from filed_payments where id = ${sql.id(table, 'id')})`
@@ -36,6 +37,9 @@ const NO_REVERSAL_WAITS = sql<boolean>`not exists (
   select from transfers r where r.status = 'queued' and r.kind = 'credit_reversal'
     and r.amount = transfers.amount and r.date >= transfers.date
     and (r.variable_symbol is null or r.variable_symbol = transfers.variable_symbol))`
+
+const UNPAID = sql<Money>`movements.amount - (
+  select coalesce(sum(amount), 0) from prepayments where withdrawal_id = withdrawals.id)`
 
 const selectBounced = ({ db }: Context) =>
   db
@@ -56,7 +60,9 @@ export async function readPayouts(
   ctx: Context,
   lock: boolean
 ): Promise<
-  (Payout & Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'>)[]
+  (Payout & Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'> & {
+ /** What the bank has paid beyond it, from a file that a restore lost. */
+ overpaid: Money })[]
 > {
   const withdrawals = await ctx.db
     .selectFrom('withdrawals')
@@ -71,9 +77,9 @@ export async function readPayouts(
     .select([
       'withdrawals.iban',
       'fullName as name',
-      'amount',
       'variableSymbol',
     ])
+    .select(UNPAID.as('amount'))
     .where('withdrawals.status', '=', sql.lit('approved'))
     .where(unfiled('withdrawals'))
     .where(({ not }) => not(reversalWaitsFor('goals.userId')))
@@ -89,13 +95,14 @@ export async function readPayouts(
   const debts = await openDebts(ctx)
   return [...again, ...withdrawals].map(payout => {
     const debt = debts.get(payout.userId) ?? 0n
-    const withheld = min(debt, payout.amount)
+    const unpaid = max(payout.amount, 0n)
+    const withheld = min(debt, unpaid)
     debts.set(payout.userId, debt - withheld)
-    return { ...payout, amount: payout.amount - withheld, withheld }
+    return { ...payout, amount: unpaid - withheld, withheld, overpaid: unpaid - payout.amount }
   })
 }
 
-/** All that waits for a payment file: payouts, and transfers that go back. */
+/** All that waits for a payment file: payouts, transfers that go back, and fees. */
 export async function readDue(
   ctx: Context,
   lock: boolean
@@ -125,6 +132,13 @@ export async function readDue(
       userId: null,
       withheld: 0n,
       message: `Vrácení platby z ${date}`,
+    })),
+    ...(await dueSweep(ctx)).map(payment => ({
+      ...payment,
+      withdrawalId: null,
+      userId: null,
+      withheld: 0n,
+      sweep: true,
     })),
   ].map(payment => ({ ...payment, reference: payment.id.replaceAll('-', '') }))
 }

@@ -18,6 +18,7 @@ import { HALTED } from '../../market/trading.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { hasColleague } from '../../people/staff/colleagues.ts'
 import { touching } from '../../people/staff/touched.ts'
+import { refuseWhileHeld } from '../reconciliation/hold.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { type DuePayment, readDue } from './due.ts'
 import { listPaymentFiles, nameOf } from './file-list.ts'
@@ -51,6 +52,7 @@ export async function lockPayable(
       en: 'Payouts are halted, so no payment file can be made now.',
     })
   }
+  await refuseWhileHeld(ctx)
   const payments = (await readDue(ctx, true)).filter(
     payment => format !== 'abo' || fitsAbo(payment)
   )
@@ -103,6 +105,7 @@ export async function createPaymentFile(
         withdrawal_id: ['uuid', payment => payment.withdrawalId],
         user_id: ['uuid', payment => payment.userId],
         withheld: ['bigint', payment => payment.withheld],
+        sweep: ['boolean', payment => payment.sweep ?? false],
         name: ['text', payment => payment.name],
         iban: ['text', payment => payment.iban],
         variable_symbol: ['text', payment => payment.variableSymbol],
@@ -135,6 +138,7 @@ export function downloadPaymentFile(
   id: string
 ): Promise<{ name: string; type: string; content: string }> {
   return inTransaction(outer, async ctx => {
+    await refuseWhileHeld(ctx)
     await refuseUnagreed(ctx, staffId, id)
     const file = await ctx.db
       .updateTable('paymentFiles')

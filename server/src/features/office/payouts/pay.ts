@@ -1,7 +1,9 @@
 import { moneyText } from '@autoinvest/core/money/amounts'
 
 import { type Context, inTransaction } from '../../../context.ts'
+import { isAnyOf } from '../../../db/bulk.ts'
 import { alreadyDecided, notFound, Problem } from '../../../problem.ts'
+import { postEntries } from '../../books/ledger.ts'
 import { postDebt } from '../../books/shortfalls.ts'
 import { bookUnmatched } from '../../books/unmatched.ts'
 import { notify } from '../../messages/notices/notify.ts'
@@ -9,6 +11,7 @@ import {
   approveWithdrawal,
   payWithdrawal,
 } from '../../saving/withdrawals/service.ts'
+import { bookToHouse } from '../reconciliation/house.ts'
 import { openDebtOf } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
 import { lockTransfers } from '../transfers/receive.ts'
@@ -43,6 +46,7 @@ export async function settleCovered(ctx: Context): Promise<void> {
   for (const payout of await readPayouts(ctx, false)) {
     if (payout.amount > 0n) continue
     await complete(ctx, payout)
+    if (payout.overpaid > 0n) await bookToHouse(ctx, payout.id, -payout.overpaid)
     if (payout.id === payout.withdrawalId) continue
     await ctx.db
       .updateTable('transfers')
@@ -53,21 +57,27 @@ export async function settleCovered(ctx: Context): Promise<void> {
   }
 }
 
-/** Marks one payment or a whole file paid, and counts what was still open. Call it with the transfers locked. */
+/** Marks payments or a whole file paid, and counts what was still open. Call it with the transfers locked. */
 export async function payFiled(
   ctx: Context,
   by: 'id' | 'fileId',
-  id: string
+  ids: string | string[]
 ): Promise<number> {
   const paid = await ctx.db
     .updateTable('filedPayments')
     .set({ status: 'paid' })
-    .where(by, '=', id)
+    .where(isAnyOf(by, [ids].flat()))
     .where('status', '=', 'filed')
-    .returning(['id', 'withdrawalId', 'userId', 'amount', 'withheld'])
+    .returning(['id', 'withdrawalId', 'userId', 'amount', 'withheld', 'sweep'])
     .execute()
+  await postEntries(
+    ctx,
+    paid
+      .filter(payment => payment.sweep)
+      .map(({ id, amount }) => ({ kind: 'sweep', movementId: id, amount }))
+  )
   const payouts = paid.filter(
-    (payment): payment is Payout => payment.withdrawalId !== null
+    (payment): payment is typeof payment & Payout => payment.withdrawalId !== null
   )
   // Books are always locked in the order of their clients.
   payouts.sort((a, b) => (a.userId < b.userId ? -1 : 1))

@@ -14,7 +14,7 @@ import { isAgreed } from './release.ts'
 
 type Payee = Pick<
   DuePayment,
-  'id' | 'withdrawalId' | 'name' | 'iban' | 'amount' | 'currency' | 'withheld'
+  'id' | 'withdrawalId' | 'name' | 'iban' | 'amount' | 'currency' | 'withheld' | 'sweep'
 >
 
 interface Source {
@@ -103,7 +103,7 @@ async function showPayees(
         facts: [
           withdrawalId
             ? fact('Výběr', 'Withdrawal', sum(payee.amount))
-            : fact(
+            : payee.sweep ? fact('Poplatky obchodníka', "The dealer's fees", sum(payee.amount)) : fact(
                 'Vrácení platby',
                 'Returned transfer',
                 sum(payee.amount, payee.currency)

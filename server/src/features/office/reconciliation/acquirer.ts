@@ -23,7 +23,7 @@ const ACQUIRER_IBANS: Setting<string[]> = { key: 'acquirerIbans', initial: [] }
 /** A payout that is short by more than this many percent waits for staff. */
 const MOST_CHARGE = 5n
 
-interface Held {
+export interface Held {
   date: Day
   /** Of that day's payments and all earlier ones, less chargebacks. */
   amount: Money
@@ -45,7 +45,19 @@ export async function heldByAcquirer({ db }: Context): Promise<Held[]> {
   return days.slice(days.findLastIndex(day => day.amount <= 0n) + 1)
 }
 
-export interface CardPayout {
+/** What a credit lacks of the fewest whole days that cover it, beyond what is `cleared`. Null if none do. */
+export function chargeOn(
+  credit: Pick<Line, 'date' | 'amount'>,
+  held: Held[],
+  cleared: Money = 0n
+): Money | null {
+  const days = held.find(
+    ({ date, amount }) => date <= credit.date && amount - cleared >= credit.amount
+  )
+  return days ? days.amount - cleared - credit.amount : null
+}
+
+interface CardPayout {
   line: Line
   charge: Money
 }
@@ -79,7 +91,7 @@ export async function rememberAcquirer(
     await writeSetting(db, ACQUIRER_IBANS, [...known, iban])
 }
 
-/** Clears, with each credit from a known acquirer, the fewest whole days that cover it. */
+/** Clears card payments with each credit from a known acquirer. */
 export async function settleCardPayouts(
   ctx: Context,
   lines: Line[]
@@ -94,12 +106,9 @@ export async function settleCardPayouts(
   for (const line of credits) {
     if (!known.includes(line.otherIban ?? '')) continue
     const cleared = sumBy(payouts, each => each.line.amount + each.charge)
-    const gross = held
-      .filter(({ date }) => date <= line.date)
-      .map(({ amount }) => amount - cleared)
-      .find(amount => amount >= line.amount)
-    if (gross && (gross - line.amount) * 100n <= gross * MOST_CHARGE)
-      payouts.push({ line, charge: gross - line.amount })
+    const charge = chargeOn(line, held, cleared)
+    if (charge !== null && charge * 100n <= (line.amount + charge) * MOST_CHARGE)
+      payouts.push({ line, charge })
   }
   await clearCardPayments(ctx, payouts)
   await markSettled(

@@ -43,7 +43,7 @@ function describe({
         en: `${differs.en} This is the first statement: either earlier ones are missing, or it is money and settlements from before it.`,
       },
     }
-  if (follows && statement.opening !== statement.closing)
+  if (follows)
     return {
       kind: 'false_lines',
       title: {
@@ -51,8 +51,8 @@ function describe({
         en: 'Lines that the bank does not confirm',
       },
       cause: {
-        cs: `${differs.cs} Výpis navazuje na dřívější, takže některý nahraný řádek se nejspíš započetl dvakrát, nebo nepochází z banky.`,
-        en: `${differs.en} The statement follows on from an earlier one, so an imported line was probably counted twice, or did not come from the bank.`,
+        cs: `${differs.cs} Výpis navazuje na předchozí, takže některý nahraný řádek se nejspíš započetl dvakrát, nebo nepochází z banky.`,
+        en: `${differs.en} The statement follows on from the last one, so an imported line was probably counted twice, or did not come from the bank.`,
       },
     }
   return {
@@ -94,12 +94,12 @@ export const balanceGaps: Source = async ({ db }) => {
     .orderBy('date')
     .execute()
   return findGaps(statements, days).map(gap => {
-    const { statement, previous, amount, follows } = gap
+    const { statement, amount, follows } = gap
     // Booking it would hide a statement that may hold a payout since the backup.
     const mayHidePayout =
       restore?.holding &&
       statement.firstDay > restore.backupOn &&
-      !(follows && amount < 0n && statement.opening === previous?.closing)
+      !follows
     return {
       ...describe(gap),
       key: statement.lastDay,

@@ -158,6 +158,7 @@ export const unknownDebits: Source = async ctx => {
   const restore = await readRestore(ctx.db)
   const prepaid = await prepaidOfLines(ctx)
   const fees = await unsweptFees(ctx)
+  const { ownIban } = ctx.config.dealer
   return lines.map(line => {
     const inCrowns = line.currency === 'CZK'
     const left = line.amount - (prepaid.get(line.id) ?? 0n)
@@ -171,11 +172,10 @@ export const unknownDebits: Source = async ctx => {
     const lost = inCrowns && mayBeLost(restore, line.date)
     const ways = lost ? [asWithdrawal(line, left, clue.symbol)] : []
     // If the house bore a client's payout, her goal would pay it a second time.
-    if (!lost || clue.symbol === null) {
-      ways.push(toHouse(line, left))
-      if (inCrowns && left === line.amount && left <= fees)
-        ways.push(asSweep(line))
-    }
+    if (!lost || clue.symbol === null) ways.push(toHouse(line, left))
+    const toDealer = !ownIban || (line.otherIban ?? ownIban) === ownIban
+    if (inCrowns && toDealer && left === line.amount && left <= fees)
+      ways.unshift(asSweep(line))
     return { ...found, ...describe(line, clue, lost), ways }
   })
 }

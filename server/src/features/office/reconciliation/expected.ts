@@ -33,7 +33,7 @@ export const awaitedMovements = (
     .execute()
 
 /** The movements that one line may settle together: those of one account and day. */
-export const nets = (movements: ExpectedMovement[]): ExpectedMovement[][] => [
+const nets = (movements: ExpectedMovement[]): ExpectedMovement[][] => [
   ...Map.groupBy(movements, each => `${each.account} ${each.dueOn}`).values(),
 ]
 

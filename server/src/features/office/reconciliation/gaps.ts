@@ -14,7 +14,7 @@ export interface Gap {
   previous?: Balances
   /** What the bank holds beyond what the stored lines account for. */
   amount: Money
-  /** It opens where an earlier one closed, so no statement is missing. */
+  /** It opens where the one before it closed, so no statement is missing. */
   follows: boolean
 }
 
@@ -41,7 +41,6 @@ export function findGaps(
   days: readonly { date: Day; moved: Money }[]
 ): Gap[] {
   const gaps: Gap[] = []
-  const closings = new Set<Money>()
   let previous: Balances | undefined
   let balance = 0n
   let at = 0
@@ -51,9 +50,8 @@ export function findGaps(
       balance += days[at]!.moved
     const statement = own.find(each => each.closing === balance) ?? own.at(-1)!
     const amount = statement.closing - balance
-    const follows = closings.has(statement.opening)
+    const follows = statement.opening === previous?.closing
     if (amount !== 0n) gaps.push({ statement, previous, amount, follows })
-    for (const { closing } of own) closings.add(closing)
     balance = statement.closing
     previous = statement
   }

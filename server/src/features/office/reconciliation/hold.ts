@@ -21,8 +21,8 @@ async function awaited(ctx: Context, restore: Restore): Promise<Text | null> {
     }
   if ((await balanceGaps(ctx)).length > 0)
     return {
-      cs: 'Výpisy na sebe nenavazují. Nahrajte ty, které chybějí.',
-      en: 'The statements do not follow on from each other. Import the missing ones.',
+      cs: 'Výpisy na sebe nenavazují. Nahrajte ty, které chybějí, i výpis ze dne zálohy.',
+      en: 'The statements do not follow on from each other. Import the missing ones, back to one from before the backup.',
     }
   if ((await unexplainedDebits(ctx)).length > 0)
     return {

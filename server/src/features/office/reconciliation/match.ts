@@ -1,3 +1,6 @@
+import { addDays, type Day } from '@autoinvest/core/calendar/days'
+import { sql } from 'kysely'
+
 import { type Context, inTransaction } from '../../../context.ts'
 import { isAnyOf } from '../../../db/bulk.ts'
 import type { Statement } from '../../../files/bank/statement.ts'
@@ -12,6 +15,7 @@ import { settleExpected } from './expected.ts'
 import { countLines, openLines } from './lines.ts'
 import { settleFiled } from './payments.ts'
 import { settleLost } from './prepaid.ts'
+import { readRestore } from './restore.ts'
 import { balancesOf, storeBalances } from './statements.ts'
 
 /** Gives each open line what it pays, where that is sure. Call it with the transfers locked. */
@@ -20,6 +24,17 @@ export async function explainLines(ctx: Context): Promise<void> {
   for (const settle of [settleFiled, settleExpected, settleLost])
     lines = await settle(ctx, lines)
   await settleCardPayouts(ctx, lines)
+}
+
+/** Debits from before any was stored are part of the opening balance, unless a restore may have lost them. */
+async function leaveToOpening({ db }: Context, start: Day, ids: string[]): Promise<void> {
+  const restore = await readRestore(db)
+  const lostFrom = restore?.holding ? restore.backupOn : addDays(start, 1)
+  await sql`update transfers set status = 'earlier'
+    where status = 'unexplained' and ${isAnyOf('id', ids)} and date <= ${start} and (date < ${lostFrom}
+      or exists (select from filed_payments f where f.amount = transfers.amount and debited))`.execute(
+    db
+  )
 }
 
 async function refresh({ db }: Context, lines: Received[]): Promise<void> {
@@ -42,23 +57,12 @@ export function takeInStatements(
 ): Promise<Received[]> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
-    const start = (await startFromBooks(ctx)) ?? ''
+    const start = await startFromBooks(ctx)
     const lines = await receiveStatements(ctx, statements)
     const open = lines.filter(line => line.status !== 'credited')
     if (open.length > 0) {
       await explainLines(ctx)
-      // The opening balance has taken these in.
-      await ctx.db
-        .updateTable('transfers')
-        .set({ status: 'earlier' })
-        .where(
-          isAnyOf(
-            'id',
-            open.flatMap(line => (line.date <= start ? line.id : []))
-          )
-        )
-        .where('status', '=', 'unexplained')
-        .execute()
+      if (start) await leaveToOpening(ctx, start, open.map(line => line.id))
       await refresh(ctx, open)
     }
     await countLines(

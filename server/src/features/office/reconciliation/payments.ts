@@ -87,7 +87,7 @@ export async function settleFiled(
   if (paid.size === 0) return lines
   const ids = [...taken].map(each => each.id)
   await markDebited(ctx, ids)
-  await payFiled(ctx, 'id', ...ids)
+  await payFiled(ctx, 'id', ids)
   await markSettled(
     ctx,
     [...paid].map(([line, [first, ...others]]) => ({

@@ -104,6 +104,19 @@ export async function bookAsWithdrawal(
   await settleCovered(ctx)
 }
 
+/** Staff may have sent any of these back after the backup. */
+const undecidedCredits = ({ db }: Context) =>
+  db
+    .selectFrom('transfers')
+    .select(['id', 'amount', 'currency', 'variableSymbol', 'withdrawalId'])
+    .select('otherIban as iban')
+    .where(
+      sql<boolean>`status = 'queued' and kind = 'credit' and reason <> 'possible_duplicate' and other_iban is not null`
+    )
+    .$narrowType<{ iban: string }>()
+    .orderBy('id')
+    .execute()
+
 /** Settles the debits that pay exactly what the restored books still owe, and gives the other lines. */
 export async function settleLost(ctx: Context, lines: Line[]): Promise<Line[]> {
   const restore = await readRestore(ctx.db)
@@ -116,15 +129,7 @@ export async function settleLost(ctx: Context, lines: Line[]): Promise<Line[]> {
     ...(await selectUnfiled(ctx).where('w.status', '=', 'requested').execute())
       .filter(each => !each.prepaid)
       .map(each => ({ ...each, withdrawalId: each.id, currency: 'CZK' })),
-    // A return that staff had not yet decided on in the backup.
-    ...lines
-      .filter(line => line.kind === 'credit' && line.otherIban)
-      .map(line => ({
-        ...line,
-        iban: line.otherIban!,
-        name: line.otherName,
-        withdrawalId: null,
-      })),
+    ...(await undecidedCredits(ctx)),
   ])
   const settled = new Set<string>()
   for (const line of debits) {

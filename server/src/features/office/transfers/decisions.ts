@@ -1,9 +1,11 @@
 import { ibanOf } from '@autoinvest/contract/account-number'
 import type { AuditAction } from '@autoinvest/contract/audit-words'
-import { moneyText } from '@autoinvest/core/money/amounts'
+import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { showMoney } from '@autoinvest/core/money/display'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../../context.ts'
+import { signedAmount } from '../../../files/bank/statement.ts'
 import { plainSymbol } from '../../../files/bank/symbol.ts'
 import { alreadyDecided, invalidField, Problem } from '../../../problem.ts'
 import { postDebt } from '../../books/shortfalls.ts'
@@ -11,6 +13,9 @@ import { bookUnmatched } from '../../books/unmatched.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { type Touched, touching } from '../../people/staff/touched.ts'
 import { settleCovered } from '../payouts/pay.ts'
+import { cardNote, clearCardPayments, heldByAcquirer, rememberAcquirer } from '../reconciliation/acquirer.ts'
+import { bookToHouse } from '../reconciliation/house.ts'
+import { countLines } from '../reconciliation/lines.ts'
 import { bookBounce } from './bounces.ts'
 import { openDebtOf } from './debts.ts'
 import { findOriginals } from './originals.ts'
@@ -55,9 +60,13 @@ function decide(
       })
     }
     const outcome = await work(transfer, ctx)
+    // Any decision but setting it aside says that it is no duplicate.
+    const confirmed =
+      transfer.reason === 'possible_duplicate' && outcome.status !== 'dismissed'
+    if (confirmed) await countLines(ctx, [transfer])
     await ctx.db
       .updateTable('transfers')
-      .set(outcome)
+      .set({ ...(confirmed && { reason: null }), ...outcome })
       .where('id', '=', id)
       .execute()
     await bookUnmatched(ctx, [id, outcome.originalId ?? id])
@@ -131,13 +140,38 @@ export function returnTransfer(
   })
 }
 
-/** For what is no client's money: a duplicate, interest, the dealer's own transfer. */
+/** For a duplicate, and for what is the house's: interest, its own transfer, a reversal that it bears. */
 export function dismissTransfer(
-  ctx: Context,
+  outer: Context,
   decision: Decision,
   note: string
 ): Promise<void> {
-  return decide(ctx, decision, () => ({ status: 'dismissed', note }))
+  return decide(outer, decision, async (transfer, ctx) => {
+    const { id, account, currency, reason } = transfer
+    const from = account === 'acquirer' ? account : 'bank'
+    if (currency === 'CZK' && reason !== 'possible_duplicate')
+      await bookToHouse(ctx, id, signedAmount(transfer), from)
+    return { status: 'dismissed', note }
+  })
+}
+
+/** The acquirer's payout, net of its charge. Later ones from its account are known by themselves. */
+export function bookCardPayout(
+  outer: Context,
+  decision: Decision,
+  charge: Money
+): Promise<void> {
+  return decide(outer, decision, async (line, ctx) => {
+    const held = (await heldByAcquirer(ctx)).at(-1)?.amount ?? 0n
+    if (!mayRepay(line) || line.amount + charge > held)
+      throw new Problem(409, 'not_a_card_payout', {
+        cs: `Výplata karet je příchozí platba v korunách, která ani s poplatkem nepřesáhne ${showMoney(held, 'cs')}. Tolik teď zpracovatel karet drží.`,
+        en: `A card payout is a credit in crowns that, with its charge, is at most the ${showMoney(held, 'en')} which the acquirer holds.`,
+      })
+    await clearCardPayments(ctx, [{ line, charge }])
+    if (line.otherIban) await rememberAcquirer(ctx, line.otherIban)
+    return { status: 'settled', note: cardNote({ line, charge }) }
+  })
 }
 
 /** The transfer pays off what a client owes after a reversal, or a part of it. */
@@ -159,7 +193,7 @@ export function repayDebt(
   })
 }
 
-/** The dealer has made the rest good, so the bank holds all that it should again. */
+/** The house bears the rest. */
 export function closeDebt(
   outer: Context,
   { staffId, id }: Decision,
@@ -173,7 +207,7 @@ export function closeDebt(
         cs: 'Tento klient už nic nedluží, nebo jeho dluh splatí výběr, který je v platebním souboru.',
         en: 'This client owes nothing, or a withdrawal in a payment file will repay it.',
       })
-    await postDebt(ctx, id, 'repayment', owed)
+    await postDebt(ctx, id, 'repayment', owed, 'house')
     await audit(ctx, staffId, 'debt.closed', id, touching.clients([id]), {
       reason,
       owedCzk: moneyText(owed),

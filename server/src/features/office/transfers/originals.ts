@@ -31,10 +31,10 @@ const credits = ({
     and not exists (select from filed_payments f where f.id = t.id)`
 
 /** Our payments of that amount. Early withdrawals could be paid outside any file. */
-const payments = ({ amount, currency }: Transfer): RawBuilder<unknown> => sql`
-  select f.id, (p.created_at at time zone 'Europe/Prague')::date as date, f.variable_symbol,
+const payments = ({ amount, currency, date }: Transfer): RawBuilder<unknown> => sql`
+  select f.id, coalesce((p.created_at at time zone 'Europe/Prague')::date, ${date}) as date, f.variable_symbol,
     '' as bank_id, w.goal_id, f.name, f.iban, f.withdrawal_id
-  from filed_payments f join payment_files p on p.id = f.file_id
+  from filed_payments f left join payment_files p on p.id = f.file_id
   left join withdrawals w on w.id = f.withdrawal_id
   where f.status in ('filed', 'paid') and f.amount = ${amount} and f.currency = ${currency}
   union all

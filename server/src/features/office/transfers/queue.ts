@@ -14,6 +14,7 @@ import { plainSymbol } from '../../../files/bank/symbol.ts'
 import { toPage } from '../../../http/paging.ts'
 import { notFound, Problem } from '../../../problem.ts'
 import type { QueueSize } from '../queue-size.ts'
+import { chargeOn, type Held, heldByAcquirer } from '../reconciliation/acquirer.ts'
 import { amountFault } from './credit.ts'
 import { openDebts } from './debts.ts'
 import { RELATED_SHOWN } from './originals.ts'
@@ -47,12 +48,14 @@ export const unknownSymbol = (): Problem =>
 
 function present(
   transfer: Transfer & { matchesPayment: boolean },
-  debts: Money[]
+  debts: Money[],
+  cards: Held[]
 ): QueuedTransfer {
   const { id, kind, date, currency, variableSymbol, bankId, message } = transfer
+  const charge = mayRepay(transfer) ? chargeOn(transfer, cards) : null
   return {
     id,
-    kind,
+    kind: kind as QueuedTransfer['kind'],
     reason: transfer.reason!,
     date,
     amount: moneyText(transfer.amount),
@@ -66,6 +69,7 @@ function present(
     canAssign: canAssign(transfer),
     canReturn: canReturn(transfer),
     canRepay: mayRepay(transfer) && debts.some(owed => owed >= transfer.amount),
+    cardChargeCzk: charge === null ? null : moneyText(charge),
     canBook:
       transfer.reason !== 'return_bounced' &&
       (kind !== 'credit' || transfer.matchesPayment),
@@ -94,11 +98,12 @@ export async function listQueued(
     .limit(limit + 1)
     .execute()
   const debts = [...(await openDebts(ctx)).values()]
+  const cards = await heldByAcquirer(ctx)
   return toPage(
     rows,
     limit,
     row => [row.id],
-    row => present(row, debts)
+    row => present(row, debts, cards)
   )
 }
 

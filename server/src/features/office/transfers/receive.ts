@@ -1,4 +1,5 @@
 import type { QueueReason } from '@autoinvest/contract/transfers'
+import { type Day, daysBetween } from '@autoinvest/core/calendar/days'
 import { plain } from '@autoinvest/core/text/plain'
 import { sql } from 'kysely'
 
@@ -46,10 +47,40 @@ export async function lockTransfers({ db }: Context): Promise<void> {
 const SENT_BACK =
   /vyber z investice|vraceni platby|vracena (?:platba|uhrada)|returned payment/
 
-function faultOf(arrival: Arrival): QueueReason | null {
+/** A payment comes back within days; the same sum much later is a deposit. */
+const BOUNCES_WITHIN_DAYS = 10
+
+/** No payment of ours says this, so its sender wrote it. */
+const MEANT_AS_DEPOSIT = /\b(?:vklad|deposit)\b/
+
+const paymentKey = (
+  payment: Pick<Arrival, 'amount' | 'otherIban' | 'variableSymbol'>
+): string =>
+  `${payment.amount} ${payment.otherIban} ${payment.variableSymbol}`
+
+/** Our recent payments of these lines' amounts, each of which may come back as a plain credit. */
+async function readSent(ctx: Context, lines: Arrival[]): Promise<Map<string, Day[]>> {
+  const amounts = given({ amount: ['bigint', amount => amount] }, [
+    ...new Set(lines.map(line => line.amount)),
+  ])
+  const { rows } = await sql<Parameters<typeof paymentKey>[0] & { day: Day }>`
+    select amount, iban as other_iban, variable_symbol, (created_at at time zone 'Europe/Prague')::date as day
+    from filed_payments join payment_files on payment_files.id = file_id
+    where status in ('filed', 'paid') and amount in (select amount from ${amounts})`.execute(ctx.db)
+  const sent = Map.groupBy(rows, paymentKey)
+  return new Map([...sent].map(([key, own]) => [key, own.map(row => row.day)]))
+}
+
+function faultOf(arrival: Arrival, sent: Map<string, Day[]>): QueueReason | null {
   if (arrival.doubtful) return 'possible_duplicate'
+  if (arrival.kind === 'debit') return null
   if (arrival.kind !== 'credit') return 'reversal'
-  if (SENT_BACK.test(plain(arrival.message))) return 'possible_bounce'
+  const { date } = arrival
+  const message = plain(arrival.message)
+  const mirrorsOurs = sent
+    .get(paymentKey(arrival))
+    ?.some(day => day <= date && daysBetween(day, date) <= BOUNCES_WITHIN_DAYS)
+  if (SENT_BACK.test(message) || (mirrorsOurs && !MEANT_AS_DEPOSIT.test(message))) return 'possible_bounce'
   return (
     amountFault(arrival) ??
     (arrival.symbolsConflict ? 'conflicting_symbols' : null)
@@ -75,19 +106,20 @@ async function newTransfers(
   ctx: Context,
   statements: Statement[]
 ): Promise<Received[]> {
-  const known = await readKnown(ctx, statements)
-  return newArrivals(statements, known).map(arrival => ({
+  const arrivals = newArrivals(statements, await readKnown(ctx, statements))
+  const sent = await readSent(ctx, arrivals)
+  return arrivals.map(arrival => ({
     ...arrival,
     id: bulkId(),
-    status: 'queued',
-    reason: faultOf(arrival),
+    status: arrival.kind === 'debit' ? 'unexplained' : 'queued',
+    reason: faultOf(arrival, sent),
     goalId: null,
     paymentId: null,
   }))
 }
 
 const faultless = (transfers: Received[]): Received[] =>
-  transfers.filter(transfer => !transfer.reason)
+  transfers.filter(({ kind, reason }) => kind === 'credit' && !reason)
 
 /** The new transfers, each with the reason why it would be queued, if any. Takes no locks. */
 export async function foresee(
@@ -100,8 +132,8 @@ export async function foresee(
 }
 
 /**
- * Takes in the statements of the dealer's account, all or nothing. Gives the
- * transfers that were new, each credited to a goal or queued for staff.
+ * Stores the lines that are new, and gives them: each credited to a goal, queued
+ * for staff or, if it is a debit, not yet explained.
  */
 export function receiveStatements(
   outer: Context,

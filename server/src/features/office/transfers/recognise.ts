@@ -52,11 +52,9 @@ function dayBalances({ balances, items }: Statement): Map<Day, [Money, Money]> {
 function arrivalsOf(statement: Statement): Arrival[] {
   const days = dayBalances(statement)
   const { format } = statement
-  return statement.items.flatMap(item => {
-    const { kind } = item
-    if (kind === 'debit') return []
+  return statement.items.map(item => {
     const [dayOpening = null, dayClosing = null] = days.get(item.date) ?? []
-    return { ...item, kind, format, dayOpening, dayClosing, doubtful: false }
+    return { ...item, format, dayOpening, dayClosing, doubtful: false }
   })
 }
 
@@ -130,7 +128,7 @@ function unpaired(arrivals: Arrival[], known: Sighting[]): Arrival[] {
 }
 
 /**
- * The credits and reversals that are not known yet, in file order. Lines of one
+ * The lines that are not known yet, in file order. Lines of one
  * day, amount and symbol are told apart by id, sender and how often they occur.
  */
 export function newArrivals(

@@ -1,4 +1,5 @@
 import { byId, page, pageQuery } from '@autoinvest/contract/common'
+import { cardPayout } from '@autoinvest/contract/reconciliation'
 import {
   debtClosing,
   debtRepayment,
@@ -20,6 +21,7 @@ import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import {
   assignTransfer,
+  bookCardPayout,
   bookReversal,
   closeDebt,
   dismissTransfer,
@@ -38,6 +40,7 @@ import {
 import {
   showAssignment,
   showBooking,
+  showCardPayout,
   showDebtClosing,
   showDismissal,
   showRepayment,
@@ -184,6 +187,23 @@ export const transferRoutes: Routes = (api, outer) => {
       showRepayment(ctx, params.id, body.clientId),
     run: (ctx, { staffId, params, body }) =>
       repayDebt(ctx, { staffId, ...params }, body.clientId),
+  })
+
+  addTwoPersonRoute(api, outer, {
+    method: 'POST',
+    url: '/staff/transfers/:id/card-payout',
+    roles: ['operator'],
+    audits: ['transfer.settled'],
+    schema: {
+      summary: "Book a credit as the card acquirer's payout, net of its charge",
+      params: byId,
+      body: cardPayout,
+      response: NO_CONTENT,
+    },
+    show: (ctx, { params, body }) =>
+      showCardPayout(ctx, params.id, body.chargeCzk),
+    run: (ctx, { staffId, params, body }) =>
+      bookCardPayout(ctx, { staffId, ...params }, body.chargeCzk),
   })
 
   addTwoPersonRoute(api, outer, {

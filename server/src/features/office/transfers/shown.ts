@@ -1,5 +1,6 @@
 import { ibanOf } from '@autoinvest/contract/account-number'
 import type { Shown } from '@autoinvest/contract/proposals'
+import type { Money } from '@autoinvest/core/money/amounts'
 
 import type { Context } from '../../../context.ts'
 import { notFound } from '../../../problem.ts'
@@ -124,14 +125,27 @@ export const showDismissal = (
     title:
       kind === 'credit'
         ? {
-            cs: 'Vyřadit platbu, která není klientova',
-            en: "Set aside a transfer that is no client's money",
+            cs: 'Vyřadit platbu: je duplicitní, nebo patří obchodníkovi',
+            en: "Set a transfer aside: a duplicate, or the house's",
           }
         : {
-            cs: 'Vyřadit storno bez zaúčtování',
-            en: 'Set a reversal aside unbooked',
+            cs: 'Vyřadit storno: je duplicitní, nebo ho ponese obchodník',
+            en: 'Set a reversal aside: a duplicate, or the house bears it',
           },
     facts: [fact('Důvod', 'Reason', reason)],
+  }))
+
+export const showCardPayout = (
+  ctx: Context,
+  id: string,
+  charge: Money
+): Promise<Shown | null> =>
+  withTransfer(ctx, id, () => ({
+    title: {
+      cs: 'Zaúčtovat jako výplatu od zpracovatele karet',
+      en: "Book as the card acquirer's payout",
+    },
+    facts: [fact('Jeho poplatek', 'Its charge', sum(charge))],
   }))
 
 export const showBooking = (

@@ -6,15 +6,11 @@ import type { Locale, Text } from '@autoinvest/contract/text'
 import { stringify } from 'csv-stringify/sync'
 
 import type { Context } from '../../../context.ts'
+import { DIALECTS } from '../../../files/dialects.ts'
 import { type Cursor, START } from './cursor.ts'
 import type { Scope } from './scope.ts'
 import { timelinePage } from './timeline.ts'
 
-/** Each Excel splits cells and reads decimals by its own region's marks. */
-const DIALECTS = {
-  cs: { delimiter: ';', point: ',' },
-  en: { delimiter: ',', point: '.' },
-}
 const ROWS_AT_ONCE = 1000
 
 const HARMLESS = /^[\p{L}\d][^,;\r\n]*$/u
