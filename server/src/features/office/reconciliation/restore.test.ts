@@ -1,5 +1,7 @@
+import { openAsBlob } from 'node:fs'
+
 import { sql } from 'kysely'
-import { beforeAll, expect, it } from 'vitest'
+import { beforeAll, expect, inject, it } from 'vitest'
 
 import { saverWithGoal } from '../../../../test/back-office.ts'
 import {
@@ -13,7 +15,6 @@ import { today } from '../../../context.ts'
 import { openEmbedded } from '../../../db/embedded.ts'
 import { writeSetting } from '../../../db/settings.ts'
 import { CLOCK_OFFSET } from '../../../sandbox/clock-offset.ts'
-import { migrate } from '../../../db/migrate.ts'
 import { verifyBooks } from '../../books/verify.ts'
 import { issueAccessToken } from '../../people/auth/access-tokens.ts'
 import { issueConfirmation } from '../../people/auth/confirmations.ts'
@@ -26,8 +27,7 @@ const savers = {} as Record<string, Awaited<ReturnType<typeof saverWithGoal>>>
 
 // The backup holds a withdrawal at each stage. Then the bank pays all but one.
 beforeAll(async () => {
-  const connection = await openEmbedded(null)
-  await migrate(connection.db)
+  const connection = await openEmbedded(null, await openAsBlob(inject('emptyDatabase')))
   const box = await startSandbox({ connection, unplayed })
   const staff = await reconciler(box)
   for (const name of NAMES) savers[name] = await saverWithGoal(box)
@@ -85,7 +85,7 @@ it.each([
   expect(sales[0]).toMatchObject({ side: 'sell', status: 'filled', tradeOn: '2027-01-06' })
 
   const steps = {
-    resume: () => staff.post('/staff/trading', { halted: false, reason: 'Restored' }),
+    resume: () => staff.put('/staff/halt', { halted: false, reason: 'Restored' }),
     // She sees her money again, and asks for all of it.
     async ask() {
       const { client, goal } = savers.closing
