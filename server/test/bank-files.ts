@@ -33,7 +33,11 @@ const closingOf = (opening: number, transfers: Transfer[]) =>
 
 export function gpc(
   transfers: Transfer[],
-  { iban = OWN_IBAN, opening = 0, closedOn = '2027-01-31' }: StatementOptions = {}
+  {
+    iban = OWN_IBAN,
+    opening = 0,
+    closedOn = '2027-01-31',
+  }: StatementOptions = {}
 ): string {
   const account = iban.slice(8)
   const balance = (amount: number) =>
@@ -43,7 +47,14 @@ export function gpc(
       ? ''
       : `010127${balance(opening)}${balance(closingOf(opening, transfers))}${pad(0, 30)}001${gpcDay(closedOn)}`
   const items = transfers.map(
-    ({ amount, symbol = '', date = DATE, id = '', reversal, account: other = SENDER_IBAN }) => {
+    ({
+      amount,
+      symbol = '',
+      date = DATE,
+      id = '',
+      reversal,
+      account: other = SENDER_IBAN,
+    }) => {
       const day = gpcDay(date)
       const code = (amount > 0 ? '23' : '15')[reversal ? 1 : 0]
       return `075${account}${other.slice(8)}${pad(id, 13)}${pad(Math.abs(amount), 12)}${code}${pad(symbol, 10)}00${other.slice(4, 8)}0000${pad(0, 10)}${day}${'Jana Novakova'.padEnd(20)}01101${day}`

@@ -75,7 +75,10 @@ const SETTINGS = {
     'a Czech bank account with correct check digits',
   ],
   DEALER_OWN_IBAN: [
-    text.transform(typed => ibanOf(typed)).pipe(text).optional(),
+    text
+      .transform(typed => ibanOf(typed))
+      .pipe(text)
+      .optional(),
     'a bank account with correct check digits',
   ],
   CARD_CHECKOUT_URL: CHECKOUT_URL,

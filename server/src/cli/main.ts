@@ -76,9 +76,13 @@ program
 
 program
   .command('reconcile')
-  .description('compare the books with the bank, the broker and the custodian; exits 1 on a difference')
+  .description(
+    'compare the books with the bank, the broker and the custodian; exits 1 on a difference'
+  )
   .option('--json', 'print JSON')
-  .action(async flags => (await import('./commands/reconcile.ts')).reconcile(flags))
+  .action(async flags =>
+    (await import('./commands/reconcile.ts')).reconcile(flags)
+  )
 
 const staff = program.command('staff').description('manage staff accounts')
 const staffCommands = () => import('./commands/staff.ts')

@@ -44,9 +44,10 @@ async function readGauges(ctx: Context): Promise<string> {
   gauge('stale_quotes', 'Prices and rates that are stale or missing').set(
     [...day.prices, ...day.rates].filter(({ stale }) => stale).length
   )
-  gauge('differences', 'Open differences from the bank, broker and custodian').set(
-    queues.differences!.count
-  )
+  gauge(
+    'differences',
+    'Open differences from the bank, broker and custodian'
+  ).set(queues.differences!.count)
   const items = gauge('queue_items', 'Items that wait for staff', ['queue'])
   const age = gauge('queue_age_seconds', 'The longest wait', ['queue'])
   const now = ctx.clock.now().getTime()

@@ -44,7 +44,10 @@ export interface Statement {
   unbooked: number
 }
 
-export function signedAmount({ kind, amount }: Pick<StatementItem, 'kind' | 'amount'>): Money {
+export function signedAmount({
+  kind,
+  amount,
+}: Pick<StatementItem, 'kind' | 'amount'>): Money {
   return kind === 'credit' || kind === 'debit_reversal' ? amount : -amount
 }
 

@@ -25,7 +25,10 @@ import {
   HALTED,
   readFeeRates,
 } from '../../features/market/trading.ts'
-import { readRestore, wasMissed } from '../../features/office/reconciliation/restore.ts'
+import {
+  readRestore,
+  wasMissed,
+} from '../../features/office/reconciliation/restore.ts'
 
 /** What a day's brake needs of the day before. */
 export type Eve = Pick<StoredRunMarket, 'brake' | 'quotes'>

@@ -10,7 +10,10 @@ import type { StoredRunMarket } from '../../db/tables/books.ts'
 import type { Catalogue } from '../../features/market/models.ts'
 import { quotesOn } from '../../features/market/quotes.ts'
 import { splitHouseUnits } from '../../features/office/broker/splits.ts'
-import { readRestore, wasMissed } from '../../features/office/reconciliation/restore.ts'
+import {
+  readRestore,
+  wasMissed,
+} from '../../features/office/reconciliation/restore.ts'
 import { hasItsPrices, prepareFreezing, warmUp } from './freeze.ts'
 
 export interface Run {
@@ -97,7 +100,9 @@ export async function openDay(
   const { db } = ctx
   const quotes = await quotesOn(db, day)
   const mayWait =
-    patient && (ctx.clock.now() < pragueInstant(addDays(day, 1), WAITS_UNTIL) || wasMissed(await readRestore(db), day))
+    patient &&
+    (ctx.clock.now() < pragueInstant(addDays(day, 1), WAITS_UNTIL) ||
+      wasMissed(await readRestore(db), day))
   if (mayWait && !hasItsPrices(day, catalogue, quotes)) return null
 
   const freeze = await prepareFreezing(db, catalogue)

@@ -103,9 +103,5 @@ export async function importStatements(
       en: `The statement names no account. If it is for ${iban}, say so: --own-account on the command line, or ownAccount=true.`,
     })
   }
-  return outcomeOf(
-    statements,
-    await takeInStatements(ctx, statements),
-    options
-  )
+  return outcomeOf(statements, await takeInStatements(ctx, statements), options)
 }

@@ -246,8 +246,8 @@ test.skipIf(!existsSync(FIO))(
         { kind: 'bank', bytes: readFileSync(FIO), locale: 'en' },
         null
       )
-    expect(await run()).toMatchObject({ queued: 8, known: 0 })
-    expect(await run()).toMatchObject({ added: 0, queued: 0, known: 8 })
+    expect(await run()).toMatchObject({ queued: 8, debits: 27, known: 0 })
+    expect(await run()).toMatchObject({ added: 0, queued: 0, known: 35 })
     const stored = await ctx.db
       .selectFrom('transfers')
       .select(ctx.db.fn.sum('amount').as('total'))
@@ -261,7 +261,7 @@ test('a large upload, which another thread reads, is reported and refused like a
   const debits = new Array(2000).fill({ amount: -100 })
   const file = gpc([...debits, { amount: 5000 }], box.ctx.config.dealer)
   expect(await upload('bank/preview', file)).toMatchObject({
-    ignored: 2000,
+    debits: 2000,
     queued: 1,
     sample: [{ amount: '50.00' }],
   })

@@ -60,9 +60,11 @@ export async function readPayouts(
   ctx: Context,
   lock: boolean
 ): Promise<
-  (Payout & Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'> & {
- /** What the bank has paid beyond it, from a file that a restore lost. */
- overpaid: Money })[]
+  (Payout &
+    Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'> & {
+      /** What the bank has paid beyond it, from a file that a restore lost. */
+      overpaid: Money
+    })[]
 > {
   const withdrawals = await ctx.db
     .selectFrom('withdrawals')
@@ -74,11 +76,7 @@ export async function readPayouts(
       'withdrawals.id as withdrawalId',
       'goals.userId',
     ])
-    .select([
-      'withdrawals.iban',
-      'fullName as name',
-      'variableSymbol',
-    ])
+    .select(['withdrawals.iban', 'fullName as name', 'variableSymbol'])
     .select(UNPAID.as('amount'))
     .where('withdrawals.status', '=', sql.lit('approved'))
     .where(unfiled('withdrawals'))
@@ -98,7 +96,12 @@ export async function readPayouts(
     const unpaid = max(payout.amount, 0n)
     const withheld = min(debt, unpaid)
     debts.set(payout.userId, debt - withheld)
-    return { ...payout, amount: unpaid - withheld, withheld, overpaid: unpaid - payout.amount }
+    return {
+      ...payout,
+      amount: unpaid - withheld,
+      withheld,
+      overpaid: unpaid - payout.amount,
+    }
   })
 }
 

@@ -46,7 +46,8 @@ export async function settleCovered(ctx: Context): Promise<void> {
   for (const payout of await readPayouts(ctx, false)) {
     if (payout.amount > 0n) continue
     await complete(ctx, payout)
-    if (payout.overpaid > 0n) await bookToHouse(ctx, payout.id, -payout.overpaid)
+    if (payout.overpaid > 0n)
+      await bookToHouse(ctx, payout.id, -payout.overpaid)
     if (payout.id === payout.withdrawalId) continue
     await ctx.db
       .updateTable('transfers')
@@ -77,7 +78,8 @@ export async function payFiled(
       .map(({ id, amount }) => ({ kind: 'sweep', movementId: id, amount }))
   )
   const payouts = paid.filter(
-    (payment): payment is typeof payment & Payout => payment.withdrawalId !== null
+    (payment): payment is typeof payment & Payout =>
+      payment.withdrawalId !== null
   )
   // Books are always locked in the order of their clients.
   payouts.sort((a, b) => (a.userId < b.userId ? -1 : 1))

@@ -14,7 +14,14 @@ import { isAgreed } from './release.ts'
 
 type Payee = Pick<
   DuePayment,
-  'id' | 'withdrawalId' | 'name' | 'iban' | 'amount' | 'currency' | 'withheld' | 'sweep'
+  | 'id'
+  | 'withdrawalId'
+  | 'name'
+  | 'iban'
+  | 'amount'
+  | 'currency'
+  | 'withheld'
+  | 'sweep'
 >
 
 interface Source {
@@ -103,11 +110,17 @@ async function showPayees(
         facts: [
           withdrawalId
             ? fact('Výběr', 'Withdrawal', sum(payee.amount))
-            : payee.sweep ? fact('Poplatky obchodníka', "The dealer's fees", sum(payee.amount)) : fact(
-                'Vrácení platby',
-                'Returned transfer',
-                sum(payee.amount, payee.currency)
-              ),
+            : payee.sweep
+              ? fact(
+                  'Poplatky obchodníka',
+                  "The dealer's fees",
+                  sum(payee.amount)
+                )
+              : fact(
+                  'Vrácení platby',
+                  'Returned transfer',
+                  sum(payee.amount, payee.currency)
+                ),
           fact('Na účet', 'To the account', iban),
           ...(withheld > 0n
             ? [fact('Sraženo na dluh', 'Kept for a debt', sum(withheld))]

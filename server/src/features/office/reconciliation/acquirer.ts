@@ -52,7 +52,8 @@ export function chargeOn(
   cleared: Money = 0n
 ): Money | null {
   const days = held.find(
-    ({ date, amount }) => date <= credit.date && amount - cleared >= credit.amount
+    ({ date, amount }) =>
+      date <= credit.date && amount - cleared >= credit.amount
   )
   return days ? days.amount - cleared - credit.amount : null
 }
@@ -107,7 +108,10 @@ export async function settleCardPayouts(
     if (!known.includes(line.otherIban ?? '')) continue
     const cleared = sumBy(payouts, each => each.line.amount + each.charge)
     const charge = chargeOn(line, held, cleared)
-    if (charge !== null && charge * 100n <= (line.amount + charge) * MOST_CHARGE)
+    if (
+      charge !== null &&
+      charge * 100n <= (line.amount + charge) * MOST_CHARGE
+    )
       payouts.push({ line, charge })
   }
   await clearCardPayments(ctx, payouts)

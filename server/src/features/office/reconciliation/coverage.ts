@@ -97,9 +97,7 @@ export const balanceGaps: Source = async ({ db }) => {
     const { statement, amount, follows } = gap
     // Booking it would hide a statement that may hold a payout since the backup.
     const mayHidePayout =
-      restore?.holding &&
-      statement.firstDay > restore.backupOn &&
-      !follows
+      restore?.holding && statement.firstDay > restore.backupOn && !follows
     return {
       ...describe(gap),
       key: statement.lastDay,
@@ -107,7 +105,13 @@ export const balanceGaps: Source = async ({ db }) => {
       amount: abs(amount),
       ways: mayHidePayout
         ? []
-        : [{ id: 'house', label: TO_THE_HOUSE, book: ctx => bookGap(ctx, gap) }],
+        : [
+            {
+              id: 'house',
+              label: TO_THE_HOUSE,
+              book: ctx => bookGap(ctx, gap),
+            },
+          ],
     }
   })
 }

@@ -64,7 +64,10 @@ const toHouse = (line: Line, left: Money): Way => ({
 
 const asSweep = (line: Line): Way => ({
   id: 'fees',
-  label: { cs: 'Zaúčtovat jako převod poplatků', en: 'Book as a sweep of fees' },
+  label: {
+    cs: 'Zaúčtovat jako převod poplatků',
+    en: 'Book as a sweep of fees',
+  },
   async book(ctx, { reason }) {
     await change(ctx, line, { status: 'settled', note: reason })
     await postEntries(ctx, [
@@ -95,7 +98,10 @@ const asWithdrawal = (line: Line, left: Money, symbol: string | null): Way => ({
 
 const doubtful = (line: Line): Omit<Finding, 'key' | 'since'> => ({
   kind: 'possible_duplicate',
-  title: { cs: 'Možná duplicitní odchozí platba', en: 'Debit may be a duplicate' },
+  title: {
+    cs: 'Možná duplicitní odchozí platba',
+    en: 'Debit may be a duplicate',
+  },
   cause: {
     cs: `Jiný výpis uvádí ${cs.day(line.date)} stejnou platbu. Ověřte v bance, zda odešla jednou, nebo dvakrát.`,
     en: `Another statement has the same debit on ${en.day(line.date)}. Check at the bank whether it left once or twice.`,

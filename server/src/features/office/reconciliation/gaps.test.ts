@@ -19,7 +19,11 @@ const gaps = (statements, moves: Record<number, number>) =>
   ).map(gap => [gap.statement.lastDay, gap.amount, gap.follows])
 
 it('reports a missing statement once, in whatever order the others came', () => {
-  const all = [statement(7, 7, 50, 60), statement(4, 4, 0, 10), statement(6, 6, 40, 50)]
+  const all = [
+    statement(7, 7, 50, 60),
+    statement(4, 4, 0, 10),
+    statement(6, 6, 40, 50),
+  ]
   expect(gaps(all, { 4: 10, 6: 10, 7: 10 })).toEqual([[day(6), 30n, false]])
   expect(
     gaps([...all, statement(5, 5, 10, 40)], { 4: 10, 5: 30, 6: 10, 7: 10 })

@@ -74,7 +74,10 @@ export const restoreHold: Source = async ctx => {
       kind: 'restore',
       key: restore.restoredOn,
       since: restore.restoredOn,
-      title: { cs: 'Platby po obnově čekají', en: 'Payments wait after a restore' },
+      title: {
+        cs: 'Platby po obnově čekají',
+        en: 'Payments wait after a restore',
+      },
       cause,
       ways: [],
     },

@@ -86,7 +86,9 @@ export const openLines = ({ db }: Context): Promise<Line[]> =>
         or kind = 'credit' and reason in ('unknown_symbol', 'not_whole_crowns', 'under_minimum', 'over_maximum')
           and not exists (select from goals where variable_symbol = transfers.variable_symbol))`
     )
-    .where(sql<boolean>`not exists (select from prepayments where line_id = transfers.id)`)
+    .where(
+      sql<boolean>`not exists (select from prepayments where line_id = transfers.id)`
+    )
     .orderBy('date')
     .orderBy('id')
     .execute()

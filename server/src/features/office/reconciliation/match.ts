@@ -27,7 +27,11 @@ export async function explainLines(ctx: Context): Promise<void> {
 }
 
 /** Debits from before any was stored are part of the opening balance, unless a restore may have lost them. */
-async function leaveToOpening({ db }: Context, start: Day, ids: string[]): Promise<void> {
+async function leaveToOpening(
+  { db }: Context,
+  start: Day,
+  ids: string[]
+): Promise<void> {
   const restore = await readRestore(db)
   const lostFrom = restore?.holding ? restore.backupOn : addDays(start, 1)
   await sql`update transfers set status = 'earlier'
@@ -62,7 +66,12 @@ export function takeInStatements(
     const open = lines.filter(line => line.status !== 'credited')
     if (open.length > 0) {
       await explainLines(ctx)
-      if (start) await leaveToOpening(ctx, start, open.map(line => line.id))
+      if (start)
+        await leaveToOpening(
+          ctx,
+          start,
+          open.map(line => line.id)
+        )
       await refresh(ctx, open)
     }
     await countLines(

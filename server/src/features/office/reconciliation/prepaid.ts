@@ -36,7 +36,9 @@ const selectUnfiled = ({ db }: Context) =>
       )
     )
     .where(sql<boolean>`w.status in ('requested', 'approved')`)
-    .where(sql<boolean>`not exists (select from filed_payments where id = w.id)`)
+    .where(
+      sql<boolean>`not exists (select from filed_payments where id = w.id)`
+    )
     .orderBy('w.id')
 
 /** How much of each debit is booked as withdrawals already. */
@@ -90,7 +92,11 @@ async function withdrawalFor(
   for (const { id, prepaid } of open.toReversed())
     if (!prepaid && (await spare()) < amount)
       await rejectWithdrawal(ctx, id, ALREADY_PAID)
-  return createWithdrawal(ctx, owner, amount <= (await spare()) ? amount : 'all')
+  return createWithdrawal(
+    ctx,
+    owner,
+    amount <= (await spare()) ? amount : 'all'
+  )
 }
 
 /** Books a debit, or a part of it, as paid to a goal's owner. Call it with the transfers locked. */

@@ -57,7 +57,10 @@ describe('against a bank of its own', () => {
   it('keeps an unknown debit open, and signed off, until it is booked once with a reason', async () => {
     const file = issue(box, [{ amount: -300_000_00 }])
     expect(await staff.take(file)).toMatchObject({ debits: 1 })
-    expect(await staff.take(`${file}\r\n`)).toMatchObject({ debits: 0, known: 1 })
+    expect(await staff.take(`${file}\r\n`)).toMatchObject({
+      debits: 0,
+      known: 1,
+    })
     expect(await staff.open()).toEqual([['unknown_debit', '300000.00']])
     expect((await staff.get('/staff/queues')).body.differences.count).toBe(1)
 
@@ -75,7 +78,11 @@ describe('against a bank of its own', () => {
     expect(await saver.value()).toBe('100000.00')
     const { items } = (await staff.get('/staff/reconciliation/sign-offs')).body
     expect(items).toMatchObject([
-      { signedBy: staff.email, note: 'Asked', report: { differences: [{ id }] } },
+      {
+        signedBy: staff.email,
+        note: 'Asked',
+        report: { differences: [{ id }] },
+      },
     ])
   })
 
@@ -160,7 +167,9 @@ describe('against a bank of its own', () => {
     expect(first.cardChargeCzk).toBe('150.00')
     const before = await house()
     const book = chargeCzk => staff.decide(first, 'card-payout', { chargeCzk })
-    expect([(await book(151)).status, (await book(150)).status]).toEqual([409, 204])
+    expect([(await book(151)).status, (await book(150)).status]).toEqual([
+      409, 204,
+    ])
     await payByCard(box, saver, 2000)
     await send([{ amount: 1970_00 }])
     expect((await staff.page()).acquirerCzk).toBe('0.00')
@@ -169,7 +178,9 @@ describe('against a bank of its own', () => {
 
   it('shows an invented statement as soon as the real one comes', async () => {
     const invented = [{ amount: 5_000_000_00, date: today(box.ctx) }]
-    const opening = Number(parseMoney((await staff.page()).statement.closingCzk))
+    const opening = Number(
+      parseMoney((await staff.page()).statement.closingCzk)
+    )
     await staff.take(gpc(invented, { ...box.ctx.config.dealer, opening }))
     await pass(1)
     expect(await staff.open()).toEqual([['statement_gap', '5000000.00']])
@@ -212,7 +223,8 @@ describe('in the sandbox', () => {
       },
       () => saver.withdraw({ amountCzk: 1000 }),
       () => box.advance(36),
-      async () => staff.post(`/staff/payment-files/${(await staff.file()).body.id}/paid`),
+      async () =>
+        staff.post(`/staff/payment-files/${(await staff.file()).body.id}/paid`),
       () => box.advance(5),
     ]
     for (const [at, step] of steps.entries()) {
@@ -232,7 +244,9 @@ describe('in the sandbox', () => {
     )
 
     await box.play('debits', { amountCzk: 300_000 })
-    await staff.statement([{ amount: 900_00, date: page.today }], { opening: null })
+    await staff.statement([{ amount: 900_00, date: page.today }], {
+      opening: null,
+    })
     await box.advance(1)
     expect(await staff.open()).toEqual([
       ['statement_gap', '900.00'],

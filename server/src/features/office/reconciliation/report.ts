@@ -134,6 +134,8 @@ export async function bookDifference(
     ...{ kind, way: way.id, reason: booking.reason },
     ...(isin && { isin, units }),
     amountCzk:
-      booking.amountCzk === undefined ? amountCzk : moneyText(booking.amountCzk),
+      booking.amountCzk === undefined
+        ? amountCzk
+        : moneyText(booking.amountCzk),
   })
 }

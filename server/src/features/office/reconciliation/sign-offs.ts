@@ -54,7 +54,9 @@ export async function listSignOffs(
     .innerJoin('staff', 'staff.id', 'staffId')
     .select(['signOffs.id', 'date', 'at', 'note', 'report'])
     .select('email as signedBy')
-    .$if(before !== undefined, query => query.where('signOffs.id', '<', before!))
+    .$if(before !== undefined, query =>
+      query.where('signOffs.id', '<', before!)
+    )
     .orderBy('signOffs.id', 'desc')
     .limit(limit + 1)
     .execute()

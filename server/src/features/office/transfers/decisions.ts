@@ -13,7 +13,12 @@ import { bookUnmatched } from '../../books/unmatched.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { type Touched, touching } from '../../people/staff/touched.ts'
 import { settleCovered } from '../payouts/pay.ts'
-import { cardNote, clearCardPayments, heldByAcquirer, rememberAcquirer } from '../reconciliation/acquirer.ts'
+import {
+  cardNote,
+  clearCardPayments,
+  heldByAcquirer,
+  rememberAcquirer,
+} from '../reconciliation/acquirer.ts'
 import { bookToHouse } from '../reconciliation/house.ts'
 import { countLines } from '../reconciliation/lines.ts'
 import { bookBounce } from './bounces.ts'

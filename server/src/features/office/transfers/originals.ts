@@ -31,7 +31,11 @@ const credits = ({
     and not exists (select from filed_payments f where f.id = t.id)`
 
 /** Our payments of that amount. Early withdrawals could be paid outside any file. */
-const payments = ({ amount, currency, date }: Transfer): RawBuilder<unknown> => sql`
+const payments = ({
+  amount,
+  currency,
+  date,
+}: Transfer): RawBuilder<unknown> => sql`
   select f.id, coalesce((p.created_at at time zone 'Europe/Prague')::date, ${date}) as date, f.variable_symbol,
     '' as bank_id, w.goal_id, f.name, f.iban, f.withdrawal_id
   from filed_payments f left join payment_files p on p.id = f.file_id

@@ -14,7 +14,11 @@ import { plainSymbol } from '../../../files/bank/symbol.ts'
 import { toPage } from '../../../http/paging.ts'
 import { notFound, Problem } from '../../../problem.ts'
 import type { QueueSize } from '../queue-size.ts'
-import { chargeOn, type Held, heldByAcquirer } from '../reconciliation/acquirer.ts'
+import {
+  chargeOn,
+  type Held,
+  heldByAcquirer,
+} from '../reconciliation/acquirer.ts'
 import { amountFault } from './credit.ts'
 import { openDebts } from './debts.ts'
 import { RELATED_SHOWN } from './originals.ts'

@@ -55,23 +55,30 @@ const MEANT_AS_DEPOSIT = /\b(?:vklad|deposit)\b/
 
 const paymentKey = (
   payment: Pick<Arrival, 'amount' | 'otherIban' | 'variableSymbol'>
-): string =>
-  `${payment.amount} ${payment.otherIban} ${payment.variableSymbol}`
+): string => `${payment.amount} ${payment.otherIban} ${payment.variableSymbol}`
 
 /** Our recent payments of these lines' amounts, each of which may come back as a plain credit. */
-async function readSent(ctx: Context, lines: Arrival[]): Promise<Map<string, Day[]>> {
+async function readSent(
+  ctx: Context,
+  lines: Arrival[]
+): Promise<Map<string, Day[]>> {
   const amounts = given({ amount: ['bigint', amount => amount] }, [
     ...new Set(lines.map(line => line.amount)),
   ])
   const { rows } = await sql<Parameters<typeof paymentKey>[0] & { day: Day }>`
     select amount, iban as other_iban, variable_symbol, (created_at at time zone 'Europe/Prague')::date as day
     from filed_payments join payment_files on payment_files.id = file_id
-    where status in ('filed', 'paid') and amount in (select amount from ${amounts})`.execute(ctx.db)
+    where status in ('filed', 'paid') and amount in (select amount from ${amounts})`.execute(
+    ctx.db
+  )
   const sent = Map.groupBy(rows, paymentKey)
   return new Map([...sent].map(([key, own]) => [key, own.map(row => row.day)]))
 }
 
-function faultOf(arrival: Arrival, sent: Map<string, Day[]>): QueueReason | null {
+function faultOf(
+  arrival: Arrival,
+  sent: Map<string, Day[]>
+): QueueReason | null {
   if (arrival.doubtful) return 'possible_duplicate'
   if (arrival.kind === 'debit') return null
   if (arrival.kind !== 'credit') return 'reversal'
@@ -80,7 +87,11 @@ function faultOf(arrival: Arrival, sent: Map<string, Day[]>): QueueReason | null
   const mirrorsOurs = sent
     .get(paymentKey(arrival))
     ?.some(day => day <= date && daysBetween(day, date) <= BOUNCES_WITHIN_DAYS)
-  if (SENT_BACK.test(message) || (mirrorsOurs && !MEANT_AS_DEPOSIT.test(message))) return 'possible_bounce'
+  if (
+    SENT_BACK.test(message) ||
+    (mirrorsOurs && !MEANT_AS_DEPOSIT.test(message))
+  )
+    return 'possible_bounce'
   return (
     amountFault(arrival) ??
     (arrival.symbolsConflict ? 'conflicting_symbols' : null)
