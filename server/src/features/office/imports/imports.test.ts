@@ -252,6 +252,7 @@ test.skipIf(!existsSync(FIO))(
       .selectFrom('transfers')
       .select(ctx.db.fn.sum('amount').as('total'))
       .where('account', '=', dealer.iban)
+      .where('kind', '=', 'credit')
       .execute()
     expect(stored).toEqual([{ total: 55_094_800n }])
   }

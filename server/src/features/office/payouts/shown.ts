@@ -92,6 +92,16 @@ function sourceFacts(source: Source): Shown['facts'] {
   ]
 }
 
+function purposeOf(
+  payee: Pick<Payee, 'withdrawalId' | 'sweep' | 'amount' | 'currency'>
+): Shown['facts'][number] {
+  const paid = sum(payee.amount, payee.currency)
+  if (payee.withdrawalId) return fact('Výběr', 'Withdrawal', paid)
+  return payee.sweep
+    ? fact('Poplatky obchodníka', "The dealer's fees", paid)
+    : fact('Vrácení platby', 'Returned transfer', paid)
+}
+
 async function showPayees(
   ctx: Context,
   payees: Payee[]
@@ -108,19 +118,7 @@ async function showPayees(
       ({ id, withdrawalId, name, iban, withheld, ...payee }) => ({
         title: name || iban,
         facts: [
-          withdrawalId
-            ? fact('Výběr', 'Withdrawal', sum(payee.amount))
-            : payee.sweep
-              ? fact(
-                  'Poplatky obchodníka',
-                  "The dealer's fees",
-                  sum(payee.amount)
-                )
-              : fact(
-                  'Vrácení platby',
-                  'Returned transfer',
-                  sum(payee.amount, payee.currency)
-                ),
+          purposeOf({ withdrawalId, ...payee }),
           fact('Na účet', 'To the account', iban),
           ...(withheld > 0n
             ? [fact('Sraženo na dluh', 'Kept for a debt', sum(withheld))]

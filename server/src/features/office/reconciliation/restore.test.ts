@@ -118,7 +118,7 @@ it.each([
       lost: () => staff.take(lost),
       async book() {
         expect((await staff.book('unknown_debit', 'house')).status).toBe(409)
-        for (const _ of ['unseen', 'closing'])
+        for (let left = 2; left > 0; left--)
           expect((await staff.book('unknown_debit', 'withdrawal')).status).toBe(
             204
           )

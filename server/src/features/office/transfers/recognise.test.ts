@@ -98,7 +98,7 @@ test('however statements overlap, no transfer counts twice and none is lost', as
         )
         const arrivals = importAll(files)
         const certain = arrivals.filter(arrival => !arrival.doubtful)
-        expect(certain).toHaveLength(all.filter(item => item.amount > 0).length)
+        expect(certain).toHaveLength(all.length)
         if (numbering !== 'renumbered') expect(arrivals).toEqual(certain)
       }
     )

@@ -53,13 +53,13 @@ describe('imported twice is not paid twice', () => {
     ]
     expect(await staff.statement(lines)).toMatchObject({
       added: 2,
-      ignored: 1,
+      debits: 1,
       creditedCzk: '1000.00',
     })
     expect(await staff.statement(lines)).toMatchObject({
       added: 0,
       queued: 0,
-      known: 2,
+      known: 3,
     })
     expect(await value()).toBe('1000.00')
   })
