@@ -9,6 +9,7 @@ export const FILTER_TYPES = [
   'rebalance',
   'buy',
   'sell',
+  'correction',
 ] as const
 export type FilterType = (typeof FILTER_TYPES)[number]
 

@@ -14,6 +14,9 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   sell: { cs: 'Prodej', en: 'Sell' },
   reversal: { cs: 'Storno vkladu', en: 'Reversed deposit' },
   split: { cs: 'Štěpení fondu', en: 'Fund split' },
+  merger: { cs: 'Výměna fondu', en: 'Fund exchange' },
+  closure: { cs: 'Konec fondu', en: 'Fund closure' },
+  correction: { cs: 'Oprava', en: 'Correction' },
 }
 
 export const FILTER_NAMES: Record<FilterType, Text> = {
@@ -24,6 +27,7 @@ export const FILTER_NAMES: Record<FilterType, Text> = {
   rebalance: { cs: 'Úpravy složení', en: 'Mix adjustments' },
   buy: { cs: 'Nákupy fondů', en: 'Fund purchases' },
   sell: { cs: 'Prodeje fondů', en: 'Fund sales' },
+  correction: { cs: 'Opravy', en: 'Corrections' },
 }
 
 export const STATUS_NAMES: Record<TransactionStatus, Text> = {
@@ -49,6 +53,7 @@ export const SUM_NAMES = {
   takenOut: { cs: 'Vybráno', en: 'Taken out' },
   fee: { cs: 'Poplatek', en: 'Fee' },
   interest: { cs: 'Úrok', en: 'Interest' },
+  corrected: { cs: 'Opravy', en: 'Corrections' },
   market: { cs: 'Vývoj trhu', en: 'Market change' },
   closing: { cs: 'Na konci', en: 'At the end' },
 } satisfies Record<string, Text>

@@ -57,7 +57,13 @@ export const exportQuery = activityFilter.safeExtend({
   language: z.enum(LOCALES).optional(),
 })
 
-const transactionType = z.enum([...FILTER_TYPES, 'reversal', 'split'])
+const transactionType = z.enum([
+  ...FILTER_TYPES,
+  'reversal',
+  'split',
+  'merger',
+  'closure',
+])
 export type TransactionType = z.infer<typeof transactionType>
 
 const status = z.enum([
@@ -161,6 +167,8 @@ export const activityTotals = z.object({
   takenOutCzk: money,
   feeCzk: money,
   interestCzk: money,
+  /** May be negative. */
+  correctedCzk: money,
   rebalancedCzk: money,
   boughtCzk: money,
   soldCzk: money,
@@ -176,7 +184,7 @@ export const statement = z.object({
 })
 export type Statement = z.infer<typeof statement>
 
-/** opening + paid in − taken out − fee + interest + market = closing. */
+/** opening + paid in − taken out − fee + interest + corrected + market = closing. */
 const monthHeading = z.object({
   month: z.string(),
   openingCzk: money,
@@ -184,6 +192,7 @@ const monthHeading = z.object({
   takenOutCzk: money,
   feeCzk: money,
   interestCzk: money,
+  correctedCzk: money,
   marketCzk: money,
   /** For the running month, the value now. */
   closingCzk: money,

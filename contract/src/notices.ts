@@ -51,6 +51,8 @@ const notice = z.object({
     'debt_owed',
     'debt_repaid',
     'payout_bounced',
+    'correction_up',
+    'correction_down',
     'statement_ready',
     'fall',
     'fee_change',

@@ -54,10 +54,11 @@ function moveUnits(
       `A ${entry.kind} would leave negative units of ${isin}`
     )
   // Units that are given up take their share of the cost with them.
-  holding.cost +=
-    entry.payee === 'goal'
-      ? divideRounded(holding.cost * units, holding.units)
-      : entry.amount
+  if (entry.kind !== 'restatement')
+    holding.cost +=
+      entry.payee === 'goal'
+        ? divideRounded(holding.cost * units, holding.units)
+        : entry.amount
   holding.units += units
   if (holding.units === 0n)
     balances.holdings.splice(balances.holdings.indexOf(holding), 1)

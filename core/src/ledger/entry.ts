@@ -44,6 +44,15 @@ const KINDS = {
   buy: { payer: 'goal', payee: 'house', term: 'market' },
   sell: { payer: 'house', payee: 'goal', term: 'market' },
   split: { payer: 'goal', payee: 'issuer', term: 'market' },
+  merged_out: { payer: 'issuer', payee: 'goal', term: 'market' },
+  merged_in: { payer: 'goal', payee: 'issuer', term: 'market' },
+  redemption: { payer: 'issuer', payee: 'goal', term: 'market' },
+  /** What a wrong figure cost a goal or, the other way round, gave it. */
+  correction: { payer: 'house', payee: 'goal', term: 'corrected' },
+  /** The units that put a purchase or a split right, either way. Their cost stays. */
+  restatement: { payer: 'goal', payee: 'house', term: 'market' },
+  /** The units that put a sale right, either way. */
+  retrade: { payer: 'goal', payee: 'house', term: 'market' },
   shortfall: { payer: 'owed', payee: 'bank' },
   repayment: { payer: 'bank', payee: 'owed' },
   unmatched: { payer: 'bank', payee: 'unmatched' },

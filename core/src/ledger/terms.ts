@@ -12,6 +12,7 @@ export const TERMS = {
   takenOut: { sign: -1n, total: 'withdrawn', isOwn: true },
   fee: { sign: -1n, total: 'fees', isOwn: false },
   interest: { sign: 1n, total: 'interest', isOwn: false },
+  corrected: { sign: 1n, total: 'corrections', isOwn: false },
 } as const
 
 export type Term = keyof typeof TERMS

@@ -4,12 +4,18 @@ import { type Money, type Share, unitsText } from '../money/amounts.ts'
 import { sum } from '../money/decimal.ts'
 import { begin, type Book, type Desk, end, post } from './book.ts'
 import { accrue } from './fee.ts'
+import { applyFundEvent, type FundEvent } from './fund-events.ts'
 import { closeMonth, recordGain } from './history.ts'
 import { accrueInterest, creditInterest } from './interest.ts'
 import { finishInvesting, rebalance } from './investing.ts'
 import { type Movement, takesMoney } from './movement.ts'
 import { fillOrders } from './orders.ts'
-import { chargeMonthlyFee, settle, sweepIntoClosing } from './raising.ts'
+import {
+  chargeMonthlyFee,
+  sellAroundUnpriced,
+  settle,
+  sweepIntoClosing,
+} from './raising.ts'
 import { type Split, unitsAfter } from './splits.ts'
 import { holdingValues, type Quotes } from './valuation.ts'
 
@@ -24,6 +30,7 @@ export interface DayRules {
   halted: boolean
   endsMonth: boolean
   splits: readonly Split[]
+  fundEvents?: readonly FundEvent[]
 }
 
 /** All that decides what a day with no trade does to a book. */
@@ -62,8 +69,8 @@ function applySplit(book: Book, desk: Desk, split: Split): void {
 export function trade(book: Book, desk: Desk, cost: Share): void {
   for (const movement of book.movements) {
     fillOrders(book, desk, movement, cost)
-    if (!takesMoney(movement) && movement.orders.length === 0)
-      finishInvesting(book, desk, movement)
+    if (takesMoney(movement)) sellAroundUnpriced(book, desk, movement)
+    else if (movement.orders.length === 0) finishInvesting(book, desk, movement)
   }
   const isDue = (movement: Movement): boolean =>
     takesMoney(movement) &&
@@ -110,6 +117,7 @@ export function runDay(book: Book, desk: Desk, rules: DayRules): void {
     if (month) desk.changes.months.push(month)
   }
   for (const split of rules.splits) applySplit(book, desk, split)
+  for (const event of rules.fundEvents ?? []) applyFundEvent(book, desk, event)
   if (!rules.halted && book.movements.length > 0)
     trade(book, desk, rules.tradeCost)
 

@@ -1,4 +1,5 @@
 import type { Day, Month } from '../calendar/days.ts'
+import type { Mend } from '../correcting/mend.ts'
 import type { Money, Units } from '../money/amounts.ts'
 import type { Recipe } from './target.ts'
 import type { Quote } from './valuation.ts'
@@ -31,6 +32,9 @@ export type MovementType =
   | 'rebalance'
   | 'reversal'
   | 'split'
+  | 'merger'
+  | 'closure'
+  | 'correction'
 
 /** `ready` is a withdrawal that has its money and waits for the payout. */
 export type MovementStatus =
@@ -64,7 +68,11 @@ export type Reason =
       /** Each fund, and the crowns with no ISIN: its value and target weight. */
       lines: { isin: string | null; value: string; weight: string }[]
     }
-  | ({ type: 'fee' } & Working)
+  | ({
+      type: 'fee'
+      /** Whole haléře from outside these days: a correction, or a fee left unpaid. */
+      carried?: string
+    } & Working)
   | ({
       type: 'interest'
       /** What these days earned, unrounded, on the scale of an `Accrual`. */
@@ -83,10 +91,34 @@ export type Reason =
       calledOff?: true
       /** The part that went to its client's debt, and not to her account. */
       debtRepaid?: string
+      /** Nobody asked: it sends on what a correction gave a goal that has ended. */
+      ofCorrection?: true
     }
   /** `deposit` is the whole of what the bank took back, if several goals share it. */
-  | { type: 'reversal'; asked: string; deposit?: string }
+  | {
+      type: 'reversal'
+      asked: string
+      deposit?: string
+      /** A chargeback, which the card acquirer took and not the bank. */
+      account?: 'acquirer'
+    }
   | { type: 'split'; isin: string; unitsBefore: string; unitsAfter: string }
+  | {
+      type: 'merger'
+      isin: string
+      into: string
+      unitsBefore: string
+      unitsAfter: string
+    }
+  | { type: 'closure'; isin: string; units: string }
+  | {
+      type: 'correction'
+      cause: Mend
+      /** What it added to the goal's value, units and crowns. Any may be negative. */
+      change: string
+      units: { isin: string; units: string }[]
+      crowns: string
+    }
 
 /** One thing that happens to a goal's money, with its orders inside. */
 export interface Movement {

@@ -69,6 +69,10 @@ function close(
   desk.changes.movements.add(movement)
 }
 
+/** Gives up an order that cannot fill, even after its cut-off. */
+export const dropOrder = (desk: Desk, movement: Movement, order: Order): void =>
+  close(desk, movement, order, null)
+
 /** Withdraws a movement's orders if none has passed its cut-off. */
 export function cancelQueued(desk: Desk, movement: Movement): boolean {
   if (movement.orders.some(order => isSent(order, desk.tradeOn))) return false

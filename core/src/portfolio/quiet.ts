@@ -22,9 +22,12 @@ export interface Glance extends Pick<
   isBusy: boolean
 }
 
-/** A day that charges the fee, closes a month or splits a fund has work for every goal. */
+/** A day that charges the fee, closes a month or splits or ends a fund has work for every goal. */
 export const concernsAll = (day: Day, rules: DayRules): boolean =>
-  rules.endsMonth || day.endsWith('-01') || rules.splits.length > 0
+  rules.endsMonth ||
+  day.endsWith('-01') ||
+  rules.splits.length > 0 ||
+  !!rules.fundEvents?.length
 
 /**
  * The goal's value if its day is quiet, which means that `runDay` would do no

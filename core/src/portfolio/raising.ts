@@ -14,9 +14,9 @@ import {
 import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
 import { creditInterest } from './interest.ts'
 import { type Movement, takesAll, takesMoney } from './movement.ts'
-import { place } from './orders.ts'
-import { planSale, totalOf } from './planner.ts'
-import { holdingValue } from './valuation.ts'
+import { dropOrder, place } from './orders.ts'
+import { type Line, planSale, totalOf } from './planner.ts'
+import { holdingValue, type Quotes } from './valuation.ts'
 
 /** Hands all free cash to the withdrawal that is closing the goal. */
 export function sweepIntoClosing(book: Book, desk: Desk): void {
@@ -26,6 +26,38 @@ export function sweepIntoClosing(book: Book, desk: Desk): void {
   closing.reserved += cash
   if (closing.status === 'ready') closing.amount = closing.reserved
   desk.changes.movements.add(closing)
+}
+
+/** Tells the funds whose close has not come when others' has. */
+function unpricedAt(quotes: Quotes): (isin: string | null) => boolean {
+  let newest = ''
+  for (const { date } of quotes.values()) if (date > newest) newest = date
+  return isin => isin !== null && (quotes.get(isin)?.date ?? newest) < newest
+}
+
+/** The lines with nothing in the unpriced funds, if the rest can cover `wanted`. */
+function pricedLines(lines: Line[], desk: Desk, wanted: Money): Line[] | null {
+  const isUnpriced = unpricedAt(desk.quotes)
+  const priced = lines.map(line =>
+    isUnpriced(line.isin) ? { ...line, value: 0n } : line
+  )
+  return totalOf(priced) >= wanted ? priced : null
+}
+
+/** Gives up the sales that wait for a price, if the goal's other funds can stand in. */
+export function sellAroundUnpriced(
+  book: Book,
+  desk: Desk,
+  movement: Movement
+): void {
+  if (takesAll(movement) || movement.orders.length === 0) return
+  const isUnpriced = unpricedAt(desk.quotes)
+  const isStuck = movement.orders.every(
+    order => order.tradeOn <= desk.day && isUnpriced(order.isin)
+  )
+  const lacking = movement.amount - movement.reserved
+  if (!isStuck || !pricedLines(freeLines(book, desk), desk, lacking)) return
+  for (const order of movement.orders) dropOrder(desk, movement, order)
 }
 
 /** Sets cash aside and orders sales for what a movement still lacks. */
@@ -46,7 +78,10 @@ export function raise(book: Book, desk: Desk, movement: Movement): void {
   const lines = freeLines(book, desk)
   const wanted = min(movement.amount - movement.reserved, totalOf(lines))
   if (wanted <= 0n) return
-  for (const { isin, amount } of planSale(wanted, lines)) {
+  for (const { isin, amount } of planSale(
+    wanted,
+    pricedLines(lines, desk, wanted) ?? lines
+  )) {
     if (isin === null) movement.reserved -= amount
     else place(desk, movement, { isin, side: 'sell', amount: -amount })
   }
@@ -58,6 +93,7 @@ function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
   const { accrual } = book
   const amount = feeDue(accrual)
   const { averageValue, rate } = feeBasis(accrual)
+  const carried = accrual.carried / ACCRUAL_PER_HALER
   book.accrual = newAccrual(accrual.exact % ACCRUAL_PER_HALER)
   if (amount === 0n) return null
   return begin(book, desk, {
@@ -69,6 +105,7 @@ function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
       averageValue: moneyText(averageValue),
       rate: shareText(rate),
       final,
+      ...(carried !== 0n && { carried: moneyText(carried) }),
     },
   })
 }
@@ -136,10 +173,12 @@ export function settle(book: Book, desk: Desk, movement: Movement): void {
   } else {
     const owed = movement.amount - min(movement.amount, movement.reserved)
     movement.amount -= owed
-    if (movement.amount > 0n)
-      post(book, desk, movement, { kind: 'reversal', amount: movement.amount })
+    const { reason, amount } = movement
+    const payee = reason.type === 'reversal' ? reason.account : undefined
+    if (amount > 0n)
+      post(book, desk, movement, { kind: 'reversal', amount, payee })
     if (owed > 0n)
-      post(book, desk, movement, { kind: 'shortfall', amount: owed })
+      post(book, desk, movement, { kind: 'shortfall', amount: owed, payee })
     end(book, desk, movement, 'done')
   }
 }

@@ -17,6 +17,8 @@ export interface Reversal {
   deposit: Money
   /** What is to be taken now, if that is not all of it. */
   amount?: Money
+  /** For a chargeback. */
+  account?: 'acquirer'
   /** Whether a withdrawal is past calling off. */
   stands: (withdrawal: Movement) => boolean
 }
@@ -49,10 +51,10 @@ function makeRoom(part: Part<Goal>, wanted: Money, { stands }: Reversal): void {
 
 function take(
   { goal: { book, desk }, amount, sent }: Part<Goal>,
-  deposit: Money,
+  { deposit, account }: Reversal,
   id?: string
 ): void {
-  const movement = reverseDeposit(book, desk, amount, id)
+  const movement = reverseDeposit(book, desk, amount, id, account)
   if (amount !== deposit)
     Object.assign(movement.reason, { deposit: moneyText(deposit) })
   if (sent.length === 0) return
@@ -93,6 +95,6 @@ export function takeBack<G extends Goal>(
     part => part.amount > 0n || part.calledOff.length > 0
   )
   for (const part of giving)
-    take(part, deposit, part === first ? id : undefined)
+    take(part, reversal, part === first ? id : undefined)
   return giving
 }

@@ -12,7 +12,7 @@ export const MOVE_LIMITS: Record<AssetClass | 'rate', Share> = {
 }
 
 /** The market may have moved on the day of a split too, but no further than this. */
-const SPLIT_MISS: Share = 150_000n
+export const SPLIT_MISS: Share = 150_000n
 
 export function isSuspect(before: Price, close: Price, limit: Share): boolean {
   return abs(close - before) * WHOLE > before * limit

@@ -83,13 +83,14 @@ export function reverseDeposit(
   book: Book,
   desk: Desk,
   amount: Money,
-  id?: string
+  id?: string,
+  account?: 'acquirer'
 ): Movement {
   stopQueued(book, desk, ['rebalance', 'deposit'])
   const movement = begin(
     book,
     desk,
-    { amount, reason: { type: 'reversal', asked: moneyText(amount) } },
+    { amount, reason: { type: 'reversal', asked: moneyText(amount), account } },
     id
   )
   // An empty goal may be one that the daily run no longer visits.

@@ -5,6 +5,8 @@ import { accrue, feeBasis, feeDue, newAccrual } from '../portfolio/fee.ts'
 import { holdingValue, type Quotes } from '../portfolio/valuation.ts'
 import type { LotEntry } from './lots.ts'
 
+const GIVES_UP: LotEntry['kind'][] = ['sell', 'merged_out', 'redemption']
+
 export interface YearCosts {
   /** Our fee, as it was charged. */
   fee: Money
@@ -34,7 +36,7 @@ export function costsOfYear(
       if (isin === null) continue
       owned.set(
         isin,
-        (owned.get(isin) ?? 0n) + (kind === 'sell' ? -units : units)
+        (owned.get(isin) ?? 0n) + (GIVES_UP.includes(kind) ? -units : units)
       )
     }
     let total = 0n

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar/days.ts'
 import type { Entry } from '../ledger/entry.ts'
 import type { Money, Units } from '../money/amounts.ts'
-import { abs, divideRounded, min } from '../money/decimal.ts'
+import { abs, divideRounded, min, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 
 /** What is left of one purchase. */
@@ -42,12 +42,10 @@ export function passesTimeTest({
   return soldOn > `${year}${boughtOn.slice(4)}`
 }
 
-/** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
-function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
-  const { isin, date } = sale
+function takeOldest(lots: Lots, isin: string, wanted: Units): Lot[] {
   const owned = lots.get(isin) ?? []
   const taken: Lot[] = []
-  for (let left = sale.units; left > 0n;) {
+  for (let left = wanted; left > 0n;) {
     const lot = owned[0]
     if (!lot) throw new RangeError(`More ${isin} was sold than bought`)
     const units = min(left, lot.units)
@@ -61,6 +59,13 @@ function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
     left -= units
     if (lot.units === 0n) owned.shift()
   }
+  return taken
+}
+
+/** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
+function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
+  const { isin, date } = sale
+  const taken = takeOldest(lots, isin, sale.units)
   if (taken.length === 0) return []
   const proceeds = split(
     sale.amount,
@@ -87,10 +92,23 @@ function splitLots(owned: Lot[], added: Units): void {
   })
 }
 
-/** One goal may trade at the new scale before another's split is booked. */
+/** The lots of a merged fund become so many units of another, with their dates and costs. */
+function mergeLots(owned: Lot[], merged: Lot[], units: Units): void {
+  splitLots(merged, units - sumBy(merged, lot => lot.units))
+  owned.push(...merged)
+  owned.sort((a, b) => a.boughtOn.localeCompare(b.boughtOn))
+}
+
+const RANKS: Partial<Record<LotEntry['kind'], number>> = {
+  split: 2,
+  merged_out: 1,
+  merged_in: 1,
+}
+
+/** One goal may trade at the new scale before another's split or merger is booked. */
 function splitsFirst(a: LotEntry, b: LotEntry): number {
   if (a.date !== b.date) return a.date < b.date ? -1 : 1
-  return Number(b.kind === 'split') - Number(a.kind === 'split')
+  return (RANKS[b.kind] ?? 0) - (RANKS[a.kind] ?? 0)
 }
 
 /** Derives the lots, held and sold, from all of one client's entries in ledger order. */
@@ -100,6 +118,7 @@ export function lotsFrom(entries: readonly LotEntry[]): {
 } {
   const lots: Lots = new Map()
   const sold: SoldLot[] = []
+  let merged: Lot[] = []
   for (const { kind, isin, date, units, amount } of [...entries].sort(
     splitsFirst
   )) {
@@ -108,7 +127,9 @@ export function lotsFrom(entries: readonly LotEntry[]): {
     lots.set(isin, owned)
     if (kind === 'buy') owned.push({ boughtOn: date, units, cost: amount })
     if (kind === 'split') splitLots(owned, units)
-    if (kind === 'sell')
+    if (kind === 'merged_out') merged = takeOldest(lots, isin, units)
+    if (kind === 'merged_in') mergeLots(owned, merged, units)
+    if (kind === 'sell' || kind === 'redemption')
       sold.push(...sellOldestFirst(lots, { isin, date, units, amount }))
   }
   return { lots, sold }

@@ -20,6 +20,7 @@ import { ledger } from './migrations/0015-ledger.ts'
 import { controls } from './migrations/0016-controls.ts'
 import { reconciliation } from './migrations/0017-reconciliation.ts'
 import { broker } from './migrations/0018-broker.ts'
+import { corrections } from './migrations/0019-corrections.ts'
 import { crowns } from './migrations/0020-crowns.ts'
 import type { Db } from './tables.ts'
 
@@ -44,6 +45,7 @@ const STEPS: Record<string, string[]> = {
   '0016-controls': controls,
   '0017-reconciliation': reconciliation,
   '0018-broker': broker,
+  '0019-corrections': corrections,
   '0020-crowns': crowns,
 }
 

@@ -4,6 +4,7 @@ import type { BankTables } from './tables/bank.ts'
 import type { BookTables } from './tables/books.ts'
 import type { BrokerTables } from './tables/broker.ts'
 import type { ClientTables } from './tables/clients.ts'
+import type { CorrectionTables } from './tables/corrections.ts'
 import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
 import type { PaymentTables } from './tables/payments.ts'
@@ -15,6 +16,7 @@ export type Tables = BookTables &
   BankTables &
   BrokerTables &
   ClientTables &
+  CorrectionTables &
   GoalTables &
   MarketTables &
   PaymentTables &

@@ -44,7 +44,7 @@ function Figure({ label, total, ...amount }: FigureProps): ReactElement {
   )
 }
 
-/** Start + paid in − taken out − fee + interest ± market = end. */
+/** Start + paid in − taken out − fee + interest ± corrections ± market = end. */
 export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
   const { t } = useTranslation('activity')
   const { language } = useFormat()
@@ -63,6 +63,13 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
         {Number(heading.interestCzk) > 0 && (
           <Figure label={name('interest')} value={heading.interestCzk} signed />
         )}
+        {Number(heading.correctedCzk) !== 0 && (
+          <Figure
+            label={name('corrected')}
+            value={heading.correctedCzk}
+            signed
+          />
+        )}
         <Figure label={name('market')} value={heading.marketCzk} change />
         <Figure
           label={heading.running ? t('now') : name('closing')}
@@ -77,6 +84,7 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
 const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
 const SHOWN_IF_ANY = [
   'interestCzk',
+  'correctedCzk',
   'rebalancedCzk',
   'boughtCzk',
   'soldCzk',
@@ -89,6 +97,7 @@ const TOTALS = {
   rebalance: 'rebalancedCzk',
   buy: 'boughtCzk',
   sell: 'soldCzk',
+  correction: 'correctedCzk',
 } as const
 
 export function FilterTotals({
@@ -117,7 +126,7 @@ export function FilterTotals({
         <Row gap="sm" wrap>
           {[
             ...FLOWS,
-            ...SHOWN_IF_ANY.filter(part => Number(data[part]) > 0),
+            ...SHOWN_IF_ANY.filter(part => Number(data[part]) !== 0),
           ].map(part => (
             <Figure key={part} label={t(`totals.${part}`)} value={data[part]} />
           ))}

@@ -33,6 +33,9 @@ const LOOKS: Record<
   sell: { icon: 'minus', tone: 'info', sign: 0n },
   reversal: { icon: 'history', tone: 'warning', sign: -1n },
   split: { icon: 'layers', tone: 'neutral', sign: 0n },
+  merger: { icon: 'swap', tone: 'neutral', sign: 0n },
+  closure: { icon: 'layers', tone: 'neutral', sign: 0n },
+  correction: { icon: 'edit', tone: 'neutral', sign: 1n },
 }
 
 /** It came to nothing, and counts nowhere. */
@@ -68,13 +71,16 @@ export function TransactionAmount({
   row: Transaction
   variant?: TextVariant
 }): ReactElement | null {
-  if (row.type === 'split') return null
+  if (row.type === 'split' || row.type === 'merger') return null
   const sign = isVoid(row) || isUnpaid(row) ? 0n : LOOKS[row.type].sign
   const Figure = isVoid(row) ? VoidAmount : Amount
   return (
     <Figure
       variant={variant}
-      value={parseMoney(row.amountCzk) * (sign || 1n)}
+      value={
+        parseMoney(row.type === 'correction' ? row.signedCzk : row.amountCzk) *
+        (sign || 1n)
+      }
       signed={sign !== 0n}
       color={sign === 0n ? 'secondary' : 'text'}
     />
@@ -134,7 +140,7 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
               {STATUS_NAMES[row.status][language]}
             </Text>
           )}
-          {row.type === 'rebalance' && (
+          {(row.type === 'rebalance' || row.type === 'closure') && (
             <Text variant="small" color="secondary">
               {t('withinGoal')}
             </Text>

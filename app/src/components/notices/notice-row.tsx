@@ -26,6 +26,8 @@ const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   debt_owed: ['history', 'danger'],
   debt_repaid: ['history', 'info'],
   payout_bounced: ['bank', 'warning'],
+  correction_up: ['edit', 'info'],
+  correction_down: ['edit', 'warning'],
   statement_ready: ['document', 'info'],
   fall: ['info', 'warning'],
   fee_change: ['percent', 'info'],

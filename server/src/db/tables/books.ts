@@ -3,6 +3,7 @@ import type { Account, Entry } from '@autoinvest/core/ledger/entry'
 import type { Term, Totals } from '@autoinvest/core/ledger/terms'
 import type { Money, Price, Units } from '@autoinvest/core/money/amounts'
 import type { Brake } from '@autoinvest/core/portfolio/brake'
+import type { FundEvent } from '@autoinvest/core/portfolio/fund-events'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type {
   Movement,
@@ -48,6 +49,7 @@ export interface StoredRunMarket {
   halted: boolean
   brake: Brake
   splits: Split[]
+  fundEvents?: FundEvent[]
 }
 
 export interface BookTables {

@@ -32,6 +32,10 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
       .leftJoin('goalMonthEnds', 'goalMonthEnds.goalId', 'books.goalId')
       .selectAll('books')
       .select(['dates', 'worths', 'added'])
+      .select(
+        sql<bigint>`(select coalesce(sum(accrued), 0) from corrected_goals
+          where goal_id = books.goal_id)`.as('feeCorrected')
+      )
       .orderBy('books.goalId')
   )
   const months = await openCursor(
@@ -96,6 +100,7 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
         ? readMarks({ goalId, dates, worths: worths!, added: added! })
         : [],
       fees: await Array.fromAsync(fees(isOwn)),
+      feeCorrected: row.feeCorrected,
     }
     const found = await rebuild(entries(isOwn), row.valuedOn, markets).then(
       rebuilt => compareGoal(stored, rebuilt),

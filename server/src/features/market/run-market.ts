@@ -80,6 +80,7 @@ export function thawMarket(
       halted: stored.halted,
       endsMonth: day === lastDayOf(monthOf(day)),
       splits: stored.splits,
+      fundEvents: stored.fundEvents,
     },
   }
 }

@@ -23,6 +23,8 @@ export interface StoredGoal {
   marks: Mark[]
   /** Its fees and its credits of interest. */
   fees: Pick<Movement, 'status' | 'createdOn' | 'amount' | 'reason'>[]
+  /** What corrections have added to its accrued fee. */
+  feeCorrected: bigint
 }
 
 /** Figures as texts, by name. */
@@ -107,7 +109,7 @@ function accrualOf(
 
 /** Every fee that has accrued is paid, being charged, or still in the accrual. */
 function feeDifferences(
-  { book, fees }: StoredGoal,
+  { book, fees, feeCorrected }: StoredGoal,
   rebuilt: Rebuilt
 ): string[] {
   const { exact, carried, valueDays, days } = book.accrual
@@ -115,7 +117,8 @@ function feeDifferences(
     fee.status === 'trading' ? fee.amount : 0n
   )
   const due =
-    rebuilt.book.accrual.exact -
+    rebuilt.book.accrual.exact +
+    feeCorrected -
     (rebuilt.book.fees + charging) * ACCRUAL_PER_HALER
   const running = accrualOf(rebuilt.feeDays, days)
   const found: string[] = []

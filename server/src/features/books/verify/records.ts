@@ -15,6 +15,12 @@ const CHECKS = {
       select id, replace(type, 'withdrawal', 'payout'), null, posted_on, -amount, 0 from movements
       where type in ('withdrawal', 'fee', 'interest', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
     ) sides group by id, kind, isin, date having sum(amount) <> 0 or sum(units) <> 0`,
+  'Goal %: its corrections differ from their entries': sql`
+    select id from (
+      select goal_id as id, change from corrected_goals
+      union all
+      select goal_id, -crowns from postings where kind = 'correction' and account = 'goal'
+    ) sides group by id having sum(change) <> 0`,
   "Order %: its price is not its day's close and rate": sql`
     with quote as materialized (select * from run_quotes)
     select id from orders left join quote on quote.date = filled_on and quote.isin = orders.isin

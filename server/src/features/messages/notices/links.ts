@@ -24,6 +24,8 @@ const LINKS: Record<NoticeKind, Linker> = {
   withdrawal_called_off: itsTransaction,
   debt_owed: itsGoal,
   debt_repaid: itsTransaction,
+  correction_up: itsTransaction,
+  correction_down: itsTransaction,
   payout_bounced: () => ({ to: 'bank_account' }),
   statement_ready: ({ facts }) => ({ to: 'statement', month: facts.month! }),
   fall: () => ({ to: 'home' }),

@@ -16,6 +16,8 @@ export type NoticeFacts =
         | 'payment_failed'
         | 'withdrawal_paid'
         | keyof typeof BANK_WORDING
+        | 'correction_up'
+        | 'correction_down'
       goalId: string
       amountCzk: string
     }

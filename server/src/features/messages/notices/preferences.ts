@@ -24,6 +24,8 @@ const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
   debt_owed: null,
   debt_repaid: null,
   payout_bounced: null,
+  correction_up: null,
+  correction_down: null,
   iban_requested: null,
   iban_approved: null,
   iban_rejected: null,

@@ -5,6 +5,7 @@ import { showMoney } from '@autoinvest/core/money/display'
 
 import { show } from '../../../files/pdf/show.ts'
 import { BANK_WORDING } from './bank-wording.ts'
+import { CORRECTION_WORDING } from './correction-wording.ts'
 
 interface Parts {
   amount: string
@@ -21,6 +22,7 @@ type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
 
 const WORDING: Record<NoticeKind, Wording> = {
   ...BANK_WORDING,
+  ...CORRECTION_WORDING,
   deposit_received: ({ amount, goal }) => ({
     cs: [
       'Vklad dorazil',

@@ -3,6 +3,7 @@ import type { Unsettled } from '@autoinvest/core/dealing/custody'
 import { settlesOn } from '@autoinvest/core/dealing/fill'
 import { signed } from '@autoinvest/core/dealing/ticket'
 import type { Units } from '@autoinvest/core/money/amounts'
+import type { FundEvent } from '@autoinvest/core/portfolio/fund-events'
 import { unitsAfter } from '@autoinvest/core/portfolio/splits'
 import { sql } from 'kysely'
 
@@ -23,6 +24,14 @@ export async function bookedUnits(
   return new Map(rows.map(({ isin, units }) => [isin, units]))
 }
 
+/** A trade in a fund that has merged settles in its successor, and in one that has closed, in cash. */
+const afterFundEvent = (trades: Unsettled[], event: FundEvent): Unsettled[] =>
+  trades.flatMap(trade => {
+    if (trade.isin !== event.isin) return trade
+    if (event.kind === 'closure') return []
+    return { ...trade, isin: event.into, units: unitsAfter(trade.units, event) }
+  })
+
 /** The fills that are made by a day and settle after it, in that day's units. */
 export async function unsettledOn(db: Db, day: Day): Promise<Unsettled[]> {
   const since = addDays(day, -SETTLED_WITHIN_DAYS)
@@ -38,7 +47,13 @@ export async function unsettledOn(db: Db, day: Day): Promise<Unsettled[]> {
     .where('date', '>', since)
     .where('appliedOn', '<=', day)
     .execute()
-  return fills
+  const ends = await db
+    .selectFrom('fundEvents')
+    .select('event')
+    .where('date', '<=', day)
+    .orderBy('date')
+    .execute()
+  const trades = fills
     .filter(fill => settlesOn(fill.date) > day)
     .map(({ date, isin, side, units }) => ({
       date,
@@ -47,6 +62,7 @@ export async function unsettledOn(db: Db, day: Day): Promise<Unsettled[]> {
         .filter(split => split.isin === isin && split.date > date)
         .reduce(unitsAfter, signed(side, units)),
     }))
+  return ends.map(row => row.event).reduce(afterFundEvent, trades)
 }
 
 /** The days of the custodian's latest statements, newest first. */

@@ -64,7 +64,7 @@ async function readChanges(db: Db, from: Day, to: Day): Promise<Change[]> {
   const { rows } = await sql<Change>`
     select greatest(date, ${from}) as date, isin, sum(crowns) as crowns, sum(units) as units
     from day_postings
-    where account = 'house' and date <= ${to} and (isin is not null or kind = 'commission')
+    where account = 'house' and date <= ${to} and (isin is not null or kind in ('commission', 'correction'))
     group by 1, 2`.execute(db)
   return rows
 }

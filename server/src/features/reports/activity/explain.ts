@@ -13,8 +13,16 @@ import {
 import type { Reason, Working } from '@autoinvest/core/portfolio/movement'
 
 import { show } from '../../../files/pdf/show.ts'
+import type { Catalogue } from '../../market/models.ts'
 import { bankNote } from '../../saving/withdrawals/bank-note.ts'
 import { whyLess } from '../../saving/withdrawals/list.ts'
+import {
+  carriedNote,
+  explainClosure,
+  explainCorrection,
+  explainMerger,
+  FOR_CORRECTION,
+} from './explain-funds.ts'
 import type { MovementRow, OrderRow } from './rows.ts'
 
 type ReasonOf<Type> = Extract<Reason, { type: Type }>
@@ -137,7 +145,8 @@ function withdrawal(
   const outcome =
     bankNote(row.withdrawalStatus, row.amount, reason, to) ??
     outcomes[row.stage]?.[to]
-  return [request[to], outcome, note].filter(Boolean).join(' ')
+  const cause = reason.ofCorrection ? FOR_CORRECTION : request
+  return [cause[to], outcome, note].filter(Boolean).join(' ')
 }
 
 const czechPlural = new Intl.PluralRules('cs')
@@ -232,7 +241,7 @@ function split(
 export function explain(
   row: MovementRow,
   orders: readonly OrderRow[],
-  glossary: Glossary,
+  glossary: Catalogue,
   to: Locale,
   debt: Money
 ): string {
@@ -246,13 +255,19 @@ export function explain(
     case 'withdrawal':
       return withdrawal(row, reason, to)
     case 'fee':
-      return fee(reason)[to]
+      return fee(reason)[to] + carriedNote(reason, to)
     case 'interest':
       return interest(reason)[to]
     case 'reversal':
       return reversal(row, reason, debt, to)
     case 'split':
       return split(reason, glossary, to)
+    case 'merger':
+      return explainMerger(reason, glossary, to)
+    case 'closure':
+      return explainClosure(reason, amount, glossary, to)
+    case 'correction':
+      return explainCorrection(reason, glossary, to)
     case 'rebalance': {
       const status = stage === 'checkout' ? 'trading' : stage
       return explainRebalance({ reason, status, amount, orders }, glossary, to)

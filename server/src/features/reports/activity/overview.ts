@@ -74,7 +74,9 @@ export async function activityOverview(
     const running = sum.month === monthOf(day)
     const statement = statements.get(sum.month) ?? null
     const active =
-      sum.paidIn !== 0n || sum.takenOut + sum.fee + sum.interest > 0n
+      sum.paidIn !== 0n ||
+      sum.corrected !== 0n ||
+      sum.takenOut + sum.fee + sum.interest > 0n
     return {
       month: sum.month,
       openingCzk: moneyText(sum.opening),
@@ -82,6 +84,7 @@ export async function activityOverview(
       takenOutCzk: moneyText(sum.takenOut),
       feeCzk: moneyText(sum.fee),
       interestCzk: moneyText(sum.interest),
+      correctedCzk: moneyText(sum.corrected),
       marketCzk: moneyText(sum.market),
       closingCzk: moneyText(sum.closing),
       running,

@@ -10,6 +10,7 @@ import { tradeDay } from '@autoinvest/core/calendar/working-days'
 import {
   type Money,
   moneyText,
+  parseMoney,
   priceText,
   unitsText,
 } from '@autoinvest/core/money/amounts'
@@ -43,11 +44,20 @@ const SIGNS: Record<MovementType, bigint> = {
   reversal: -1n,
   rebalance: 0n,
   split: 0n,
+  merger: 0n,
+  closure: 0n,
+  correction: 1n,
 }
 
 /** What a booked movement did to its goal's money. */
-export const signed = (type: MovementType, amount: Money): Money =>
-  SIGNS[type] * amount
+export const signed = ({
+  type,
+  amount,
+  reason,
+}: Pick<MovementRow, 'type' | 'amount' | 'reason'>): Money =>
+  reason.type === 'correction'
+    ? parseMoney(reason.change)
+    : SIGNS[type] * amount
 
 const STEPS: Record<MovementType, StepName[]> = {
   deposit: ['payment', 'purchase'],
@@ -56,6 +66,9 @@ const STEPS: Record<MovementType, StepName[]> = {
   reversal: ['order', 'sale', 'payout'],
   rebalance: ['order', 'sale', 'purchase'],
   split: [],
+  merger: [],
+  closure: [],
+  correction: [],
   interest: [],
 }
 
@@ -105,7 +118,7 @@ export function presentMovement(row: MovementRow, viewer: Viewer): Transaction {
     type: row.type,
     date: row.date,
     amountCzk: moneyText(row.amount),
-    signedCzk: moneyText(counts ? signed(row.type, row.amount) : 0n),
+    signedCzk: moneyText(counts ? signed(row) : 0n),
     status: statusOf(row, viewer),
     goalId: row.goalId,
     goalName: viewer.goals.get(row.goalId)!.name,

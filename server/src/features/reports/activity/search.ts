@@ -54,6 +54,9 @@ const TIMELINE: TransactionType[] = [
   'rebalance',
   'reversal',
   'split',
+  'merger',
+  'closure',
+  'correction',
 ]
 const SHORTEST_FUND_SEARCH = 3
 const LARGEST_AMOUNT: Money = 10n ** 15n

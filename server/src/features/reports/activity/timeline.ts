@@ -113,6 +113,9 @@ export async function totalsOf(
   scope: Scope
 ): Promise<ActivityTotals> {
   const counts = sql`r.status not in ('failed', 'cancelled')`
+  const amount = scope.source.trades
+    ? sql`r.amount`
+    : sql`case r.type when 'correction' then (r.reason->>'change')::numeric * 100 else r.amount end::bigint`
   const { rows } = await sql<{
     type: string | null
     listed: bigint
@@ -121,7 +124,7 @@ export async function totalsOf(
   }>`
     select given.type, total.* from ${streamTable(scope)}, lateral (
       select count(*) as listed, count(*) filter (where ${counts}),
-        coalesce(sum(r.amount) filter (where ${counts}), 0) as amount
+        coalesce(sum(${amount}) filter (where ${counts}), 0) as amount
       from ${scope.source.table} r where ${isBookedIn(scope)}
     ) total
     union all select null, count(*), 0, 0 from (${waiting(scope, START)}) waiting`.execute(
@@ -136,6 +139,7 @@ export async function totalsOf(
     takenOutCzk: moneyText(of('withdrawal')),
     feeCzk: moneyText(of('fee')),
     interestCzk: moneyText(of('interest')),
+    correctedCzk: moneyText(of('correction')),
     rebalancedCzk: moneyText(of('rebalance')),
     boughtCzk: moneyText(of('buy')),
     soldCzk: moneyText(of('sell')),

@@ -41,14 +41,12 @@ function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
     [SUM_NAMES.paidIn[locale], show.signed(sum.paidIn)],
     [SUM_NAMES.takenOut[locale], show.signed(-sum.takenOut)],
     [SUM_NAMES.fee[locale], show.signed(-sum.fee)],
-    ...(sum.interest === 0n
-      ? []
-      : [
-          [SUM_NAMES.interest[locale], show.signed(sum.interest)] satisfies [
-            string,
-            string,
-          ],
-        ]),
+    ...(['interest', 'corrected'] as const)
+      .filter(term => sum[term] !== 0n)
+      .map((term): [string, string] => [
+        SUM_NAMES[term][locale],
+        show.signed(sum[term]),
+      ]),
     [SUM_NAMES.market[locale], show.signed(sum.market)],
     [SUM_NAMES.closing[locale], show.money(sum.closing)],
   ]

@@ -17,6 +17,11 @@ import { type Cell, type Column, table } from '../../../files/pdf/blocks.ts'
 import type { Paper } from '../../../files/pdf/paper.ts'
 import type { Show } from '../../../files/pdf/show.ts'
 import { feeFormula, METHODS } from '../activity/explain.ts'
+import {
+  carriedNote,
+  explainClosure,
+  explainCorrection,
+} from '../activity/explain-funds.ts'
 import { signed } from '../activity/present.ts'
 import type { LiveMarket } from '../../market/live.ts'
 import type { BookedMovement, GoalMonth, StatementFacts } from './facts.ts'
@@ -127,11 +132,24 @@ function noteOn(
     case 'deposit':
       return method ? METHODS[method][locale] : ''
     case 'fee':
-      return words.forMonth(show.month(reason.month))
+      return (
+        words.forMonth(show.month(reason.month)) +
+        (reason.type === 'fee' && reason.carried
+          ? ` ·${carriedNote(reason, locale)}`
+          : '')
+      )
     case 'interest':
       return feeFormula(reason, locale)
     case 'split':
       return `${reason.isin} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
+    case 'merger':
+      return `${reason.isin}, ${reason.into} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
+    case 'closure':
+      return draft.paper.printable(
+        explainClosure(reason, amount, market, locale)
+      )
+    case 'correction':
+      return draft.paper.printable(explainCorrection(reason, market, locale))
     case 'rebalance':
       return `${whyRebalanced({ reason, amount }, market, locale).title} · ${words.moved(show.money(amount))}`
     case 'reversal': {
@@ -146,17 +164,15 @@ function noteOn(
 export function movements(draft: Draft): void {
   const { paper, facts, words, show, locale, goalName } = draft
   if (facts.movements.length === 0) return
-  const changeOf = ({ type, amount }: BookedMovement): bigint =>
-    signed(type, amount)
   const rows = facts.movements.map(movement => ({
     cells: [
       show.day(movement.date),
       [TYPE_NAMES[movement.type][locale], noteOn(draft, movement)] as const,
       goalName(movement.goalId),
-      show.signed(changeOf(movement)),
+      show.signed(signed(movement)),
     ],
   }))
-  const total = show.signed(sumBy(facts.movements, changeOf))
+  const total = show.signed(sumBy(facts.movements, signed))
   paper.heading(words.movements)
   table(
     paper,
