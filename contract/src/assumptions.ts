@@ -13,6 +13,8 @@ export const assumptions = z.object({
   brakeCost: fractionBetween(0, 5),
   sharesBadYear: fractionBetween(0, 100),
   restBadYear: fractionBetween(0, 100),
+  crownsReturn: fractionBetween(0, 10),
+  inflation: fractionBetween(0, 20),
 })
 export type StatedAssumptions = z.infer<typeof assumptions>
 

@@ -1,3 +1,4 @@
+import { CROWN_REASONS } from '@autoinvest/core/advice/crowns'
 import type { ExpectedPayments } from '@autoinvest/core/advice/payments'
 import type { Terms } from '@autoinvest/core/advice/plan'
 import {
@@ -33,8 +34,9 @@ export const draftGoal = goalEdit.extend({
 export const goalPreview = z.object({
   riskLevel: z.int(),
   family: z.enum(FAMILIES),
-  /** What it leaves of 1 is a soft landing's cash. */
+  /** What it leaves of 1 is kept in crowns. */
   allocation: z.array(fundWeight),
+  crownShare: decimal,
   summary: z.string(),
   partsOfHundred: z.record(z.string(), z.int()),
   projection,
@@ -59,6 +61,10 @@ export const goalPreview = z.object({
     familyReason: z.enum(FAMILY_REASONS),
     brake: z.boolean(),
     landing: z.boolean(),
+    crownShare: decimal,
+    crownReason: z.enum(CROWN_REASONS),
+    /** The least whose very bad year she can bear. If it is below the advice, she should choose. */
+    leastCrownShare: decimal,
   }),
   warnings: z.array(z.enum(WARNINGS)),
 })
@@ -84,9 +90,12 @@ export const goalChoices = z.object({
       riskScore: z.int(),
       wantsSustainable: z.boolean(),
       sellsAfterFall: z.boolean(),
+      bearableFall: decimal,
     })
     .nullable(),
   feeRate: decimal,
+  /** What crowns earn today; 0 until staff set a rate. */
+  interestRate: decimal,
   assumptions,
   models: z.array(
     z.object({
@@ -119,6 +128,7 @@ export function readTerms(choices: GoalChoices): Terms {
   return {
     today: choices.today,
     feeRate: Number(choices.feeRate),
+    interestRate: Number(choices.interestRate),
     assumptions: asNumbers(choices.assumptions),
     fundCosts: new Map(
       choices.funds.map(fund => [fund.isin, parseShare(fund.ter)])

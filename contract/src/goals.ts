@@ -154,6 +154,8 @@ export const projection = z.object({
   lowCzk: money,
   middleCzk: money,
   highCzk: money,
+  /** What the middle would buy at today's prices. Null up to five years ahead. */
+  middleTodayCzk: money.nullable(),
   /** Of reaching the target; null without one, and once the date has come. */
   chance: decimal.nullable(),
 })
@@ -188,6 +190,8 @@ export const goal = z.object({
   /** The whole monthly amount that she has in mind, until she sets up a plan. */
   plannedMonthlyCzk: money.nullable(),
   plannedInitialCzk: money.nullable(),
+  /** The day on which she planned the monthly amount. */
+  plannedOn: z.string().nullable(),
   /** Null once it is closing, and for a started goal with no target. */
   track: z.enum(TRACKS).nullable(),
   /** All of it is being withdrawn. */
@@ -214,6 +218,8 @@ export const goalDetail = goal.extend({
     })
   ),
   cashCzk: money,
+  /** Earned so far, and not yet in its value. */
+  accruedInterestCzk: money,
   /** Today's target after both switches. What it leaves of 1 is kept in crowns. */
   target: z.array(fundWeight),
   projection,

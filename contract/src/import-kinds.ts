@@ -8,6 +8,7 @@ export const IMPORT_KINDS = [
   'custody',
   'funds',
   'models',
+  'interest',
 ] as const
 export type ImportKind = (typeof IMPORT_KINDS)[number]
 

@@ -71,12 +71,15 @@ export const newFeeRate = z.object({
   validFrom: day,
   rate: fractionBetween(0, 5),
 })
+export const newInterestRate = newFeeRate.extend({ rate: fractionBetween(0, 20) })
 export const driftChange = z.object({ driftThreshold: fractionBetween(1, 25) })
 
 export const tradingSettings = z.object({
   today: day,
   /** Newest first. The first rate of all has no date. */
   feeRates: z.array(z.object({ validFrom: day.nullable(), rate: decimal })),
+  /** On crowns, newest first. It is 0 before the first. */
+  interestRates: z.array(z.object({ validFrom: day, rate: decimal })),
   driftThreshold: decimal,
   assumptions,
 })

@@ -7,7 +7,7 @@ import {
 import * as z from 'zod'
 
 import { tradePreview } from './algorithm.ts'
-import { instant } from './common.ts'
+import { decimal, instant } from './common.ts'
 import { says } from './text.ts'
 
 const numbered = z.array(z.object({ questionId: z.int(), answer: z.int() }))
@@ -40,6 +40,8 @@ export const assessment = z.object({
   cappedBy: z.enum(CAPS).nullable(),
   wantsSustainable: z.boolean(),
   sellsAfterFall: z.boolean(),
+  /** The fraction that she could lose in a very bad year. */
+  bearableFall: decimal,
   contradictions: z.array(z.enum(CONTRADICTION_KINDS)),
   /** Goals with more risk than the score allows, and where each goes. */
   moves: z.array(

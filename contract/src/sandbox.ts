@@ -1,7 +1,7 @@
 import { ASSET_CLASSES } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
-import { instant } from './common.ts'
+import { fractionBetween, instant } from './common.ts'
 import { KYC_STATUSES } from './profile.ts'
 import { says } from './text.ts'
 
@@ -25,6 +25,11 @@ export const sandboxClient = z.object({
 export const marketMove = z.object({
   assetClass: z.enum(ASSET_CLASSES),
   factor: z.coerce.number().min(0.001).max(1000),
+})
+
+export const interestChange = z.object({
+  /** Yearly, as a fraction. */
+  rate: z.union([z.string(), z.number()]).transform(String).pipe(fractionBetween(0, 20)),
 })
 
 const MAX_DAYS = 25 * 366

@@ -27,6 +27,7 @@ export function useGoalFacts(): Facts {
       goal.targetDate ? format.day(goal.targetDate) : none,
     ],
     [t('summary.riskLevel'), words.level(goal.riskLevel)],
+    [t('crowns.name'), format.percent(goal.crownTenths / 10)],
     [t('summary.family'), t(`family.${goal.family}.name`)],
     [t('switches.brake.name'), state(goal.brake)],
     [t('switches.landing.name'), state(goal.landing)],

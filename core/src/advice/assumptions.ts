@@ -12,6 +12,9 @@ export interface Assumptions {
   /** What a very bad year takes from shares, and from the rest. */
   sharesBadYear: number
   restBadYear: number
+  /** What crowns earn in the long run. Today's rate limits it. */
+  crownsReturn: number
+  inflation: number
 }
 
 export const DEFAULT_ASSUMPTIONS: Assumptions = {
@@ -23,4 +26,6 @@ export const DEFAULT_ASSUMPTIONS: Assumptions = {
   brakeCost: 0.005,
   sharesBadYear: 0.48,
   restBadYear: 0.12,
+  crownsReturn: 0.02,
+  inflation: 0.02,
 }

@@ -21,7 +21,7 @@ export interface Cost {
 const middleOf = (course: Course): number => outcomesOf(course)(0)
 
 export function costOf(course: Course, fundsRate: number): Cost {
-  const { mean, variance } = monthlyGrowth(course)
+  const { mean, variance, interest } = monthlyGrowth(course)
   let [value, firstYear, total] = [0, 0, 0]
   for (let step = 0; step < stepsOf(course); step++) {
     const [invested, length] = [
@@ -33,7 +33,7 @@ export function costOf(course: Course, fundsRate: number): Cost {
     total += (value * invested * length) / 12
     firstYear += (value * invested * Math.min(length, leftOfYear)) / 12
     value *= Math.exp(
-      length * (invested * mean - (invested ** 2 * variance) / 2)
+      length * (invested * mean + (1 - invested) * interest - (invested ** 2 * variance) / 2)
     )
   }
   return {

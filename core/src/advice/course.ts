@@ -4,6 +4,7 @@ import {
   daysBetween,
   monthNumber,
 } from '../calendar/days.ts'
+import { keptInCrowns } from '../portfolio/target.ts'
 import type { Assumptions } from './assumptions.ts'
 import {
   dueDatesBetween,
@@ -30,6 +31,9 @@ export interface Course {
   shares: number
   brake: boolean
   landing: boolean
+  crownTenths: number
+  /** What crowns earn in a year. */
+  crownsRate: number
   feeRate: number
   assumptions: Assumptions
 }
@@ -47,8 +51,8 @@ export const lengthOf = (course: Course, step: number): number =>
 /** The fraction in funds during a step. */
 export function investedIn(course: Course, step: number): number {
   const left = stepsOf(course) - step
-  if (!course.landing || left > 24) return 1
-  return left > 12 ? 2 / 3 : 1 / 3
+  const landingSteps = course.landing ? Number(left <= 24) + Number(left <= 12) : 0
+  return 1 - keptInCrowns({ landingSteps, crownTenths: course.crownTenths }) / 30
 }
 
 function monthsUntil(today: Day, end: Day): number {

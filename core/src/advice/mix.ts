@@ -19,6 +19,8 @@ export function tenthsOf(fraction: string | number): number | null {
   return isWhole && tenths <= 10 ? tenths : null
 }
 
+export const tenthsText = (tenths: number): string => String(tenths / 10)
+
 /** Whatever the funds leave of the whole is cash. */
 export function weightOf(funds: Weight[], kind: Kind): Share {
   return kind === 'cash'

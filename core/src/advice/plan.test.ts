@@ -14,6 +14,7 @@ const today = '2027-01-31'
 const terms = {
   today,
   feeRate: 0.0099,
+  interestRate: 0,
   assumptions: DEFAULT_ASSUMPTIONS,
   fundCosts: new Map([
     ['S', 2000n],
@@ -43,6 +44,7 @@ const wish = {
   monthly: 0,
   brake: false,
   landing: false,
+  crownTenths: 0,
 }
 const anyWish = fc.record({
   type: fc.constantFrom(...GOAL_TYPES),
@@ -55,6 +57,7 @@ const anyWish = fc.record({
   monthly: fc.nat(10_000),
   brake: fc.boolean(),
   landing: fc.boolean(),
+  crownTenths: fc.oneof(fc.constant(0), fc.nat(10)),
 })
 const anyModel = fc.constantFrom(...SHARES).map(modelOf)
 
@@ -214,4 +217,30 @@ test('until the last three months, a day at unchanged prices moves the chance by
       }
     })
   )
+})
+
+test('an amount that is only planned counts as many payments the next day', () => {
+  const aim = { ...wish, initial: 0, monthly: 8410, targetAmount: 200_000, targetDate: '2029-01-21', monthlySince: '2027-01-21' }
+  const [planned, next] = ['2027-01-21', '2027-01-22'].map(today =>
+    planOf(aim, modelOf(50), { ...terms, today })
+  )
+  expect(next.outlook.paidIn).toBeCloseTo(24 * 8410)
+  expect(Math.abs(next.chance - planned.chance)).toBeLessThan(0.02)
+})
+
+test('crowns earn the long-run rate, at most today’s, and pay no fee', () => {
+  const inCrowns = interestRate =>
+    planOf({ ...wish, crownTenths: 10 }, modelOf(50), { ...terms, interestRate })
+  const after = rate => 100_000 * (1 + rate / 12) ** 120
+  expect(inCrowns(0).outlook.high).toBeCloseTo(100_000)
+  expect(inCrowns(0.01).outlook.low).toBeCloseTo(after(0.01))
+  expect(inCrowns(0.05).outlook.middle).toBeCloseTo(after(0.02))
+  expect(inCrowns(0.05).cost.totalFee).toBe(0)
+})
+
+test('beyond five years the outlook is also told at today’s prices', () => {
+  const after = months =>
+    planOf({ ...wish, crownTenths: 10, targetDate: addMonths(today, months) }, modelOf(50), terms).middleToday
+  expect(after(60)).toBeNull()
+  expect(after(120)).toBeCloseTo(100_000 / 1.02 ** 10)
 })

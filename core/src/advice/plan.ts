@@ -31,14 +31,19 @@ export interface Wish {
   expected: ExpectedPayments
   /** A monthly amount on top of that, which she is only trying out. */
   monthly: number
+  /** The day on which she planned that amount, if it was not today. */
+  monthlySince?: Day | null
   brake: boolean
   landing: boolean
+  crownTenths: number
 }
 
 /** What holds for every saver today. */
 export interface Terms {
   today: Day
   feeRate: number
+  /** What crowns earn today. */
+  interestRate: number
   assumptions: Assumptions
   /** Each fund's own yearly cost, by ISIN. */
   fundCosts: ReadonlyMap<string, Share>
@@ -51,6 +56,8 @@ export interface Plan {
   target: Target
   parts: Record<Kind, number>
   outlook: Outlook
+  /** What the middle outcome would buy today. Null up to five years ahead. */
+  middleToday: number | null
   /** Null without a target amount, and once the date has come. */
   chance: number | null
   badYearShare: number
@@ -59,10 +66,17 @@ export interface Plan {
   cost: Cost
 }
 
+/** Beyond so many months, rising prices are worth a figure of their own. */
+const LONG_WAIT = 60
+
+/** The long-run rate that the outlook counts on, which is never above today's. */
+export const crownsRateOf = ({ interestRate, assumptions }: Terms): number =>
+  Math.min(interestRate, assumptions.crownsReturn)
+
 export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
   const { today } = terms
   const end = outlookEnd(wish, today)
-  const regular = [...wish.expected.regular, monthlyFrom(today, wish.monthly)]
+  const regular = [...wish.expected.regular, monthlyFrom(today, wish.monthly, wish.monthlySince ?? today)]
   const expected = { regular, onTheWay: wish.expected.onTheWay }
   const { months, deposits } = depositsUntil(today, end, wish.initial, expected)
   return {
@@ -77,6 +91,8 @@ export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
     shares: sharesIn(model.weights),
     brake: wish.brake,
     landing: wish.landing && wish.targetDate !== null,
+    crownTenths: wish.crownTenths,
+    crownsRate: crownsRateOf(terms),
     feeRate: terms.feeRate,
     assumptions: terms.assumptions,
   }
@@ -88,19 +104,23 @@ export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
   const target = shapeTarget(
     model,
     0,
-    course.landing ? landingStepsOn(terms.today, wish.targetDate!) : 0
+    course.landing ? landingStepsOn(terms.today, wish.targetDate!) : 0,
+ wish.crownTenths
   )
   const fundsRate = model.weights.reduce(
     (rate, { isin, weight }) =>
       rate + fractionOf(weight) * fractionOf(terms.fundCosts.get(isin) ?? 0n),
     0
   )
+  const outlook = outlookOf(course)
+  const prices = (1 + terms.assumptions.inflation) ** (course.months / 12)
   return {
     course,
     endsOn: outlookEnd(wish, terms.today),
     target,
     parts: partsOfHundred(target.funds),
-    outlook: outlookOf(course),
+    outlook,
+    middleToday: course.months > LONG_WAIT ? outlook.middle / prices : null,
     chance: dateHasCome(wish, terms.today)
       ? null
       : wish.targetAmount && chanceOf(course, wish.targetAmount),

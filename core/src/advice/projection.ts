@@ -12,10 +12,11 @@ export type Outcomes = (z: number) => number
 /** Standard deviations from the middle to the 90th percentile. */
 const TENTH = 1.281551565545
 
-/** The funds' mean growth after costs and its variance, both as monthly logs. */
+/** The funds' mean growth after costs, its variance and the crowns' growth, all as monthly logs. */
 export function monthlyGrowth(course: Course): {
   mean: number
   variance: number
+  interest: number
 } {
   const { shares, assumptions: assumed } = course
   const a = shares * assumed.sharesVolatility
@@ -27,6 +28,7 @@ export function monthlyGrowth(course: Course): {
   return {
     mean: (Math.log1p(yearly) - course.feeRate) / 12,
     variance: (a * a + b * b + 2 * assumed.correlation * a * b) / 12,
+    interest: Math.log1p(course.crownsRate / 12),
   }
 }
 
@@ -37,7 +39,7 @@ export function monthlyGrowth(course: Course): {
  * Kaas, Dhaene and Goovaerts. For a single deposit it is exact.
  */
 export function outcomesOf(course: Course, steps = stepsOf(course)): Outcomes {
-  const { mean, variance } = monthlyGrowth(course)
+  const { mean, variance, interest } = monthlyGrowth(course)
   const { deposits } = course
   const expected = new Float64Array(steps + 1)
   const spread = new Float64Array(steps + 1)
@@ -45,10 +47,10 @@ export function outcomesOf(course: Course, steps = stepsOf(course)): Outcomes {
     deposits[steps]! + (steps === stepsOf(course) ? course.partInstalment : 0)
   for (let step = steps - 1, growth = 0; step >= 0; step--) {
     const invested = investedIn(course, step)
-    const months = lengthOf(course, step) * invested
-    growth += months * mean
+    const months = lengthOf(course, step)
+    growth += months * (invested * mean + (1 - invested) * interest)
     expected[step] = deposits[step]! * Math.exp(growth)
-    spread[step] = months * invested * variance
+    spread[step] = months * invested * invested * variance
   }
 
   // A step's shock moves everything that was paid in before it.

@@ -2,7 +2,7 @@ import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { allowedLevels } from './goal.ts'
 import {
-  answerCount,
+  answersTo,
   contradictionsIn,
   nameAnswers,
   numberAnswers,
@@ -10,10 +10,10 @@ import {
   QUESTIONS,
 } from './questionnaire.ts'
 
-const bold = Object.fromEntries(QUESTIONS.map(q => [q, answerCount(q)]))
+const bold = Object.fromEntries(QUESTIONS.map(q => [q, answersTo(q).at(-1)]))
 const anyAnswers = fc.record(
   Object.fromEntries(
-    QUESTIONS.map(q => [q, fc.integer({ min: 1, max: answerCount(q) })])
+    QUESTIONS.map(q => [q, fc.constantFrom(...answersTo(q))])
   )
 )
 
@@ -65,4 +65,12 @@ test('a goal stands within one level of the score', () => {
     [2, 3, 4],
     [4, 5],
   ])
+})
+
+test('the smallest falls are offered first, and the older answers keep their numbers', () => {
+  const fall = changes => profileOf({ ...bold, ...changes }).bearableFall
+  expect(answersTo('tolerance').map(tolerance => [tolerance, fall({ tolerance })])).toEqual([[6, 0.05], [7, 0.1], [1, 0.2], [2, 0.25], [3, 0.3], [4, 0.4], [5, 0.5]])
+  expect(fall({ capacity: 1 })).toBe(0.05)
+  expect(profileOf({ ...bold, tolerance: 7 }).riskScore).toBe(1)
+  expect(contradictionsIn({ ...bold, tolerance: 6 })).toEqual(['timidButBuys'])
 })

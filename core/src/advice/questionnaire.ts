@@ -8,7 +8,7 @@ const LEVELS = {
   income: [2, 3, 4, 5],
   cushion: [2, 3, 5, 5],
   capacity: [1, 2, 4, 5],
-  tolerance: [1, 2, 3, 4, 5],
+  tolerance: [1, 2, 3, 4, 5, 1, 1],
   afterFall: [1, 2, 4, 5],
   sustainable: [0, 0],
 } as const
@@ -18,8 +18,22 @@ export type Answers = Record<Question, number>
 
 export const QUESTIONS = Object.keys(LEVELS) as Question[]
 
-export const answerCount = (question: Question): number =>
-  LEVELS[question].length
+/** The fall that each answer on tolerance names. Stored answers keep their numbers, so the smallest come last. */
+const BEARABLE_FALLS = [0.2, 0.25, 0.3, 0.4, 0.5, 0.05, 0.1]
+/** For someone who could not pay for her home after losing a fifth. */
+const FALL_WITHOUT_CAPACITY = 0.05
+
+/** A question's answers in the order shown, from the most careful. */
+export function answersTo(question: Question): number[] {
+  const answers = LEVELS[question].map((_, index) => index + 1)
+  return question === 'tolerance'
+    ? answers.sort((a, b) => BEARABLE_FALLS[a - 1]! - BEARABLE_FALLS[b - 1]!)
+    : answers
+}
+
+/** The fall that a score stands for, where the answers behind it are not known. */
+export const usualFallAt = (riskScore: number): number =>
+  BEARABLE_FALLS[riskScore - 1]!
 
 /** Keen answers elsewhere never lift the score above any of these. */
 export const CAPS = ['horizon', 'capacity', 'cushion', 'tolerance'] as const
@@ -46,6 +60,8 @@ export interface Profile {
   cappedBy: Cap | null
   wantsSustainable: boolean
   sellsAfterFall: boolean
+  /** The fraction that she could lose in a very bad year. */
+  bearableFall: number
 }
 
 export function numberAnswers(answers: Answers): NumberedAnswer[] {
@@ -80,16 +96,17 @@ export function profileOf(answers: Answers): Profile {
       riskScore < average ? CAPS.find(cap => level(cap) === riskScore)! : null,
     wantsSustainable: answers.sustainable === 1,
     sellsAfterFall: answers.afterFall <= 2,
+    bearableFall: answers.capacity === 1 ? FALL_WITHOUT_CAPACITY : BEARABLE_FALLS[answers.tolerance - 1]!,
   }
 }
 
-type Claim = [Question, from: number, to: number]
+type Claim = [Question, ...answers: number[]]
 
-/** Two ranges of answers that are hard to mean at once. */
+/** Two sets of answers that are hard to mean at once. */
 const CONTRADICTIONS = {
   boldButSells: [
-    ['tolerance', 3, 5],
-    ['afterFall', 1, 1],
+    ['tolerance', 3, 4, 5],
+    ['afterFall', 1],
   ],
   boldButCannotAfford: [
     ['tolerance', 4, 5],
@@ -97,19 +114,19 @@ const CONTRADICTIONS = {
   ],
   boldButSoon: [
     ['tolerance', 4, 5],
-    ['horizon', 1, 1],
+    ['horizon', 1],
   ],
   boldButNew: [
-    ['tolerance', 5, 5],
-    ['experience', 1, 1],
+    ['tolerance', 5],
+    ['experience', 1],
   ],
   timidButBuys: [
-    ['tolerance', 1, 1],
-    ['afterFall', 4, 4],
+    ['tolerance', 1, 6, 7],
+    ['afterFall', 4],
   ],
   carefreeWithoutSavings: [
-    ['cushion', 1, 1],
-    ['capacity', 4, 4],
+    ['cushion', 1],
+    ['capacity', 4],
   ],
 } satisfies Record<string, [Claim, Claim]>
 
@@ -127,8 +144,7 @@ export function questionsBehind(contradiction: Contradiction): Question[] {
 export function contradictionsIn(answers: Answers): Contradiction[] {
   return CONTRADICTION_KINDS.filter(kind =>
     CONTRADICTIONS[kind].every(
-      ([question, from, to]) =>
-        answers[question] >= from && answers[question] <= to
+      ([question, ...meant]: Claim) => meant.includes(answers[question])
     )
   )
 }

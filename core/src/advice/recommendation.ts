@@ -1,5 +1,6 @@
 import { type Day, monthsBetween } from '../calendar/days.ts'
 import type { Family } from '../portfolio/fund.ts'
+import { CALM_TENTHS } from './crowns.ts'
 import { dateHasCome, type GoalType, nearestAllowedLevel } from './goal.ts'
 import type { Profile } from './questionnaire.ts'
 
@@ -20,7 +21,11 @@ export type Saver = Omit<Profile, 'cappedBy'>
 interface Purpose {
   type: GoalType
   targetDate: Day | null
+  crownTenths?: number
 }
+
+/** With most of it in crowns, a goal has no fall to recover from in time. */
+const isCalm = ({ crownTenths = 0 }: Purpose): boolean => crownTenths >= CALM_TENTHS
 
 export interface Recommendation {
   riskLevel: number
@@ -34,9 +39,9 @@ export interface Recommendation {
 /** The years that each level needs to have a fair chance to recover a fall. */
 const YEARS_NEEDED = [0, 2, 4, 7, 10]
 
-function highestLevelFor({ targetDate }: Purpose, today: Day): number {
-  const years = targetDate
-    ? Math.max(0, monthsBetween(today, targetDate)) / 12
+function highestLevelFor(goal: Purpose, today: Day): number {
+  const years = goal.targetDate && !isCalm(goal)
+    ? Math.max(0, monthsBetween(today, goal.targetDate)) / 12
     : Infinity
   return YEARS_NEEDED.filter(needed => needed <= years).length
 }
@@ -51,7 +56,7 @@ export function recommend(
   offered: readonly { family: Family }[],
   today: Day
 ): Recommendation {
-  const isReserve = goal.type === 'reserve'
+  const isReserve = goal.type === 'reserve' && !isCalm(goal)
   const riskLevel = nearestAllowedLevel(
     Math.min(saver.riskScore, isReserve ? 1 : highestLevelFor(goal, today)),
     saver.riskScore
@@ -78,7 +83,7 @@ export function warningsFor(
   const highest = highestLevelFor(goal, today)
   const isAhead = !dateHasCome(goal, today)
   const applies: Record<Warning, boolean> = {
-    reserveCanFall: goal.type === 'reserve',
+    reserveCanFall: goal.type === 'reserve' && !isCalm(goal),
     dateVeryNear: isAhead && highest === 1,
     riskAboveDate: isAhead && goal.riskLevel > highest,
     riskAboveProfile: goal.riskLevel > saver.riskScore,

@@ -17,20 +17,21 @@ interface Props {
   goalId: string
   change: Pick<
     GoalEdit,
-    'riskLevel' | 'family' | 'brake' | 'landing' | 'targetDate'
+    'riskLevel' | 'family' | 'brake' | 'landing' | 'crownShare' | 'targetDate'
   >
 }
 
 /** What saving an edit would trade. It draws nothing for an empty goal. */
 export function ChangePreview({ goalId, change }: Props): ReactElement {
   const { t } = useTranslation('algorithm')
-  const { riskLevel, family, brake, landing, targetDate } = change
+  const { riskLevel, family, brake, landing, crownShare, targetDate } = change
   const query = useQuery(
     changePreviewQuery(goalId, {
       riskLevel,
       family,
       brake,
       landing,
+      crownShare,
       targetDate,
     })
   )

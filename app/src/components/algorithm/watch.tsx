@@ -83,11 +83,13 @@ function BrakeNote({
 
 function LandingNote({
   steps,
+  nextStep,
   nextStepOn,
 }: NonNullable<Checkup['landing']>): ReactElement {
   const { t } = useTranslation('algorithm')
   const format = useFormat()
-  const stage = steps > 0 ? 'first' : 'ahead'
+  const waiting = nextStep === 1 ? 'ahead' : 'late'
+  const stage = steps > 0 ? 'first' : waiting
   return (
     <Note
       icon="landing"

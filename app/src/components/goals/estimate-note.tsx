@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
 
-import type { Terms } from '@autoinvest/core/advice/plan'
+import { crownsRateOf, type Terms } from '@autoinvest/core/advice/plan'
 
 import { Button } from '@/components/common/button'
 import { Column } from '@/components/common/layout'
@@ -44,7 +44,8 @@ export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
             swing: percent(assumed.restVolatility),
           })}
         </Text>
-        <Text>{t('outlook.howFee', { fee: rate(terms.feeRate) })}</Text>
+        <Text>{crownsRateOf(terms) > 0 ? t('outlook.howCrowns', { rate: rate(crownsRateOf(terms)) }) : t('outlook.howIdleCrowns')} {t('crowns.prices')}</Text>
+        <Text>{t('outlook.howFee', { fee: rate(terms.feeRate), inflation: percent(assumed.inflation) })}</Text>
       </Sheet>
     </Column>
   )

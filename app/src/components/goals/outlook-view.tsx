@@ -24,7 +24,7 @@ interface Props {
 export function OutlookView({ plan, target, fromValue }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const words = useGoalWords()
-  const { outlook, chance } = plan
+  const { outlook, middleToday, chance } = plan
 
   return (
     <>
@@ -37,6 +37,7 @@ export function OutlookView({ plan, target, fromValue }: Props): ReactElement {
         <Text variant="balance" testID="middle-outcome">
           {words.about(outlook.middle)}
         </Text>
+        {!!middleToday && (<Text variant="small" color="secondary">{t('outlook.inTodays', { amount: words.about(middleToday) })}</Text>)}
       </Column>
       {outlook.month > 0 && (
         <>

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import {
-  answerCount,
+  answersTo,
   type Question,
   QUESTIONS,
 } from '@autoinvest/core/advice/questionnaire'
@@ -63,13 +63,7 @@ export function QuestionStep({
         />
         <ChoiceRows
           label={text}
-          options={Array.from(
-            { length: answerCount(question) },
-            (_, index) => ({
-              value: index + 1,
-              label: t(answerKey(question, index + 1)),
-            })
-          )}
+          options={answersTo(question).map(answer => ({ value: answer, label: t(answerKey(question, answer)) }))}
           value={picked ?? value}
           onChange={setPicked}
         />

@@ -19,6 +19,7 @@ import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
 import { StepHeading } from '@/components/goals/step-heading'
+import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { type Level, useGoalWords } from '@/hooks/use-goal-words'
 import { previewAnswers, submitAnswers } from '@/lib/api/questionnaire'
@@ -38,7 +39,8 @@ export function ResultStep({
   const { t } = useTranslation('questionnaire')
   const go = useGo()
   const words = useGoalWords()
-  const { riskScore, cappedBy, wantsSustainable } = profileOf(answers)
+  const format = useFormat()
+  const { riskScore, cappedBy, wantsSustainable, bearableFall } = profileOf(answers)
   const level = riskScore as Level
   const allowed = allowedLevels(riskScore)
   const numbered = numberAnswers(answers)
@@ -100,6 +102,7 @@ export function ResultStep({
             label={t('result.range')}
             hint={allowed.map(words.level).join(' · ')}
           />
+          <ListRow icon="shield" label={t('result.bearable', { limit: format.percent(bearableFall) })} hint={t(answers.capacity === 1 ? 'result.bearableHome' : 'result.bearableHint')} />
           {wantsSustainable && (
             <ListRow icon="leaf" label={t('result.sustainable')} />
           )}

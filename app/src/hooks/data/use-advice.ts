@@ -7,12 +7,13 @@ import {
   readWeights,
 } from '@autoinvest/contract/goal-advice'
 import type { Terms } from '@autoinvest/core/advice/plan'
+import type { Saver } from '@autoinvest/core/advice/recommendation'
 import type { Family, Model } from '@autoinvest/core/portfolio/fund'
 
 import { goalChoicesQuery } from '@/lib/queries/goals'
 
 export interface Advice {
-  saver: GoalChoices['saver']
+  saver: Saver | null
   terms: Terms
   models: Model[]
   funds: ReadonlyMap<string, DescribedFund>
@@ -20,12 +21,13 @@ export interface Advice {
 }
 
 function adviceFrom(choices: GoalChoices): Advice {
+  const { saver } = choices
   const models = choices.models.map(model => ({
     ...model,
     weights: readWeights(model.weights),
   }))
   return {
-    saver: choices.saver,
+    saver: saver && { ...saver, bearableFall: Number(saver.bearableFall) },
     terms: readTerms(choices),
     models,
     funds: new Map(choices.funds.map(fund => [fund.isin, fund])),

@@ -1,5 +1,6 @@
 import { readExpected } from '@autoinvest/contract/goal-advice'
 import type { Goal } from '@autoinvest/contract/goals'
+import { adviseCrowns, type CrownAdvice } from '@autoinvest/core/advice/crowns'
 import { type Fixes, fixesOf } from '@autoinvest/core/advice/fixes'
 import { allowedLevels } from '@autoinvest/core/advice/goal'
 import { monthlyTotal, NO_PAYMENTS } from '@autoinvest/core/advice/payments'
@@ -30,6 +31,13 @@ export interface Proposal {
   fixes: Fixes | null
   recommendation: Recommendation
   warnings: Warning[]
+  /** For the level that she has chosen. */
+  crowns: CrownAdvice
+  /** For the level that is preselected, so that bolder funds are not offset behind her back. */
+  offered: CrownAdvice
+  /** She has yet to choose between two parts in crowns. */
+  mustChoose: boolean
+  bearableFall: number
   levels: number[]
   families: Family[]
   /** The plan that she would get by changing something. */
@@ -41,24 +49,30 @@ export interface Proposal {
 const EXAMPLE_STAKE = 10_000
 
 /** Her plans keep their real dates, unless she is trying out paying less than they do. */
-function asWish(choice: Choice): Wish {
+function asWish(choice: Choice, goal?: Goal): Wish {
+  const wish = { ...choice, monthlySince: goal?.plannedOn }
   const extra = choice.monthly - monthlyTotal(choice.expected.regular)
   return extra >= 0
-    ? { ...choice, monthly: extra }
-    : { ...choice, expected: { ...choice.expected, regular: [] } }
+    ? { ...wish, monthly: extra }
+    : { ...wish, expected: { ...choice.expected, regular: [] } }
 }
 
 export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
   const { terms, models, modelFor } = useAdvice()
   const read = readDraft(draft)
-  const recommendation = recommend(read, saver, models, terms.today)
-  const riskLevel = draft.riskLevel ?? recommendation.riskLevel
+  const riskLevel = draft.riskLevel ?? recommend(read, saver, models, terms.today).riskLevel
+  const crownsAt = (level: number): CrownAdvice =>
+    adviseCrowns(read, modelFor({ family: draft.family, riskLevel: level }) ?? modelFor({ family: draft.family, riskLevel }), saver.bearableFall, terms)
+  const offered = crownsAt(Math.min(riskLevel, saver.riskScore))
+  const crownTenths = draft.crownTenths ?? offered.advised
+  const recommendation = recommend({ ...read, crownTenths }, saver, models, terms.today)
   const choice: Choice = {
     ...read,
     initial: goal ? Number(goal.valueCzk) : read.initial,
     expected: goal ? readExpected(goal) : NO_PAYMENTS,
     family: draft.family,
     riskLevel,
+    crownTenths,
     brake: draft.brake ?? suggestsBrake(saver, riskLevel),
     landing:
       read.targetDate !== null && (draft.landing ?? recommendation.landing),
@@ -69,10 +83,10 @@ export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
   })
   const planIf = (changes: Partial<Choice>): Plan => {
     const changed = settled({ ...choice, ...changes })
-    return planOf(asWish(changed), modelFor(changed), terms)
+    return planOf(asWish(changed, goal), modelFor(changed), terms)
   }
   const plan = planIf({})
-  const wish = asWish(settled(choice))
+  const wish = asWish(settled(choice), goal)
   const fixes = fixesOf(wish, modelFor(choice), terms)
   const paidAlready = choice.monthly - wish.monthly
   const firstYear =
@@ -90,6 +104,10 @@ export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
     },
     recommendation,
     warnings: warningsFor(choice, saver, terms.today),
+    crowns: crownsAt(riskLevel),
+    offered,
+    mustChoose: draft.crownTenths === null && offered.advised > offered.least,
+    bearableFall: saver.bearableFall,
     // A goal may have stayed behind when a retake raised the score.
     levels: [
       ...new Set([

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto'
 import { useTranslation } from 'react-i18next'
 
 import type { Goal, GoalDetail } from '@autoinvest/contract/goals'
+import { tenthsText } from '@autoinvest/core/advice/mix'
 
 import { useDraft } from '@/hooks/use-draft'
 import { useGo } from '@/hooks/use-go'
@@ -24,7 +25,7 @@ export interface GoalSave {
 export function useSaveGoal(
   draftName: string,
   draft: Draft,
-  { initial, monthly, expected, ...choice }: Choice,
+  { initial, monthly, expected, crownTenths, ...choice }: Choice,
   goal?: Goal
 ): GoalSave {
   const { t } = useTranslation('goals')
@@ -34,7 +35,7 @@ export function useSaveGoal(
     `${draftName}:keys`,
     {}
   )
-  const chosen = { ...choice, name: draft.name.trim() }
+  const chosen = { ...choice, crownShare: tenthsText(crownTenths), name: draft.name.trim() }
   const wanted = {
     ...chosen,
     plannedMonthlyCzk: monthly,

@@ -29,6 +29,14 @@ export const scheduleFee = (fee: {
 export const cancelFee = (validFrom: string): Promise<unknown> =>
   staffApi.delete(`/staff/settings/fee-rates/${validFrom}`)
 
+export const scheduleInterest = (interest: {
+  validFrom: string
+  rate: string
+}): Promise<unknown> => staffApi.post('/staff/settings/interest-rates', interest)
+
+export const cancelInterest = (validFrom: string): Promise<unknown> =>
+  staffApi.delete(`/staff/settings/interest-rates/${validFrom}`)
+
 export const saveDrift = (drift: {
   driftThreshold: string
 }): Promise<unknown> => staffApi.put('/staff/settings/drift', drift)

@@ -12,6 +12,7 @@ import {
 } from '@autoinvest/contract/goals'
 import { says } from '@autoinvest/contract/text'
 import { GOAL_TYPES, inCrowns } from '@autoinvest/core/advice/goal'
+import { tenthsOf } from '@autoinvest/core/advice/mix'
 import type { Wish } from '@autoinvest/core/advice/plan'
 import type { Day } from '@autoinvest/core/calendar/days'
 import { showDecimal } from '@autoinvest/core/money/display'
@@ -38,6 +39,7 @@ const fields = z.object({
   riskLevel: z.int().nullable(),
   brake: z.boolean().nullable(),
   landing: z.boolean().nullable(),
+  crownTenths: z.int().nullable(),
   /** A saved goal is being given a new purpose. */
   replaces: z.boolean(),
 })
@@ -77,10 +79,13 @@ export const monthlyInMind = (goal: Goal): number =>
 export const typedMonthly = (amount: number | string): string =>
   typed(Math.min(Number(amount), MOST_A_MONTH))
 
+const crownTenthsOf = (goal: Goal): number => tenthsOf(goal.crownShare)!
+
 export function draftOf(goal: Goal): Draft {
   const { type, name, riskLevel, family, brake, landing } = goal
   return {
     ...{ type, name, riskLevel, family, brake, landing },
+    crownTenths: crownTenthsOf(goal),
     targetAmount: typed(goal.targetAmount ?? 0),
     targetDate: goal.targetDate ?? '',
     initial: '',
@@ -92,7 +97,7 @@ export function draftOf(goal: Goal): Draft {
 /** A field that cannot be read counts as empty, so that a plan can always be drawn. */
 export function readDraft(
   draft: Draft
-): Omit<Wish, 'brake' | 'landing' | 'expected'> {
+): Omit<Wish, 'brake' | 'landing' | 'crownTenths' | 'expected'> {
   const read = (field: 'targetAmount' | 'initial' | 'monthly'): number =>
     inCrowns(fields.shape[field].safeParse(draft[field]).data ?? 0n)
   return {
@@ -109,6 +114,7 @@ export function wishOf(goal: Goal): Wish {
   return {
     ...goal,
     targetAmount: goal.targetAmount === null ? null : Number(goal.targetAmount),
+    crownTenths: crownTenthsOf(goal),
     initial: Number(goal.valueCzk),
     expected: readExpected(goal),
     monthly: 0,

@@ -26,6 +26,7 @@ export interface GoalTables {
     /** What she means to pay and has not set up. */
     plannedMonthly: Money | null
     plannedInitial: Money | null
+    plannedOn: Day | null
     status: Generated<'active' | 'closed'>
     variableSymbol: string
     createdAt: Date

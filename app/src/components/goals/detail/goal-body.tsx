@@ -12,6 +12,7 @@ import { goalChoicesQuery, goalQuery } from '@/lib/queries/goals'
 import { wishOf } from '@/lib/utils/goal-draft'
 import { staysOpen } from '@/lib/utils/goal-state'
 
+import { CalmerOffer } from './calmer-offer'
 import { HeldMixSection } from './held-mix-section'
 import { MoneyButtons } from './money-buttons'
 import { SettingsSection } from './settings-section'
@@ -25,7 +26,8 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
   const plan = planOf(wishOf(goal), modelFor(goal), terms)
   const isOpen = staysOpen(goal)
   const hasMoney = Number(goal.valueCzk) > 0
-  const hasFunds = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0)
+  // A goal of crowns alone waits for no funds.
+  const isInvested = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0) || (hasMoney && plan.parts.cash === 100)
 
   return (
     <Page
@@ -33,8 +35,8 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
       refreshable
       aside={
         <>
-          {hasFunds && <HeldMixSection goal={goal} />}
-          {!hasFunds && isOpen && (
+          {isInvested && <HeldMixSection goal={goal} />}
+          {!isInvested && isOpen && (
             <MixSection plan={plan} isWaiting={hasMoney} />
           )}
           {hasMoney && <Decisions goalId={goalId} />}
@@ -45,6 +47,7 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
     >
       <UnderWay goalId={goalId} />
       <ValueSection goal={goal} />
+      {isOpen && <CalmerOffer goal={goal} plan={plan} />}
       {isOpen && goal.track !== 'notStarted' && (
         <TrackSection goal={goal} plan={plan} />
       )}

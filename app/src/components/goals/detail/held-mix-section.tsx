@@ -9,6 +9,7 @@ import { parseMoney } from '@autoinvest/core/money/amounts'
 import { Section } from '@/components/common/section'
 
 import { type MixLine, MixView } from '../mix-view'
+import { GoalInterest } from './goal-interest'
 
 /** The real mix against the target. */
 export function HeldMixSection({ goal }: { goal: GoalDetail }): ReactElement {
@@ -28,6 +29,7 @@ export function HeldMixSection({ goal }: { goal: GoalDetail }): ReactElement {
   return (
     <Section title={t('mix.heldTitle')}>
       <MixView lines={[...funds, cash]} />
+      {!!cash.planned && <GoalInterest goal={goal} />}
     </Section>
   )
 }

@@ -86,7 +86,7 @@ export function TrackSection({
           }
         />
       )}
-      {wish.initial > 0 && (
+      {wish.initial * plan.badYearShare > 0 && (
         <Text>
           {t('detail.badYear', {
             amount: words.about(wish.initial * plan.badYearShare),

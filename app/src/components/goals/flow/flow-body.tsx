@@ -2,6 +2,7 @@ import { useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { tenthsOf } from '@autoinvest/core/advice/mix'
 import { recommend, type Saver } from '@autoinvest/core/advice/recommendation'
 
 import { Button } from '@/components/common/button'
@@ -21,6 +22,7 @@ interface Props {
   goalId?: string
   targetDate?: string
   targetAmount?: string
+  crownShare?: string
 }
 
 export function FlowBody({ goalId, ...suggested }: Props): ReactElement {
@@ -48,6 +50,7 @@ export function FlowBody({ goalId, ...suggested }: Props): ReactElement {
         family,
         brake: null,
         landing: null,
+        crownTenths: null,
         replaces: false,
       }}
     />
@@ -62,16 +65,18 @@ interface EditProps {
 
 function Edit({ goalId, saver, suggested }: EditProps): ReactElement {
   const { data: goal } = useSuspenseQuery(goalQuery(goalId))
-  const { targetDate, targetAmount } = suggested
+  const { targetDate, targetAmount, crownShare = '' } = suggested
+  const crownTenths = tenthsOf(crownShare)
   const fix = {
     ...(targetDate && { targetDate }),
     ...(targetAmount && { targetAmount: typed(targetAmount) }),
+    ...(crownTenths !== null && { crownTenths }),
   }
   return (
     <Flow
       {...{ saver, goal }}
       start={draftOf(goal)}
-      suggested={targetDate || targetAmount ? fix : undefined}
+      suggested={Object.keys(fix).length > 0 ? fix : undefined}
     />
   )
 }

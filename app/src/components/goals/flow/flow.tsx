@@ -15,6 +15,7 @@ import { useZodForm } from '@/hooks/use-zod-form'
 import { type Draft, draftSchema } from '@/lib/utils/goal-draft'
 
 import { AmountsStep } from './amounts-step'
+import { CrownsStep } from './crowns-step'
 import { PlanStep } from './plan-step'
 import type { Step } from './props'
 import { PurposeStep } from './purpose-step'
@@ -22,7 +23,7 @@ import { ReviewStep } from './review-step'
 import { TargetStep } from './target-step'
 
 /** A new goal's steps in order, each with the fields that must be right to leave it. */
-const FIELDS: Record<Exclude<Step, 'review'>, (keyof Draft)[]> = {
+const FIELDS: Record<Exclude<Step, 'crowns' | 'review'>, (keyof Draft)[]> = {
   purpose: [],
   target: ['name', 'targetAmount', 'targetDate'],
   amounts: ['monthly', 'initial'],
@@ -65,7 +66,13 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
   const save = useSaveGoal(draftName, draft, proposal.choice, goal)
   const position = STEPS.findIndex(other => other === step)
 
-  function onChange(changed: Partial<Draft>): void {
+  const isFresh = !goal || draft.replaces
+  const { offered } = proposal
+
+  function onChange(asked: Partial<Draft>): void {
+    // Her part in crowns was chosen for a purpose and a date, so going back to change either asks again.
+    const asksAgain = isFresh && step !== 'plan' && ('type' in asked || 'targetDate' in asked)
+    const changed = asksAgain ? { ...asked, crownTenths: null } : asked
     const entries = (part: Partial<Draft>): [keyof Draft, never][] =>
       Object.entries(part) as [keyof Draft, never][]
     setChanges(earlier =>
@@ -91,7 +98,8 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
     )
       return
     const next = STEPS[position + 1]!
-    visit(goal && next === 'amounts' ? 'plan' : next)
+    if (next !== 'plan' && !(goal && next === 'amounts')) return visit(next)
+    visit(isFresh && offered.advised > offered.least ? 'crowns' : 'plan')
   }
 
   const onSave = form.handleSubmit(
@@ -113,6 +121,7 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
       {step === 'purpose' && <PurposeStep {...props} goal={goal} />}
       {step === 'target' && <TargetStep {...props} />}
       {step === 'amounts' && <AmountsStep {...props} proposal={proposal} />}
+      {step === 'crowns' && (<CrownsStep title={title} proposal={proposal} chosen={draft.crownTenths} onChoose={crownTenths => { setChanges(earlier => ({ ...earlier, crownTenths })); visit('plan') }} />)}
       {step === 'plan' && (
         <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
       )}

@@ -62,6 +62,13 @@ export function PlanStep({
       )
   }
 
+  function next(): unknown {
+    // A slider may have brought the date so near that there is a choice to make.
+    if (proposal.mustChoose) return onVisit('crowns')
+    return goal ? onVisit('review') : saving.onSave()
+  }
+  const action = goal ? 'flow.review' : 'flow.save'
+
   const mix = anchored('shares', <MixSection plan={plan} />)
 
   return (
@@ -84,11 +91,11 @@ export function PlanStep({
               <Glance proposal={proposal} onOpen={scrollTo} />
             </Figures>
             <Button
-              label={t(goal ? 'flow.review' : 'flow.save')}
+              label={t(proposal.mustChoose ? 'crowns.choose' : action)}
               grow={wide}
               needsNetwork={!goal}
               busy={saving.busy}
-              onPress={goal ? () => onVisit('review') : saving.onSave}
+              onPress={next}
             />
           </Bar>
         </>

@@ -22,6 +22,7 @@ const freshStart = (goal: Goal): Partial<Draft> => ({
   riskLevel: null,
   brake: null,
   landing: null,
+  crownTenths: null,
 })
 
 export function PurposeStep({

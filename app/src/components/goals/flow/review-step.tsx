@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import type { Goal } from '@autoinvest/contract/goals'
 import { dateHasCome } from '@autoinvest/core/advice/goal'
+import { tenthsText } from '@autoinvest/core/advice/mix'
 import { planOf } from '@autoinvest/core/advice/plan'
 
 import { ChangePreview } from '@/components/algorithm/change-preview'
@@ -130,7 +131,7 @@ export function ReviewStep({
         {plannedOf(goal, choice.monthly) !== null && (
           <Banner icon="repeat" message={t('changes.plannedNote')} />
         )}
-        <ChangePreview goalId={goal.id} change={choice} />
+        <ChangePreview goalId={goal.id} change={{ ...choice, crownShare: tenthsText(choice.crownTenths) }} />
       </Section>
     </Page>
   )

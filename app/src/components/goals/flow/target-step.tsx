@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { type GoalType, MAX_MONTHS } from '@autoinvest/core/advice/goal'
 import { addDays, addMonths } from '@autoinvest/core/calendar/days'
 
-import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { ChoiceChips } from '@/components/common/chips'
 import { DateField } from '@/components/common/date-field'
@@ -100,9 +99,6 @@ export function TargetStep({
             onChange={setDate}
           />
         </Column>
-        {draft.type === 'reserve' && (
-          <Banner tone="warning" message={t('warning.reserveCanFall')} />
-        )}
       </Section>
     </Page>
   )

@@ -22,12 +22,13 @@ interface Props {
 
 /** Stands by the Save button, so that nobody saves without seeing the risk and the cost. */
 export function Glance({
-  proposal: { plan, warnings },
+  proposal: { plan, warnings, bearableFall },
   onOpen,
 }: Props): ReactElement {
   const { t } = useTranslation('goals')
   const format = useFormat()
   const words = useGoalWords()
+  const isWarned = warnings.length > 0 || plan.badYearShare > bearableFall
   const figures = {
     shares: format.percent(plan.parts.equity / 100),
     badYear: format.percent(-plan.badYearShare, { places: 0 }),
@@ -41,7 +42,7 @@ export function Glance({
             {t(`glance.${topic}`)}
           </Text>
           <Row gap="xs" justify="center" wrap>
-            {topic === 'badYear' && warnings.length > 0 && (
+            {topic === 'badYear' && isWarned && (
               <Icon name="warning" size={15} color="warning" bold />
             )}
             <Text variant="strong">{figures[topic]}</Text>

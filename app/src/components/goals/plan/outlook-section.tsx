@@ -3,14 +3,15 @@ import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
 
 import type { Goal } from '@autoinvest/contract/goals'
+import { ALL_CROWNS } from '@autoinvest/core/advice/crowns'
 import { addMonths } from '@autoinvest/core/calendar/days'
 
 import { Banner } from '@/components/common/banner'
-import { Column } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { Slider, type SliderProps } from '@/components/common/slider'
 import { Text } from '@/components/common/text'
 import { useAdvice } from '@/hooks/data/use-advice'
+import { useFormat } from '@/hooks/use-format'
 import { useGoalWords } from '@/hooks/use-goal-words'
 import { useWide } from '@/hooks/use-wide'
 import { typed } from '@/lib/utils/goal-draft'
@@ -19,6 +20,7 @@ import { EstimateNote } from '../estimate-note'
 import { FixList } from '../fix-list'
 import { OutlookView } from '../outlook-view'
 import { StepHeading } from '../step-heading'
+import { CrownsNote } from './crowns-note'
 import type { PlanProps } from './props'
 
 const from = (first: number, last: number, step: number): number[] =>
@@ -57,6 +59,7 @@ export function OutlookSection({
   const { t } = useTranslation('goals')
   const words = useGoalWords()
   const { terms } = useAdvice()
+  const format = useFormat()
   const wide = useWide()
   const { choice, plan, fixes, levels, warnings } = proposal
   const caution = DRAGGED_INTO.find(warning => warnings.includes(warning))
@@ -100,7 +103,16 @@ export function OutlookSection({
           max={levels.length - 1}
           onChange={index => onChange({ riskLevel: levels[index] })}
         />
+        <Dial
+          label={t('crowns.name')}
+          valueText={format.percent(choice.crownTenths / 10)}
+          value={choice.crownTenths}
+          min={0}
+          max={ALL_CROWNS}
+          onChange={crownTenths => onChange({ crownTenths })}
+        />
       </Dials>
+      <CrownsNote proposal={proposal} onChange={onChange} />
       {caution && <Banner tone="warning" message={t(`warning.${caution}`)} />}
       {goal && choice.monthly !== Number(goal.monthlyCzk) && (
         <Banner
@@ -117,9 +129,9 @@ export function OutlookSection({
         <FixList
           fixes={fixes}
           onMonthly={amount => onChange({ monthly: typed(amount) })}
-          // A later date must not raise a suggested risk that the fix did not count on.
+          // A later date must not change a suggested mix that the fix counted on.
           onDate={targetDate =>
-            onChange({ targetDate, riskLevel: choice.riskLevel })
+            onChange({ targetDate, riskLevel: choice.riskLevel, crownTenths: choice.crownTenths })
           }
           onTarget={amount => onChange({ targetAmount: typed(amount) })}
         />
@@ -130,25 +142,29 @@ export function OutlookSection({
 }
 
 function Dial(slider: SliderProps): ReactElement {
-  const wide = useWide()
   return (
-    <Column gap="none" grow={wide}>
-      <Caption $wide={wide} aria-hidden>
+    <DialBox $wide={useWide()}>
+      <Caption aria-hidden>
         <Text color="secondary">{slider.label}</Text>
         <Text variant="strong">{slider.valueText}</Text>
       </Caption>
       <Slider {...slider} />
-    </Column>
+    </DialBox>
   )
 }
 
 const Dials = styled.View<{ $wide: boolean }>`
   flex-direction: ${({ $wide }) => ($wide ? 'row' : 'column')};
-  gap: ${({ theme, $wide }) => ($wide ? theme.space.xl : 0)}px;
+  flex-wrap: ${({ $wide }) => ($wide ? 'wrap' : 'nowrap')};
+  column-gap: ${({ theme }) => theme.space.xl}px;
 `
 
-const Caption = styled.View<{ $wide: boolean }>`
-  flex-direction: ${({ $wide }) => ($wide ? 'column' : 'row')};
+const DialBox = styled.View<{ $wide: boolean }>`
+  ${({ $wide }) => $wide && 'flex-grow: 1; flex-basis: 40%;'}
+`
+
+const Caption = styled.View`
+  flex-direction: row;
   justify-content: space-between;
   margin-bottom: -${({ theme }) => theme.space.sm}px;
 `

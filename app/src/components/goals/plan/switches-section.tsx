@@ -2,10 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
 
+import { ALL_CROWNS } from '@autoinvest/core/advice/crowns'
 import {
   BRAKE_FROM_LEVEL,
   suggestsBrake,
 } from '@autoinvest/core/advice/recommendation'
+import { keptInCrowns } from '@autoinvest/core/portfolio/target'
 
 import { Divider } from '@/components/common/layout'
 import { SwitchRow } from '@/components/common/switch-row'
@@ -56,6 +58,19 @@ function Safeguard({
   const words = useGoalWords()
   const middleIf = (on: boolean): number =>
     proposal.planIf({ [name]: on }).outlook.middle
+  const { crownTenths } = proposal.choice
+  const isCovered =
+    name === 'landing'
+      ? keptInCrowns({ landingSteps: 2, crownTenths }) === keptInCrowns({ landingSteps: 0, crownTenths })
+      : crownTenths === ALL_CROWNS
+
+  function effect(): string {
+    if (!isOffered) return t(`switches.${name}.unavailable`)
+    if (isCovered) return t('switches.covered')
+    const amount = words.about(Math.max(0, middleIf(false) - middleIf(true)))
+    return t(`switches.${name}.cost`, { amount })
+  }
+
   return (
     <Block>
       <SwitchRow
@@ -66,16 +81,9 @@ function Safeguard({
         onChange={on => onChange({ [name]: on })}
       />
       <Text variant="small" color="secondary">
-        {t(`switches.${name}.text`)}{' '}
-        {isOffered
-          ? t(`switches.${name}.cost`, {
-              amount: words.about(
-                Math.max(0, middleIf(false) - middleIf(true))
-              ),
-            })
-          : t(`switches.${name}.unavailable`)}
+        {t(`switches.${name}.text`)} {effect()}
       </Text>
-      {isSuggested && <Text variant="small">{t(`switches.${name}.why`)}</Text>}
+      {isSuggested && !isCovered && <Text variant="small">{t(`switches.${name}.why`)}</Text>}
     </Block>
   )
 }

@@ -7,7 +7,7 @@ import { driftChange } from '@autoinvest/contract/operations'
 
 import { Section } from '@/components/common/section'
 import { Drafts } from '@/components/staff/draft'
-import { FeeRates } from '@/components/staff/settings/fee-rates'
+import { DatedRates } from '@/components/staff/settings/dated-rates'
 import { PercentForm } from '@/components/staff/settings/percent-form'
 import { saveAssumptions, saveDrift } from '@/lib/api/operations'
 import { tradingSettingsQuery } from '@/lib/queries/operations'
@@ -17,7 +17,8 @@ export function TradingSettings(): ReactElement {
   const { data: settings } = useSuspenseQuery(tradingSettingsQuery)
   return (
     <Drafts>
-      <FeeRates {...settings} />
+      <DatedRates of="fee" today={settings.today} rates={settings.feeRates} />
+<DatedRates of="interest" today={settings.today} rates={settings.interestRates} />
       <Section title={t('drift.title')} hint={t('drift.hint')}>
         <PercentForm
           schema={driftChange}

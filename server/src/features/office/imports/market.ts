@@ -3,6 +3,7 @@ import { hasColleague } from '../../people/staff/colleagues.ts'
 import { importCustody } from './custody.ts'
 import { importFills } from './fills.ts'
 import { importFunds } from './funds.ts'
+import { importInterest } from './interest.ts'
 import { importModels } from './models.ts'
 import type { Outcome } from './outcome.ts'
 import type { ImportFile } from './read.ts'
@@ -26,6 +27,8 @@ export async function importMarket(
       return importFills(ctx, file.rows, { preview, repeated })
     case 'funds':
       return importFunds(ctx, file.rows, preview)
+    case 'interest':
+      return importInterest(ctx, file.rows, preview, overseen)
     case 'models':
       return importModels(ctx, file.rows, { staffId, preview, overseen })
     case 'prices':

@@ -11,6 +11,7 @@ import { readPositions } from '../../../files/broker/custody.ts'
 import { readFills } from '../../../files/broker/fills.ts'
 import { FileError } from '../../../files/file-error.ts'
 import { readFunds } from '../../../files/market/funds.ts'
+import { readInterest } from '../../../files/market/interest.ts'
 import { readModels } from '../../../files/market/models.ts'
 import { type PriceFile, readPriceFile } from '../../../files/market/prices.ts'
 import { readRates } from '../../../files/market/rates.ts'
@@ -20,6 +21,7 @@ export type ImportFile =
   | { kind: 'custody'; rows: ReturnType<typeof readPositions> }
   | { kind: 'fills'; rows: ReturnType<typeof readFills> }
   | { kind: 'funds'; rows: ReturnType<typeof readFunds> }
+  | { kind: 'interest'; rows: ReturnType<typeof readInterest> }
   | { kind: 'models'; rows: ReturnType<typeof readModels> }
   | ({ kind: 'prices' } & PriceFile)
   | { kind: 'rates'; rows: ReturnType<typeof readRates> }
@@ -55,6 +57,8 @@ export function readImport(
       return { kind, rows: readFills(bytes) }
     case 'funds':
       return { kind, rows: readRealFunds(bytes) }
+    case 'interest':
+      return { kind, rows: readInterest(bytes) }
     case 'models':
       return { kind, rows: readModels(bytes) }
     case 'prices':
@@ -122,6 +126,8 @@ export function plainRows(
         ...fund,
         ter: shareText(fund.ter),
       }))
+    case 'interest':
+      return file.rows.slice(0, limit).map(({ date, rate }) => ({ date, rate: shareText(rate) }))
     case 'models':
       return file.rows
         .flatMap(({ family, riskLevel, weights }) =>

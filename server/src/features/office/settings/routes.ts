@@ -3,6 +3,7 @@ import {
   driftChange,
   haltChange,
   newFeeRate,
+  newInterestRate,
   type TradingSettings,
   tradingSettings,
 } from '@autoinvest/contract/operations'
@@ -19,9 +20,11 @@ import { STAFF_READS, staffAction } from '../../../http/staff-action.ts'
 import { ASSUMPTIONS } from '../../saving/goals/terms.ts'
 import { audit } from '../../people/staff/audit.ts'
 import { NO_CLIENT } from '../../people/staff/touched.ts'
+import { readInterestRates } from '../../market/interest-rates.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../market/trading.ts'
 import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { cancelFee, scheduleFee, showFeeChange } from './fee-rates.ts'
+import { cancelInterest, scheduleInterest, showInterestChange } from './interest-rates.ts'
 
 async function readSettings(ctx: Context): Promise<TradingSettings> {
   const rates = await ctx.db
@@ -35,6 +38,7 @@ async function readSettings(ctx: Context): Promise<TradingSettings> {
       validFrom: index === rates.length - 1 ? null : validFrom,
       rate: shareText(rate),
     })),
+    interestRates: (await readInterestRates(ctx.db)).reverse().map(({ date, rate }) => ({ validFrom: date, rate: shareText(rate) })),
     driftThreshold: await readSetting(ctx.db, DRIFT_THRESHOLD),
     assumptions: await readSetting(ctx.db, ASSUMPTIONS),
   }
@@ -64,7 +68,7 @@ export const settingsRoutes: Routes = (api, outer) => {
     '/staff/settings',
     {
       config: STAFF_READS,
-      schema: { summary: 'The fee, threshold and assumptions', response },
+      schema: { summary: 'The fee, interest, threshold and assumptions', response },
     },
     () => readSettings(outer)
   )
@@ -104,6 +108,41 @@ export const settingsRoutes: Routes = (api, outer) => {
     },
   })
 
+  addTwoPersonRoute(api, outer, {
+    method: 'POST',
+    url: '/staff/settings/interest-rates',
+    roles: ['admin'],
+    audits: ['interest.schedule'],
+    schema: {
+      summary: 'Set the yearly rate on crowns, from today or a later day',
+      body: newInterestRate,
+      response,
+    },
+    show: (ctx, { body }) =>
+      showInterestChange(ctx, body.validFrom, parseShare(body.rate)),
+    async run(ctx, { body, staffId }) {
+      await scheduleInterest(ctx, staffId, body.validFrom, parseShare(body.rate))
+      return readSettings(ctx)
+    },
+  })
+
+  addTwoPersonRoute(api, outer, {
+    method: 'DELETE',
+    url: '/staff/settings/interest-rates/:validFrom',
+    roles: ['admin'],
+    audits: ['interest.cancel'],
+    schema: {
+      summary: 'Call off a change of interest that has not begun',
+      params: newInterestRate.pick({ validFrom: true }),
+      response,
+    },
+    show: (ctx, { params }) => showInterestChange(ctx, params.validFrom, null),
+    async run(ctx, { params, staffId }) {
+      await cancelInterest(ctx, staffId, params.validFrom)
+      return readSettings(ctx)
+    },
+  })
+
   api.put(
     '/staff/settings/drift',
     {
@@ -126,12 +165,13 @@ export const settingsRoutes: Routes = (api, outer) => {
       config: staffAction(['admin'], 'settings.change'),
       schema: {
         summary: 'Set what projections assume',
-        body: assumptions,
+        body: assumptions.partial({ crownsReturn: true, inflation: true }),
         response,
       },
     },
     async ({ body, staffId }) => {
-      await change(outer, staffId, ASSUMPTIONS, body)
+      const saved = await readSetting(outer.db, ASSUMPTIONS)
+      await change(outer, staffId, ASSUMPTIONS, { ...saved, ...body })
       return readSettings(outer)
     }
   )

@@ -17,7 +17,7 @@ import {
 import { gapOf, partsByKind } from '@autoinvest/core/portfolio/explain'
 import { totalOf } from '@autoinvest/core/portfolio/planner'
 import { rebalance } from '@autoinvest/core/portfolio/investing'
-import { landingDays } from '@autoinvest/core/portfolio/target'
+import { keptInCrowns, landingDays } from '@autoinvest/core/portfolio/target'
 
 import type { Context } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
@@ -55,6 +55,17 @@ function brakeOf(
   }
 }
 
+/** Leaves out the steps that her own part in crowns already covers. */
+function landingOf({ landing, targetDate, desk: { target } }: OpenGoal): Checkup['landing'] {
+  if (!landing || !targetDate) return null
+  const steps = target.landingSteps
+  const nextStep = [1, 2].find(
+    landingSteps => keptInCrowns({ landingSteps, crownTenths: 0 }) > keptInCrowns(target)
+  )
+  if (!nextStep) return steps > 0 ? { steps, nextStep: null, nextStepOn: null } : null
+  return { steps, nextStep, nextStepOn: landingDays(targetDate)[nextStep - 1]! }
+}
+
 /** How a goal stands against its target. It is worked out, so a quiet day stores nothing. */
 export async function checkUp(
   ctx: Context,
@@ -62,7 +73,7 @@ export async function checkUp(
   goalId: string
 ): Promise<Checkup> {
   const goal = await readGoal(ctx, userId, goalId)
-  const { book, desk, targetDate } = goal
+  const { book, desk } = goal
   const threshold = await readSetting(ctx.db, DRIFT_THRESHOLD)
   const lines = freeLines(book, desk)
   const total = totalOf(lines)
@@ -73,7 +84,6 @@ export async function checkUp(
   const { kind, weight, target } = partsByKind(lines, market.funds).sort(
     (a, b) => descending(gapOf(a), gapOf(b))
   )[0]!
-  const steps = desk.target.landingSteps
   return {
     checkedOn: book.gains.length === 0 ? null : book.valuedOn,
     drift: shareText(total > 0n ? gaps.reduce(max) : 0n),
@@ -83,10 +93,7 @@ export async function checkUp(
         ? { kind, weight: shareText(weight), targetWeight: shareText(target) }
         : null,
     brake: goal.brake ? brakeOf(goal, market) : null,
-    landing:
-      goal.landing && targetDate
-        ? { steps, nextStepOn: landingDays(targetDate)[steps] ?? null }
-        : null,
+    landing: landingOf(goal),
     state: stateOf(
       goal,
       parseShare(threshold),

@@ -4,9 +4,10 @@ import type {
   GoalChoices,
   GoalPreview,
 } from '@autoinvest/contract/goal-advice'
+import { adviseCrowns } from '@autoinvest/core/advice/crowns'
 import { fixesOf } from '@autoinvest/core/advice/fixes'
 import { inCrowns } from '@autoinvest/core/advice/goal'
-import { mixInWords } from '@autoinvest/core/advice/mix'
+import { mixInWords, tenthsText } from '@autoinvest/core/advice/mix'
 import { NO_PAYMENTS } from '@autoinvest/core/advice/payments'
 import { planOf } from '@autoinvest/core/advice/plan'
 import { recommend, warningsFor } from '@autoinvest/core/advice/recommendation'
@@ -36,10 +37,12 @@ export async function previewGoal(
   const plan = planOf(wish, model, terms)
   const fixes = fixesOf(wish, model, terms)
   const { cost } = plan
+  const crowns = adviseCrowns(goal, model, saver.bearableFall, terms)
   return {
     riskLevel: goal.riskLevel,
     family: goal.family,
     allocation: presentWeights(plan.target.funds),
+    crownShare: tenthsText(goal.crownTenths),
     summary: mixInWords(plan.parts, locale),
     partsOfHundred: plan.parts,
     projection: presentProjection(plan),
@@ -55,7 +58,7 @@ export async function previewGoal(
       firstYearFundsCzk: czk(cost.firstYearFunds),
       totalCzk: czk(cost.totalFee + cost.totalFunds),
     },
-    recommendation: recommend(goal, saver, market.models, terms.today),
+    recommendation: { ...recommend(goal, saver, market.models, terms.today), crownShare: tenthsText(crowns.advised), crownReason: crowns.reason, leastCrownShare: tenthsText(crowns.least) },
     warnings: warningsFor(goal, saver, terms.today),
   }
 }
@@ -65,10 +68,12 @@ export async function readChoices(
   userId: string
 ): Promise<GoalChoices> {
   const { market, terms } = await currentTerms(ctx)
+  const saver = await readSaver(ctx.db, userId)
   return {
     today: terms.today,
-    saver: await readSaver(ctx.db, userId),
+    saver: saver && { ...saver, bearableFall: String(saver.bearableFall) },
     feeRate: String(terms.feeRate),
+    interestRate: String(terms.interestRate),
     assumptions: asStated(terms.assumptions),
     models: market.models.map(model => ({
       ...model,

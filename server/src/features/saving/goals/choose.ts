@@ -11,6 +11,7 @@ import {
   recommend,
   type Saver,
 } from '@autoinvest/core/advice/recommendation'
+import type { Day } from '@autoinvest/core/calendar/days'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { Model } from '@autoinvest/core/portfolio/fund'
 import type * as z from 'zod'
@@ -26,6 +27,7 @@ export interface Choices extends Strategy {
   targetAmount: Money | null
   plannedMonthly: Money | null
   plannedInitial: Money | null
+  plannedOn: Day | null
 }
 
 export type Asked = z.output<typeof goalEdit>
@@ -38,6 +40,7 @@ export function startingChoices(saver: Saver, market: LiveMarket): Choices {
     targetAmount: null,
     plannedMonthly: null,
     plannedInitial: null,
+    plannedOn: null,
     riskLevel: saver.riskScore,
     family: recommend(purpose, saver, market.models, market.day).family,
     brake: false,
@@ -128,6 +131,7 @@ export function choose(
     crownTenths,
     plannedMonthly: plannedMonthlyCzk || null,
     plannedInitial: plannedInitialCzk || null,
+    plannedOn: before.plannedMonthly === null ? market.day : before.plannedOn,
   }
   // Refuses a family and level that has no model.
   market.targetFor(chosen)

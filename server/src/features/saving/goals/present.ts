@@ -1,5 +1,6 @@
 import type { Goal, GoalDetail, Projection } from '@autoinvest/contract/goals'
 import { estimated } from '@autoinvest/core/advice/goal'
+import { tenthsText } from '@autoinvest/core/advice/mix'
 import { monthlyTotal } from '@autoinvest/core/advice/payments'
 import type { Plan, Terms } from '@autoinvest/core/advice/plan'
 import { trackOf } from '@autoinvest/core/advice/track'
@@ -29,13 +30,14 @@ export const czk = (crowns: number): string => moneyText(estimated(crowns))
 const czkOrNull = (amount: Money | null): string | null =>
   amount === null ? null : moneyText(amount)
 
-export function presentProjection({ outlook, chance }: Plan): Projection {
+export function presentProjection({ outlook, middleToday, chance }: Plan): Projection {
   return {
     months: Math.round(outlook.month),
     paidInCzk: czk(outlook.paidIn),
     lowCzk: czk(outlook.low),
     middleCzk: czk(outlook.middle),
     highCzk: czk(outlook.high),
+    middleTodayCzk: middleToday === null ? null : czk(middleToday),
     chance: chance?.toString() ?? null,
   }
 }
@@ -65,7 +67,7 @@ export function presentGoal(
     family: goal.family,
     brake: goal.brake,
     landing: goal.landing,
-    crownShare: String(goal.crownTenths / 10),
+    crownShare: tenthsText(goal.crownTenths),
     modelId: model.id,
     status: goal.status,
     variableSymbol: goal.kycStatus === 'approved' ? goal.variableSymbol : null,
@@ -86,6 +88,7 @@ export function presentGoal(
     })),
     plannedMonthlyCzk: czkOrNull(goal.plannedMonthly),
     plannedInitialCzk: czkOrNull(goal.plannedInitial),
+    plannedOn: goal.plannedMonthly === null ? null : goal.plannedOn,
     track:
       closing || goal.status === 'closed'
         ? null

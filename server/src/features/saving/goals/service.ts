@@ -67,6 +67,7 @@ export async function showGoal(
     ...presentGoal(goal, book, expectation, now),
     holdings: presentHoldings(book, desk.target.funds, now.market),
     cashCzk: moneyText(book.cash),
+    accruedInterestCzk: moneyText(interestDue(book)),
     target: presentWeights(desk.target.funds),
     projection: presentProjection(
       planOf(wish, modelFor(goal, now.market), now.terms)

@@ -6,6 +6,7 @@ import {
 import { DEFAULT_ASSUMPTIONS } from '@autoinvest/core/advice/assumptions'
 import { fractionOf } from '@autoinvest/core/advice/mix'
 import type { Terms } from '@autoinvest/core/advice/plan'
+import { rateOn } from '@autoinvest/core/portfolio/interest'
 
 import { type Context, remembered } from '../../../context.ts'
 import { readSetting, type Setting } from '../../../db/settings.ts'
@@ -32,6 +33,7 @@ export async function currentTerms(
       fractionOf(market.feeRate),
       ...coming.map(({ rate }) => Number(rate))
     ),
+    interestRate: fractionOf(rateOn(market.interestRates, market.day)),
     assumptions: asNumbers(stated),
     fundCosts: new Map(
       [...market.funds.values()].map(fund => [fund.isin, fund.ter])

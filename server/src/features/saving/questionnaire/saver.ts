@@ -1,5 +1,5 @@
 import type { Questionnaire } from '@autoinvest/contract/questionnaire'
-import { nameAnswers, profileOf } from '@autoinvest/core/advice/questionnaire'
+import { nameAnswers, profileOf, usualFallAt } from '@autoinvest/core/advice/questionnaire'
 import type { Saver } from '@autoinvest/core/advice/recommendation'
 
 import type { Db } from '../../../db/tables.ts'
@@ -34,13 +34,12 @@ export async function readQuestionnaire(
 /** Null before the questionnaire. */
 export async function readSaver(db: Db, userId: string): Promise<Saver | null> {
   const { riskScore, answers } = await readQuestionnaire(db, userId)
+  if (riskScore === null) return null
   const named = nameAnswers(answers)
-  const { wantsSustainable = false, sellsAfterFall = false } = named
+  const { wantsSustainable = false, sellsAfterFall = false, bearableFall = usualFallAt(riskScore) } = named
     ? profileOf(named)
     : {}
-  return riskScore === null
-    ? null
-    : { riskScore, wantsSustainable, sellsAfterFall }
+  return { riskScore, wantsSustainable, sellsAfterFall, bearableFall }
 }
 
 export async function requireSaver(db: Db, userId: string): Promise<Saver> {

@@ -42,8 +42,10 @@ export async function assess(
 ): Promise<Assessment> {
   const moving = await goalsToMove(ctx, userId, answers)
   const moved = moving.map(({ after }) => after)
+  const profile = profileOf(answers)
   return {
-    ...profileOf(answers),
+    ...profile,
+    bearableFall: String(profile.bearableFall),
     contradictions: contradictionsIn(answers),
     moves: moving.map(({ before, after }) => ({
       goalId: before.id,

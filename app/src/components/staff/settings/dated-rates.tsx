@@ -5,6 +5,7 @@ import * as z from 'zod'
 
 import {
   newFeeRate,
+  newInterestRate,
   type TradingSettings,
 } from '@autoinvest/contract/operations'
 import { addDays } from '@autoinvest/core/calendar/days'
@@ -21,24 +22,42 @@ import { useReportDraft } from '@/components/staff/draft'
 import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { cancelFee, scheduleFee } from '@/lib/api/operations'
+import { cancelFee, cancelInterest, scheduleFee, scheduleInterest } from '@/lib/api/operations'
 import { fractionOfPercent } from '@/lib/utils/typed-percent'
 
 import { FieldSlot } from './field-slot'
 
-const typedFee = newFeeRate.extend({
-  rate: z.string().transform(fractionOfPercent).pipe(newFeeRate.shape.rate),
-})
+interface NewRate {
+  validFrom: string
+  rate: string
+}
+
+interface Props {
+  of: 'fee' | 'interest'
+  today: string
+}
+
+const typedAsPercent = (schema: typeof newFeeRate): z.ZodType<NewRate, NewRate> =>
+  schema.extend({
+    rate: z.string().transform(fractionOfPercent).pipe(schema.shape.rate),
+  })
+
+/** `lead` is how many days ahead a change must be dated. */
+const KINDS = {
+  fee: { schema: typedAsPercent(newFeeRate), schedule: scheduleFee, cancel: cancelFee, lead: 1 },
+  interest: { schema: typedAsPercent(newInterestRate), schedule: scheduleInterest, cancel: cancelInterest, lead: 0 },
+}
 const FINE = { places: 4 }
 
-function NewFee({ today }: { today: string }): ReactElement {
+function RateForm({ of, today }: Props): ReactElement {
+  const { schema, schedule, lead } = KINDS[of]
   const { t } = useTranslation('staff')
   const format = useFormat()
-  const { control, handleSubmit, reset, formState } = useZodForm(typedFee, {
+  const { control, handleSubmit, reset, formState } = useZodForm(schema, {
     validFrom: '',
     rate: '',
   })
-  const [asked, setAsked] = useState<z.output<typeof typedFee> | null>(null)
+  const [asked, setAsked] = useState<NewRate | null>(null)
   const submit = handleSubmit(setAsked)
   useReportDraft(formState.isDirty)
   return (
@@ -48,7 +67,7 @@ function NewFee({ today }: { today: string }): ReactElement {
           <TextField
             control={control}
             name="rate"
-            label={t('fee.rate')}
+            label={t(`${of}.rate`)}
             kind="decimal"
             suffix="%"
             onSubmit={submit}
@@ -60,8 +79,8 @@ function NewFee({ today }: { today: string }): ReactElement {
             name="validFrom"
             render={({ field: { value, onChange }, fieldState }) => (
               <DateField
-                label={t('fee.validFrom')}
-                min={addDays(today, 1)}
+                label={t(`${of}.validFrom`)}
+                min={addDays(today, lead)}
                 error={fieldState.error?.message}
                 {...{ value, onChange }}
               />
@@ -69,17 +88,17 @@ function NewFee({ today }: { today: string }): ReactElement {
           />
         </FieldSlot>
       </Row>
-      <Button label={t('fee.schedule')} compact needsNetwork onPress={submit} />
+      <Button label={t(`${of}.schedule`)} compact needsNetwork onPress={submit} />
       {asked && (
         <ActionDialog
-          title={t('fee.question')}
-          message={t('fee.message', {
+          title={t(`${of}.question`)}
+          message={t(`${of}.message`, {
             rate: format.percent(asked.rate, FINE),
             day: format.day(asked.validFrom),
           })}
-          confirmLabel={t('fee.schedule')}
-          done={t('fee.scheduled')}
-          action={() => scheduleFee(asked).then(() => reset())}
+          confirmLabel={t(`${of}.schedule`)}
+          done={t(`${of}.scheduled`)}
+          action={() => schedule(asked).then(() => reset())}
           onClose={() => setAsked(null)}
         />
       )}
@@ -87,23 +106,23 @@ function NewFee({ today }: { today: string }): ReactElement {
   )
 }
 
-export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
+export function DatedRates({ of, today, rates }: Props & { rates: TradingSettings['feeRates'] }): ReactElement {
   const { t } = useTranslation('staff')
   const format = useFormat()
-  const inForce = feeRates.find(({ validFrom }) => (validFrom ?? '') <= today)
+  const inForce = rates.find(({ validFrom }) => (validFrom ?? '') <= today)
   return (
-    <Section title={t('fee.title')} hint={t('fee.hint')}>
+    <Section title={t(`${of}.title`)} hint={t(`${of}.hint`)}>
       <Column gap="none">
-        {feeRates.map(fee => {
-          const { validFrom: from, rate } = fee
+        {rates.map(dated => {
+          const { validFrom: from, rate } = dated
           const cancel = from !== null && from > today && (
             <ActionButton
-              does="fee.cancel"
+              does={`${of}.cancel`}
               label={t('fee.cancel')}
-              title={t('fee.cancelQuestion')}
+              title={t(`${of}.cancelQuestion`)}
               message={t('fee.cancelMessage')}
-              done={t('fee.cancelled')}
-              action={() => cancelFee(from)}
+              done={t(`${of}.cancelled`)}
+              action={() => KINDS[of].cancel(from)}
             />
           )
           return (
@@ -114,7 +133,7 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
                 from ? t('fee.from', { day: format.day(from) }) : t('fee.first')
               }
               trailing={
-                fee === inForce ? (
+                dated === inForce ? (
                   <Pill label={t('fee.inForce')} tone="success" />
                 ) : (
                   cancel
@@ -124,8 +143,8 @@ export function FeeRates({ today, feeRates }: TradingSettings): ReactElement {
           )
         })}
       </Column>
-      <May does="fee.schedule">
-        <NewFee today={today} />
+      <May does={`${of}.schedule`}>
+        <RateForm of={of} today={today} />
       </May>
     </Section>
   )
