@@ -22,6 +22,12 @@ export const TAX_WORDS = {
     cs: 'Do limitu 100\u00a0000\u00a0Kč se počítají i prodeje cenných papírů u jiných obchodníků. Ty nevidíme, proto je prosím přičtěte.',
     en: 'Sales of securities at other brokers count towards the 100,000\u00a0Kč limit too. We cannot see them, so please add them.',
   },
+  interest: { cs: 'Úroky z korun', en: 'Interest on crowns' },
+  interestPaid: { cs: 'Připsáno před zdaněním', en: 'Credited before tax' },
+  interestGross: {
+    cs: 'Daň z úroků nestrháváme a osvobození, které platí pro prodeje, se na ně nevztahuje. Mohou proto patřit do vašeho daňového přiznání.',
+    en: 'We withhold no tax from interest, and the exemptions for sales do not cover it. So it may belong in your tax return.',
+  },
   lots: { cs: 'Prodeje podle nákupů', en: 'Sales by purchase' },
   method: {
     cs: 'Prodáváme vždy nejstarší kusy fondu, napříč všemi vašimi cíli. Počítají se i prodeje kvůli úpravě složení a poplatku. Částky jsou přepočtené kurzem ČNB ze dne obchodu.',
@@ -47,8 +53,8 @@ export const TAX_WORDS = {
 
 const VERDICTS = {
   none: {
-    cs: 'V tomto roce jsme pro vás nic neprodali, takže od nás není co danit.',
-    en: 'We sold nothing for you in this year, so there is nothing here to tax.',
+    cs: 'V tomto roce jsme pro vás nic neprodali, takže z prodejů u nás není co danit.',
+    en: 'We sold nothing for you in this year, so there are no sales here to tax.',
   },
   within: {
     cs: 'Prodeje u nás se vešly do limitu. Pokud ho nepřekročíte ani s prodeji jinde, jsou od daně osvobozené.',

@@ -35,6 +35,8 @@ export const yearlySummary = z.object({
   recent: outcome,
   /** Unless sales at other brokers take the year over the limit. */
   taxableGainCzk: money,
+  /** Credited in the year, before tax. The exemptions for sales do not cover it. */
+  interestCzk: money,
   /** In the order of the sales. */
   lots: z.array(soldLot),
   costs: z.object({

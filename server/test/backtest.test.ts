@@ -22,6 +22,7 @@ const USUAL: Trial = {
   strategy: 'band',
   brake: false,
   landing: false,
+  crownTenths: 0,
   initial: crowns(100_000),
   monthly: 0n,
   feeRate: 9900n,
@@ -58,6 +59,7 @@ describe('the command', () => {
         ]),
       ],
       rates: ['date,base,quote,rate', '2021-01-04,EUR,CZK,26.1'],
+      interest: ['date,rate', '2021-12-02,0.0365'],
     }
     for (const [name, lines] of Object.entries(files))
       await writeFile(join(folder, `${name}.csv`), lines.join('\n'))
@@ -92,6 +94,11 @@ describe('the command', () => {
     expect(JSON.parse(stdout)).toMatchObject({ cagr: 0, turnover: 0 })
   })
 
+  test('keeps a part in crowns, which earn nothing before the first rate', async () => {
+    const { stdout } = await run('--risk 3 --crowns 1 --json')
+    expect(JSON.parse(stdout).valueCzk).toBe('100300.00')
+  })
+
   test('prints a table, and writes a report that needs nothing from outside', async () => {
     const file = join(folder, 'report.html')
     expect((await run(`--risk 3 --html ${file}`)).stdout).toMatch(
@@ -104,6 +111,7 @@ describe('the command', () => {
   })
 
   test.each([
+    ['--risk 3 --crowns 80', 'in steps of a tenth'],
     ['--risk 2', 'no classic model of risk level 2'],
     ['--risk 3 --from 2030-01-01', 'closes from 2021-01-01 to 2022-01-01'],
     ['--risk 3 --from 2021-06-01 --to 2021-05-01', '--from must be earlier'],
@@ -173,6 +181,13 @@ describe.skipIf(!existsSync(DATA)).each(HISTORIES)(
       )
       expect(mean('band', 'rebalancesPerYear')).toBeLessThanOrEqual(0.5)
       expect(mean('band', 'meanDrift')).toBeLessThanOrEqual(0.025)
+    })
+
+    test.runIf(name.startsWith('ucits'))('80 % and 100 % in crowns agree within 0.25 points of growth a year', () => {
+      const growth = (riskLevel, crownTenths) => figuresOf(run({ riskLevel, crownTenths })).cagr * 100
+      for (const [at, known] of [0.53, 0.89, 1.22, 1.58, 1.97].entries())
+        expect(Math.abs(growth(at + 1, 8) - known)).toBeLessThanOrEqual(0.25)
+      expect(Math.abs(growth(1, 10) - 0.44)).toBeLessThanOrEqual(0.25)
     })
 
     test('no day depends on a later price', () => {

@@ -2,6 +2,7 @@
 import { sql } from 'kysely'
 
 import { booksAsSeen } from './books-as-seen.ts'
+import { makeInterestAuditor } from './interest-auditor.ts'
 
 const PER_HALER = 365_000_000n
 const VALUE_SCALE = 10n ** 22n
@@ -19,6 +20,7 @@ const newGoal = () => ({
   in: 0n,
   out: 0n,
   fees: 0n,
+  interest: 0n,
   realised: 0n,
   cash: 0n,
   accrued: 0n,
@@ -45,8 +47,9 @@ function book(
   if (kind === 'deposit') goal.in += amount
   if (kind === 'payout' || kind === 'reversal') goal.out += amount
   if (kind === 'fee') goal.fees += amount
+  if (kind === 'interest') goal.interest += amount
   const cash =
-    { deposit: amount, sell: amount, shortfall: 0n, repayment: 0n }[kind] ??
+    { deposit: amount, interest: amount, sell: amount, shortfall: 0n, repayment: 0n }[kind] ??
     -amount
   goal.cash += cash
   const month = goal.months.get(date.slice(0, 7)) ?? {}
@@ -69,6 +72,8 @@ export function makeAuditor() {
     0n,
     0n,
   ]
+
+  const followInterest = makeInterestAuditor()
 
   async function followDays(rows) {
     const entries = await rows(
@@ -126,7 +131,7 @@ export function makeAuditor() {
       const goal = goalOf(goalId)
       const cost = total(holdings.map(([, , paid]) => BigInt(paid)))
       must(
-        goal.in === goal.out + cost + cash + fees - goal.realised,
+        goal.in + goal.interest === goal.out + cost + cash + fees - goal.realised,
         `the money of goal ${goalId} does not add up`
       )
       must(
@@ -146,6 +151,17 @@ export function makeAuditor() {
     }
   }
 
+  function checkInterest(stored, earned: Map<string, bigint>) {
+    for (const { goalId, interest } of stored) {
+      const own = earned.get(goalId) ?? 0n
+      const theirs = goalOf(goalId).interest * PER_HALER + interest.exact
+      must(
+        own === theirs && interest.carried < PER_HALER,
+        `the interest of goal ${goalId} is ${theirs}, not ${own}`
+      )
+    }
+  }
+
   async function checkMonths(rows) {
     for (const row of await rows(
       sql`select * from goal_months where month > ${lastMonth} order by month`
@@ -156,6 +172,7 @@ export function makeAuditor() {
         reversal = 0n,
         payout = 0n,
         fee = 0n,
+        interest = 0n,
       } = goal.months.get(row.month) ?? {}
       const cash = total(
         [...goal.months]
@@ -163,12 +180,13 @@ export function makeAuditor() {
           .flatMap(([, kinds]) => Object.values(kinds))
       )
       const closing = cash + (monthEnds.get(row.month).get(row.goalId) ?? 0n)
-      const own = [goal.closing, deposit + reversal, -payout, -fee, closing]
+      const own = [goal.closing, deposit + reversal, -payout, -fee, interest, closing]
       const theirs = [
         row.opening,
         row.paidIn,
         row.takenOut,
         row.fee,
+        row.interest,
         row.closing,
       ]
       must(
@@ -187,7 +205,9 @@ export function makeAuditor() {
   ) {
     const rows = async query => (await query.execute(db)).rows
     await followDays(rows)
-    checkGoals(await booksAsSeen(db))
+    const stored = await booksAsSeen(db)
+    checkGoals(stored)
+    checkInterest(stored, await followInterest(rows))
     await checkMonths(rows)
     const [{ kept, charged, failing }] = await rows(sql`select
       (select coalesce(sum(amount), 0) from transfers where kind = 'credit' and payment_id is null and status <> 'dismissed') as kept,

@@ -14,6 +14,7 @@ export async function booksAsSeen(db) {
     cash: book.cash,
     fees: book.fees,
     accrued: book.accrual.exact,
+    interest: book.interestAccrual,
     holdings: book.holdings.map(({ isin, units, cost }) => [isin, units, cost]),
     charging: sumBy(book.movements, ({ type, amount }) =>
       type === 'fee' ? amount : 0n

@@ -15,6 +15,7 @@ function choices({ dice, box }: World, saver) {
     brake: riskLevel >= 3 && dice.chance(0.4),
     targetDate: `${year}-0${dice.between(1, 9)}-15`,
     landing: dice.chance(0.4),
+    crownShare: dice.pick([0, 0, 0.1, 0.5, 0.8, 1]),
   }
 }
 

@@ -40,6 +40,7 @@ test(
       'database failure',
       'missed run',
       'late prices',
+      'interest rate',
     ]) {
       expect(world.counts[name], name).toBeGreaterThan(0)
     }
@@ -70,6 +71,7 @@ test.each([
     `update books set accrued = accrued + 365000000 where ${ONE_GOAL}`,
     'differ from its accrual',
   ],
+  ['the least bit of interest too much', `update books set interest_accrued = interest_accrued + 1 where ${ONE_GOAL}`, 'the interest of goal'],
   [
     'a statement one haléř off',
     `update goal_months set closing = closing + 1 where ${ONE_GOAL}`,

@@ -106,6 +106,14 @@ async function changeTerms({ box, dice, staff, call, count }: World) {
   count('new model')
 }
 
+function changeInterest({ box, dice, staff, call }: World) {
+  const body = {
+    validFrom: addDays(today(box.ctx), dice.between(0, 10)),
+    rate: dice.pick(['0', '0.0125', '0.0365', '0.065432']),
+  }
+  return call('interest rate', () => staff.post('/staff/settings/interest-rates', body))
+}
+
 export async function staffMorning(world: World) {
   const { dice, staff, call, transfers } = world
   const reversed =
@@ -121,6 +129,7 @@ export async function staffMorning(world: World) {
   if (dice.chance(0.5)) await clearTransfers(world)
   if (dice.chance(0.5)) await clearWithdrawals(world)
   if (dice.chance(0.03)) await changeTerms(world)
+  if (dice.chance(0.05)) await changeInterest(world)
   if (world.halted ? dice.chance(0.5) : dice.chance(0.01)) {
     world.halted = !world.halted
     await call('halt', () =>

@@ -4,6 +4,7 @@ import { today } from '../../src/context.ts'
 import { simulatedMarket } from '../../src/sandbox/simulated-market.ts'
 import { startSandbox } from '../sandbox.ts'
 import { makeDice } from './dice.ts'
+import { witnessEvenings } from './interest-auditor.ts'
 import { flakyDatabase, withLatePrices } from './mishaps.ts'
 
 /** The product, and a record of what the checkout and the bank have done to it. */
@@ -21,6 +22,8 @@ export async function makeWorld(seed: number, databaseUrl: string) {
     ),
     log: pino({ level: 'error' }, { write: line => (lastLogged = line) }),
   })
+
+  await witnessEvenings(box.ctx.db)
 
   /** Sometimes makes the database fail inside a request, which is then retried. */
   async function call(name: string, request, statements = 12) {

@@ -109,6 +109,17 @@ export function YearSales({ summary }: Props): ReactElement {
   )
 }
 
+export function YearInterest({ summary }: Props): ReactElement | null {
+  const say = useTaxWords()
+  if (Number(summary.interestCzk) === 0) return null
+  return (
+    <Section title={say('interest')} gap="sm">
+      <DetailRow strong label={say('interestPaid')} value={<Amount value={summary.interestCzk} places="exact" />} />
+      <Text variant="small" color="secondary">{say('interestGross')}</Text>
+    </Section>
+  )
+}
+
 export function YearCosts({ summary: { costs } }: Props): ReactElement {
   const format = useFormat()
   const say = useTaxWords()

@@ -8,7 +8,7 @@ import { useGo } from '@/hooks/use-go'
 import { yearlySummaryQuery } from '@/lib/queries/activity'
 
 import { YearLots } from './year-lots'
-import { YearCosts, YearSales } from './year-sections'
+import { YearCosts, YearInterest, YearSales } from './year-sections'
 
 export function YearlySummaryBody({ year }: { year: string }): ReactElement {
   const { t } = useTranslation('activity')
@@ -29,6 +29,7 @@ export function YearlySummaryBody({ year }: { year: string }): ReactElement {
       }
     >
       <YearSales summary={summary} />
+      <YearInterest summary={summary} />
       <YearLots lots={summary.lots} />
     </Page>
   )

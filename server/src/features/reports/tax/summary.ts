@@ -34,6 +34,17 @@ const present = ({ proceeds, cost, gain }: Outcome): SaleOutcome => ({
   gainCzk: moneyText(gain),
 })
 
+async function interestIn({ db }: Context, userId: string, year: number): Promise<Money> {
+  const { total } = await db
+    .selectFrom('ledger')
+    .select(sql<Money>`coalesce(sum(amount), 0)`.as('total'))
+    .where('userId', '=', userId)
+    .where('kind', '=', 'interest')
+    .where(entry => entry.between('date', `${year}-01-01`, `${year}-12-31`))
+    .executeTakeFirstOrThrow()
+  return total
+}
+
 export async function yearlySummary(
   ctx: Context,
   userId: string,
@@ -55,6 +66,7 @@ export async function yearlySummary(
     loadTaxEntries(ctx.db, userId, year),
     days.execute(),
   ])
+  const interest = await interestIn(ctx, userId, year)
   const traded = new Set(entries.map(entry => entry.isin))
   const sold = soldIn(lotsFrom(entries).sold, year)
   const tax = taxYear(sold)
@@ -86,6 +98,7 @@ export async function yearlySummary(
     exempt: present(tax.exempt),
     recent: present(tax.recent),
     taxableGainCzk: moneyText(tax.taxableGain),
+    interestCzk: moneyText(interest),
     lots: sold.map(lot => ({
       isin: lot.isin,
       fundName: funds.get(lot.isin)!.name,
