@@ -292,6 +292,7 @@ test('an edit tells what the goal’s page will, undoes nothing made elsewhere, 
   await button(page, 'Replace with another goal').click()
   await radio(page, /^Rainy-day fund/).click()
   await button(page, 'Continue').click()
+  await radio(page, /^More in funds/).click()
   await button(page, 'Review changes').click()
   await row('Risk: was Very bold, will be Balanced').waitFor()
   await row(/^Planned monthly amount.*Not set/).waitFor()

@@ -112,7 +112,11 @@ export const checkup = z.object({
     })
     .nullable(),
   landing: z
-    .object({ steps: z.int(), nextStep: z.int().nullable(), nextStepOn: z.string().nullable() })
+    .object({
+      steps: z.int(),
+      nextStep: z.int().nullable(),
+      nextStepOn: z.string().nullable(),
+    })
     .nullable(),
 })
 export type Checkup = z.infer<typeof checkup>

@@ -76,7 +76,10 @@ export const AUDIT_ACTIONS = {
   'fee.schedule': named('Změna poplatku', 'Fee change scheduled'),
   'fee.cancel': named('Odvolání změny poplatku', 'Fee change called off'),
   'interest.schedule': named('Změna úroku', 'Interest change scheduled'),
-  'interest.cancel': named('Odvolání změny úroku', 'Interest change called off'),
+  'interest.cancel': named(
+    'Odvolání změny úroku',
+    'Interest change called off'
+  ),
   'settings.change': named('Změna nastavení', 'Setting changed'),
   'trading.halt': named('Zastavení provozu', 'Trading halted'),
   'trading.resume': named('Obnovení provozu', 'Trading resumed'),

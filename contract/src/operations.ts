@@ -71,7 +71,9 @@ export const newFeeRate = z.object({
   validFrom: day,
   rate: fractionBetween(0, 5),
 })
-export const newInterestRate = newFeeRate.extend({ rate: fractionBetween(0, 20) })
+export const newInterestRate = newFeeRate.extend({
+  rate: fractionBetween(0, 20),
+})
 export const driftChange = z.object({ driftThreshold: fractionBetween(1, 25) })
 
 export const tradingSettings = z.object({

@@ -29,7 +29,10 @@ export const marketMove = z.object({
 
 export const interestChange = z.object({
   /** Yearly, as a fraction. */
-  rate: z.union([z.string(), z.number()]).transform(String).pipe(fractionBetween(0, 20)),
+  rate: z
+    .union([z.string(), z.number()])
+    .transform(String)
+    .pipe(fractionBetween(0, 20)),
 })
 
 const MAX_DAYS = 25 * 366

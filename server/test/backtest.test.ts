@@ -183,12 +183,16 @@ describe.skipIf(!existsSync(DATA)).each(HISTORIES)(
       expect(mean('band', 'meanDrift')).toBeLessThanOrEqual(0.025)
     })
 
-    test.runIf(name.startsWith('ucits'))('80 % and 100 % in crowns agree within 0.25 points of growth a year', () => {
-      const growth = (riskLevel, crownTenths) => figuresOf(run({ riskLevel, crownTenths })).cagr * 100
-      for (const [at, known] of [0.53, 0.89, 1.22, 1.58, 1.97].entries())
-        expect(Math.abs(growth(at + 1, 8) - known)).toBeLessThanOrEqual(0.25)
-      expect(Math.abs(growth(1, 10) - 0.44)).toBeLessThanOrEqual(0.25)
-    })
+    test.runIf(name.startsWith('ucits'))(
+      '80 % and 100 % in crowns agree within 0.25 points of growth a year',
+      () => {
+        const growth = (riskLevel, crownTenths) =>
+          figuresOf(run({ riskLevel, crownTenths })).cagr * 100
+        for (const [at, known] of [0.53, 0.89, 1.22, 1.58, 1.97].entries())
+          expect(Math.abs(growth(at + 1, 8) - known)).toBeLessThanOrEqual(0.25)
+        expect(Math.abs(growth(1, 10) - 0.44)).toBeLessThanOrEqual(0.25)
+      }
+    )
 
     test('no day depends on a later price', () => {
       const end = '2020-03-16'

@@ -21,7 +21,13 @@ type GoalParams = {
   Questionnaire: undefined
   /** With a goal it edits, starting from a suggested date or target if given. */
   GoalFlow:
-    { goalId?: string; targetDate?: string; targetAmount?: string; crownShare?: string } | undefined
+    | {
+        goalId?: string
+        targetDate?: string
+        targetAmount?: string
+        crownShare?: string
+      }
+    | undefined
   GoalDetail: { goalId: string }
 }
 

@@ -33,7 +33,10 @@ export function costOf(course: Course, fundsRate: number): Cost {
     total += (value * invested * length) / 12
     firstYear += (value * invested * Math.min(length, leftOfYear)) / 12
     value *= Math.exp(
-      length * (invested * mean + (1 - invested) * interest - (invested ** 2 * variance) / 2)
+      length *
+        (invested * mean +
+          (1 - invested) * interest -
+          (invested ** 2 * variance) / 2)
     )
   }
   return {

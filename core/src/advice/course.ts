@@ -51,8 +51,12 @@ export const lengthOf = (course: Course, step: number): number =>
 /** The fraction in funds during a step. */
 export function investedIn(course: Course, step: number): number {
   const left = stepsOf(course) - step
-  const landingSteps = course.landing ? Number(left <= 24) + Number(left <= 12) : 0
-  return 1 - keptInCrowns({ landingSteps, crownTenths: course.crownTenths }) / 30
+  const landingSteps = course.landing
+    ? Number(left <= 24) + Number(left <= 12)
+    : 0
+  return (
+    1 - keptInCrowns({ landingSteps, crownTenths: course.crownTenths }) / 30
+  )
 }
 
 function monthsUntil(today: Day, end: Day): number {

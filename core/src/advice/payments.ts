@@ -30,7 +30,11 @@ export const TIMES_A_YEAR = { monthly: 12, weekly: 365.25 / 7 } as const
  * An amount with no plan behind it yet: it falls due on the day of the month on
  * which she planned it, so that the next day still counts as many payments.
  */
-export function monthlyFrom(today: Day, amount: number, plannedOn: Day): RegularPayment {
+export function monthlyFrom(
+  today: Day,
+  amount: number,
+  plannedOn: Day
+): RegularPayment {
   const schedule = {
     frequency: 'monthly',
     dayOfPeriod: Number(plannedOn.slice(8)),

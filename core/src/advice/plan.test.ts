@@ -220,7 +220,14 @@ test('until the last three months, a day at unchanged prices moves the chance by
 })
 
 test('an amount that is only planned counts as many payments the next day', () => {
-  const aim = { ...wish, initial: 0, monthly: 8410, targetAmount: 200_000, targetDate: '2029-01-21', monthlySince: '2027-01-21' }
+  const aim = {
+    ...wish,
+    initial: 0,
+    monthly: 8410,
+    targetAmount: 200_000,
+    targetDate: '2029-01-21',
+    monthlySince: '2027-01-21',
+  }
   const [planned, next] = ['2027-01-21', '2027-01-22'].map(today =>
     planOf(aim, modelOf(50), { ...terms, today })
   )
@@ -230,7 +237,10 @@ test('an amount that is only planned counts as many payments the next day', () =
 
 test('crowns earn the long-run rate, at most today’s, and pay no fee', () => {
   const inCrowns = interestRate =>
-    planOf({ ...wish, crownTenths: 10 }, modelOf(50), { ...terms, interestRate })
+    planOf({ ...wish, crownTenths: 10 }, modelOf(50), {
+      ...terms,
+      interestRate,
+    })
   const after = rate => 100_000 * (1 + rate / 12) ** 120
   expect(inCrowns(0).outlook.high).toBeCloseTo(100_000)
   expect(inCrowns(0.01).outlook.low).toBeCloseTo(after(0.01))
@@ -240,7 +250,11 @@ test('crowns earn the long-run rate, at most today’s, and pay no fee', () => {
 
 test('beyond five years the outlook is also told at today’s prices', () => {
   const after = months =>
-    planOf({ ...wish, crownTenths: 10, targetDate: addMonths(today, months) }, modelOf(50), terms).middleToday
+    planOf(
+      { ...wish, crownTenths: 10, targetDate: addMonths(today, months) },
+      modelOf(50),
+      terms
+    ).middleToday
   expect(after(60)).toBeNull()
   expect(after(120)).toBeCloseTo(100_000 / 1.02 ** 10)
 })

@@ -76,7 +76,10 @@ export const crownsRateOf = ({ interestRate, assumptions }: Terms): number =>
 export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
   const { today } = terms
   const end = outlookEnd(wish, today)
-  const regular = [...wish.expected.regular, monthlyFrom(today, wish.monthly, wish.monthlySince ?? today)]
+  const regular = [
+    ...wish.expected.regular,
+    monthlyFrom(today, wish.monthly, wish.monthlySince ?? today),
+  ]
   const expected = { regular, onTheWay: wish.expected.onTheWay }
   const { months, deposits } = depositsUntil(today, end, wish.initial, expected)
   return {
@@ -105,7 +108,7 @@ export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
     model,
     0,
     course.landing ? landingStepsOn(terms.today, wish.targetDate!) : 0,
- wish.crownTenths
+    wish.crownTenths
   )
   const fundsRate = model.weights.reduce(
     (rate, { isin, weight }) =>

@@ -46,8 +46,10 @@ function monthlyFactors(shares, invested) {
   const [a, b] = [shares * 0.16, (1 - shares) * 0.06]
   const sigma = Math.sqrt((a * a + b * b + 0.4 * a * b) / 12)
   const mean = Math.log(1 + shares * 0.065 + (1 - shares) * 0.015) - 0.0099
-  return shocks.map(z =>
-    invested * Math.exp(mean / 12 - sigma ** 2 / 2 + sigma * z) + (1 - invested) * (1 + 0.02 / 12)
+  return shocks.map(
+    z =>
+      invested * Math.exp(mean / 12 - sigma ** 2 / 2 + sigma * z) +
+      (1 - invested) * (1 + 0.02 / 12)
   )
 }
 
@@ -85,7 +87,10 @@ function expectClose(course, once, monthly) {
   )
 }
 
-const fresh = (paths = PATHS) => [new Float64Array(paths).fill(1), new Float64Array(paths)]
+const fresh = (paths = PATHS) => [
+  new Float64Array(paths).fill(1),
+  new Float64Array(paths),
+]
 
 describe('within 2 % of a simulation of 100,000 paths', () => {
   test.each([0.2, 0.35, 0.5, 0.7, 0.9])(
@@ -124,19 +129,37 @@ describe('within 2 % of a simulation of 100,000 paths', () => {
 })
 
 const CROWN_MIXES = IS_THOROUGH
-  ? [0.2, 0.35, 0.5, 0.7, 0.9].flatMap(shares => Array.from({ length: 10 }, (_, at) => [shares, at + 1]))
-  : [[0.9, 3], [0.2, 5], [0.5, 8], [0.5, 10]]
+  ? [0.2, 0.35, 0.5, 0.7, 0.9].flatMap(shares =>
+      Array.from({ length: 10 }, (_, at) => [shares, at + 1])
+    )
+  : [
+      [0.9, 3],
+      [0.2, 5],
+      [0.5, 8],
+      [0.5, 10],
+    ]
 
-test.each(CROWN_MIXES)('within 2 % of a simulation with %f in shares and %i tenths in crowns', (shares, crownTenths) => {
-  const factors = monthlyFactors(shares, 1 - crownTenths / 10)
-  const [once, monthly] = fresh(IS_THOROUGH ? PATHS : 20_000)
-  for (let months = 1; months <= (IS_THOROUGH ? 480 : 240); months++) {
-    step(once, monthly, factors)
-    if (months !== 12 && months % 120 !== 0) continue
-    for (const amounts of [{ initial: 100_000, monthly: 0 }, { initial: 0, monthly: 2000 }])
-      expectClose({ ...base, ...amounts, shares, months, crownTenths }, once, monthly)
-  }
-}, 60_000)
+test.each(CROWN_MIXES)(
+  'within 2 % of a simulation with %f in shares and %i tenths in crowns',
+  (shares, crownTenths) => {
+    const factors = monthlyFactors(shares, 1 - crownTenths / 10)
+    const [once, monthly] = fresh(IS_THOROUGH ? PATHS : 20_000)
+    for (let months = 1; months <= (IS_THOROUGH ? 480 : 240); months++) {
+      step(once, monthly, factors)
+      if (months !== 12 && months % 120 !== 0) continue
+      for (const amounts of [
+        { initial: 100_000, monthly: 0 },
+        { initial: 0, monthly: 2000 },
+      ])
+        expectClose(
+          { ...base, ...amounts, shares, months, crownTenths },
+          once,
+          monthly
+        )
+    }
+  },
+  60_000
+)
 
 test('the brake costs growth, and a landing narrows the range', () => {
   const plain = outlookOf(courseOf(base))

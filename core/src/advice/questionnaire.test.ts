@@ -12,9 +12,7 @@ import {
 
 const bold = Object.fromEntries(QUESTIONS.map(q => [q, answersTo(q).at(-1)]))
 const anyAnswers = fc.record(
-  Object.fromEntries(
-    QUESTIONS.map(q => [q, fc.constantFrom(...answersTo(q))])
-  )
+  Object.fromEntries(QUESTIONS.map(q => [q, fc.constantFrom(...answersTo(q))]))
 )
 
 test('eight questions give a score from 1 to 5', () => {
@@ -69,7 +67,17 @@ test('a goal stands within one level of the score', () => {
 
 test('the smallest falls are offered first, and the older answers keep their numbers', () => {
   const fall = changes => profileOf({ ...bold, ...changes }).bearableFall
-  expect(answersTo('tolerance').map(tolerance => [tolerance, fall({ tolerance })])).toEqual([[6, 0.05], [7, 0.1], [1, 0.2], [2, 0.25], [3, 0.3], [4, 0.4], [5, 0.5]])
+  expect(
+    answersTo('tolerance').map(tolerance => [tolerance, fall({ tolerance })])
+  ).toEqual([
+    [6, 0.05],
+    [7, 0.1],
+    [1, 0.2],
+    [2, 0.25],
+    [3, 0.3],
+    [4, 0.4],
+    [5, 0.5],
+  ])
   expect(fall({ capacity: 1 })).toBe(0.05)
   expect(profileOf({ ...bold, tolerance: 7 }).riskScore).toBe(1)
   expect(contradictionsIn({ ...bold, tolerance: 6 })).toEqual(['timidButBuys'])

@@ -96,7 +96,10 @@ export function profileOf(answers: Answers): Profile {
       riskScore < average ? CAPS.find(cap => level(cap) === riskScore)! : null,
     wantsSustainable: answers.sustainable === 1,
     sellsAfterFall: answers.afterFall <= 2,
-    bearableFall: answers.capacity === 1 ? FALL_WITHOUT_CAPACITY : BEARABLE_FALLS[answers.tolerance - 1]!,
+    bearableFall:
+      answers.capacity === 1
+        ? FALL_WITHOUT_CAPACITY
+        : BEARABLE_FALLS[answers.tolerance - 1]!,
   }
 }
 
@@ -143,8 +146,8 @@ export function questionsBehind(contradiction: Contradiction): Question[] {
 /** The pairs of answers that deserve a second look. */
 export function contradictionsIn(answers: Answers): Contradiction[] {
   return CONTRADICTION_KINDS.filter(kind =>
-    CONTRADICTIONS[kind].every(
-      ([question, ...meant]: Claim) => meant.includes(answers[question])
+    CONTRADICTIONS[kind].every(([question, ...meant]: Claim) =>
+      meant.includes(answers[question])
     )
   )
 }

@@ -25,7 +25,8 @@ interface Purpose {
 }
 
 /** With most of it in crowns, a goal has no fall to recover from in time. */
-const isCalm = ({ crownTenths = 0 }: Purpose): boolean => crownTenths >= CALM_TENTHS
+const isCalm = ({ crownTenths = 0 }: Purpose): boolean =>
+  crownTenths >= CALM_TENTHS
 
 export interface Recommendation {
   riskLevel: number
@@ -40,9 +41,10 @@ export interface Recommendation {
 const YEARS_NEEDED = [0, 2, 4, 7, 10]
 
 function highestLevelFor(goal: Purpose, today: Day): number {
-  const years = goal.targetDate && !isCalm(goal)
-    ? Math.max(0, monthsBetween(today, goal.targetDate)) / 12
-    : Infinity
+  const years =
+    goal.targetDate && !isCalm(goal)
+      ? Math.max(0, monthsBetween(today, goal.targetDate)) / 12
+      : Infinity
   return YEARS_NEEDED.filter(needed => needed <= years).length
 }
 

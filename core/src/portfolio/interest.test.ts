@@ -9,14 +9,19 @@ import { isSameRecipe } from './target.ts'
 
 const HALVES = { A: '0.5', B: '0.5' }
 
-function saver(tenths, { rate = '0.0365', today = '2027-04-01', fee = '0' } = {}) {
+function saver(
+  tenths,
+  { rate = '0.0365', today = '2027-04-01', fee = '0' } = {}
+) {
   const toy = toyGoal({ today, fee })
   toy.target = targetOf(HALVES, 0, tenths)
   toy.rules.interestRate = parseShare(rate)
   return toy
 }
 const credits = toy =>
-  toy.changes.entries.filter(({ kind }) => kind === 'interest').map(({ date, amount }) => `${date} ${moneyText(amount)}`)
+  toy.changes.entries
+    .filter(({ kind }) => kind === 'interest')
+    .map(({ date, amount }) => `${date} ${moneyText(amount)}`)
 
 describe('a crown share', () => {
   test('keeps its part of a deposit, and of what a withdrawal leaves', () => {
@@ -29,8 +34,14 @@ describe('a crown share', () => {
 
   test('or the soft landing counts, whichever is larger, so a step that it covers trades nothing', () => {
     const crowns = (landing, tenths) => targetOf(HALVES, landing, tenths).crowns
-    expect([crowns(1, 3), crowns(1, 5), crowns(2, 5)]).toEqual([333_334n, 500_000n, 666_667n])
-    expect(isSameRecipe(targetOf(HALVES, 0, 8), targetOf(HALVES, 2, 8))).toBe(true)
+    expect([crowns(1, 3), crowns(1, 5), crowns(2, 5)]).toEqual([
+      333_334n,
+      500_000n,
+      666_667n,
+    ])
+    expect(isSameRecipe(targetOf(HALVES, 0, 8), targetOf(HALVES, 2, 8))).toBe(
+      true
+    )
   })
 
   test('that changes is traded and explained', () => {
@@ -39,10 +50,19 @@ describe('a crown share', () => {
     toy.run().target = targetOf(HALVES, 0, 8)
     toy.run(4)
     const movement = [...toy.changes.movements].at(-1)
-    const orders = [...toy.changes.orders].filter(order => order.movementId === movement.id)
-    const funds = new Map(['A', 'B'].map(isin => [isin, { assetClass: 'equity' }]))
+    const orders = [...toy.changes.orders].filter(
+      order => order.movementId === movement.id
+    )
+    const funds = new Map(
+      ['A', 'B'].map(isin => [isin, { assetClass: 'equity' }])
+    )
     const glossary = { funds, versions: [{ id: toy.target.modelId }] }
-    expect(explainRebalance({ ...movement, orders }, glossary, 'en').text.replaceAll('\u00a0', ' ')).toBe(
+    expect(
+      explainRebalance({ ...movement, orders }, glossary, 'en').text.replaceAll(
+        '\u00a0',
+        ' '
+      )
+    ).toBe(
       'You chose to keep more of this goal in crowns, so we sold 8,000 Kč of shares and kept the money in plain crowns. Plain crowns then made up 80% of the goal.'
     )
   })
@@ -62,7 +82,9 @@ describe('interest', () => {
     expect(credits(toy.run(30))).toEqual(['2027-04-30 300.00'])
     expect(toy.book).toMatchObject({ gain: 30_000n, fees: 0n })
     expect(netDeposits(toy.book)).toBe(10_000_000n)
-    expect(toy.run().changes.months).toMatchObject([{ paidIn: 10_000_000n, interest: 30_000n, closing: 10_030_000n }])
+    expect(toy.run().changes.months).toMatchObject([
+      { paidIn: 10_000_000n, interest: 30_000n, closing: 10_030_000n },
+    ])
   })
 
   test('is not earned by crowns that an order or a withdrawal holds', () => {
@@ -89,7 +111,11 @@ describe('interest', () => {
   })
 
   test('loses no fraction of a haléř, through rate changes and a leap year', async () => {
-    const anyStep = fc.record({ paid: fc.nat(5000), rate: fc.nat(70_000), days: fc.integer({ min: 1, max: 45 }) })
+    const anyStep = fc.record({
+      paid: fc.nat(5000),
+      rate: fc.nat(70_000),
+      days: fc.integer({ min: 1, max: 45 }),
+    })
     await fc.assert(
       fc.property(fc.array(anyStep, { minLength: 3, maxLength: 8 }), steps => {
         const toy = saver(10, { today: '2028-01-20' })

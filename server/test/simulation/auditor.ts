@@ -49,8 +49,13 @@ function book(
   if (kind === 'fee') goal.fees += amount
   if (kind === 'interest') goal.interest += amount
   const cash =
-    { deposit: amount, interest: amount, sell: amount, shortfall: 0n, repayment: 0n }[kind] ??
-    -amount
+    {
+      deposit: amount,
+      interest: amount,
+      sell: amount,
+      shortfall: 0n,
+      repayment: 0n,
+    }[kind] ?? -amount
   goal.cash += cash
   const month = goal.months.get(date.slice(0, 7)) ?? {}
   goal.months.set(date.slice(0, 7), {
@@ -131,7 +136,8 @@ export function makeAuditor() {
       const goal = goalOf(goalId)
       const cost = total(holdings.map(([, , paid]) => BigInt(paid)))
       must(
-        goal.in + goal.interest === goal.out + cost + cash + fees - goal.realised,
+        goal.in + goal.interest ===
+          goal.out + cost + cash + fees - goal.realised,
         `the money of goal ${goalId} does not add up`
       )
       must(
@@ -180,7 +186,14 @@ export function makeAuditor() {
           .flatMap(([, kinds]) => Object.values(kinds))
       )
       const closing = cash + (monthEnds.get(row.month).get(row.goalId) ?? 0n)
-      const own = [goal.closing, deposit + reversal, -payout, -fee, interest, closing]
+      const own = [
+        goal.closing,
+        deposit + reversal,
+        -payout,
+        -fee,
+        interest,
+        closing,
+      ]
       const theirs = [
         row.opening,
         row.paidIn,

@@ -38,10 +38,12 @@ export function makeInterestAuditor() {
         select goal_id, coalesce(sum(crowns) filter (where crowns < 0 or date < ${date} or date = ${date} and kind <> 'interest'), 0) as cash
         from postings where account = 'goal' and entry_id <= ${lastEntry} group by goal_id`)) {
         const free = reserved.reduce(
-          (left, [id, amount]) => (id === goalId ? left - BigInt(amount) : left),
+          (left, [id, amount]) =>
+            id === goalId ? left - BigInt(amount) : left,
           cash
         )
-        if (free > 0n) earned.set(goalId, (earned.get(goalId) ?? 0n) + free * rate)
+        if (free > 0n)
+          earned.set(goalId, (earned.get(goalId) ?? 0n) + free * rate)
       }
       lastDay = date
     }

@@ -71,7 +71,11 @@ test.each([
     `update books set accrued = accrued + 365000000 where ${ONE_GOAL}`,
     'differ from its accrual',
   ],
-  ['the least bit of interest too much', `update books set interest_accrued = interest_accrued + 1 where ${ONE_GOAL}`, 'the interest of goal'],
+  [
+    'the least bit of interest too much',
+    `update books set interest_accrued = interest_accrued + 1 where ${ONE_GOAL}`,
+    'the interest of goal',
+  ],
   [
     'a statement one haléř off',
     `update goal_months set closing = closing + 1 where ${ONE_GOAL}`,

@@ -111,7 +111,9 @@ function changeInterest({ box, dice, staff, call }: World) {
     validFrom: addDays(today(box.ctx), dice.between(0, 10)),
     rate: dice.pick(['0', '0.0125', '0.0365', '0.065432']),
   }
-  return call('interest rate', () => staff.post('/staff/settings/interest-rates', body))
+  return call('interest rate', () =>
+    staff.post('/staff/settings/interest-rates', body)
+  )
 }
 
 export async function staffMorning(world: World) {

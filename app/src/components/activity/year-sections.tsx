@@ -114,8 +114,14 @@ export function YearInterest({ summary }: Props): ReactElement | null {
   if (Number(summary.interestCzk) === 0) return null
   return (
     <Section title={say('interest')} gap="sm">
-      <DetailRow strong label={say('interestPaid')} value={<Amount value={summary.interestCzk} places="exact" />} />
-      <Text variant="small" color="secondary">{say('interestGross')}</Text>
+      <DetailRow
+        strong
+        label={say('interestPaid')}
+        value={<Amount value={summary.interestCzk} places="exact" />}
+      />
+      <Text variant="small" color="secondary">
+        {say('interestGross')}
+      </Text>
     </Section>
   )
 }

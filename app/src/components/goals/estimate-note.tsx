@@ -44,8 +44,18 @@ export function EstimateNote({ terms }: { terms: Terms }): ReactElement {
             swing: percent(assumed.restVolatility),
           })}
         </Text>
-        <Text>{crownsRateOf(terms) > 0 ? t('outlook.howCrowns', { rate: rate(crownsRateOf(terms)) }) : t('outlook.howIdleCrowns')} {t('crowns.prices')}</Text>
-        <Text>{t('outlook.howFee', { fee: rate(terms.feeRate), inflation: percent(assumed.inflation) })}</Text>
+        <Text>
+          {crownsRateOf(terms) > 0
+            ? t('outlook.howCrowns', { rate: rate(crownsRateOf(terms)) })
+            : t('outlook.howIdleCrowns')}{' '}
+          {t('crowns.prices')}
+        </Text>
+        <Text>
+          {t('outlook.howFee', {
+            fee: rate(terms.feeRate),
+            inflation: percent(assumed.inflation),
+          })}
+        </Text>
       </Sheet>
     </Column>
   )

@@ -37,7 +37,11 @@ export function OutlookView({ plan, target, fromValue }: Props): ReactElement {
         <Text variant="balance" testID="middle-outcome">
           {words.about(outlook.middle)}
         </Text>
-        {!!middleToday && (<Text variant="small" color="secondary">{t('outlook.inTodays', { amount: words.about(middleToday) })}</Text>)}
+        {!!middleToday && (
+          <Text variant="small" color="secondary">
+            {t('outlook.inTodays', { amount: words.about(middleToday) })}
+          </Text>
+        )}
       </Column>
       {outlook.month > 0 && (
         <>

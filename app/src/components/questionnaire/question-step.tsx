@@ -63,7 +63,10 @@ export function QuestionStep({
         />
         <ChoiceRows
           label={text}
-          options={answersTo(question).map(answer => ({ value: answer, label: t(answerKey(question, answer)) }))}
+          options={answersTo(question).map(answer => ({
+            value: answer,
+            label: t(answerKey(question, answer)),
+          }))}
           value={picked ?? value}
           onChange={setPicked}
         />

@@ -40,7 +40,8 @@ export function ResultStep({
   const go = useGo()
   const words = useGoalWords()
   const format = useFormat()
-  const { riskScore, cappedBy, wantsSustainable, bearableFall } = profileOf(answers)
+  const { riskScore, cappedBy, wantsSustainable, bearableFall } =
+    profileOf(answers)
   const level = riskScore as Level
   const allowed = allowedLevels(riskScore)
   const numbered = numberAnswers(answers)
@@ -102,7 +103,17 @@ export function ResultStep({
             label={t('result.range')}
             hint={allowed.map(words.level).join(' · ')}
           />
-          <ListRow icon="shield" label={t('result.bearable', { limit: format.percent(bearableFall) })} hint={t(answers.capacity === 1 ? 'result.bearableHome' : 'result.bearableHint')} />
+          <ListRow
+            icon="shield"
+            label={t('result.bearable', {
+              limit: format.percent(bearableFall),
+            })}
+            hint={t(
+              answers.capacity === 1
+                ? 'result.bearableHome'
+                : 'result.bearableHint'
+            )}
+          />
           {wantsSustainable && (
             <ListRow icon="leaf" label={t('result.sustainable')} />
           )}

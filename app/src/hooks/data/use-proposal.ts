@@ -60,12 +60,24 @@ function asWish(choice: Choice, goal?: Goal): Wish {
 export function useProposal(draft: Draft, saver: Saver, goal?: Goal): Proposal {
   const { terms, models, modelFor } = useAdvice()
   const read = readDraft(draft)
-  const riskLevel = draft.riskLevel ?? recommend(read, saver, models, terms.today).riskLevel
+  const riskLevel =
+    draft.riskLevel ?? recommend(read, saver, models, terms.today).riskLevel
   const crownsAt = (level: number): CrownAdvice =>
-    adviseCrowns(read, modelFor({ family: draft.family, riskLevel: level }) ?? modelFor({ family: draft.family, riskLevel }), saver.bearableFall, terms)
+    adviseCrowns(
+      read,
+      modelFor({ family: draft.family, riskLevel: level }) ??
+        modelFor({ family: draft.family, riskLevel }),
+      saver.bearableFall,
+      terms
+    )
   const offered = crownsAt(Math.min(riskLevel, saver.riskScore))
   const crownTenths = draft.crownTenths ?? offered.advised
-  const recommendation = recommend({ ...read, crownTenths }, saver, models, terms.today)
+  const recommendation = recommend(
+    { ...read, crownTenths },
+    saver,
+    models,
+    terms.today
+  )
   const choice: Choice = {
     ...read,
     initial: goal ? Number(goal.valueCzk) : read.initial,

@@ -35,7 +35,11 @@ export function useSaveGoal(
     `${draftName}:keys`,
     {}
   )
-  const chosen = { ...choice, crownShare: tenthsText(crownTenths), name: draft.name.trim() }
+  const chosen = {
+    ...choice,
+    crownShare: tenthsText(crownTenths),
+    name: draft.name.trim(),
+  }
   const wanted = {
     ...chosen,
     plannedMonthlyCzk: monthly,

@@ -32,7 +32,8 @@ export const cancelFee = (validFrom: string): Promise<unknown> =>
 export const scheduleInterest = (interest: {
   validFrom: string
   rate: string
-}): Promise<unknown> => staffApi.post('/staff/settings/interest-rates', interest)
+}): Promise<unknown> =>
+  staffApi.post('/staff/settings/interest-rates', interest)
 
 export const cancelInterest = (validFrom: string): Promise<unknown> =>
   staffApi.delete(`/staff/settings/interest-rates/${validFrom}`)

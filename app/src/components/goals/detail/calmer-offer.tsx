@@ -14,7 +14,13 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 
 /** Offers more crowns to a goal that could fall further than she can bear. It changes nothing itself. */
-export function CalmerOffer({ goal, plan }: { goal: Goal; plan: Plan }): ReactElement | null {
+export function CalmerOffer({
+  goal,
+  plan,
+}: {
+  goal: Goal
+  plan: Plan
+}): ReactElement | null {
   const { t } = useTranslation('goals')
   const go = useGo()
   const format = useFormat()
@@ -36,7 +42,12 @@ export function CalmerOffer({ goal, plan }: { goal: Goal; plan: Plan }): ReactEl
           label={t('crowns.seeChange')}
           variant="link"
           compact
-          onPress={() => go.to('GoalFlow', { goalId: goal.id, crownShare: tenthsText(tenths) })}
+          onPress={() =>
+            go.to('GoalFlow', {
+              goalId: goal.id,
+              crownShare: tenthsText(tenths),
+            })
+          }
         />
       </Banner>
     </Section>

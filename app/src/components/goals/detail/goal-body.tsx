@@ -27,7 +27,9 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
   const isOpen = staysOpen(goal)
   const hasMoney = Number(goal.valueCzk) > 0
   // A goal of crowns alone waits for no funds.
-  const isInvested = goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0) || (hasMoney && plan.parts.cash === 100)
+  const isInvested =
+    goal.holdings.some(({ valueCzk }) => Number(valueCzk) > 0) ||
+    (hasMoney && plan.parts.cash === 100)
 
   return (
     <Page

@@ -19,7 +19,9 @@ export function GoalInterest({ goal }: { goal: GoalDetail }): ReactElement {
           icon="piggy-bank"
           label={t('crowns.accrued')}
           hint={t('crowns.accruedHint')}
-          trailing={<Amount value={goal.accruedInterestCzk} places="exact" signed />}
+          trailing={
+            <Amount value={goal.accruedInterestCzk} places="exact" signed />
+          }
         />
       )}
       <InterestNote />

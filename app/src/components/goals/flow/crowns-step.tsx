@@ -33,7 +33,13 @@ export function CrownsStep({ title, ...props }: Props): ReactElement {
     <Page title={title} plain>
       <Section gap="xl">
         <StepHeading title={t('crowns.title')} lead={t(`crowns.why.${why}`)} />
-        <Row gap="sm" align="stretch" wrap role="radiogroup" aria-label={t('crowns.title')}>
+        <Row
+          gap="sm"
+          align="stretch"
+          wrap
+          role="radiogroup"
+          aria-label={t('crowns.title')}
+        >
           <Mix {...props} tenths={least} />
           <Mix {...props} tenths={advised} isCalm />
         </Row>
@@ -59,7 +65,9 @@ function Mix({
   const theme = useTheme()
   const format = useFormat()
   const words = useGoalWords()
-  const { parts, outlook, badYearShare } = proposal.planIf({ crownTenths: tenths })
+  const { parts, outlook, badYearShare } = proposal.planIf({
+    crownTenths: tenths,
+  })
   return (
     <ChoiceCard
       name={t(isCalm ? 'crowns.calm' : 'crowns.growing')}
@@ -84,7 +92,10 @@ function Mix({
             label={t('outlook.lead', { time: words.duration(outlook.month) })}
             value={words.about(outlook.middle)}
           />
-          <CardFigure label={t('outlook.low')} value={words.about(outlook.low)} />
+          <CardFigure
+            label={t('outlook.low')}
+            value={words.about(outlook.low)}
+          />
         </>
       )}
     </ChoiceCard>

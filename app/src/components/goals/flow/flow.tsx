@@ -71,7 +71,8 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
 
   function onChange(asked: Partial<Draft>): void {
     // Her part in crowns was chosen for a purpose and a date, so going back to change either asks again.
-    const asksAgain = isFresh && step !== 'plan' && ('type' in asked || 'targetDate' in asked)
+    const asksAgain =
+      isFresh && step !== 'plan' && ('type' in asked || 'targetDate' in asked)
     const changed = asksAgain ? { ...asked, crownTenths: null } : asked
     const entries = (part: Partial<Draft>): [keyof Draft, never][] =>
       Object.entries(part) as [keyof Draft, never][]
@@ -121,7 +122,17 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
       {step === 'purpose' && <PurposeStep {...props} goal={goal} />}
       {step === 'target' && <TargetStep {...props} />}
       {step === 'amounts' && <AmountsStep {...props} proposal={proposal} />}
-      {step === 'crowns' && (<CrownsStep title={title} proposal={proposal} chosen={draft.crownTenths} onChoose={crownTenths => { setChanges(earlier => ({ ...earlier, crownTenths })); visit('plan') }} />)}
+      {step === 'crowns' && (
+        <CrownsStep
+          title={title}
+          proposal={proposal}
+          chosen={draft.crownTenths}
+          onChoose={crownTenths => {
+            setChanges(earlier => ({ ...earlier, crownTenths }))
+            visit('plan')
+          }}
+        />
+      )}
       {step === 'plan' && (
         <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
       )}

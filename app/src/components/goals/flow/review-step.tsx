@@ -131,7 +131,10 @@ export function ReviewStep({
         {plannedOf(goal, choice.monthly) !== null && (
           <Banner icon="repeat" message={t('changes.plannedNote')} />
         )}
-        <ChangePreview goalId={goal.id} change={{ ...choice, crownShare: tenthsText(choice.crownTenths) }} />
+        <ChangePreview
+          goalId={goal.id}
+          change={{ ...choice, crownShare: tenthsText(choice.crownTenths) }}
+        />
       </Section>
     </Page>
   )

@@ -17,7 +17,13 @@ interface Props {
 }
 
 /** One of a few mixes that stand side by side in a radio group. */
-export function ChoiceCard({ name, chosen, advised, onPress, children }: Props): ReactElement {
+export function ChoiceCard({
+  name,
+  chosen,
+  advised,
+  onPress,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation('goals')
   const { fontScale } = useWindowDimensions()
   return (

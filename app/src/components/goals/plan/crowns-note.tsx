@@ -36,7 +36,10 @@ export function CrownsNote({ proposal, onChange }: PlanProps): ReactElement {
         <Text>
           {isAdvised
             ? t(`crowns.reason.${crowns.reason}`, figures)
-            : t(plan.badYearShare > 0 ? 'crowns.within' : 'crowns.noFall', figures)}
+            : t(
+                plan.badYearShare > 0 ? 'crowns.within' : 'crowns.noFall',
+                figures
+              )}
         </Text>
       )}
       {plan.parts.cash > 0 && <InterestNote />}

@@ -131,7 +131,11 @@ export function OutlookSection({
           onMonthly={amount => onChange({ monthly: typed(amount) })}
           // A later date must not change a suggested mix that the fix counted on.
           onDate={targetDate =>
-            onChange({ targetDate, riskLevel: choice.riskLevel, crownTenths: choice.crownTenths })
+            onChange({
+              targetDate,
+              riskLevel: choice.riskLevel,
+              crownTenths: choice.crownTenths,
+            })
           }
           onTarget={amount => onChange({ targetAmount: typed(amount) })}
         />

@@ -83,7 +83,12 @@ function LevelCard({
   })
 
   return (
-    <ChoiceCard name={words.level(riskLevel)} chosen={riskLevel === proposal.choice.riskLevel} advised={riskLevel === proposal.recommendation.riskLevel} onPress={() => onChange({ riskLevel })}>
+    <ChoiceCard
+      name={words.level(riskLevel)}
+      chosen={riskLevel === proposal.choice.riskLevel}
+      advised={riskLevel === proposal.recommendation.riskLevel}
+      onPress={() => onChange({ riskLevel })}
+    >
       <Column gap="xs">
         <ShareBar share={parts.equity / 100} color={slices[0]} />
         <Text variant="caption" color="secondary">
@@ -96,11 +101,16 @@ function LevelCard({
         isLoss
       />
       {outlook.paidIn > 0 && (
-        <CardFigure label={t('risk.middle')} value={words.about(outlook.middle)} />
+        <CardFigure
+          label={t('risk.middle')}
+          value={words.about(outlook.middle)}
+        />
       )}
       <CardFigure
         label={t('risk.cost')}
-        value={format.percent((course.feeRate + fundsRate) * (1 - parts.cash / 100))}
+        value={format.percent(
+          (course.feeRate + fundsRate) * (1 - parts.cash / 100)
+        )}
       />
     </ChoiceCard>
   )

@@ -61,7 +61,8 @@ function Safeguard({
   const { crownTenths } = proposal.choice
   const isCovered =
     name === 'landing'
-      ? keptInCrowns({ landingSteps: 2, crownTenths }) === keptInCrowns({ landingSteps: 0, crownTenths })
+      ? keptInCrowns({ landingSteps: 2, crownTenths }) ===
+        keptInCrowns({ landingSteps: 0, crownTenths })
       : crownTenths === ALL_CROWNS
 
   function effect(): string {
@@ -83,7 +84,9 @@ function Safeguard({
       <Text variant="small" color="secondary">
         {t(`switches.${name}.text`)} {effect()}
       </Text>
-      {isSuggested && !isCovered && <Text variant="small">{t(`switches.${name}.why`)}</Text>}
+      {isSuggested && !isCovered && (
+        <Text variant="small">{t(`switches.${name}.why`)}</Text>
+      )}
     </Block>
   )
 }

@@ -22,7 +22,12 @@ import { useReportDraft } from '@/components/staff/draft'
 import { May } from '@/components/staff/may'
 import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
-import { cancelFee, cancelInterest, scheduleFee, scheduleInterest } from '@/lib/api/operations'
+import {
+  cancelFee,
+  cancelInterest,
+  scheduleFee,
+  scheduleInterest,
+} from '@/lib/api/operations'
 import { fractionOfPercent } from '@/lib/utils/typed-percent'
 
 import { FieldSlot } from './field-slot'
@@ -37,15 +42,27 @@ interface Props {
   today: string
 }
 
-const typedAsPercent = (schema: typeof newFeeRate): z.ZodType<NewRate, NewRate> =>
+const typedAsPercent = (
+  schema: typeof newFeeRate
+): z.ZodType<NewRate, NewRate> =>
   schema.extend({
     rate: z.string().transform(fractionOfPercent).pipe(schema.shape.rate),
   })
 
 /** `lead` is how many days ahead a change must be dated. */
 const KINDS = {
-  fee: { schema: typedAsPercent(newFeeRate), schedule: scheduleFee, cancel: cancelFee, lead: 1 },
-  interest: { schema: typedAsPercent(newInterestRate), schedule: scheduleInterest, cancel: cancelInterest, lead: 0 },
+  fee: {
+    schema: typedAsPercent(newFeeRate),
+    schedule: scheduleFee,
+    cancel: cancelFee,
+    lead: 1,
+  },
+  interest: {
+    schema: typedAsPercent(newInterestRate),
+    schedule: scheduleInterest,
+    cancel: cancelInterest,
+    lead: 0,
+  },
 }
 const FINE = { places: 4 }
 
@@ -88,7 +105,12 @@ function RateForm({ of, today }: Props): ReactElement {
           />
         </FieldSlot>
       </Row>
-      <Button label={t(`${of}.schedule`)} compact needsNetwork onPress={submit} />
+      <Button
+        label={t(`${of}.schedule`)}
+        compact
+        needsNetwork
+        onPress={submit}
+      />
       {asked && (
         <ActionDialog
           title={t(`${of}.question`)}
@@ -106,7 +128,11 @@ function RateForm({ of, today }: Props): ReactElement {
   )
 }
 
-export function DatedRates({ of, today, rates }: Props & { rates: TradingSettings['feeRates'] }): ReactElement {
+export function DatedRates({
+  of,
+  today,
+  rates,
+}: Props & { rates: TradingSettings['feeRates'] }): ReactElement {
   const { t } = useTranslation('staff')
   const format = useFormat()
   const inForce = rates.find(({ validFrom }) => (validFrom ?? '') <= today)

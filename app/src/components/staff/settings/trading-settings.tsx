@@ -18,7 +18,11 @@ export function TradingSettings(): ReactElement {
   return (
     <Drafts>
       <DatedRates of="fee" today={settings.today} rates={settings.feeRates} />
-<DatedRates of="interest" today={settings.today} rates={settings.interestRates} />
+      <DatedRates
+        of="interest"
+        today={settings.today}
+        rates={settings.interestRates}
+      />
       <Section title={t('drift.title')} hint={t('drift.hint')}>
         <PercentForm
           schema={driftChange}

@@ -34,7 +34,8 @@ export async function importInterest(
   const stored = await readInterestRates(ctx.db)
   const open = await firstOpenDay(ctx.db)
   const unknown = rows.filter(
-    row => !stored.some(({ date, rate }) => date === row.date && rate === row.rate)
+    row =>
+      !stored.some(({ date, rate }) => date === row.date && rate === row.rate)
   )
   const fresh = unknown.filter(({ date }) => !open || date >= open)
   const warnings: Text[] = []
@@ -54,7 +55,9 @@ export async function importInterest(
     await storeInterestRates(ctx.db, fresh)
     forget(ctx)
   }
-  const changed = fresh.filter(row => stored.some(({ date }) => date === row.date)).length
+  const changed = fresh.filter(row =>
+    stored.some(({ date }) => date === row.date)
+  ).length
   return {
     added: fresh.length - changed,
     changed,

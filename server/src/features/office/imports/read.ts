@@ -107,12 +107,10 @@ export function plainRows(
         .slice(0, limit)
         .map(plainItem)
     case 'custody':
-      return file.rows
-        .slice(0, limit)
-        .map(({ line, ...row }) => ({
-          ...row,
-          units: formatScaled(row.units, 12, 0),
-        }))
+      return file.rows.slice(0, limit).map(({ line, ...row }) => ({
+        ...row,
+        units: formatScaled(row.units, 12, 0),
+      }))
     case 'fills':
       return file.rows.slice(0, limit).map(({ line, ...row }) => ({
         ...row,
@@ -127,7 +125,9 @@ export function plainRows(
         ter: shareText(fund.ter),
       }))
     case 'interest':
-      return file.rows.slice(0, limit).map(({ date, rate }) => ({ date, rate: shareText(rate) }))
+      return file.rows
+        .slice(0, limit)
+        .map(({ date, rate }) => ({ date, rate: shareText(rate) }))
     case 'models':
       return file.rows
         .flatMap(({ family, riskLevel, weights }) =>

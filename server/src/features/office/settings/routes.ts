@@ -24,7 +24,11 @@ import { readInterestRates } from '../../market/interest-rates.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../market/trading.ts'
 import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { cancelFee, scheduleFee, showFeeChange } from './fee-rates.ts'
-import { cancelInterest, scheduleInterest, showInterestChange } from './interest-rates.ts'
+import {
+  cancelInterest,
+  scheduleInterest,
+  showInterestChange,
+} from './interest-rates.ts'
 
 async function readSettings(ctx: Context): Promise<TradingSettings> {
   const rates = await ctx.db
@@ -38,7 +42,9 @@ async function readSettings(ctx: Context): Promise<TradingSettings> {
       validFrom: index === rates.length - 1 ? null : validFrom,
       rate: shareText(rate),
     })),
-    interestRates: (await readInterestRates(ctx.db)).reverse().map(({ date, rate }) => ({ validFrom: date, rate: shareText(rate) })),
+    interestRates: (await readInterestRates(ctx.db))
+      .reverse()
+      .map(({ date, rate }) => ({ validFrom: date, rate: shareText(rate) })),
     driftThreshold: await readSetting(ctx.db, DRIFT_THRESHOLD),
     assumptions: await readSetting(ctx.db, ASSUMPTIONS),
   }
@@ -68,7 +74,10 @@ export const settingsRoutes: Routes = (api, outer) => {
     '/staff/settings',
     {
       config: STAFF_READS,
-      schema: { summary: 'The fee, interest, threshold and assumptions', response },
+      schema: {
+        summary: 'The fee, interest, threshold and assumptions',
+        response,
+      },
     },
     () => readSettings(outer)
   )
@@ -121,7 +130,12 @@ export const settingsRoutes: Routes = (api, outer) => {
     show: (ctx, { body }) =>
       showInterestChange(ctx, body.validFrom, parseShare(body.rate)),
     async run(ctx, { body, staffId }) {
-      await scheduleInterest(ctx, staffId, body.validFrom, parseShare(body.rate))
+      await scheduleInterest(
+        ctx,
+        staffId,
+        body.validFrom,
+        parseShare(body.rate)
+      )
       return readSettings(ctx)
     },
   })

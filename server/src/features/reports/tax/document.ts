@@ -75,7 +75,10 @@ function writeSummary(
 
   if (summary.interestCzk !== '0.00') {
     paper.heading(say('interest'))
-    paper.paragraph(`${say('interestPaid')}: ${show.money(summary.interestCzk)}`, 'strong')
+    paper.paragraph(
+      `${say('interestPaid')}: ${show.money(summary.interestCzk)}`,
+      'strong'
+    )
     paper.paragraph(say('interestGross'))
   }
 

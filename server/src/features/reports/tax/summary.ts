@@ -34,7 +34,11 @@ const present = ({ proceeds, cost, gain }: Outcome): SaleOutcome => ({
   gainCzk: moneyText(gain),
 })
 
-async function interestIn({ db }: Context, userId: string, year: number): Promise<Money> {
+async function interestIn(
+  { db }: Context,
+  userId: string,
+  year: number
+): Promise<Money> {
   const { total } = await db
     .selectFrom('ledger')
     .select(sql<Money>`coalesce(sum(amount), 0)`.as('total'))

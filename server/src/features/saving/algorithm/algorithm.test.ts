@@ -326,6 +326,7 @@ test("a preview's tax counts sales that are still open in another goal", async (
   const { client, goalId } = await invested(50_000)
   const other = await makeGoal(box, client)
   await fund(box, { id: other.id, userId: client.id }, 90_000)
+  await box.advance(4)
   await client.post(
     '/withdrawals',
     { goalId: other.id, amountCzk: 80_000 },
@@ -360,6 +361,7 @@ test('the soft landing moves a third into crowns 24 months before the date, and 
   })
   expect((await goal.read('/checkup')).landing).toEqual({
     steps: 0,
+    nextStep: 1,
     nextStepOn: firstStep,
   })
   await box.advance(3)

@@ -56,13 +56,19 @@ function brakeOf(
 }
 
 /** Leaves out the steps that her own part in crowns already covers. */
-function landingOf({ landing, targetDate, desk: { target } }: OpenGoal): Checkup['landing'] {
+function landingOf({
+  landing,
+  targetDate,
+  desk: { target },
+}: OpenGoal): Checkup['landing'] {
   if (!landing || !targetDate) return null
   const steps = target.landingSteps
   const nextStep = [1, 2].find(
-    landingSteps => keptInCrowns({ landingSteps, crownTenths: 0 }) > keptInCrowns(target)
+    landingSteps =>
+      keptInCrowns({ landingSteps, crownTenths: 0 }) > keptInCrowns(target)
   )
-  if (!nextStep) return steps > 0 ? { steps, nextStep: null, nextStepOn: null } : null
+  if (!nextStep)
+    return steps > 0 ? { steps, nextStep: null, nextStepOn: null } : null
   return { steps, nextStep, nextStepOn: landingDays(targetDate)[nextStep - 1]! }
 }
 

@@ -58,7 +58,12 @@ export async function previewGoal(
       firstYearFundsCzk: czk(cost.firstYearFunds),
       totalCzk: czk(cost.totalFee + cost.totalFunds),
     },
-    recommendation: { ...recommend(goal, saver, market.models, terms.today), crownShare: tenthsText(crowns.advised), crownReason: crowns.reason, leastCrownShare: tenthsText(crowns.least) },
+    recommendation: {
+      ...recommend(goal, saver, market.models, terms.today),
+      crownShare: tenthsText(crowns.advised),
+      crownReason: crowns.reason,
+      leastCrownShare: tenthsText(crowns.least),
+    },
     warnings: warningsFor(goal, saver, terms.today),
   }
 }

@@ -30,7 +30,11 @@ export const czk = (crowns: number): string => moneyText(estimated(crowns))
 const czkOrNull = (amount: Money | null): string | null =>
   amount === null ? null : moneyText(amount)
 
-export function presentProjection({ outlook, middleToday, chance }: Plan): Projection {
+export function presentProjection({
+  outlook,
+  middleToday,
+  chance,
+}: Plan): Projection {
   return {
     months: Math.round(outlook.month),
     paidInCzk: czk(outlook.paidIn),

@@ -1,5 +1,9 @@
 import type { Questionnaire } from '@autoinvest/contract/questionnaire'
-import { nameAnswers, profileOf, usualFallAt } from '@autoinvest/core/advice/questionnaire'
+import {
+  nameAnswers,
+  profileOf,
+  usualFallAt,
+} from '@autoinvest/core/advice/questionnaire'
 import type { Saver } from '@autoinvest/core/advice/recommendation'
 
 import type { Db } from '../../../db/tables.ts'
@@ -36,9 +40,11 @@ export async function readSaver(db: Db, userId: string): Promise<Saver | null> {
   const { riskScore, answers } = await readQuestionnaire(db, userId)
   if (riskScore === null) return null
   const named = nameAnswers(answers)
-  const { wantsSustainable = false, sellsAfterFall = false, bearableFall = usualFallAt(riskScore) } = named
-    ? profileOf(named)
-    : {}
+  const {
+    wantsSustainable = false,
+    sellsAfterFall = false,
+    bearableFall = usualFallAt(riskScore),
+  } = named ? profileOf(named) : {}
   return { riskScore, wantsSustainable, sellsAfterFall, bearableFall }
 }
 

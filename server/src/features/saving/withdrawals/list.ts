@@ -30,20 +30,31 @@ export function whyLess(amount: Money, reason: WithdrawalReason): Text | null {
   const fell = !reason.all && amount + fee < parseMoney(reason.asked)
   const interest = parseMoney(reason.interestAdded ?? '0')
   if (!fell && fee + interest === 0n) return null
-  const words = (locale: Locale, fall: string, charge: string, credit: string): string =>
-    [fell && fall, fee > 0n && `${charge} ${showMoney(fee, locale)}.`, interest > 0n && `${credit} ${showMoney(interest, locale)}.`]
+  const words = (
+    locale: Locale,
+    fall: string,
+    charge: string,
+    credit: string
+  ): string =>
+    [
+      fell && fall,
+      fee > 0n && `${charge} ${showMoney(fee, locale)}.`,
+      interest > 0n && `${credit} ${showMoney(interest, locale)}.`,
+    ]
       .filter(Boolean)
       .join(' ')
   return {
     cs: words(
       'cs',
       'Ceny před prodejem klesly, a tak posíláme vše, co v cíli zbylo.',
-      'Odečetli jsme poplatek za poslední dny:', 'Přidali jsme úrok za poslední dny:'
+      'Odečetli jsme poplatek za poslední dny:',
+      'Přidali jsme úrok za poslední dny:'
     ),
     en: words(
       'en',
       'Prices fell before the sale, so we are sending all that was left in the goal.',
-      'We deducted the fee for the last days:', 'We added the interest for the last days:'
+      'We deducted the fee for the last days:',
+      'We added the interest for the last days:'
     ),
   }
 }
