@@ -4,6 +4,7 @@
 export const FILTER_TYPES = [
   'deposit',
   'withdrawal',
+  'move',
   'fee',
   'interest',
   'rebalance',

@@ -7,6 +7,7 @@ import type { Text } from './text.ts'
 export const TYPE_NAMES: Record<TransactionType, Text> = {
   deposit: { cs: 'Vklad', en: 'Deposit' },
   withdrawal: { cs: 'Výběr', en: 'Withdrawal' },
+  move: { cs: 'Přesun mezi cíli', en: 'Move between goals' },
   fee: { cs: 'Poplatek', en: 'Fee' },
   interest: { cs: 'Úrok', en: 'Interest' },
   rebalance: { cs: 'Úprava složení', en: 'Mix adjustment' },
@@ -19,9 +20,13 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   correction: { cs: 'Oprava', en: 'Correction' },
 }
 
+/** In place of a goal's name, on a payment that its goals share. */
+export const ALL_GOALS: Text = { cs: 'Všechny cíle', en: 'All goals' }
+
 export const FILTER_NAMES: Record<FilterType, Text> = {
   deposit: { cs: 'Vklady', en: 'Deposits' },
   withdrawal: { cs: 'Výběry', en: 'Withdrawals' },
+  move: { cs: 'Přesuny mezi cíli', en: 'Moves between goals' },
   fee: { cs: 'Poplatky', en: 'Fees' },
   interest: { cs: 'Úroky', en: 'Interest' },
   rebalance: { cs: 'Úpravy složení', en: 'Mix adjustments' },
@@ -51,6 +56,7 @@ export const SUM_NAMES = {
   opening: { cs: 'Na začátku', en: 'At the start' },
   paidIn: { cs: 'Vloženo', en: 'Paid in' },
   takenOut: { cs: 'Vybráno', en: 'Taken out' },
+  moved: { cs: 'Přesuny', en: 'Moves' },
   fee: { cs: 'Poplatek', en: 'Fee' },
   interest: { cs: 'Úrok', en: 'Interest' },
   corrected: { cs: 'Opravy', en: 'Corrections' },

@@ -129,7 +129,8 @@ export const transaction = z.object({
   /** What it did to the goal's money. Zero while under way, when failed, and for a rebalance. */
   signedCzk: money,
   status,
-  goalId: z.string(),
+  /** Null on a payment for all goals, whose `goalName` lists those that got a part. */
+  goalId: z.string().nullable(),
   goalName: z.string(),
   /** Set while it is under way. */
   progress: progress.nullable(),
@@ -144,6 +145,8 @@ const feeWorking = z.object({
   /** Yearly, as a fraction; the days' average if it changed. */
   rate: decimal,
   days: z.int(),
+  /** What a move between goals added to the result, or took from it. */
+  carriedCzk: money.nullable(),
 })
 export type FeeWorking = z.infer<typeof feeWorking>
 
@@ -154,6 +157,16 @@ export const transactionDetail = transaction.extend({
   fee: feeWorking.nullable(),
   /** Worked out as the fee is, on the goal's crowns. */
   interest: feeWorking.nullable(),
+  /** Where a payment for all goals went, and why. */
+  parts: z.array(
+    z.object({
+      goalId: z.string(),
+      goalName: z.string(),
+      share: decimal,
+      amountCzk: money,
+      why: z.string(),
+    })
+  ),
   trades: z.array(trade),
 })
 export type TransactionDetail = z.infer<typeof transactionDetail>
@@ -165,6 +178,8 @@ export const activityTotals = z.object({
   count: z.int(),
   paidInCzk: money,
   takenOutCzk: money,
+  /** In less out, so nothing for both sides of a move. */
+  movedCzk: money,
   feeCzk: money,
   interestCzk: money,
   /** May be negative. */
@@ -184,12 +199,13 @@ export const statement = z.object({
 })
 export type Statement = z.infer<typeof statement>
 
-/** opening + paid in − taken out − fee + interest + corrected + market = closing. */
+/** opening + paid in − taken out + moves − fee + interest + corrected + market = closing. */
 const monthHeading = z.object({
   month: z.string(),
   openingCzk: money,
   paidInCzk: money,
   takenOutCzk: money,
+  movedCzk: money,
   feeCzk: money,
   interestCzk: money,
   correctedCzk: money,

@@ -21,6 +21,8 @@ export type SeriesPoint = z.infer<typeof point>
 const balance = z.object({
   valueCzk: money,
   depositedCzk: money,
+  /** From other goals, less what went to them. It is a part of net deposits. */
+  movedCzk: money,
   netDepositsCzk: money,
   /** Since the beginning, whatever the range. */
   gainCzk: money,

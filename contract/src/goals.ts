@@ -140,6 +140,10 @@ const expected = z.object({
       frequency: z.enum(FREQUENCIES),
       dayOfPeriod: z.int(),
       nextOn: z.string(),
+      // Parts of a payment for all goals change as the goals fill.
+      lastOn: z.string().optional(),
+      /** `ifShort` comes only while the goal is short, and counts only in its chance. */
+      when: z.enum(['later', 'ifShort']).optional(),
     })
   ),
   /** Instalments that have fallen due and have not arrived yet. */
@@ -185,7 +189,12 @@ export const goal = z.object({
   monthlyCzk: money,
   /** Left out of `expected`, for missing their last two instalments. */
   missedStandingOrders: z.array(
-    z.object({ planId: z.string(), amountCzk: money, since: z.string() })
+    z.object({
+      planId: z.string(),
+      amountCzk: money,
+      since: z.string(),
+      isShared: z.boolean(),
+    })
   ),
   /** The whole monthly amount that she has in mind, until she sets up a plan. */
   plannedMonthlyCzk: money.nullable(),

@@ -31,7 +31,9 @@ const noticeLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('transaction'), id: z.string() }),
   z.object({ to: z.literal('goal'), id: z.string() }),
   z.object({ to: z.literal('statement'), month: z.string() }),
-  z.object({ to: z.enum(['home', 'fees', 'identity', 'bank_account']) }),
+  z.object({
+    to: z.enum(['home', 'fees', 'identity', 'bank_account', 'split']),
+  }),
 ])
 export type NoticeLink = z.infer<typeof noticeLink>
 
@@ -42,6 +44,8 @@ const notice = z.object({
     'payment_failed',
     'plan_paused',
     'standing_order_missed',
+    'share_passed_on',
+    'split_ended',
     'withdrawal_requested',
     'withdrawal_paid',
     'withdrawal_rejected',

@@ -44,8 +44,11 @@ export type ReturnTo = z.output<typeof returnQuery>['returnTo']
 /** The phone app's own link, which a checkout ends on. */
 export const APP_LINK = 'autoinvest://'
 
+/** Null pays all goals, by their shares. */
+export const payeeId = id.toLowerCase().nullable()
+
 export const newPayment = returnQuery.extend({
-  goalId: id,
+  goalId: payeeId,
   method: z.enum(PAYMENT_METHODS),
   amountCzk: paymentAmount,
 })
@@ -74,7 +77,7 @@ const paymentStatus = z.enum([
 
 export const payment = z.object({
   id: z.string(),
-  goalId: z.string(),
+  goalId: z.string().nullable(),
   planId: z.string().nullable(),
   method: z.enum([...PAYMENT_METHODS, 'standing_order']),
   amountCzk: money,

@@ -2,7 +2,7 @@ import { FREQUENCIES, LAST_DAY } from '@autoinvest/core/calendar/schedule'
 import * as z from 'zod'
 
 import { id, instant, money, pageQuery } from './common.ts'
-import { bankDetails, paymentAmount, returnQuery } from './payments.ts'
+import { bankDetails, payeeId, paymentAmount, returnQuery } from './payments.ts'
 import { says } from './text.ts'
 
 export const PLAN_METHODS = ['standing_order', 'card'] as const
@@ -28,7 +28,11 @@ const terms = z.object({
 })
 
 export const newPlan = terms
-  .extend({ ...returnQuery.shape, goalId: id, method: z.enum(PLAN_METHODS) })
+  .extend({
+    ...returnQuery.shape,
+    goalId: payeeId,
+    method: z.enum(PLAN_METHODS),
+  })
   .refine(plan => plan.dayOfPeriod <= LAST_DAY[plan.frequency], {
     path: ['dayOfPeriod'],
     error: noSuchDay,
@@ -45,7 +49,8 @@ export type PlanChange = z.input<typeof planChange>
 
 export const recurringPlan = z.object({
   id: z.string(),
-  goalId: z.string(),
+  /** Null for a plan that pays all goals. */
+  goalId: z.string().nullable(),
   amountCzk: money,
   frequency: z.enum(FREQUENCIES),
   dayOfPeriod: z.int(),

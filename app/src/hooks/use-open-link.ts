@@ -7,6 +7,7 @@ import { useGo } from './use-go'
 const SCREENS = {
   home: 'Home',
   fees: 'Fees',
+  split: 'Split',
   identity: 'Identity',
   bank_account: 'BankAccount',
 } as const

@@ -31,7 +31,13 @@ type GoalParams = {
   GoalDetail: { goalId: string }
 }
 
+/** As the `goalId` of a payment or a plan: all goals, by their shares. */
+export const ALL = 'all'
+
 type MoneyParams = {
+  Split: undefined
+  /** From `goalId`, perhaps with an offered destination and amount. */
+  Move: { goalId: string; to?: string; amount?: string }
   Invest: { goalId?: string; amount?: string } | undefined
   Recurring: { goalId: string; amount?: string }
   Payment: { paymentId: string }

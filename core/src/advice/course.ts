@@ -9,6 +9,7 @@ import type { Assumptions } from './assumptions.ts'
 import {
   dueDatesBetween,
   type ExpectedPayments,
+  paidUntil,
   periodGoneBy,
   TIMES_A_YEAR,
 } from './payments.ts'
@@ -85,7 +86,12 @@ export function depositsUntil(
     const count = dueDatesBetween(payment, payment.nextOn, end)
     const gap = 12 / TIMES_A_YEAR[payment.frequency]
     const goneBy = periodGoneBy(payment, end)
-    for (let index = 0; index < count; index++) {
+    const paid = dueDatesBetween(
+      payment,
+      payment.nextOn,
+      paidUntil(payment, end)
+    )
+    for (let index = count - paid; index < count; index++) {
       const beforeEnd = Math.min(months, (goneBy + index) * gap)
       const stepsLater = Math.min(Math.floor(beforeEnd), steps - 1)
       const early = (beforeEnd - stepsLater) / Math.min(1, months - stepsLater)

@@ -13,6 +13,13 @@ import { nextInstalment, type Schedule } from '../calendar/schedule.ts'
 export interface RegularPayment extends Schedule {
   amount: number
   nextOn: Day
+  lastOn?: Day
+  /**
+   * For a part of a payment for all goals. `later` starts when another goal
+   * fills. `ifShort` comes only while this one is short, so it counts towards
+   * the chance and nothing else.
+   */
+  when?: 'later' | 'ifShort'
 }
 
 /** All that a goal expects to be paid, in crowns. */
@@ -74,27 +81,39 @@ export function periodGoneBy(schedule: Schedule, day: Day): number {
   )
 }
 
+export const isFirm = ({ when }: RegularPayment): boolean => when !== 'ifShort'
+
+/** A regular payment's last day, if it has one before this day. */
+export const paidUntil = ({ lastOn }: RegularPayment, day: Day): Day =>
+  lastOn && lastOn < day ? lastOn : day
+
 /** The number of regular payments up to a day, and their sum. */
 export function paymentsUntil(
   regular: RegularPayment[],
   day: Day
 ): { count: number; total: number } {
   const sum = { count: 0, total: 0 }
-  for (const payment of regular) {
-    const count = dueDatesBetween(payment, payment.nextOn, day)
+  for (const payment of regular.filter(isFirm)) {
+    const count = dueDatesBetween(
+      payment,
+      payment.nextOn,
+      paidUntil(payment, day)
+    )
     sum.count += count
     sum.total += count * payment.amount
   }
   return sum
 }
 
-/** Regular payments as whole crowns a month. */
+/** Regular payments as whole crowns a month, as they stand now. */
 export function monthlyTotal(regular: RegularPayment[]): number {
   return Math.round(
-    regular.reduce(
-      (sum, { amount, frequency }) =>
-        sum + (frequency === 'weekly' ? (amount * 52) / 12 : amount),
-      0
-    )
+    regular
+      .filter(({ when }) => !when)
+      .reduce(
+        (sum, { amount, frequency }) =>
+          sum + (frequency === 'weekly' ? (amount * 52) / 12 : amount),
+        0
+      )
   )
 }

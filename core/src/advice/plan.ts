@@ -17,7 +17,12 @@ import {
   partsOfHundred,
   sharesIn,
 } from './mix.ts'
-import { type ExpectedPayments, monthlyFrom, periodGoneBy } from './payments.ts'
+import {
+  type ExpectedPayments,
+  isFirm,
+  monthlyFrom,
+  periodGoneBy,
+} from './payments.ts'
 import { chanceOf, type Outlook, outlookOf } from './projection.ts'
 
 /** What a saver has in mind, in crowns. */
@@ -87,10 +92,14 @@ export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
     deposits,
     partInstalment: wish.targetDate
       ? 0
-      : regular.reduce(
-          (sum, payment) => sum + payment.amount * periodGoneBy(payment, end),
-          0
-        ),
+      : regular
+          .filter(
+            ({ nextOn, lastOn = '9999' }) => nextOn <= end && end < lastOn
+          )
+          .reduce(
+            (sum, payment) => sum + payment.amount * periodGoneBy(payment, end),
+            0
+          ),
     shares: sharesIn(model.weights),
     brake: wish.brake,
     landing: wish.landing && wish.targetDate !== null,
@@ -103,7 +112,16 @@ export function courseOf(wish: Wish, model: Model, terms: Terms): Course {
 
 /** All that the saver is told about a wish in one model. */
 export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
-  const course = courseOf(wish, model, terms)
+  const regular = wish.expected.regular.filter(isFirm)
+  const course = courseOf(
+    { ...wish, expected: { ...wish.expected, regular } },
+    model,
+    terms
+  )
+  const ifShort =
+    regular.length < wish.expected.regular.length
+      ? courseOf(wish, model, terms)
+      : course
   const target = shapeTarget(
     model,
     0,
@@ -126,7 +144,7 @@ export function planOf(wish: Wish, model: Model, terms: Terms): Plan {
     middleToday: course.months > LONG_WAIT ? outlook.middle / prices : null,
     chance: dateHasCome(wish, terms.today)
       ? null
-      : wish.targetAmount && chanceOf(course, wish.targetAmount),
+      : wish.targetAmount && chanceOf(ifShort, wish.targetAmount),
     badYearShare: badYearShare(target.funds, terms.assumptions),
     fundsRate,
     cost: costOf(course, fundsRate),

@@ -53,6 +53,11 @@ const KINDS = {
   restatement: { payer: 'goal', payee: 'house', term: 'market' },
   /** The units that put a sale right, either way. */
   retrade: { payer: 'goal', payee: 'house', term: 'market' },
+  // A move swaps funds for crowns with `transit`, which hands both on to the other goal.
+  units_out: { payer: 'transit', payee: 'goal', term: 'market' },
+  move_out: { payer: 'goal', payee: 'transit', term: 'moved' },
+  move_in: { payer: 'transit', payee: 'goal', term: 'moved' },
+  units_in: { payer: 'goal', payee: 'transit', term: 'market' },
   shortfall: { payer: 'owed', payee: 'bank' },
   repayment: { payer: 'bank', payee: 'owed' },
   unmatched: { payer: 'bank', payee: 'unmatched' },

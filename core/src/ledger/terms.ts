@@ -10,6 +10,8 @@ import type { Money } from '../money/amounts.ts'
 export const TERMS = {
   paidIn: { sign: 1n, total: 'deposited', isOwn: true },
   takenOut: { sign: -1n, total: 'withdrawn', isOwn: true },
+  /** In less out, so it adds up to nothing over a client's goals. */
+  moved: { sign: 1n, total: 'moved', isOwn: true },
   fee: { sign: -1n, total: 'fees', isOwn: false },
   interest: { sign: 1n, total: 'interest', isOwn: false },
   corrected: { sign: 1n, total: 'corrections', isOwn: false },

@@ -1,4 +1,4 @@
-import { type Money, type Share, WHOLE } from '../money/amounts.ts'
+import { type Money, moneyText, type Share, WHOLE } from '../money/amounts.ts'
 import { divideRounded } from '../money/decimal.ts'
 
 /** A fee or interest that has built up since it was last settled. */
@@ -31,6 +31,12 @@ export function accrue(
 
 export function feeDue(accrual: Accrual): Money {
   return accrual.exact / ACCRUAL_PER_HALER
+}
+
+/** What was carried over, for a working. Nothing if it is only a fraction of a haléř. */
+export function carriedOver({ carried }: Accrual): { carried?: string } {
+  const amount = carried / ACCRUAL_PER_HALER
+  return amount === 0n ? {} : { carried: moneyText(amount) }
 }
 
 /** The average value and the average rate that explain a charge or a credit. */

@@ -43,6 +43,8 @@ export interface OpenMonth {
   gains: Money[]
   /** May reach past `valuedOn`, and past its month. */
   flows: Flow[]
+  /** What it held at the month's end, if that has changed before the month was closed. */
+  heldAtEnd?: Holding[]
 }
 
 /** A goal's finished month. It never changes. */
@@ -57,8 +59,14 @@ export interface ClosedMonth extends TermSums {
   holdings: Holding[]
 }
 
+const copyOf = (holdings: Holding[]): Holding[] =>
+  holdings.map(holding => ({ ...holding }))
+
 /** Applies an entry to a goal's balances and to its month. */
 export function recordEntry(book: Balances & OpenMonth, entry: Entry): void {
+  const isUnclosed = book.gains.length > 0
+  if (entry.isin && isUnclosed && monthOf(entry.date) > monthOf(book.valuedOn))
+    book.heldAtEnd ??= copyOf(book.holdings)
   const added = applyEntry(book, entry)
   if (!added) return
   const { date } = entry
@@ -103,13 +111,14 @@ export const sumFlows = (flows: readonly Flow[]): TermSums =>
 
 /** Ends the month of `valuedOn`. Gives nothing if the goal was empty all through it. */
 export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
-  const { valuedOn, opening, gains } = book
+  const { valuedOn, opening, gains, heldAtEnd } = book
   const flows = book.flows.filter(flow => flow.date <= valuedOn)
   const net = netDepositsOn(valuedOn, netDeposits(book), book.flows)
   const closing = book.gain + net
   book.flows = book.flows.filter(flow => flow.date > valuedOn)
   book.gains = []
   book.opening = closing
+  if (heldAtEnd) delete book.heldAtEnd
   if (opening === 0n && closing === 0n && flows.length === 0) return null
   return {
     month: monthOf(valuedOn),
@@ -119,7 +128,7 @@ export function closeMonth(book: Balances & OpenMonth): ClosedMonth | null {
     netDeposits: net,
     gains,
     flows,
-    holdings: book.holdings.map(holding => ({ ...holding })),
+    holdings: heldAtEnd ?? copyOf(book.holdings),
   }
 }
 

@@ -11,6 +11,7 @@ import { begin, type Book, type Desk, end, post } from './book.ts'
 import {
   ACCRUAL_PER_HALER,
   accrue,
+  carriedOver,
   feeBasis,
   feeDue,
   newAccrual,
@@ -55,6 +56,7 @@ export function creditInterest(book: Book, desk: Desk, final: boolean): Money {
   if (amount === 0n) return 0n
   const { exact, carried, days } = book.interestAccrual
   const { averageValue, rate } = feeBasis(book.interestAccrual)
+  const fromElsewhere = carriedOver(book.interestAccrual)
   book.interestAccrual = newAccrual(exact % ACCRUAL_PER_HALER)
   const movement = begin(book, desk, {
     amount,
@@ -65,6 +67,7 @@ export function creditInterest(book: Book, desk: Desk, final: boolean): Money {
       averageValue: moneyText(averageValue),
       rate: shareText(rate),
       final,
+      ...fromElsewhere,
       earned: String(exact - carried),
       until: book.valuedOn,
     },

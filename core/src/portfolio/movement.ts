@@ -1,6 +1,7 @@
 import type { Day, Month } from '../calendar/days.ts'
 import type { Mend } from '../correcting/mend.ts'
 import type { Money, Units } from '../money/amounts.ts'
+import type { PartCause } from './sharing.ts'
 import type { Recipe } from './target.ts'
 import type { Quote } from './valuation.ts'
 
@@ -29,6 +30,7 @@ export type MovementType =
   | 'withdrawal'
   | 'fee'
   | 'interest'
+  | 'move'
   | 'rebalance'
   | 'reversal'
   | 'split'
@@ -51,11 +53,41 @@ export interface Working {
   rate: string
   /** Settled with a withdrawal, and not at the month's end. */
   final: boolean
+  /** Whole haléře from outside these days: a move, a correction, or a fee left unpaid. */
+  carried?: string
+}
+
+/** What one goal got of a payment for all goals. `id` is its deposit's, if it got anything. */
+export interface PaidPart {
+  id: string | null
+  goalId: string
+  amount: string
+  share: string
+  why: PartCause
 }
 
 /** Why a movement happened, with its inputs. Numbers are decimal strings. */
 export type Reason =
-  | { type: 'deposit' }
+  | {
+      type: 'deposit'
+      /** On a payment for all goals, which itself moves no money. */
+      parts?: PaidPart[]
+      /** On one of its parts: that payment's id and amount. */
+      partOf?: string
+      whole?: string
+    }
+  | {
+      type: 'move'
+      way: 'in' | 'out'
+      otherGoalId: string
+      /** The part of it that was plain crowns. */
+      crowns: string
+      /** What it added to this goal's accruals, on their scale. */
+      fee: string
+      interest: string
+      /** Its own day, if it came after that day's run. */
+      valuedOn: Day
+    }
   | {
       type: 'rebalance'
       cause: RebalanceCause
@@ -70,8 +102,6 @@ export type Reason =
     }
   | ({
       type: 'fee'
-      /** Whole haléře from outside these days: a correction, or a fee left unpaid. */
-      carried?: string
     } & Working)
   | ({
       type: 'interest'

@@ -11,7 +11,13 @@ import {
   isClosing,
   post,
 } from './book.ts'
-import { ACCRUAL_PER_HALER, feeBasis, feeDue, newAccrual } from './fee.ts'
+import {
+  ACCRUAL_PER_HALER,
+  carriedOver,
+  feeBasis,
+  feeDue,
+  newAccrual,
+} from './fee.ts'
 import { creditInterest } from './interest.ts'
 import { type Movement, takesAll, takesMoney } from './movement.ts'
 import { dropOrder, place } from './orders.ts'
@@ -93,7 +99,6 @@ function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
   const { accrual } = book
   const amount = feeDue(accrual)
   const { averageValue, rate } = feeBasis(accrual)
-  const carried = accrual.carried / ACCRUAL_PER_HALER
   book.accrual = newAccrual(accrual.exact % ACCRUAL_PER_HALER)
   if (amount === 0n) return null
   return begin(book, desk, {
@@ -105,7 +110,7 @@ function beginFee(book: Book, desk: Desk, final: boolean): Movement | null {
       averageValue: moneyText(averageValue),
       rate: shareText(rate),
       final,
-      ...(carried !== 0n && { carried: moneyText(carried) }),
+      ...carriedOver(accrual),
     },
   })
 }

@@ -19,6 +19,8 @@ export interface Reversal {
   amount?: Money
   /** For a chargeback. */
   account?: 'acquirer'
+  /** For a payment that several goals shared: what each got, in their order. */
+  got?: readonly Money[]
   /** Whether a withdrawal is past calling off. */
   stands: (withdrawal: Movement) => boolean
 }
@@ -65,8 +67,8 @@ function take(
 }
 
 /**
- * Takes a reversed deposit out of a client's goals, the one that got it first.
- * That goal's withdrawals give way, then the other goals pay, then their
+ * Takes a reversed deposit out of a client's goals, those that got it first.
+ * Their withdrawals give way, then the other goals pay, then their
  * withdrawals give way. The first goal is asked for the rest, which is owed.
  */
 export function takeBack<G extends Goal>(
@@ -81,15 +83,20 @@ export function takeBack<G extends Goal>(
     sent: [],
   }))
   const lacking = (): Money => amount - sum(parts.map(part => part.amount))
-  function ask(part: Part<G>, before: 'makeRoom' | 'nothing'): void {
-    const wanted = part.amount + lacking()
+  function ask(
+    part: Part<G>,
+    before: 'makeRoom' | 'nothing',
+    more: Money = lacking()
+  ): void {
+    const wanted = part.amount + more
     if (before === 'makeRoom') makeRoom(part, wanted, reversal)
     part.amount = min(wanted, available(part.goal.book, part.goal.desk.quotes))
   }
   const [first, ...others] = parts as [Part<G>, ...Part<G>[]]
-  ask(first, 'makeRoom')
+  reversal.got?.forEach((own, at) => ask(parts[at]!, 'makeRoom', own))
+  ask(first, reversal.got ? 'nothing' : 'makeRoom')
   for (const part of others) ask(part, 'nothing')
-  for (const part of others) ask(part, 'makeRoom')
+  for (const part of parts) ask(part, 'makeRoom')
   first.amount += lacking()
   const giving = parts.filter(
     part => part.amount > 0n || part.calledOff.length > 0

@@ -22,6 +22,7 @@ import { reconciliation } from './migrations/0017-reconciliation.ts'
 import { broker } from './migrations/0018-broker.ts'
 import { corrections } from './migrations/0019-corrections.ts'
 import { crowns } from './migrations/0020-crowns.ts'
+import { split } from './migrations/0021-split.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -47,6 +48,7 @@ const STEPS: Record<string, string[]> = {
   '0018-broker': broker,
   '0019-corrections': corrections,
   '0020-crowns': crowns,
+  '0021-split': split,
 }
 
 const REPORT_EVERY_MS = 10_000

@@ -9,6 +9,7 @@ import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
 import type { PaymentTables } from './tables/payments.ts'
 import type { ReconciliationTables } from './tables/reconciliation.ts'
+import type { SplitTables } from './tables/split.ts'
 import type { StaffTables } from './tables/staff.ts'
 import type { StatementTables } from './tables/statements.ts'
 
@@ -21,6 +22,7 @@ export type Tables = BookTables &
   MarketTables &
   PaymentTables &
   ReconciliationTables &
+  SplitTables &
   StaffTables &
   StatementTables
 

@@ -30,9 +30,11 @@ import { taxRoutes } from './reports/tax/routes.ts'
 import { underWayRoutes } from './reports/under-way/routes.ts'
 import { algorithmRoutes } from './saving/algorithm/routes.ts'
 import { goalRoutes } from './saving/goals/routes.ts'
+import { moveRoutes } from './saving/moves/routes.ts'
 import { paymentRoutes } from './saving/payments/routes.ts'
 import { planRoutes } from './saving/plans/routes.ts'
 import { questionnaireRoutes } from './saving/questionnaire/routes.ts'
+import { splitRoutes } from './saving/split/routes.ts'
 import { withdrawalRoutes } from './saving/withdrawals/routes.ts'
 
 export const ROUTES: Routes[] = [
@@ -50,6 +52,7 @@ export const ROUTES: Routes[] = [
   goalRoutes,
   latePaymentRoutes,
   marketRoutes,
+  moveRoutes,
   paymentRoutes,
   planRoutes,
   importRoutes,
@@ -57,6 +60,7 @@ export const ROUTES: Routes[] = [
   proposalRoutes,
   questionnaireRoutes,
   settingsRoutes,
+  splitRoutes,
   staffRoutes,
   auditRoutes,
   queueRoutes,

@@ -44,7 +44,7 @@ function Figure({ label, total, ...amount }: FigureProps): ReactElement {
   )
 }
 
-/** Start + paid in − taken out − fee + interest ± corrections ± market = end. */
+/** Start + paid in − taken out ± moves − fee + interest ± corrections ± market = end. */
 export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
   const { t } = useTranslation('activity')
   const { language } = useFormat()
@@ -59,6 +59,9 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
           label={name('takenOut')}
           value={-parseMoney(heading.takenOutCzk)}
         />
+        {Number(heading.movedCzk) !== 0 && (
+          <Figure label={name('moved')} value={heading.movedCzk} signed />
+        )}
         <Figure label={name('fee')} value={-parseMoney(heading.feeCzk)} />
         {Number(heading.interestCzk) > 0 && (
           <Figure label={name('interest')} value={heading.interestCzk} signed />
@@ -83,6 +86,7 @@ export function MonthSum({ heading }: { heading: MonthHeading }): ReactElement {
 
 const FLOWS = ['paidInCzk', 'takenOutCzk', 'feeCzk'] as const
 const SHOWN_IF_ANY = [
+  'movedCzk',
   'interestCzk',
   'correctedCzk',
   'rebalancedCzk',
@@ -92,6 +96,7 @@ const SHOWN_IF_ANY = [
 const TOTALS = {
   deposit: 'paidInCzk',
   withdrawal: 'takenOutCzk',
+  move: 'movedCzk',
   fee: 'feeCzk',
   interest: 'interestCzk',
   rebalance: 'rebalancedCzk',

@@ -10,7 +10,7 @@ import type {
 } from '@autoinvest/contract/activity'
 import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
 
-import { Pill } from '@/components/common/amount'
+import { Amount, Pill } from '@/components/common/amount'
 import { Button } from '@/components/common/button'
 import { Column, Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
@@ -20,6 +20,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { transactionQuery } from '@/lib/queries/activity'
 
+import { PaidParts } from './paid-parts'
 import { TradeGroups } from './trade-groups'
 import {
   isUnpaid,
@@ -75,6 +76,12 @@ function Working({
           value={`× ${format.percent(working.rate, { places: 4 })}`}
         />
         <DetailRow label={t('fee.days')} value={`× ${working.days} ÷ 365`} />
+        {working.carriedCzk && (
+          <DetailRow
+            label={t('carried')}
+            value={<Amount value={working.carriedCzk} places="exact" signed />}
+          />
+        )}
         <SumLine />
         <DetailRow
           strong
@@ -122,6 +129,7 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
         </Headline>
       </Row>
       <Text>{row.explanation}</Text>
+      <PaidParts parts={row.parts} whole={row.amountCzk} />
       {row.progress && <NextSteps {...row.progress} />}
       {isUnpaid(row) && (
         <Button
@@ -148,7 +156,9 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
           }
         />
         <DetailRow label={t('detail.date')} value={format.longDay(row.date)} />
-        <DetailRow label={t('filter.goal')} value={row.goalName} />
+        {row.goalId && (
+          <DetailRow label={t('filter.goal')} value={row.goalName} />
+        )}
         {row.type === 'deposit' && (
           <DetailRow label={t('detail.symbol')} value={row.variableSymbol} />
         )}

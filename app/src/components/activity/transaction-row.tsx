@@ -7,7 +7,11 @@ import type {
   Transaction,
   TransactionType,
 } from '@autoinvest/contract/activity'
-import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import {
+  ALL_GOALS,
+  STATUS_NAMES,
+  TYPE_NAMES,
+} from '@autoinvest/contract/activity-words'
 import { parseMoney } from '@autoinvest/core/money/amounts'
 
 import { Amount } from '@/components/common/amount'
@@ -26,6 +30,7 @@ const LOOKS: Record<
 > = {
   deposit: { icon: 'deposit', tone: 'success', sign: 1n },
   withdrawal: { icon: 'withdrawal', tone: 'info', sign: -1n },
+  move: { icon: 'swap', tone: 'info', sign: 1n },
   fee: { icon: 'percent', tone: 'neutral', sign: -1n },
   interest: { icon: 'piggy-bank', tone: 'success', sign: 1n },
   rebalance: { icon: 'scale', tone: 'neutral', sign: 0n },
@@ -73,13 +78,13 @@ export function TransactionAmount({
 }): ReactElement | null {
   if (row.type === 'split' || row.type === 'merger') return null
   const sign = isVoid(row) || isUnpaid(row) ? 0n : LOOKS[row.type].sign
+  const goesEitherWay = row.type === 'correction' || row.type === 'move'
   const Figure = isVoid(row) ? VoidAmount : Amount
   return (
     <Figure
       variant={variant}
       value={
-        parseMoney(row.type === 'correction' ? row.signedCzk : row.amountCzk) *
-        (sign || 1n)
+        parseMoney(goesEitherWay ? row.signedCzk : row.amountCzk) * (sign || 1n)
       }
       signed={sign !== 0n}
       color={sign === 0n ? 'secondary' : 'text'}
@@ -127,7 +132,7 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
             {[
               row.trade && TYPE_NAMES[row.type][language],
               format.shortDay(row.date),
-              row.goalName,
+              row.goalName || ALL_GOALS[language],
             ]
               .filter(Boolean)
               .join(' · ')}

@@ -44,6 +44,15 @@ export function GoalList({ goals, offline }: Props): ReactElement {
         ) : (
           <Text color="secondary">{t('goals.allClosed')}</Text>
         )}
+        {open.length > 1 && (
+          <Button
+            label={t('goals.onePayment')}
+            icon="pie-chart"
+            variant="quiet"
+            disabled={offline}
+            onPress={() => go.to('Split')}
+          />
+        )}
       </Section>
       {closed.length > 0 && (
         <Section title={t('goals.closed')} gap="md">

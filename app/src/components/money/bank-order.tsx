@@ -15,7 +15,7 @@ import { inFours } from '@/lib/utils/iban'
 const QR_SIZE = 168
 
 interface Props {
-  order: Partial<BankDetails> & { amountCzk: string }
+  order: Partial<BankDetails> & { amountCzk?: string }
   standing?: boolean
 }
 
@@ -45,11 +45,13 @@ export function BankOrder({ order, standing }: Props): ReactElement {
       <Column gap="none">
         <CopyRow label={t('bank.account')} value={accountNumber} />
         <CopyRow label={t('bank.symbol')} value={variableSymbol} />
-        <CopyRow
-          label={t('amount')}
-          value={format.money(order.amountCzk)}
-          copyText={String(Number(order.amountCzk))}
-        />
+        {order.amountCzk && (
+          <CopyRow
+            label={t('amount')}
+            value={format.money(order.amountCzk)}
+            copyText={String(Number(order.amountCzk))}
+          />
+        )}
         <CopyRow
           label={t('bank.iban')}
           value={inFours(account)}

@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
+import { useQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -12,18 +12,33 @@ import { GOAL_ICONS } from '@/components/goals/goal-icons'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { goalsQuery } from '@/lib/queries/goals'
+import { splitQuery } from '@/lib/queries/split'
 import { staysOpen } from '@/lib/utils/goal-state'
+import { ALL } from '@/types/routes'
 
 /** The first step of investing, when no goal was given. */
 export function GoalChoice(): ReactElement {
-  const { t } = useTranslation('money')
+  const { t } = useTranslation(['money', 'split'])
   const format = useFormat()
   const go = useGo()
   const goals = useSuspenseQuery(goalsQuery).data.items.filter(staysOpen)
+  const hasShares = !!useQuery(splitQuery).data?.parts.length
   return (
     <Page title={t('invest.title')} plain>
       {goals.length > 0 ? (
         <Section title={t('invest.whichGoal')} gap="none">
+          {goals.length > 1 && (
+            <ListRow
+              leading={<IconBadge name="pie-chart" />}
+              label={t('split:allGoals')}
+              hint={t('split:allGoalsHint')}
+              onPress={() =>
+                hasShares
+                  ? go.replace('Invest', { goalId: ALL })
+                  : go.replace('Split')
+              }
+            />
+          )}
           {goals.map(goal => (
             <ListRow
               key={goal.id}

@@ -19,6 +19,7 @@ import { Toggle } from '@/components/common/chips'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { IdentityBanner } from '@/components/account/banners'
+import { usePayee } from '@/hooks/data/use-payee'
 import { useGo } from '@/hooks/use-go'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
 import { useOnline } from '@/hooks/use-online'
@@ -26,11 +27,9 @@ import { useAppDispatch } from '@/hooks/use-store'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { createPayment } from '@/lib/api/payments'
 import { queryClient } from '@/lib/queries/client'
-import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
 import { underWayQuery } from '@/lib/queries/under-way'
-import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
 import { checkoutOpened } from '@/store/slices/checkouts'
 
@@ -44,17 +43,17 @@ interface Props {
 }
 
 export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
-  const { t } = useTranslation('money')
+  const { t } = useTranslation(['money', 'split'])
   const go = useGo()
   const dispatch = useAppDispatch()
   const online = useOnline()
   const keys = useIdempotencyKey()
   usePrefetchQuery(paymentOptionsQuery)
-  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
+  const payee = usePayee(goalId)
   const { data: profile } = useSuspenseQuery(profileQuery)
   const { data: options } = useSuspenseQuery(paymentOptionsQuery)
   const { control, formState, getValues } = useZodForm(newPayment, {
-    goalId,
+    goalId: payee.id,
     method: options.methods[0],
     amountCzk: typedAmount(amount),
   })
@@ -75,7 +74,8 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
     },
   })
 
-  if (!staysOpen(goal)) return <ClosedGoal title={t('invest.title')} />
+  if (!payee.isOpen)
+    return <ClosedGoal title={t('invest.title')} isAll={!payee.id} />
 
   const busy = isPending || opened !== null
   const ready = formState.isValid && profile.kycStatus === 'approved' && online
@@ -118,7 +118,11 @@ export function InvestForm({ goalId, amount = '' }: Props): ReactElement {
           />
         )}
         <DepositAmount
-          label={t('invest.amount', { goal: goal.name })}
+          label={
+            payee.name === null
+              ? t('split:amount')
+              : t('invest.amount', { goal: payee.name })
+          }
           value={String(typed.value)}
           onChange={typed.onChange}
           onSubmit={pay}

@@ -47,7 +47,9 @@ export function PaymentBody({
       footer={
         <Button
           label={t('common:done')}
-          onPress={() => go.backTo('GoalDetail', { goalId })}
+          onPress={() =>
+            goalId ? go.backTo('GoalDetail', { goalId }) : go.to('Home')
+          }
         />
       }
     >

@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { isWaiting } from '@/lib/queries/payments'
 import type { Tone } from '@/lib/theme'
+import { ALL } from '@/types/routes'
 
 import { Checkout } from './checkout'
 
@@ -68,14 +69,18 @@ export function PaymentResult({ payment }: { payment: Payment }): ReactElement {
             needsNetwork
             onPress={() =>
               go.replace('Invest', {
-                goalId,
+                goalId: goalId ?? ALL,
                 amount: payment.amountCzk,
               })
             }
           />
         )}
-        {result === 'goalClosed' ? (
-          <Button label={t('closed.action')} onPress={() => go.to('Home')} />
+        {result === 'goalClosed' || !goalId ? (
+          <Button
+            label={t('closed.action')}
+            variant={failed || checkoutUrl ? 'quiet' : 'primary'}
+            onPress={() => go.to('Home')}
+          />
         ) : (
           <Button
             label={t('toGoal')}

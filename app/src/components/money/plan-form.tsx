@@ -20,6 +20,7 @@ import { Field } from '@/components/common/field'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import type { Payee } from '@/hooks/data/use-payee'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
 import { changePlan, createPlan } from '@/lib/api/payments'
@@ -32,7 +33,7 @@ import { ScheduleFields } from './schedule-fields'
 const MID_MONTH: Schedule = { frequency: 'monthly', dayOfPeriod: 15 }
 
 interface Props {
-  goal: { id: string; name: string }
+  payee: Payee
   /** The plan to change. Without one, the form starts a new plan. */
   plan?: RecurringPlan
   amount: string
@@ -41,8 +42,8 @@ interface Props {
 }
 
 /** Two steps: how much, then when and how. */
-export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
-  const { t } = useTranslation(['money', 'common'])
+export function PlanForm({ payee, plan, ...form }: Props): ReactElement {
+  const { t } = useTranslation(['money', 'common', 'split'])
   const format = useFormat()
   const { data: profile } = useSuspenseQuery(profileQuery)
   const { data: options } = useSuspenseQuery(paymentOptionsQuery)
@@ -81,7 +82,11 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
           <OfflineBanner />
           <IdentityBanner />
           <DepositAmount
-            label={t('plan.amount', { goal: goal.name })}
+            label={
+              payee.name === null
+                ? t('split:planAmount')
+                : t('plan.amount', { goal: payee.name })
+            }
             value={typed}
             onChange={setTyped}
             onSubmit={next}
@@ -92,7 +97,7 @@ export function PlanForm({ goal, plan, ...form }: Props): ReactElement {
   }
 
   const { frequency, dayOfPeriod } = schedule
-  const asked = { goalId: goal.id, amountCzk: typed, frequency, dayOfPeriod }
+  const asked = { goalId: payee.id, amountCzk: typed, frequency, dayOfPeriod }
   const summary = t(
     `plan.${plan?.status === 'paused' ? 'summaryPaused' : 'summary'}.${frequency}`,
     {

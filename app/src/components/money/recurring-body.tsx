@@ -15,14 +15,13 @@ import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Sheet } from '@/components/common/sheet'
 import { Text } from '@/components/common/text'
+import { usePayee } from '@/hooks/data/use-payee'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { useOnline } from '@/hooks/use-online'
 import { getPlan } from '@/lib/api/payments'
 import { refreshAll } from '@/lib/queries/client'
-import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery, plansQuery } from '@/lib/queries/payments'
-import { staysOpen } from '@/lib/utils/goal-state'
 import { typedAmount } from '@/lib/utils/keypad'
 
 import { BankOrder } from './bank-order'
@@ -48,8 +47,8 @@ export function RecurringBody({
   const go = useGo()
   const online = useOnline()
   usePrefetchQuery(paymentOptionsQuery)
-  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
-  const { data: plans } = useSuspenseQuery(plansQuery(goalId))
+  const payee = usePayee(goalId)
+  const { data: plans } = useSuspenseQuery(plansQuery(payee.id))
   const [editing, setEditing] = useState<RecurringPlan | 'new' | null>(
     amount || plans.length === 0 ? 'new' : null
   )
@@ -59,13 +58,15 @@ export function RecurringBody({
   // A checkout's link lasts 30 minutes, so a fresh one is fetched.
   const cardLink = useMutation({ mutationFn: getPlan, onSuccess: setSettingUp })
 
-  if (!staysOpen(goal)) return <ClosedGoal title={t('plan.title')} />
+  // Plans for all goals outlive their goals, and can still be cancelled.
+  if (!payee.isOpen && plans.length === 0)
+    return <ClosedGoal title={t('plan.title')} isAll={!payee.id} />
 
   if (editing) {
     const plan = editing === 'new' ? undefined : editing
     return (
       <PlanForm
-        goal={goal}
+        payee={payee}
         plan={plan}
         amount={typedAmount(plan?.amountCzk ?? amount ?? '')}
         onBack={plans.length > 0 ? () => setEditing(null) : go.back}

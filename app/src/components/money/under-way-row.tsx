@@ -9,6 +9,7 @@ import { Sheet } from '@/components/common/sheet'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
+import { ALL } from '@/types/routes'
 
 interface Props {
   item: UnderWayItem
@@ -73,7 +74,7 @@ function useWording(item: UnderWayItem): Wording {
       return {
         icon: 'repeat',
         ...worded(item.kind, item.amountCzk),
-        action: () => item.goal && go.to('Recurring', { goalId: item.goal.id }),
+        action: () => go.to('Recurring', { goalId: item.goal?.id ?? ALL }),
       }
     case 'payout_returned':
       return {

@@ -16,6 +16,8 @@ const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   deposit_received: ['deposit', 'success'],
   payment_failed: ['card', 'danger'],
   standing_order_missed: ['bank', 'warning'],
+  share_passed_on: ['pie-chart', 'info'],
+  split_ended: ['pie-chart', 'warning'],
   plan_paused: ['pause', 'warning'],
   withdrawal_requested: ['withdrawal', 'info'],
   withdrawal_paid: ['withdrawal', 'info'],

@@ -57,7 +57,7 @@ export function LargeBalance({ label, balance, point }: Props): ReactElement {
         />
         {showsPercent && <GainPill fraction={fraction} large />}
       </Row>
-      {Number(balance.depositedCzk) > 0 && (
+      {(Number(balance.depositedCzk) > 0 || hasWithdrawn) && (
         <Words>
           <Amount
             value={parseMoney(valueCzk) - parseMoney(netDepositsCzk)}

@@ -33,8 +33,9 @@ function YearlyReturn({ rate }: { rate: string | null }): ReactElement {
 export function Figures({ data }: { data: Performance }): ReactElement {
   const { t } = useTranslation()
   const [explained, setExplained] = useState(false)
+  const moved = parseMoney(data.movedCzk)
   const withdrawn =
-    parseMoney(data.depositedCzk) - parseMoney(data.netDepositsCzk)
+    parseMoney(data.depositedCzk) + moved - parseMoney(data.netDepositsCzk)
   const hasReturn = Number(data.valueCzk) > 0 || data.yearlyReturn !== null
   const name = (label: string): ReactElement => (
     <Text variant="small" color="secondary">
@@ -67,6 +68,12 @@ export function Figures({ data }: { data: Performance }): ReactElement {
           <Cell>
             {name(t('performance.withdrawn'))}
             <Amount value={withdrawn} />
+          </Cell>
+        )}
+        {moved !== 0n && (
+          <Cell>
+            {name(t('performance.moved'))}
+            <Amount value={moved} signed />
           </Cell>
         )}
         {data.range !== 'All' && (

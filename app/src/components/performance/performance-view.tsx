@@ -45,7 +45,9 @@ export function PerformanceView({
   const point = reading === null ? undefined : data.series[reading]
   const isDown =
     Number(data.valueCzk) > 0 &&
-    -Number(data.gainCzk) > WORRYING_LOSS * Number(data.depositedCzk)
+    -Number(data.gainCzk) >
+      WORRYING_LOSS *
+        (Number(data.depositedCzk) + Math.max(0, Number(data.movedCzk)))
   const updated = format.dateTime(data.refreshedAt)
   const day = data.pricesAsOf && format.day(data.pricesAsOf)
   const hasChart = data.series.length > 1

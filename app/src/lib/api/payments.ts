@@ -26,7 +26,7 @@ export const createPayment = (
 export const getPayment = (id: string): Promise<Payment> =>
   api.get(`/payments/${encodeURIComponent(id)}`, { returnTo }, { silent: true })
 
-export const getPlans = (goalId: string): Promise<Page<RecurringPlan>> =>
+export const getPlans = (goalId?: string): Promise<Page<RecurringPlan>> =>
   api.get('/recurring-plans', { goalId })
 
 export const getPlan = (id: string): Promise<RecurringPlan> =>

@@ -26,9 +26,13 @@ export const paymentQuery = (id: string): UseSuspenseQueryOptions<Payment> => ({
   },
 })
 
+/** A goal's plans or, with null, those for all goals. */
 export const plansQuery = (
-  goalId: string
+  goalId: string | null
 ): UseSuspenseQueryOptions<RecurringPlan[]> => ({
   queryKey: ['plans', goalId],
-  queryFn: async () => (await getPlans(goalId)).items,
+  queryFn: async () =>
+    (await getPlans(goalId ?? undefined)).items.filter(
+      plan => goalId !== null || plan.goalId === null
+    ),
 })

@@ -11,6 +11,11 @@ export const moneyRoutes: RouteList = {
     path: 'goals/:goalId/recurring',
     load: () => import('@/screens/money/recurring'),
   },
+  Split: { path: 'split', load: () => import('@/screens/money/split') },
+  Move: {
+    path: 'goals/:goalId/move',
+    load: () => import('@/screens/money/move'),
+  },
   Withdraw: {
     path: 'goals/:goalId/withdraw',
     load: () => import('@/screens/money/withdraw'),

@@ -72,6 +72,7 @@ export interface BookTables {
       valuedOn: Day
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
+      heldAtEnd: Json<[isin: string, units: string, cost: string][]> | null
       alignedModel: string | null
       alignedBrake: number
       alignedLanding: number
@@ -98,6 +99,7 @@ export interface BookTables {
       account: Account
       crowns: Money
     }
+  /** A payment for all goals has its client's id as its goal. Only its parts move money. */
   movements: OfGoal &
     Omit<Movement, 'orders' | 'reason'> & { reason: Json<Reason> }
   orders: OfGoal &

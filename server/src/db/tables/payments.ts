@@ -7,7 +7,8 @@ export interface PaymentTables {
   payments: {
     id: string
     userId: string
-    goalId: string
+    /** Null pays all goals, by their shares. */
+    goalId: string | null
     method: 'card' | 'bank_order' | 'pay_later' | 'standing_order'
     amount: Money
     status: 'created' | 'pending' | 'paid' | 'failed' | 'refunded'
@@ -24,7 +25,8 @@ export interface PaymentTables {
   recurringPlans: {
     id: string
     userId: string
-    goalId: string
+    /** Null pays all goals, by their shares. */
+    goalId: string | null
     amount: Money
     frequency: 'weekly' | 'monthly'
     dayOfPeriod: number

@@ -54,6 +54,15 @@ export async function readGoal(
   return goal
 }
 
+/** Any goals as they stand. The caller checks whose they are. Nothing is stored. */
+export async function readGoals(
+  ctx: Context,
+  goalIds: readonly string[]
+): Promise<Map<string, OpenGoal>> {
+  const goals = await withDesks(ctx, await loadBooks(ctx, { goalIds }))
+  return new Map(goals.map(goal => [goal.goalId, goal]))
+}
+
 /** All of a client's goals that have something under way. Nothing is stored. */
 export async function readBusyGoals(
   ctx: Context,

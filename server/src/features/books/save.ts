@@ -4,7 +4,11 @@ import {
   isBlank,
   type Changes,
 } from '@autoinvest/core/portfolio/book'
-import type { Movement, Order } from '@autoinvest/core/portfolio/movement'
+import type {
+  Movement,
+  Order,
+  PaidPart,
+} from '@autoinvest/core/portfolio/movement'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
 
@@ -175,25 +179,35 @@ export async function retireBooks(
     .execute()
 }
 
-/** Puts payments that failed in the timeline. No money moved, so the ledger gets nothing. */
-export async function recordFailedDeposits(
+/** A payment in the timeline that itself moved no money. With no goal, it is for all goals. */
+export interface BareDeposit extends Pick<Movement, 'id' | 'amount'> {
+  userId: string
+  goalId: string | null
+  parts?: PaidPart[]
+}
+
+/** For payments that `failed`, and for those that are `done` by their parts. The ledger gets nothing. */
+export async function recordBareDeposits(
   db: Db,
   day: Day,
-  payments: readonly (OfGoal & Pick<Movement, 'id' | 'amount'>)[]
+  status: 'failed' | 'done',
+  payments: readonly BareDeposit[]
 ): Promise<void> {
-  const rows = payments.map((payment): Row<Movement> => [
-    payment,
-    {
-      id: payment.id,
-      type: 'deposit',
-      status: 'failed',
-      createdOn: day,
-      postedOn: day,
-      amount: payment.amount,
-      reserved: 0n,
-      reason: { type: 'deposit' },
-      orders: [],
-    },
-  ])
+  const rows = payments.map(
+    ({ id, userId, goalId, amount, parts }): Row<Movement> => [
+      { userId, goalId: goalId ?? userId },
+      {
+        id,
+        type: 'deposit',
+        status,
+        createdOn: day,
+        postedOn: day,
+        amount,
+        reserved: 0n,
+        reason: { type: 'deposit', parts },
+        orders: [],
+      },
+    ]
+  )
   await insertMany(db, 'movements', MOVEMENT, rows)
 }

@@ -67,6 +67,13 @@ export function readBook(row: BookRow): Book {
     },
     alignedTo: readAlignedTo(row),
     movements: [],
+    ...(row.heldAtEnd && {
+      heldAtEnd: row.heldAtEnd.map(([isin, units, cost]) => ({
+        isin,
+        units: BigInt(units),
+        cost: BigInt(cost),
+      })),
+    }),
     ...totals(total => row[total]),
   }
 }
@@ -116,6 +123,15 @@ export const BOOK_COLUMNS: Columns<Book> = {
   ...amounts(['cash', 'opening', ...TOTAL_NAMES]),
   ...ARRAYS,
   ...DAILY_COLUMNS,
+  held_at_end: [
+    'json',
+    ({ heldAtEnd }: Book): string | null =>
+      heldAtEnd
+        ? JSON.stringify(
+            heldAtEnd.map(held => [held.isin, `${held.units}`, `${held.cost}`])
+          )
+        : null,
+  ],
 }
 
 export const MONTH_COLUMNS: Columns<ClosedMonth> = {

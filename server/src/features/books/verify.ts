@@ -48,8 +48,8 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
     'fees',
     db
       .selectFrom('movements')
-      .select(['goalId', 'status', 'createdOn', 'amount', 'reason'])
-      .where(sql<boolean>`type in ('fee', 'interest')`)
+      .select(['id', 'goalId', 'status', 'createdOn', 'amount', 'reason'])
+      .where(sql<boolean>`type in ('fee', 'interest', 'move')`)
       .orderBy('goalId')
   )
   const entries = await openCursor(
@@ -102,7 +102,12 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
       fees: await Array.fromAsync(fees(isOwn)),
       feeCorrected: row.feeCorrected,
     }
-    const found = await rebuild(entries(isOwn), row.valuedOn, markets).then(
+    const found = await rebuild(
+      entries(isOwn),
+      row.valuedOn,
+      markets,
+      stored.fees
+    ).then(
       rebuilt => compareGoal(stored, rebuilt),
       async (error: unknown) => {
         if (!(error instanceof RangeError)) throw error

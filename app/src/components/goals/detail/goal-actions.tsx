@@ -13,7 +13,7 @@ import { useOnline } from '@/hooks/use-online'
 import { staysOpen } from '@/lib/utils/goal-state'
 
 export function GoalActions({ goal }: { goal: Goal }): ReactElement {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation(['goals', 'split'])
   const go = useGo()
   const disabled = !useOnline()
   const params = { goalId: goal.id }
@@ -27,6 +27,14 @@ export function GoalActions({ goal }: { goal: Goal }): ReactElement {
             disabled={disabled}
             onPress={() => go.to('Recurring', params)}
           />
+          {Number(goal.valueCzk) > 0 && (
+            <Action
+              icon="swap"
+              label={t('split:move.tile')}
+              disabled={disabled}
+              onPress={() => go.to('Move', params)}
+            />
+          )}
           <Action
             icon="edit"
             label={t('detail.edit')}
@@ -64,10 +72,10 @@ function Action({ icon, label, ...rest }: ActionProps): ReactElement {
 
 const Tile = styled(Tappable)`
   flex-grow: 1;
-  min-width: 30%;
+  min-width: 22%;
   align-items: center;
   gap: ${({ theme }) => theme.space.xs}px;
-  padding: ${({ theme }) => theme.space.md}px ${({ theme }) => theme.space.sm}px;
+  padding: ${({ theme }) => theme.space.md}px ${({ theme }) => theme.space.xs}px;
   border-radius: ${({ theme }) => theme.radius.card}px;
   background-color: ${({ theme }) => theme.colors.card};
 `

@@ -7,13 +7,14 @@ import { Banner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
+import { ALL } from '@/types/routes'
 
 /** Says which standing orders the outlook has stopped counting. */
 export function MissedOrders({ goal }: { goal: Goal }): ReactElement[] {
   const { t } = useTranslation('goals')
   const format = useFormat()
   const go = useGo()
-  return goal.missedStandingOrders.map(({ planId, amountCzk }) => (
+  return goal.missedStandingOrders.map(({ planId, amountCzk, isShared }) => (
     <Banner
       key={planId}
       tone="warning"
@@ -23,7 +24,7 @@ export function MissedOrders({ goal }: { goal: Goal }): ReactElement[] {
         label={t('detail.seeOrder')}
         variant="link"
         compact
-        onPress={() => go.to('Recurring', { goalId: goal.id })}
+        onPress={() => go.to('Recurring', { goalId: isShared ? ALL : goal.id })}
       />
     </Banner>
   ))

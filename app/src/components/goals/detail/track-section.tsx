@@ -10,6 +10,7 @@ import type { Plan } from '@autoinvest/core/advice/plan'
 import { Banner } from '@/components/common/banner'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { MoveOffer } from '@/components/moves/move-offer'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useGo } from '@/hooks/use-go'
 import { useGoalWords } from '@/hooks/use-goal-words'
@@ -72,6 +73,7 @@ export function TrackSection({
           </Text>
         </>
       )}
+      {(isBehind || track === 'datePassed') && <MoveOffer goalId={goalId} />}
       {fixes && (
         <FixList
           fixes={fixes}

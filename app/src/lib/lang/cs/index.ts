@@ -9,6 +9,7 @@ import money from './money.json'
 import questionnaire from './questionnaire.json'
 import sandbox from './sandbox.json'
 import settings from './settings.json'
+import split from './split.json'
 
 export const texts = {
   common,
@@ -20,6 +21,7 @@ export const texts = {
   questionnaire,
   algorithm,
   money,
+  split,
   activity,
   sandbox,
 }

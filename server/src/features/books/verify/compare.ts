@@ -21,8 +21,8 @@ export interface StoredGoal {
   book: Book
   months: ClosedMonth[]
   marks: Mark[]
-  /** Its fees and its credits of interest. */
-  fees: Pick<Movement, 'status' | 'createdOn' | 'amount' | 'reason'>[]
+  /** Its fees, its credits of interest and its moves, which carry both. */
+  fees: Pick<Movement, 'id' | 'status' | 'createdOn' | 'amount' | 'reason'>[]
   /** What corrections have added to its accrued fee. */
   feeCorrected: bigint
 }
@@ -116,8 +116,12 @@ function feeDifferences(
   const charging = sumBy(fees, fee =>
     fee.status === 'trading' ? fee.amount : 0n
   )
+  const movedIn = sumBy(fees, ({ reason }) =>
+    reason.type === 'move' ? BigInt(reason.fee) : 0n
+  )
   const due =
     rebuilt.book.accrual.exact +
+    movedIn +
     feeCorrected -
     (rebuilt.book.fees + charging) * ACCRUAL_PER_HALER
   const running = accrualOf(rebuilt.feeDays, days)

@@ -69,7 +69,10 @@ export function interestDifferences(
   periods.sort((a, b) => a.until.localeCompare(b.until))
   const { exact, carried, valueDays, days } = book.interestAccrual
   const left =
-    sumBy(periods, period => period.earned) -
+    sumBy(periods, period => period.earned) +
+    sumBy(movements, ({ reason }) =>
+      reason.type === 'move' ? BigInt(reason.interest) : 0n
+    ) -
     rebuilt.book.interest * ACCRUAL_PER_HALER
   if (carried !== left)
     found.push(

@@ -9,6 +9,7 @@ import {
   closeMonth,
   recordEntry,
 } from '@autoinvest/core/portfolio/history'
+import type { Movement } from '@autoinvest/core/portfolio/movement'
 
 /** A goal as its entries and the frozen markets give it. No fee is ever taken from its accrual. */
 export interface Rebuilt {
@@ -24,7 +25,8 @@ export interface Rebuilt {
 export async function rebuild(
   entries: AsyncIterable<Entry>,
   valuedOn: Day,
-  markets: ReadonlyMap<Day, PastDay>
+  markets: ReadonlyMap<Day, PastDay>,
+  movements: readonly Pick<Movement, 'id' | 'reason'>[]
 ): Promise<Rebuilt> {
   const rebuilt: Rebuilt = {
     book: newBook(valuedOn),
@@ -36,8 +38,23 @@ export async function rebuild(
   let day: Day | undefined
   let crowns = 0n
 
+  let isMonthOver = false
+  // A move may come after its own day's run, and says so.
+  const valuedBefore = new Map(
+    movements.flatMap(({ id, reason }) =>
+      reason.type === 'move' ? [[id, reason.valuedOn]] : []
+    )
+  )
+
+  function closeIfOver(): void {
+    const month = isMonthOver && closeMonth(book)
+    if (month) months.push(month)
+    isMonthOver = false
+  }
+
   function valueDaysBefore(end: Day): void {
     while (day !== undefined && day < end && day <= valuedOn) {
+      closeIfOver()
       const market = markets.get(day)
       if (!market) throw new RangeError(`${day} has no frozen market`)
       const { exact, valueDays } = book.accrual
@@ -49,14 +66,15 @@ export async function rebuild(
         rebuilt.interestDays.push({ day, crowns, rate: market.interestRate })
       crowns = book.cash
       day = addDays(day, 1)
-      const month = day.endsWith('-01') && day <= valuedOn && closeMonth(book)
-      if (month) months.push(month)
+      isMonthOver = day.endsWith('-01') && day <= valuedOn
     }
   }
 
   for await (const entry of entries) {
     day ??= entry.date
-    valueDaysBefore(entry.date)
+    const isLate = valuedBefore.get(entry.movementId) === entry.date
+    valueDaysBefore(isLate ? addDays(entry.date, 1) : entry.date)
+    if (entry.date === day) closeIfOver()
     recordEntry(book, entry)
     crowns = max(crowns, book.cash)
   }

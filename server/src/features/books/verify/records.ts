@@ -13,7 +13,7 @@ const CHECKS = {
       select movement_id, side, isin, filled_on, -amount, -units from orders where status = 'filled'
       union all
       select id, replace(type, 'withdrawal', 'payout'), null, posted_on, -amount, 0 from movements
-      where type in ('withdrawal', 'fee', 'interest', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done')
+      where type in ('withdrawal', 'fee', 'interest', 'reversal') and status = 'done' or type = 'deposit' and status in ('trading', 'done') and goal_id <> user_id
     ) sides group by id, kind, isin, date having sum(amount) <> 0 or sum(units) <> 0`,
   'Goal %: its corrections differ from their entries': sql`
     select id from (
@@ -21,6 +21,23 @@ const CHECKS = {
       union all
       select goal_id, -crowns from postings where kind = 'correction' and account = 'goal'
     ) sides group by id having sum(change) <> 0`,
+  'Payment %: its parts do not add up to it': sql`
+    select id from (
+      select id, amount from movements where goal_id = user_id and status = 'done'
+      union all
+      select (reason->>'partOf')::uuid, -amount from movements where type = 'deposit' and reason->>'partOf' is not null
+    ) sides group by id having sum(amount) <> 0`,
+  'Client %: the two sides of her moves differ': sql`
+    select user_id as id from postings where account = 'transit'
+    group by user_id, date, isin having sum(crowns) <> 0 or sum(units) <> 0
+    union all
+    select user_id from movements where type = 'move' group by user_id, posted_on
+    having sum((reason->>'fee')::numeric) <> 0 or sum((reason->>'interest')::numeric) <> 0`,
+  'Move %: its entries differ from its amount': sql`
+    select id from (
+      select movement_id as id, amount from ledger where kind in ('move_in', 'move_out')
+      union all select id, -amount from movements where type = 'move'
+    ) sides group by id having sum(amount) <> 0`,
   "Order %: its price is not its day's close and rate": sql`
     with quote as materialized (select * from run_quotes)
     select id from orders left join quote on quote.date = filled_on and quote.isin = orders.isin

@@ -9,13 +9,16 @@ const itsTransaction: Linker = ({ occasion }) => ({
   to: 'transaction',
   id: occasion.split('/')[0]!,
 })
-const itsGoal: Linker = ({ facts }) => ({ to: 'goal', id: facts.goalId! })
+const itsGoal: Linker = ({ facts }) =>
+  facts.goalId ? { to: 'goal', id: facts.goalId } : { to: 'split' }
 
 const LINKS: Record<NoticeKind, Linker> = {
   deposit_received: itsTransaction,
   payment_failed: itsTransaction,
   plan_paused: itsGoal,
   standing_order_missed: itsGoal,
+  share_passed_on: () => ({ to: 'split' }),
+  split_ended: () => ({ to: 'split' }),
   withdrawal_requested: itsTransaction,
   withdrawal_paid: itsTransaction,
   withdrawal_rejected: itsTransaction,
@@ -51,6 +54,8 @@ export function pathOf(link: NoticeLink): string {
       return `/statements/${link.month}`
     case 'home':
       return '/'
+    case 'split':
+      return '/split'
     case 'fees':
       return '/fees'
     case 'identity':

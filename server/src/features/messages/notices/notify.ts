@@ -18,13 +18,15 @@ export type NoticeFacts =
         | keyof typeof BANK_WORDING
         | 'correction_up'
         | 'correction_down'
-      goalId: string
+      /** Null for a payment for all goals, here and below. */
+      goalId: string | null
       amountCzk: string
     }
   | { kind: 'withdrawal_requested'; goalId: string; amountCzk?: string }
   | { kind: 'withdrawal_rejected'; goalId: string; reason: string }
-  | { kind: 'plan_paused'; goalId: string }
-  | { kind: 'standing_order_missed'; goalId: string; amountCzk: string }
+  | { kind: 'plan_paused'; goalId: string | null }
+  | { kind: 'share_passed_on' | 'split_ended'; goalId: string }
+  | { kind: 'standing_order_missed'; goalId: string | null; amountCzk: string }
   | { kind: 'statement_ready'; month: Month }
   | { kind: 'fall'; month: Month; percent: string }
   | { kind: 'fee_change'; day: Day; rate: string }

@@ -12,6 +12,8 @@ const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
   payment_failed: 'failedPayments',
   plan_paused: 'failedPayments',
   standing_order_missed: 'failedPayments',
+  share_passed_on: 'deposits',
+  split_ended: 'failedPayments',
   withdrawal_requested: null,
   withdrawal_paid: null,
   withdrawal_rejected: 'withdrawals',

@@ -6,6 +6,7 @@ import { showMoney } from '@autoinvest/core/money/display'
 import { show } from '../../../files/pdf/show.ts'
 import { BANK_WORDING } from './bank-wording.ts'
 import { CORRECTION_WORDING } from './correction-wording.ts'
+import { FOR_ALL_GOALS, SPLIT_WORDING } from './split-wording.ts'
 
 interface Parts {
   amount: string
@@ -23,6 +24,7 @@ type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
 const WORDING: Record<NoticeKind, Wording> = {
   ...BANK_WORDING,
   ...CORRECTION_WORDING,
+  ...SPLIT_WORDING,
   deposit_received: ({ amount, goal }) => ({
     cs: [
       'Vklad dorazil',
@@ -204,7 +206,8 @@ export function wordNotice(
     reason = '',
     maskedIban = '',
   } = facts
-  const [title, text] = WORDING[kind]({
+  const wording = (!facts.goalId && FOR_ALL_GOALS[kind]) || WORDING[kind]
+  const [title, text] = wording({
     amount: amountCzk ? showMoney(parseMoney(amountCzk), locale) : '',
     month: month ? show(locale).month(month) : '',
     day: day ? show(locale).day(day) : '',

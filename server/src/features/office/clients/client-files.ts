@@ -28,7 +28,7 @@ export function matchingIds(
   const enough = sql`limit ${most}`
   return sql`(
     (select id from users where email ^@ ${typed.toLowerCase()} ${enough})
-    union (select user_id from goals where variable_symbol = ${symbol})
+    union (select user_id from symbols where variable_symbol = ${symbol})
     union (select user_id from kyc_profiles
       where to_tsvector('simple', plain_name(full_name)) @@ to_tsquery('simple', plain_name(${beginnings}))
       ${enough}))`

@@ -4,19 +4,23 @@ import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { depositAll } from '@autoinvest/core/portfolio/investing'
 import { sql } from 'kysely'
 
-import type { Context } from '../../../context.ts'
-import {
-  given,
-  insertMany,
-  isAnyOf,
-  twoAtOnce,
-  updateMany,
-} from '../../../db/bulk.ts'
+import { type Context, today } from '../../../context.ts'
+import { given, insertMany, twoAtOnce, updateMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import type { Tables } from '../../../db/tables.ts'
-import { loadBooks, staysOpen } from '../../books/load.ts'
-import { changeGoals, type OpenGoal } from '../../books/operate.ts'
+import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import {
+  depositInParts,
+  type SharedDeposit,
+} from '../../saving/split/pay-in.ts'
+import {
+  changePayees,
+  isForAny,
+  keyOf,
+  type Payee,
+  readPayees,
+} from '../../saving/split/payees.ts'
 
 type Transfer = Tables['transfers']
 
@@ -26,10 +30,13 @@ export type Credit = Pick<
   'amount' | 'variableSymbol' | 'status' | 'reason' | 'goalId' | 'paymentId'
 >
 
-interface Payment {
+/** The credits that bear one symbol. */
+interface Paying extends Payee {
+  credits: Credit[]
+}
+
+interface Payment extends Payee {
   id: string
-  userId: string
-  goalId: string
   method: Tables['payments']['method']
   amount: Money
   /** It is a bank order that the client announced, and so is stored already. */
@@ -50,11 +57,11 @@ export function amountFault({
 }
 
 /** Bank orders that wait for their money, newest first, and standing orders. */
-async function readExpected(ctx: Context, goalIds: string[]) {
+async function readExpected(ctx: Context, payees: Payee[]) {
   const announced = await ctx.db
     .selectFrom('payments')
-    .select(['id', 'goalId', 'amount'])
-    .where(isAnyOf('goalId', goalIds))
+    .select(['id', 'userId', 'goalId', 'amount'])
+    .where(isForAny(payees))
     .where('method', '=', 'bank_order')
     .where('status', '=', 'pending')
     .orderBy('id', 'desc')
@@ -62,14 +69,14 @@ async function readExpected(ctx: Context, goalIds: string[]) {
     .execute()
   const plans = await ctx.db
     .selectFrom('recurringPlans')
-    .select(['goalId', 'amount'])
-    .where(isAnyOf('goalId', goalIds))
+    .select(['userId', 'goalId', 'amount'])
+    .where(isForAny(payees))
     .where('method', '=', 'standing_order')
     .where('status', '<>', 'cancelled')
     .execute()
   return {
-    announced: Map.groupBy(announced, payment => payment.goalId),
-    standing: new Set(plans.map(plan => `${plan.goalId} ${plan.amount}`)),
+    announced: Map.groupBy(announced, keyOf),
+    standing: new Set(plans.map(plan => `${keyOf(plan)} ${plan.amount}`)),
   }
 }
 
@@ -78,18 +85,17 @@ async function readExpected(ctx: Context, goalIds: string[]) {
  * of its amount; failing that the newest bank order, for what really came.
  */
 function paymentsFor(
-  { goalId, userId }: OpenGoal,
-  credits: Credit[],
+  { goalId, userId, credits }: Paying,
   expected: Awaited<ReturnType<typeof readExpected>>
 ): Payment[] {
-  const announced = expected.announced.get(goalId) ?? []
+  const key = keyOf({ userId, goalId })
+  const announced = expected.announced.get(key) ?? []
   const exact = credits.map(({ amount }) => {
     const at = announced.findIndex(order => order.amount === amount)
     return at < 0 ? undefined : announced.splice(at, 1)[0]
   })
   return credits.map(({ amount }, index) => {
-    const standing =
-      !exact[index] && expected.standing.has(`${goalId} ${amount}`)
+    const standing = !exact[index] && expected.standing.has(`${key} ${amount}`)
     const order = standing ? undefined : (exact[index] ?? announced.shift())
     const method = standing ? 'standing_order' : 'bank_order'
     return {
@@ -141,56 +147,57 @@ async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
   )
 }
 
-async function creditGoals(
-  outer: Context,
-  creditsOf: Map<string, Credit[]>
-): Promise<void> {
-  const goalIds = [...creditsOf.keys()]
-  await changeGoals(outer, goalIds, async (goals, ctx) => {
-    const expected = await readExpected(ctx, goalIds)
-    const paid = [...goals.values()].flatMap(goal => {
-      const credits = creditsOf.get(goal.goalId)!
-      if (!staysOpen(goal)) {
+async function creditGoals(outer: Context, batch: Paying[]): Promise<void> {
+  await changePayees(outer, batch, async (locked, ctx) => {
+    const expected = await readExpected(ctx, batch)
+    const shared: SharedDeposit[] = []
+    const paid = batch.flatMap(payee => {
+      const { userId, goalId, credits } = payee
+      if (!locked.takesMoney(payee)) {
         for (const credit of credits) credit.reason = 'goal_closed'
         return []
       }
-      const payments = paymentsFor(goal, credits, expected)
-      depositAll(goal.book, goal.desk, payments)
+      const payments = paymentsFor(payee, expected)
+      const goal = goalId ? locked.goals.get(goalId)! : null
+      if (goal) depositAll(goal.book, goal.desk, payments)
+      const sharing = locked.sharing(userId)
       credits.forEach((credit, index) => {
+        const payment = payments[index]!
+        if (!goal) shared.push(depositInParts(sharing, payment))
         credit.status = 'credited'
-        credit.goalId = goal.goalId
-        credit.paymentId = payments[index]!.id
+        // A shared payment is filed under the first goal that got a part.
+        credit.goalId =
+          goalId ?? shared.at(-1)!.parts.find(part => part.id)!.goalId
+        credit.paymentId = payment.id
       })
       return payments
     })
+    await recordBareDeposits(ctx.db, today(ctx), 'done', shared)
     await storePaid(ctx, paid)
   })
 }
 
-/** Groups the credits by goal, in batches, and notes on the others why they have none. */
-async function batchesOf(
-  ctx: Context,
-  credits: Credit[]
-): Promise<Map<string, Credit[]>[]> {
+/** Groups the credits by symbol, in batches, and notes on the others why they have none. */
+async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
   const bySymbol = Map.groupBy(credits, credit => credit.variableSymbol)
   const symbols = given({ symbol: ['text', symbol => symbol] }, [
     ...bySymbol.keys(),
   ])
   const goals = await ctx.db
-    .selectFrom('goals')
-    .innerJoin('users', 'users.id', 'goals.userId')
-    .select(['goals.id', 'userId', 'variableSymbol', 'kycStatus'])
+    .selectFrom('symbols')
+    .innerJoin('users', 'users.id', 'symbols.userId')
+    .select(['goalId', 'userId', 'variableSymbol', 'kycStatus'])
     .where('variableSymbol', 'in', sql<string>`(select symbol from ${symbols})`)
     // The order in which books are locked, kept from batch to batch.
     .orderBy('userId')
-    .orderBy('goals.id')
+    .orderBy('goalId')
     .execute()
 
   for (const credit of credits) credit.reason = 'unknown_symbol'
-  const batches: Map<string, Credit[]>[] = []
+  const batches: Paying[][] = []
   let room = 0
   let lastClient = ''
-  for (const { id, userId, variableSymbol, kycStatus } of goals) {
+  for (const { goalId, userId, variableSymbol, kycStatus } of goals) {
     const own = bySymbol.get(variableSymbol)!
     const approved = kycStatus === 'approved'
     for (const credit of own)
@@ -198,10 +205,10 @@ async function batchesOf(
     if (!approved) continue
     // Each batch reads all of its clients' open orders, so no client is in two.
     if (room <= 0 && userId !== lastClient) {
-      batches.push(new Map())
+      batches.push([])
       room = CREDITS_AT_ONCE
     }
-    batches.at(-1)!.set(id, own)
+    batches.at(-1)!.push({ userId, goalId, credits: own })
     room -= own.length
     lastClient = userId
   }
@@ -209,7 +216,7 @@ async function batchesOf(
 }
 
 /**
- * Pays each transfer into the goal of its symbol, or notes on it why that
+ * Pays each transfer into the goals of its symbol, or notes on it why that
  * cannot be. Call it in a transaction, with amounts that have no fault.
  */
 export async function creditBySymbol(
@@ -227,12 +234,8 @@ export async function foreseeCredits(
   credits: Credit[]
 ): Promise<void> {
   for (const batch of await batchesOf(ctx, credits)) {
-    for (const goal of await loadBooks(ctx, {
-      goalIds: [...batch.keys()],
-    })) {
-      if (staysOpen(goal)) continue
-      for (const credit of batch.get(goal.goalId)!)
-        credit.reason = 'goal_closed'
-    }
+    const { takesMoney } = await readPayees(ctx, batch)
+    for (const payee of batch.filter(each => !takesMoney(each)))
+      for (const credit of payee.credits) credit.reason = 'goal_closed'
   }
 }

@@ -241,7 +241,7 @@ export function bookReversal(
       return bookBounce(ctx, reversal, original)
     const { goalId, userId } = original
     const { id, amount } = reversal
-    const { status } = await readTransfer(ctx, originalId)
+    const { status, paymentId } = await readTransfer(ctx, originalId)
     await ctx.db
       .updateTable('transfers')
       .set({ status: 'reversed' })
@@ -249,7 +249,7 @@ export function bookReversal(
       .execute()
     if (!goalId || !userId) return { status: 'booked', originalId }
     if (status === 'repaid') await postDebt(ctx, userId, 'shortfall', amount)
-    else await takeDepositBack(ctx, { id, amount, goalId, userId })
+    else await takeDepositBack(ctx, { id, amount, goalId, userId, paymentId })
     return { status: 'booked', originalId, goalId, recovering: true }
   })
 }

@@ -1,3 +1,4 @@
+import { ALL_GOALS } from '@autoinvest/contract/activity-words'
 import type { Page } from '@autoinvest/contract/common'
 import type {
   QueuedTransfer,
@@ -140,16 +141,17 @@ export async function findOwner(
   symbol: string
 ): Promise<SymbolOwner> {
   const owner = await db
-    .selectFrom('goals')
-    .innerJoin('users', 'users.id', 'goals.userId')
-    .leftJoin('kycProfiles', 'kycProfiles.userId', 'goals.userId')
+    .selectFrom('symbols')
+    .innerJoin('users', 'users.id', 'symbols.userId')
+    .leftJoin('goals', 'goals.id', 'symbols.goalId')
+    .leftJoin('kycProfiles', 'kycProfiles.userId', 'symbols.userId')
     .select(['goals.name', 'fullName', 'email', 'iban'])
-    .where('variableSymbol', '=', plainSymbol(symbol) ?? '')
+    .where('symbols.variableSymbol', '=', plainSymbol(symbol) ?? '')
     .executeTakeFirst()
   if (!owner) throw unknownSymbol()
   return {
     clientName: owner.fullName ?? owner.email,
-    goalName: owner.name,
+    goalName: owner.name ?? `${ALL_GOALS.cs} / ${ALL_GOALS.en}`,
     fromVerifiedAccount:
       owner.iban !== null && owner.iban === transfer.otherIban,
   }

@@ -11,6 +11,7 @@ import { changeGoals, type OpenGoal } from '../../books/operate.ts'
 import { postDebt } from '../../books/shortfalls.ts'
 import { type Notice, notify } from '../../messages/notices/notify.ts'
 import { restorePlans } from '../../saving/plans/service.ts'
+import { partsOfPayment } from '../../saving/split/pay-in.ts'
 import { settleCovered } from '../payouts/pay.ts'
 import { openDebtOf } from './debts.ts'
 import { lockTransfers } from './receive.ts'
@@ -51,7 +52,8 @@ async function withGoals<T>(
 function noticesOf(
   { userId, goalId: first }: Reversed,
   key: string,
-  parts: Part<OpenGoal>[]
+  parts: Part<OpenGoal>[],
+  got?: ReadonlyMap<string, Money>
 ): Notice[] {
   return parts.flatMap(({ goal: { goalId }, amount, calledOff }) => [
     ...calledOff.map((withdrawal): Notice => ({
@@ -61,7 +63,7 @@ function noticesOf(
       goalId,
       amountCzk: moneyText(withdrawal.amount),
     })),
-    ...(goalId === first
+    ...((got ? amount <= (got.get(goalId) ?? 0n) : goalId === first)
       ? []
       : [
           {
@@ -78,9 +80,9 @@ function noticesOf(
 /** Takes a reversed deposit out of its client's goals. Call it with the transfers locked. */
 export function takeDepositBack(
   outer: Context,
-  reversed: Reversed
+  reversed: Reversed & { paymentId: string | null }
 ): Promise<void> {
-  const { id, amount, userId, goalId } = reversed
+  const { id, amount, userId, goalId, paymentId } = reversed
   return withGoals(outer, reversed, async (goals, ctx) => {
     const filed = await ctx.db
       .selectFrom('filedPayments')
@@ -88,9 +90,11 @@ export function takeDepositBack(
       .where('userId', '=', userId)
       .where('status', '=', sql.lit('filed'))
       .execute()
+    const got = await partsOfPayment(ctx.db, paymentId)
     const parts = takeBack(goals, {
       id,
       deposit: amount,
+      got: got && goals.map(goal => got.get(goal.goalId) ?? 0n),
       stands: withdrawal => filed.some(payment => payment.id === withdrawal.id),
     })
     await ctx.db
@@ -110,10 +114,10 @@ export function takeDepositBack(
         kind: 'deposit_reversed',
         key: id,
         userId,
-        goalId,
+        goalId: got ? null : goalId,
         amountCzk: moneyText(amount),
       },
-      ...noticesOf(reversed, id, parts),
+      ...noticesOf(reversed, id, parts, got),
     ])
   })
 }

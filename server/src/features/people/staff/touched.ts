@@ -12,7 +12,9 @@ const goalsOfPayments = (ids: RawBuilder<unknown>): Touched => sql`
     select goal_id from withdrawals where id in (${ids})
     union select goal_id from payments where id in (${ids})
     union select coalesce(t.goal_id, g.id) from transfers t
-      left join goals g using (variable_symbol) where t.id in (${ids}))`
+      left join goals g using (variable_symbol) where t.id in (${ids}))
+  union select user_id, null from payments where goal_id is null and id in (${ids})
+  union select s.user_id, null from transfers t join client_symbols s using (variable_symbol) where t.id in (${ids})`
 
 export const touching = {
   clients: (ids: readonly string[]): Touched =>

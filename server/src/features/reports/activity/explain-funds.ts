@@ -134,7 +134,7 @@ export function carriedNote({ carried }: ReasonOf<'fee'>, to: Locale): string {
   if (!carried) return ''
   const amount = show(to).signed(carried)
   return {
-    cs: ` Zahrnuje vyrovnání dříve spočítaného poplatku (${amount}).`,
-    en: ` It includes ${amount} that settles a fee counted earlier.`,
+    cs: ` Zahrnuje vyrovnání poplatku spočítaného dříve nebo přesunutého s penězi mezi cíli (${amount}).`,
+    en: ` It includes ${amount} that settles a fee counted earlier, or moved with money between goals.`,
   }[to]
 }

@@ -23,6 +23,12 @@ import {
   explainMerger,
   FOR_CORRECTION,
 } from './explain-funds.ts'
+import {
+  explainMove,
+  type GoalNamer,
+  partOfPayment,
+  whereItWent,
+} from './explain-shared.ts'
 import type { MovementRow, OrderRow } from './rows.ts'
 
 type ReasonOf<Type> = Extract<Reason, { type: Type }>
@@ -75,7 +81,12 @@ function outcomeOf(
   return told[to]
 }
 
-function deposit(row: MovementRow, invested: Money): Text {
+function deposit(
+  row: MovementRow,
+  { parts, whole }: ReasonOf<'deposit'>,
+  invested: Money,
+  nameOf: GoalNamer
+): Text {
   const { stage, method, paymentStatus } = row
   if (stage === 'checkout')
     return {
@@ -92,10 +103,16 @@ function deposit(row: MovementRow, invested: Money): Text {
       cs: 'Platba neproběhla, takže jsme nic nekoupili a do součtů ji nepočítáme. Pokud by peníze přesto dorazily, vrátíme je.',
       en: 'This payment did not go through, so we bought nothing and it counts nowhere. Should the money still arrive, we will send it back.',
     }
-  const how = (to: Locale): string => (method ? ` ${METHODS[method][to]}` : '')
+  const how = (to: Locale): string => {
+    if (whole)
+      return ` ${{ cs: 'jako', en: 'as' }[to]} ${partOfPayment(whole, to)}`
+    return method ? ` ${METHODS[method][to]}` : ''
+  }
+  const outcome = (to: Locale): string =>
+    parts ? whereItWent(parts, nameOf, to) : outcomeOf(row, invested, to)
   return {
-    cs: `Peníze k nám dorazily${how('cs')}. ${outcomeOf(row, invested, 'cs')}`,
-    en: `Your money arrived${how('en')}. ${outcomeOf(row, invested, 'en')}`,
+    cs: `Peníze k nám dorazily${how('cs')}. ${outcome('cs')}`,
+    en: `Your money arrived${how('en')}. ${outcome('en')}`,
   }
 }
 
@@ -154,14 +171,15 @@ const CZECH_DAYS: Record<string, string> = { one: 'den', few: 'dny' }
 
 /** `100,000.00 Kč × 0.99% a year × 31 days ÷ 365` */
 export function feeFormula(
-  { averageValue, rate, days }: Working,
+  { averageValue, rate, days, carried }: Working,
   to: Locale
 ): string {
   const value = show(to).money(averageValue)
   const yearly = show(to).rate(parseShare(rate))
+  const moved = carried ? ` ${show(to).signed(parseMoney(carried))}` : ''
   return {
-    cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365`,
-    en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365`,
+    cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365${moved && `${moved} převedeno`}`,
+    en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365${moved && `${moved} carried over`}`,
   }[to]
 }
 
@@ -243,17 +261,22 @@ export function explain(
   orders: readonly OrderRow[],
   glossary: Catalogue,
   to: Locale,
-  debt: Money
+  debt: Money,
+  nameOf: GoalNamer
 ): string {
   const { reason, stage, amount } = row
   switch (reason.type) {
     case 'deposit':
       return deposit(
         row,
-        sumBy(orders, order => order.amount)
+        reason,
+        sumBy(orders, order => order.amount),
+        nameOf
       )[to]
     case 'withdrawal':
       return withdrawal(row, reason, to)
+    case 'move':
+      return explainMove(amount, reason, nameOf, to)
     case 'fee':
       return fee(reason)[to] + carriedNote(reason, to)
     case 'interest':

@@ -74,6 +74,7 @@ export async function activityOverview(
     const running = sum.month === monthOf(day)
     const statement = statements.get(sum.month) ?? null
     const active =
+      sum.moved !== 0n ||
       sum.paidIn !== 0n ||
       sum.corrected !== 0n ||
       sum.takenOut + sum.fee + sum.interest > 0n
@@ -82,6 +83,7 @@ export async function activityOverview(
       openingCzk: moneyText(sum.opening),
       paidInCzk: moneyText(sum.paidIn),
       takenOutCzk: moneyText(sum.takenOut),
+      movedCzk: moneyText(sum.moved),
       feeCzk: moneyText(sum.fee),
       interestCzk: moneyText(sum.interest),
       correctedCzk: moneyText(sum.corrected),

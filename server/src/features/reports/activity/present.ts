@@ -15,7 +15,10 @@ import {
   unitsText,
 } from '@autoinvest/core/money/amounts'
 import type { Fund } from '@autoinvest/core/portfolio/fund'
-import type { MovementType } from '@autoinvest/core/portfolio/movement'
+import type {
+  MovementType,
+  PaidPart,
+} from '@autoinvest/core/portfolio/movement'
 
 import { orderStatus } from '../../books/order-status.ts'
 import { withdrawalStatus } from '../../saving/withdrawals/list.ts'
@@ -23,7 +26,7 @@ import type { MovementRow, OrderRow } from './rows.ts'
 
 /** What turns stored rows into a client's transactions. */
 export interface Viewer {
-  goals: ReadonlyMap<string, { name: string }>
+  goals: ReadonlyMap<string, { name: string; isAll?: boolean }>
   funds: ReadonlyMap<string, Fund>
   today: Day
   /** The close that an order made now would get. */
@@ -39,6 +42,7 @@ export const viewerAt = (
 const SIGNS: Record<MovementType, bigint> = {
   deposit: 1n,
   withdrawal: -1n,
+  move: 1n,
   fee: -1n,
   interest: 1n,
   reversal: -1n,
@@ -50,14 +54,15 @@ const SIGNS: Record<MovementType, bigint> = {
 }
 
 /** What a booked movement did to its goal's money. */
-export const signed = ({
+export function signed({
   type,
   amount,
   reason,
-}: Pick<MovementRow, 'type' | 'amount' | 'reason'>): Money =>
-  reason.type === 'correction'
-    ? parseMoney(reason.change)
-    : SIGNS[type] * amount
+}: Pick<MovementRow, 'type' | 'amount' | 'reason'>): Money {
+  if (reason.type === 'correction') return parseMoney(reason.change)
+  const isOut = reason.type === 'move' && reason.way === 'out'
+  return isOut ? -amount : SIGNS[type] * amount
+}
 
 const STEPS: Record<MovementType, StepName[]> = {
   deposit: ['payment', 'purchase'],
@@ -65,6 +70,7 @@ const STEPS: Record<MovementType, StepName[]> = {
   fee: ['order', 'sale', 'charge'],
   reversal: ['order', 'sale', 'payout'],
   rebalance: ['order', 'sale', 'purchase'],
+  move: [],
   split: [],
   merger: [],
   closure: [],
@@ -110,6 +116,22 @@ function statusOf(row: MovementRow, { nextClose }: Viewer): TransactionStatus {
   return stage === 'done' ? 'done' : 'pending'
 }
 
+/** The parts of a payment for all goals. Any other row has none. */
+export const partsOf = ({ reason }: MovementRow): PaidPart[] =>
+  (reason.type === 'deposit' && reason.parts) || []
+
+function goalOf(
+  row: MovementRow,
+  { goals }: Viewer
+): Pick<Transaction, 'goalId' | 'goalName'> {
+  const { name, isAll } = goals.get(row.goalId)!
+  if (!isAll) return { goalId: row.goalId, goalName: name }
+  const names = partsOf(row).flatMap(({ id, goalId }) =>
+    id ? goals.get(goalId)!.name : []
+  )
+  return { goalId: null, goalName: names.join(', ') }
+}
+
 export function presentMovement(row: MovementRow, viewer: Viewer): Transaction {
   const counts =
     row.postedOn !== null && row.stage !== 'failed' && row.stage !== 'cancelled'
@@ -120,8 +142,7 @@ export function presentMovement(row: MovementRow, viewer: Viewer): Transaction {
     amountCzk: moneyText(row.amount),
     signedCzk: moneyText(counts ? signed(row) : 0n),
     status: statusOf(row, viewer),
-    goalId: row.goalId,
-    goalName: viewer.goals.get(row.goalId)!.name,
+    ...goalOf(row, viewer),
     progress: progressOf(row, viewer),
     trade: null,
   }

@@ -46,7 +46,7 @@ export async function movementRows(
     Omit<MovementRow, 'date'> & { date: Day | null; startedAt: Date }
   >`
     select picked.id, picked.place, m.posted_on, coalesce(m.posted_on, m.created_on) as date,
-      coalesce(m.goal_id, p.goal_id) as goal_id, coalesce(m.amount, p.amount) as amount,
+      coalesce(m.goal_id, p.goal_id, p.user_id) as goal_id, coalesce(m.amount, p.amount) as amount,
       coalesce(m.type, 'deposit') as type, coalesce(m.status, 'checkout') as stage,
       coalesce(m.reason, '{"type":"deposit"}') as reason,
       p.method, p.status as payment_status, p.created_at as started_at,

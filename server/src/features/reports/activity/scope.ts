@@ -12,6 +12,7 @@ import { type SearchedGoal, type Stream, streamsFor } from './search.ts'
 /** A filter resolved against one client's goals. */
 export interface Scope {
   userId: string
+  /** All of hers, whatever the filter. */
   goals: Map<string, SearchedGoal>
   funds: ReadonlyMap<string, Fund>
   streams: Stream[]
@@ -69,21 +70,22 @@ export async function scopeOf(
   filter: ActivityFilter
 ): Promise<Scope> {
   const { funds } = await liveMarket(ctx)
-  const goals = await ctx.db
-    .selectFrom('goals')
-    .select(['id', 'name', 'variableSymbol'])
-    .where('userId', '=', userId)
-    .$if(filter.goalId !== undefined, query =>
-      query.where('id', '=', filter.goalId!)
-    )
-    .execute()
-  if (filter.goalId && goals.length === 0) throw notFound()
+  const { rows: all } = await sql<SearchedGoal>`
+    select id, name, variable_symbol, false as is_all from goals where user_id = ${userId}
+    union all select user_id, '', variable_symbol, true from client_symbols where user_id = ${userId}`.execute(
+    ctx.db
+  )
+  const wanted = filter.goalId?.toLowerCase()
+  const goals = wanted
+    ? all.filter(goal => goal.id === wanted && !goal.isAll)
+    : all
+  if (wanted && goals.length === 0) throw notFound()
   const streams = streamsFor(filter, goals, [...funds.values()], today(ctx))
   const isTrade = ({ type }: Stream): boolean =>
     type === 'buy' || type === 'sell'
   return {
     userId,
-    goals: new Map(goals.map(goal => [goal.id, goal])),
+    goals: new Map(all.map(goal => [goal.id, goal])),
     funds,
     streams,
     source: streams.some(isTrade) ? TRADES : MOVEMENTS,
@@ -130,7 +132,10 @@ export function inStream({
   const byCrowns = byAmount && streams.every(stream => stream.amounts)
   const byFund = streams.some(stream => stream.isins)
   const byStage = streams.some(stream => stream.stages)
+  // Where a payment for all goals is listed whole, its parts are not.
+  const listsWhole = streams.some(stream => stream.goalId === userId)
   return sql`r.user_id = ${userId} and r.goal_id = given.goal_id and ${source.type} = given.type
+    ${listsWhole ? sql`and (r.type <> 'deposit' or r.reason->>'partOf' is null)` : sql``}
     ${byAmount ? sql`and r.amount between given.low and given.high` : sql``}
     ${byCrowns ? sql`and r.amount / 100 = given.low / 100` : sql``}
     ${byFund ? sql`and (given.isins is null or ${source.tradesFund})` : sql``}

@@ -22,6 +22,8 @@ export interface SearchedGoal {
   id: string
   name: string
   variableSymbol: string
+  /** It is no goal, and stands for the payments that her goals share. */
+  isAll?: boolean
 }
 
 interface SearchedFund {
@@ -49,6 +51,7 @@ export interface Stream {
 const TIMELINE: TransactionType[] = [
   'deposit',
   'withdrawal',
+  'move',
   'fee',
   'interest',
   'rebalance',
@@ -142,7 +145,14 @@ export function streamsFor(
   }
 
   const streamsOf = (types: TransactionType[]): Stream[] =>
-    goals.flatMap(goal => types.flatMap(one => searched(goal, one)))
+    goals.flatMap(goal =>
+      types
+        .flatMap(one => searched(goal, one))
+        // A shared payment trades nothing itself, so a fund finds its parts.
+        .filter(
+          ({ type, isins }) => !goal.isAll || (type === 'deposit' && !isins)
+        )
+    )
   const streams = streamsOf(typesOf(type))
   // Words that only single trades have, such as "purchases", list those.
   return streams.length > 0 || type ? streams : streamsOf(['buy', 'sell'])

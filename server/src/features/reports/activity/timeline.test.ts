@@ -74,6 +74,7 @@ describe('a history of two goals', () => {
     const { body } = await client.get(`/transactions/${fee.id}`)
     expect(body.fee).toEqual({
       month: '2027-01',
+      carriedCzk: null,
       averageValueCzk: '100000.00',
       rate: '0.0099',
       days: 7,

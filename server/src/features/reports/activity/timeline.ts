@@ -22,7 +22,8 @@ const CHECKOUT_DAY = sql`(payments.created_at at time zone 'Europe/Prague')::dat
 
 function openCheckouts(scope: Scope, cursor: Cursor): RawBuilder<unknown> {
   return sql`select payments.id, ${TOP}::date from ${streamTable(scope)}, payments
-    where given.type = 'deposit' and given.isins is null and payments.goal_id = given.goal_id
+    where given.type = 'deposit' and given.isins is null and payments.user_id = ${scope.userId}
+      and coalesce(payments.goal_id, payments.user_id) = given.goal_id
       and ${AT_CHECKOUT} and ${isAtStage(sql`'checkout'`)} and ${isInPeriod(scope, CHECKOUT_DAY)}
       and payments.amount between given.low and given.high and payments.id < ${cursor.id}`
 }
@@ -115,7 +116,8 @@ export async function totalsOf(
   const counts = sql`r.status not in ('failed', 'cancelled')`
   const amount = scope.source.trades
     ? sql`r.amount`
-    : sql`case r.type when 'correction' then (r.reason->>'change')::numeric * 100 else r.amount end::bigint`
+    : sql`case when r.type = 'correction' then (r.reason->>'change')::numeric * 100
+        when r.type = 'move' and r.reason->>'way' = 'out' then -r.amount else r.amount end::bigint`
   const { rows } = await sql<{
     type: string | null
     listed: bigint
@@ -137,6 +139,7 @@ export async function totalsOf(
     count: Number(sumBy(rows, row => row.count)),
     paidInCzk: moneyText(of('deposit') - of('reversal')),
     takenOutCzk: moneyText(of('withdrawal')),
+    movedCzk: moneyText(of('move')),
     feeCzk: moneyText(of('fee')),
     interestCzk: moneyText(of('interest')),
     correctedCzk: moneyText(of('correction')),

@@ -34,12 +34,13 @@ import { pastPoints } from './series.ts'
 interface Figures {
   value: Money
   deposited: Money
+  moved: Money
   net: Money
   flows: OwnFlow[]
 }
 
 function present(
-  { value, deposited, net, flows }: Figures,
+  { value, deposited, moved, net, flows }: Figures,
   today: Day
 ): Balance {
   const yearly = yearlyReturn(flows, value, today)
@@ -47,6 +48,7 @@ function present(
   return {
     valueCzk: moneyText(value),
     depositedCzk: moneyText(deposited),
+    movedCzk: moneyText(moved),
     netDepositsCzk: moneyText(net),
     gainCzk: moneyText(value - net),
     gainPercent: percent === null ? null : formatScaled(percent, 2),
@@ -74,6 +76,7 @@ async function overview(
       goal,
       value: goalValue(book, market.quotesFor(book)),
       deposited: book.deposited,
+      moved: book.moved,
       net: netDeposits(book),
       flows: flows[at]!,
     }
@@ -81,6 +84,7 @@ async function overview(
   const total = {
     value: sumBy(valued, part => part.value),
     deposited: sumBy(valued, part => part.deposited),
+    moved: sumBy(valued, part => part.moved),
     net: sumBy(valued, part => part.net),
     flows: flows.flat(),
   }

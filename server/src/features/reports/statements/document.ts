@@ -36,17 +36,16 @@ type Sum = Record<keyof typeof SUM_NAMES, Money>
 
 /** With their signs, so that the others add up to the last. */
 function sumInWords({ show, locale }: Draft, sum: Sum): [string, string][] {
+  const ifAny = (term: keyof Sum): [string, string][] =>
+    sum[term] === 0n ? [] : [[SUM_NAMES[term][locale], show.signed(sum[term])]]
   return [
     [SUM_NAMES.opening[locale], show.money(sum.opening)],
     [SUM_NAMES.paidIn[locale], show.signed(sum.paidIn)],
     [SUM_NAMES.takenOut[locale], show.signed(-sum.takenOut)],
+    ...ifAny('moved'),
     [SUM_NAMES.fee[locale], show.signed(-sum.fee)],
-    ...(['interest', 'corrected'] as const)
-      .filter(term => sum[term] !== 0n)
-      .map((term): [string, string] => [
-        SUM_NAMES[term][locale],
-        show.signed(sum[term]),
-      ]),
+    ...ifAny('interest'),
+    ...ifAny('corrected'),
     [SUM_NAMES.market[locale], show.signed(sum.market)],
     [SUM_NAMES.closing[locale], show.money(sum.closing)],
   ]

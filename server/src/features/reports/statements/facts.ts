@@ -103,7 +103,7 @@ export async function loadFacts(
       (select method from payments where id = m.id) as method
     from movements m
     where ${isAnyOf('userId', active)} and posted_on between ${first} and ${last}
-      and status not in ('failed', 'cancelled')
+      and status not in ('failed', 'cancelled') and goal_id <> user_id
     order by posted_on, id`.execute(db)
   const { rows: trades } = await sql<OrderRow>`
     select * from orders

@@ -22,6 +22,7 @@ import {
   explainClosure,
   explainCorrection,
 } from '../activity/explain-funds.ts'
+import { otherSideOf, partOfPayment } from '../activity/explain-shared.ts'
 import { signed } from '../activity/present.ts'
 import type { LiveMarket } from '../../market/live.ts'
 import type { BookedMovement, GoalMonth, StatementFacts } from './facts.ts'
@@ -130,7 +131,10 @@ function noteOn(
   const { words, show, market, locale } = draft
   switch (reason.type) {
     case 'deposit':
+      if (reason.whole) return partOfPayment(reason.whole, locale)
       return method ? METHODS[method][locale] : ''
+    case 'move':
+      return otherSideOf(reason, draft.goalName)[locale]
     case 'fee':
       return (
         words.forMonth(show.month(reason.month)) +

@@ -3,7 +3,7 @@ import type { UnderWayItem } from '@autoinvest/contract/under-way'
 import { moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
-import { goalsOpenToOrders } from '../../saving/payments/bank-orders.ts'
+import { openToOrders } from '../../saving/payments/bank-orders.ts'
 import {
   hasRunOut,
   isOwedBack,
@@ -21,7 +21,7 @@ export const payments: Source = async (ctx, { userId, goal }) => {
     .orderBy('id', 'desc')
     .limit(MOST)
     .execute()
-  const open = await goalsOpenToOrders(ctx, rows)
+  const isOpen = await openToOrders(ctx, rows)
   return rows.flatMap((row): UnderWayItem[] => {
     const facts = {
       id: row.id,
@@ -31,7 +31,7 @@ export const payments: Source = async (ctx, { userId, goal }) => {
     }
     if (isOwedBack(row)) return [{ kind: 'refund', ...facts }]
     if (row.method === 'bank_order')
-      return open.has(row.goalId) ? [{ kind: 'bank_order', ...facts }] : []
+      return isOpen(row) ? [{ kind: 'bank_order', ...facts }] : []
     if (hasRunOut(ctx, row)) return []
     return [{ kind: 'checkout', ...facts, needsAction: row.planId === null }]
   })

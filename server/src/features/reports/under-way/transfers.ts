@@ -40,15 +40,15 @@ export const waitingTransfers: Source = async (ctx, { userId, goal }) => {
   const waiting = sql`t.status in ('queued', 'returned') and t.kind = 'credit'`
   const { rows } = await sql<Row>`
     select id, amount, currency, date, status, reason, own_goal as goal_id from (
-      select t.*, goals.id as own_goal from goals
-        join transfers t on t.variable_symbol = goals.variable_symbol and ${waiting}
-        where goals.user_id = ${userId}
+      select t.*, symbols.goal_id as own_goal from symbols
+        join transfers t on t.variable_symbol = symbols.variable_symbol and ${waiting}
+        where symbols.user_id = ${userId}
       union all
       select t.*, null from kyc_profiles kyc
         join users on users.id = kyc.user_id and users.kyc_status = 'approved'
         join transfers t on t.other_iban = kyc.iban and ${waiting}
         where kyc.user_id = ${userId}
-          and not exists (select from goals where variable_symbol = t.variable_symbol)
+          and not exists (select from symbols where variable_symbol = t.variable_symbol)
     ) hers
     where not exists (
       select from filed_payments filed join payment_files file on file.id = filed.file_id

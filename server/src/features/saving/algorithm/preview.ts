@@ -8,6 +8,7 @@ import {
   type Money,
   moneyText,
   parseShare,
+  type Share,
 } from '@autoinvest/core/money/amounts'
 import { freeLines } from '@autoinvest/core/portfolio/book'
 import { retarget } from '@autoinvest/core/portfolio/investing'
@@ -19,7 +20,7 @@ import { requestWithdrawal } from '@autoinvest/core/portfolio/withdrawing'
 
 import type { Context } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
-import { readGoal } from '../../books/operate.ts'
+import { type OpenGoal, readGoal } from '../../books/operate.ts'
 import { liveMarket } from '../../market/live.ts'
 import type { Strategy } from '../../market/targets.ts'
 import { DRIFT_THRESHOLD } from '../../market/trading.ts'
@@ -28,6 +29,16 @@ import { findGoal } from '../goals/store.ts'
 import { requireSaver } from '../questionnaire/saver.ts'
 import { checkWithdrawal } from '../withdrawals/service.ts'
 import { outcomeOf, type Rehearsal } from './outcome.ts'
+
+/** Plans in memory what the next daily run would do to a goal. */
+export function rehearseNextRun(goal: OpenGoal, threshold: Share): Rehearsal {
+  const { book, desk } = goal
+  const nextRun = book.valuedOn < desk.day ? desk.day : addDays(desk.day, 1)
+  fillAtOnce(book, desk)
+  desk.tradeOn = nextTradingDay(nextRun)
+  const before = freeLines(book, desk)
+  return { ...goal, before, movement: rehearseRebalance(book, desk, threshold) }
+}
 
 /** What the next daily run would trade if these goals, one at least, were saved so. */
 export async function previewStrategies(
@@ -40,14 +51,8 @@ export async function previewStrategies(
   const rehearsals: Rehearsal[] = []
   for (const chosen of goals) {
     const goal = await readGoal(ctx, userId, chosen.id)
-    const { book, desk } = goal
-    const nextRun = book.valuedOn < desk.day ? desk.day : addDays(desk.day, 1)
-    retarget(book, desk, market.targetFor(chosen))
-    fillAtOnce(book, desk)
-    desk.tradeOn = nextTradingDay(nextRun)
-    const before = freeLines(book, desk)
-    const movement = rehearseRebalance(book, desk, threshold)
-    rehearsals.push({ ...goal, before, movement })
+    retarget(goal.book, goal.desk, market.targetFor(chosen))
+    rehearsals.push(rehearseNextRun(goal, threshold))
   }
   return outcomeOf(ctx, rehearsals)
 }

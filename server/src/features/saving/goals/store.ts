@@ -1,14 +1,10 @@
-import { randomInt } from 'node:crypto'
-
-import {
-  SYMBOL_BODIES,
-  variableSymbolFrom,
-} from '@autoinvest/core/money/variable-symbol'
 import { type Insertable, type Selectable, sql } from 'kysely'
 
 import type { Db, Tables } from '../../../db/tables.ts'
 import { notFound } from '../../../problem.ts'
 import { AT_CHECKOUT } from '../payments/payment.ts'
+import { freshSymbol } from '../payments/symbols.ts'
+import type { Payee } from '../split/payees.ts'
 
 export type StoredGoal = Selectable<Tables['goals']> &
   Pick<Selectable<Tables['users']>, 'kycStatus'> & {
@@ -48,14 +44,11 @@ export async function findGoal(
   return goal
 }
 
-/** Deleted goals keep their rows, so no symbol is ever given out twice. */
 export async function insertGoal(
   db: Db,
   goal: Omit<Insertable<Tables['goals']>, 'variableSymbol'>
 ): Promise<void> {
-  const variableSymbol = variableSymbolFrom(
-    randomInt(SYMBOL_BODIES.from, SYMBOL_BODIES.to)
-  )
+  const variableSymbol = await freshSymbol(db)
   const inserted = await db
     .insertInto('goals')
     .values({ ...goal, variableSymbol })
@@ -68,11 +61,15 @@ export async function insertGoal(
 /** A real plan takes the place of the monthly amount that she had in mind. */
 export async function dropPlannedMonthly(
   db: Db,
-  goalId: string
+  { userId, goalId }: Payee
 ): Promise<void> {
+  const sharing = db
+    .selectFrom('splitShares')
+    .select('goalId')
+    .where('userId', '=', userId)
   await db
     .updateTable('goals')
     .set({ plannedMonthly: null })
-    .where('id', '=', goalId)
+    .where('id', 'in', goalId ? [goalId] : sharing)
     .execute()
 }

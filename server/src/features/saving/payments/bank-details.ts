@@ -7,7 +7,8 @@ import type { Dealer } from '../../../config.ts'
 import { nationalForm } from '../../../files/bank/account.ts'
 
 interface BankOrder {
-  amount: Money
+  /** Without one, her bank asks for it. */
+  amount?: Money
   variableSymbol: string
   standing?: { frequency: Frequency; from: Day }
 }
@@ -22,7 +23,7 @@ function qrPayload(iban: string, order: BankOrder): string | null {
   return [
     'SPD*1.0',
     `ACC:${iban}`,
-    `AM:${moneyText(amount)}`,
+    ...(amount ? [`AM:${moneyText(amount)}`] : []),
     'CC:CZK',
     ...repeat,
     `X-VS:${variableSymbol}`,

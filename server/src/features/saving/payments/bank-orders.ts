@@ -1,20 +1,17 @@
 import type { Context } from '../../../context.ts'
 import { notFound, Problem } from '../../../problem.ts'
-import { loadBooks, staysOpen } from '../../books/load.ts'
-import { changeGoal } from '../../books/operate.ts'
+import { changePayee, keyOf, type Payee, readPayees } from '../split/payees.ts'
 import type { PaymentRow } from './payment.ts'
 
-/** Those goals of the bank orders among these payments that still take money. */
-export async function goalsOpenToOrders(
+/** Tells which of these payments are bank orders that can still be paid. */
+export async function openToOrders(
   ctx: Context,
-  payments: Pick<PaymentRow, 'method' | 'goalId'>[]
-): Promise<Set<string>> {
-  const goalIds = payments
-    .filter(payment => payment.method === 'bank_order')
-    .map(payment => payment.goalId)
-  if (goalIds.length === 0) return new Set()
-  const goals = await loadBooks(ctx, { goalIds })
-  return new Set(goals.filter(staysOpen).map(goal => goal.goalId))
+  payments: (Payee & Pick<PaymentRow, 'method'>)[]
+): Promise<(payee: Payee) => boolean> {
+  const orders = payments.filter(payment => payment.method === 'bank_order')
+  const { takesMoney } = await readPayees(ctx, orders)
+  const open = new Set(orders.filter(takesMoney).map(keyOf))
+  return payee => open.has(keyOf(payee))
 }
 
 /** Takes back the announcement. Money that still arrives makes its own payment. */
@@ -29,7 +26,7 @@ export async function cancelBankOrder(
     .where('id', '=', id)
     .where('userId', '=', userId)
     .executeTakeFirstOrThrow(notFound)
-  await changeGoal(outer, owned, async (_, { db }) => {
+  await changePayee(outer, owned, async (_, { db }) => {
     const { numUpdatedRows } = await db
       .updateTable('payments')
       .set({ status: 'failed', failure: 'cancelled' })

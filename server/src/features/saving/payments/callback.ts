@@ -5,12 +5,15 @@ import { deposit } from '@autoinvest/core/portfolio/investing'
 import type { Updateable } from 'kysely'
 import type * as z from 'zod'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import type { Tables } from '../../../db/tables.ts'
 import { invalid } from '../../../http/errors.ts'
 import { notFound, Problem } from '../../../problem.ts'
-import { changeGoal, type OpenGoal } from '../../books/operate.ts'
+import type { OpenGoal } from '../../books/operate.ts'
+import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { depositInParts } from '../split/pay-in.ts'
+import { changePayee, type Payees } from '../split/payees.ts'
 import { failPayments } from './failing.ts'
 import { checkoutFor, verify } from './messages.ts'
 import { hasRunOut, isAtCheckout, type PaymentRow } from './payment.ts'
@@ -35,11 +38,17 @@ async function update(
 
 async function credit(
   ctx: Context,
-  { book, desk }: OpenGoal,
+  { goals, sharing }: Payees<OpenGoal>,
   payment: PaymentRow
 ): Promise<void> {
   const { id, userId, goalId, planId, amount, providerRef } = payment
-  deposit(book, desk, amount, id, 'acquirer')
+  if (goalId) {
+    const { book, desk } = goals.get(goalId)!
+    deposit(book, desk, amount, id, 'acquirer')
+  } else {
+    const shared = depositInParts(sharing(userId), payment, 'acquirer')
+    await recordBareDeposits(ctx.db, today(ctx), 'done', [shared])
+  }
   await update(ctx, payment, { status: 'paid', providerRef, askAt: null })
   if (planId) {
     await ctx.db
@@ -64,15 +73,19 @@ async function oweBack(ctx: Context, payment: PaymentRow): Promise<void> {
 /** Every step is one-way, so callbacks may repeat and come in any order. */
 async function applyResult(
   ctx: Context,
-  goal: OpenGoal,
+  locked: Payees<OpenGoal>,
   payment: PaymentRow,
   outcome: Result['outcome']
 ): Promise<Status> {
   if (isAtCheckout(payment)) {
-    const ranOut = hasRunOut(ctx, payment) || !goal.active
+    // A goal that is only closing still takes what was already on its way.
+    const isOpen = payment.goalId
+      ? locked.goals.get(payment.goalId)!.active
+      : locked.takesMoney(payment)
+    const ranOut = hasRunOut(ctx, payment) || !isOpen
     if (!ranOut && outcome === 'pending') return payment.status
     if (!ranOut && outcome === 'paid') {
-      await credit(ctx, goal, payment)
+      await credit(ctx, locked, payment)
       return 'paid'
     }
     await failPayments(ctx, [payment.id], ranOut ? 'expired' : 'refused')
@@ -112,10 +125,10 @@ async function settle(
     })
   }
   // The goal's lock guards its payments too, so the second read is final.
-  return changeGoal(outer, known, async (goal, ctx) => {
+  return changePayee(outer, known, async (locked, ctx) => {
     const payment = await read(ctx)
     payment.providerRef ??= result.providerRef ?? null
-    return applyResult(ctx, goal, payment, result.outcome)
+    return applyResult(ctx, locked, payment, result.outcome)
   })
 }
 

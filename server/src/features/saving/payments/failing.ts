@@ -4,9 +4,9 @@ import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
 import { given, isAnyOf } from '../../../db/bulk.ts'
-import { changeGoals } from '../../books/operate.ts'
-import { recordFailedDeposits } from '../../books/save.ts'
+import { recordBareDeposits } from '../../books/save.ts'
 import { type Notice, notify } from '../../messages/notices/notify.ts'
+import { changePayees } from '../split/payees.ts'
 import { AT_CHECKOUT, expiryLine, type PaymentRow } from './payment.ts'
 
 const BATCH = 500
@@ -52,7 +52,7 @@ export async function failPayments(
     .where(AT_CHECKOUT)
     .returningAll()
     .execute()
-  await recordFailedDeposits(ctx.db, today(ctx), failed)
+  await recordBareDeposits(ctx.db, today(ctx), 'failed', failed)
   const notices = failed.map(({ id, userId, goalId, amount }): Notice => ({
     kind: 'payment_failed',
     key: id,
@@ -71,7 +71,7 @@ export async function expirePayments(
   for (;;) {
     const due = await outer.db
       .selectFrom('payments')
-      .select(['id', 'goalId'])
+      .select(['id', 'userId', 'goalId'])
       .where(AT_CHECKOUT)
       .where('createdAt', '<=', expiryLine(outer))
       .$if(userId !== undefined, query => query.where('userId', '=', userId!))
@@ -79,8 +79,7 @@ export async function expirePayments(
       .execute()
     if (due.length === 0) return
     const ids = due.map(payment => payment.id)
-    const goalIds = due.map(payment => payment.goalId)
-    await changeGoals(outer, goalIds, (_, ctx) =>
+    await changePayees(outer, due, (_, ctx) =>
       failPayments(ctx, ids, 'expired')
     )
   }

@@ -20,30 +20,30 @@ import { once } from '../../../http/idempotency.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
 import { feeRateOn } from '../../market/trading.ts'
-import { cancelBankOrder, goalsOpenToOrders } from './bank-orders.ts'
+import { cancelBankOrder, openToOrders } from './bank-orders.ts'
 import { receiveCallback } from './callback.ts'
 import { expirePayments } from './failing.ts'
-import { lockFundableGoal } from './fundable.ts'
+import { lockFundable } from './fundable.ts'
 import { checkoutFor, type Viewer } from './messages.ts'
 import { type PaymentRow, presentPayment } from './payment.ts'
+import { symbolOf } from './symbols.ts'
 
 export const paymentRoutes: Routes = (api, outer) => {
   const paymentsOf = (userId: string) =>
     outer.db
       .selectFrom('payments')
-      .innerJoin('goals', 'goals.id', 'payments.goalId')
       .selectAll('payments')
-      .select('variableSymbol')
+      .select(symbolOf('payments').as('variableSymbol'))
       .where('payments.userId', '=', userId)
 
   async function present(
     rows: (PaymentRow & { variableSymbol: string })[],
     viewer: Viewer
   ): Promise<Payment[]> {
-    const open = await goalsOpenToOrders(outer, rows)
+    const isOpen = await openToOrders(outer, rows)
     return Promise.all(
       rows.map(row => {
-        const variableSymbol = open.has(row.goalId) ? row.variableSymbol : null
+        const variableSymbol = isOpen(row) ? row.variableSymbol : null
         return presentPayment(outer, { ...row, variableSymbol }, viewer)
       })
     )
@@ -91,7 +91,7 @@ export const paymentRoutes: Routes = (api, outer) => {
       const { userId, locale } = request
       const { goalId, method, amountCzk: amount, returnTo } = request.body
       const made = await once(outer, request, async ctx => {
-        const goal = await lockFundableGoal(ctx, { userId, goalId })
+        const goal = await lockFundable(ctx, { userId, goalId })
         if (method !== 'bank_order') checkoutFor(ctx, method)
         const row = await ctx.db
           .insertInto('payments')

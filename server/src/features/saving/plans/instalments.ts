@@ -7,9 +7,8 @@ import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, today } from '../../../context.ts'
-import { insertMany, isAnyOf, updateMany } from '../../../db/bulk.ts'
-import { staysOpen } from '../../books/load.ts'
-import { changeGoals } from '../../books/operate.ts'
+import { insertMany, updateMany } from '../../../db/bulk.ts'
+import { changePayees, isForAny } from '../split/payees.ts'
 import type { PlanRow } from './plan.ts'
 
 /** Small enough to reach the checkout long before its charges run out. */
@@ -39,16 +38,18 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       .selectFrom('recurringPlans as plans')
       .where('plans.status', '=', 'active')
       .where('nextRunAt', '<=', day)
-  const batch = await due(outer).select('goalId').limit(BATCH).execute()
+  const batch = await due(outer)
+    .select(['userId', 'goalId'])
+    .limit(BATCH)
+    .execute()
   if (batch.length === 0) return false
-  const goalIds = batch.map(plan => plan.goalId)
 
-  await changeGoals(outer, goalIds, async (goals, ctx) => {
+  await changePayees(outer, batch, async ({ takesMoney }, ctx) => {
     const plans = await due(ctx)
       .innerJoin('users', 'users.id', 'plans.userId')
       .selectAll('plans')
       .select('kycStatus')
-      .where(isAnyOf('goalId', goalIds))
+      .where(isForAny(batch))
       .execute()
     await updateMany(
       ctx.db,
@@ -61,10 +62,10 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       plans
     )
     const charged = plans.filter(
-      ({ method, kycStatus, goalId }) =>
-        method === 'card' &&
-        kycStatus === 'approved' &&
-        staysOpen(goals.get(goalId)!)
+      plan =>
+        plan.method === 'card' &&
+        plan.kycStatus === 'approved' &&
+        takesMoney(plan)
     )
     const now = ctx.clock.now().toISOString()
     await insertMany(

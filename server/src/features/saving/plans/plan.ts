@@ -41,7 +41,11 @@ async function waysToPay(
     amountCzk: moneyText(plan.amount),
     expiresAt: checkoutEnds(ctx.clock.now()).toISOString(),
     callbackUrl: callbackUrl(ctx, 'card'),
-    returnUrl: returnUrl(ctx, viewer, `goals/${plan.goalId}/recurring`),
+    returnUrl: returnUrl(
+      ctx,
+      viewer,
+      `goals/${plan.goalId ?? 'all'}/recurring`
+    ),
     locale: viewer.locale,
   })
   return { checkoutUrl }

@@ -15,17 +15,20 @@ import type * as z from 'zod'
 
 import { type Context, today } from '../../../context.ts'
 import { invalidField, notFound, Problem } from '../../../problem.ts'
-import { changeGoal } from '../../books/operate.ts'
 import { dropPlannedMonthly } from '../goals/store.ts'
-import { lockFundableGoal } from '../payments/fundable.ts'
+import { lockFundable } from '../payments/fundable.ts'
 import { checkoutFor } from '../payments/messages.ts'
+import { symbolOf } from '../payments/symbols.ts'
+import { tellShareEnded } from '../split/leaving.ts'
+import { changePayee } from '../split/payees.ts'
 import type { PlanRow } from './plan.ts'
 
 const MAX_PLANS_OF_GOAL = 20
 
 interface Selection {
   id?: string
-  goalId?: string
+  /** Null finds the plans for all goals. */
+  goalId?: string | null
   before?: string
   limit: number
 }
@@ -38,14 +41,14 @@ export function findPlans(
 ): Promise<PlanRow[]> {
   let found = ctx.db
     .selectFrom('recurringPlans as plans')
-    .innerJoin('goals', 'goals.id', 'plans.goalId')
     .selectAll('plans')
-    .select('variableSymbol')
+    .select(symbolOf('plans').as('variableSymbol'))
     .where('plans.userId', '=', userId)
   found = id
     ? found.where('plans.id', '=', id)
     : found.where('plans.status', '!=', 'cancelled')
   if (goalId) found = found.where('goalId', '=', goalId)
+  if (goalId === null) found = found.where('goalId', 'is', null)
   if (before) found = found.where('plans.id', '<', before)
   return found.orderBy('plans.id', 'desc').limit(limit).execute()
 }
@@ -67,7 +70,7 @@ export async function createPlan(
   asked: z.output<typeof newPlan>
 ): Promise<PlanRow> {
   const { goalId, amountCzk, frequency, dayOfPeriod, method } = asked
-  const goal = await lockFundableGoal(ctx, { userId, goalId })
+  const goal = await lockFundable(ctx, { userId, goalId })
   if (method === 'card') checkoutFor(ctx, method)
   const limit = MAX_PLANS_OF_GOAL
   if ((await findPlans(ctx, userId, { goalId, limit })).length === limit) {
@@ -92,7 +95,7 @@ export async function createPlan(
     })
     .returningAll()
     .executeTakeFirstOrThrow()
-  await dropPlannedMonthly(ctx.db, goalId)
+  await dropPlannedMonthly(ctx.db, { userId, goalId })
   return { ...plan, ...goal }
 }
 
@@ -126,7 +129,7 @@ async function applyChange(
     throw invalidField('dayOfPeriod', NO_SUCH_DAY)
   const resumed = status === 'active' && plan.status === 'paused'
   if (resumed) {
-    await lockFundableGoal(ctx, plan)
+    await lockFundable(ctx, plan)
     if (plan.method === 'card') checkoutFor(ctx, plan.method)
   }
   const moved = frequency !== plan.frequency || dayOfPeriod !== plan.dayOfPeriod
@@ -157,17 +160,15 @@ export async function changePlan(
   change: Partial<z.output<typeof planChange>>
 ): Promise<PlanRow> {
   // The goal's lock guards its plans too, so the second read is final.
-  return changeGoal(outer, await readPlan(outer, userId, id), async (_, ctx) =>
+  return changePayee(outer, await readPlan(outer, userId, id), async (_, ctx) =>
     applyChange(ctx, await readPlan(ctx, userId, id), change)
   )
 }
 
-/** For a goal that ends. Its lock must be held. */
-export async function cancelPlans(
-  { db }: Context,
-  goalId: string
-): Promise<void> {
-  await db
+/** For a goal that ends, which also gives up its share. Its lock must be held. */
+export async function cancelPlans(ctx: Context, goalId: string): Promise<void> {
+  await tellShareEnded(ctx, goalId)
+  await ctx.db
     .updateTable('recurringPlans')
     .set({ status: 'cancelled', statusBeforeEnd: sql`status` })
     .where('goalId', '=', goalId)
