@@ -124,6 +124,12 @@ export const STAFF_PAGES: StaffPage[] = [
     load: () => import('@/screens/staff/funds'),
   },
   {
+    path: 'corrections',
+    icon: 'edit',
+    label: () => i18n.t('staffCorrections:title'),
+    load: () => import('@/screens/staff/corrections'),
+  },
+  {
     path: 'clients',
     icon: 'users',
     label: () => i18n.t('staffClients:clients'),

@@ -4,7 +4,9 @@ import { noticeRoutes } from './messages/notices/routes.ts'
 import { auditRoutes } from './office/audit/routes.ts'
 import { brokerRoutes } from './office/broker/routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
+import { correctionRoutes } from './office/corrections/routes.ts'
 import { failedMailRoutes } from './office/failed-mail.ts'
+import { fundEventRoutes } from './office/fund-events/routes.ts'
 import { importRoutes } from './office/imports/routes.ts'
 import { latePaymentRoutes } from './office/late-payments.ts'
 import { marketRoutes } from './office/market/routes.ts'
@@ -47,6 +49,8 @@ export const ROUTES: Routes[] = [
   staffClientRoutes,
   noticeRoutes,
   failedMailRoutes,
+  correctionRoutes,
+  fundEventRoutes,
   feeRoutes,
   dashboardRoutes,
   goalRoutes,

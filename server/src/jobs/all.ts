@@ -1,4 +1,5 @@
 import { clearExpired } from './clear-expired.ts'
+import { correctionsJob } from './corrections.ts'
 import { dailyRun } from './daily-run/run.ts'
 import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
@@ -11,6 +12,7 @@ import { ticketsJob } from './tickets.ts'
 
 export const JOBS: Job[] = [
   dailyRun,
+  correctionsJob,
   ticketsJob,
   paymentsJob,
   standingOrdersJob,

@@ -2,12 +2,14 @@ import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
 import csBroker from './cs/staff-broker.json'
 import csClients from './cs/staff-clients.json'
+import csCorrections from './cs/staff-corrections.json'
 import csProposals from './cs/staff-proposals.json'
 import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
 import enBroker from './en/staff-broker.json'
 import enClients from './en/staff-clients.json'
+import enCorrections from './en/staff-corrections.json'
 import enProposals from './en/staff-proposals.json'
 import enStaff from './en/staff.json'
 import { addTexts } from './index'
@@ -18,6 +20,7 @@ export const staffTexts = {
     staffBank: csBank,
     staffBroker: csBroker,
     staffClients: csClients,
+    staffCorrections: csCorrections,
     staffProposals: csProposals,
     staffAlgorithm: csAlgorithm,
   },
@@ -26,6 +29,7 @@ export const staffTexts = {
     staffBank: enBank,
     staffBroker: enBroker,
     staffClients: enClients,
+    staffCorrections: enCorrections,
     staffProposals: enProposals,
     staffAlgorithm: enAlgorithm,
   },

@@ -83,6 +83,11 @@ export async function prepareFreezing(
   const driftThreshold = await readSetting(db, DRIFT_THRESHOLD)
   const halted = await readSetting(db, HALTED)
   const restore = await readRestore(db)
+  const ends = await db
+    .selectFrom('fundEvents')
+    .select(['date', 'event'])
+    .orderBy('id')
+    .execute()
   return (day, eve, quotes, splits) => {
     const models = modelsOn(catalogue, day)
     // A split is no move of the market, so yesterday's prices are scaled to it.
@@ -98,6 +103,7 @@ export async function prepareFreezing(
       halted: wasMissed(restore, day) ? restore!.wasHalted : halted,
       brake: stepBrake(eve.brake, watchedMix(models), before, quotes),
       splits,
+      fundEvents: ends.filter(end => end.date === day).map(end => end.event),
     }
   }
 }
