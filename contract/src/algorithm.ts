@@ -25,14 +25,16 @@ const mixShift = z.object({
 })
 export type MixShift = z.infer<typeof mixShift>
 
-/** Where a sale leaves the client's tax year. Sales at other brokers are unknown. */
+/** Where a sale leaves the client's tax year. */
 const taxOutlook = z.object({
   year: z.int(),
   /** The part of this sale that has been held for over three years. */
   heldLongCzk: money,
-  /** The year's sales in all of the client's goals, without and with this one. */
+  /** The year's sales in all her goals and elsewhere, without and with this one. */
   soldBeforeCzk: money,
   soldAfterCzk: money,
+  /** The sales at other brokers that she has entered. */
+  elsewhereCzk: money,
   limitCzk: money,
   withinLimit: z.boolean(),
   /** For the whole year, with this sale. */
@@ -58,6 +60,10 @@ export const withdrawalPreview = tradePreview.extend({
   payoutCzk: money,
   /** The accrued fee that comes out of it, when it empties the goal. */
   feeCzk: money,
+  /** The largest withdrawal from this goal that leaves the year's taxable gain at 0. */
+  taxFreeCzk: money,
+  /** When all of the goal would be tax-free, at today's prices. Null if it is now. */
+  allTaxFreeFrom: z.string().nullable(),
 })
 export type WithdrawalPreview = z.infer<typeof withdrawalPreview>
 

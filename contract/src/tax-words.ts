@@ -18,9 +18,10 @@ export const TAX_WORDS = {
   },
   recent: { cs: 'Drženo nejvýše 3 roky', en: 'Held 3 years or less' },
   taxable: { cs: 'Zisk ke zdanění', en: 'Taxable gain' },
+  soldElsewhere: { cs: 'Prodeje jinde', en: 'Sales elsewhere' },
   elsewhere: {
-    cs: 'Do limitu 100\u00a0000\u00a0Kč se počítají i prodeje cenných papírů u jiných obchodníků. Ty nevidíme, proto je prosím přičtěte.',
-    en: 'Sales of securities at other brokers count towards the 100,000\u00a0Kč limit too. We cannot see them, so please add them.',
+    cs: 'Do limitu 100\u00a0000\u00a0Kč se počítají i prodeje cenných papírů u jiných obchodníků. Víme jen o těch, které nám v aplikaci zadáte, a případný zisk z nich tu není.',
+    en: 'Sales of securities at other brokers count towards the 100,000\u00a0Kč limit too. We know only of those that you enter in the app, and any gain from them is not shown here.',
   },
   interest: { cs: 'Úroky z korun', en: 'Interest on crowns' },
   interestPaid: { cs: 'Připsáno před zdaněním', en: 'Credited before tax' },
@@ -51,38 +52,82 @@ export const TAX_WORDS = {
   },
 } satisfies Record<string, Text>
 
-const VERDICTS = {
+const REASONS = {
   none: {
-    cs: 'V tomto roce jsme pro vás nic neprodali, takže z prodejů u nás není co danit.',
-    en: 'We sold nothing for you in this year, so there are no sales here to tax.',
+    cs: 'V tomto roce jsme pro vás nic neprodali.',
+    en: 'We sold nothing for you in this year.',
   },
   within: {
-    cs: 'Prodeje u nás se vešly do limitu. Pokud ho nepřekročíte ani s prodeji jinde, jsou od daně osvobozené.',
-    en: 'Your sales with us are within the limit. Unless sales elsewhere take you over it, they are free of tax.',
+    cs: 'Prodeje, o kterých víme, se vešly do limitu, a tak jsou od daně osvobozené.',
+    en: 'The sales that we know of are within the limit, so they are free of tax.',
+  },
+  exempt: {
+    cs: 'Všechno, co jsme prodali, jste drželi déle než 3 roky, a tak se to nedaní.',
+    en: 'All that we sold was held for over 3 years, so it is free of tax.',
   },
   noGain: {
-    cs: 'Prodeje překročily limit, ale nevznikl z nich žádný zisk ke zdanění. Prodeje kusů držených nejvýše 3 roky přesto mohou patřit do daňového přiznání.',
-    en: 'Your sales are over the limit, but they made no taxable gain. Sales of units held 3 years or less may still belong in your tax return.',
+    cs: 'Prodeje překročily limit, ale nevznikl z nich žádný zisk ke zdanění. Pokud přiznání podáváte, mohou do něj přesto patřit prodeje kusů držených nejvýše 3 roky.',
+    en: 'Your sales are over the limit, but they made no taxable gain. If you file a return, sales of units held 3 years or less may still belong in it.',
   },
 } satisfies Record<string, Text>
 
-/** What the year's sales mean for the tax return. */
-export function taxVerdict(summary: YearlySummary, locale: Locale): string {
-  if (summary.lots.length === 0) return VERDICTS.none[locale]
-  if (summary.withinLimit) return VERDICTS.within[locale]
-  if (summary.taxableGainCzk === '0.00') return VERDICTS.noGain[locale]
-  const exact = (amount: string): string =>
-    showMoney(parseMoney(amount), locale, { places: 'exact' })
-  const { proceedsCzk, costCzk } = summary.recent
-  const [gain, income, cost] = [
-    summary.taxableGainCzk,
-    proceedsCzk,
-    costCzk,
-  ].map(exact)
-  return {
-    cs: `Prodeje překročily limit, ale daní se jen zisk z kusů držených nejvýše 3 roky: ${gain}. Do přiznání (ostatní příjmy, §\u00a010) za ně patří příjem ${income} a výdaj ${cost}.`,
-    en: `Your sales are over the limit, but only the gain on units held 3 years or less is taxed: ${gain}. For them your tax return (other income, §\u00a010) takes an income of ${income} and an expense of ${cost}.`,
-  }[locale]
+const exact = (amount: string, locale: Locale): string =>
+  showMoney(parseMoney(amount), locale, { places: 'exact' })
+
+/** The figures that a tax return takes from us. */
+export type ReturnFigures = Record<
+  'taxableGainCzk' | 'incomeCzk' | 'expenseCzk' | 'interestCzk',
+  string
+>
+
+export const returnFigures = (summary: YearlySummary): ReturnFigures => ({
+  taxableGainCzk: summary.taxableGainCzk,
+  incomeCzk: summary.recent.proceedsCzk,
+  expenseCzk: summary.recent.costCzk,
+  interestCzk: summary.interestCzk,
+})
+
+export const hasToDeclare = (
+  figures: Pick<ReturnFigures, 'taxableGainCzk' | 'interestCzk'>
+): boolean => Number(figures.taxableGainCzk) + Number(figures.interestCzk) > 0
+
+/** What goes in the tax return, or that nothing does. */
+export function taxAnswer(figures: ReturnFigures, locale: Locale): string {
+  if (!hasToDeclare(figures))
+    return {
+      cs: 'Od nás nemáte nic k přiznání.',
+      en: 'You have nothing to declare from us.',
+    }[locale]
+  const [gain, income, expense, interest] = [
+    figures.taxableGainCzk,
+    figures.incomeCzk,
+    figures.expenseCzk,
+    figures.interestCzk,
+  ].map(amount => exact(amount, locale))
+  return [
+    Number(figures.taxableGainCzk) > 0 && {
+      cs: `Z prodejů máte zisk ke zdanění ${gain}: do přiznání (ostatní příjmy, §\u00a010) patří příjem ${income} a výdaj ${expense}.`,
+      en: `Your sales made a taxable gain of ${gain}: your return (other income, §\u00a010) takes an income of ${income} and an expense of ${expense}.`,
+    },
+    Number(figures.interestCzk) > 0 && {
+      cs: `Na úrocích jsme vám připsali ${interest} před zdaněním. Do přiznání mohou patřit bez ohledu na limit pro prodeje.`,
+      en: `We credited you ${interest} of interest before tax. It may belong in your return, whatever the limit for sales.`,
+    },
+  ]
+    .flatMap(sentence => (sentence ? sentence[locale] : []))
+    .join(' ')
+}
+
+/** Why the year's sales are not taxed. Null if they are. */
+export function whyUntaxed(
+  summary: YearlySummary,
+  locale: Locale
+): string | null {
+  if (Number(summary.taxableGainCzk) > 0) return null
+  if (summary.lots.length === 0) return REASONS.none[locale]
+  if (summary.withinLimit) return REASONS.within[locale]
+  const isRecent = Number(summary.recent.proceedsCzk) > 0
+  return REASONS[isRecent ? 'noGain' : 'exempt'][locale]
 }
 
 /** What the costs' percentages are taken of. */

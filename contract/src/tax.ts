@@ -1,10 +1,12 @@
 import * as z from 'zod'
 
-import { decimal, money } from './common.ts'
+import { amount, decimal, money } from './common.ts'
 
 export const byYear = z.object({
   year: z.coerce.number().int().min(1900).max(2199),
 })
+
+export const salesElsewhere = z.object({ amountCzk: amount })
 
 const outcome = z.object({ proceedsCzk: money, costCzk: money, gainCzk: money })
 export type SaleOutcome = z.infer<typeof outcome>
@@ -29,11 +31,12 @@ export const yearlySummary = z.object({
   /** The year has not ended, so the figures will still change. */
   running: z.boolean(),
   limitCzk: money,
+  /** The proceeds at other brokers that she has entered. They count towards the limit. */
+  elsewhereCzk: money,
   withinLimit: z.boolean(),
   all: outcome,
   exempt: outcome,
   recent: outcome,
-  /** Unless sales at other brokers take the year over the limit. */
   taxableGainCzk: money,
   /** Credited in the year, before tax. The exemptions for sales do not cover it. */
   interestCzk: money,

@@ -36,6 +36,7 @@ export function weekday(day: Day): number {
 }
 
 export const monthOf = (day: Day): Month => day.slice(0, 7)
+export const yearOf = (day: Day): number => Number(day.slice(0, 4))
 export const firstDayOf = (month: Month): Day => `${month}-01`
 
 /** Months since January 1970, of a month or of a day in it. */

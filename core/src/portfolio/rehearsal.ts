@@ -1,8 +1,9 @@
-import type { Share } from '../money/amounts.ts'
-import type { Book, Desk } from './book.ts'
+import type { Money, Share } from '../money/amounts.ts'
+import { type Book, type Desk, noChanges } from './book.ts'
 import { trade } from './day.ts'
 import { rebalance } from './investing.ts'
 import type { Movement, Order } from './movement.ts'
+import { requestWithdrawal } from './withdrawing.ts'
 
 // These run the real operations on a book that is then thrown away.
 
@@ -21,6 +22,20 @@ export function fillAtOnce(book: Book, desk: Desk): void {
   )
   for (let round = 0; round < ROUNDS; round++)
     trade(book, { ...desk, day, quotes }, 0n)
+}
+
+export interface Rehearsed {
+  book: Book
+  desk: Desk
+}
+
+/** A copy of a goal once a withdrawal, if above 0, and all else under way have filled. */
+export function rehearseWithdrawal(goal: Rehearsed, amount: Money): Rehearsed {
+  const book = structuredClone(goal.book)
+  const desk = { ...goal.desk, changes: noChanges() }
+  if (amount > 0n) requestWithdrawal(book, desk, amount)
+  fillAtOnce(book, desk)
+  return { book, desk }
 }
 
 /** The rebalance that `desk.target` would bring, once open orders have filled. */

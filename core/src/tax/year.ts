@@ -32,11 +32,14 @@ export function soldIn(sold: readonly SoldLot[], year: number): SoldLot[] {
   return sold.filter(lot => lot.soldOn.startsWith(`${year}-`))
 }
 
-/** Sums one year's sales. It cannot know of sales at other brokers. */
-export function taxYear(sold: readonly SoldLot[]): TaxYear {
+/** Sums one year's sales. Proceeds `elsewhere` count only towards the limit. */
+export function taxYear(
+  sold: readonly SoldLot[],
+  elsewhere: Money = 0n
+): TaxYear {
   const all = outcomeOf(sold)
   const recent = outcomeOf(sold.filter(lot => !passesTimeTest(lot)))
-  const withinLimit = all.proceeds <= PROCEEDS_LIMIT
+  const withinLimit = all.proceeds + elsewhere <= PROCEEDS_LIMIT
   return {
     all,
     exempt: outcomeOf(sold.filter(passesTimeTest)),

@@ -23,6 +23,7 @@ import { broker } from './migrations/0018-broker.ts'
 import { corrections } from './migrations/0019-corrections.ts'
 import { crowns } from './migrations/0020-crowns.ts'
 import { split } from './migrations/0021-split.ts'
+import { alerts } from './migrations/0022-alerts.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -49,6 +50,7 @@ const STEPS: Record<string, string[]> = {
   '0019-corrections': corrections,
   '0020-crowns': crowns,
   '0021-split': split,
+  '0022-alerts': alerts,
 }
 
 const REPORT_EVERY_MS = 10_000

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely'
 
+import type { AlertTables } from './tables/alerts.ts'
 import type { BankTables } from './tables/bank.ts'
 import type { BookTables } from './tables/books.ts'
 import type { BrokerTables } from './tables/broker.ts'
@@ -14,6 +15,7 @@ import type { StaffTables } from './tables/staff.ts'
 import type { StatementTables } from './tables/statements.ts'
 
 export type Tables = BookTables &
+  AlertTables &
   BankTables &
   BrokerTables &
   ClientTables &

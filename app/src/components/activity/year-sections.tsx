@@ -5,10 +5,14 @@ import styled, { useTheme } from 'styled-components/native'
 import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
 import {
   costBasis,
+  hasToDeclare,
+  returnFigures,
   TAX_WORDS,
-  taxVerdict,
+  taxAnswer,
+  whyUntaxed,
 } from '@autoinvest/contract/tax-words'
 
+import { SalesElsewhere } from '@/components/algorithm/sales-elsewhere'
 import { Amount } from '@/components/common/amount'
 import { Banner } from '@/components/common/banner'
 import { Column, Row } from '@/components/common/layout'
@@ -59,13 +63,18 @@ function Outcome({
 }
 
 export function YearSales({ summary }: Props): ReactElement {
-  const { t } = useTranslation('activity')
+  const { t } = useTranslation(['activity', 'alerts'])
   const format = useFormat()
   const { colors } = useTheme()
   const say = useTaxWords()
-  const { all, limitCzk, withinLimit } = summary
+  const { all, elsewhereCzk, limitCzk, withinLimit } = summary
   return (
     <Section>
+      <Banner
+        tone={hasToDeclare(summary) ? 'info' : 'success'}
+        title={t(summary.running ? 'alerts:tax.soFar' : 'alerts:tax.answer')}
+        message={taxAnswer(returnFigures(summary), format.language)}
+      />
       <Column gap="sm">
         <Column gap="none">
           <Text color="secondary">{say('proceeds')}</Text>
@@ -77,18 +86,21 @@ export function YearSales({ summary }: Props): ReactElement {
           />
         </Column>
         <ShareBar
-          share={Number(all.proceedsCzk) / Number(limitCzk)}
+          share={
+            (Number(all.proceedsCzk) + Number(elsewhereCzk)) / Number(limitCzk)
+          }
           color={withinLimit ? undefined : colors.warning}
         />
         <Text variant="small" color="secondary">
           {t('summary.limit', { limit: format.money(limitCzk) })}
         </Text>
       </Column>
-      <Banner
-        tone={withinLimit ? 'success' : 'warning'}
-        message={taxVerdict(summary, format.language)}
-      />
-      <Text color="secondary">{say('elsewhere')}</Text>
+      <Text color="secondary">
+        {[whyUntaxed(summary, format.language), say('elsewhere')]
+          .filter(Boolean)
+          .join(' ')}
+      </Text>
+      <SalesElsewhere year={summary.year} amountCzk={elsewhereCzk} />
       {(['recent', 'exempt'] as const).map(
         part =>
           Number(summary[part].proceedsCzk) > 0 && (

@@ -10,6 +10,8 @@ import { ShareBar } from '@/components/common/share-bar'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 
+import { SalesElsewhere } from './sales-elsewhere'
+
 /** Where a sale leaves the year's tax-free limit. */
 export function TaxNote({ tax, soldCzk }: TradePreview): ReactElement {
   const { t } = useTranslation('algorithm')
@@ -57,6 +59,7 @@ export function TaxNote({ tax, soldCzk }: TradePreview): ReactElement {
       <Text variant="small" color="secondary">
         {t('tax.elsewhere')}
       </Text>
+      <SalesElsewhere year={tax.year} amountCzk={tax.elsewhereCzk} />
     </Card>
   )
 }

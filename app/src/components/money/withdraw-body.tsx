@@ -23,6 +23,7 @@ import { useRooted } from '@/hooks/use-rooted'
 import { goalQuery } from '@/lib/queries/goals'
 import { paymentOptionsQuery } from '@/lib/queries/payments'
 
+import { useTaxFreeHint } from './tax-free-note'
 import { UnderWayRow } from './under-way-row'
 import { WithdrawalReview } from './withdrawal-review'
 
@@ -37,6 +38,7 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
   const underWay = useUnderWay(goalId).filter(
     item => item.kind === 'withdrawal'
   )
+  const taxFree = useTaxFreeHint(goal)
   const [all, setAll] = useState(false)
   const [typed, setTyped] = useState('')
   const [reviewed, setReviewed] = useState<Money | 'all' | null>(null)
@@ -123,7 +125,7 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
             ) : (
               <AmountEntry
                 label={t('withdraw.amount', { goal: goal.name })}
-                hint={t('withdraw.available', { most })}
+                hint={`${t('withdraw.available', { most })} ${taxFree}`.trim()}
                 error={error}
                 decimals
                 compact={underWay.length > 1}

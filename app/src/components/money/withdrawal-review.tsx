@@ -30,6 +30,7 @@ import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
 
 import { ExpectedMoneyWarning } from './expected-money-warning'
+import { TaxFreeNote } from './tax-free-note'
 
 interface Props {
   goal: Goal
@@ -109,6 +110,7 @@ export function WithdrawalReview({
           />
         )}
         {all && <ExpectedMoneyWarning goalId={goalId} />}
+        {preview && <TaxFreeNote {...preview} />}
         <WithdrawalPreview goalId={goalId} amount={amount} />
       </Section>
       <LeaveGuard stepBack={onBack} />

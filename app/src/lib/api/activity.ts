@@ -44,6 +44,16 @@ export const getYearlySummary = (year: string): Promise<YearlySummary> =>
     inline: true,
   })
 
+export const setSalesElsewhere = (
+  year: number,
+  amountCzk: string
+): Promise<unknown> =>
+  api.put(
+    `/yearly-summaries/${String(year)}/sales-elsewhere`,
+    { amountCzk },
+    { inline: true }
+  )
+
 export const getCsv = (
   filter: ActivityFilter,
   language: Locale

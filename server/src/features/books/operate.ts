@@ -63,16 +63,13 @@ export async function readGoals(
   return new Map(goals.map(goal => [goal.goalId, goal]))
 }
 
-/** All of a client's goals that have something under way. Nothing is stored. */
-export async function readBusyGoals(
+/** All of a client's goals that still count. Nothing is stored. */
+export async function readGoalsOf(
   ctx: Context,
   userId: string
 ): Promise<OpenGoal[]> {
   const goals = await loadBooks(ctx, { firstUser: userId, lastUser: userId })
-  return withDesks(
-    ctx,
-    goals.filter(({ book }) => book.movements.length > 0)
-  )
+  return withDesks(ctx, goals)
 }
 
 /** Locks goals, lets `work` apply core's operations to them, and stores the result. */

@@ -1,4 +1,5 @@
 import activity from './activity.json'
+import alerts from './alerts.json'
 import algorithm from './algorithm.json'
 import auth from './auth.json'
 import common from './common.json'
@@ -20,6 +21,7 @@ export const texts = {
   funds,
   questionnaire,
   algorithm,
+  alerts,
   money,
   split,
   activity,

@@ -166,7 +166,10 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       expect(yearly).toBeGreaterThan(0.0005)
       expect(yearly).toBeLessThan(0.005)
       const file = await fileOf(client, summary)
-      const text = (await pagesOf(file)).join(' ')
+      const [text] = await pagesOf(file)
+      expect(text).toMatch(
+        /nothing to declare from us|your return|taxable gain of/
+      )
       expect(text).toContain(
         `Sale proceeds ${showMoney(proceeds, 'en', { places: 'exact' }).replace(/\s/, ' ')}`
       )

@@ -1,8 +1,10 @@
 import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
 import {
   costBasis,
+  returnFigures,
   TAX_WORDS,
-  taxVerdict,
+  taxAnswer,
+  whyUntaxed,
 } from '@autoinvest/contract/tax-words'
 import type { Locale, Text } from '@autoinvest/contract/text'
 import { parseShare } from '@autoinvest/core/money/amounts'
@@ -21,6 +23,7 @@ import type { Caller } from '../../../http/api.ts'
 const WORDS = {
   ...TAX_WORDS,
   title: { cs: 'Roční přehled', en: 'Yearly summary' },
+  answer: { cs: 'Pro daňové přiznání', en: 'For your tax return' },
   year: { cs: 'Rok', en: 'Year' },
   issued: { cs: 'Vystaveno', en: 'Issued on' },
   limit: { cs: 'Limit pro osvobození', en: 'Limit for the exemption' },
@@ -55,15 +58,27 @@ function writeSummary(
     show.signed(gainCzk),
   ]
 
+  paper.heading(say('answer'))
+  paper.paragraph(taxAnswer(returnFigures(summary), locale), 'strong')
+  if (summary.running) paper.paragraph(say('running'))
+  figures(paper, [
+    [say('taxable'), show.money(summary.taxableGainCzk)],
+    [say('interest'), show.money(summary.interestCzk)],
+    [say('costs'), show.money(summary.costs.total.amountCzk)],
+  ])
+
+  if (summary.interestCzk !== '0.00')
+    paper.paragraph(say('interestGross'), 'quiet')
+
   paper.heading(say('sales'))
   figures(paper, [
     [say('proceeds'), show.money(summary.all.proceedsCzk)],
+    [say('soldElsewhere'), show.money(summary.elsewhereCzk)],
     [say('limit'), show.money(summary.limitCzk)],
-    [say('taxable'), show.money(summary.taxableGainCzk)],
   ])
-  paper.paragraph(taxVerdict(summary, locale), 'strong')
-  paper.paragraph(say('elsewhere'))
-  if (summary.running) paper.paragraph(say('running'))
+  paper.paragraph(
+    `${whyUntaxed(summary, locale) ?? ''} ${say('elsewhere')}`.trim()
+  )
   table(
     paper,
     [{ title: '' }, ...outcomeColumns],
@@ -72,15 +87,6 @@ function writeSummary(
       strong: part === 'all',
     }))
   )
-
-  if (summary.interestCzk !== '0.00') {
-    paper.heading(say('interest'))
-    paper.paragraph(
-      `${say('interestPaid')}: ${show.money(summary.interestCzk)}`,
-      'strong'
-    )
-    paper.paragraph(say('interestGross'))
-  }
 
   const { costs } = summary
   paper.heading(say('costs'))
@@ -129,7 +135,7 @@ function writeSummary(
   paper.paragraph(say('notAdvice'), 'quiet')
 }
 
-/** Made anew on each request, as the ledger that it comes from never changes. */
+/** Made anew on each request, as her sales elsewhere and corrections can change it. */
 export async function summaryPdf(
   ctx: Context,
   { userId, locale }: Caller,

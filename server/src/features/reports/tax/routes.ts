@@ -1,7 +1,14 @@
-import { byYear, yearlySummary as summaryReply } from '@autoinvest/contract/tax'
+import {
+  byYear,
+  salesElsewhere,
+  yearlySummary as summaryReply,
+} from '@autoinvest/contract/tax'
+import { yearOf } from '@autoinvest/core/calendar/days'
 
+import { today } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
-import { sendPdf } from '../../../http/replies.ts'
+import { sendNothing, sendPdf } from '../../../http/replies.ts'
+import { notFound } from '../../../problem.ts'
 import { summaryPdf } from './document.ts'
 import { yearlySummary } from './summary.ts'
 
@@ -16,6 +23,30 @@ export const taxRoutes: Routes = (api, ctx) => {
       },
     },
     ({ userId, params }) => yearlySummary(ctx, userId, params.year)
+  )
+
+  api.put(
+    '/yearly-summaries/:year/sales-elsewhere',
+    {
+      schema: {
+        summary: "Say what a year's sales at other brokers brought in all",
+        params: byYear,
+        body: salesElsewhere,
+      },
+    },
+    async ({ userId, params: { year }, body }, reply) => {
+      // A withdrawal at the year's end already sells in the next one.
+      if (year > yearOf(today(ctx)) + 1) throw notFound()
+      const soldElsewhere = body.amountCzk
+      await ctx.db
+        .insertInto('taxYears')
+        .values({ userId, year, soldElsewhere })
+        .onConflict(known =>
+          known.columns(['year', 'userId']).doUpdateSet({ soldElsewhere })
+        )
+        .execute()
+      return sendNothing(reply)
+    }
   )
 
   api.get(

@@ -1,4 +1,5 @@
 import type { SaleOutcome, YearlySummary } from '@autoinvest/contract/tax'
+import { type Day, yearOf } from '@autoinvest/core/calendar/days'
 import {
   type Money,
   moneyText,
@@ -25,6 +26,7 @@ import { notFound } from '../../../problem.ts'
 import { liveMarket } from '../../market/live.ts'
 import { thawQuotes } from '../../market/run-market.ts'
 import { loadTaxEntries } from '../../books/lots.ts'
+import { readSalesElsewhere } from '../../saving/withdrawals/tax-position.ts'
 
 const BASIS_POINT: Share = 100n
 
@@ -49,15 +51,12 @@ async function interestIn(
   return total
 }
 
-export async function yearlySummary(
+/** Reads a year's prices once, and gives the way to sum it up for any client. */
+export async function summariesOf(
   ctx: Context,
-  userId: string,
   year: number
-): Promise<YearlySummary> {
-  const thisYear = Number(today(ctx).slice(0, 4))
-  if (year > thisYear) throw notFound()
-  const { funds, costOn } = await liveMarket(ctx)
-  const days = ctx.db
+): Promise<(userId: string) => Promise<YearlySummary>> {
+  const runs = await ctx.db
     .selectFrom('runDays')
     .select([
       'date',
@@ -66,14 +65,34 @@ export async function yearlySummary(
     .where('date', '>=', `${year}-01-01`)
     .where('date', '<=', `${year}-12-31`)
     .orderBy('date')
-  const [entries, runs] = await Promise.all([
+    .execute()
+  return userId => summarise(ctx, userId, year, runs)
+}
+
+export async function yearlySummary(
+  ctx: Context,
+  userId: string,
+  year: number
+): Promise<YearlySummary> {
+  if (year > yearOf(today(ctx))) throw notFound()
+  return (await summariesOf(ctx, year))(userId)
+}
+
+async function summarise(
+  ctx: Context,
+  userId: string,
+  year: number,
+  runs: { date: Day; quotes: StoredRunMarket['quotes'] }[]
+): Promise<YearlySummary> {
+  const { funds, costOn } = await liveMarket(ctx)
+  const [entries, elsewhere, interest] = await Promise.all([
     loadTaxEntries(ctx.db, userId, year),
-    days.execute(),
+    readSalesElsewhere(ctx.db, userId, year),
+    interestIn(ctx, userId, year),
   ])
-  const interest = await interestIn(ctx, userId, year)
   const traded = new Set(entries.map(entry => entry.isin))
   const sold = soldIn(lotsFrom(entries).sold, year)
-  const tax = taxYear(sold)
+  const tax = taxYear(sold, elsewhere)
   const costs = costsOfYear(
     year,
     entries,
@@ -95,8 +114,9 @@ export async function yearlySummary(
   })
   return {
     year,
-    running: year === thisYear,
+    running: year === yearOf(today(ctx)),
     limitCzk: moneyText(PROCEEDS_LIMIT),
+    elsewhereCzk: moneyText(elsewhere),
     withinLimit: tax.withinLimit,
     all: present(tax.all),
     exempt: present(tax.exempt),

@@ -343,6 +343,27 @@ test("a preview's tax counts sales that are still open in another goal", async (
   })
 })
 
+test('the tax-free amount counts sales elsewhere and the fees still to come', async () => {
+  const { client, goalId } = await invested(200_000)
+  await box.play('market', { assetClass: 'equity', factor: 1.1 })
+  await box.advance(1)
+  const summary = `/yearly-summaries/${today(box.ctx).slice(0, 4)}`
+  const enter = amountCzk =>
+    client.put(`${summary}/sales-elsewhere`, { amountCzk })
+  const preview = async amountCzk =>
+    (await client.post('/withdrawals/preview', { goalId, amountCzk })).body
+  expect((await enter(-5)).status).toBe(400)
+  await enter(5)
+  await enter('30 000 Kč')
+
+  const { taxFreeCzk, allTaxFreeFrom, tax } = await preview(70_001)
+  expect(tax).toMatchObject({ soldAfterCzk: '100001.00', withinLimit: false })
+  expect(Number(taxFreeCzk)).toBeGreaterThan(68_500)
+  expect(Number(taxFreeCzk)).toBeLessThan(69_900)
+  expect(allTaxFreeFrom).toBe('2031-01-01')
+  expect((await client.get(summary)).body.elsewhereCzk).toBe('30000.00')
+})
+
 test('a preview counts a deposit that is still being invested', async () => {
   const { client, path, goalId } = await invested(1000)
   await fund(box, { id: goalId, userId: client.id }, 9000)

@@ -13,13 +13,14 @@ import { type Line, totalOf } from '@autoinvest/core/portfolio/planner'
 import { fillAtOnce, ordersOf } from '@autoinvest/core/portfolio/rehearsal'
 import { goalValue } from '@autoinvest/core/portfolio/valuation'
 import { lotsFrom, wouldSell } from '@autoinvest/core/tax/lots'
+import type { TaxPosition } from '@autoinvest/core/tax/position'
 import { PROCEEDS_LIMIT, soldIn, taxYear } from '@autoinvest/core/tax/year'
 
 import type { Context } from '../../../context.ts'
-import { loadTaxEntries } from '../../books/lots.ts'
-import { type OpenGoal, readBusyGoals } from '../../books/operate.ts'
+import type { OpenGoal } from '../../books/operate.ts'
 import { liveMarket } from '../../market/live.ts'
 import type { Catalogue } from '../../market/models.ts'
+import { readTaxPosition } from '../withdrawals/tax-position.ts'
 import { presentTrades } from './present.ts'
 
 /** A goal in which a movement has just been planned, and what it held before. */
@@ -28,22 +29,13 @@ export interface Rehearsal extends OpenGoal {
   before: Line[]
 }
 
-/** The client's other open orders, in any goal, count as filled: they come first. */
-async function taxOutlook(
-  ctx: Context,
-  goals: Rehearsal[]
-): Promise<TaxOutlook> {
-  const { userId, desk } = goals[0]!
-  const year = Number(desk.tradeOn.slice(0, 4))
+/** What else is open in these goals counts as filled: it comes first. */
+function taxOutlook(position: TaxPosition, goals: Rehearsal[]): TaxOutlook {
+  const { year, elsewhere } = position
   const rehearsed = new Set<unknown>(goals.map(goal => goal.movement?.id))
   const entries = goals.flatMap(goal => goal.desk.changes.entries)
-  const others = (await readBusyGoals(ctx, userId)).filter(other =>
-    goals.every(goal => goal.goalId !== other.goalId)
-  )
-  for (const other of others) fillAtOnce(other.book, other.desk)
   const { lots, sold } = lotsFrom([
-    ...(await loadTaxEntries(ctx.db, userId, year)),
-    ...others.flatMap(other => other.desk.changes.entries),
+    ...position.held,
     ...entries.filter(entry => !rehearsed.has(entry.movementId)),
   ])
   const sales = entries.flatMap(({ movementId, kind, isin, ...sale }) =>
@@ -51,13 +43,15 @@ async function taxOutlook(
       ? { ...sale, isin }
       : []
   )
-  const [before, own] = [soldIn(sold, year), wouldSell(lots, sales)]
-  const after = taxYear([...before, ...own])
+  const before = [...position.sold, ...soldIn(sold, year)]
+  const own = wouldSell(lots, sales)
+  const after = taxYear([...before, ...own], elsewhere)
   return {
     year,
     heldLongCzk: moneyText(taxYear(own).exempt.proceeds),
-    soldBeforeCzk: moneyText(taxYear(before).all.proceeds),
-    soldAfterCzk: moneyText(after.all.proceeds),
+    soldBeforeCzk: moneyText(taxYear(before).all.proceeds + elsewhere),
+    soldAfterCzk: moneyText(after.all.proceeds + elsewhere),
+    elsewhereCzk: moneyText(elsewhere),
     limitCzk: moneyText(PROCEEDS_LIMIT),
     withinLimit: after.withinLimit,
     taxableGainCzk: moneyText(after.taxableGain),
@@ -93,8 +87,10 @@ function totalled(orders: Order[]): Order[] {
 /** Fills the movements of one client's goals, and tells what they did together. */
 export async function outcomeOf(
   ctx: Context,
-  goals: Rehearsal[]
+  goals: Rehearsal[],
+  known?: TaxPosition
 ): Promise<TradePreview> {
+  const position = known ?? (await readTaxPosition(ctx, goals)).position
   const value = sumBy(goals, ({ book, desk }) => goalValue(book, desk.quotes))
   for (const { book, desk } of goals) fillAtOnce(book, desk)
   const market = await liveMarket(ctx)
@@ -113,6 +109,6 @@ export async function outcomeOf(
       market
     ),
     braked: goals.some(({ desk }) => desk.target.brakeSteps > 0),
-    tax: await taxOutlook(ctx, goals),
+    tax: taxOutlook(position, goals),
   }
 }

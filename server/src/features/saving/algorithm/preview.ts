@@ -1,22 +1,13 @@
-import type {
-  TradePreview,
-  WithdrawalPreview,
-} from '@autoinvest/contract/algorithm'
+import type { TradePreview } from '@autoinvest/contract/algorithm'
 import { addDays } from '@autoinvest/core/calendar/days'
 import { nextTradingDay } from '@autoinvest/core/calendar/working-days'
-import {
-  type Money,
-  moneyText,
-  parseShare,
-  type Share,
-} from '@autoinvest/core/money/amounts'
+import { parseShare, type Share } from '@autoinvest/core/money/amounts'
 import { freeLines } from '@autoinvest/core/portfolio/book'
 import { retarget } from '@autoinvest/core/portfolio/investing'
 import {
   fillAtOnce,
   rehearseRebalance,
 } from '@autoinvest/core/portfolio/rehearsal'
-import { requestWithdrawal } from '@autoinvest/core/portfolio/withdrawing'
 
 import type { Context } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
@@ -27,7 +18,6 @@ import { DRIFT_THRESHOLD } from '../../market/trading.ts'
 import { type Asked, choose } from '../goals/choose.ts'
 import { findGoal } from '../goals/store.ts'
 import { requireSaver } from '../questionnaire/saver.ts'
-import { checkWithdrawal } from '../withdrawals/service.ts'
 import { outcomeOf, type Rehearsal } from './outcome.ts'
 
 /** Plans in memory what the next daily run would do to a goal. */
@@ -70,23 +60,4 @@ export async function previewChange(
     await liveMarket(ctx)
   )
   return previewStrategies(ctx, userId, [{ ...chosen, id: goalId }])
-}
-
-export async function previewWithdrawal(
-  ctx: Context,
-  userId: string,
-  goalId: string,
-  wanted: Money | 'all'
-): Promise<WithdrawalPreview> {
-  const goal = await readGoal(ctx, userId, goalId)
-  checkWithdrawal(goal, wanted)
-  const before = freeLines(goal.book, goal.desk)
-  const movement = requestWithdrawal(goal.book, goal.desk, wanted)
-  const outcome = await outcomeOf(ctx, [{ ...goal, movement, before }])
-  const { amount, reason } = movement
-  return {
-    ...outcome,
-    payoutCzk: moneyText(amount),
-    feeCzk: reason.type === 'withdrawal' ? reason.feeTaken : moneyText(0n),
-  }
 }

@@ -11,7 +11,8 @@ import { newWithdrawal } from '@autoinvest/contract/withdrawals'
 import type { Routes } from '../../../http/api.ts'
 import { checkUp } from './checkup.ts'
 import { listDecisions } from './decisions.ts'
-import { previewChange, previewWithdrawal } from './preview.ts'
+import { previewChange } from './preview.ts'
+import { previewWithdrawal } from './withdrawal-preview.ts'
 
 export const algorithmRoutes: Routes = (api, ctx) => {
   api.post(

@@ -19,7 +19,7 @@ import { type Context, today } from '../../../context.ts'
 import type { Caller } from '../../../http/api.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
-import { readBusyGoals } from '../../books/operate.ts'
+import { readGoalsOf } from '../../books/operate.ts'
 import { bankNote } from './bank-note.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
@@ -81,7 +81,7 @@ async function likelyPayouts(
   userId: string
 ): Promise<Map<string, Money>> {
   const payouts = new Map<string, Money>()
-  for (const { book, desk } of await readBusyGoals(ctx, userId)) {
+  for (const { book, desk } of await readGoalsOf(ctx, userId)) {
     fillAtOnce(book, desk)
     for (const { id, amount } of book.movements) payouts.set(id, amount)
   }

@@ -1,0 +1,43 @@
+import type { WithdrawalPreview } from '@autoinvest/contract/algorithm'
+import {
+  type Money,
+  moneyText,
+  parseShare,
+} from '@autoinvest/core/money/amounts'
+import { freeLines } from '@autoinvest/core/portfolio/book'
+import { requestWithdrawal } from '@autoinvest/core/portfolio/withdrawing'
+import { taxFreeOf } from '@autoinvest/core/tax/tax-free'
+
+import type { Context } from '../../../context.ts'
+import { readGoal } from '../../books/operate.ts'
+import { currentTerms } from '../goals/terms.ts'
+import { checkWithdrawal } from '../withdrawals/service.ts'
+import { readTaxPosition } from '../withdrawals/tax-position.ts'
+import { outcomeOf } from './outcome.ts'
+
+export async function previewWithdrawal(
+  ctx: Context,
+  userId: string,
+  goalId: string,
+  wanted: Money | 'all'
+): Promise<WithdrawalPreview> {
+  const goal = await readGoal(ctx, userId, goalId)
+  checkWithdrawal(goal, wanted)
+  const { position, others } = await readTaxPosition(ctx, [goal])
+  const { terms } = await currentTerms(ctx)
+  const feeRate = parseShare(terms.feeRate.toFixed(6))
+  const free = taxFreeOf({ position, goal, others, feeRate })
+
+  const before = freeLines(goal.book, goal.desk)
+  const movement = requestWithdrawal(goal.book, goal.desk, wanted)
+  const rehearsal = { ...goal, movement, before }
+  const outcome = await outcomeOf(ctx, [rehearsal], position)
+  const { amount, reason } = movement
+  return {
+    ...outcome,
+    payoutCzk: moneyText(amount),
+    feeCzk: reason.type === 'withdrawal' ? reason.feeTaken : moneyText(0n),
+    taxFreeCzk: moneyText(free.amount),
+    allTaxFreeFrom: free.allFrom,
+  }
+}
