@@ -56,7 +56,13 @@ const providerRef = z
     })
   )
 
-const OUTCOMES = ['paid', 'failed', 'pending', 'refunded'] as const
+const OUTCOMES = [
+  'paid',
+  'failed',
+  'pending',
+  'refunded',
+  'charged_back',
+] as const
 export type Outcome = (typeof OUTCOMES)[number]
 
 /** What the checkout posts to the server. Other claims are dropped unread. */

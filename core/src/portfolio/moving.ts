@@ -38,7 +38,9 @@ export function bringInStep(from: Side, to: Side): boolean {
     passDay(to.book, { day, quotes, feeRate: 0n, interestRate: 0n })
   return (
     from.book.valuedOn === to.book.valuedOn &&
-    from.book.valuedOn >= addDays(day, -1)
+    from.book.valuedOn >= addDays(day, -1) &&
+    // A correction made after the evening's run counts from tomorrow.
+    [from, to].every(({ book }) => book.flows.every(flow => flow.date <= day))
   )
 }
 

@@ -24,10 +24,10 @@ export const CORRECTIONS_JOB = 'corrections'
 type StoredTask = Required<Task>
 
 /** What a goal that has ended gets goes to her account, like any withdrawal. */
-function sendOn({ goal, desk }: CorrectedGoal): string {
+function sendOn({ goal, desk, movement }: CorrectedGoal): string {
   const withdrawal = requestWithdrawal(goal.book, desk, 'all')
   Object.assign(withdrawal.reason, { ofCorrection: true })
-  withdrawal.createdOn = goal.book.valuedOn
+  withdrawal.createdOn = movement!.createdOn
   settle(goal.book, desk, withdrawal)
   return withdrawal.id
 }

@@ -6,6 +6,7 @@ import { standardMix } from '@autoinvest/core/portfolio/picker'
 import { lotsFrom } from '@autoinvest/core/tax/lots'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 
+import { fileOf, pagesOf } from '../../../../test/activity.ts'
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { startSandbox } from '../../../../test/sandbox.ts'
 import { madeUpMarket } from '../../../sandbox/market-source.ts'
@@ -183,9 +184,8 @@ describe('two closes that were 8 % out, a week later', () => {
     expect(parseMoney(march.correctedCzk)).toBe(
       rows.reduce((total, row) => total + parseMoney(row.signedCzk), 0n)
     )
-    expect(
-      (await buyer.client.get(march.statement.fileUrl.slice(4))).status
-    ).toBe(200)
+    const pages = await pagesOf(await fileOf(buyer.client, march.statement))
+    expect(pages.join(' ')).toMatch(/Opravy[^]*počítali s cenou/)
     await expectLikeTwin()
   })
 })
@@ -201,6 +201,9 @@ describe('a rate, a late split and the end of a fund', () => {
     (await client.get(`/goals/${goal.id}`)).body.valueCzk
   async function expectSound() {
     expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
+    expect((await staff.get('/staff/reconciliation')).body.differences).toEqual(
+      []
+    )
     const { lots } = lotsFrom(await loadTaxEntries(box.ctx.db, client.id, 2027))
     for (const [isin, own] of lots)
       expect(own.reduce((all, lot) => all + lot.units, 0n)).toBe(
@@ -297,6 +300,25 @@ describe('a rate, a late split and the end of a fund', () => {
     expect(lots).toMatchObject([{ isin: HIGH.isin, soldOn: '2027-03-19' }])
   })
 
+  test('units that were moved on are corrected where they are, on a month’s first day', async () => {
+    const other = await makeGoal(box, client)
+    const move = { fromGoalId: goal.id, toGoalId: other.id, all: true }
+    const moved = await client.post('/moves', move, await client.confirmed())
+    expect(moved.status).toBe(201)
+    await box.advance(2)
+    const body = { currency: 'EUR', date: '2027-03-01', rate: '24', reason }
+    expect((await staff.post('/staff/corrections', body)).body).toMatchObject({
+      waiting: 0,
+    })
+    const { items } = (await client.get('/transactions?type=correction')).body
+    expect(items).toContainEqual(
+      expect.objectContaining({ goalId: other.id, date: '2027-04-01' })
+    )
+    goal = other
+    await box.advance(7)
+    await expectSound()
+  })
+
   test('both wait for a colleague', async () => {
     const colleague = await box.staff('operator')
     const isin = CATALOGUE.at(-1).isin
@@ -308,11 +330,11 @@ describe('a rate, a late split and the end of a fund', () => {
     expect(status).toBe(202)
     const count = async () =>
       (await staff.get('/staff/corrections')).body.items.length
-    expect(await count()).toBe(2)
-    await colleague.post(`/staff/proposals/${waiting.proposalId}/approve`)
     expect(await count()).toBe(3)
+    await colleague.post(`/staff/proposals/${waiting.proposalId}/approve`)
+    expect(await count()).toBe(4)
     const into = CATALOGUE.at(-2).isin
-    const event = { isin, into, date: '2027-03-31', ratio: 1, reason }
+    const event = { isin, into, date: '2027-04-09', ratio: 1, reason }
     expect((await staff.post('/staff/fund-events', event)).status).toBe(202)
   })
 })

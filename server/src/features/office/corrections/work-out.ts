@@ -52,18 +52,18 @@ function wake({ book }: GoalBook, days: readonly PastDay[]): void {
 }
 
 /**
- * A goal waits while the run is behind on it, while its month is yet to be
- * closed with the old holdings, and while its last payout is final but unpaid.
+ * A goal waits while the run is behind on it, between a month's last run and
+ * midnight, and while its last payout is final but unpaid.
  */
 function mustWait(
   { book }: GoalBook,
-  lastRun: Day,
+  { lastRun, day }: Record<'lastRun' | 'day', Day>,
   approved: ReadonlySet<string>
 ): boolean {
   const { valuedOn } = book
   return (
     valuedOn < lastRun ||
-    valuedOn === lastDayOf(monthOf(valuedOn)) ||
+    valuedOn >= lastDayOf(monthOf(day)) ||
     book.movements.some(each => takesAll(each) && approved.has(each.id))
   )
 }
@@ -106,6 +106,7 @@ export async function workOut(
     return { day, feeRate, believed, right: mendQuotes(believed, mend) }
   })
   const market = await liveMarket(ctx)
+  const now = { lastRun: days.at(-1)!.day, day: today(ctx) }
 
   const clients: CorrectedClient[] = []
   for (const [userId, all] of Map.groupBy(books, goal => goal.userId)) {
@@ -121,8 +122,7 @@ export async function workOut(
       restated.positions.some(position => position.goalId === goalId)
     )
     for (const goal of goals) if (goal.checkedOn === null) wake(goal, frozen)
-    if (id && goals.some(goal => mustWait(goal, days.at(-1)!.day, approved)))
-      continue
+    if (id && goals.some(goal => mustWait(goal, now, approved))) continue
     const corrected = goals.map(goal => {
       const { book, goalId } = goal
       const desk = {
@@ -134,7 +134,7 @@ export async function workOut(
         changes: noChanges(),
         newId: bulkId,
       }
-      const postedOn = today(ctx) < desk.day ? book.valuedOn : desk.day
+      const postedOn = now.day < desk.day ? book.valuedOn : desk.day
       const isOwn = (part: { goalId: string }): boolean =>
         part.goalId === goalId
       const outcome = putRight(

@@ -241,6 +241,16 @@ export function bookReversal(
       return bookBounce(ctx, reversal, original)
     const { goalId, userId } = original
     const { id, amount } = reversal
+    if (reversal.account === 'acquirer') {
+      const cause = {
+        id,
+        amount,
+        paymentId: originalId,
+        account: 'acquirer',
+      } as const
+      await takeDepositBack(ctx, { ...cause, goalId: goalId!, userId: userId! })
+      return { status: 'booked', originalId, goalId, recovering: true }
+    }
     const { status, paymentId } = await readTransfer(ctx, originalId)
     await ctx.db
       .updateTable('transfers')

@@ -30,6 +30,12 @@ const credits = ({
     and not (t.status = 'queued' and t.reason = 'possible_duplicate')
     and not exists (select from filed_payments f where f.id = t.id)`
 
+/** A chargeback names its payment. */
+const chargedBack = ({ id }: Transfer): RawBuilder<unknown> => sql`
+  select p.id, (p.created_at at time zone 'Europe/Prague')::date as date, t.variable_symbol,
+    t.bank_id, t.goal_id, t.other_name as name, null as iban, null::uuid as withdrawal_id
+  from transfers t join payments p on p.id = t.payment_id where t.id = ${id}`
+
 /** Our payments of that amount. Early withdrawals could be paid outside any file. */
 const payments = ({
   amount,
@@ -58,10 +64,11 @@ export async function findOriginals(
   only: string | null = null
 ): Promise<Original[]> {
   if (line.reason === 'return_bounced') return []
+  const undone = line.account === 'acquirer' ? chargedBack : credits
   const { rows } = await sql<Original>`
     select o.id, o.date, o.variable_symbol, o.bank_id, o.goal_id, g.user_id, o.iban, o.withdrawal_id,
       coalesce(k.full_name, o.name) as name
-    from (${line.kind === 'credit_reversal' ? credits(line) : payments(line)}) o
+    from (${line.kind === 'credit_reversal' ? undone(line) : payments(line)}) o
     left join goals g on g.id = o.goal_id
     left join kyc_profiles k on k.user_id = g.user_id
     where not exists (select from transfers r where r.original_id = o.id)
@@ -74,7 +81,7 @@ export async function findOriginals(
 
 /**
  * Whether a queued reversal may be of one of this client's deposits: one of its
- * amount, and of its symbol if it has one.
+ * amount, and of its symbol if it has one. A chargeback says whose it is.
  */
 export const reversalWaitsFor = (
   userId: string
@@ -84,4 +91,7 @@ export const reversalWaitsFor = (
     and (r.variable_symbol is null or r.variable_symbol = t.variable_symbol)
   join goals g on g.id = t.goal_id
   where r.status = 'queued' and r.kind = 'credit_reversal'
-    and t.status in ('credited', 'repaid') and g.user_id = ${sql.ref(userId)})`
+    and t.status in ('credited', 'repaid') and g.user_id = ${sql.ref(userId)}
+  union all
+  select from transfers r join goals paid on paid.id = r.goal_id
+  where r.status = 'queued' and r.account = 'acquirer' and paid.user_id = ${sql.ref(userId)})`

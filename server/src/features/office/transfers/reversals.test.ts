@@ -258,3 +258,68 @@ describe('a reversal', () => {
     ])
   })
 })
+
+describe('a chargeback', () => {
+  async function paidByCard(outcome = 'paid') {
+    const client = await box.client()
+    const goal = await makeGoal(box, client)
+    const payment = { goalId: goal.id, method: 'card', amountCzk: 30_000 }
+    const { id } = (await client.post('/payments', payment)).body
+    const play = outcome => box.play(`payments/${id}`, { outcome })
+    await play(outcome)
+    await box.advance(3)
+    return { client, goal, id, play }
+  }
+
+  test('rule 54: waits for staff once, holds her payout, and then comes before it', async () => {
+    const { client, goal, id, play } = await paidByCard()
+    const asked = { goalId: goal.id, amountCzk: 29_000 }
+    const { body: withdrawal } = await client.post(
+      '/withdrawals',
+      asked,
+      await client.confirmed()
+    )
+    await box.advance(3)
+    const differences = async () =>
+      (await staff.get('/staff/reconciliation')).body.differences.map(
+        each => each.kind
+      )
+    const before = await differences()
+    for (const outcome of ['charged_back', 'paid', 'charged_back'])
+      await play(outcome)
+    const queued = await staff.queued(goal.variableSymbol)
+    expect(queued).toMatchObject([
+      { kind: 'credit_reversal', amount: '30000.00' },
+    ])
+    const approval = await staff.post(
+      `/staff/withdrawals/${withdrawal.id}/approve`
+    )
+    expect(approval.body.code).toBe('reversal_waits')
+
+    const { body } = await staff.get(`/staff/transfers/${queued[0].id}/related`)
+    expect(body.originals).toMatchObject([{ id }])
+    await staff.decide(queued[0], 'book', { originalId: id })
+    await box.advance(3)
+    expect(
+      (await client.get(`/withdrawals/${withdrawal.id}`)).body.status
+    ).toBe('rejected')
+    expect((await client.get(`/goals/${goal.id}`)).body.valueCzk).toBe('0.00')
+    const entries = await box.ctx.db
+      .selectFrom('postings')
+      .select(['kind', 'crowns'])
+      .where('goalId', '=', goal.id)
+      .where('account', 'in', ['acquirer', 'bank'])
+      .execute()
+    expect(entries.reduce((all, entry) => all + entry.crowns, 0n)).toBe(0n)
+    expect(await differences()).toEqual(before)
+    await play('charged_back')
+    expect(await staff.queued(goal.variableSymbol)).toEqual([])
+  })
+
+  test('of a payment that no goal got only ends the refund', async () => {
+    const { goal, play } = await paidByCard('failed')
+    await play('paid')
+    expect(await play('charged_back')).toEqual({ status: 'refunded' })
+    expect(await staff.queued(goal.variableSymbol)).toEqual([])
+  })
+})

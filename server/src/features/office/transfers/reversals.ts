@@ -80,9 +80,9 @@ function noticesOf(
 /** Takes a reversed deposit out of its client's goals. Call it with the transfers locked. */
 export function takeDepositBack(
   outer: Context,
-  reversed: Reversed & { paymentId: string | null }
+  reversed: Reversed & { paymentId: string | null; account?: 'acquirer' }
 ): Promise<void> {
-  const { id, amount, userId, goalId, paymentId } = reversed
+  const { id, amount, userId, goalId, paymentId, account } = reversed
   return withGoals(outer, reversed, async (goals, ctx) => {
     const filed = await ctx.db
       .selectFrom('filedPayments')
@@ -94,6 +94,7 @@ export function takeDepositBack(
     const parts = takeBack(goals, {
       id,
       deposit: amount,
+      account,
       got: got && goals.map(goal => got.get(goal.goalId) ?? 0n),
       stands: withdrawal => filed.some(payment => payment.id === withdrawal.id),
     })

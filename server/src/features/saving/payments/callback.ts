@@ -14,6 +14,7 @@ import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { depositInParts } from '../split/pay-in.ts'
 import { changePayee, type Payees } from '../split/payees.ts'
+import { queueChargeback } from './chargeback.ts'
 import { failPayments } from './failing.ts'
 import { checkoutFor, verify } from './messages.ts'
 import { hasRunOut, isAtCheckout, type PaymentRow } from './payment.ts'
@@ -94,12 +95,16 @@ async function applyResult(
       cs: 'Tato platba je už investovaná a nelze ji vrátit.',
       en: 'This payment is already invested and cannot be refunded.',
     })
+  } else if (payment.status === 'paid' && outcome === 'charged_back') {
+    await queueChargeback(ctx, payment)
+    return 'paid'
   } else if (payment.status !== 'failed') {
     return payment.status
   }
 
   if (outcome === 'paid' && !payment.paidLateAt) await oweBack(ctx, payment)
-  if (outcome !== 'refunded') return 'failed'
+  // Money that no goal got is back with its payer either way.
+  if (outcome !== 'refunded' && outcome !== 'charged_back') return 'failed'
   await update(ctx, payment, { status: 'refunded', askAt: null })
   return 'refunded'
 }
