@@ -1,5 +1,6 @@
 import { today } from '../context.ts'
-import { isHouseEven, makeTickets } from '../features/office/broker/cut-off.ts'
+import { makeTickets } from '../features/office/broker/cut-off.ts'
+import { isHouseEven } from '../features/office/broker/positions.ts'
 import type { Job } from './job.ts'
 
 export const ticketsJob: Job = {

@@ -5,21 +5,21 @@ import {
   cutOffOn,
   isTradingDay,
 } from '@autoinvest/core/calendar/working-days'
-import { ONE_UNIT, sizeTicket } from '@autoinvest/core/dealing/ticket'
+import { sizeTicket } from '@autoinvest/core/dealing/ticket'
 import { abs } from '@autoinvest/core/money/decimal'
 
 import { type Context, inTransaction } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
-import type { Db } from '../../../db/tables.ts'
 import type { StoredTicket } from '../../../db/tables/broker.ts'
-import { accountBalance } from '../../books/ledger.ts'
 import { lockRuns } from '../../market/run-market.ts'
 import { HALTED } from '../../market/trading.ts'
+import { ticketsLostSince } from './lost-tickets.ts'
 import { bookQuotes, readPositions } from './positions.ts'
 
 async function storeTickets(ctx: Context, tradeOn: Day): Promise<void> {
   const { db } = ctx
   await lockRuns(db)
+  if (await ticketsLostSince(db)) return
   const first = await db
     .insertInto('cutOffs')
     .values({ date: tradeOn })
@@ -43,12 +43,6 @@ async function storeTickets(ctx: Context, tradeOn: Day): Promise<void> {
   })
   if (tickets.length > 0)
     await db.insertInto('tickets').values(tickets).execute()
-}
-
-/** Whether the house holds only remainders, and so needs no ticket of its own. */
-export async function isHouseEven(db: Db): Promise<boolean> {
-  const { units } = await accountBalance(db, 'house')
-  return [...units.values()].every(own => own >= 0n && own < ONE_UNIT)
 }
 
 /**

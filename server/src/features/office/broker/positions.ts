@@ -1,10 +1,11 @@
 import type { Day } from '@autoinvest/core/calendar/days'
-import type { Position } from '@autoinvest/core/dealing/ticket'
+import { ONE_UNIT, type Position } from '@autoinvest/core/dealing/ticket'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
 import type { Db } from '../../../db/tables.ts'
+import { accountBalance } from '../../books/ledger.ts'
 import { liveMarket } from '../../market/live.ts'
 import { lastRunDay } from '../../market/run-market.ts'
 
@@ -15,32 +16,34 @@ export async function bookQuotes(ctx: Context): Promise<Quotes> {
   return market.quotesFor({ valuedOn })
 }
 
+/** Whether the house holds only remainders, and so needs no ticket of its own. */
+export async function isHouseEven(db: Db): Promise<boolean> {
+  const { units } = await accountBalance(db, 'house')
+  return [...units.values()].every(own => own >= 0n && own < ONE_UNIT)
+}
+
 /**
  * Savers' open orders up to a day, beside the house's units. It is one
  * statement, so that an order which a run fills meanwhile counts once. Buys of
- * an unapproved fund wait.
+ * an unapproved fund wait, and a sale of everything takes in a goal's other sales.
  */
 export async function readPositions(
   db: Db,
   tradeOn: Day
 ): Promise<(Position & { isin: string })[]> {
   const { rows } = await sql<Position & { isin: string }>`
-    with due as not materialized (
-      select * from orders where status = 'open' and trade_on <= ${tradeOn}
-    ), emptied as (select distinct goal_id, isin from due where whole)
     select isin, sum(case when approved then buying else 0 end) as buying,
       sum(raising) as raising, sum(selling) as selling, sum(house) as house
     from (
       select isin,
-        case when side = 'buy' then amount else 0 end as buying,
-        case when side = 'sell' and units is null then amount else 0 end as raising,
-        coalesce(units, 0) as selling, 0 as house
-      from due where side = 'buy' or not exists (
-        select from emptied where goal_id = due.goal_id and isin = due.isin)
-      union all
-      select isin, 0, 0, (
-        select coalesce(units[array_position(isins, isin)], 0) from books where goal_id = emptied.goal_id
-      ), 0 from emptied
+        sum(case when side = 'buy' then amount else 0 end) as buying,
+        case when bool_or(whole) then 0
+          else sum(case when side = 'sell' and units is null then amount else 0 end) end as raising,
+        coalesce(case when bool_or(whole)
+          then (select books.units[array_position(isins, orders.isin)] from books where goal_id = orders.goal_id)
+          else sum(units) end, 0) as selling,
+        0 as house
+      from orders where status = 'open' and trade_on <= ${tradeOn} group by goal_id, isin
       union all
       select isin, 0, 0, 0, units from day_postings where account = 'house' and isin is not null
       union all

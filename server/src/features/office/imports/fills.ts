@@ -75,7 +75,7 @@ interface Room {
   hasStranger: boolean
 }
 
-/** Gives the ticket that a line answers: that of its day, or else of the trading day before. */
+/** Gives the ticket that a line answers: that of its day, or an unfinished one of the day before. */
 async function ticketFinder(
   db: Db,
   since: Day,
@@ -99,9 +99,10 @@ async function ticketFinder(
     room.left -= fill.units
     room.hasStranger ||= fill.brokerId === null && !repeated.has(fill)
   }
-  return ({ date, isin, side }) =>
-    rooms.get(date + isin + side) ??
-    rooms.get(tradingDayBefore(date) + isin + side)
+  return ({ date, isin, side }) => {
+    const before = rooms.get(tradingDayBefore(date) + isin + side)
+    return rooms.get(date + isin + side) ?? (before && before.left > 0n ? before : undefined)
+  }
 }
 
 function refuseDouble({ line }: Row): never {
@@ -161,6 +162,7 @@ export async function importFills(
   const fills = rows
     .filter(row => !known.has(row))
     .map((row): StoredFill => {
+      const rate = rateOf(row)
       const room = roomFor(row)
       if (row.units > (room?.left ?? 0n)) {
         if (room?.hasStranger && row.id === null) refuseDouble(row)
@@ -170,7 +172,7 @@ export async function importFills(
       return {
         ...row,
         id: uuid(),
-        rate: rateOf(row),
+        rate,
         brokerId: row.id,
         ticketOn: room?.tradeOn ?? null,
       }

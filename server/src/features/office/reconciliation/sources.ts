@@ -3,6 +3,7 @@ import {
   custodyDifferences,
   missingCustodyStatement,
 } from '../broker/custody-findings.ts'
+import { waitingTickets } from '../broker/lost-tickets.ts'
 import { overdueCardMoney } from './acquirer.ts'
 import { entriesWithoutLines } from './balance.ts'
 import { balanceGaps, missingStatement } from './coverage.ts'
@@ -21,6 +22,7 @@ export const SOURCES: Source[] = [
   paymentsNotDebited,
   overdueCardMoney,
   entriesWithoutLines,
+  waitingTickets,
   missingFills,
   oldShortages,
   custodyDifferences,
