@@ -8,6 +8,7 @@ import { openEmbedded } from '../../src/db/embedded.ts'
 import { accountBalance } from '../../src/features/books/ledger.ts'
 import { verifyBooks } from '../../src/features/books/verify.ts'
 import { flatMarket } from '../../src/sandbox/market-source.ts'
+import { findDifferences } from '../../src/features/office/reconciliation/report.ts'
 import { startSandbox } from '../sandbox.ts'
 import { liveTwoMonths, lookClosely, wobbly } from './under-way.ts'
 
@@ -31,11 +32,16 @@ test('what was under way in 0.1.0 ends, to the haléř, as that release would ha
 
   expect(await look()).toEqual(seen)
   expect((await accountBalance(db, 'unmatched')).crowns).toBe(77_700n)
-  expect((await accountBalance(db, 'acquirer')).crowns).toBe(-5_150_000n)
+  expect((await accountBalance(db, 'acquirer')).crowns).toBe(0n)
+  expect((await accountBalance(db, 'house')).units.size).toBe(0)
+  expect((await accountBalance(db, 'broker')).crowns).toBe(0n)
   expect((await verifyBooks(db)).differences).toEqual([])
 
   await liveTwoMonths(box)
 
   expect(await look()).toMatchObject(later)
+  expect((await findDifferences(box.ctx)).filter(({ isin }) => isin)).toEqual(
+    []
+  )
   expect((await verifyBooks(db)).differences).toEqual([])
 })

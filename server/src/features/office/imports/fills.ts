@@ -101,7 +101,10 @@ async function ticketFinder(
   }
   return ({ date, isin, side }) => {
     const before = rooms.get(tradingDayBefore(date) + isin + side)
-    return rooms.get(date + isin + side) ?? (before && before.left > 0n ? before : undefined)
+    return (
+      rooms.get(date + isin + side) ??
+      (before && before.left > 0n ? before : undefined)
+    )
   }
 }
 
