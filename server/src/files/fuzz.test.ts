@@ -2,6 +2,8 @@ import * as fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import { bankCsv, camt, gpc, OWN_IBAN } from '../../test/bank-files.ts'
 import { readStatements } from './bank/statements.ts'
+import { readPositions } from './broker/custody.ts'
+import { readFills } from './broker/fills.ts'
 import { FileError } from './file-error.ts'
 import { readFunds } from './market/funds.ts'
 import { readModels } from './market/models.ts'
@@ -35,6 +37,16 @@ const SAMPLES: [string, (bytes: Uint8Array) => unknown, string][] = [
     'prices',
     readPrices,
     'date,isin,close,currency\n2027-01-04T17:30:00+01:00,IE00B4L5Y983,101.5,EUR\n5.1.2027,IE00B4L5Y983,1.02e2,EUR\n',
+  ],
+  [
+    'fills',
+    readFills,
+    'date,isin,side,units,price,currency,commission,rate,id\n2027-01-04,IE00B4L5Y983,buy,72,100.20,EUR,3,25.01,T1\n',
+  ],
+  [
+    'custody',
+    readPositions,
+    'date;isin;units\n4.1.2027;IE00B4L5Y983;1 072,5\n',
   ],
   ['rates', readRates, 'date,base,quote,rate\n2027-01-04,EUR,CZK,24.930\n'],
   [

@@ -36,7 +36,7 @@ export function auditHouse({
   saverTrades,
   isLate,
 }) {
-  const byDay = rows => Map.groupBy(rows, (row: any) => row.date as string)
+  const byDay = rows => Map.groupBy(rows, ({ date }) => date)
   const [closesOn, ratesOn, brokerOn, saversOn] = [
     readRows(folder, 'prices.csv'),
     readRows(folder, 'rates.csv').filter(row => row.base === 'EUR'),

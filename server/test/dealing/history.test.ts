@@ -142,7 +142,7 @@ test.skipIf(!existsSync(FOLDER))(
       const { differences } = ok(await staff.get('/staff/reconciliation'))
       expect(differences, day).toEqual([])
       if (timeout && day.endsWith('-01'))
-        console.log(`No difference up to ${day}`)
+        process.stdout.write(`No difference up to ${day}\n`)
     }
 
     const results = []
