@@ -125,8 +125,14 @@ program
 program
   .command('restore')
   .description('load a backup into an empty database, with trading halted')
-  .argument('<file>')
-  .action(async file => (await import('./commands/backup.ts')).restore(file))
+  .argument('[file]')
+  .option(
+    '--recovered',
+    'load nothing: PostgreSQL itself has recovered this database'
+  )
+  .action(async (file, flags) =>
+    (await import('./commands/backup.ts')).restore(file, flags)
+  )
 
 program
   .command('backtest')

@@ -9,6 +9,10 @@ import { openEmbedded } from '../../db/embedded.ts'
 import { migrate } from '../../db/migrate.ts'
 import { readSetting, writeSetting } from '../../db/settings.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../features/market/trading.ts'
+import {
+  readRestore,
+  RESTORE,
+} from '../../features/office/reconciliation/restore.ts'
 import { backup, restore } from './backup.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))
@@ -46,5 +50,16 @@ it('restores the embedded database halted, and overwrites nothing', async () => 
   const { db, close } = await openEmbedded(at('second'))
   expect(await readSetting(db, DRIFT_THRESHOLD)).toBe('0.03')
   expect(await readSetting(db, HALTED)).toBe(true)
+  expect(await readRestore(db)).toMatchObject({
+    holding: true,
+    wasHalted: false,
+  })
+  await writeSetting(db, RESTORE, null)
   await close()
+
+  await expect(restore()).rejects.toThrow('Name a backup file')
+  await restore(undefined, { recovered: true })
+  const recovered = await openEmbedded(at('second'))
+  expect(await readRestore(recovered.db)).toMatchObject({ holding: true })
+  await recovered.close()
 })

@@ -19,6 +19,7 @@ import {
   refuseUnlessMeant,
   sandboxAsked,
 } from '../chosen-database.ts'
+import { withDatabase } from '../database.ts'
 import { markRestored } from '../mark-restored.ts'
 import { typedPath } from '../places.ts'
 
@@ -112,12 +113,23 @@ async function restoreEmbedded(folder: string, file: string): Promise<void> {
   }
 }
 
-export async function restore(typed: string): Promise<void> {
+async function load(typed: string): Promise<void> {
   const [database, file] = [chosenDatabase(), typedPath(typed)]
   if (!existsSync(file)) throw new Error(`${file} does not exist.`)
   await ('url' in database
     ? restorePostgres(database.url, file)
     : restoreEmbedded(database.folder, file))
+}
+
+export async function restore(
+  typed?: string,
+  { recovered = false } = {}
+): Promise<void> {
+  if (recovered === (typed !== undefined))
+    throw new Error('Name a backup file, or say --recovered, but not both.')
+  await (typed === undefined
+    ? withDatabase(({ db }) => sql.raw(markRestored()).execute(db))
+    : load(typed))
   console.log(
     'Restored, with trading and payouts halted. Import the prices and statements since the backup, and resume on the Today page. The Reconciliation page says what payments still wait for.'
   )
