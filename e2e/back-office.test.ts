@@ -155,3 +155,28 @@ test("staff count a client's two equal transfers towards her debt, and close the
   )
   await page.getByText(client.email).waitFor({ state: 'hidden' })
 })
+
+test('an unknown debit turns Today red until it is booked, and the day is signed off', async () => {
+  await app.sandbox.post('/sandbox/debits', { amountCzk: 300_000 })
+  const page = await openConsole('today')
+  await page.getByRole('alert').filter({ hasText: 'Unknown debit' }).waitFor()
+  await press(page, 'Open Reconciliation')
+  await page.getByRole('row').filter({ hasText: 'Unexplained' }).waitFor()
+  expect(await app.violations(page)).toEqual([])
+
+  await press(page, 'Sign off today')
+  await page.getByLabel('Why they stay open').fill('Asked the bank')
+  await press(page.getByRole('dialog'), 'Sign off today')
+  await page.getByText('The day is signed off.').waitFor()
+  await act(page, '300,000.00', 'Book to the house', () =>
+    page.getByLabel('Reason').fill('Our own transfer')
+  )
+  await page.getByText('Our own transfer').waitFor()
+  await page.getByText('Asked the bank').waitFor()
+
+  const download = page.waitForEvent('download')
+  await press(page, 'Download CSV')
+  expect(await readFile(await (await download).path(), 'utf8')).toContain(
+    'adjustment,house,bank,300000.00'
+  )
+})

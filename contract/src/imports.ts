@@ -35,6 +35,8 @@ export const importReport = importCounts.extend({
   creditedCzk: money.nullable(),
   /** The statement names no account, so importing it needs `ownAccount`. */
   namesNoAccount: z.boolean(),
+  /** A statement whose balances are worth importing even with no new line. */
+  hasBalances: z.boolean(),
   /** Names the file in the audit trail. */
   sha256: z.string(),
   warnings: z.array(z.string()),

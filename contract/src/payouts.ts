@@ -78,6 +78,8 @@ export const filedPayment = z.object({
   id: z.string(),
   /** Null for a transfer that goes back to its sender, and for the dealer's fees. */
   clientId: z.string().nullable(),
+  /** It takes fees to the dealer's own account. */
+  sweep: z.boolean(),
   name: z.string(),
   iban: z.string(),
   variableSymbol: z.string().nullable(),

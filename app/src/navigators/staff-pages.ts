@@ -35,6 +35,13 @@ export const STAFF_PAGES: StaffPage[] = [
     load: () => import('@/screens/staff/imports'),
   },
   {
+    path: 'reconciliation',
+    icon: 'scale',
+    label: () => i18n.t('staffReconciliation:title'),
+    queues: ['differences'],
+    load: () => import('@/screens/staff/reconciliation'),
+  },
+  {
     path: 'tickets',
     icon: 'clipboard',
     label: () => i18n.t('staffBroker:tickets.title'),

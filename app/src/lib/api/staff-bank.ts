@@ -53,7 +53,7 @@ export const getOwner = (
 
 export const decideTransfer = (
   id: string,
-  decision: 'assign' | 'return' | 'book' | 'repay' | 'dismiss',
+  decision: 'assign' | 'return' | 'book' | 'repay' | 'dismiss' | 'card-payout',
   body?: Body<`/staff/transfers/${string}/${typeof decision}`>
 ): Promise<void> => staffApi.post(`/staff/transfers/${id}/${decision}`, body)
 

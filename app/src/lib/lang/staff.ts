@@ -1,6 +1,7 @@
 import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
 import csBroker from './cs/staff-broker.json'
+import csReconciliation from './cs/staff-reconciliation.json'
 import csClients from './cs/staff-clients.json'
 import csCorrections from './cs/staff-corrections.json'
 import csProposals from './cs/staff-proposals.json'
@@ -8,6 +9,7 @@ import csStaff from './cs/staff.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
 import enBroker from './en/staff-broker.json'
+import enReconciliation from './en/staff-reconciliation.json'
 import enClients from './en/staff-clients.json'
 import enCorrections from './en/staff-corrections.json'
 import enProposals from './en/staff-proposals.json'
@@ -19,6 +21,7 @@ export const staffTexts = {
     staff: csStaff,
     staffBank: csBank,
     staffBroker: csBroker,
+    staffReconciliation: csReconciliation,
     staffClients: csClients,
     staffCorrections: csCorrections,
     staffProposals: csProposals,
@@ -28,6 +31,7 @@ export const staffTexts = {
     staff: enStaff,
     staffBank: enBank,
     staffBroker: enBroker,
+    staffReconciliation: enReconciliation,
     staffClients: enClients,
     staffCorrections: enCorrections,
     staffProposals: enProposals,

@@ -54,7 +54,9 @@ export function ImportPreview({ file, onImporting }: Props): ReactElement {
       </Section>
     )
 
-  const hasNews = report.added + report.changed + report.queued > 0
+  const hasNews =
+    report.hasBalances ||
+    report.added + report.changed + report.queued + report.debits > 0
   const hint = t(hasNews ? 'imports.notYet' : 'imports.nothingNew')
   return (
     <>

@@ -16,6 +16,7 @@ const COUNTS = [
   'added',
   'changed',
   'queued',
+  'debits',
   'known',
   'ignored',
 ] as const

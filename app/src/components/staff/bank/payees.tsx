@@ -35,11 +35,15 @@ export function Payees({ fileId }: { fileId: string }): ReactElement {
           {
             title: t('files.payee'),
             flex: 1.4,
-            cell: ({ name, clientId }) => (
+            cell: ({ name, clientId, sweep }) => (
               <Lines
                 first
                 main={name || t('transfers.unnamed')}
-                notes={[t(clientId ? 'files.payout' : 'files.return')]}
+                notes={[
+                  sweep
+                    ? t('files.sweep')
+                    : t(clientId ? 'files.payout' : 'files.return'),
+                ]}
                 onOpen={
                   clientId ? () => openItem(clientId, 'clients') : undefined
                 }

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/use-format'
 import { decideTransfer } from '@/lib/api/staff-bank'
 import { toast } from '@/lib/toast'
 
+import { CardPayoutButton } from './card-payout'
 import { showSum } from './cells'
 import {
   DebtorPicker,
@@ -83,6 +84,13 @@ export function TransferActions({
             />
           </Boundary>
         </ActionButton>
+      )}
+      {transfer.cardChargeCzk !== null && (
+        <CardPayoutButton
+          id={id}
+          amount={amount}
+          suggestedCharge={transfer.cardChargeCzk}
+        />
       )}
       {transfer.canReturn && (
         <ActionButton

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Boundary } from '@/components/common/boundary'
 import { Section } from '@/components/common/section'
+import { Agreement } from '@/components/staff/today/agreement'
 import { CustodyTotals } from '@/components/staff/today/custody-totals'
 import { HaltSwitch } from '@/components/staff/today/halt-switch'
 import { LastRun } from '@/components/staff/today/last-run'
@@ -16,6 +17,11 @@ export function WorkingDay(): ReactElement {
   return (
     <>
       <HaltSwitch halted={day.halted} />
+      <Section>
+        <Boundary>
+          <Agreement />
+        </Boundary>
+      </Section>
       <LastRun day={day} />
       <MarketAge day={day} />
       <Section title={t('custody.title')} hint={t('custody.hint')}>

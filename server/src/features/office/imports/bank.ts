@@ -71,6 +71,7 @@ function outcomeOf(
     transferIds: fresh.map(transfer => transfer.id),
     credited: sumBy(credited, transfer => transfer.amount),
     namesNoAccount: !repeated && namesNoAccount(statements),
+    hasBalances: !repeated && statements.some(({ balances }) => balances),
     warnings: [
       ...(unbooked > 0 ? [leftOut(unbooked)] : []),
       ...(statements.some(({ balances }) => !balances) ? [NO_BALANCES] : []),

@@ -8,5 +8,6 @@ export interface Outcome extends Partial<Omit<ImportCounts, 'read'>> {
   /** The transfers that were new, for the audit trail. */
   transferIds?: string[]
   namesNoAccount?: boolean
+  hasBalances?: boolean
   warnings?: Text[]
 }

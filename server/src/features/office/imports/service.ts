@@ -61,6 +61,7 @@ function report(
     creditedCzk:
       outcome.credited === undefined ? null : moneyText(outcome.credited),
     namesNoAccount: outcome.namesNoAccount ?? false,
+    hasBalances: outcome.hasBalances ?? false,
     sha256,
     warnings: [...missingCloses(file), ...(outcome.warnings ?? [])].map(
       warning => warning[locale]
@@ -86,7 +87,7 @@ export async function applyImport(
         : await importMarket(ctx, file, { staffId, preview: false, repeated })
     if (staffId) await noteUploader(ctx, staffId, outcome.transferIds ?? [])
     const result = report(file, outcome, sha256, locale)
-    const { sample, warnings, namesNoAccount, ...detail } = result
+    const { sample, warnings, namesNoAccount, hasBalances, ...detail } = result
     await audit(
       ctx,
       staffId,

@@ -83,7 +83,7 @@ export async function listFiledPayments(
   const rows = await db
     .selectFrom('filedPayments')
     .select(['id', 'userId as clientId', 'name', 'iban', 'variableSymbol'])
-    .select(['amount', 'currency', 'withheld', 'status'])
+    .select(['amount', 'currency', 'withheld', 'status', 'sweep'])
     .$if(fileId !== undefined, query => query.where('fileId', '=', fileId!))
     .$if(after !== undefined, query => query.where('id', '>', after!))
     .orderBy('id')

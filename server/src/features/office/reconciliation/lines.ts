@@ -84,7 +84,7 @@ export const openLines = ({ db }: Context): Promise<Line[]> =>
     .where(
       sql<boolean>`status in ('unexplained', 'queued') and (kind = 'debit' and reason is null
         or kind = 'credit' and reason in ('unknown_symbol', 'not_whole_crowns', 'under_minimum', 'over_maximum')
-          and not exists (select from goals where variable_symbol = transfers.variable_symbol))`
+          and not exists (select from symbols where variable_symbol = transfers.variable_symbol))`
     )
     .where(
       sql<boolean>`not exists (select from prepayments where line_id = transfers.id)`

@@ -129,13 +129,11 @@ export async function bookDifference(
 ): Promise<void> {
   const [finding, way] = await findWay(ctx, booking)
   const touched = (await way.book(ctx, booking)) ?? NO_CLIENT
-  const { kind, isin, units, amountCzk } = present(ctx, finding)
-  await audit(ctx, staffId, 'difference.booked', finding.key, touched, {
-    ...{ kind, way: way.id, reason: booking.reason },
-    ...(isin && { isin, units }),
-    amountCzk:
-      booking.amountCzk === undefined
-        ? amountCzk
-        : moneyText(booking.amountCzk),
+  const amount = booking.amountCzk ?? finding.amount
+  await audit(ctx, staffId, 'difference.booked', finding.since, touched, {
+    differenceId: booking.differenceId,
+    wayId: way.id,
+    reason: booking.reason,
+    bookedCzk: amount === undefined ? null : moneyText(amount),
   })
 }

@@ -38,7 +38,7 @@ export async function signOffDay(
       })
       .execute()
     await audit(ctx, staffId, 'day.signed', report.today, NO_CLIENT, {
-      count: open.length,
+      differences: open.length,
     })
   })
 }
