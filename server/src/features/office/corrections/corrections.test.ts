@@ -1,5 +1,5 @@
 import { parseMoney, parsePrice } from '@autoinvest/core/money/amounts'
-import { abs } from '@autoinvest/core/money/decimal'
+import { abs, sumBy } from '@autoinvest/core/money/decimal'
 import { CATALOGUE } from '@autoinvest/core/portfolio/catalogue'
 import { ACCRUAL_PER_HALER } from '@autoinvest/core/portfolio/fee'
 import { standardMix } from '@autoinvest/core/portfolio/picker'
@@ -205,9 +205,10 @@ describe('a rate, a late split and the end of a fund', () => {
       []
     )
     const { lots } = lotsFrom(await loadTaxEntries(box.ctx.db, client.id, 2027))
+    const held = await box.ctx.db.selectFrom('holdings').selectAll().execute()
     for (const [isin, own] of lots)
-      expect(own.reduce((all, lot) => all + lot.units, 0n)).toBe(
-        (await unitsOf(isin))?.units ?? 0n
+      expect(sumBy(own, lot => lot.units)).toBe(
+        sumBy(held, each => (each.isin === isin ? each.units : 0n))
       )
     return lots
   }
@@ -314,7 +315,6 @@ describe('a rate, a late split and the end of a fund', () => {
     expect(items).toContainEqual(
       expect.objectContaining({ goalId: other.id, date: '2027-04-01' })
     )
-    goal = other
     await box.advance(7)
     await expectSound()
   })
