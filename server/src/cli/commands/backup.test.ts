@@ -14,10 +14,12 @@ import {
   RESTORE,
 } from '../../features/office/reconciliation/restore.ts'
 import { backup, restore } from './backup.ts'
+import { reconcile } from './reconcile.ts'
 
 const folder = await mkdtemp(join(tmpdir(), 'autoinvest-backup-'))
 afterAll(async () => {
   program.setOptionValue('sandbox', undefined)
+  process.exitCode = undefined
   vi.unstubAllEnvs()
   vi.restoreAllMocks()
   await rm(folder, { recursive: true })
@@ -25,7 +27,7 @@ afterAll(async () => {
 const at = (name: string) => join(folder, name)
 
 it('restores the embedded database halted, and overwrites nothing', async () => {
-  vi.spyOn(console, 'log').mockReturnValue()
+  const log = vi.spyOn(console, 'log').mockReturnValue()
   vi.spyOn(console, 'error').mockReturnValue()
   vi.stubEnv('DATABASE_URL', '')
   vi.stubEnv('DATA_DIR', at('first'))
@@ -59,7 +61,9 @@ it('restores the embedded database halted, and overwrites nothing', async () => 
 
   await expect(restore()).rejects.toThrow('Name a backup file')
   await restore(undefined, { recovered: true })
-  const recovered = await openEmbedded(at('second'))
-  expect(await readRestore(recovered.db)).toMatchObject({ holding: true })
-  await recovered.close()
+  await reconcile({ json: true })
+  expect(process.exitCode).toBe(1)
+  expect(JSON.parse(log.mock.lastCall![0]).differences).toMatchObject([
+    { kind: 'restore' },
+  ])
 })

@@ -14,8 +14,10 @@ import { markRestored } from '../../../cli/mark-restored.ts'
 import { today } from '../../../context.ts'
 import { openEmbedded } from '../../../db/embedded.ts'
 import { writeSetting } from '../../../db/settings.ts'
+import { runDueDays } from '../../../jobs/daily-run/run.ts'
 import { CLOCK_OFFSET } from '../../../sandbox/clock-offset.ts'
 import { verifyBooks } from '../../books/verify.ts'
+import { lastRunDay } from '../../market/run-market.ts'
 import { issueAccessToken } from '../../people/auth/access-tokens.ts'
 import { issueConfirmation } from '../../people/auth/confirmations.ts'
 
@@ -63,16 +65,34 @@ const debit = (name: string, crowns: number) => ({
   date: '2027-01-08',
 })
 
+async function restored() {
+    const connection = await openEmbedded(null, backup)
+    await writeSetting(connection.db, CLOCK_OFFSET, RESTORED_AT - Date.now())
+    await sql.raw(markRestored()).execute(connection.db)
+    return startSandbox({ connection, unplayed })
+}
+
+it('lets a missed day wait for its own prices, and no old file be downloaded', async () => {
+  const box = await restored()
+  const { db } = box.ctx
+  await db.deleteFrom('prices').where('date', '>=', '2027-01-07').execute()
+  await runDueDays(box.ctx)
+  expect(await lastRunDay(db)).toBe('2027-01-06')
+
+  const staff = await reconciler(box)
+  const [{ id }] = (await staff.get('/staff/payment-files')).body.items
+  const { body } = await staff.get(`/staff/payment-files/${id}/content`)
+  expect(body.code).toBe('restored')
+  await box.close()
+})
+
 it.each([
   ['resume', 'ask', 'wait', 'last', 'lost', 'book'],
   ['lost', 'book', 'wait', 'last', 'ask', 'resume'],
 ])(
   'pays nobody twice when staff %s, %s, %s, %s, %s and %s',
   async (...order) => {
-    const connection = await openEmbedded(null, backup)
-    await writeSetting(connection.db, CLOCK_OFFSET, RESTORED_AT - Date.now())
-    await sql.raw(markRestored()).execute(connection.db)
-    const box = await startSandbox({ connection, unplayed })
+    const box = await restored()
     const staff = await reconciler(box)
     const issue = bankAccount(600_050_00)
     const lost = issue(box, [
