@@ -66,10 +66,10 @@ const debit = (name: string, crowns: number) => ({
 })
 
 async function restored() {
-    const connection = await openEmbedded(null, backup)
-    await writeSetting(connection.db, CLOCK_OFFSET, RESTORED_AT - Date.now())
-    await sql.raw(markRestored()).execute(connection.db)
-    return startSandbox({ connection, unplayed })
+  const connection = await openEmbedded(null, backup)
+  await writeSetting(connection.db, CLOCK_OFFSET, RESTORED_AT - Date.now())
+  await sql.raw(markRestored()).execute(connection.db)
+  return startSandbox({ connection, unplayed })
 }
 
 it('lets a missed day wait for its own prices, and no old file be downloaded', async () => {
