@@ -66,6 +66,7 @@ const WORDS = {
     bond: '# půjčíme státům a firmám',
     money_market: '# uložíme na úrok v eurech',
     cash: '# necháme stranou v korunách',
+    onlyCrowns: 'Všechny peníze necháme stranou v korunách.',
   },
   en: {
     opening: 'Of every 100 Kč, we',
@@ -74,6 +75,7 @@ const WORDS = {
     bond: 'lend # to states and firms',
     money_market: 'keep # in euros that earn interest',
     cash: 'set # aside in plain crowns',
+    onlyCrowns: 'We keep all of the money in plain crowns.',
   },
 }
 
@@ -83,6 +85,7 @@ export function mixInWords(
   language: keyof typeof WORDS
 ): string {
   const words = WORDS[language]
+  if (parts.cash === 100) return words.onlyCrowns
   const clauses = KINDS.filter(kind => parts[kind] > 0).map(kind =>
     words[kind].replace('#', `${parts[kind]} Kč`)
   )

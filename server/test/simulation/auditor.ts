@@ -223,7 +223,7 @@ export function makeAuditor() {
     checkInterest(stored, await followInterest(rows))
     await checkMonths(rows)
     const [{ kept, charged, failing }] = await rows(sql`select
-      (select coalesce(sum(amount), 0) from transfers where kind = 'credit' and payment_id is null and status <> 'dismissed') as kept,
+      (select coalesce(sum(amount), 0) from transfers where kind = 'credit' and payment_id is null and status <> 'dismissed' and bank_id not like 'sandbox-%') as kept,
       (select coalesce(sum(amount), 0) from payments where plan_id is not null and method = 'card' and status = 'paid') as charged,
       (select min(message) from run_failures) as failing`)
     must(

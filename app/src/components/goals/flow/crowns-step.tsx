@@ -44,6 +44,7 @@ export function CrownsStep({ title, ...props }: Props): ReactElement {
           <Mix {...props} tenths={advised} isCalm />
         </Row>
         <Column gap="sm">
+          <Text>{t('crowns.pick')}</Text>
           <InterestNote />
           <Text variant="small" color="secondary">
             {t('outlook.estimate')}
@@ -92,10 +93,9 @@ function Mix({
             label={t('outlook.lead', { time: words.duration(outlook.month) })}
             value={words.about(outlook.middle)}
           />
-          <CardFigure
-            label={t('outlook.low')}
-            value={words.about(outlook.low)}
-          />
+          {(['low', 'high'] as const).map(edge => (
+            <CardFigure key={edge} label={t(`outlook.${edge}`)} value={words.about(outlook[edge])} />
+          ))}
         </>
       )}
     </ChoiceCard>
