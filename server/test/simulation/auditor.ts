@@ -82,7 +82,7 @@ export function makeAuditor() {
 
   async function followDays(rows) {
     const entries = await rows(
-      sql`select * from ledger where id > ${lastEntry} order by id`
+      sql`select * from ledger where id > ${lastEntry} and goal_id is not null order by id`
     )
     lastEntry = entries.at(-1)?.id ?? lastEntry
     const trades = Map.groupBy(

@@ -15,6 +15,8 @@ export async function makeWorld(seed: number, databaseUrl: string) {
   const count = (name: string) => void (counts[name] = (counts[name] ?? 0) + 1)
   let lastLogged = ''
   const box = await startSandbox({
+    // Even the short run then crosses a 29 February.
+    now: '2028-01-03T08:00:00Z',
     databaseUrl,
     plugin: flaky.plugin,
     market: withLatePrices(simulatedMarket(), makeDice(seed + 1), () =>

@@ -94,7 +94,11 @@ function Mix({
             value={words.about(outlook.middle)}
           />
           {(['low', 'high'] as const).map(edge => (
-            <CardFigure key={edge} label={t(`outlook.${edge}`)} value={words.about(outlook[edge])} />
+            <CardFigure
+              key={edge}
+              label={t(`outlook.${edge}`)}
+              value={words.about(outlook[edge])}
+            />
           ))}
         </>
       )}

@@ -132,13 +132,15 @@ function withdrawal(
         en: `You asked to take out ${asked}.`,
       }
   const outcomes: Partial<Record<MovementRow['stage'], Text>> = {
-    trading: row.tradeOn ? {
-      cs: 'Prodáváme fondy a peníze pak pošleme na váš ověřený účet.',
-      en: 'We are selling funds, and will then send the money to your verified account.',
-    } : {
-      cs: 'Peníze připravujeme a pak je pošleme na váš ověřený účet.',
-      en: 'We are getting the money ready, and will then send it to your verified account.',
-    },
+    trading: row.tradeOn
+      ? {
+          cs: 'Prodáváme fondy a peníze pak pošleme na váš ověřený účet.',
+          en: 'We are selling funds, and will then send the money to your verified account.',
+        }
+      : {
+          cs: 'Peníze připravujeme a pak je pošleme na váš ověřený účet.',
+          en: 'We are getting the money ready, and will then send it to your verified account.',
+        },
     ready: {
       cs: 'Peníze jsou připravené a pošleme je na váš ověřený účet.',
       en: 'The money is ready, and we will send it to your verified account.',
