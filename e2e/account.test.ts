@@ -132,7 +132,9 @@ test('settings show and change the bank account behind the password, and keep th
 
   await page.goto('/settings/notifications')
   await seen(page, 'Only while the phone app is open.')
-  await page.getByRole('switch', { name: 'A statement is ready' }).click()
+  await page
+    .getByRole('switch', { name: 'A statement or a note on tax is ready' })
+    .click()
   await expect
     .poll(() => client.get('/notices/preferences'))
     .toMatchObject({ statements: false })

@@ -56,6 +56,18 @@ export const tradePreview = z.object({
 })
 export type TradePreview = z.infer<typeof tradePreview>
 
+/** A sale while the market is well below its peak. */
+const saleInFall = z.object({
+  percent: z.int(),
+  /** What it brings less than at the peak or, for later purchases, than they cost. */
+  finalCzk: money,
+  /** The goal's crowns would cover it: ask with `fromCrowns`. */
+  fromCrowns: z.boolean(),
+  /** A goal from which the same amount would make much less final. */
+  otherGoal: z.object({ id: z.string(), name: z.string() }).nullable(),
+})
+export type SaleInFall = z.infer<typeof saleInFall>
+
 export const withdrawalPreview = tradePreview.extend({
   payoutCzk: money,
   /** The accrued fee that comes out of it, when it empties the goal. */
@@ -64,6 +76,7 @@ export const withdrawalPreview = tradePreview.extend({
   taxFreeCzk: money,
   /** When all of the goal would be tax-free, at today's prices. Null if it is now. */
   allTaxFreeFrom: z.string().nullable(),
+  fall: saleInFall.nullable(),
 })
 export type WithdrawalPreview = z.infer<typeof withdrawalPreview>
 

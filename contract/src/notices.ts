@@ -1,12 +1,14 @@
 import * as z from 'zod'
 
-import { id, instant, page } from './common.ts'
+import { ALERT_KINDS } from './alerts.ts'
+import { id, instant, money, page } from './common.ts'
 
 /** What a client can switch off. The law requires the notice of a 10 % fall. */
 export const NOTICE_TOPICS = [
   'deposits',
   'failedPayments',
   'withdrawals',
+  'goals',
   'statements',
   'identity',
 ] as const
@@ -29,7 +31,20 @@ export const noticePreferencesChange = z.partialRecord(
 /** The thing that a notice names, which opens when she taps it. */
 const noticeLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('transaction'), id: z.string() }),
-  z.object({ to: z.literal('goal'), id: z.string() }),
+  z.object({ to: z.enum(['goal', 'withdraw']), id: z.string() }),
+  z.object({
+    to: z.literal('move'),
+    id: z.string(),
+    toGoalId: z.string(),
+    amountCzk: money,
+  }),
+  /** With no goal, the plan of her one payment for all goals. */
+  z.object({
+    to: z.literal('plan'),
+    goalId: z.string().nullable(),
+    amountCzk: money.optional(),
+  }),
+  z.object({ to: z.literal('summary'), year: z.string() }),
   z.object({ to: z.literal('statement'), month: z.string() }),
   z.object({
     to: z.enum(['home', 'fees', 'identity', 'bank_account', 'split']),
@@ -37,9 +52,10 @@ const noticeLink = z.discriminatedUnion('to', [
 ])
 export type NoticeLink = z.infer<typeof noticeLink>
 
-const notice = z.object({
+export const notice = z.object({
   id: z.string(),
   kind: z.enum([
+    ...ALERT_KINDS,
     'deposit_received',
     'payment_failed',
     'plan_paused',

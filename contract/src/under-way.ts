@@ -1,8 +1,9 @@
 import * as z from 'zod'
 
 import { money } from './common.ts'
+import { notice } from './notices.ts'
 
-/** `id` is that of the payment, transfer, withdrawal or plan, or else the kind. */
+/** `id` is that of the payment, transfer, withdrawal, plan or notice, or else the kind. */
 const about = {
   id: z.string(),
   goal: z.object({ id: z.string(), name: z.string() }).nullable(),
@@ -22,6 +23,11 @@ export const underWayItem = z.discriminatedUnion('kind', [
     reason: z.string().nullable(),
   }),
   item(['account_change'], {}),
+  /** A notice that still holds, worded as of now. She may dismiss it. */
+  item(['alert'], {
+    about: notice.shape.kind,
+    ...notice.pick({ title: true, text: true, link: true }).shape,
+  }),
   item(['checkout', 'bank_order', 'refund'], { amountCzk: money }),
   item(['payout_returned'], { amountCzk: money }),
   item(['plan_without_card', 'plan_paused'], { amountCzk: money }),

@@ -8,6 +8,8 @@ export const newWithdrawal = z
     goalId: id,
     amountCzk: positiveAmount.nullish(),
     all: z.boolean().default(false),
+    /** Takes the goal's crowns before it sells any fund. */
+    fromCrowns: z.boolean().default(false),
   })
   .refine(({ amountCzk, all }) => all !== (amountCzk != null), {
     path: ['amountCzk'],

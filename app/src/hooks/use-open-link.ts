@@ -2,6 +2,8 @@ import { useCallback } from 'react'
 
 import type { NoticeLink } from '@autoinvest/contract/notices'
 
+import { ALL } from '@/types/routes'
+
 import { useGo } from './use-go'
 
 const SCREENS = {
@@ -17,11 +19,33 @@ export function useOpenLink(): (link: NoticeLink) => void {
   const go = useGo()
   return useCallback(
     link => {
-      if (link.to === 'transaction') go.to('Transaction', { id: link.id })
-      else if (link.to === 'goal') go.to('GoalDetail', { goalId: link.id })
-      else if (link.to === 'statement')
-        go.to('Statement', { month: link.month })
-      else go.to(SCREENS[link.to])
+      const typed = (amount?: string): string | undefined =>
+        amount && String(Number(amount))
+      switch (link.to) {
+        case 'transaction':
+          return go.to('Transaction', { id: link.id })
+        case 'goal':
+          return go.to('GoalDetail', { goalId: link.id })
+        case 'withdraw':
+          return go.to('Withdraw', { goalId: link.id })
+        case 'move':
+          return go.to('Move', {
+            goalId: link.id,
+            to: link.toGoalId,
+            amount: typed(link.amountCzk),
+          })
+        case 'plan':
+          return go.to('Recurring', {
+            goalId: link.goalId ?? ALL,
+            ...(link.amountCzk && { amount: typed(link.amountCzk) }),
+          })
+        case 'statement':
+          return go.to('Statement', { month: link.month })
+        case 'summary':
+          return go.to('YearlySummary', { year: link.year })
+        default:
+          return go.to(SCREENS[link.to])
+      }
     },
     [go]
   )

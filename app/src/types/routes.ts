@@ -41,7 +41,7 @@ type MoneyParams = {
   Invest: { goalId?: string; amount?: string } | undefined
   Recurring: { goalId: string; amount?: string }
   Payment: { paymentId: string }
-  Withdraw: { goalId: string }
+  Withdraw: { goalId: string; amount?: string }
   Withdrawal: { withdrawalId: string }
 }
 

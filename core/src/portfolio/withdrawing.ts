@@ -1,11 +1,13 @@
 import { holdsNothing } from '../ledger/balances.ts'
 import { type Money, moneyText } from '../money/amounts.ts'
+import { min } from '../money/decimal.ts'
 import {
   available,
   begin,
   type Book,
   type Desk,
   end,
+  freeCash,
   isClosing,
   post,
 } from './book.ts'
@@ -34,7 +36,8 @@ export function requestWithdrawal(
   book: Book,
   desk: Desk,
   wanted: Money | 'all',
-  id?: string
+  id?: string,
+  fromCrowns: boolean = false
 ): Movement {
   const all = wanted === 'all'
   const amount = all ? available(book, desk.quotes) : wanted
@@ -46,7 +49,8 @@ export function requestWithdrawal(
     feeTaken: '0.00',
   } as const
   const movement = begin(book, desk, { amount, reason }, id)
-  if (!all) reserveUnspent(book, desk, movement)
+  if (!all && fromCrowns) movement.reserved = min(amount, freeCash(book))
+  else if (!all) reserveUnspent(book, desk, movement)
   raise(book, desk, movement)
   return movement
 }

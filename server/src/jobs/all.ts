@@ -1,3 +1,4 @@
+import { alertsJob } from './alerts/job.ts'
 import { clearExpired } from './clear-expired.ts'
 import { correctionsJob } from './corrections.ts'
 import { dailyRun } from './daily-run/run.ts'
@@ -16,6 +17,7 @@ export const JOBS: Job[] = [
   ticketsJob,
   paymentsJob,
   standingOrdersJob,
+  alertsJob,
   reversalsJob,
   reconcileJob,
   statementsJob,

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import type { NewWithdrawal } from '@autoinvest/contract/withdrawals'
 
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
@@ -10,21 +10,15 @@ import { withdrawalPreviewQuery } from '@/lib/queries/algorithm'
 
 import { PreviewFrame } from './preview-frame'
 
-interface Props {
-  goalId: string
-  amount: Money | 'all'
-}
-
 /** What a withdrawal would sell. Give it a settled amount: each one is a request. */
-export function WithdrawalPreview({ goalId, amount }: Props): ReactElement {
+export function WithdrawalPreview({
+  wanted,
+}: {
+  wanted: NewWithdrawal
+}): ReactElement {
   const { t } = useTranslation('algorithm')
   const format = useFormat()
-  const all = amount === 'all'
-  const query = useQuery(
-    withdrawalPreviewQuery(
-      all ? { goalId, all } : { goalId, amountCzk: moneyText(amount) }
-    )
-  )
+  const query = useQuery(withdrawalPreviewQuery(wanted))
   return (
     <PreviewFrame title={t('preview.withdrawalTitle')} query={query}>
       {({ trades, feeCzk, payoutCzk }) => (
@@ -32,7 +26,7 @@ export function WithdrawalPreview({ goalId, amount }: Props): ReactElement {
           {[
             trades.length === 0
               ? t('preview.fromCash')
-              : t(all ? 'preview.everything' : 'preview.overweight'),
+              : t(wanted.all ? 'preview.everything' : 'preview.overweight'),
             Number(feeCzk) > 0 &&
               t('preview.fee', {
                 fee: format.money(feeCzk),

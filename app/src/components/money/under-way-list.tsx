@@ -6,6 +6,7 @@ import type { UnderWayItem } from '@autoinvest/contract/under-way'
 import { Button } from '@/components/common/button'
 import { Column, Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
+import { AlertRow } from '@/components/notices/alert-row'
 import { useWide } from '@/hooks/use-wide'
 
 import { UnderWayRow } from './under-way-row'
@@ -27,9 +28,15 @@ export default function UnderWayList({
     <Section gap="none">
       <Row>
         <Column gap="none" grow>
-          {items.slice(0, items.length - hidden).map(item => (
-            <UnderWayRow key={item.id} item={item} namesGoal={namesGoals} />
-          ))}
+          {items
+            .slice(0, items.length - hidden)
+            .map(item =>
+              item.kind === 'alert' ? (
+                <AlertRow key={item.id} alert={item} />
+              ) : (
+                <UnderWayRow key={item.id} item={item} namesGoal={namesGoals} />
+              )
+            )}
         </Column>
         {hidden > 0 && (
           <Column>

@@ -11,8 +11,10 @@ import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import { ALL } from '@/types/routes'
 
+type Item = Exclude<UnderWayItem, { kind: 'alert' }>
+
 interface Props {
-  item: UnderWayItem
+  item: Item
   namesGoal?: boolean
 }
 
@@ -24,7 +26,7 @@ interface Wording {
   action: (() => void) | string
 }
 
-function useWording(item: UnderWayItem): Wording {
+function useWording(item: Item): Wording {
   const { t } = useTranslation(['money', 'home'])
   const format = useFormat()
   const go = useGo()

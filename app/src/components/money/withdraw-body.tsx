@@ -27,7 +27,12 @@ import { useTaxFreeHint } from './tax-free-note'
 import { UnderWayRow } from './under-way-row'
 import { WithdrawalReview } from './withdrawal-review'
 
-export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
+interface Props {
+  goalId: string
+  suggested?: string
+}
+
+export function WithdrawBody({ goalId, suggested = '' }: Props): ReactElement {
   const { t } = useTranslation(['money', 'common'])
   const format = useFormat()
   const go = useGo()
@@ -40,7 +45,7 @@ export function WithdrawBody({ goalId }: { goalId: string }): ReactElement {
   )
   const taxFree = useTaxFreeHint(goal)
   const [all, setAll] = useState(false)
-  const [typed, setTyped] = useState('')
+  const [typed, setTyped] = useState(suggested)
   const [reviewed, setReviewed] = useState<Money | 'all' | null>(null)
 
   if (reviewed !== null) {

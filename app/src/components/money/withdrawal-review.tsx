@@ -1,5 +1,5 @@
 import { useQuery, useSuspenseQuery } from '@tanstack/react-query'
-import type { ReactElement } from 'react'
+import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import type { Goal } from '@autoinvest/contract/goals'
@@ -30,6 +30,7 @@ import { paymentOptionsQuery } from '@/lib/queries/payments'
 import { profileQuery } from '@/lib/queries/profile'
 
 import { ExpectedMoneyWarning } from './expected-money-warning'
+import { FallNote } from './fall-note'
 import { TaxFreeNote } from './tax-free-note'
 
 interface Props {
@@ -53,7 +54,8 @@ export function WithdrawalReview({
     go.replace('Withdrawal', { withdrawalId: id })
   )
   const all = amount === 'all'
-  const wanted = all ? { all } : { amountCzk: moneyText(amount) }
+  const [fromCrowns, setFromCrowns] = useState(false)
+  const wanted = all ? { all } : { amountCzk: moneyText(amount), fromCrowns }
   // Emptying the goal also settles the fee so far, whether by amount or by "all".
   const { data: preview, isPending } = useQuery(
     withdrawalPreviewQuery({ goalId, ...wanted })
@@ -94,6 +96,13 @@ export function WithdrawalReview({
             />
           )}
         </Column>
+        {preview?.fall && (
+          <FallNote
+            fall={preview.fall}
+            amountCzk={preview.payoutCzk}
+            onFromCrowns={all ? undefined : () => setFromCrowns(true)}
+          />
+        )}
         <Column gap="none">
           <DetailRow label={t('withdraw.from')} value={goal.name} />
           <DetailRow label={t('withdraw.to')} value={profile.maskedIban} />
@@ -111,7 +120,7 @@ export function WithdrawalReview({
         )}
         {all && <ExpectedMoneyWarning goalId={goalId} />}
         {preview && <TaxFreeNote {...preview} />}
-        <WithdrawalPreview goalId={goalId} amount={amount} />
+        <WithdrawalPreview wanted={{ goalId, ...wanted }} />
       </Section>
       <LeaveGuard stepBack={onBack} />
     </Page>

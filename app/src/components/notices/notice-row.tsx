@@ -12,7 +12,7 @@ import { useFormat } from '@/hooks/use-format'
 import { useOpenLink } from '@/hooks/use-open-link'
 import type { Tone } from '@/lib/theme'
 
-const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
+export const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   deposit_received: ['deposit', 'success'],
   payment_failed: ['card', 'danger'],
   standing_order_missed: ['bank', 'warning'],
@@ -30,6 +30,13 @@ const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   payout_bounced: ['bank', 'warning'],
   correction_up: ['edit', 'info'],
   correction_down: ['edit', 'warning'],
+  goal_reached: ['target', 'success'],
+  goal_behind: ['target', 'warning'],
+  goal_date: ['calendar', 'info'],
+  unplanned_money: ['repeat', 'info'],
+  market_fall: ['line-chart', 'info'],
+  sales_over_limit: ['percent', 'warning'],
+  tax_year: ['document', 'info'],
   statement_ready: ['document', 'info'],
   fall: ['info', 'warning'],
   fee_change: ['percent', 'info'],

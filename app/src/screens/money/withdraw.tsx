@@ -6,5 +6,10 @@ import type { ScreenProps } from '@/types/routes'
 export default function Withdraw({
   route,
 }: ScreenProps<'Withdraw'>): ReactElement {
-  return <WithdrawBody goalId={route.params.goalId} />
+  return (
+    <WithdrawBody
+      goalId={route.params.goalId}
+      suggested={route.params.amount}
+    />
+  )
 }

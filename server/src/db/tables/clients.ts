@@ -102,6 +102,8 @@ export interface ClientTables {
     facts: Json<Record<string, string>>
     /** Put in the outbox, or passed over as the client prefers. */
     mailed: Generated<boolean>
+    /** It stands on Home too, and she has not dismissed it. */
+    onHome: Generated<boolean>
     createdAt: Date
   }
 }

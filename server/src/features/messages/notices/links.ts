@@ -1,5 +1,6 @@
 import type { NoticeKind, NoticeLink } from '@autoinvest/contract/notices'
 
+import { ALERT_LINKS } from './alert-facts.ts'
 import type { StoredNotice } from './wording.ts'
 
 type Linker = (notice: StoredNotice) => NoticeLink
@@ -13,10 +14,14 @@ const itsGoal: Linker = ({ facts }) =>
   facts.goalId ? { to: 'goal', id: facts.goalId } : { to: 'split' }
 
 const LINKS: Record<NoticeKind, Linker> = {
+  ...ALERT_LINKS,
   deposit_received: itsTransaction,
   payment_failed: itsTransaction,
   plan_paused: itsGoal,
-  standing_order_missed: itsGoal,
+  standing_order_missed: ({ facts }) => ({
+    to: 'plan',
+    goalId: facts.goalId ?? null,
+  }),
   share_passed_on: () => ({ to: 'split' }),
   split_ended: () => ({ to: 'split' }),
   withdrawal_requested: itsTransaction,
@@ -50,6 +55,14 @@ export function pathOf(link: NoticeLink): string {
       return `/activity/${link.id}`
     case 'goal':
       return `/goals/${link.id}`
+    case 'withdraw':
+      return `/goals/${link.id}/withdraw`
+    case 'move':
+      return `/goals/${link.id}/move?to=${link.toGoalId}&amount=${Number(link.amountCzk)}`
+    case 'plan':
+      return `/goals/${link.goalId ?? 'all'}/recurring${link.amountCzk ? `?amount=${Number(link.amountCzk)}` : ''}`
+    case 'summary':
+      return `/summaries/${link.year}`
     case 'statement':
       return `/statements/${link.month}`
     case 'home':

@@ -1,3 +1,4 @@
+import { isAlert } from '@autoinvest/contract/alerts'
 import type { Day, Month } from '@autoinvest/core/calendar/days'
 import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
@@ -6,10 +7,12 @@ import type { Context } from '../../../context.ts'
 import { insertMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import { hurryMail } from '../mail/outbox.ts'
+import type { AlertFacts } from './alert-facts.ts'
 import type { BANK_WORDING } from './bank-wording.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
 export type NoticeFacts =
+  | AlertFacts
   | {
       kind:
         | 'deposit_received'
@@ -54,6 +57,10 @@ export async function notify(ctx: Context, notices: Notice[]): Promise<void> {
         ({ userId, key, kind, ...facts }) => JSON.stringify(facts),
       ],
       created_at: ['timestamptz', () => now],
+      on_home: [
+        'boolean',
+        ({ kind }) => isAlert(kind) || kind === 'standing_order_missed',
+      ],
     },
     notices,
     sql`on conflict do nothing`

@@ -1,4 +1,4 @@
-import { pageQuery } from '@autoinvest/contract/common'
+import { byId, pageQuery } from '@autoinvest/contract/common'
 import {
   noticePage,
   noticePreferences,
@@ -71,6 +71,26 @@ export const noticeRoutes: Routes = (api, { db }) => {
         .where('notices.userId', '=', userId)
         .where('notices.id', '=', body.throughId)
         .returning('users.id')
+        .executeTakeFirstOrThrow(notFound)
+      return sendNothing(reply)
+    }
+  )
+
+  api.post(
+    '/notices/:id/dismiss',
+    {
+      schema: {
+        summary: 'Take a notice off Home; the list keeps it',
+        params: byId,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await db
+        .updateTable('notices')
+        .set({ onHome: false })
+        .where('id', '=', params.id)
+        .where('userId', '=', userId)
+        .returning('id')
         .executeTakeFirstOrThrow(notFound)
       return sendNothing(reply)
     }

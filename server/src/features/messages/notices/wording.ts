@@ -1,9 +1,11 @@
+import { type AlertKind, isAlert } from '@autoinvest/contract/alerts'
 import type { NoticeKind } from '@autoinvest/contract/notices'
 import type { Locale } from '@autoinvest/contract/text'
 import { parseMoney, parseShare } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
 
 import { show } from '../../../files/pdf/show.ts'
+import { wordAlert } from './alert-wording.ts'
 import { BANK_WORDING } from './bank-wording.ts'
 import { CORRECTION_WORDING } from './correction-wording.ts'
 import { FOR_ALL_GOALS, SPLIT_WORDING } from './split-wording.ts'
@@ -21,7 +23,7 @@ interface Parts {
 
 type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
 
-const WORDING: Record<NoticeKind, Wording> = {
+const WORDING: Record<Exclude<NoticeKind, AlertKind>, Wording> = {
   ...BANK_WORDING,
   ...CORRECTION_WORDING,
   ...SPLIT_WORDING,
@@ -197,6 +199,8 @@ export function wordNotice(
   { kind, facts, goalName }: StoredNotice,
   locale: Locale
 ): { title: string; text: string } {
+  if (isAlert(kind))
+    return wordAlert(kind, { facts, goal: goalName ?? '', locale })
   const {
     amountCzk,
     day,

@@ -135,9 +135,12 @@ async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
     },
     payments.filter(payment => payment.announced)
   )
+  const unexpected = payments.filter(
+    ({ method }) => method !== 'standing_order'
+  )
   await notify(
     ctx,
-    payments.map(({ id, userId, goalId, amount }) => ({
+    unexpected.map(({ id, userId, goalId, amount }) => ({
       kind: 'deposit_received',
       key: id,
       userId,

@@ -45,6 +45,13 @@ export const taxRoutes: Routes = (api, ctx) => {
           known.columns(['year', 'userId']).doUpdateSet({ soldElsewhere })
         )
         .execute()
+      // What we told her of that year went by the old figure.
+      await ctx.db
+        .updateTable('notices')
+        .set({ onHome: false })
+        .where('userId', '=', userId)
+        .where('key', 'in', [`tax_year:${year}`, `sales_over_limit:${year}`])
+        .execute()
       return sendNothing(reply)
     }
   )

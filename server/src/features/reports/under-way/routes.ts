@@ -2,6 +2,7 @@ import { underWay } from '@autoinvest/contract/under-way'
 
 import type { Routes } from '../../../http/api.ts'
 import { accountChange, identityCheck } from './account.ts'
+import { alerts } from './alerts.ts'
 import { payments, returnedPayouts, stuckPlans, withdrawals } from './money.ts'
 import type { Saver, Source } from './source.ts'
 import { waitingTransfers } from './transfers.ts'
@@ -15,6 +16,7 @@ const SOURCES: Source[] = [
   waitingTransfers,
   stuckPlans,
   payments,
+  alerts,
 ]
 
 export const underWayRoutes: Routes = (api, ctx) => {

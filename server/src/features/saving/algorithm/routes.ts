@@ -38,7 +38,13 @@ export const algorithmRoutes: Routes = (api, ctx) => {
       },
     },
     ({ userId, body }) =>
-      previewWithdrawal(ctx, userId, body.goalId, body.amountCzk ?? 'all')
+      previewWithdrawal(
+        ctx,
+        userId,
+        body.goalId,
+        body.amountCzk ?? 'all',
+        body.fromCrowns
+      )
   )
 
   api.get(

@@ -4,12 +4,13 @@ import {
   moneyText,
   parseShare,
 } from '@autoinvest/core/money/amounts'
-import { freeLines } from '@autoinvest/core/portfolio/book'
+import { available, freeLines } from '@autoinvest/core/portfolio/book'
 import { requestWithdrawal } from '@autoinvest/core/portfolio/withdrawing'
 import { taxFreeOf } from '@autoinvest/core/tax/tax-free'
 
 import type { Context } from '../../../context.ts'
 import { readGoal } from '../../books/operate.ts'
+import { saleInFall } from '../alerts/sale-in-fall.ts'
 import { currentTerms } from '../goals/terms.ts'
 import { checkWithdrawal } from '../withdrawals/service.ts'
 import { readTaxPosition } from '../withdrawals/tax-position.ts'
@@ -19,7 +20,8 @@ export async function previewWithdrawal(
   ctx: Context,
   userId: string,
   goalId: string,
-  wanted: Money | 'all'
+  wanted: Money | 'all',
+  fromCrowns: boolean
 ): Promise<WithdrawalPreview> {
   const goal = await readGoal(ctx, userId, goalId)
   checkWithdrawal(goal, wanted)
@@ -27,9 +29,18 @@ export async function previewWithdrawal(
   const { terms } = await currentTerms(ctx)
   const feeRate = parseShare(terms.feeRate.toFixed(6))
   const free = taxFreeOf({ position, goal, others, feeRate })
+  const asked =
+    wanted === 'all' ? available(goal.book, goal.desk.quotes) : wanted
+  const fall = await saleInFall(ctx, { goal, others, position }, asked)
 
   const before = freeLines(goal.book, goal.desk)
-  const movement = requestWithdrawal(goal.book, goal.desk, wanted)
+  const movement = requestWithdrawal(
+    goal.book,
+    goal.desk,
+    wanted,
+    undefined,
+    fromCrowns
+  )
   const rehearsal = { ...goal, movement, before }
   const outcome = await outcomeOf(ctx, [rehearsal], position)
   const { amount, reason } = movement
@@ -39,5 +50,6 @@ export async function previewWithdrawal(
     feeCzk: reason.type === 'withdrawal' ? reason.feeTaken : moneyText(0n),
     taxFreeCzk: moneyText(free.amount),
     allTaxFreeFrom: free.allFrom,
+    fall: outcome.trades.length > 0 ? fall : null,
   }
 }

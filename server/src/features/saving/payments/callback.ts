@@ -57,6 +57,8 @@ async function credit(
       .set({ failedCharges: 0, cardSaved: true })
       .where('id', '=', planId)
       .execute()
+    // What a plan expected is no news.
+    return
   }
   const amountCzk = moneyText(amount)
   await notify(ctx, [

@@ -114,5 +114,18 @@ describe.skipIf(!existsSync(HISTORY))(
         capped.filter(part => part.lacks! - got(part) < crowns(1)).length
       ).toBeGreaterThan(1)
     })
+
+    it('sends her fewer than ten notices a year besides statements', async () => {
+      const told = (await everyPage(client, '/notices')).filter(
+        notice => notice.kind !== 'statement_ready'
+      )
+      const kinds = told.map(notice => notice.kind)
+      expect(kinds).toContain('goal_date')
+      expect(kinds).toContain('tax_year')
+      expect(kinds.filter(kind => kind.endsWith('fall'))).not.toEqual([])
+      const years = Map.groupBy(told, notice => notice.createdAt.slice(0, 4))
+      for (const ofYear of years.values())
+        expect(ofYear.length).toBeLessThan(10)
+    })
   }
 )

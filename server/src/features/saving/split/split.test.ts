@@ -128,6 +128,7 @@ test('a transfer is one row that says where it went, and a reversal takes each p
   expect(await eva.each('valueCzk')).toEqual([3800, 0, 0])
   expect((await eva.listed('/notices')).map(notice => notice.kind)).toEqual([
     'deposit_reversed',
+    'goal_reached',
     'deposit_received',
   ])
 })

@@ -23,13 +23,14 @@ export const withdrawalRoutes: Routes = (api, outer) => {
       },
     },
     async (request, reply) => {
-      const { goalId, amountCzk } = request.body
+      const { goalId, amountCzk, fromCrowns } = request.body
       const made = await once(outer, request, async ctx => {
         await spendConfirmation(ctx, request)
         const id = await createWithdrawal(
           ctx,
           { userId: request.userId, goalId },
-          amountCzk ?? 'all'
+          amountCzk ?? 'all',
+          fromCrowns
         )
         return findWithdrawal(ctx, request, id)
       })

@@ -59,14 +59,15 @@ export function checkWithdrawal(
 export function createWithdrawal(
   outer: Context,
   owner: { userId: string; goalId: string },
-  wanted: Money | 'all'
+  wanted: Money | 'all',
+  fromCrowns: boolean = false
 ): Promise<string> {
   return inTransaction(outer, async ctx => {
     const id = uuid()
     const { iban } = await requireApproved(ctx, owner.userId)
     await changeGoal(ctx, owner, goal => {
       checkWithdrawal(goal, wanted)
-      requestWithdrawal(goal.book, goal.desk, wanted, id)
+      requestWithdrawal(goal.book, goal.desk, wanted, id, fromCrowns)
     })
     await ctx.db
       .insertInto('withdrawals')
