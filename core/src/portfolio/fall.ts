@@ -21,3 +21,8 @@ export function fallSteps(goals: readonly MonthSoFar[]): number {
     base += month.opening + sumFlows(month.flows).paidIn
   return base > 0n ? Number((lost * 10n) / base) : 0
 }
+
+/** Above this value a goal has lost less than a tenth. A client falls only if one of her goals does. */
+export function fallLimit({ opening, flows }: MonthSoFar['month']): Money {
+  return opening + netFlow(flows) - (opening + sumFlows(flows).paidIn) / 10n
+}

@@ -1,15 +1,14 @@
 import { type Day, monthOf } from '../calendar/days.ts'
 import { type Holding, netDeposits } from '../ledger/balances.ts'
-import type { Money } from '../money/amounts.ts'
-import { sum } from '../money/decimal.ts'
+import type { Money, Share } from '../money/amounts.ts'
 import type { Book, Desk } from './book.ts'
 import type { DayRules, PastDay } from './day.ts'
 import { accrue } from './fee.ts'
 import { recordGain } from './history.ts'
 import { accrueInterest } from './interest.ts'
-import { hasDrifted, linesOf } from './planner.ts'
+import { hasDrifted, type Line, linesOf, totalOf } from './planner.ts'
 import { quickValuer } from './quick-worth.ts'
-import { isSameRecipe } from './target.ts'
+import { isSameRecipe, type Target } from './target.ts'
 import { holdingValue } from './valuation.ts'
 
 /** The part of a book that tells whether a day has work for it. */
@@ -29,6 +28,17 @@ export const concernsAll = (day: Day, rules: DayRules): boolean =>
   rules.splits.length > 0 ||
   !!rules.fundEvents?.length
 
+/** Whether a rebalance would find nothing to do. */
+export const isOnTarget = (
+  goal: Pick<Book, 'alignedTo' | 'cash'>,
+  lines: readonly Line[],
+  target: Target,
+  threshold: Share
+): boolean =>
+  isSameRecipe(goal.alignedTo, target) &&
+  (target.crowns > 0n || goal.cash === 0n) &&
+  !hasDrifted(lines, threshold)
+
 /**
  * The goal's value if its day is quiet, which means that `runDay` would do no
  * more than `passDay`, and that can be done later. Otherwise null.
@@ -47,12 +57,9 @@ export function valueIfQuiet(
   const values = new Map<string, Money>()
   for (const holding of goal.holdings)
     values.set(holding.isin, holdingValue(holding, quotes))
-  const isOnTarget =
-    isSameRecipe(goal.alignedTo, target) &&
-    (target.crowns > 0n || goal.cash === 0n) &&
-    !hasDrifted(linesOf(target, values, goal.cash), rules.driftThreshold)
-  return isOnTarget || rules.halted
-    ? sum([...values.values()]) + goal.cash
+  const lines = linesOf(target, values, goal.cash)
+  return rules.halted || isOnTarget(goal, lines, target, rules.driftThreshold)
+    ? totalOf(lines)
     : null
 }
 

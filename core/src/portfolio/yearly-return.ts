@@ -1,4 +1,4 @@
-import { addMonths, type Day, daysBetween } from '../calendar/days.ts'
+import { addMonths, type Day } from '../calendar/days.ts'
 import type { Money } from '../money/amounts.ts'
 
 /** A saver's own money on one day: a deposit, or a withdrawal as a negative. */
@@ -8,7 +8,7 @@ export interface OwnFlow {
 }
 
 /** As in a spreadsheet's XIRR, so that anyone can check the figure. */
-const DAYS_A_YEAR = 365
+const YEAR_MS = 365 * 86_400_000
 /** The logarithms of a year's growth within which the rate is looked for, nearest first. */
 const REACHES = [0.125, 0.25, 0.5, 1, 2, 4, 8]
 const PRECISION = 1e-6
@@ -24,31 +24,49 @@ export function yearlyReturn(
   today: Day
 ): number | null {
   const moves = flows.filter(({ added }) => added !== 0n)
-  const days = moves.map(({ date }) => date).sort()
+  if (!moves[0]) return null
+  let [first, last] = [moves[0].date, moves[0].date]
+  for (const { date } of moves) {
+    if (date < first) first = date
+    if (date > last) last = date
+  }
   // The time since everything was withdrawn does not count.
-  const end = value === 0n ? days.at(-1) : today
-  if (!days[0] || !end || end < addMonths(days[0], 12)) return null
+  const end = value === 0n ? last : today
+  if (end < addMonths(first, 12)) return null
 
+  const endsAt = Date.parse(end)
   const parts = moves.map(({ date, added }) => ({
     amount: Number(added),
-    years: daysBetween(date, end) / DAYS_A_YEAR,
+    years: (endsAt - Date.parse(date)) / YEAR_MS,
   }))
-  const excessAt = (growth: number): number =>
-    parts.reduce(
-      (sum, { amount, years }) => sum + amount * Math.exp(growth * years),
-      -Number(value)
-    )
+  /** How much more than `value` the account would hold, and how fast that grows. */
+  function excessAt(growth: number): { excess: number; slope: number } {
+    let [excess, slope] = [-Number(value), 0]
+    for (const { amount, years } of parts) {
+      const grown = amount * Math.exp(growth * years)
+      excess += grown
+      slope += grown * years
+    }
+    return { excess, slope }
+  }
 
   // Withdrawals can make several rates fit. A gain gets the nearest above zero.
-  const side = -Math.sign(excessAt(0))
+  const side = -Math.sign(excessAt(0).excess)
   if (side === 0) return 0
-  const isPast = (reach: number): boolean => side * excessAt(side * reach) >= 0
-  let [near, far] = [0, REACHES.find(isPast)]
-  if (far === undefined) return null
-  while (far - near > PRECISION) {
-    const middle: number = (near + far) / 2
-    if (isPast(middle)) far = middle
-    else near = middle
+  const reach = REACHES.find(each => side * excessAt(side * each).excess >= 0)
+  if (reach === undefined) return null
+
+  // Newton's method, which halves the interval where a step would leave it.
+  let [near, far] = [0, side * reach]
+  for (let growth = far / 2, step = far; ; growth += step) {
+    const { excess, slope } = excessAt(growth)
+    if (side * excess >= 0) far = growth
+    else near = growth
+    const next = growth - excess / slope
+    const isSound =
+      (next - near) * (far - next) >= 0 &&
+      Math.abs(next - growth) <= Math.abs(step) / 2
+    step = (isSound ? next : (near + far) / 2) - growth
+    if (Math.abs(step) < PRECISION) return Math.expm1(growth + step)
   }
-  return Math.expm1((side * (near + far)) / 2)
 }

@@ -8,6 +8,7 @@ type PlainType =
   | 'int'
   | 'bigint'
   | 'numeric'
+  | 'float8'
   | 'date'
   | 'boolean'
   | 'timestamptz'

@@ -24,6 +24,7 @@ import { corrections } from './migrations/0019-corrections.ts'
 import { crowns } from './migrations/0020-crowns.ts'
 import { split } from './migrations/0021-split.ts'
 import { alerts } from './migrations/0022-alerts.ts'
+import { quietGoals } from './migrations/0026-quiet-goals.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -51,6 +52,7 @@ const STEPS: Record<string, string[]> = {
   '0020-crowns': crowns,
   '0021-split': split,
   '0022-alerts': alerts,
+  '0026-quiet-goals': quietGoals,
 }
 
 const REPORT_EVERY_MS = 10_000

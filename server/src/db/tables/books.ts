@@ -73,6 +73,8 @@ export interface BookTables {
       /** Closed or deleted, and all its months are closed: the run skips it. */
       retired: Generated<boolean>
       heldAtEnd: Json<[isin: string, units: string, cost: string][]> | null
+      /** See core's `leeway.ts`. Any write but the daily run's clears it. */
+      leeway: number | null
       alignedModel: string | null
       alignedBrake: number
       alignedLanding: number
@@ -90,6 +92,9 @@ export interface BookTables {
     dates: Day[]
     worths: Money[]
     added: Money[]
+    /** The saver's own money by day, for the yearly return. */
+    ownDates: Day[]
+    ownAmounts: Money[]
   }
   ledger: MaybeOfGoal & Entry & { id: Generated<bigint> }
   /** A view of `ledger`: what each entry adds to each of its two accounts. */

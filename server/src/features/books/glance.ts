@@ -1,3 +1,4 @@
+import type { Day } from '@autoinvest/core/calendar/days'
 import type { Glance } from '@autoinvest/core/portfolio/quiet'
 import { sql } from 'kysely'
 
@@ -12,6 +13,18 @@ export interface GoalGlance extends Strategy, Glance {
   goalId: string
   userId: string
 }
+
+/** How far prices have moved apart since a day; see core's `leeway.ts`. */
+export interface Spread {
+  since: Day
+  spread: number
+}
+
+/** The clients with a goal that may need the run. A fall is measured over all her goals. */
+const UNSURE = sql<string>`(
+  select user_id from books where user_id between $1 and $2 and not retired and (
+    goal_id in (select goal_id from run_failures)
+    or (leeway > ($4::float8[])[array_position($3::date[], valued_on)]) is not true))`
 
 const readRange = prepared('glances', db =>
   db
@@ -44,14 +57,16 @@ const readRange = prepared('glances', db =>
     .where(
       sql<boolean>`not retired and books.user_id between $1 and $2 and goals.user_id between $1 and $2`
     )
+    .where('books.userId', 'in', UNSURE)
 )
 
-/** Takes no lock. */
+/** Leaves out the clients whose goals are all within their leeway. Takes no lock. */
 export async function glanceAt(
   db: Db,
-  { firstUser, lastUser }: ClientRange
+  { firstUser, lastUser }: ClientRange,
+  spreads: readonly Spread[] = []
 ): Promise<GoalGlance[]> {
-  const rows = await readRange(db, firstUser, lastUser)
+  const rows = await readRange(db, firstUser, lastUser, spreads.map(({ since }) => since), spreads.map(({ spread }) => spread))
   return rows.map(row => ({
     goalId: row.goalId,
     userId: row.userId,
@@ -69,4 +84,20 @@ export async function glanceAt(
     flows: readFlows(row),
     alignedTo: readAlignedTo(row),
   }))
+}
+
+/** How many of a range's goals have yet to be taken through this day. */
+export async function countDue(
+  db: Db,
+  { firstUser, lastUser }: ClientRange,
+  day: Day
+): Promise<number> {
+  const { due } = await db
+    .selectFrom('books')
+    .select(db.fn.countAll<bigint>().as('due'))
+    .where(row => row.between('userId', firstUser, lastUser))
+    .where('retired', '=', false)
+    .where('valuedOn', '<', day)
+    .executeTakeFirstOrThrow()
+  return Number(due)
 }

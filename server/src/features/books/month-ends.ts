@@ -4,11 +4,12 @@ import {
   lastDayOf,
   monthOf,
 } from '@autoinvest/core/calendar/days'
-import { TERMS } from '@autoinvest/core/ledger/terms'
+import { ownMoney, TERMS } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
-import { type ClosedMonth, netFlow } from '@autoinvest/core/portfolio/history'
-import { sql } from 'kysely'
+import { type ClosedMonth, type Flow, netFlow } from '@autoinvest/core/portfolio/history'
+import type { OwnFlow } from '@autoinvest/core/portfolio/yearly-return'
+import { type Nullable, sql } from 'kysely'
 
 import { insertMany } from '../../db/bulk.ts'
 import { prepared } from '../../db/prepared.ts'
@@ -42,12 +43,39 @@ export function marksOf({
   ]
 }
 
-export const readMarks = (row: Tables['goalMonthEnds']): Mark[] =>
-  row.dates.map((date, at) => ({
+/** The flows that are the saver's own money, signed. */
+export const ownFlowsOf = (flows: readonly Flow[]): OwnFlow[] =>
+  flows
+    .map(({ date, term, amount }) => ({ date, added: ownMoney(term, amount) }))
+    .filter(({ added }) => added !== 0n)
+
+/** A goal's closed months in short, for long charts and the yearly return. */
+export interface MonthEnds {
+  marks: Mark[]
+  ownFlows: OwnFlow[]
+}
+
+export const monthEndsOf = (
+  months: readonly Parameters<typeof marksOf>[0][]
+): MonthEnds => ({
+  marks: months.flatMap(marksOf),
+  ownFlows: ownFlowsOf(months.flatMap(({ flows }) => flows)),
+})
+
+/** A goal that has closed no month has no row. */
+export const storedMonthEnds = (
+  row?: Partial<Nullable<Tables['goalMonthEnds']>>
+): MonthEnds => ({
+  marks: (row?.dates ?? []).map((date, at) => ({
     date,
-    value: row.worths[at]!,
-    added: row.added[at]!,
-  }))
+    value: row!.worths![at]!,
+    added: row!.added![at]!,
+  })),
+  ownFlows: (row?.ownDates ?? []).map((date, at) => ({
+    date,
+    added: row!.ownAmounts![at]!,
+  })),
+})
 
 export async function appendMonthEnds(
   db: Db,
@@ -61,14 +89,18 @@ export async function appendMonthEnds(
       dates: ['date[]', ({ marks }) => marks.map(mark => mark.date)],
       worths: ['bigint[]', ({ marks }) => marks.map(mark => mark.value)],
       added: ['bigint[]', ({ marks }) => marks.map(mark => mark.added)],
+      own_dates: ['date[]', ({ ownFlows }) => ownFlows.map(flow => flow.date)],
+      own_amounts: ['bigint[]', ({ ownFlows }) => ownFlows.map(flow => flow.added)],
     },
     closed
       .filter(([, months]) => months.length > 0)
-      .map(([goalId, months]) => ({ goalId, marks: months.flatMap(marksOf) })),
+      .map(([goalId, months]) => ({ goalId, ...monthEndsOf(months) })),
     sql`on conflict (goal_id) do update set
       dates = goal_month_ends.dates || excluded.dates,
       worths = goal_month_ends.worths || excluded.worths,
-      added = goal_month_ends.added || excluded.added`
+      added = goal_month_ends.added || excluded.added,
+      own_dates = goal_month_ends.own_dates || excluded.own_dates,
+      own_amounts = goal_month_ends.own_amounts || excluded.own_amounts`
   )
 }
 
@@ -79,18 +111,21 @@ const readRows = prepared('month-ends', db =>
     .where(sql<boolean>`goal_id = any($1::uuid[])`)
 )
 
-/** The marks of the months before each book's own, which the run may have closed since. */
+/** For each goal, the months before its book's own, which the run may have closed since. */
 export async function readMonthEnds(
   db: Db,
   goals: readonly { id: string; book: Book }[]
-): Promise<Mark[]> {
+): Promise<MonthEnds[]> {
   const rows = await readRows(
     db,
     goals.map(goal => goal.id)
   )
-  return rows.flatMap(row => {
-    const { book } = goals.find(goal => goal.id === row.goalId)!
+  return goals.map(({ id, book }) => {
     const since = firstDayOf(monthOf(book.valuedOn))
-    return readMarks(row).filter(mark => mark.date < since)
+    const isClosed = ({ date }: { date: Day }): boolean => date < since
+    const { marks, ownFlows } = storedMonthEnds(
+      rows.find(row => row.goalId === id)
+    )
+    return { marks: marks.filter(isClosed), ownFlows: ownFlows.filter(isClosed) }
   })
 }

@@ -32,7 +32,11 @@ type Owned = OfGoal & Pick<GoalBook, 'book'>
 export interface Changed {
   goal: Owned
   changes: Changes
+  /** Only the daily run knows it. Without one, the next run looks at the goal. */
+  leeway?: number | null
 }
+
+type Saved = Omit<Changed, 'changes'>
 
 type Row<T> = readonly [OfGoal, T]
 
@@ -41,9 +45,10 @@ const OWNER: Columns<Row<unknown>> = {
   goal_id: ['uuid', ([goal]) => goal.goalId],
 }
 
-const bookColumns = (columns: Columns<Book>): Columns<Owned> => ({
-  goal_id: ['uuid', goal => goal.goalId],
-  ...columnsOf(columns, (goal: Owned) => goal.book),
+const bookColumns = (columns: Columns<Book>): Columns<Saved> => ({
+  goal_id: ['uuid', ({ goal }) => goal.goalId],
+  ...columnsOf(columns, ({ goal }: Saved) => goal.book),
+  leeway: ['float8', ({ leeway }) => leeway ?? null],
   // A change, such as a reversal, brings a retired goal back into the daily run.
   retired: ['boolean', () => false],
 })
@@ -103,8 +108,8 @@ export async function insertBooks(
   await insertMany(
     db,
     'books',
-    { ...BOOK, user_id: ['uuid', goal => goal.userId] },
-    goals
+    { ...BOOK, user_id: ['uuid', ({ goal }) => goal.userId] },
+    goals.map(goal => ({ goal }))
   )
 }
 
@@ -121,12 +126,9 @@ export async function saveBooks(
     }
     return rows
   }
-  const [moved, unmoved]: [Owned[], Owned[]] = [[], []]
-  for (const { goal, changes } of changed) {
-    const group =
-      changes.entries.length + changes.months.length > 0 ? moved : unmoved
-    group.push(goal)
-  }
+  const { moved = [], unmoved = [] } = Object.groupBy(changed, ({ changes }) =>
+    changes.entries.length + changes.months.length > 0 ? 'moved' : 'unmoved'
+  )
   await updateMany(db, 'books', BOOK, moved)
   await updateMany(db, 'books', DAILY_BOOK, unmoved)
   await insertEntries(

@@ -3,7 +3,7 @@ import { sql } from 'kysely'
 import { openCursor } from '../../db/cursor.ts'
 import type { Db } from '../../db/tables.ts'
 import { readPastDays } from '../market/past-days.ts'
-import { readMarks } from './month-ends.ts'
+import { storedMonthEnds } from './month-ends.ts'
 import { readBook, readFlows, readHoldings } from './stored.ts'
 import { compareGoal } from './verify/compare.ts'
 import { rebuild } from './verify/rebuild.ts'
@@ -31,7 +31,7 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
       .selectFrom('books')
       .leftJoin('goalMonthEnds', 'goalMonthEnds.goalId', 'books.goalId')
       .selectAll('books')
-      .select(['dates', 'worths', 'added'])
+      .select(['dates', 'worths', 'added', 'ownDates', 'ownAmounts'])
       .select(
         sql<bigint>`(select coalesce(sum(accrued), 0) from corrected_goals
           where goal_id = books.goal_id)`.as('feeCorrected')
@@ -86,7 +86,7 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
   for await (const row of books(
     () => verdict.differences.length < MAX_DIFFERENCES
   )) {
-    const { goalId, dates, worths, added } = row
+    const { goalId } = row
     await skipStrays(other => other.goalId! < goalId)
     const isOwn = (other: OfGoal): boolean => other.goalId === goalId
     const stored = {
@@ -96,9 +96,7 @@ async function verifyGoals(db: Db, verdict: Verdict): Promise<void> {
         holdings: readHoldings(month),
         flows: readFlows(month),
       })),
-      marks: dates
-        ? readMarks({ goalId, dates, worths: worths!, added: added! })
-        : [],
+      monthEnds: storedMonthEnds(row),
       fees: await Array.fromAsync(fees(isOwn)),
       feeCorrected: row.feeCorrected,
     }

@@ -23,6 +23,7 @@ import {
   saveBooks,
 } from '../../features/books/save.ts'
 import { type RunMarket, thawMarket } from '../../features/market/run-market.ts'
+import { leewaysOn } from './leeway.ts'
 import type { Run } from './open-day.ts'
 
 export type Done = Changed & { goal: GoalBook }
@@ -122,6 +123,7 @@ export async function runBooks(
   // Even when catching up, nobody trades at a close that is already known.
   const tradeOn = [tradeDay(ctx.clock.now()), nextTradingDay(day)].sort()[1]!
 
+  const leewayOf = leewaysOn(run)
   const done: Done[] = []
   ready.forEach(
     orFail(goal => {
@@ -135,7 +137,7 @@ export async function runBooks(
           rules
         )
       }
-      done.push({ goal, changes })
+      done.push({ goal, changes, leeway: leewayOf(goal) })
     })
   )
 

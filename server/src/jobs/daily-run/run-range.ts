@@ -5,7 +5,7 @@ import { fallSteps, type MonthSoFar } from '@autoinvest/core/portfolio/fall'
 import { concernsAll, valueIfQuiet } from '@autoinvest/core/portfolio/quiet'
 
 import type { Context } from '../../context.ts'
-import { glanceAt, type GoalGlance } from '../../features/books/glance.ts'
+import { countDue, glanceAt, type GoalGlance, type Spread } from '../../features/books/glance.ts'
 import type { ClientRange } from '../../features/books/load.ts'
 import { type RunMarket, thawMarket } from '../../features/market/run-market.ts'
 import { type Notice, notify } from '../../features/messages/notices/notify.ts'
@@ -72,17 +72,21 @@ export function sortOut(
 /** Takes one range of clients through a day. Only the goals that have work are locked and written. */
 export async function runRange(
   ctx: Context,
-  run: Run,
+  run: Run & { spreads: Spread[] },
   range: ClientRange
 ): Promise<Tally> {
   const { day } = run
   let valued: Valued[] = []
   let done: Done[] = []
+  let unread = 0
   if (concernsAll(day, thawMarket(day, run.market, run.catalogue).rules)) {
     done = await runBooks(ctx, run, range)
   } else {
-    const { quiet, busyIds } = sortOut(await glanceAt(ctx.db, range), run)
+    const due = await countDue(ctx.db, range, day)
+    const glances = await glanceAt(ctx.db, range, run.spreads)
+    const { quiet, busyIds } = sortOut(glances, run)
     valued = quiet
+    unread = due - quiet.length - busyIds.length
     if (busyIds.length > 0)
       done = await runBooks(ctx, run, { goalIds: busyIds })
   }
@@ -95,5 +99,5 @@ export async function runRange(
   const orders = done.flatMap(({ changes }) => [...changes.orders])
   const count = (status: string): number =>
     orders.filter(order => order.status === status).length
-  return { goals: valued.length, fills: count('filled'), orders: count('open') }
+  return { goals: valued.length + unread, fills: count('filled'), orders: count('open') }
 }

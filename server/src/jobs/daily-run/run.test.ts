@@ -8,11 +8,14 @@ import { expect, onTestFinished, test } from 'vitest'
 import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
+import { glanceAt } from '../../features/books/glance.ts'
 import { accountBalance, postEntries } from '../../features/books/ledger.ts'
 import { loadBooks } from '../../features/books/load.ts'
 import { checkBooks, verifyBooks } from '../../features/books/verify.ts'
 import { flatMarket } from '../../sandbox/market-source.ts'
 import { revealPrices } from '../../sandbox/market.ts'
+import { spreadsUpTo } from './leeway.ts'
+import { lastRun } from './open-day.ts'
 import { runDueDays } from './run.ts'
 
 const box = useSandbox()
@@ -132,6 +135,22 @@ test('each further tenth of a fall is told once', async () => {
   expect(notices.map(({ facts }) => facts.percent)).toEqual(['10', '20'])
 })
 
+test('a goal within its leeway is not read, until prices or its mix change', async () => {
+  const { db } = box.ctx
+  const goal = await fundedGoal()
+  await box.advance(4)
+  const isRead = async (factor = 1) => {
+    const run = await lastRun(db)
+    const spreads = await spreadsUpTo(db, { ...run, day: addDays(run.date, 1) })
+    const range = { firstUser: goal.userId, lastUser: goal.userId }
+    const wider = spreads.map(each => ({ ...each, spread: each.spread * factor }))
+    return (await glanceAt(db, range, wider)).length > 0
+  }
+  expect([await isRead(), await isRead(1.12)]).toEqual([false, true])
+  await sql`update goals set risk_level = 4 where id = ${goal.id}`.execute(db)
+  expect(await isRead()).toBe(true)
+})
+
 test('the ledger cannot be changed, and its accounts hold nothing together', async () => {
   const { db } = box.ctx
   await expect(db.deleteFrom('ledger').execute()).rejects.toThrow('append-only')
@@ -176,6 +195,7 @@ test.each([
   ],
   ['update goal_months set closing = closing + 1', /closing of 2027-01/],
   ['delete from goal_months', /opening of 2027-01 is missing/],
+  ['update goal_month_ends set own_amounts[1] = 1', /its chart differs/],
   ['update goal_month_ends set worths[2] = 1', /its chart differs/],
   [
     `update movements set reason = replace(reason::text, '"rate":"', '"rate":"1')::json`,

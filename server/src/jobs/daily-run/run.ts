@@ -6,6 +6,7 @@ import { type Context, inTransaction } from '../../context.ts'
 import { readCatalogue } from '../../features/market/models.ts'
 import { lockRuns } from '../../features/market/run-market.ts'
 import type { Job } from '../job.ts'
+import { spreadsUpTo } from './leeway.ts'
 import { lastRun, openDay, type Run } from './open-day.ts'
 import { runRange } from './run-range.ts'
 
@@ -69,7 +70,7 @@ async function firstValuedOn({ db }: Context): Promise<Day | null> {
  */
 function takeRange(
   outer: Context,
-  run: Run,
+  run: Parameters<typeof runRange>[1],
   wait: boolean
 ): Promise<number | null> {
   const { day } = run
@@ -110,7 +111,8 @@ export async function runDueDays(
   const limit = until ?? dueDay(ctx.clock.now())
   let wait = false
   for (let run; (run = await nextRun(ctx, limit, until === undefined));) {
-    for (let goals; (goals = await takeRange(ctx, run, wait)) !== null;)
+    const work = { ...run, spreads: await spreadsUpTo(ctx.db, run) }
+    for (let goals; (goals = await takeRange(ctx, work, wait)) !== null;)
       onRange?.(run.day, goals)
     // Others still hold ranges: wait for them, in case one of them dies.
     wait = !(await finishDay(ctx, run.day))

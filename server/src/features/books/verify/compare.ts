@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import type { Holding } from '@autoinvest/core/ledger/balances'
 import { TERM_NAMES, TOTAL_NAMES } from '@autoinvest/core/ledger/terms'
 import {
@@ -12,7 +14,7 @@ import { ACCRUAL_PER_HALER, feeBasis } from '@autoinvest/core/portfolio/fee'
 import type { ClosedMonth } from '@autoinvest/core/portfolio/history'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
 
-import { type Mark, marksOf } from '../month-ends.ts'
+import { type MonthEnds, monthEndsOf } from '../month-ends.ts'
 import { interestDifferences } from './interest.ts'
 import type { Rebuilt } from './rebuild.ts'
 
@@ -20,7 +22,7 @@ import type { Rebuilt } from './rebuild.ts'
 export interface StoredGoal {
   book: Book
   months: ClosedMonth[]
-  marks: Mark[]
+  monthEnds: MonthEnds
   /** Its fees, its credits of interest and its moves, which carry both. */
   fees: Pick<Movement, 'id' | 'status' | 'createdOn' | 'amount' | 'reason'>[]
   /** What corrections have added to its accrued fee. */
@@ -152,12 +154,9 @@ function feeDifferences(
   return found
 }
 
-const chartOf = (marks: Mark[]): string =>
-  marks.map(({ date, value, added }) => `${date} ${value} ${added}`).join()
-
 export function compareGoal(stored: StoredGoal, rebuilt: Rebuilt): string[] {
   const isCharted =
-    chartOf(stored.marks) === chartOf(stored.months.flatMap(marksOf))
+    isDeepStrictEqual(stored.monthEnds, monthEndsOf(stored.months))
   return [
     ...differences(figuresOf(stored), figuresOf(rebuilt)),
     ...feeDifferences(stored, rebuilt),

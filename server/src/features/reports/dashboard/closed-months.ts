@@ -4,11 +4,9 @@ import {
   type Month,
   monthOf,
 } from '@autoinvest/core/calendar/days'
-import { ownMoney } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
 import {
-  type Flow,
   gainOn,
   netDepositsOn,
 } from '@autoinvest/core/portfolio/history'
@@ -18,19 +16,13 @@ import { prepared } from '../../../db/prepared.ts'
 import type { Db } from '../../../db/tables.ts'
 import type { GoalSnapshot } from '../../books/snapshot.ts'
 import { FLOW_FIELDS, readFlows } from '../../books/stored.ts'
-import { type Mark, readMonthEnds } from '../../books/month-ends.ts'
+import { type Mark, ownFlowsOf } from '../../books/month-ends.ts'
 
 /** What some goals were worth over a time, and how their net deposits changed. */
 export interface Stretch {
   changes: Omit<Mark, 'value'>[]
   valueOn: (day: Day) => Money
 }
-
-export const changesOf = (flows: readonly Flow[]): Stretch['changes'] =>
-  flows.map(({ date, term, amount }) => ({
-    date,
-    added: ownMoney(term, amount),
-  }))
 
 // A month that the run has closed since the books were read is still in them.
 const readMonths = prepared('months', db =>
@@ -66,7 +58,7 @@ export async function byDay(
   }))
   const ofMonth = Map.groupBy(months, ({ month }) => month)
   return {
-    changes: changesOf(months.flatMap(({ flows }) => flows)),
+    changes: ownFlowsOf(months.flatMap(({ flows }) => flows)),
     valueOn: day =>
       sumBy(
         ofMonth.get(monthOf(day)) ?? [],
@@ -77,17 +69,14 @@ export async function byDay(
 }
 
 /** All closed months, with values only for their ends and the first deposit. */
-export async function byMonthEnd(
-  db: Db,
-  goals: GoalSnapshot[]
-): Promise<Stretch> {
+export function byMonthEnd(marks: readonly Mark[]): Stretch {
   const totals = new Map<Day, Mark>()
-  for (const mark of await readMonthEnds(db, goals)) {
+  for (const mark of marks) {
     const total = totals.get(mark.date)
     if (total) {
       total.value += mark.value
       total.added += mark.added
-    } else totals.set(mark.date, mark)
+    } else totals.set(mark.date, { ...mark })
   }
   return {
     changes: [...totals.values()],

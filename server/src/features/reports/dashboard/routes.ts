@@ -25,10 +25,10 @@ import {
 import type { Context } from '../../../context.ts'
 import type { Routes } from '../../../http/api.ts'
 import { notFound } from '../../../problem.ts'
+import { ownFlowsOf, readMonthEnds } from '../../books/month-ends.ts'
 import { type GoalSnapshot, goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
 import { mixOf } from './mix.ts'
-import { ownFlows } from './own-flows.ts'
 import { pastPoints } from './series.ts'
 
 interface Figures {
@@ -66,10 +66,9 @@ async function overview(
   range: ChartRange = 'All'
 ): Promise<Dashboard> {
   const market = await liveMarket(ctx)
-  const [flows, past] = await Promise.all([
-    ownFlows(ctx.db, userId, goals, market.day),
-    pastPoints(ctx.db, userId, goals, range, market.day),
-  ])
+  const closed = await readMonthEnds(ctx.db, goals)
+  const marks = closed.flatMap(goal => goal.marks)
+  const past = await pastPoints(ctx.db, userId, goals, marks, range, market.day)
   const valued = goals.map((goal, at) => {
     const { book } = goal
     return {
@@ -78,7 +77,7 @@ async function overview(
       deposited: book.deposited,
       moved: book.moved,
       net: netDeposits(book),
-      flows: flows[at]!,
+      flows: closed[at]!.ownFlows.concat(ownFlowsOf(book.flows)),
     }
   })
   const total = {
@@ -86,7 +85,7 @@ async function overview(
     deposited: sumBy(valued, part => part.deposited),
     moved: sumBy(valued, part => part.moved),
     net: sumBy(valued, part => part.net),
-    flows: flows.flat(),
+    flows: valued.flatMap(part => part.flows),
   }
   const points = [...past, { date: market.day, ...total }]
   const first = points.findIndex(

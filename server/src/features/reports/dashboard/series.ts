@@ -17,8 +17,9 @@ import { sumBy } from '@autoinvest/core/money/decimal'
 import { gainOn, netDepositsOn } from '@autoinvest/core/portfolio/history'
 
 import type { Db } from '../../../db/tables.ts'
+import { type Mark, ownFlowsOf } from '../../books/month-ends.ts'
 import type { GoalSnapshot } from '../../books/snapshot.ts'
-import { byDay, byMonthEnd, changesOf, type Stretch } from './closed-months.ts'
+import { byDay, byMonthEnd, type Stretch } from './closed-months.ts'
 
 export interface Point {
   date: Day
@@ -44,7 +45,7 @@ function recent({ book }: GoalSnapshot): Stretch {
   const since = firstDayOf(monthOf(book.valuedOn))
   const net = netDeposits(book)
   return {
-    changes: changesOf(book.flows),
+    changes: ownFlowsOf(book.flows),
     valueOn: day =>
       day < since
         ? 0n
@@ -60,6 +61,7 @@ export async function pastPoints(
   db: Db,
   userId: string,
   goals: GoalSnapshot[],
+  marks: readonly Mark[],
   range: ChartRange,
   today: Day
 ): Promise<Point[]> {
@@ -80,9 +82,7 @@ export async function pastPoints(
       )
 
   const stretches = [
-    await (daily
-      ? byDay(db, userId, goals, monthOf(start))
-      : byMonthEnd(db, goals)),
+    daily ? await byDay(db, userId, goals, monthOf(start)) : byMonthEnd(marks),
     ...goals.map(recent),
   ]
   const changes = stretches
