@@ -31,7 +31,9 @@ function goalOf(haler: number, tilts: number[], crownTenths = 0, lost = 0) {
     cost: 0n,
     units: BigInt(Math.round(haler * Number(weight) * 100 * tilts[at])),
   }))
-  book.opening = BigInt(Math.round(Number(goalValue(book, quotes)) * (1 + lost)))
+  book.opening = BigInt(
+    Math.round(Number(goalValue(book, quotes)) * (1 + lost))
+  )
   return { book, target }
 }
 

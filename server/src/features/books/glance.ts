@@ -66,7 +66,13 @@ export async function glanceAt(
   { firstUser, lastUser }: ClientRange,
   spreads: readonly Spread[] = []
 ): Promise<GoalGlance[]> {
-  const rows = await readRange(db, firstUser, lastUser, spreads.map(({ since }) => since), spreads.map(({ spread }) => spread))
+  const rows = await readRange(
+    db,
+    firstUser,
+    lastUser,
+    spreads.map(({ since }) => since),
+    spreads.map(({ spread }) => spread)
+  )
   return rows.map(row => ({
     goalId: row.goalId,
     userId: row.userId,

@@ -7,7 +7,11 @@ import {
 import { ownMoney, TERMS } from '@autoinvest/core/ledger/terms'
 import type { Money } from '@autoinvest/core/money/amounts'
 import type { Book } from '@autoinvest/core/portfolio/book'
-import { type ClosedMonth, type Flow, netFlow } from '@autoinvest/core/portfolio/history'
+import {
+  type ClosedMonth,
+  type Flow,
+  netFlow,
+} from '@autoinvest/core/portfolio/history'
 import type { OwnFlow } from '@autoinvest/core/portfolio/yearly-return'
 import { type Nullable, sql } from 'kysely'
 
@@ -90,7 +94,10 @@ export async function appendMonthEnds(
       worths: ['bigint[]', ({ marks }) => marks.map(mark => mark.value)],
       added: ['bigint[]', ({ marks }) => marks.map(mark => mark.added)],
       own_dates: ['date[]', ({ ownFlows }) => ownFlows.map(flow => flow.date)],
-      own_amounts: ['bigint[]', ({ ownFlows }) => ownFlows.map(flow => flow.added)],
+      own_amounts: [
+        'bigint[]',
+        ({ ownFlows }) => ownFlows.map(flow => flow.added),
+      ],
     },
     closed
       .filter(([, months]) => months.length > 0)
@@ -126,6 +133,9 @@ export async function readMonthEnds(
     const { marks, ownFlows } = storedMonthEnds(
       rows.find(row => row.goalId === id)
     )
-    return { marks: marks.filter(isClosed), ownFlows: ownFlows.filter(isClosed) }
+    return {
+      marks: marks.filter(isClosed),
+      ownFlows: ownFlows.filter(isClosed),
+    }
   })
 }

@@ -5,7 +5,12 @@ import { fallSteps, type MonthSoFar } from '@autoinvest/core/portfolio/fall'
 import { concernsAll, valueIfQuiet } from '@autoinvest/core/portfolio/quiet'
 
 import type { Context } from '../../context.ts'
-import { countDue, glanceAt, type GoalGlance, type Spread } from '../../features/books/glance.ts'
+import {
+  countDue,
+  glanceAt,
+  type GoalGlance,
+  type Spread,
+} from '../../features/books/glance.ts'
 import type { ClientRange } from '../../features/books/load.ts'
 import { type RunMarket, thawMarket } from '../../features/market/run-market.ts'
 import { type Notice, notify } from '../../features/messages/notices/notify.ts'
@@ -99,5 +104,9 @@ export async function runRange(
   const orders = done.flatMap(({ changes }) => [...changes.orders])
   const count = (status: string): number =>
     orders.filter(order => order.status === status).length
-  return { goals: valued.length + unread, fills: count('filled'), orders: count('open') }
+  return {
+    goals: valued.length + unread,
+    fills: count('filled'),
+    orders: count('open'),
+  }
 }

@@ -143,7 +143,10 @@ test('a goal within its leeway is not read, until prices or its mix change', asy
     const run = await lastRun(db)
     const spreads = await spreadsUpTo(db, { ...run, day: addDays(run.date, 1) })
     const range = { firstUser: goal.userId, lastUser: goal.userId }
-    const wider = spreads.map(each => ({ ...each, spread: each.spread * factor }))
+    const wider = spreads.map(each => ({
+      ...each,
+      spread: each.spread * factor,
+    }))
     return (await glanceAt(db, range, wider)).length > 0
   }
   expect([await isRead(), await isRead(1.12)]).toEqual([false, true])
@@ -167,14 +170,14 @@ test('the ledger cannot be changed, and its accounts hold nothing together', asy
     .select(sql`sum(fees)`.as('fees'))
     .executeTakeFirstOrThrow()
   const [goals, ...others] = await Promise.all(
-    ['goal', 'fees', 'house', 'bank', 'acquirer'].map(name =>
+    ['goal', 'fees', 'house', 'broker', 'bank', 'acquirer'].map(name =>
       accountBalance(db, name)
     )
   )
   expect([goals.crowns, others[0].crowns]).toEqual([cash, fees])
   expect(sumBy(others, other => other.crowns)).toBe(-cash)
   for (const [isin, units] of goals.units)
-    expect(others[1].units.get(isin)).toBe(-units)
+    expect(sumBy(others, other => other.units.get(isin) ?? 0n)).toBe(-units)
   expect((await accountBalance(db, 'house', '2027-01-04')).crowns).toBe(
     10_000_000n
   )

@@ -155,8 +155,10 @@ function feeDifferences(
 }
 
 export function compareGoal(stored: StoredGoal, rebuilt: Rebuilt): string[] {
-  const isCharted =
-    isDeepStrictEqual(stored.monthEnds, monthEndsOf(stored.months))
+  const isCharted = isDeepStrictEqual(
+    stored.monthEnds,
+    monthEndsOf(stored.months)
+  )
   return [
     ...differences(figuresOf(stored), figuresOf(rebuilt)),
     ...feeDifferences(stored, rebuilt),

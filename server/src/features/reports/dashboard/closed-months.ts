@@ -6,10 +6,7 @@ import {
 } from '@autoinvest/core/calendar/days'
 import type { Money } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
-import {
-  gainOn,
-  netDepositsOn,
-} from '@autoinvest/core/portfolio/history'
+import { gainOn, netDepositsOn } from '@autoinvest/core/portfolio/history'
 import { sql } from 'kysely'
 
 import { prepared } from '../../../db/prepared.ts'
