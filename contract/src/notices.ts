@@ -1,5 +1,6 @@
 import * as z from 'zod'
 
+import { ACCOUNT_NOTICES, ACCOUNT_NOTICE_KINDS } from './account-notices.ts'
 import { ALERT_KINDS } from './alerts.ts'
 import { id, instant, money, page } from './common.ts'
 
@@ -46,6 +47,7 @@ const noticeLink = z.discriminatedUnion('to', [
   }),
   z.object({ to: z.literal('summary'), year: z.string() }),
   z.object({ to: z.literal('statement'), month: z.string() }),
+  z.object({ to: z.enum([...new Set(Object.values(ACCOUNT_NOTICES))]) }),
   z.object({
     to: z.enum(['home', 'fees', 'identity', 'bank_account', 'split']),
   }),
@@ -82,6 +84,7 @@ export const notice = z.object({
     'iban_requested',
     'iban_approved',
     'iban_rejected',
+    ...ACCOUNT_NOTICE_KINDS,
   ]),
   title: z.string(),
   text: z.string(),

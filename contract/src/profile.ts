@@ -23,7 +23,7 @@ export const profile = z.object({
   maskedIban: z.string().nullable(),
   /** Null until the questionnaire is answered. */
   riskScore: z.int().nullable(),
-  /** On any of the client's phones. */
+  /** On any of the client's phones or browsers. */
   biometricsEnabled: z.boolean(),
   locale: z.enum(LOCALES),
   /** She registered in it or picked it. Otherwise the app keeps the device's. */

@@ -2,6 +2,7 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min'
 import * as z from 'zod'
 
 import { codeResend, newPassword } from './auth.ts'
+import { documentIds } from './documents.ts'
 import { says } from './text.ts'
 
 const NOT_A_PHONE = says({
@@ -20,5 +21,10 @@ const phone = z
     return z.NEVER
   })
 
-export const registration = codeResend.extend({ password: newPassword, phone })
+export const registration = codeResend.extend({
+  password: newPassword,
+  phone,
+  /** The versions that were shown. Without them she is asked once she is signed in. */
+  documentIds: documentIds.optional(),
+})
 export type Registration = z.infer<typeof registration>

@@ -1,6 +1,7 @@
 import * as z from 'zod'
 
 import { instant, money, page } from './common.ts'
+import { details, emailForm } from './details.ts'
 import { KYC_STATUSES } from './profile.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
@@ -46,7 +47,11 @@ const waitingReview = z.object({
 })
 export type WaitingReview = z.infer<typeof waitingReview>
 
-export const REVIEW_QUEUES = ['identities', 'iban-changes'] as const
+export const REVIEW_QUEUES = [
+  'identities',
+  'iban-changes',
+  'detail-changes',
+] as const
 
 export const waitingReviews = page(waitingReview)
 
@@ -65,6 +70,7 @@ export const clientFile = z.object({
       birthDate: z.string().nullable(),
       address: z.string(),
       idDocNumber: z.string(),
+      expiresOn: z.string().nullable(),
       iban: z.string(),
       submittedAt: instant,
       rejection: z.string().nullable(),
@@ -72,6 +78,16 @@ export const clientFile = z.object({
     .nullable(),
   /** The account that waits for a check. */
   newIban: z.string().nullable(),
+  /** The name and document that wait for a check. */
+  newDetails: z
+    .object({
+      fullName: z.string(),
+      idDocNumber: z.string(),
+      expiresOn: z.string(),
+    })
+    .nullable(),
+  newEmail: details.shape.newEmail,
+  closedAt: instant.nullable(),
   /** What waits for a decision. */
   reviews: z.array(
     waitingReview
@@ -96,5 +112,8 @@ export const approval = z.object({
   /** Of the details that were looked at, so that newer ones are not decided unseen. */
   submittedAt: z.iso.datetime().optional(),
 })
+
+/** `reason` says how the client proved who she is. */
+export const newMailbox = emailForm.extend({ reason: staffReason })
 
 export const rejection = approval.extend({ reason: staffReason })

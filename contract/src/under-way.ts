@@ -23,6 +23,17 @@ export const underWayItem = z.discriminatedUnion('kind', [
     reason: z.string().nullable(),
   }),
   item(['account_change'], {}),
+  item(
+    [
+      'documents',
+      'document_expiry',
+      'detail_change',
+      'email_change',
+      'reply',
+      'closure',
+    ],
+    { day: z.string().nullable() }
+  ),
   /** A notice that still holds, worded as of now. She may dismiss it. */
   item(['alert'], {
     about: notice.shape.kind,

@@ -11,6 +11,10 @@ export interface Dealer {
   name: string
   address: string
   companyId: string
+  /** For About us, and the last two for the foot of each mail. */
+  licence?: string
+  email?: string
+  phone?: string
   /** The account that savers pay into and are paid from. */
   iban: string
   /** The dealer's own account, which fees are swept to. */

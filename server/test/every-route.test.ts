@@ -147,7 +147,8 @@ async function send(
   headers = {}
 ) {
   cases++
-  const writes = operation.method !== 'get'
+  // The export spends a confirmation.
+  const writes = operation.method !== 'get' || operation.path === '/me/export'
   const byStaff = operation.guard === 'staff'
   const audited = byStaff && (await lastAudited())
   if (writes) await sql`begin`.execute(box.ctx.db)
@@ -185,16 +186,20 @@ describe('every route', () => {
       ({ guard, path }) => !guard && !path.startsWith('/sandbox')
     )
     expect(open.map(({ path }) => path).sort()).toEqual([
+      '/about',
       ...[
         'forgot-password',
         'login',
         'logout',
+        'passkeys/challenge',
+        'passkeys/login',
         'refresh',
         'register',
         'resend-code',
         'reset-password',
         'verify-code',
       ].map(name => `/auth/${name}`),
+      '/documents/{id}/file',
       ...['/fees', '/health', '/live', '/payments/callback/{method}'],
       ...['login', 'logout', 'refresh'].map(name => `/staff/auth/${name}`),
     ])

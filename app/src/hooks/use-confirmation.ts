@@ -10,6 +10,7 @@ import {
   releaseDeviceToken,
   revokeLapsedBiometrics,
 } from '@/store/biometrics'
+import { confirmWithPasskey } from '@/store/passkeys'
 
 async function byBiometrics(prompt: string): Promise<string | null> {
   const deviceToken = await releaseDeviceToken(prompt)
@@ -37,6 +38,7 @@ export function useConfirmation(): (
       const { signal } = asking.current
       const confirmation =
         (await byBiometrics(purpose ?? t('confirm.title'))) ??
+        (await confirmWithPasskey()) ??
         (await askForPassword(purpose, signal))
       if (confirmation) await revokeLapsedBiometrics()
       return signal.aborted ? null : confirmation

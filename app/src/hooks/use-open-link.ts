@@ -9,6 +9,10 @@ import { useGo } from './use-go'
 const SCREENS = {
   home: 'Home',
   fees: 'Fees',
+  documents: 'Documents',
+  details: 'Details',
+  messages: 'Messages',
+  closure: 'CloseAccount',
   split: 'Split',
   identity: 'Identity',
   bank_account: 'BankAccount',

@@ -1,6 +1,7 @@
 import { type ComponentType, type ReactElement, Suspense } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 
+import { EmailSync } from '@/components/account/email-sync'
 import { LanguageSync } from '@/components/account/language-sync'
 import { PasswordDialog } from '@/components/account/password-dialog'
 import { SignUpGuide } from '@/components/account/sign-up-guide'
@@ -15,6 +16,7 @@ import { NoticeWatcher } from '@/components/notices/notice-watcher'
 const COMPANIONS: ComponentType[] = [
   SignUpGuide,
   LanguageSync,
+  EmailSync,
   NoticeWatcher,
   CheckoutWatcher,
   PasswordDialog,

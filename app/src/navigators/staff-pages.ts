@@ -66,7 +66,7 @@ export const STAFF_PAGES: StaffPage[] = [
     path: 'verification',
     icon: 'id-card',
     label: () => i18n.t('staffClients:verification'),
-    queues: ['identities', 'ibanChanges'],
+    queues: ['identities', 'ibanChanges', 'detailChanges'],
     load: () => import('@/screens/staff/verification'),
     loadItem: () => import('@/screens/staff/client'),
   },
@@ -109,6 +109,14 @@ export const STAFF_PAGES: StaffPage[] = [
     load: () => import('@/screens/staff/late-payments'),
   },
   {
+    path: 'messages',
+    icon: 'help',
+    label: () => i18n.t('staffAccount:messages.title'),
+    queues: ['messages'],
+    load: () => import('@/screens/staff/messages'),
+    loadItem: () => import('@/screens/staff/thread'),
+  },
+  {
     path: 'failed-mail',
     icon: 'mail',
     label: () => i18n.t('staffClients:mail.title'),
@@ -142,6 +150,12 @@ export const STAFF_PAGES: StaffPage[] = [
     label: () => i18n.t('staffClients:clients'),
     load: () => import('@/screens/staff/clients'),
     loadItem: () => import('@/screens/staff/client'),
+  },
+  {
+    path: 'documents',
+    icon: 'document',
+    label: () => i18n.t('staffAccount:documents.title'),
+    load: () => import('@/screens/staff/documents'),
   },
   {
     path: 'settings',

@@ -15,6 +15,19 @@ type AccountParams = {
   ChangePassword: undefined
   NoticePreferences: undefined
   Fees: undefined
+  About: undefined
+  Help: undefined
+  Document: { id: string }
+  Messages: undefined
+  Documents: undefined
+  Details: undefined
+  ChangeEmail: undefined
+  ChangePhone: undefined
+  ChangeAddress: undefined
+  ChangeDocument: undefined
+  SignIns: undefined
+  MyData: undefined
+  CloseAccount: undefined
 }
 
 type GoalParams = {

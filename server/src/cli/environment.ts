@@ -70,6 +70,9 @@ const SETTINGS = {
   DEALER_NAME: [text, "the dealer's registered name"],
   DEALER_ADDRESS: [text, "the dealer's registered address"],
   DEALER_ID: [text.regex(/^\d{8}$/), 'the eight digits of the IČO'],
+  DEALER_LICENCE: [text.optional(), "the dealer's licence, in words"],
+  DEALER_EMAIL: [z.email().optional(), 'an e-mail address'],
+  DEALER_PHONE: [text.optional(), 'a phone number'],
   DEALER_IBAN: [
     text.transform(typed => ibanOf(typed)).pipe(text.startsWith('CZ')),
     'a Czech bank account with correct check digits',
@@ -165,6 +168,9 @@ export function productionConfig(env: Environment): Config {
         name: setting(env, 'DEALER_NAME'),
         address: setting(env, 'DEALER_ADDRESS'),
         companyId: setting(env, 'DEALER_ID'),
+        licence: setting(env, 'DEALER_LICENCE'),
+        email: setting(env, 'DEALER_EMAIL'),
+        phone: setting(env, 'DEALER_PHONE'),
         iban: setting(env, 'DEALER_IBAN'),
         ownIban: setting(env, 'DEALER_OWN_IBAN'),
       }

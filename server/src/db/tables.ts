@@ -8,6 +8,7 @@ import type { ClientTables } from './tables/clients.ts'
 import type { CorrectionTables } from './tables/corrections.ts'
 import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
+import type { OwnAccountTables } from './tables/own-account.ts'
 import type { PaymentTables } from './tables/payments.ts'
 import type { ReconciliationTables } from './tables/reconciliation.ts'
 import type { SplitTables } from './tables/split.ts'
@@ -22,6 +23,7 @@ export type Tables = BookTables &
   CorrectionTables &
   GoalTables &
   MarketTables &
+  OwnAccountTables &
   PaymentTables &
   ReconciliationTables &
   SplitTables &

@@ -1,12 +1,17 @@
 import type { Context } from '../context.ts'
 import type { Guards, Routes } from '../http/api.ts'
+import { helpRoutes } from './messages/help/routes.ts'
 import { noticeRoutes } from './messages/notices/routes.ts'
 import { auditRoutes } from './office/audit/routes.ts'
 import { brokerRoutes } from './office/broker/routes.ts'
+import { mailboxRoutes } from './office/clients/mailbox-routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
+import { closingRoutes } from './office/closing/routes.ts'
 import { correctionRoutes } from './office/corrections/routes.ts'
+import { staffDocumentRoutes } from './office/documents/routes.ts'
 import { failedMailRoutes } from './office/failed-mail.ts'
 import { fundEventRoutes } from './office/fund-events/routes.ts'
+import { staffHelpRoutes } from './office/help/routes.ts'
 import { importRoutes } from './office/imports/routes.ts'
 import { latePaymentRoutes } from './office/late-payments.ts'
 import { marketRoutes } from './office/market/routes.ts'
@@ -20,6 +25,8 @@ import { todayRoutes } from './office/today/routes.ts'
 import { transferRoutes } from './office/transfers/routes.ts'
 import { readAccessToken } from './people/auth/access-tokens.ts'
 import { authRoutes } from './people/auth/routes.ts'
+import { detailRoutes } from './people/details/routes.ts'
+import { documentRoutes } from './people/documents/routes.ts'
 import { identityRoutes } from './people/identity/routes.ts'
 import { profileRoutes } from './people/profile/routes.ts'
 import { staffRoutes } from './people/staff/routes.ts'
@@ -27,6 +34,7 @@ import { staffBehind } from './people/staff/sessions.ts'
 import { activityRoutes } from './reports/activity/routes.ts'
 import { dashboardRoutes } from './reports/dashboard/routes.ts'
 import { feeRoutes } from './reports/fees/routes.ts'
+import { myDataRoutes } from './reports/my-data/routes.ts'
 import { statementRoutes } from './reports/statements/routes.ts'
 import { taxRoutes } from './reports/tax/routes.ts'
 import { underWayRoutes } from './reports/under-way/routes.ts'
@@ -46,6 +54,14 @@ export const ROUTES: Routes[] = [
   brokerRoutes,
   profileRoutes,
   identityRoutes,
+  helpRoutes,
+  mailboxRoutes,
+  closingRoutes,
+  staffDocumentRoutes,
+  staffHelpRoutes,
+  detailRoutes,
+  documentRoutes,
+  myDataRoutes,
   staffClientRoutes,
   noticeRoutes,
   failedMailRoutes,

@@ -1,3 +1,4 @@
+import { accountsJob } from './accounts.ts'
 import { alertsJob } from './alerts/job.ts'
 import { clearExpired } from './clear-expired.ts'
 import { correctionsJob } from './corrections.ts'
@@ -21,6 +22,7 @@ export const JOBS: Job[] = [
   reversalsJob,
   reconcileJob,
   statementsJob,
+  accountsJob,
   mailJob,
   clearExpired,
 ]

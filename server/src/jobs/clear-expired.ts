@@ -16,7 +16,9 @@ export const clearExpired: Job = {
       b as (delete from password_resets where expires_at < ${now}),
       c as (delete from tallies where expires_at < ${now}),
       d as (delete from registrations where expires_at < ${minutesAfter(now, -DAY)}),
-      e as (delete from sign_ins where expires_at < ${minutesAfter(clock.real(), -DAY)})
+      e as (delete from email_changes where expires_at < ${now}),
+      f as (delete from passkey_challenges where expires_at < ${clock.real()}),
+      g as (delete from sign_ins where expires_at < ${minutesAfter(clock.real(), -DAY)})
       delete from idempotency_keys where created_at < ${minutesAfter(now, -30 * DAY)}`.execute(
       db
     )

@@ -49,6 +49,20 @@ test.each(globSync('*.json', { cwd: import.meta.dirname }))(
         .map(row => expect.stringContaining(`sold ${row.split(' ')[2]} Kč of`))
     )
 
+    const client = box.caller(
+      (await box.api.post('/auth/login', signIn)).body.accessToken
+    )
+    const isAsked = async () =>
+      (await client.get('/under-way')).body.items.some(
+        ({ kind }) => kind === 'documents'
+      )
+    expect(await isAsked()).toBe(true)
+    const { documents } = (await client.get('/about')).body
+    await client.post('/me/documents', {
+      documentIds: documents.slice(0, 3).map(({ id }) => id),
+    })
+    expect(await isAsked()).toBe(false)
+
     await box.advance(31)
     expect(await box.play('payouts', {})).toEqual({ paid: 1 })
     expect((await lookAround(box, signIn)).statements.slice(1)).toEqual(

@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next'
 
 import { MIN_PASSWORD_LENGTH } from '@autoinvest/contract/auth'
 import { registration } from '@autoinvest/contract/registration'
+import { useQuery } from '@tanstack/react-query'
 
 import { Button } from '@/components/common/button'
 import { TextField } from '@/components/common/text-field'
+import { AgreementLinks } from '@/components/documents/agreement-links'
 import { useGo } from '@/hooks/use-go'
 import { useAppDispatch } from '@/hooks/use-store'
 import { useSubmit } from '@/hooks/use-submit'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { register } from '@/lib/api/auth'
+import { aboutQuery } from '@/lib/queries/own-account'
 import { codeAwaited } from '@/store/slices/account'
 
 import { FormPage } from './form-page'
@@ -25,10 +28,13 @@ export function RegistrationStep({
   const { t } = useTranslation(['auth', 'common'])
   const dispatch = useAppDispatch()
   const go = useGo()
+  const { documents = [] } = useQuery(aboutQuery).data ?? {}
+  const agreements = documents.filter(({ isin }) => !isin)
   const form = useZodForm(registration, { email: '', password: '', phone: '' })
   const submission = useSubmit(form, async values => {
     const attemptId = randomUUID()
-    await register({ ...values, attemptId })
+    const documentIds = agreements.map(({ id }) => id)
+    await register({ ...values, attemptId, documentIds })
     dispatch(
       codeAwaited({ email: values.email, attemptId, sentAt: Date.now() })
     )
@@ -65,6 +71,7 @@ export function RegistrationStep({
         label={t('register.phone')}
         hint={t('register.phoneHint')}
       />
+      <AgreementLinks agreements={agreements} />
     </FormPage>
   )
 }

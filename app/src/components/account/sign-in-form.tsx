@@ -14,9 +14,10 @@ import { useZodForm } from '@/hooks/use-zod-form'
 import { signInWithBiometrics, signInWithPassword } from '@/store/biometrics'
 
 import { FormPage } from './form-page'
+import { PasskeyButton } from './passkey-button'
 
 export function SignInForm(): ReactElement {
-  const { t } = useTranslation('auth')
+  const { t } = useTranslation(['auth', 'account'])
   const go = useGo()
   const email = useAppSelector(state => state.session.email)
   const { deviceId, lapsedDeviceId } = useAppSelector(state => state.account)
@@ -84,6 +85,13 @@ export function SignInForm(): ReactElement {
         onPress={() =>
           go.to('ForgotPassword', { email: form.getValues('email') })
         }
+      />
+      <PasskeyButton />
+      <Button
+        label={t('account:help.title')}
+        variant="link"
+        compact
+        onPress={() => go.to('Help')}
       />
     </FormPage>
   )

@@ -26,8 +26,17 @@ interface Wording {
   action: (() => void) | string
 }
 
+const ACCOUNT_MATTERS = {
+  documents: ['document', 'Documents'],
+  document_expiry: ['id-card', 'ChangeDocument'],
+  detail_change: ['id-card', 'Details'],
+  email_change: ['shield', 'Details'],
+  reply: ['mail', 'Messages'],
+  closure: ['user', 'CloseAccount'],
+} as const
+
 function useWording(item: Item): Wording {
-  const { t } = useTranslation(['money', 'home'])
+  const { t } = useTranslation(['money', 'account', 'home'])
   const format = useFormat()
   const go = useGo()
   const worded = (
@@ -54,6 +63,21 @@ function useWording(item: Item): Wording {
         }),
         action: () => go.to('Identity'),
       }
+    case 'documents':
+    case 'document_expiry':
+    case 'detail_change':
+    case 'email_change':
+    case 'reply':
+    case 'closure': {
+      const [icon, screen] = ACCOUNT_MATTERS[item.kind]
+      const day = item.day && format.day(item.day)
+      return {
+        icon,
+        label: t(`account:underWay.${item.kind}.label`, { day }),
+        hint: t(`account:underWay.${item.kind}.hint`, { day }),
+        action: () => go.to(screen),
+      }
+    }
     case 'account_change':
       return {
         icon: 'shield',

@@ -1,3 +1,4 @@
+import { forAccountNotices } from '@autoinvest/contract/account-notices'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import styled from 'styled-components/native'
@@ -13,6 +14,7 @@ import { useOpenLink } from '@/hooks/use-open-link'
 import type { Tone } from '@/lib/theme'
 
 export const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
+  ...forAccountNotices<[IconName, Tone]>(() => ['user', 'info']),
   deposit_received: ['deposit', 'success'],
   payment_failed: ['card', 'danger'],
   standing_order_missed: ['bank', 'warning'],

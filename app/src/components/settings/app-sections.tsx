@@ -10,6 +10,7 @@ import { accountLanguageChosen } from '@/store/slices/language'
 import { themeChosen } from '@/store/slices/preferences'
 
 import { ChoiceSetting } from './choice-setting'
+import { LinkGroup } from './link-group'
 import { SignOutRow } from './sign-out-row'
 
 /** Each in its own language, so that anyone can find theirs. */
@@ -48,6 +49,7 @@ export function AppSections(): ReactElement {
           onChange={chosen => dispatch(themeChosen(chosen))}
         />
       </Section>
+      <LinkGroup name="support" />
       <Section gap="none">
         <SignOutRow />
       </Section>

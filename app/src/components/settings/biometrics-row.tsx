@@ -10,22 +10,29 @@ import { useAppSelector } from '@/hooks/use-store'
 import { biometrics } from '@/lib/device/biometrics'
 import { toast } from '@/lib/toast'
 import { disableBiometrics, enableBiometrics } from '@/store/biometrics'
+import { disablePasskey, enablePasskey } from '@/store/passkeys'
+
+const [enable, disable] = biometrics.supported
+  ? [enableBiometrics, disableBiometrics]
+  : [enablePasskey, disablePasskey]
 
 export function BiometricsRow(): ReactElement {
   const { t } = useTranslation('settings')
   const confirm = useConfirmation()
   const online = useOnline()
-  const enabled = useAppSelector(state => state.account.deviceId !== null)
+  const enabled = useAppSelector(
+    ({ account }) => !!(account.deviceId ?? account.passkeyId)
+  )
   const available = useBiometricsAvailable()
   const { mutate, isPending } = useMutation({
     async mutationFn(on: boolean) {
-      if (!on) return disableBiometrics()
+      if (!on) return disable()
       const confirmation = await confirm(t('biometrics.purpose'))
-      if (confirmation && (await enableBiometrics(confirmation)))
+      if (confirmation && (await enable(confirmation)))
         toast.success(t('biometrics.done'))
     },
   })
-  const missing = biometrics.supported ? 'notEnrolled' : 'phoneOnly'
+  const missing = biometrics.supported ? 'notEnrolled' : 'noPasskeys'
   return (
     <SwitchRow
       icon="fingerprint"

@@ -7,15 +7,18 @@ import { FormPage } from '@/components/account/form-page'
 import { Button } from '@/components/common/button'
 import { TextField } from '@/components/common/text-field'
 import { useGo } from '@/hooks/use-go'
+import { useAppDispatch } from '@/hooks/use-store'
 import { useSubmit } from '@/hooks/use-submit'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { changePassword } from '@/lib/api/auth'
 import { toast } from '@/lib/toast'
 import { disableBiometrics } from '@/store/biometrics'
+import { passkeySwitched } from '@/store/slices/account'
 
 export function PasswordChange(): ReactElement {
   const { t } = useTranslation(['settings', 'auth'])
   const go = useGo()
+  const dispatch = useAppDispatch()
   const form = useZodForm(
     passwordChange,
     { currentPassword: '', newPassword: '' },
@@ -23,7 +26,8 @@ export function PasswordChange(): ReactElement {
   )
   const submission = useSubmit(form, async values => {
     await changePassword(values)
-    // The change has ended every device token, this phone's too.
+    // The change has ended every device token and passkey, this device's too.
+    dispatch(passkeySwitched(undefined))
     await disableBiometrics()
     toast.success(t('password.done'))
     go.to('Settings')

@@ -8,7 +8,7 @@ import { useGo } from '@/hooks/use-go'
 import { BiometricsRow } from './biometrics-row'
 
 export function SecuritySection(): ReactElement {
-  const { t } = useTranslation('settings')
+  const { t } = useTranslation(['settings', 'account'])
   const go = useGo()
   return (
     <Section title={t('groups.security')} gap="none">
@@ -17,6 +17,11 @@ export function SecuritySection(): ReactElement {
         icon="key"
         label={t('password.title')}
         onPress={() => go.to('ChangePassword')}
+      />
+      <ListRow
+        icon="lock"
+        label={t('account:waysIn.title')}
+        onPress={() => go.to('SignIns')}
       />
     </Section>
   )

@@ -1,4 +1,4 @@
-/** The web confirms by password. */
+/** The web has passkeys instead. */
 export const biometrics = {
   supported: false,
   available: async (): Promise<boolean> => false,

@@ -10,6 +10,7 @@ export interface NamedFile {
 const UTIS = {
   'application/pdf': 'com.adobe.pdf',
   'text/csv': 'public.comma-separated-values-text',
+  'application/zip': 'public.zip-archive',
   'application/octet-stream': 'public.data',
 }
 

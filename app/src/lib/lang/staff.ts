@@ -1,3 +1,4 @@
+import csAccount from './cs/staff-account.json'
 import csAlgorithm from './cs/staff-algorithm.json'
 import csBank from './cs/staff-bank.json'
 import csBroker from './cs/staff-broker.json'
@@ -6,6 +7,7 @@ import csClients from './cs/staff-clients.json'
 import csCorrections from './cs/staff-corrections.json'
 import csProposals from './cs/staff-proposals.json'
 import csStaff from './cs/staff.json'
+import enAccount from './en/staff-account.json'
 import enAlgorithm from './en/staff-algorithm.json'
 import enBank from './en/staff-bank.json'
 import enBroker from './en/staff-broker.json'
@@ -19,6 +21,7 @@ import { addTexts } from './index'
 export const staffTexts = {
   cs: {
     staff: csStaff,
+    staffAccount: csAccount,
     staffBank: csBank,
     staffBroker: csBroker,
     staffReconciliation: csReconciliation,
@@ -29,6 +32,7 @@ export const staffTexts = {
   },
   en: {
     staff: enStaff,
+    staffAccount: enAccount,
     staffBank: enBank,
     staffBroker: enBroker,
     staffReconciliation: enReconciliation,

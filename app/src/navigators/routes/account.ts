@@ -45,6 +45,71 @@ export const accountRoutes: RouteList = {
     tab: 'Settings',
     load: () => import('@/screens/settings/notice-preferences'),
   },
+  About: {
+    path: 'about',
+    access: 'anyone',
+    load: () => import('@/screens/settings/about'),
+  },
+  Help: {
+    path: 'help',
+    access: 'anyone',
+    load: () => import('@/screens/settings/help'),
+  },
+  Document: {
+    path: 'documents/:id',
+    access: 'anyone',
+    load: () => import('@/screens/settings/document'),
+  },
+  Messages: {
+    path: 'messages',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/messages'),
+  },
+  Documents: {
+    path: 'settings/documents',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/documents'),
+  },
+  Details: {
+    path: 'settings/details',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/details'),
+  },
+  ChangeEmail: {
+    path: 'settings/details/email',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/change-email'),
+  },
+  ChangePhone: {
+    path: 'settings/details/phone',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/change-phone'),
+  },
+  ChangeAddress: {
+    path: 'settings/details/address',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/change-address'),
+  },
+  ChangeDocument: {
+    path: 'settings/details/document',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/change-document'),
+  },
+  SignIns: {
+    path: 'settings/sign-ins',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/sign-ins'),
+  },
+  MyData: {
+    path: 'settings/data',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/my-data'),
+  },
+  CloseAccount: {
+    path: 'settings/closure',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/close-account'),
+  },
   Fees: {
     path: 'fees',
     access: 'anyone',

@@ -5,6 +5,7 @@ import { Page } from '@/components/common/page'
 import { AppSections } from '@/components/settings/app-sections'
 import { ClientSection } from '@/components/settings/client-section'
 import { InvestingSection } from '@/components/settings/investing-section'
+import { LinkGroup } from '@/components/settings/link-group'
 import { SecuritySection } from '@/components/settings/security-section'
 
 /** Nothing here waits for the server, so signing out works offline too. */
@@ -15,6 +16,7 @@ export default function Settings(): ReactElement {
       <ClientSection />
       <InvestingSection />
       <SecuritySection />
+      <LinkGroup name="account" />
     </Page>
   )
 }

@@ -16,6 +16,8 @@ export interface Account {
   deviceId: string | null
   /** A device whose token the phone has destroyed, still to be revoked. */
   lapsedDeviceId: string | null
+  /** The server's id for this browser's passkey, while the switch is on. */
+  passkeyId?: string
   /** The newest notice that this device has seen; empty if there was none. */
   lastNoticeId: string | null
 }
@@ -38,6 +40,9 @@ export const account = createSlice({
       state.deviceId = payload
       state.lapsedDeviceId = null
     },
+    passkeySwitched(state, { payload }: PayloadAction<string | undefined>) {
+      state.passkeyId = payload
+    },
     enrolmentChanged(state) {
       state.lapsedDeviceId = state.deviceId
       state.deviceId = null
@@ -53,5 +58,6 @@ export const {
   codeAwaited,
   biometricsSwitched,
   enrolmentChanged,
+  passkeySwitched,
   noticesSeen,
 } = account.actions

@@ -16,6 +16,9 @@ export const session = createSlice({
       email: payload,
       signedIn: true,
     }),
+    emailChanged(state, { payload }: PayloadAction<string>) {
+      if (state.signedIn) state.email = payload
+    },
     /** The launch found no stored token, as when biometrics are on. */
     locked(state) {
       state.signedIn = false
@@ -25,4 +28,4 @@ export const session = createSlice({
   },
 })
 
-export const { signedIn, locked, signedOut } = session.actions
+export const { signedIn, emailChanged, locked, signedOut } = session.actions

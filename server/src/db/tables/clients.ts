@@ -1,5 +1,6 @@
 import type { KycStatus } from '@autoinvest/contract/profile'
 import type { Locale } from '@autoinvest/contract/text'
+import type { Day } from '@autoinvest/core/calendar/days'
 import type { ColumnType, Generated } from 'kysely'
 
 import type { Json } from './columns.ts'
@@ -19,6 +20,7 @@ export interface ClientTables {
     /** Only what the client has switched; the rest is on. */
     noticePreferences: ColumnType<Record<string, boolean>, never, string>
     lastReadNotice: string | null
+    closedAt: Date | null
     createdAt: Date
   }
   kycProfiles: {
@@ -29,6 +31,9 @@ export interface ClientTables {
     address: string
     /** Encrypted. */
     idDocNumber: string
+    expiresOn: Day | null
+    /** She has been reminded of that day. */
+    expiryTold: Generated<boolean>
     iban: string
     submittedAt: Date
     reviewedBy: string | null
@@ -54,6 +59,8 @@ export interface ClientTables {
     phone: string
     passwordHash: string
     locale: Locale
+    /** The versions that were shown beside the button. */
+    documentIds: string[]
     codeSignature: string
     tries: number
     expiresAt: Date
@@ -64,6 +71,7 @@ export interface ClientTables {
     id: string
     userId: string
     deviceId: string | null
+    label: string | null
     /** How many times its refresh token has rotated. */
     generation: Generated<number>
     expiresAt: Date
@@ -79,6 +87,9 @@ export interface ClientTables {
     subject: string
     /** Encrypted, as it may hold a code or a link. */
     body: string
+    attachmentName: string | null
+    /** Base64, encrypted. */
+    attachment: string | null
     tries: Generated<number>
     createdAt: Date
     /** Null once it is tried no more, and waits for staff. */

@@ -8,10 +8,12 @@ import { quarantineSize } from './market/quarantine.ts'
 import { modelsWaiting } from './market/model-slots.ts'
 import {
   sizeOfReviews,
+  waitingDetailChanges,
   waitingIbanChanges,
   waitingIdentities,
 } from './clients/queues.ts'
 import { failedMailWaiting } from './failed-mail.ts'
+import { threadsWaiting } from './help/queue.ts'
 import { latePaymentsWaiting } from './late-payments.ts'
 import { readDue } from './payouts/due.ts'
 import { withdrawalQueueSize } from './payouts/queue.ts'
@@ -35,6 +37,8 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
   models: modelsWaiting,
   identities: sizeOfReviews(waitingIdentities),
   ibanChanges: sizeOfReviews(waitingIbanChanges),
+  detailChanges: sizeOfReviews(waitingDetailChanges),
+  messages: threadsWaiting,
   failedMail: failedMailWaiting,
   latePayments: latePaymentsWaiting,
   proposals: proposalsWaiting,

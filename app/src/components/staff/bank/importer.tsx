@@ -14,18 +14,12 @@ import { ChoiceChips } from '@/components/common/chips'
 import { Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { chooseFile } from '@/components/staff/choose-file'
 import { May } from '@/components/staff/may'
 import { ApiError, messageOf } from '@/lib/api/errors'
 import { previewImport } from '@/lib/api/staff-bank'
 
 import { ImportPreview, type Previewed } from './import-preview'
-
-function chooseFile(onChosen: (file: File) => void): void {
-  const input = document.createElement('input')
-  input.type = 'file'
-  input.onchange = () => input.files?.[0] && onChosen(input.files[0])
-  input.click()
-}
 
 export function Importer(): ReactElement {
   const { t } = useTranslation('staffBank')

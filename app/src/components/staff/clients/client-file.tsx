@@ -17,6 +17,8 @@ import { useFormat } from '@/hooks/use-format'
 import { staffApi } from '@/lib/api/staff'
 import { inFours } from '@/lib/utils/iban'
 
+import { ContactSection } from './contact-section'
+import { NewDetails } from './new-details'
 import { ReviewSection } from './review-section'
 
 function Identity({ identity, newIban, kycStatus }: File): ReactElement {
@@ -70,6 +72,7 @@ export function ClientFile({ id }: { id: string }): ReactElement {
     <Page title={client.identity?.fullName ?? client.email} onBack={back}>
       <Section title={t('identity')} hint={t('audited')} gap="none">
         <Identity {...client} />
+        <NewDetails {...client} />
       </Section>
       {client.reviews.map(review => (
         <ReviewSection key={review.queue} {...review} />
@@ -101,6 +104,7 @@ export function ClientFile({ id }: { id: string }): ReactElement {
           value={client.riskScore ?? t('noScore')}
         />
       </Section>
+      <ContactSection {...client} />
       <Section title={t('goals')}>
         {Number(client.owedCzk) > 0 && (
           <Banner

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { Boundary } from '@/components/common/boundary'
 import { Section } from '@/components/common/section'
+import { MissingDocuments } from '@/components/staff/documents/missing-documents'
 import { Agreement } from '@/components/staff/today/agreement'
 import { CustodyTotals } from '@/components/staff/today/custody-totals'
 import { HaltSwitch } from '@/components/staff/today/halt-switch'
@@ -22,6 +23,7 @@ export function WorkingDay(): ReactElement {
           <Agreement />
         </Boundary>
       </Section>
+      <MissingDocuments />
       <LastRun day={day} />
       <MarketAge day={day} />
       <Section title={t('custody.title')} hint={t('custody.hint')}>

@@ -1,3 +1,4 @@
+import account from './account.json'
 import activity from './activity.json'
 import alerts from './alerts.json'
 import algorithm from './algorithm.json'
@@ -16,6 +17,7 @@ export const texts = {
   common,
   home,
   auth,
+  account,
   settings,
   goals,
   funds,

@@ -39,6 +39,7 @@ function claimDue({ db, clock }: Context): Promise<Claimed[]> {
     }))
     .whereRef('outbox.id', '=', 'due.id')
     .returning(['outbox.id', 'recipient', 'subject', 'body', 'tries'])
+    .returning(['attachmentName', 'attachment'])
     .execute()
 }
 
@@ -49,8 +50,14 @@ async function trySending(
   row: Claimed
 ): Promise<SmtpFailure | null> {
   try {
-    const { to, ...letter } = readMail(ctx, row)
-    await smtp.sendMail({ to: { name: '', address: to }, ...letter })
+    const { to, attachment, ...letter } = readMail(ctx, row)
+    await smtp.sendMail({
+      to: { name: '', address: to },
+      ...letter,
+      attachments: attachment && [
+        { filename: attachment.name, content: attachment.content },
+      ],
+    })
     return null
   } catch (error) {
     return error as SmtpFailure

@@ -1,3 +1,7 @@
+import {
+  ACCOUNT_NOTICES,
+  forAccountNotices,
+} from '@autoinvest/contract/account-notices'
 import type { NoticeKind, NoticeLink } from '@autoinvest/contract/notices'
 
 import { ALERT_LINKS } from './alert-facts.ts'
@@ -14,6 +18,7 @@ const itsGoal: Linker = ({ facts }) =>
   facts.goalId ? { to: 'goal', id: facts.goalId } : { to: 'split' }
 
 const LINKS: Record<NoticeKind, Linker> = {
+  ...forAccountNotices(kind => () => ({ to: ACCOUNT_NOTICES[kind] })),
   ...ALERT_LINKS,
   deposit_received: itsTransaction,
   payment_failed: itsTransaction,
@@ -69,6 +74,12 @@ export function pathOf(link: NoticeLink): string {
       return '/'
     case 'split':
       return '/split'
+    case 'documents':
+    case 'details':
+    case 'closure':
+      return `/settings/${link.to}`
+    case 'messages':
+      return '/messages'
     case 'fees':
       return '/fees'
     case 'identity':

@@ -33,7 +33,17 @@ export async function mailNotices(outer: Context): Promise<boolean> {
       .forUpdate('notices')
       .skipLocked()
       .execute()
+    // A closed account has no address, and nobody to read its list.
+    const unwanted = notices
+      .filter(notice => notice.closedAt)
+      .map(({ id }) => id)
+    if (unwanted.length > 0)
+      await ctx.db
+        .deleteFrom('notices')
+        .where(isAnyOf('id', unwanted))
+        .execute()
     const mails = notices
+      .filter(notice => !notice.closedAt)
       .filter(notice => wants(notice.noticePreferences, notice.kind, 'email'))
       .map(({ email, locale, ...notice }) => {
         const { title, text } = wordNotice(notice, locale)

@@ -7,11 +7,13 @@ import type { Context } from '../../../context.ts'
 import { insertMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import { hurryMail } from '../mail/outbox.ts'
+import type { AccountFacts } from './account-wording.ts'
 import type { AlertFacts } from './alert-facts.ts'
 import type { BANK_WORDING } from './bank-wording.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
 export type NoticeFacts =
+  | AccountFacts
   | AlertFacts
   | {
       kind:
@@ -79,6 +81,6 @@ export async function notifyAll(
     insert into notices (id, user_id, key, kind, facts, created_at)
     select (${key.slice(0, 28)} || lpad(to_hex(row_number() over ()), 8, '0'))::uuid, id,
       ${`${kind}:${key}`}, ${kind}, ${JSON.stringify(facts)}::json, ${ctx.clock.now()}
-    from users`.execute(ctx.db)
+    from users where closed_at is null`.execute(ctx.db)
   hurryMail(ctx)
 }

@@ -1,3 +1,4 @@
+import { forAccountNotices } from '@autoinvest/contract/account-notices'
 import {
   NOTICE_CHANNELS,
   NOTICE_TOPICS,
@@ -8,6 +9,7 @@ import {
 
 /** Null is always mailed: the law demands it, or the client's safety does. */
 const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
+  ...forAccountNotices(() => null),
   deposit_received: 'deposits',
   payment_failed: 'failedPayments',
   plan_paused: 'failedPayments',

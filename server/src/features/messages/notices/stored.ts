@@ -9,6 +9,7 @@ interface AddressedNotice extends StoredNotice {
   id: string
   createdAt: Date
   email: string
+  closedAt: Date | null
   locale: Locale
   noticePreferences: Record<string, boolean>
   lastReadNotice: string | null
@@ -23,7 +24,13 @@ export function selectNotices(
     .innerJoin('users', 'users.id', 'notices.userId')
     .select(['notices.id', 'notices.createdAt', 'kind', 'facts'])
     .select(sql<string>`substr(key, length(kind) + 2)`.as('occasion'))
-    .select(['email', 'locale', 'noticePreferences', 'lastReadNotice'])
+    .select([
+      'email',
+      'closedAt',
+      'locale',
+      'noticePreferences',
+      'lastReadNotice',
+    ])
     .select(
       sql<
         string | null

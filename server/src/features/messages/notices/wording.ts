@@ -5,6 +5,7 @@ import { parseMoney, parseShare } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
 
 import { show } from '../../../files/pdf/show.ts'
+import { ACCOUNT_WORDING } from './account-wording.ts'
 import { wordAlert } from './alert-wording.ts'
 import { BANK_WORDING } from './bank-wording.ts'
 import { CORRECTION_WORDING } from './correction-wording.ts'
@@ -18,12 +19,14 @@ interface Parts {
   percent: string
   rate: string
   reason: string
+  reference: string
   maskedIban: string
 }
 
 type Wording = (parts: Parts) => Record<Locale, [title: string, text: string]>
 
 const WORDING: Record<Exclude<NoticeKind, AlertKind>, Wording> = {
+  ...ACCOUNT_WORDING,
   ...BANK_WORDING,
   ...CORRECTION_WORDING,
   ...SPLIT_WORDING,
@@ -216,6 +219,7 @@ export function wordNotice(
     month: month ? show(locale).month(month) : '',
     day: day ? show(locale).day(day) : '',
     rate: rate ? show(locale).rate(parseShare(rate)) : '',
+    reference: facts.reference ?? '',
     goal: goalName ?? '',
     percent,
     reason,

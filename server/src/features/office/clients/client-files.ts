@@ -12,7 +12,9 @@ import { notFound } from '../../../problem.ts'
 import { owedBy } from '../../books/shortfalls.ts'
 import { goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
+import { waitingEmail } from '../../people/details/read.ts'
 import { unsealNumbers } from '../../people/identity/sealed-numbers.ts'
+import { waitingDetails } from './detail-reviews.ts'
 import { reviewsOf } from './queues.ts'
 
 const MOST_FOUND = 50
@@ -60,13 +62,14 @@ async function readIdentity(
     .where('userId', '=', userId)
     .executeTakeFirst()
   if (!stored) return null
-  const { fullName, address, iban, rejection } = stored
+  const { fullName, address, iban, rejection, expiresOn } = stored
   const numbers = unsealNumbers(ctx.config.keys, userId, stored)
   return {
     fullName,
     address,
     iban,
     rejection,
+    expiresOn,
     ...numbers,
     birthDate: birthDateOf(numbers.birthNumber, today(ctx)),
     submittedAt: stored.submittedAt.toISOString(),
@@ -101,7 +104,7 @@ export async function readClientFile(
       join.onRef('userId', '=', 'users.id').on('status', '=', 'pending_review')
     )
     .select(['users.id', 'email', 'phone', 'kycStatus', 'riskScore'])
-    .select(['createdAt', 'iban as newIban'])
+    .select(['createdAt', 'closedAt', 'iban as newIban'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(notFound)
   return {
@@ -109,6 +112,9 @@ export async function readClientFile(
     owedCzk: moneyText(await owedBy(ctx.db, userId)),
     createdAt: client.createdAt.toISOString(),
     identity: await readIdentity(ctx, userId),
+    closedAt: client.closedAt?.toISOString() ?? null,
+    newDetails: await waitingDetails(ctx, userId),
+    newEmail: await waitingEmail(ctx, userId),
     reviews,
     goals: await readGoals(ctx, userId),
   }

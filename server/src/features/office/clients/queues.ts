@@ -31,6 +31,12 @@ export const waitingIbanChanges: ReviewQueue = db =>
     .select(['id', 'userId', 'requestedAt as submittedAt'])
     .where('status', '=', 'pending_review')
 
+export const waitingDetailChanges: ReviewQueue = db =>
+  db
+    .selectFrom('detailChanges')
+    .select(['id', 'userId', 'requestedAt as submittedAt'])
+    .where('status', '=', 'pending_review')
+
 export async function reviewsOf(
   db: Db,
   userId: string
@@ -39,6 +45,7 @@ export async function reviewsOf(
   for (const [queue, waiting] of [
     ['identities', waitingIdentities],
     ['iban-changes', waitingIbanChanges],
+    ['detail-changes', waitingDetailChanges],
   ] as const) {
     const own = await db
       .selectFrom(waiting(db).as('waiting'))

@@ -19,13 +19,13 @@ export interface Review {
   submittedAt?: string
 }
 
-const noLongerWaiting = (): Problem =>
+export const noLongerWaiting = (): Problem =>
   alreadyDecided({
     cs: 'O této žádosti už někdo rozhodl, nebo se mezitím změnila.',
     en: 'Someone has already decided this, or it has changed meanwhile.',
   })
 
-function signed(
+export function signed(
   ctx: Context,
   { staffId, reason }: Review
 ): { reviewedBy: string | null; reviewedAt: Date; rejection: string | null } {

@@ -16,7 +16,13 @@ import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
 import { findClients, readClientFile } from './client-files.ts'
-import { listReviews, waitingIbanChanges, waitingIdentities } from './queues.ts'
+import { reviewDetailChange } from './detail-reviews.ts'
+import {
+  listReviews,
+  waitingDetailChanges,
+  waitingIbanChanges,
+  waitingIdentities,
+} from './queues.ts'
 import { reviewIbanChange, reviewIdentity, showIbanChange } from './reviews.ts'
 
 const REVIEWERS = ['operator', 'compliance'] as const
@@ -24,6 +30,7 @@ const REVIEWERS = ['operator', 'compliance'] as const
 const QUEUES = [
   ['/staff/identities', 'identity checks', waitingIdentities],
   ['/staff/iban-changes', 'IBAN changes', waitingIbanChanges],
+  ['/staff/detail-changes', 'new names and documents', waitingDetailChanges],
 ] as const
 
 const VERDICTS = [
@@ -47,6 +54,20 @@ const VERDICTS = [
     rejection,
     reviewIbanChange,
     'iban.rejected',
+  ],
+  [
+    '/staff/detail-changes/:id/approve',
+    'Approve a new name or document',
+    approval,
+    reviewDetailChange,
+    'details.approved',
+  ],
+  [
+    '/staff/detail-changes/:id/reject',
+    'Reject a new name or document',
+    rejection,
+    reviewDetailChange,
+    'details.rejected',
   ],
 ] as const
 

@@ -21,6 +21,15 @@ const JUST_CHANGED = {
   en: 'You changed your password a moment ago. Enter the new one.',
 }
 
+const EARNED = [
+  'devices',
+  'passkeyChallenges',
+  'passkeys',
+  'confirmations',
+  'passwordResets',
+  'emailChanges',
+] as const
+
 /** Takes away all that the old password had earned. */
 async function replacePassword(
   ctx: Context,
@@ -34,7 +43,7 @@ async function replacePassword(
     .where('id', '=', userId)
     .returning(['email', 'locale'])
     .executeTakeFirstOrThrow()
-  for (const table of ['devices', 'confirmations', 'passwordResets'] as const)
+  for (const table of EARNED)
     await ctx.db.deleteFrom(table).where('userId', '=', userId).execute()
   await endSignIns(ctx, signIn =>
     signIn('userId', '=', userId).and('id', 'is distinct from', keptSignInId)

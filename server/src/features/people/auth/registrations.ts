@@ -1,22 +1,16 @@
-import { randomInt } from 'node:crypto'
-
 import type { CodeCheck, CodeResend, Tokens } from '@autoinvest/contract/auth'
 import type { Registration } from '@autoinvest/contract/registration'
 import type { Locale } from '@autoinvest/contract/text'
-import { minutesAfter } from '@autoinvest/core/calendar/prague'
 import { hash } from '@node-rs/argon2'
 import { v7 as uuid } from 'uuid'
 
 import { type Context, inTransaction } from '../../../context.ts'
-import { Problem } from '../../../problem.ts'
 import { queueMail } from '../../messages/mail/outbox.ts'
+import { acceptDocuments } from '../documents/acceptances.ts'
+import { CODE_TRIES, newCode, signCode, wrongCode } from './codes.ts'
 import { alreadyRegisteredLetter, codeLetter } from './letters.ts'
-import { signatureOf } from './secrets.ts'
 import { startSignIn } from './sign-ins.ts'
 import { countMail, liftLock } from './tallies.ts'
-
-const CODE_MINUTES = 10
-const CODE_TRIES = 5
 
 interface Attempt {
   id: string
@@ -25,10 +19,8 @@ interface Attempt {
   phone: string
   passwordHash: string
   locale: Locale
+  documentIds: string[]
 }
-
-const signCode = (ctx: Context, id: string, code: string): string =>
-  signatureOf(ctx, `code:${id}:${code}`)
 
 /** Counts the mail; a verified address is told so, and never gets a code. */
 async function mayGetCode(ctx: Context, email: string): Promise<boolean> {
@@ -45,12 +37,7 @@ async function mayGetCode(ctx: Context, email: string): Promise<boolean> {
 }
 
 async function sendCode(ctx: Context, attempt: Attempt): Promise<void> {
-  const code = String(randomInt(100_000, 1_000_000))
-  const fresh = {
-    codeSignature: signCode(ctx, attempt.id, code),
-    tries: 0,
-    expiresAt: minutesAfter(ctx.clock.now(), CODE_MINUTES),
-  }
+  const { code, ...fresh } = newCode(ctx, attempt.id)
   await ctx.db
     .insertInto('registrations')
     .values({ ...attempt, ...fresh })
@@ -63,7 +50,7 @@ async function sendCode(ctx: Context, attempt: Attempt): Promise<void> {
 /** Each attempt keeps its own password, so a later one cannot take over an earlier code. */
 export async function register(
   outer: Context,
-  { email, password, phone, attemptId }: Registration,
+  { email, password, phone, attemptId, documentIds = [] }: Registration,
   locale: Locale
 ): Promise<void> {
   const passwordHash = await hash(password)
@@ -76,6 +63,7 @@ export async function register(
       phone,
       passwordHash,
       locale,
+      documentIds,
     })
   })
 }
@@ -96,17 +84,6 @@ export function resendCode(
     if (attempt) await sendCode(ctx, attempt)
   })
 }
-
-const wrongCode = (): Problem =>
-  new Problem(
-    400,
-    'invalid_code',
-    {
-      cs: 'Kód nesouhlasí, nebo už neplatí. Zkontrolujte ho, nebo si nechte poslat nový.',
-      en: 'The code is wrong or no longer valid. Check it, or ask for a new one.',
-    },
-    { field: 'code' }
-  )
 
 export async function verifyCode(
   outer: Context,
@@ -144,6 +121,7 @@ export async function verifyCode(
       .deleteFrom('registrations')
       .where('email', '=', email)
       .execute()
+    await acceptDocuments(ctx, id, attempt.documentIds)
     await liftLock(ctx, email)
     return startSignIn(ctx, id)
   })

@@ -6,7 +6,8 @@ import type { Context } from '../../../context.ts'
 import type { Api } from '../../../http/api.ts'
 import { Problem } from '../../../problem.ts'
 import { readClaims } from './access-tokens.ts'
-import { IDLE_MINUTES } from './sign-ins.ts'
+import { deviceLabel } from './device-label.ts'
+import { IDLE_MINUTES, readRefreshToken } from './sign-ins.ts'
 
 const COOKIE = 'refresh'
 
@@ -21,12 +22,21 @@ export const cookieOptions = (ctx: Context): CookieSerializeOptions => ({
   path: '/api/auth',
 })
 
-/** The web's refresh token goes where its scripts cannot read it. */
-export function handOver(
+/** Notes which device gets them. The web's refresh token goes where its scripts cannot read it. */
+export async function handOver(
   ctx: Context,
   reply: FastifyReply,
   tokens: Required<Tokens>
-): Tokens {
+): Promise<Tokens> {
+  const label = deviceLabel(reply.request)
+  if (label)
+    await ctx.db
+      .updateTable('signIns')
+      .set({ label })
+      .where('id', '=', readRefreshToken(ctx, tokens.refreshToken)!.id)
+      .where('label', 'is', null)
+      .where('endedAt', 'is', null)
+      .execute()
   if (!isWeb(reply.request)) return tokens
   reply.setCookie(COOKIE, tokens.refreshToken, {
     ...cookieOptions(ctx),

@@ -4,7 +4,7 @@ import { NIL } from 'uuid'
 import { type Context, inTransaction } from '../../../context.ts'
 import { updateMany } from '../../../db/bulk.ts'
 import { currentKeyId, seal, unseal } from '../../../db/encryption.ts'
-import { sealNumbers, unsealNumbers } from './sealed-numbers.ts'
+import { documentPlace, sealNumbers, unsealNumbers } from './sealed-numbers.ts'
 
 const BATCH = 2000
 
@@ -44,11 +44,36 @@ async function reencryptIdentities(
   return rows.map(row => row.userId)
 }
 
+const reseal = (
+  { config: { keys } }: Context,
+  place: string,
+  sealed: string
+): string => seal(keys, place, unseal(keys, place, sealed))
+
+async function reencryptDetailChanges(ctx: Context): Promise<void> {
+  const rows = await ctx.db
+    .selectFrom('detailChanges')
+    .select(['id', 'userId', 'idDocNumber'])
+    .where(underOlderKey(ctx, 'id_doc_number'))
+    .execute()
+  await updateMany(
+    ctx.db,
+    'detail_changes',
+    {
+      id: ['uuid', row => row.id],
+      id_doc_number: [
+        'text',
+        row => reseal(ctx, documentPlace(row.userId), row.idDocNumber),
+      ],
+    },
+    rows
+  )
+}
+
 async function reencryptWaitingMail(ctx: Context): Promise<void> {
-  const { keys } = ctx.config
   const rows = await ctx.db
     .selectFrom('outbox')
-    .select(['id', 'recipient', 'body'])
+    .select(['id', 'recipient', 'body', 'attachment'])
     .where(underOlderKey(ctx, 'body'))
     .execute()
   await updateMany(
@@ -56,10 +81,11 @@ async function reencryptWaitingMail(ctx: Context): Promise<void> {
     'outbox',
     {
       id: ['bigint', row => row.id],
-      body: [
+      body: ['text', row => reseal(ctx, row.recipient, row.body)],
+      attachment: [
         'text',
-        ({ recipient, body }) =>
-          seal(keys, recipient, unseal(keys, recipient, body)),
+        ({ recipient, attachment }) =>
+          attachment && reseal(ctx, recipient, attachment),
       ],
     },
     rows
@@ -72,6 +98,7 @@ async function reencryptWaitingMail(ctx: Context): Promise<void> {
  */
 export async function reencrypt(outer: Context): Promise<number> {
   await reencryptWaitingMail(outer)
+  await reencryptDetailChanges(outer)
   let [moved, after]: [number, string] = [0, NIL]
   for (;;) {
     const ids = await inTransaction(outer, ctx =>

@@ -6,11 +6,14 @@ export interface IdentityNumbers {
   idDocNumber: string
 }
 
+/** All of a client's document numbers are sealed alike, so one can take another's place. */
+export const documentPlace = (userId: string): string => `idDocNumber:${userId}`
+
 const throughCipher =
   (cipher: typeof seal) =>
   (keys: Keys, userId: string, numbers: IdentityNumbers): IdentityNumbers => ({
     birthNumber: cipher(keys, `birthNumber:${userId}`, numbers.birthNumber),
-    idDocNumber: cipher(keys, `idDocNumber:${userId}`, numbers.idDocNumber),
+    idDocNumber: cipher(keys, documentPlace(userId), numbers.idDocNumber),
   })
 
 export const sealNumbers = throughCipher(seal)

@@ -19,6 +19,11 @@ export async function readProfile(
         selectFrom('devices')
           .select('devices.id')
           .where('devices.userId', '=', userId)
+          .unionAll(
+            selectFrom('passkeys')
+              .select('passkeys.id')
+              .where('passkeys.userId', '=', userId)
+          )
       )
         .$castTo<boolean>()
         .as('biometricsEnabled'),

@@ -4,6 +4,7 @@ import type { Routes } from '../../../http/api.ts'
 import { accountChange, identityCheck } from './account.ts'
 import { alerts } from './alerts.ts'
 import { payments, returnedPayouts, stuckPlans, withdrawals } from './money.ts'
+import { accountMatters } from './own-account.ts'
 import type { Saver, Source } from './source.ts'
 import { waitingTransfers } from './transfers.ts'
 
@@ -16,6 +17,7 @@ const SOURCES: Source[] = [
   waitingTransfers,
   stuckPlans,
   payments,
+  accountMatters,
   alerts,
 ]
 

@@ -14,6 +14,7 @@ import { loadBooks, staysOpen } from '../../books/load.ts'
 import { changeGoal, openBook, readGoal } from '../../books/operate.ts'
 import { tellMissedFees } from '../../market/coming-fees.ts'
 import { liveMarket } from '../../market/live.ts'
+import { refuseIfClosing } from '../../people/profile/closing.ts'
 import { cancelPlans } from '../plans/service.ts'
 import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
 import {
@@ -35,7 +36,7 @@ import { currentTerms } from './terms.ts'
 
 const MAX_GOALS = 100
 
-const isEmpty = (goal: StoredGoal, book: Book): boolean =>
+export const isEmpty = (goal: StoredGoal, book: Book): boolean =>
   holdsNothing(book) &&
   book.movements.length === 0 &&
   interestDue(book) === 0n &&
@@ -83,6 +84,7 @@ export function createGoal(
 ): Promise<GoalDetail> {
   return inTransaction(outer, async ctx => {
     await lockSaver(ctx.db, userId)
+    await refuseIfClosing(ctx, userId)
     const saver = await requireSaver(ctx.db, userId)
     const market = await liveMarket(ctx)
     const choices = choose(startingChoices(saver, market), asked, saver, market)

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react'
+
+import { DocumentsBody } from '@/components/documents/documents-body'
+
+export default function Documents(): ReactElement {
+  return <DocumentsBody />
+}

@@ -1,0 +1,54 @@
+import type { Text } from '@autoinvest/contract/text'
+import { holdsNothing } from '@autoinvest/core/ledger/balances'
+import { showMoney } from '@autoinvest/core/money/display'
+
+import type { Context } from '../../../context.ts'
+import { loadBooks, staysOpen } from '../../books/load.ts'
+import { owedBy } from '../../books/shortfalls.ts'
+import { isEmpty } from '../../saving/goals/service.ts'
+import { findGoals } from '../../saving/goals/store.ts'
+
+/** Gives what she is told, or null if nothing of its kind is in the way. */
+type Blocker = (ctx: Context, userId: string) => Promise<Text | null>
+
+const debt: Blocker = async ({ db }, userId) => {
+  const owed = await owedBy(db, userId)
+  if (owed <= 0n) return null
+  return {
+    cs: `Po platbě, kterou banka vzala zpět, nám dlužíte ${showMoney(owed, 'cs')}. Účet půjde zrušit, až bude dluh splacený. Napište nám a domluvíme se jak.`,
+    en: `You owe us ${showMoney(owed, 'en')} after a payment that the bank took back. The account can be closed once that is repaid. Write to us to agree how.`,
+  }
+}
+
+/** A goal with nothing to withdraw, which cannot be deleted yet either. */
+const unsettledGoal: Blocker = async (ctx, userId) => {
+  const goals = await findGoals(ctx.db, userId)
+  const loaded = await loadBooks(ctx, { goalIds: goals.map(({ id }) => id) })
+  const busy = goals.find(goal => {
+    const own = loaded.find(({ goalId }) => goalId === goal.id)!
+    return staysOpen(own) && holdsNothing(own.book) && !isEmpty(goal, own.book)
+  })
+  if (!busy) return null
+  return {
+    cs: `U cíle „${busy.name}“ ještě čekáme na platbu nebo na připsání úroku. Účet půjde zrušit hned potom.`,
+    en: `“${busy.name}” is still waiting for a payment or for its interest. The account can be closed right after that.`,
+  }
+}
+
+/** All that keeps an account from closing, by the code of its refusal, in the order in which she is told. */
+const BLOCKERS: Record<string, Blocker> = {
+  debt,
+  goal_busy: unsettledGoal,
+}
+
+export async function findBlockers(
+  ctx: Context,
+  userId: string
+): Promise<{ code: string; text: Text }[]> {
+  const found = []
+  for (const [code, blocker] of Object.entries(BLOCKERS)) {
+    const text = await blocker(ctx, userId)
+    if (text) found.push({ code, text })
+  }
+  return found
+}
