@@ -10,8 +10,19 @@ const app = useApp('--now', '2027-03-08T08:00:00Z')
 async function saver() {
   const client = await app.sandbox.newClient()
   const goals = [
-    await client.newGoal(70_000, { name: 'Rezerva', type: 'reserve', targetAmount: 50_000, riskLevel: 2 }),
-    await client.newGoal(10_000, { name: 'Byt', type: 'house', targetAmount: 25_000, targetDate: '2028-03-08', riskLevel: 4 }),
+    await client.newGoal(70_000, {
+      name: 'Rezerva',
+      type: 'reserve',
+      targetAmount: 50_000,
+      riskLevel: 2,
+    }),
+    await client.newGoal(10_000, {
+      name: 'Byt',
+      type: 'house',
+      targetAmount: 25_000,
+      targetDate: '2028-03-08',
+      riskLevel: 4,
+    }),
     await client.newGoal(0, { name: 'Penze', type: 'retirement' }),
   ]
   return { client, goals }
@@ -56,7 +67,10 @@ test('she sets shares, starts one standing order, and sees where a payment went'
 
   await app.sandbox.payIn({ variableSymbol }, 5000)
   await page.goto(new URL('/activity', page.url()).href)
-  await page.getByTestId('transaction').filter({ hasText: 'Byt, Penze' }).click()
+  await page
+    .getByTestId('transaction')
+    .filter({ hasText: 'Byt, Penze' })
+    .click()
   await seen(page, /3,000\sKč to “Byt” and 2,000\sKč to “Penze”/)
   await seen(page, /It has reached its target/)
   await looksRight(page)
@@ -81,5 +95,9 @@ test('a goal that is behind is first offered a move, which waits for open orders
   await seen(page, 'Moves between goals')
   expect(page.url()).toContain(`/goals/${goals[1].id}`)
   const { items } = await client.get('/goals')
-  expect(items.map(goal => goal.valueCzk)).toEqual(['55000.00', '25000.00', '0.00'])
+  expect(items.map(goal => goal.valueCzk)).toEqual([
+    '55000.00',
+    '25000.00',
+    '0.00',
+  ])
 })

@@ -20,6 +20,7 @@ import { Field } from '@/components/common/field'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { SharedPlanNote } from '@/components/split/shared-plan-note'
 import type { Payee } from '@/hooks/data/use-payee'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
@@ -81,6 +82,7 @@ export function PlanForm({ payee, plan, ...form }: Props): ReactElement {
         <Section>
           <OfflineBanner />
           <IdentityBanner />
+          {!plan && payee.id && <SharedPlanNote goalId={payee.id} />}
           <DepositAmount
             label={
               payee.name === null

@@ -29,6 +29,7 @@ export function MoveOffer({ goalId }: { goalId: string }): ReactElement | null {
     >
       <Button
         label={t('offer.action', facts)}
+        variant="link"
         compact
         needsNetwork
         onPress={() =>

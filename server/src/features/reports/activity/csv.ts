@@ -1,7 +1,11 @@
 import { Readable } from 'node:stream'
 
 import type { Transaction } from '@autoinvest/contract/activity'
-import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import {
+  ALL_GOALS,
+  STATUS_NAMES,
+  TYPE_NAMES,
+} from '@autoinvest/contract/activity-words'
 import type { Locale, Text } from '@autoinvest/contract/text'
 import { stringify } from 'csv-stringify/sync'
 
@@ -30,7 +34,7 @@ type Column = [Text, (row: Transaction, language: Locale) => Cell]
 const COLUMNS: Column[] = [
   [{ cs: 'Datum', en: 'Date' }, row => row.date],
   [{ cs: 'Typ', en: 'Type' }, (row, to) => TYPE_NAMES[row.type][to]],
-  [{ cs: 'Cíl', en: 'Goal' }, row => row.goalName],
+  [{ cs: 'Cíl', en: 'Goal' }, (row, to) => row.goalName || ALL_GOALS[to]],
   [{ cs: 'Částka (Kč)', en: 'Amount (CZK)' }, row => figure(row.signedCzk)],
   [{ cs: 'Stav', en: 'Status' }, (row, to) => STATUS_NAMES[row.status][to]],
   [{ cs: 'Objem (Kč)', en: 'Size (CZK)' }, row => figure(row.amountCzk)],

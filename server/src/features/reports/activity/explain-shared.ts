@@ -7,13 +7,13 @@ import type { PartCause } from '@autoinvest/core/portfolio/sharing'
 export type GoalNamer = (goalId: string) => string
 
 const CAUSES: Record<PartCause, Text> = {
-  share: { cs: 'Dostal svůj podíl.', en: 'It got its share.' },
+  share: { cs: 'Cíl dostal svůj podíl.', en: 'It got its share.' },
   overflow: {
-    cs: 'Dostal svůj podíl a část toho, co naplněné cíle nepotřebovaly.',
+    cs: 'Cíl dostal navíc část toho, co naplněné cíle nepotřebovaly.',
     en: 'It got its share, and some of what full goals did not need.',
   },
   filled: {
-    cs: 'Do cílové částky mu chybělo už jen tolik.',
+    cs: 'Do cílové částky chybělo už jen tolik.',
     en: 'That was all it still lacked of its target.',
   },
   full: {
