@@ -48,6 +48,7 @@ async function settledClient(name: string) {
   const monthly = { frequency: 'monthly', dayOfPeriod: 20 }
   const ids = {
     goals: goalId,
+    emptyGoal: (await make('/goals', { name: 'Kolo', type: 'other' })).id,
     payments: (await make('/payments', { ...money, method: 'bank_order' })).id,
     withdrawals: (await make('/withdrawals', money)).id,
     devices: (await make('/auth/devices', {})).id,
@@ -106,6 +107,10 @@ function partsFor(operation: Operation, owner = saver): Parts {
     id: staffIds[kind] ?? owner.ids[kind] ?? SOME_ID,
     throughId: owner.ids.notices,
     originalId: SOME_ID,
+    fromGoalId: owner.ids.goals,
+    toGoalId: saver.ids.emptyGoal,
+    parts: [{ goalId: owner.ids.goals, share: 1 }],
+    monthlyCzk: 1000,
     variableSymbol: saver.variableSymbol,
     isin,
     email: saver.email,
