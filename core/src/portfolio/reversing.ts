@@ -40,6 +40,8 @@ function makeRoom(part: Part<Goal>, wanted: Money, { stands }: Reversal): void {
   for (const movement of book.movements.toReversed()) {
     if (available(book, desk.quotes) >= wanted) break
     if (movement.reason.type !== 'withdrawal' || stands(movement)) continue
+    // Its goal has ended, so whatever the reversal left would be stranded there.
+    if (movement.reason.ofCorrection) continue
     part.sent.push(
       ...movement.orders.filter(order => isSent(order, desk.tradeOn))
     )

@@ -158,6 +158,12 @@ describe('two closes that were 8 % out, a week later', () => {
   })
 
   test('a correction can be corrected, and nothing is paid twice', async () => {
+    const [owed] = (await wrong.staff.get('/staff/withdrawals')).body.items
+    const rejection = await wrong.staff.post(
+      `/staff/withdrawals/${owed.id}/reject`,
+      { reason }
+    )
+    expect(rejection.body.code).toBe('goal_ended')
     await wrong.box.play('payouts', {})
     const { passer } = await wrong.wealths()
     await correct(LOW.isin, '38')

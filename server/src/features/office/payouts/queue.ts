@@ -90,6 +90,17 @@ export async function rejectUnlessFiled(
   { reason, refusedByBank }: { reason: string; refusedByBank: boolean }
 ): Promise<void> {
   await lockTransfers(ctx)
+  const { reason: why } =
+    (await ctx.db
+      .selectFrom('movements')
+      .select('reason')
+      .where('id', '=', id)
+      .executeTakeFirst()) ?? {}
+  if (why?.type === 'withdrawal' && why.ofCorrection)
+    throw new Problem(409, 'goal_ended', {
+      cs: 'Tato výplata patří k opravě v cíli, který už skončil. Peníze se nemají kam vrátit, a tak ji nelze zamítnout.',
+      en: 'This payout is of a correction in a goal that has ended. Its money has nowhere to return to, so it cannot be rejected.',
+    })
   await rejectWithdrawal(ctx, id, reason)
   const filed = await ctx.db
     .updateTable('filedPayments')
