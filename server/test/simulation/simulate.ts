@@ -2,6 +2,7 @@ import { addDays } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
 
 import { today } from '../../src/context.ts'
+import { entriesWithoutLines } from '../../src/features/office/reconciliation/balance.ts'
 import { issueAccessToken } from '../../src/features/people/auth/access-tokens.ts'
 import { runDueDays } from '../../src/jobs/daily-run/run.ts'
 import { makeAuditor } from './auditor.ts'
@@ -97,5 +98,7 @@ export async function simulate(world: World, { savers, days, busyness }) {
     await saversAct(world, busyness / 2)
     await passTime(world, pragueInstant(addDays(day, 1), '09:00'), outage > 0)
     await audit(box.ctx.db, world.outside)
+    const [unexplained] = await entriesWithoutLines(box.ctx)
+    if (unexplained) throw new Error(unexplained.cause.en)
   }
 }
