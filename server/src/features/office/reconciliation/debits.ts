@@ -1,19 +1,19 @@
-import { type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { moneyText } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
 import { isAnyOf } from '../../../db/bulk.ts'
-import { plainSymbol } from '../../../files/bank/symbol.ts'
-import { invalidField } from '../../../problem.ts'
-import { postEntries } from '../../books/ledger.ts'
-import { touching } from '../../people/staff/touched.ts'
 import { unsweptFees } from '../payouts/sweep.ts'
-import { unknownSymbol } from '../transfers/queue.ts'
-import { cs, en, type Finding, type Source, type Way } from './finding.ts'
-import { bookToHouse, TO_THE_HOUSE } from './house.ts'
-import { countLines, type Line, unexplainedDebits } from './lines.ts'
-import { explainLines } from './match.ts'
-import { bookAsWithdrawal, prepaidOfLines } from './prepaid.ts'
+import {
+  asChargeback,
+  asSweep,
+  asWithdrawal,
+  doubtful,
+  toHouse,
+} from './debit-ways.ts'
+import type { Finding, Source } from './finding.ts'
+import { type Line, unexplainedDebits } from './lines.ts'
+import { prepaidOfLines } from './prepaid.ts'
 import { mayBeLost, readRestore } from './restore.ts'
 
 interface Clues {
@@ -22,6 +22,8 @@ interface Clues {
   paidBefore: string | null
   /** The symbol of a goal with money in it, which the debit names or whose owner it went to. */
   symbol: string | null
+  /** A chargeback of the same amount, which the acquirer may be collecting. */
+  chargedBack: boolean
 }
 
 async function readClues(
@@ -30,6 +32,7 @@ async function readClues(
 ): Promise<Map<string, Clues>> {
   const { rows } = await sql<Clues>`
     select t.id,
+      exists (select from transfers c where c.amount = t.amount and c.account = 'acquirer') as charged_back,
       (select name from filed_payments f where f.amount = t.amount and debited
          and coalesce(f.iban = t.other_iban, f.variable_symbol = t.variable_symbol) limit 1) as paid_before,
       (select g.variable_symbol from goals g join books b on b.goal_id = g.id
@@ -44,86 +47,6 @@ async function readClues(
     )}`.execute(db)
   return new Map(rows.map(row => [row.id, row]))
 }
-
-async function change(
-  { db }: Context,
-  { id }: Line,
-  changes: Partial<Line>
-): Promise<void> {
-  await db.updateTable('transfers').set(changes).where('id', '=', id).execute()
-}
-
-const toHouse = (line: Line, left: Money): Way => ({
-  id: 'house',
-  label: TO_THE_HOUSE,
-  async book(ctx, { reason }) {
-    await change(ctx, line, { status: 'dismissed', note: reason })
-    if (line.currency === 'CZK') await bookToHouse(ctx, line.id, -left)
-  },
-})
-
-const asSweep = (line: Line): Way => ({
-  id: 'fees',
-  label: {
-    cs: 'Zaúčtovat jako převod poplatků',
-    en: 'Book as a sweep of fees',
-  },
-  async book(ctx, { reason }) {
-    await change(ctx, line, { status: 'settled', note: reason })
-    await postEntries(ctx, [
-      { kind: 'sweep', movementId: line.id, amount: line.amount },
-    ])
-  },
-})
-
-const asWithdrawal = (line: Line, left: Money, symbol: string | null): Way => ({
-  id: 'withdrawal',
-  label: { cs: 'Zaúčtovat jako výběr', en: 'Book as a withdrawal' },
-  asks: { variableSymbol: symbol ?? '', amountCzk: moneyText(left) },
-  async book(ctx, { variableSymbol, amountCzk }) {
-    const owner = await ctx.db
-      .selectFrom('goals')
-      .select(['id as goalId', 'userId'])
-      .where('variableSymbol', '=', plainSymbol(variableSymbol!) ?? '')
-      .executeTakeFirstOrThrow(unknownSymbol)
-    if (amountCzk! <= 0n || amountCzk! > left)
-      throw invalidField('amountCzk', {
-        cs: `Zadejte částku vyšší než nula, nejvýše ${cs.money(left)}.`,
-        en: `Enter an amount above zero, of at most ${en.money(left)}.`,
-      })
-    await bookAsWithdrawal(ctx, line, owner, amountCzk!)
-    return touching.goals([owner.goalId])
-  },
-})
-
-const doubtful = (line: Line): Omit<Finding, 'key' | 'since'> => ({
-  kind: 'possible_duplicate',
-  title: {
-    cs: 'Možná duplicitní odchozí platba',
-    en: 'Debit may be a duplicate',
-  },
-  cause: {
-    cs: `Jiný výpis uvádí ${cs.day(line.date)} stejnou platbu. Ověřte v bance, zda odešla jednou, nebo dvakrát.`,
-    en: `Another statement has the same debit on ${en.day(line.date)}. Check at the bank whether it left once or twice.`,
-  },
-  ways: [
-    {
-      id: 'duplicate',
-      label: { cs: 'Odešla jednou', en: 'It left once' },
-      book: (ctx, { reason }) =>
-        change(ctx, line, { status: 'dismissed', note: reason }),
-    },
-    {
-      id: 'real',
-      label: { cs: 'Odešla dvakrát', en: 'It left twice' },
-      async book(ctx) {
-        await change(ctx, line, { reason: null })
-        await countLines(ctx, [line])
-        await explainLines(ctx)
-      },
-    },
-  ],
-})
 
 function describe(
   line: Line,
@@ -179,6 +102,7 @@ export const unknownDebits: Source = async ctx => {
     const ways = lost ? [asWithdrawal(line, left, clue.symbol)] : []
     // If the house bore a client's payout, her goal would pay it a second time.
     if (!lost || clue.symbol === null) ways.push(toHouse(line, left))
+    if (inCrowns && !lost && clue.chargedBack) ways.unshift(asChargeback(line))
     const toDealer = !ownIban || (line.otherIban ?? ownIban) === ownIban
     if (inCrowns && toDealer && left === line.amount && left <= fees)
       ways.unshift(asSweep(line))

@@ -21,6 +21,7 @@ const payByCard = async (box, { client, goal }, amountCzk: number) => {
     await client.confirmed()
   )
   await box.play(`payments/${body.id}`, { outcome: 'paid' })
+  return body.id
 }
 
 describe('against a bank of its own', () => {
@@ -170,10 +171,18 @@ describe('against a bank of its own', () => {
     expect([(await book(151)).status, (await book(150)).status]).toEqual([
       409, 204,
     ])
-    await payByCard(box, saver, 2000)
+    const id = await payByCard(box, saver, 2000)
     await send([{ amount: 1970_00 }])
     expect((await staff.page()).acquirerCzk).toBe('0.00')
     expect((await house()) - before).toBe(-180_00n)
+
+    await box.play(`payments/${id}`, { outcome: 'charged_back' })
+    const [chargeback] = await staff.queued(saver.symbol)
+    await staff.decide(chargeback, 'dismiss', { reason: 'We bear it' })
+    await send([{ amount: -2000_00 }])
+    await staff.book('unknown_debit', 'acquirer')
+    expect((await staff.page()).acquirerCzk).toBe('0.00')
+    expect((await house()) - before).toBe(-2180_00n)
   })
 
   it('shows an invented statement as soon as the real one comes', async () => {
