@@ -191,7 +191,9 @@ describe('two closes that were 8 % out, a week later', () => {
       rows.reduce((total, row) => total + parseMoney(row.signedCzk), 0n)
     )
     const pages = await pagesOf(await fileOf(buyer.client, march.statement))
-    expect(pages.join(' ')).toMatch(/Opravy[^]*počítali s cenou/)
+    expect(pages.join(' ')).toMatch(
+      /Opravy[^]*po opravách, je \+2\s500,00[^]*počítali\ss\scenou/
+    )
     await expectLikeTwin()
   })
 })

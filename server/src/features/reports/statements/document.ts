@@ -59,8 +59,8 @@ function summary(draft: Draft): void {
   figures(paper, sumInWords(draft, sum))
   paper.paragraph(
     words.performance(
-      sum.interest > 0n,
-      show.signed(sum.market + sum.interest - sum.fee),
+      { earned: sum.interest > 0n, corrected: sum.corrected !== 0n },
+      show.signed(sum.market + sum.interest + sum.corrected - sum.fee),
       show.signed(gain),
       facts.netDeposits > 0n
         ? show.percent(shareOf(gain, facts.netDeposits))

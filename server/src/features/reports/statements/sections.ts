@@ -64,6 +64,15 @@ function priceCells(
 const fundName = ({ paper, market }: Draft, isin: string): string =>
   paper.printable(market.funds.get(isin)!.name)
 
+const printableFunds = (draft: Draft): Pick<LiveMarket, 'funds'> => ({
+  funds: new Map(
+    [...draft.market.funds].map(([isin, fund]) => [
+      isin,
+      { ...fund, name: fundName(draft, isin) },
+    ])
+  ),
+})
+
 export function holdings(draft: Draft, goal: GoalMonth): void {
   const { paper, words, show, market, quotes } = draft
   if (goal.closing === 0n && goal.holdings.length === 0) return
@@ -149,11 +158,9 @@ function noteOn(
     case 'merger':
       return `${reason.isin}, ${reason.into} · ${words.splitUnits(show.decimal(reason.unitsBefore), show.decimal(reason.unitsAfter))}`
     case 'closure':
-      return draft.paper.printable(
-        explainClosure(reason, amount, market, locale)
-      )
+      return explainClosure(reason, amount, printableFunds(draft), locale)
     case 'correction':
-      return draft.paper.printable(explainCorrection(reason, market, locale))
+      return explainCorrection(reason, printableFunds(draft), locale)
     case 'rebalance':
       return `${whyRebalanced({ reason, amount }, market, locale).title} · ${words.moved(show.money(amount))}`
     case 'reversal': {

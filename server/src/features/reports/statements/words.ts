@@ -8,12 +8,12 @@ const en = {
   crowns: 'Czech crowns',
   month: 'Your month',
   performance: (
-    earned: boolean,
+    { earned, corrected }: Record<'earned' | 'corrected', boolean>,
     month: string,
     ever: string,
     share: string | null
   ): string =>
-    `This month's result, the market's change${earned ? ' and interest' : ''} less the fee, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
+    `This month's result, the market's change${earned ? ' and interest' : ''} less the fee${corrected ? ' and after corrections' : ''}, is ${month}. Since you began, the result is ${ever}${share ? `, or ${share} of what you have paid in and not taken out` : ''}.`,
   goals: 'Your goals',
   symbol: 'Variable symbol',
   fund: 'Fund',
@@ -68,8 +68,8 @@ const cs: Words = {
   currency: 'Měna',
   crowns: 'české koruny',
   month: 'Váš měsíc',
-  performance: (earned, month, ever, share) =>
-    `Výsledek za tento měsíc, tedy vývoj trhu${earned ? ' a úrok' : ''} po odečtení poplatku, je ${month}. Výsledek od začátku je ${ever}${share ? `, což je ${share} z toho, co jste vložili a nevybrali` : ''}.`,
+  performance: ({ earned, corrected }, month, ever, share) =>
+    `Výsledek za tento měsíc, tedy vývoj trhu${earned ? ' a úrok' : ''} po odečtení poplatku${corrected ? ' a po opravách' : ''}, je ${month}. Výsledek od začátku je ${ever}${share ? `, což je ${share} z toho, co jste vložili a nevybrali` : ''}.`,
   goals: 'Vaše cíle',
   symbol: 'Variabilní symbol',
   fund: 'Fond',
