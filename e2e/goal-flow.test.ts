@@ -66,6 +66,7 @@ test('the keyboard alone makes a goal', async () => {
   await use(radio(page, /^Retirement/), 'Space')
   await use(page.getByLabel('Goal name'))
   await use(page.getByLabel('Monthly amount'))
+  await use(radio(page, /^No, without it/), 'Space')
   await use(page.getByRole('slider', { name: 'How boldly' }), 'ArrowRight')
   await use(button(page, 'Save goal'))
   await heading(page, 'Your goal is ready').waitFor()

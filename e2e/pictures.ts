@@ -109,6 +109,7 @@ async function drawOverview() {
   await press(page, 'button', 'Continue')
   await press(page, 'radio', /^For the target/)
   await press(page, 'button', 'Show my plan')
+  await press(page, 'radio', /^No, without it/)
   await capture(page, 'A plan for each goal,<br>in <em>plain words</em>')
   await capture(
     await open('/activity', client),

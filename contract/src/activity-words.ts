@@ -1,4 +1,8 @@
-import type { TransactionStatus, TransactionType } from './activity.ts'
+import type {
+  Transaction,
+  TransactionStatus,
+  TransactionType,
+} from './activity.ts'
 import type { FilterType } from './activity-filters.ts'
 import type { Text } from './text.ts'
 
@@ -19,6 +23,15 @@ export const TYPE_NAMES: Record<TransactionType, Text> = {
   closure: { cs: 'Konec fondu', en: 'Fund closure' },
   correction: { cs: 'Oprava', en: 'Correction' },
 }
+
+const FROM_EMPLOYER: Text = {
+  cs: 'Příspěvek zaměstnavatele',
+  en: 'Employer’s contribution',
+}
+
+export const nameOfRow = (
+  row: Pick<Transaction, 'type' | 'byEmployer'>
+): Text => (row.byEmployer ? FROM_EMPLOYER : TYPE_NAMES[row.type])
 
 /** In place of a goal's name, on a payment that its goals share. */
 export const ALL_GOALS: Text = { cs: 'Všechny cíle', en: 'All goals' }

@@ -132,6 +132,8 @@ export const transaction = z.object({
   /** Null on a payment for all goals, whose `goalName` lists those that got a part. */
   goalId: z.string().nullable(),
   goalName: z.string(),
+  /** Set on a deposit that her employer paid into her DIP. */
+  byEmployer: z.literal(true).optional(),
   /** Set while it is under way. */
   progress: progress.nullable(),
   /** Set for a buy or a sell. */

@@ -122,6 +122,8 @@ export const newGoal = z.object({
   landing: z.boolean().optional(),
   /** The part kept in crowns, as a fraction in tenths. */
   crownShare: crownShare.optional(),
+  /** Accepts the DIP contract, or joins hers. Only a retirement goal can, and only when it is made. */
+  dip: z.boolean().optional(),
   /** What she means to pay and has not set up. No outlook counts on these. */
   plannedMonthlyCzk: plannedAmount.nullish(),
   plannedInitialCzk: plannedAmount.nullish(),
@@ -177,6 +179,12 @@ export const goal = z.object({
   brake: z.boolean(),
   landing: z.boolean(),
   crownShare: decimal,
+  /** It belongs to a DIP contract that has not ended. */
+  dip: z.boolean(),
+  /** The contract that it was made under. Money moves only between goals with the same. */
+  dipId: z.string().nullable(),
+  /** Its money can be taken out only by ending that contract. */
+  locked: z.boolean(),
   modelId: z.string(),
   status: z.enum(['active', 'closed']),
   /** Null until the client's identity is approved. */

@@ -49,7 +49,7 @@ const noticeLink = z.discriminatedUnion('to', [
   z.object({ to: z.literal('statement'), month: z.string() }),
   z.object({ to: z.enum([...new Set(Object.values(ACCOUNT_NOTICES))]) }),
   z.object({
-    to: z.enum(['home', 'fees', 'identity', 'bank_account', 'split']),
+    to: z.enum(['home', 'fees', 'identity', 'bank_account', 'split', 'dip']),
   }),
 ])
 export type NoticeLink = z.infer<typeof noticeLink>
@@ -75,6 +75,10 @@ export const notice = z.object({
     'payout_bounced',
     'correction_up',
     'correction_down',
+    'dip_room',
+    'dip_certificate',
+    'dip_correction',
+    'dip_ended',
     'statement_ready',
     'fall',
     'fee_change',

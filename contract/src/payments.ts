@@ -79,7 +79,7 @@ export const payment = z.object({
   id: z.string(),
   goalId: z.string().nullable(),
   planId: z.string().nullable(),
-  method: z.enum([...PAYMENT_METHODS, 'standing_order']),
+  method: z.enum([...PAYMENT_METHODS, 'standing_order', 'employer']),
   amountCzk: money,
   status: paymentStatus,
   /** `cancelled` is a bank order that the saver took back. */

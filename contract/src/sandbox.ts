@@ -1,7 +1,7 @@
 import { ASSET_CLASSES } from '@autoinvest/core/portfolio/fund'
 import * as z from 'zod'
 
-import { fractionBetween, instant } from './common.ts'
+import { day, fractionBetween, instant } from './common.ts'
 import { KYC_STATUSES } from './profile.ts'
 import { says } from './text.ts'
 
@@ -14,6 +14,15 @@ export type SandboxState = z.infer<typeof sandboxState>
 export const newSandboxClient = z.object({
   riskScore: z.int().min(1).max(5).default(3),
   kycStatus: z.enum(KYC_STATUSES).default('approved'),
+  birthDate: day
+    .refine(
+      born => born >= '1954' && born < '2027',
+      says({
+        cs: 'Zadejte datum z let 1954 až 2026.',
+        en: 'Give a date from 1954 to 2026.',
+      })
+    )
+    .default('1990-01-01'),
 })
 
 export const sandboxClient = z.object({

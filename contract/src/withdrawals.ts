@@ -8,6 +8,8 @@ export const newWithdrawal = z
     goalId: id,
     amountCzk: positiveAmount.nullish(),
     all: z.boolean().default(false),
+    /** With `all`, ends a locked DIP contract and pays out every goal in it. */
+    endDip: z.boolean().default(false),
     /** Takes the goal's crowns before it sells any fund. */
     fromCrowns: z.boolean().default(false),
   })

@@ -14,6 +14,7 @@ const SCREENS = {
   messages: 'Messages',
   closure: 'CloseAccount',
   split: 'Split',
+  dip: 'Dip',
   identity: 'Identity',
   bank_account: 'BankAccount',
 } as const

@@ -42,6 +42,9 @@ type GoalParams = {
       }
     | undefined
   GoalDetail: { goalId: string }
+  Dip: undefined
+  /** A stored document's id, `contract` or `employer`. */
+  DipFile: { id: string }
 }
 
 /** As the `goalId` of a payment or a plan: all goals, by their shares. */

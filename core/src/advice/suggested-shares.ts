@@ -10,30 +10,34 @@ import type { Terms, Wish } from './plan.ts'
 export interface Prospect {
   wish: Wish
   model: Model
+  /** On one goal of a DIP: the crowns a month that would use its deduction up. */
+  fillsDip?: number
 }
 
 /** A reserve is filled within a year, or by its date if that is sooner. */
 const RESERVE_MONTHS = 12
 
 /** In the order in which they are filled. A goal of none of these shares the rest. */
-const FIRST_COME: ((wish: Wish) => boolean)[] = [
-  ({ type, targetAmount }) => type === 'reserve' && targetAmount !== null,
-  ({ targetDate, targetAmount }) =>
+const FIRST_COME: ((goal: Prospect) => boolean)[] = [
+  ({ wish }) => wish.type === 'reserve' && wish.targetAmount !== null,
+  ({ fillsDip }) => !!fillsDip,
+  ({ wish: { targetDate, targetAmount } }) =>
     targetDate !== null && targetAmount !== null,
 ]
 
-function rankOf({ wish }: Prospect): number {
-  const rank = FIRST_COME.findIndex(applies => applies(wish))
+function rankOf(goal: Prospect): number {
+  const rank = FIRST_COME.findIndex(applies => applies(goal))
   return rank < 0 ? FIRST_COME.length : rank
 }
 
-const isFull = ({ targetAmount, initial }: Wish): boolean =>
+export const isFull = ({ targetAmount, initial }: Wish): boolean =>
   targetAmount !== null && initial >= targetAmount
 
 /** Crowns a month, beyond the goal's own plans. Null if it only shares the rest. */
 function monthlyNeed(goal: Prospect, terms: Terms): number | null {
   const { wish, model } = goal
   if (isFull(wish)) return 0
+  if (goal.fillsDip) return goal.fillsDip
   if (rankOf(goal) === FIRST_COME.length) return null
   const lacks = (wish.targetAmount ?? 0) - wish.initial
   if (wish.type !== 'reserve' && !dateHasCome(wish, terms.today)) {
@@ -51,9 +55,9 @@ function monthlyNeed(goal: Prospect, terms: Terms): number | null {
 }
 
 /**
- * Shares of a monthly amount in whole per cent: the reserve first, then what each
- * dated goal needs, the nearest first, and the rest equally to the others. Every
- * goal keeps 1 % at least, since only a goal with a share takes overflow.
+ * Shares of a monthly amount in whole per cent: the reserve first, then a DIP's
+ * deduction, then what each dated goal needs, the nearest first, and the rest to the
+ * others. Every goal keeps 1 % at least, since only a goal with a share takes overflow.
  */
 export function suggestShares<Goal extends Prospect>(
   monthly: number,

@@ -87,6 +87,8 @@ export interface Entry {
   isin: string | null
   /** Negative only for a reverse split. */
   units: Units
+  /** The DIP contract whose lots it touches. Not stored: its goal tells. */
+  dipId?: string
 }
 
 /** An entry has its kind's accounts unless it names others. */

@@ -42,6 +42,8 @@ export interface Desk {
   target: Target
   changes: Changes
   newId: () => string
+  /** Marks its entries, so that a preview sells the right lots. */
+  dipId?: string
 }
 
 export function newBook(createdOn: Day): Book {
@@ -80,6 +82,7 @@ export function post(
   draft: EntryDraft
 ): void {
   const entry = makeEntry(draft, desk.day, movement.id)
+  if (desk.dipId) entry.dipId = desk.dipId
   recordEntry(book, entry)
   if (book.cash < 0n)
     throw new RangeError(`A ${entry.kind} would leave negative cash`)

@@ -1,4 +1,4 @@
-import { CROWN, type Money, type Share } from '../money/amounts.ts'
+import { CROWN, type Money, type Share, WHOLE } from '../money/amounts.ts'
 import { max, sumBy } from '../money/decimal.ts'
 import { split } from '../money/split.ts'
 
@@ -43,6 +43,18 @@ const byShares = (total: bigint, cups: { share: Share }[]): bigint[] =>
     total,
     cups.map(cup => cup.share)
   )
+
+/** Brings shares back to a whole once some goals have left. */
+export function sharesTakenOver(
+  goals: readonly Omit<Taker, 'lacks'>[]
+): Share[] {
+  const free = goals.filter(goal => !goal.ownShareOnly)
+  const heirs = free.length > 0 ? free : [...goals]
+  if (heirs.length === 0) return []
+  const kept = sumBy(goals, goal => (heirs.includes(goal) ? 0n : goal.share))
+  const scaled = byShares(WHOLE - kept, heirs)
+  return goals.map(goal => scaled[heirs.indexOf(goal)] ?? goal.share)
+}
 
 /** Fills cups in proportion, the overflow again and again. Gives what none had room for. */
 function pour(total: bigint, cups: Cup[]): bigint {

@@ -59,6 +59,8 @@ export function feeSales(goal: Rehearsed, rate: Share, until: Day): LotEntry[] {
     if (isin === null) return []
     const wanted = unitsToRaise(-amount, desk.quotes.get(isin)!.price)
     const units = min(wanted, unitsOf(book, isin))
-    return [{ kind: 'sell', isin, date, units, amount: -amount }]
+    return [
+      { kind: 'sell', isin, dipId: desk.dipId, date, units, amount: -amount },
+    ]
   })
 }

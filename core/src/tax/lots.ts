@@ -11,11 +11,24 @@ export interface Lot {
   cost: Money
 }
 
-/** A client's lots by ISIN, oldest first, whichever goal bought them. */
+/** A client's lots by `keyOf`, oldest first, whichever goal bought them. */
 export type Lots = Map<string, Lot[]>
 
-export interface Sale {
+/** Lots that are sold in one order: a fund's, with each DIP contract's apart. */
+export interface Pile {
   isin: string
+  dipId?: string
+}
+
+const keyOf = ({ isin, dipId }: Pile): string =>
+  dipId ? `${isin} ${dipId}` : isin
+
+export function pileOf(key: string): Pile {
+  const [isin, dipId] = key.split(' ')
+  return { isin: isin!, dipId }
+}
+
+export interface Sale extends Pile {
   date: Day
   units: Units
   amount: Money
@@ -42,12 +55,12 @@ export function passesTimeTest({
   return soldOn > `${year}${boughtOn.slice(4)}`
 }
 
-function takeOldest(lots: Lots, isin: string, wanted: Units): Lot[] {
-  const owned = lots.get(isin) ?? []
+function takeOldest(lots: Lots, key: string, wanted: Units): Lot[] {
+  const owned = lots.get(key) ?? []
   const taken: Lot[] = []
   for (let left = wanted; left > 0n;) {
     const lot = owned[0]
-    if (!lot) throw new RangeError(`More ${isin} was sold than bought`)
+    if (!lot) throw new RangeError(`More ${key} was sold than bought`)
     const units = min(left, lot.units)
     const cost =
       units === lot.units
@@ -65,7 +78,7 @@ function takeOldest(lots: Lots, isin: string, wanted: Units): Lot[] {
 /** Takes a sale out of the oldest lots. The parts' proceeds sum to its amount. */
 function sellOldestFirst(lots: Lots, sale: Sale): SoldLot[] {
   const { isin, date } = sale
-  const taken = takeOldest(lots, isin, sale.units)
+  const taken = takeOldest(lots, keyOf(sale), sale.units)
   if (taken.length === 0) return []
   const proceeds = split(
     sale.amount,
@@ -119,18 +132,19 @@ export function lotsFrom(entries: readonly LotEntry[]): {
   const lots: Lots = new Map()
   const sold: SoldLot[] = []
   let merged: Lot[] = []
-  for (const { kind, isin, date, units, amount } of [...entries].sort(
+  for (const { kind, isin, date, units, amount, dipId } of [...entries].sort(
     splitsFirst
   )) {
     if (isin === null || units === 0n) continue
-    const owned = lots.get(isin) ?? []
-    lots.set(isin, owned)
+    const key = keyOf({ isin, dipId })
+    const owned = lots.get(key) ?? []
+    lots.set(key, owned)
     if (kind === 'buy') owned.push({ boughtOn: date, units, cost: amount })
     if (kind === 'split') splitLots(owned, units)
-    if (kind === 'merged_out') merged = takeOldest(lots, isin, units)
+    if (kind === 'merged_out') merged = takeOldest(lots, key, units)
     if (kind === 'merged_in') mergeLots(owned, merged, units)
     if (kind === 'sell' || kind === 'redemption')
-      sold.push(...sellOldestFirst(lots, { isin, date, units, amount }))
+      sold.push(...sellOldestFirst(lots, { isin, dipId, date, units, amount }))
   }
   return { lots, sold }
 }
@@ -138,10 +152,9 @@ export function lotsFrom(entries: readonly LotEntry[]): {
 /** What these sales would take, leaving the lots as they are. */
 export function wouldSell(lots: Lots, sales: readonly Sale[]): SoldLot[] {
   const copy: Lots = new Map(
-    sales.map(({ isin }) => [
-      isin,
-      (lots.get(isin) ?? []).map(lot => ({ ...lot })),
-    ])
+    sales
+      .map(keyOf)
+      .map(key => [key, (lots.get(key) ?? []).map(lot => ({ ...lot }))])
   )
   return sales.flatMap(sale => sellOldestFirst(copy, sale))
 }

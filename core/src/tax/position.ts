@@ -6,6 +6,7 @@ import {
   type LotEntry,
   lotsFrom,
   passesTimeTest,
+  pileOf,
   type SoldLot,
 } from './lots.ts'
 import { soldIn } from './year.ts'
@@ -38,9 +39,15 @@ export function positionFrom(
   { today, year, elsewhere }: { today: Day; year: number; elsewhere: Money }
 ): TaxPosition {
   const { lots, sold } = lotsFrom(entries)
-  const held = [...lots].flatMap(([isin, owned]) =>
+  const held = [...lots].flatMap(([key, owned]) =>
     mergeExempt(owned, today).map(({ boughtOn, units, cost }): LotEntry => {
-      return { kind: 'buy', isin, date: boughtOn, units, amount: cost }
+      return {
+        kind: 'buy',
+        ...pileOf(key),
+        date: boughtOn,
+        units,
+        amount: cost,
+      }
     })
   )
   return { year, held, sold: soldIn(sold, year), elsewhere }

@@ -87,7 +87,7 @@ function emptying(
   const rest = book.holdings.map(({ isin, units: held }): LotEntry => {
     const units = held - sumBy(own, fee => (fee.isin === isin ? fee.units : 0n))
     const amount = holdingValue({ isin, units }, desk.quotes)
-    return { kind: 'sell', isin, date, units, amount }
+    return { kind: 'sell', isin, dipId: desk.dipId, date, units, amount }
   })
   const sold = soldBy(position, [...desk.changes.entries, ...fees, ...rest])
   return {

@@ -24,6 +24,7 @@ import { corrections } from './migrations/0019-corrections.ts'
 import { crowns } from './migrations/0020-crowns.ts'
 import { split } from './migrations/0021-split.ts'
 import { alerts } from './migrations/0022-alerts.ts'
+import { dip } from './migrations/0023-dip.ts'
 import { ownAccount } from './migrations/0024-own-account.ts'
 import { quietGoals } from './migrations/0026-quiet-goals.ts'
 import type { Db } from './tables.ts'
@@ -53,6 +54,7 @@ const STEPS: Record<string, string[]> = {
   '0020-crowns': crowns,
   '0021-split': split,
   '0022-alerts': alerts,
+  '0023-dip': dip,
   '0024-own-account': ownAccount,
   '0026-quiet-goals': quietGoals,
 }

@@ -6,6 +6,7 @@ import type { BookTables } from './tables/books.ts'
 import type { BrokerTables } from './tables/broker.ts'
 import type { ClientTables } from './tables/clients.ts'
 import type { CorrectionTables } from './tables/corrections.ts'
+import type { DipTables } from './tables/dip.ts'
 import type { GoalTables } from './tables/goals.ts'
 import type { MarketTables } from './tables/market.ts'
 import type { OwnAccountTables } from './tables/own-account.ts'
@@ -21,6 +22,7 @@ export type Tables = BookTables &
   BrokerTables &
   ClientTables &
   CorrectionTables &
+  DipTables &
   GoalTables &
   MarketTables &
   OwnAccountTables &

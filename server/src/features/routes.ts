@@ -8,6 +8,7 @@ import { mailboxRoutes } from './office/clients/mailbox-routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
 import { closingRoutes } from './office/closing/routes.ts'
 import { correctionRoutes } from './office/corrections/routes.ts'
+import { staffDipRoutes } from './office/dip/routes.ts'
 import { staffDocumentRoutes } from './office/documents/routes.ts'
 import { failedMailRoutes } from './office/failed-mail.ts'
 import { fundEventRoutes } from './office/fund-events/routes.ts'
@@ -33,12 +34,14 @@ import { staffRoutes } from './people/staff/routes.ts'
 import { staffBehind } from './people/staff/sessions.ts'
 import { activityRoutes } from './reports/activity/routes.ts'
 import { dashboardRoutes } from './reports/dashboard/routes.ts'
+import { dipDocumentRoutes } from './reports/dip/routes.ts'
 import { feeRoutes } from './reports/fees/routes.ts'
 import { myDataRoutes } from './reports/my-data/routes.ts'
 import { statementRoutes } from './reports/statements/routes.ts'
 import { taxRoutes } from './reports/tax/routes.ts'
 import { underWayRoutes } from './reports/under-way/routes.ts'
 import { algorithmRoutes } from './saving/algorithm/routes.ts'
+import { dipRoutes } from './saving/dip/routes.ts'
 import { goalRoutes } from './saving/goals/routes.ts'
 import { moveRoutes } from './saving/moves/routes.ts'
 import { paymentRoutes } from './saving/payments/routes.ts'
@@ -69,6 +72,9 @@ export const ROUTES: Routes[] = [
   fundEventRoutes,
   feeRoutes,
   dashboardRoutes,
+  dipRoutes,
+  dipDocumentRoutes,
+  staffDipRoutes,
   goalRoutes,
   latePaymentRoutes,
   marketRoutes,

@@ -3,6 +3,7 @@ import { alertsJob } from './alerts/job.ts'
 import { clearExpired } from './clear-expired.ts'
 import { correctionsJob } from './corrections.ts'
 import { dailyRun } from './daily-run/run.ts'
+import { dipJob } from './dip.ts'
 import type { Job } from './job.ts'
 import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
@@ -22,6 +23,7 @@ export const JOBS: Job[] = [
   reversalsJob,
   reconcileJob,
   statementsJob,
+  dipJob,
   accountsJob,
   mailJob,
   clearExpired,

@@ -8,6 +8,7 @@ import { IconBadge } from '@/components/common/icon'
 import { Column, Row } from '@/components/common/layout'
 import { ListRow } from '@/components/common/rows'
 import { Text } from '@/components/common/text'
+import { DipDocumentRows } from '@/components/dip/document-rows'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
 import type { Line } from '@/lib/utils/timeline'
@@ -148,6 +149,7 @@ export function TimelineLine({
       return (
         <Inset $gutter={gutter}>
           <SummaryRow year={line.year} />
+          <DipDocumentRows year={line.year} />
         </Inset>
       )
     case 'statement':

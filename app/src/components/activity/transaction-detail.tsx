@@ -8,7 +8,7 @@ import type {
   Progress,
   Transaction,
 } from '@autoinvest/contract/activity'
-import { STATUS_NAMES, TYPE_NAMES } from '@autoinvest/contract/activity-words'
+import { nameOfRow, STATUS_NAMES } from '@autoinvest/contract/activity-words'
 
 import { Amount, Pill } from '@/components/common/amount'
 import { Button } from '@/components/common/button'
@@ -124,7 +124,7 @@ export function TransactionDetail({ id, onFollow }: Props): ReactElement {
       <Row wrap>
         <TransactionBadge row={row} size={52} />
         <Headline>
-          <Text color="secondary">{TYPE_NAMES[row.type][format.language]}</Text>
+          <Text color="secondary">{nameOfRow(row)[format.language]}</Text>
           <TransactionAmount row={row} variant="title" />
         </Headline>
       </Row>

@@ -9,6 +9,7 @@ import type {
 } from '@autoinvest/contract/activity'
 import {
   ALL_GOALS,
+  nameOfRow,
   STATUS_NAMES,
   TYPE_NAMES,
 } from '@autoinvest/contract/activity-words'
@@ -126,7 +127,7 @@ function Line({ row, today, selected, gutter, onOpen }: Props): ReactElement {
         <TransactionBadge row={row} size={BADGE} />
         <Column gap="none" grow>
           <Text variant="strong">
-            {row.trade?.fundName ?? TYPE_NAMES[row.type][language]}
+            {row.trade?.fundName ?? nameOfRow(row)[language]}
           </Text>
           <Text variant="small" color="secondary">
             {[

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { amount as typedMoney } from '@autoinvest/contract/common'
+import type { Goal } from '@autoinvest/contract/goals'
 import { type Money, parseMoney } from '@autoinvest/core/money/amounts'
 
 import { RootedBanner } from '@/components/account/banners'
@@ -16,6 +17,7 @@ import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { EndingBody } from '@/components/dip/ending-body'
 import { useUnderWay } from '@/hooks/data/use-under-way'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
@@ -32,14 +34,23 @@ interface Props {
   suggested?: string
 }
 
-export function WithdrawBody({ goalId, suggested = '' }: Props): ReactElement {
+export function WithdrawBody({ goalId, suggested }: Props): ReactElement {
+  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
+  if (goal.locked) return <EndingBody goalId={goalId} />
+  return <WithdrawForm goal={goal} suggested={suggested} />
+}
+
+function WithdrawForm({
+  goal,
+  suggested = '',
+}: Omit<Props, 'goalId'> & { goal: Goal }): ReactElement {
+  const goalId = goal.id
   const { t } = useTranslation(['money', 'common'])
   const format = useFormat()
   const go = useGo()
   const rooted = useRooted()
   // Read now, so that the review opens at once.
   usePrefetchQuery(paymentOptionsQuery)
-  const { data: goal } = useSuspenseQuery(goalQuery(goalId))
   const underWay = useUnderWay(goalId).filter(
     item => item.kind === 'withdrawal'
   )

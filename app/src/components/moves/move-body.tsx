@@ -25,13 +25,16 @@ interface Props {
 
 /** Asks where the money goes, unless that is known or there is only one choice. */
 export function MoveBody({ goalId, amount, ...asked }: Props): ReactElement {
-  const { t } = useTranslation(['split', 'money'])
+  const { t } = useTranslation(['split', 'money', 'dip'])
   const format = useFormat()
   const go = useGo()
   const goals = useSuspenseQuery(goalsQuery).data.items.filter(staysOpen)
   const [chosen, setChosen] = useState<string>()
   const from = goals.find(goal => goal.id === goalId)
-  const others = goals.filter(goal => goal !== from)
+  const others = goals.filter(
+    goal => goal !== from && goal.dipId === from?.dipId
+  )
+  const isFenced = goals.some(goal => goal.dipId !== from?.dipId)
   const to =
     others.length === 1
       ? others[0]
@@ -60,8 +63,8 @@ export function MoveBody({ goalId, amount, ...asked }: Props): ReactElement {
         <Section>
           <EmptyState
             icon="swap"
-            title={t('move.alone')}
-            hint={t('move.aloneHint')}
+            title={t(isFenced ? 'dip:noMovesTitle' : 'move.alone')}
+            hint={t(isFenced ? 'dip:noMoves' : 'move.aloneHint')}
           >
             <Button
               label={t('money:invest.createGoal')}

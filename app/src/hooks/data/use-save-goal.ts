@@ -44,6 +44,7 @@ export function useSaveGoal(
     ...chosen,
     plannedMonthlyCzk: monthly,
     plannedInitialCzk: initial,
+    ...(draft.dip && { dip: true }),
   }
 
   const request = (key: string): Promise<GoalDetail> =>

@@ -5,6 +5,7 @@ import type {
   TradingSettings,
   WorkingDay,
 } from '@autoinvest/contract/operations'
+import type { DipSettings, NewDipLimits } from '@autoinvest/contract/dip'
 
 import { staffApi } from './staff'
 
@@ -44,3 +45,12 @@ export const saveDrift = (drift: {
 
 export const saveAssumptions = (stated: StatedAssumptions): Promise<unknown> =>
   staffApi.put('/staff/settings/assumptions', stated)
+
+export const getDipSettings = (): Promise<DipSettings> =>
+  staffApi.get('/staff/dip')
+
+export const offerDip = (offered: boolean): Promise<DipSettings> =>
+  staffApi.put('/staff/dip', { offered })
+
+export const saveDipLimits = (limits: NewDipLimits): Promise<DipSettings> =>
+  staffApi.put('/staff/dip/limits', limits)

@@ -5,6 +5,7 @@ import csBroker from './cs/staff-broker.json'
 import csReconciliation from './cs/staff-reconciliation.json'
 import csClients from './cs/staff-clients.json'
 import csCorrections from './cs/staff-corrections.json'
+import csDip from './cs/staff-dip.json'
 import csProposals from './cs/staff-proposals.json'
 import csStaff from './cs/staff.json'
 import enAccount from './en/staff-account.json'
@@ -14,6 +15,7 @@ import enBroker from './en/staff-broker.json'
 import enReconciliation from './en/staff-reconciliation.json'
 import enClients from './en/staff-clients.json'
 import enCorrections from './en/staff-corrections.json'
+import enDip from './en/staff-dip.json'
 import enProposals from './en/staff-proposals.json'
 import enStaff from './en/staff.json'
 import { addTexts } from './index'
@@ -27,6 +29,7 @@ export const staffTexts = {
     staffReconciliation: csReconciliation,
     staffClients: csClients,
     staffCorrections: csCorrections,
+    staffDip: csDip,
     staffProposals: csProposals,
     staffAlgorithm: csAlgorithm,
   },
@@ -38,6 +41,7 @@ export const staffTexts = {
     staffReconciliation: enReconciliation,
     staffClients: enClients,
     staffCorrections: enCorrections,
+    staffDip: enDip,
     staffProposals: enProposals,
     staffAlgorithm: enAlgorithm,
   },

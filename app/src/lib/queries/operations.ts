@@ -2,6 +2,7 @@ import { queryOptions } from '@tanstack/react-query'
 
 import {
   getCustody,
+  getDipSettings,
   getHouse,
   getTradingSettings,
   getWorkingDay,
@@ -27,4 +28,9 @@ export const custodyQuery = queryOptions({
 export const tradingSettingsQuery = queryOptions({
   queryKey: ['staff', 'settings'],
   queryFn: getTradingSettings,
+})
+
+export const dipSettingsQuery = queryOptions({
+  queryKey: ['staff', 'dip'],
+  queryFn: getDipSettings,
 })

@@ -40,6 +40,8 @@ const fields = z.object({
   brake: z.boolean().nullable(),
   landing: z.boolean().nullable(),
   crownTenths: z.int().nullable(),
+  /** Only a new retirement goal is asked. */
+  dip: z.boolean().nullable(),
   /** A saved goal is being given a new purpose. */
   replaces: z.boolean(),
 })
@@ -90,6 +92,7 @@ export function draftOf(goal: Goal): Draft {
     targetDate: goal.targetDate ?? '',
     initial: '',
     monthly: typedMonthly(monthlyInMind(goal)),
+    dip: null,
     replaces: false,
   }
 }

@@ -9,6 +9,8 @@ export const goalRoutes: RouteList = {
     path: 'goals/plan',
     load: () => import('@/screens/goals/goal-flow'),
   },
+  Dip: { path: 'dip', load: () => import('@/screens/goals/dip') },
+  DipFile: { path: 'dip/:id', load: () => import('@/screens/goals/dip-file') },
   GoalDetail: {
     path: 'goals/:goalId',
     load: () => import('@/screens/goals/goal-detail'),

@@ -98,6 +98,8 @@ const closing = [
    end $$`,
   `create or replace trigger statements_never_change before update or delete or truncate on statements
      for each statement execute function refuse_unless_expired()`,
+  `create or replace trigger dip_documents_never_change before update or delete or truncate on dip_documents
+     for each statement execute function refuse_unless_expired()`,
   `create or replace trigger audit_never_changes before update or delete or truncate on audit_trail
      for each statement execute function refuse_unless_expired()`,
 ]

@@ -122,6 +122,8 @@ export interface BookTables {
     iban: string
     requestedAt: Date
     settlesOn: Day
+    /** It ended a DIP contract, which cannot be undone. */
+    endsDip: Generated<boolean>
     decidedAt: Date | null
     rejection: string | null
   }

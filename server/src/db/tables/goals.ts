@@ -27,6 +27,8 @@ export interface GoalTables {
     plannedMonthly: Money | null
     plannedInitial: Money | null
     plannedOn: Day | null
+    /** The DIP contract that it was made under. It never changes. */
+    dipId: string | null
     status: Generated<'active' | 'closed'>
     variableSymbol: string
     createdAt: Date

@@ -9,7 +9,7 @@ export interface PaymentTables {
     userId: string
     /** Null pays all goals, by their shares. */
     goalId: string | null
-    method: 'card' | 'bank_order' | 'pay_later' | 'standing_order'
+    method: 'card' | 'bank_order' | 'pay_later' | 'standing_order' | 'employer'
     amount: Money
     status: 'created' | 'pending' | 'paid' | 'failed' | 'refunded'
     providerRef: string | null

@@ -6,5 +6,10 @@ export interface SplitTables {
   /** A goal keeps its row when it closes, in case it opens again. */
   splitShares: { goalId: string; userId: string; share: Share }
   /** A view of every symbol that takes money. A client's own has no goal. */
-  symbols: { variableSymbol: string; userId: string; goalId: string | null }
+  symbols: {
+    variableSymbol: string
+    userId: string
+    goalId: string | null
+    isEmployers: boolean
+  }
 }

@@ -1,3 +1,4 @@
+import type { DipTie } from '@autoinvest/core/dip/lock'
 import { isClosing } from '@autoinvest/core/portfolio/book'
 import type { Movement } from '@autoinvest/core/portfolio/movement'
 import { type Expression, sql, type SqlBool } from 'kysely'
@@ -15,7 +16,14 @@ export interface GoalBook extends Strategy, Lagging {
   userId: string
   /** Neither closed nor deleted. */
   active: boolean
+  dip: DipTie | null
 }
+
+/** For a query of `goals`. */
+export const DIP_TIE =
+  sql<DipTie | null>`case when goals.dip_id is not null then (
+  select json_build_object('id', id, 'unlocksOn', unlocks_on, 'endedOn', ended_on)
+  from dip_contracts where id = goals.dip_id) end`.as('dip')
 
 /** Money can still be paid in or taken out, and its choices can change. */
 export const staysOpen = (goal: Pick<GoalBook, 'active' | 'book'>): boolean =>
@@ -96,7 +104,7 @@ export async function loadLagging(
     .selectFrom('books')
     .innerJoin('goals', 'goals.id', 'books.goalId')
     .selectAll('books')
-    .select([CHECKED_ON, ...STRATEGY_FIELDS])
+    .select([CHECKED_ON, DIP_TIE, ...STRATEGY_FIELDS])
     .select(sql<boolean>`status = 'active' and deleted_at is null`.as('active'))
     .where(
       'goalIds' in selection
@@ -114,6 +122,7 @@ export async function loadLagging(
     goalId: row.goalId,
     userId: row.userId,
     active: row.active,
+    dip: row.dip,
     family: row.family,
     riskLevel: row.riskLevel,
     brake: row.brake,

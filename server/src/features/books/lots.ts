@@ -31,8 +31,9 @@ export async function loadTaxEntries(
   // As one text, since the driver takes far longer over thousands of rows.
   const { rows } = await sql<{ text: string | null }>`
     select string_agg(line, '|') as text from (
-      select concat(kind, '|', date, '|', isin, '|', amount, '|', units) as line
+      select concat(kind, '|', date, '|', isin, '|', amount, '|', units, '|', dip_id) as line
       from ${restated(sql`user_id = ${userId}`)}
+      left join (select id as goal_id, dip_id from goals where user_id = ${userId}) tied using (goal_id)
       where date <= ${`${year}-12-31`}
         and kind in ('buy', 'sell', 'split', 'fee', 'merged_out', 'merged_in', 'redemption')
       order by date, id
@@ -46,6 +47,7 @@ export async function loadTaxEntries(
       isin: cells[at++] || null,
       amount: BigInt(cells[at++]!),
       units: BigInt(cells[at++]!),
+      dipId: cells[at++] || undefined,
     })
   return entries
 }

@@ -36,6 +36,7 @@ async function withDesks(ctx: Context, goals: GoalBook[]): Promise<OpenGoal[]> {
       target: market.targetFor(goal),
       changes: noChanges(),
       newId: bulkId,
+      dipId: goal.dip?.id,
     },
   }))
 }

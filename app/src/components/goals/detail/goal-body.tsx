@@ -5,6 +5,7 @@ import { planOf } from '@autoinvest/core/advice/plan'
 
 import { Decisions } from '@/components/algorithm/decisions'
 import { Page } from '@/components/common/page'
+import { GoalDipSection } from '@/components/dip/goal-dip-section'
 import { UnderWay } from '@/components/money/under-way'
 import { MixSection } from '../plan/mix-section'
 import { useAdvice } from '@/hooks/data/use-advice'
@@ -49,6 +50,7 @@ export function GoalBody({ goalId }: { goalId: string }): ReactElement {
     >
       <UnderWay goalId={goalId} />
       <ValueSection goal={goal} />
+      {goal.dip && <GoalDipSection />}
       {isOpen && <CalmerOffer goal={goal} plan={plan} />}
       {isOpen && goal.track !== 'notStarted' && (
         <TrackSection goal={goal} plan={plan} />

@@ -1,4 +1,4 @@
-import { useSuspenseQuery } from '@tanstack/react-query'
+import { usePrefetchQuery, useSuspenseQuery } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -11,7 +11,8 @@ import { Page } from '@/components/common/page'
 import { Section } from '@/components/common/section'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useGo } from '@/hooks/use-go'
-import { goalQuery } from '@/lib/queries/goals'
+import { dipOfferQuery } from '@/lib/queries/dip'
+import { goalQuery, goalsQuery } from '@/lib/queries/goals'
 import { draftOf, typed } from '@/lib/utils/goal-draft'
 
 import { Flow } from './flow'
@@ -26,10 +27,17 @@ interface Props {
 }
 
 export function FlowBody({ goalId, ...suggested }: Props): ReactElement {
-  const { saver, models, terms } = useAdvice()
+  const { saver } = useAdvice()
   if (!saver) return <QuestionnaireFirst />
   if (goalId) return <Edit key={goalId} {...{ goalId, saver, suggested }} />
+  return <New saver={saver} />
+}
 
+function New({ saver }: { saver: Saver }): ReactElement {
+  const { models, terms } = useAdvice()
+  // The DIP's step reads her goals.
+  usePrefetchQuery(goalsQuery)
+  const { data: dipOffer } = useSuspenseQuery(dipOfferQuery)
   const { family } = recommend(
     { type: 'other', targetDate: null },
     saver,
@@ -39,6 +47,7 @@ export function FlowBody({ goalId, ...suggested }: Props): ReactElement {
   return (
     <Flow
       saver={saver}
+      dipOffer={dipOffer}
       start={{
         type: 'other',
         name: '',
@@ -51,6 +60,7 @@ export function FlowBody({ goalId, ...suggested }: Props): ReactElement {
         brake: null,
         landing: null,
         crownTenths: null,
+        dip: null,
         replaces: false,
       }}
     />

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import type { DipOffer } from '@autoinvest/contract/dip'
 import type { GoalDetail } from '@autoinvest/contract/goals'
 import type { Saver } from '@autoinvest/core/advice/recommendation'
 
 import { LeaveGuard } from '@/components/common/confirm-dialog'
 import { StepProgress } from '@/components/common/steps'
+import { PlanDipSection } from '@/components/dip/plan-dip-section'
 import { useAdvice } from '@/hooks/data/use-advice'
 import { useProposal } from '@/hooks/data/use-proposal'
 import { useSaveGoal } from '@/hooks/data/use-save-goal'
@@ -16,6 +18,7 @@ import { type Draft, draftSchema } from '@/lib/utils/goal-draft'
 
 import { AmountsStep } from './amounts-step'
 import { CrownsStep } from './crowns-step'
+import { DipStep } from './dip-step'
 import { PlanStep } from './plan-step'
 import type { Step } from './props'
 import { PurposeStep } from './purpose-step'
@@ -23,7 +26,10 @@ import { ReviewStep } from './review-step'
 import { TargetStep } from './target-step'
 
 /** A new goal's steps in order, each with the fields that must be right to leave it. */
-const FIELDS: Record<Exclude<Step, 'crowns' | 'review'>, (keyof Draft)[]> = {
+const FIELDS: Record<
+  Exclude<Step, 'dip' | 'crowns' | 'review'>,
+  (keyof Draft)[]
+> = {
   purpose: [],
   target: ['name', 'targetAmount', 'targetDate'],
   amounts: ['monthly', 'initial'],
@@ -39,13 +45,21 @@ interface Props {
   suggested?: Partial<Draft>
   /** The goal that is being edited. */
   goal?: GoalDetail
+  /** For a new goal. */
+  dipOffer?: DipOffer
 }
 
 /**
  * Only what she has changed is kept. It outlasts going back and a reload, and
  * the rest follows the saved goal, also when that is changed elsewhere.
  */
-export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
+export function Flow({
+  saver,
+  start,
+  suggested,
+  goal,
+  dipOffer,
+}: Props): ReactElement {
   const { t } = useTranslation('goals')
   const { today } = useAdvice().terms
   const draftName = ['goal', goal?.id, ...Object.values(suggested ?? {})].join(
@@ -63,11 +77,16 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
   const draft = { ...start, ...changes }
   const form = useZodForm(draftSchema(today, goal?.targetDate), draft)
   const proposal = useProposal(draft, saver, goal)
-  const save = useSaveGoal(draftName, draft, proposal.choice, goal)
+  const offer = draft.type === 'retirement' ? dipOffer : undefined
+  // A yes stands even if the offer is withdrawn meanwhile: the server then says so.
+  const dip = !!offer && draft.dip
+  const save = useSaveGoal(draftName, { ...draft, dip }, proposal.choice, goal)
   const position = STEPS.findIndex(other => other === step)
 
   const isFresh = !goal || draft.replaces
   const { offered } = proposal
+  const afterAsking =
+    isFresh && offered.advised > offered.least ? 'crowns' : 'plan'
 
   function onChange(asked: Partial<Draft>): void {
     // Her part in crowns was chosen for a purpose and a date, so going back to change either asks again.
@@ -100,7 +119,7 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
       return
     const next = STEPS[position + 1]!
     if (next !== 'plan' && !(goal && next === 'amounts')) return visit(next)
-    visit(isFresh && offered.advised > offered.least ? 'crowns' : 'plan')
+    visit(offer?.offered || dip ? 'dip' : afterAsking)
   }
 
   const onSave = form.handleSubmit(
@@ -122,6 +141,18 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
       {step === 'purpose' && <PurposeStep {...props} goal={goal} />}
       {step === 'target' && <TargetStep {...props} />}
       {step === 'amounts' && <AmountsStep {...props} proposal={proposal} />}
+      {step === 'dip' && offer && (
+        <DipStep
+          title={title}
+          offer={offer}
+          wish={proposal.choice}
+          chosen={draft.dip}
+          onChoose={chosen => {
+            setChanges(earlier => ({ ...earlier, dip: chosen }))
+            visit(afterAsking)
+          }}
+        />
+      )}
       {step === 'crowns' && (
         <CrownsStep
           title={title}
@@ -134,7 +165,21 @@ export function Flow({ saver, start, suggested, goal }: Props): ReactElement {
         />
       )}
       {step === 'plan' && (
-        <PlanStep {...worked} goal={goal} onChange={onChange} onVisit={visit} />
+        <PlanStep
+          {...worked}
+          goal={goal}
+          onChange={onChange}
+          onVisit={visit}
+          dipTerms={
+            dip && (
+              <PlanDipSection
+                offer={offer}
+                wish={proposal.choice}
+                onChange={() => visit('dip')}
+              />
+            )
+          }
+        />
       )}
       {step === 'review' && goal && <ReviewStep {...worked} goal={goal} />}
       <LeaveGuard

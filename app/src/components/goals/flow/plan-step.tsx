@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from 'react'
+import { type ReactElement, type ReactNode, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type ScrollViewInstance, View, type ViewInstance } from 'react-native'
 import styled from 'styled-components/native'
@@ -27,6 +27,8 @@ interface Props extends PlanProps {
   name: string
   goal?: GoalDetail
   saving: Saving
+  /** Shown when saving accepts a DIP. */
+  dipTerms?: ReactNode
   onVisit: (step: Step) => void
 }
 
@@ -35,10 +37,11 @@ export function PlanStep({
   name,
   goal,
   saving,
+  dipTerms,
   onVisit,
   ...props
 }: Props): ReactElement {
-  const { t } = useTranslation('goals')
+  const { t } = useTranslation(['goals', 'dip'])
   const wide = useWide()
 
   const scroll = useRef<ScrollViewInstance>(null)
@@ -67,7 +70,8 @@ export function PlanStep({
     if (proposal.mustChoose) return onVisit('crowns')
     return goal ? onVisit('review') : saving.onSave()
   }
-  const action = goal ? 'flow.review' : 'flow.save'
+  const save = dipTerms ? 'dip:offer.save' : 'flow.save'
+  const action = goal ? 'flow.review' : save
 
   const mix = anchored('shares', <MixSection plan={plan} />)
 
@@ -108,14 +112,17 @@ export function PlanStep({
             label={t('manage.details')}
             onPress={() => onVisit('target')}
           />
-          <ListRow
-            icon="swap"
-            label={t('manage.replace')}
-            onPress={() => onVisit('purpose')}
-          />
+          {!goal.locked && (
+            <ListRow
+              icon="swap"
+              label={t('manage.replace')}
+              onPress={() => onVisit('purpose')}
+            />
+          )}
         </Section>
       )}
       <OutlookSection {...props} name={name} goal={goal} />
+      {dipTerms}
       {!wide && mix}
       {anchored('badYear', <RiskSection {...props} />)}
     </Page>

@@ -4,7 +4,7 @@ import type { UseFormReturn } from 'react-hook-form'
 import type { Draft } from '@/lib/utils/goal-draft'
 
 export type Step =
-  'purpose' | 'target' | 'amounts' | 'crowns' | 'plan' | 'review'
+  'purpose' | 'target' | 'amounts' | 'dip' | 'crowns' | 'plan' | 'review'
 
 /** What each step of the goal flow is given. */
 export interface StepProps {

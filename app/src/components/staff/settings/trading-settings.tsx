@@ -8,6 +8,7 @@ import { driftChange } from '@autoinvest/contract/operations'
 import { Section } from '@/components/common/section'
 import { Drafts } from '@/components/staff/draft'
 import { DatedRates } from '@/components/staff/settings/dated-rates'
+import { DipSettings } from '@/components/staff/settings/dip-settings'
 import { PercentForm } from '@/components/staff/settings/percent-form'
 import { saveAssumptions, saveDrift } from '@/lib/api/operations'
 import { tradingSettingsQuery } from '@/lib/queries/operations'
@@ -41,6 +42,7 @@ export function TradingSettings(): ReactElement {
           save={saveAssumptions}
         />
       </Section>
+      <DipSettings />
     </Drafts>
   )
 }

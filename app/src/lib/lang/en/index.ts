@@ -4,6 +4,7 @@ import alerts from './alerts.json'
 import algorithm from './algorithm.json'
 import auth from './auth.json'
 import common from './common.json'
+import dip from './dip.json'
 import funds from './funds.json'
 import goals from './goals.json'
 import home from './home.json'
@@ -20,6 +21,7 @@ export const texts = {
   account,
   settings,
   goals,
+  dip,
   funds,
   questionnaire,
   algorithm,

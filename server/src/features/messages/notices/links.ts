@@ -40,6 +40,10 @@ const LINKS: Record<NoticeKind, Linker> = {
   correction_up: itsTransaction,
   correction_down: itsTransaction,
   payout_bounced: () => ({ to: 'bank_account' }),
+  dip_room: itsGoal,
+  dip_certificate: () => ({ to: 'dip' }),
+  dip_correction: () => ({ to: 'dip' }),
+  dip_ended: () => ({ to: 'dip' }),
   statement_ready: ({ facts }) => ({ to: 'statement', month: facts.month! }),
   fall: () => ({ to: 'home' }),
   fee_change: () => ({ to: 'fees' }),
@@ -80,6 +84,8 @@ export function pathOf(link: NoticeLink): string {
       return `/settings/${link.to}`
     case 'messages':
       return '/messages'
+    case 'dip':
+      return '/dip'
     case 'fees':
       return '/fees'
     case 'identity':

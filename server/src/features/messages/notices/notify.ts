@@ -10,11 +10,13 @@ import { hurryMail } from '../mail/outbox.ts'
 import type { AccountFacts } from './account-wording.ts'
 import type { AlertFacts } from './alert-facts.ts'
 import type { BANK_WORDING } from './bank-wording.ts'
+import type { DipFacts } from './dip-wording.ts'
 
 /** What each kind of notice says. Amounts are decimal strings. */
 export type NoticeFacts =
   | AccountFacts
   | AlertFacts
+  | DipFacts
   | {
       kind:
         | 'deposit_received'

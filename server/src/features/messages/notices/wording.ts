@@ -9,6 +9,7 @@ import { ACCOUNT_WORDING } from './account-wording.ts'
 import { wordAlert } from './alert-wording.ts'
 import { BANK_WORDING } from './bank-wording.ts'
 import { CORRECTION_WORDING } from './correction-wording.ts'
+import { DIP_WORDING } from './dip-wording.ts'
 import { FOR_ALL_GOALS, SPLIT_WORDING } from './split-wording.ts'
 
 interface Parts {
@@ -16,6 +17,7 @@ interface Parts {
   day: string
   goal: string
   month: string
+  year: string
   percent: string
   rate: string
   reason: string
@@ -29,6 +31,7 @@ const WORDING: Record<Exclude<NoticeKind, AlertKind>, Wording> = {
   ...ACCOUNT_WORDING,
   ...BANK_WORDING,
   ...CORRECTION_WORDING,
+  ...DIP_WORDING,
   ...SPLIT_WORDING,
   deposit_received: ({ amount, goal }) => ({
     cs: [
@@ -220,6 +223,7 @@ export function wordNotice(
     day: day ? show(locale).day(day) : '',
     rate: rate ? show(locale).rate(parseShare(rate)) : '',
     reference: facts.reference ?? '',
+    year: facts.year ?? '',
     goal: goalName ?? '',
     percent,
     reason,

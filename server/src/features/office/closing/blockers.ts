@@ -1,8 +1,9 @@
 import type { Text } from '@autoinvest/contract/text'
 import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { showMoney } from '@autoinvest/core/money/display'
+import { isLocked } from '@autoinvest/core/dip/lock'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import { loadBooks, staysOpen } from '../../books/load.ts'
 import { owedBy } from '../../books/shortfalls.ts'
 import { isEmpty } from '../../saving/goals/service.ts'
@@ -35,9 +36,22 @@ const unsettledGoal: Blocker = async (ctx, userId) => {
   }
 }
 
+const lockedDip: Blocker = async (ctx, userId) => {
+  const goals = await loadBooks(ctx, { firstUser: userId, lastUser: userId })
+  if (
+    !goals.some(goal => isLocked(goal, today(ctx)) && !holdsNothing(goal.book))
+  )
+    return null
+  return {
+    cs: 'Máte peníze v DIP, kterému ještě neskončila lhůta. Účet půjde zrušit, až smlouvu ukončíte: otevřete svůj cíl na důchod a zvolte výběr. Uvidíte tam i to, kolik vrátíte na dani.',
+    en: 'You have money in a DIP that is still locked. The account can be closed once you end that contract: open your retirement goal and choose to withdraw. There you will also see the tax that you pay back.',
+  }
+}
+
 /** All that keeps an account from closing, by the code of its refusal, in the order in which she is told. */
 const BLOCKERS: Record<string, Blocker> = {
   debt,
+  dip_locked: lockedDip,
   goal_busy: unsettledGoal,
 }
 

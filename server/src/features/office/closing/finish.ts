@@ -10,6 +10,7 @@ import type { Tables } from '../../../db/tables.ts'
 import { type Mail, queueMail } from '../../messages/mail/outbox.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { endSignIns } from '../../people/auth/sign-ins.ts'
+import { certifyAtClosing } from '../../reports/dip/yearly.ts'
 import {
   moneyFiles,
   statementFiles,
@@ -67,6 +68,7 @@ async function close(ctx: Context, client: Client): Promise<void> {
   if (await holds(ctx, moneyMoves)) return
   if ((await findBlockers(ctx, userId)).length > 0) return
 
+  await certifyAtClosing(ctx, userId)
   const attachment = (await holds(ctx, hadMoney(userId)))
     ? attached(await moneyFiles(ctx, client))
     : undefined

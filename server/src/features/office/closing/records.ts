@@ -33,6 +33,7 @@ export const ERASED: Record<string, Erasure<Leaving>> = {
   alert_checks: herRows,
   confirmations: herRows,
   devices: herRows,
+  dip_elsewhere: herRows,
   email_changes: herRows,
   goals_behind: ({ userId }) =>
     sql`delete from goals_behind where goal_id in (select id from goals where user_id = ${userId})`,
@@ -64,6 +65,10 @@ export const KEPT: Record<string, Erasure<Expired> | typeof FIGURES> = {
   corrected_goals: FIGURES,
   corrections_due: FIGURES,
   detail_changes: herRows,
+  // The day on which it unlocks tells her age.
+  dip_contracts: ({ userId }) =>
+    sql`update dip_contracts set unlocks_on = null where user_id = ${userId}`,
+  dip_documents: herRows,
   filed_payments: ({ userId }) => sql`
     update filed_payments set name = '', iban = ''
     where status <> 'filed' and (user_id = ${userId} or id in (${herTransfers(userId)}))`,
@@ -107,6 +112,7 @@ export const NOT_HERS: string[] = [
   'corrections',
   'custody_positions',
   'cut_offs',
+  'dip_limits',
   'documents',
   'expected_movements',
   'expected_splits',

@@ -13,10 +13,10 @@ import { goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import { readProfile } from '../../people/profile/profile.ts'
+import { withdrawOwn } from '../../saving/dip/ending.ts'
 import { deleteGoal } from '../../saving/goals/service.ts'
 import { findGoals } from '../../saving/goals/store.ts'
 import { lockSaver } from '../../saving/questionnaire/saver.ts'
-import { createWithdrawal } from '../../saving/withdrawals/service.ts'
 import { findBlockers } from './blockers.ts'
 
 /** Her goals that still take money: neither closed nor being paid out. */
@@ -63,7 +63,7 @@ export async function startClosing(
   if (blocker) throw new Problem(409, blocker.code, blocker.text)
   for (const { goalId, book } of await goalsGoingOn(ctx, userId)) {
     if (holdsNothing(book)) await deleteGoal(ctx, userId, goalId)
-    else await createWithdrawal(ctx, { userId, goalId }, 'all')
+    else await withdrawOwn(ctx, { userId, goalId }, 'all')
   }
   await ctx.db
     .updateTable('recurringPlans')

@@ -50,7 +50,7 @@ async function readSettings(ctx: Context): Promise<TradingSettings> {
   }
 }
 
-function change<T>(
+export function changeSetting<T>(
   outer: Context,
   staffId: string,
   setting: Setting<T>,
@@ -168,7 +168,7 @@ export const settingsRoutes: Routes = (api, outer) => {
       },
     },
     async ({ body, staffId }) => {
-      await change(outer, staffId, DRIFT_THRESHOLD, body.driftThreshold)
+      await changeSetting(outer, staffId, DRIFT_THRESHOLD, body.driftThreshold)
       return readSettings(outer)
     }
   )
@@ -185,7 +185,7 @@ export const settingsRoutes: Routes = (api, outer) => {
     },
     async ({ body, staffId }) => {
       const saved = await readSetting(outer.db, ASSUMPTIONS)
-      await change(outer, staffId, ASSUMPTIONS, { ...saved, ...body })
+      await changeSetting(outer, staffId, ASSUMPTIONS, { ...saved, ...body })
       return readSettings(outer)
     }
   )

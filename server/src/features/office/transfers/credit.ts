@@ -2,12 +2,14 @@ import { MAX_PAYMENT, MIN_PAYMENT } from '@autoinvest/contract/common'
 import type { QueueReason } from '@autoinvest/contract/transfers'
 import { CROWN, type Money, moneyText } from '@autoinvest/core/money/amounts'
 import { depositAll } from '@autoinvest/core/portfolio/investing'
+import { isInDip } from '@autoinvest/core/dip/lock'
 import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
 import { given, insertMany, twoAtOnce, updateMany } from '../../../db/bulk.ts'
 import { bulkId } from '../../../db/ids.ts'
 import type { Tables } from '../../../db/tables.ts'
+import type { GoalBook } from '../../books/load.ts'
 import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
 import {
@@ -19,6 +21,7 @@ import {
   isForAny,
   keyOf,
   type Payee,
+  type Payees,
   readPayees,
 } from '../../saving/split/payees.ts'
 
@@ -33,6 +36,7 @@ export type Credit = Pick<
 /** The credits that bear one symbol. */
 interface Paying extends Payee {
   credits: Credit[]
+  isEmployers: boolean
 }
 
 interface Payment extends Payee {
@@ -85,9 +89,19 @@ async function readExpected(ctx: Context, payees: Payee[]) {
  * of its amount; failing that the newest bank order, for what really came.
  */
 function paymentsFor(
-  { goalId, userId, credits }: Paying,
+  { goalId, userId, credits, isEmployers }: Paying,
   expected: Awaited<ReturnType<typeof readExpected>>
 ): Payment[] {
+  // Her employer's money pays no order of hers.
+  if (isEmployers)
+    return credits.map(({ amount }) => ({
+      id: bulkId(),
+      userId,
+      goalId,
+      method: 'employer',
+      amount,
+      announced: false,
+    }))
   const key = keyOf({ userId, goalId })
   const announced = expected.announced.get(key) ?? []
   const exact = credits.map(({ amount }) => {
@@ -150,13 +164,21 @@ async function storePaid(ctx: Context, payments: Payment[]): Promise<void> {
   )
 }
 
+/** An employer's symbol takes money only while its DIP contract runs. */
+const accepts = (
+  { takesMoney, goals }: Payees<GoalBook>,
+  payee: Paying
+): boolean =>
+  takesMoney(payee) &&
+  (!payee.isEmployers || isInDip(goals.get(payee.goalId!)!))
+
 async function creditGoals(outer: Context, batch: Paying[]): Promise<void> {
   await changePayees(outer, batch, async (locked, ctx) => {
     const expected = await readExpected(ctx, batch)
     const shared: SharedDeposit[] = []
     const paid = batch.flatMap(payee => {
       const { userId, goalId, credits } = payee
-      if (!locked.takesMoney(payee)) {
+      if (!accepts(locked, payee)) {
         for (const credit of credits) credit.reason = 'goal_closed'
         return []
       }
@@ -189,7 +211,7 @@ async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
   const goals = await ctx.db
     .selectFrom('symbols')
     .innerJoin('users', 'users.id', 'symbols.userId')
-    .select(['goalId', 'userId', 'variableSymbol', 'kycStatus'])
+    .select(['goalId', 'userId', 'variableSymbol', 'isEmployers', 'kycStatus'])
     .where('variableSymbol', 'in', sql<string>`(select symbol from ${symbols})`)
     // The order in which books are locked, kept from batch to batch.
     .orderBy('userId')
@@ -200,7 +222,8 @@ async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
   const batches: Paying[][] = []
   let room = 0
   let lastClient = ''
-  for (const { goalId, userId, variableSymbol, kycStatus } of goals) {
+  for (const { variableSymbol, kycStatus, ...payee } of goals) {
+    const { userId } = payee
     const own = bySymbol.get(variableSymbol)!
     const approved = kycStatus === 'approved'
     for (const credit of own)
@@ -211,7 +234,7 @@ async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
       batches.push([])
       room = CREDITS_AT_ONCE
     }
-    batches.at(-1)!.push({ userId, goalId, credits: own })
+    batches.at(-1)!.push({ ...payee, credits: own })
     room -= own.length
     lastClient = userId
   }
@@ -237,8 +260,8 @@ export async function foreseeCredits(
   credits: Credit[]
 ): Promise<void> {
   for (const batch of await batchesOf(ctx, credits)) {
-    const { takesMoney } = await readPayees(ctx, batch)
-    for (const payee of batch.filter(each => !takesMoney(each)))
+    const payees = await readPayees(ctx, batch)
+    for (const payee of batch.filter(each => !accepts(payees, each)))
       for (const credit of payee.credits) credit.reason = 'goal_closed'
   }
 }

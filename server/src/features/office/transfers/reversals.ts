@@ -3,6 +3,7 @@ import { min, sumBy } from '@autoinvest/core/money/decimal'
 import { available } from '@autoinvest/core/portfolio/book'
 import { takesAll } from '@autoinvest/core/portfolio/movement'
 import { type Part, takeBack } from '@autoinvest/core/portfolio/reversing'
+import { isInDip } from '@autoinvest/core/dip/lock'
 import { sql } from 'kysely'
 
 import { type Context, inTransaction } from '../../../context.ts'
@@ -10,6 +11,7 @@ import { isAnyOf } from '../../../db/bulk.ts'
 import { changeGoals, type OpenGoal } from '../../books/operate.ts'
 import { postDebt } from '../../books/shortfalls.ts'
 import { type Notice, notify } from '../../messages/notices/notify.ts'
+import { doubtCertificates } from '../../saving/dip/contract.ts'
 import { restorePlans } from '../../saving/plans/service.ts'
 import { partsOfPayment } from '../../saving/split/pay-in.ts'
 import { settleCovered } from '../payouts/pay.ts'
@@ -24,7 +26,7 @@ export interface Reversed {
   userId: string
 }
 
-/** Locks all of the client's goals, and gives them with the reversed deposit's first. */
+/** Locks all of the client's goals, and gives them with the reversed deposit's first and a DIP's last. */
 async function withGoals<T>(
   outer: Context,
   { userId, goalId }: Reversed,
@@ -42,7 +44,9 @@ async function withGoals<T>(
       work(
         [
           goals.get(goalId)!,
-          ...[...goals.values()].filter(goal => goal.goalId !== goalId),
+          ...[...goals.values()]
+            .filter(goal => goal.goalId !== goalId)
+            .sort((a, b) => Number(isInDip(a)) - Number(isInDip(b))),
         ],
         ctx
       )
@@ -90,6 +94,7 @@ export function takeDepositBack(
       .where('userId', '=', userId)
       .where('status', '=', sql.lit('filed'))
       .execute()
+    await doubtCertificates(ctx.db, userId)
     const got = await partsOfPayment(ctx.db, paymentId)
     const parts = takeBack(goals, {
       id,

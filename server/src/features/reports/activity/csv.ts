@@ -3,8 +3,8 @@ import { Readable } from 'node:stream'
 import type { Transaction } from '@autoinvest/contract/activity'
 import {
   ALL_GOALS,
+  nameOfRow,
   STATUS_NAMES,
-  TYPE_NAMES,
 } from '@autoinvest/contract/activity-words'
 import type { Locale, Text } from '@autoinvest/contract/text'
 import { stringify } from 'csv-stringify/sync'
@@ -33,7 +33,7 @@ type Column = [Text, (row: Transaction, language: Locale) => Cell]
 
 const COLUMNS: Column[] = [
   [{ cs: 'Datum', en: 'Date' }, row => row.date],
-  [{ cs: 'Typ', en: 'Type' }, (row, to) => TYPE_NAMES[row.type][to]],
+  [{ cs: 'Typ', en: 'Type' }, (row, to) => nameOfRow(row)[to]],
   [{ cs: 'Cíl', en: 'Goal' }, (row, to) => row.goalName || ALL_GOALS[to]],
   [{ cs: 'Částka (Kč)', en: 'Amount (CZK)' }, row => figure(row.signedCzk)],
   [{ cs: 'Stav', en: 'Status' }, (row, to) => STATUS_NAMES[row.status][to]],

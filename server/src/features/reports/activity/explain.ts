@@ -38,6 +38,7 @@ export const METHODS: Record<NonNullable<MovementRow['method']>, Text> = {
   bank_order: { cs: 'převodem', en: 'by bank transfer' },
   pay_later: { cs: 'odloženou platbou', en: 'by pay-later' },
   standing_order: { cs: 'trvalým příkazem', en: 'by standing order' },
+  employer: { cs: 'od zaměstnavatele', en: 'from your employer' },
 }
 
 const DEPOSIT_OUTCOMES = {

@@ -143,6 +143,7 @@ export function presentMovement(row: MovementRow, viewer: Viewer): Transaction {
     signedCzk: moneyText(counts ? signed(row) : 0n),
     status: statusOf(row, viewer),
     ...goalOf(row, viewer),
+    ...(row.method === 'employer' && { byEmployer: true }),
     progress: progressOf(row, viewer),
     trade: null,
   }

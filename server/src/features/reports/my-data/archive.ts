@@ -23,6 +23,20 @@ const CSV_FILTERS = {
 /** A PDF is packed already. */
 const asItIs = (file: Uint8Array): Zippable[string] => [file, { level: 0 }]
 
+async function dipFiles({ db }: Context, userId: string): Promise<Zippable> {
+  const rows = await db
+    .selectFrom('dipDocuments')
+    .select(['id', 'year', 'kind', 'file'])
+    .where('userId', '=', userId)
+    .execute()
+  return Object.fromEntries(
+    rows.map(({ id, year, kind, file }) => [
+      `dip/${year}-${kind}-${id.slice(-4)}.pdf`,
+      asItIs(file),
+    ])
+  )
+}
+
 export async function statementFiles(
   { db }: Context,
   userId: string,
@@ -45,7 +59,10 @@ export async function moneyFiles(
   caller: Caller
 ): Promise<Zippable> {
   const { userId, locale } = caller
-  const files = await statementFiles(ctx, userId)
+  const files = {
+    ...(await statementFiles(ctx, userId)),
+    ...(await dipFiles(ctx, userId)),
+  }
   for (const [name, filter] of Object.entries(CSV_FILTERS)) {
     const scope = await scopeOf(ctx, userId, activityFilter.parse(filter))
     files[name] = await buffer(csvOf(ctx, scope, locale))

@@ -67,9 +67,35 @@ async function saving({ db }: Context, userId: string): Promise<object> {
     goals: await db
       .selectFrom('goals')
       .select(['id', 'name', 'type', 'targetAmount as targetCzk', 'targetDate'])
-      .select(['family', 'riskLevel', 'variableSymbol', 'status', 'createdAt'])
+      .select([
+        'family',
+        'riskLevel',
+        'variableSymbol',
+        'dipId',
+        'status',
+        'createdAt',
+      ])
       .where('userId', '=', userId)
       .orderBy('id')
+      .execute(),
+    dipContracts: await db
+      .selectFrom('dipContracts')
+      .select([
+        'id',
+        'acceptedAt',
+        'openedOn',
+        'unlocksOn',
+        'endedOn',
+        'employerSymbol',
+      ])
+      .where('userId', '=', userId)
+      .orderBy('id')
+      .execute(),
+    deductedElsewhere: await db
+      .selectFrom('dipElsewhere')
+      .select(['year', 'amount as amountCzk'])
+      .where('userId', '=', userId)
+      .orderBy('year')
       .execute(),
     plans: await db
       .selectFrom('recurringPlans')

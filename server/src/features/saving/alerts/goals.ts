@@ -5,6 +5,7 @@ import { chanceOf } from '@autoinvest/core/advice/projection'
 import { type Track, trackOf } from '@autoinvest/core/advice/track'
 import { behindAfter } from '@autoinvest/core/alerts/behind'
 import { crowns, type Money, moneyText } from '@autoinvest/core/money/amounts'
+import { isLocked } from '@autoinvest/core/dip/lock'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
@@ -50,7 +51,8 @@ export function goalAlert(
   })
   const lacks = (goal.targetAmount ?? 0n) - value
   if (value === 0n) return null
-  if (dateHasCome(goal, terms.today))
+  // Its words invite a withdrawal, so it waits until there can be one.
+  if (dateHasCome(goal, terms.today) && !isLocked(held, terms.today))
     return {
       kind: 'goal_date',
       ...about(goal.targetDate),

@@ -9,6 +9,7 @@ import { available, freeCash, freeLines } from '@autoinvest/core/portfolio/book'
 import { hasDrifted } from '@autoinvest/core/portfolio/planner'
 import { rehearseWithdrawal } from '@autoinvest/core/portfolio/rehearsal'
 import { soldBy, type TaxPosition } from '@autoinvest/core/tax/position'
+import { isLocked } from '@autoinvest/core/dip/lock'
 
 import type { Context } from '../../../context.ts'
 import { readSetting } from '../../../db/settings.ts'
@@ -57,7 +58,9 @@ export async function saleInFall(
   const [gentlest] = others
     .filter(
       other =>
-        staysOpen(other) && available(other.book, other.desk.quotes) >= amount
+        staysOpen(other) &&
+        !isLocked(other, other.desk.day) &&
+        available(other.book, other.desk.quotes) >= amount
     )
     .map(other => ({
       other,

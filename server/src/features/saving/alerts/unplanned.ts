@@ -15,7 +15,7 @@ import { keyOf, type Payee } from '../split/payees.ts'
 /** Recent rows of `payments` that no plan expected. */
 export function isUnplanned(ctx: Context): RawBuilder<boolean> {
   const from = addDays(today(ctx), -REGULAR_WITHIN_DAYS)
-  return sql`status = 'paid' and plan_id is null and method <> 'standing_order'
+  return sql`status = 'paid' and plan_id is null and method <> 'standing_order' and method <> 'employer'
     and created_at >= ${pragueInstant(from, '00:00')}`
 }
 

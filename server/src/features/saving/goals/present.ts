@@ -19,6 +19,7 @@ import {
 } from '@autoinvest/core/portfolio/book'
 import type { Weight } from '@autoinvest/core/portfolio/fund'
 import { goalValue, holdingValue } from '@autoinvest/core/portfolio/valuation'
+import { isInDip, isLocked } from '@autoinvest/core/dip/lock'
 
 import type { LiveMarket } from '../../market/live.ts'
 import { modelFor, wishOf } from './choose.ts'
@@ -72,6 +73,9 @@ export function presentGoal(
     brake: goal.brake,
     landing: goal.landing,
     crownShare: tenthsText(goal.crownTenths),
+    dip: isInDip(goal),
+    dipId: goal.dipId,
+    locked: isLocked(goal, market.day),
     modelId: model.id,
     status: goal.status,
     variableSymbol: goal.kycStatus === 'approved' ? goal.variableSymbol : null,

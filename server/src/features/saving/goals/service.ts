@@ -15,6 +15,8 @@ import { changeGoal, openBook, readGoal } from '../../books/operate.ts'
 import { tellMissedFees } from '../../market/coming-fees.ts'
 import { liveMarket } from '../../market/live.ts'
 import { refuseIfClosing } from '../../people/profile/closing.ts'
+import { joinDip } from '../dip/contract.ts'
+import { checkDipEdit } from '../dip/refusals.ts'
 import { cancelPlans } from '../plans/service.ts'
 import { lockSaver, requireSaver } from '../questionnaire/saver.ts'
 import {
@@ -95,7 +97,8 @@ export function createGoal(
       })
     }
     const goal = { ...choices, id: uuid(), userId, createdAt: ctx.clock.now() }
-    await insertGoal(ctx.db, goal)
+    const dipId = asked.dip ? await joinDip(ctx, goal) : null
+    await insertGoal(ctx.db, { ...goal, dipId })
     await openBook(ctx, goal)
     await tellMissedFees(ctx, userId)
     return showGoal(ctx, userId, goal.id)
@@ -121,6 +124,7 @@ export function editGoal(
       }
       const saver = await requireSaver(ctx.db, userId)
       const market = await liveMarket(ctx)
+      checkDipEdit(goal, asked, market.day)
       const chosen = choose(before, asked, saver, market)
       retarget(goal.book, goal.desk, market.targetFor(chosen))
       await ctx.db

@@ -1,7 +1,9 @@
+import type { DipTie } from '@autoinvest/core/dip/lock'
 import { type Insertable, type Selectable, sql } from 'kysely'
 
 import type { Db, Tables } from '../../../db/tables.ts'
 import { notFound } from '../../../problem.ts'
+import { DIP_TIE } from '../../books/load.ts'
 import { AT_CHECKOUT } from '../payments/payment.ts'
 import { freshSymbol } from '../payments/symbols.ts'
 import type { Payee } from '../split/payees.ts'
@@ -9,6 +11,7 @@ import type { Payee } from '../split/payees.ts'
 export type StoredGoal = Selectable<Tables['goals']> &
   Pick<Selectable<Tables['users']>, 'kycStatus'> & {
     hasOpenCheckout: boolean
+    dip: DipTie | null
   }
 
 // An unpaid bank order counts nowhere, so it holds nothing up.
@@ -26,7 +29,7 @@ export function findGoals(
     .selectFrom('goals')
     .innerJoin('users', 'users.id', 'goals.userId')
     .selectAll('goals')
-    .select(['kycStatus', hasOpenCheckout.as('hasOpenCheckout')])
+    .select(['kycStatus', DIP_TIE, hasOpenCheckout.as('hasOpenCheckout')])
     .where('userId', '=', userId)
     .where('deletedAt', 'is', null)
     .$if(goalId !== undefined, query => query.where('goals.id', '=', goalId!))

@@ -5,6 +5,7 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { showMoney } from '@autoinvest/core/money/display'
 import { bringInStep, calmFrom } from '@autoinvest/core/portfolio/moving'
 import { goalValue } from '@autoinvest/core/portfolio/valuation'
+import { onOneSide } from '@autoinvest/core/dip/lock'
 import type * as z from 'zod'
 
 import type { Context } from '../../../context.ts'
@@ -13,15 +14,16 @@ import { show } from '../../../files/pdf/show.ts'
 import { Problem } from '../../../problem.ts'
 import { staysOpen } from '../../books/load.ts'
 import type { OpenGoal } from '../../books/operate.ts'
+import { crossesBorder } from '../dip/refusals.ts'
 import { goalClosed } from '../payments/fundable.ts'
 
 export type AskedMove = z.output<typeof newMove>
 
 /** Whether anything may ever move between two goals of one client. Offers ask it too. */
 export const mayMoveBetween = (
-  from: Pick<OpenGoal, 'active' | 'book'>,
-  to: Pick<OpenGoal, 'active' | 'book'>
-): boolean => staysOpen(from) && staysOpen(to)
+  from: Pick<OpenGoal, 'active' | 'book' | 'dip'>,
+  to: Pick<OpenGoal, 'active' | 'book' | 'dip'>
+): boolean => staysOpen(from) && staysOpen(to) && onOneSide(from, to)
 
 /** The day by which the source's orders have filled and its withdrawals are paid. */
 async function busyUntil({ db }: Context, goal: OpenGoal): Promise<Day | null> {
@@ -57,6 +59,7 @@ export async function checkMove(
   to: OpenGoal,
   { amountCzk }: AskedMove
 ): Promise<void> {
+  if (!onOneSide(from, to)) throw crossesBorder()
   if (!mayMoveBetween(from, to)) throw goalClosed()
   const possibleOn = await busyUntil(ctx, from)
   if (possibleOn) throw notYet(possibleOn)

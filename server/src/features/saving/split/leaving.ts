@@ -20,7 +20,8 @@ export async function tellShareEnded(
   const others = await loadBooks(ctx, { goalIds })
   const left = sharingAmong(
     new Map(others.map(one => [one.goalId, one])),
-    shares
+    shares,
+    today(ctx)
   )
   await notify(ctx, [
     {

@@ -1,6 +1,6 @@
 import { type RawBuilder, sql } from 'kysely'
 
-import type { Context } from '../../../context.ts'
+import { type Context, today } from '../../../context.ts'
 import { isAnyOf } from '../../../db/bulk.ts'
 import { notFound } from '../../../problem.ts'
 import { type GoalBook, loadBooks, staysOpen } from '../../books/load.ts'
@@ -59,7 +59,7 @@ async function payeesAmong<Goal extends GoalBook>(
 ): Promise<Payees<Goal>> {
   const shares = await readShares(ctx.db, sharers(payees))
   const sharing = (userId: string): Sharing<Goal>[] =>
-    sharingAmong(goals, shares.get(userId) ?? [])
+    sharingAmong(goals, shares.get(userId) ?? [], today(ctx))
   return {
     goals,
     sharing,

@@ -1,7 +1,8 @@
-import { type Money, type Share, WHOLE } from '@autoinvest/core/money/amounts'
-import { split } from '@autoinvest/core/money/split'
+import type { Day } from '@autoinvest/core/calendar/days'
+import { isLocked } from '@autoinvest/core/dip/lock'
+import type { Money, Share } from '@autoinvest/core/money/amounts'
 import { available } from '@autoinvest/core/portfolio/book'
-import type { Taker } from '@autoinvest/core/portfolio/sharing'
+import { sharesTakenOver, type Taker } from '@autoinvest/core/portfolio/sharing'
 import type { Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import { isAnyOf } from '../../../db/bulk.ts'
@@ -17,6 +18,7 @@ interface StoredShare {
 /** A goal that takes a part of its client's payments for all goals. */
 export interface Sharing<Goal> extends StoredShare {
   goal: Goal
+  ownShareOnly: boolean
 }
 
 /** By client, the oldest goal first. */
@@ -35,30 +37,30 @@ export async function readShares(
   return Map.groupBy(rows, row => row.userId)
 }
 
-/** The open goals take over the shares of the others, in proportion. */
+/** The open goals take over the shares of the others, in proportion. A locked DIP's never grows. */
 export function sharingAmong<Goal extends GoalBook>(
   goals: ReadonlyMap<string, Goal>,
-  shares: readonly StoredShare[]
+  shares: readonly StoredShare[],
+  day: Day
 ): Sharing<Goal>[] {
   const open = shares.flatMap(stored => {
     const goal = goals.get(stored.goalId)
-    return goal && staysOpen(goal) ? { ...stored, goal } : []
+    return goal && staysOpen(goal)
+      ? { ...stored, goal, ownShareOnly: isLocked(goal, day) }
+      : []
   })
-  if (open.length === 0) return []
-  const scaled = split(
-    WHOLE,
-    open.map(each => each.share)
-  )
+  const scaled = sharesTakenOver(open)
   return open.map((each, at) => ({ ...each, share: scaled[at]! }))
 }
 
 /** How a goal takes part, in real payments and in outlooks alike. Money on its way out is not its own. */
 export function takerOf(
-  { goal, share, targetAmount }: Sharing<GoalBook>,
+  { goal, share, targetAmount, ownShareOnly }: Sharing<GoalBook>,
   quotes: Quotes
 ): Taker {
   return {
     share,
+    ownShareOnly,
     lacks:
       targetAmount === null
         ? null

@@ -7,6 +7,7 @@ import { suggestShares } from '@autoinvest/core/advice/suggested-shares'
 import type { Money } from '@autoinvest/core/money/amounts'
 
 import type { Context } from '../../../context.ts'
+import { withDipNeed } from '../dip/need.ts'
 import { readOwnExpectations } from '../goals/expected.ts'
 import { czk } from '../goals/present.ts'
 import { readProspects } from '../goals/prospects.ts'
@@ -20,7 +21,7 @@ export async function suggestSplit(
   const { goals, terms } = await readProspects(ctx, userId, readOwnExpectations)
   const suggested = suggestShares(
     inCrowns(monthly),
-    goals,
+    await withDipNeed(ctx, goals),
     terms,
     MAX_SPLIT_GOALS
   )

@@ -145,7 +145,7 @@ export async function listWithdrawals(
         feeCzk: reason.feeTaken,
         all: reason.all,
         status,
-        canCancel: status === 'requested',
+        canCancel: status === 'requested' && !row.endsDip,
         sold: isSold(row.stage),
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,

@@ -8,8 +8,8 @@ import {
 import type { Routes } from '../../../http/api.ts'
 import { once } from '../../../http/idempotency.ts'
 import { spendConfirmation } from '../../people/auth/confirmations.ts'
+import { withdrawOwn } from '../dip/ending.ts'
 import { findWithdrawal, listWithdrawals } from './list.ts'
-import { createWithdrawal } from './service.ts'
 import { takeBackWithdrawal } from './take-back.ts'
 
 export const withdrawalRoutes: Routes = (api, outer) => {
@@ -23,14 +23,14 @@ export const withdrawalRoutes: Routes = (api, outer) => {
       },
     },
     async (request, reply) => {
-      const { goalId, amountCzk, fromCrowns } = request.body
+      const { goalId, amountCzk } = request.body
       const made = await once(outer, request, async ctx => {
         await spendConfirmation(ctx, request)
-        const id = await createWithdrawal(
+        const id = await withdrawOwn(
           ctx,
           { userId: request.userId, goalId },
           amountCzk ?? 'all',
-          fromCrowns
+          request.body
         )
         return findWithdrawal(ctx, request, id)
       })
