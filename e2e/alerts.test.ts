@@ -12,7 +12,8 @@ test('a full goal offers its surplus on Home, and an alert can be dismissed', as
     targetAmount: 30_000,
     targetDate: '2028-03-01',
   })
-  await app.sandbox.advance(2)
+  // A whole week, so that the next test's prices move on trading days too.
+  await app.sandbox.advance(7)
   const page = await app.open('/', { client })
   const alert = page.getByText('“Rezerva” has reached its target').first()
   await alert.click()

@@ -95,7 +95,7 @@ export const hasToDeclare = (
 export function taxAnswer(figures: ReturnFigures, locale: Locale): string {
   if (!hasToDeclare(figures))
     return {
-      cs: 'Od nás nemáte nic k přiznání.',
+      cs: 'Od nás nemusíte do daňového přiznání nic uvádět.',
       en: 'You have nothing to declare from us.',
     }[locale]
   const [gain, income, expense, interest] = [

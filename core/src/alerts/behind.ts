@@ -1,3 +1,4 @@
+import type { Outcomes } from '../advice/projection.ts'
 import type { Track } from '../advice/track.ts'
 import { addMonths, type Day } from '../calendar/days.ts'
 
@@ -17,4 +18,17 @@ export function behindAfter(
   if (track !== 'offTrack') return null
   const since = before?.since ?? today
   return { since, told: addMonths(since, 1) <= today }
+}
+
+/** A chance of 35 % lies 0.385 standard deviations above the middle, and 65 % as far below. */
+const [NEARLY, FULLY] = [0.3, 0.45]
+
+/** Whether a spell may have begun or ended, by one outcome in place of a whole chance. */
+export function mayHaveTurned(
+  told: boolean | null,
+  outcomes: Outcomes,
+  target: number
+): boolean {
+  if (told === null) return outcomes(NEARLY) < target
+  return outcomes(told ? -NEARLY : FULLY) >= target
 }

@@ -9,7 +9,7 @@ export interface AlertTables {
   goalsBehind: { goalId: string; since: Day; told: boolean }
   /** Clients who may have to be told something, until a worker has looked. */
   alertChecks: {
-    subject: 'goals' | 'fall' | 'payments' | 'sales' | 'year'
+    subject: 'goals' | 'outlooks' | 'fall' | 'payments' | 'sales' | 'year'
     userId: string
   }
 }

@@ -7,6 +7,7 @@ import { fund, makeGoal } from '../../../test/funded-goal.ts'
 import { useSandbox } from '../../../test/sandbox.ts'
 import { today } from '../../context.ts'
 import { verifyBooks } from '../../features/books/verify.ts'
+import { screenOutlooks } from '../../features/saving/alerts/outlooks.ts'
 
 const box = useSandbox({ now: '2027-10-04T08:00:00Z' })
 
@@ -116,6 +117,19 @@ test('speaks once of a goal that is reached, behind or due, and of money with no
     'goal_date',
     'goal_reached',
   ])
+})
+
+test('the monthly look finds a goal that has slipped, and one that has recovered', async () => {
+  const client = await box.client()
+  const goal = await funded(client, 10_000, { targetAmount: crowns(10_100), targetDate: '2035-01-10' })
+  const spell = async targetAmount => {
+    await client.patch(`/goals/${goal.id}`, { targetAmount })
+    await screenOutlooks(box.ctx, [client.id])
+    return box.ctx.db.selectFrom('goalsBehind').select('told').where('goalId', '=', goal.id).execute()
+  }
+  expect(await spell(10_200)).toEqual([])
+  expect(await spell(90_000)).toEqual([{ told: false }])
+  expect(await spell(10_200)).toEqual([])
 })
 
 test('speaks once of a fall, and shows what a sale in it makes final', async () => {

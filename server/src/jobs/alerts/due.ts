@@ -1,3 +1,4 @@
+import type { NoticeKind } from '@autoinvest/contract/notices'
 import { REGULAR_AFTER } from '@autoinvest/core/alerts/regular-money'
 import {
   addDays,
@@ -6,12 +7,12 @@ import {
   yearOf,
 } from '@autoinvest/core/calendar/days'
 import { pragueInstant } from '@autoinvest/core/calendar/prague'
-import { ownMoney, TERM_NAMES, TERMS } from '@autoinvest/core/ledger/terms'
 import { crowns } from '@autoinvest/core/money/amounts'
 import { type RawBuilder, sql } from 'kysely'
 
 import type { Context } from '../../context.ts'
 import { NEAR_ENOUGH } from '../../features/saving/alerts/goals.ts'
+import { WRITTEN_VALUE } from '../../features/saving/alerts/outlooks.ts'
 import { isUnplanned } from '../../features/saving/alerts/unplanned.ts'
 
 /** The days since the last look: after `since`, up to `day`. */
@@ -26,29 +27,23 @@ const TURNS = 28
 /** A goal so large that the sales for its fee alone may come near the tax limit. */
 const LARGE = crowns(1_000_000)
 
-/** As of the day when its book was last written: its last movement, or the month's turn. */
-const VALUE = sql`(gain + ${sql.join(
-  TERM_NAMES.filter(term => TERMS[term].isOwn).map(
-    term =>
-      sql`${sql.lit(Number(ownMoney(term, 1n)))} * ${sql.ref(TERMS[term].total)}`
-  ),
-  sql` + `
-)})`
-
 function hasTurn({ since, day }: Stretch, column: string): RawBuilder<boolean> {
   const length = Math.min(31, daysBetween(since, day))
   const dates = Array.from({ length }, (_, back) =>
     sql.lit(Number(addDays(day, -back).slice(8)))
   )
-  return sql`get_byte(uuid_send(${sql.ref(column)}), 15) % ${sql.lit(TURNS)} + 1 in (${sql.join(dates)})`
+  return sql`(uuid_hash(${sql.ref(column)}) & 65535) % ${sql.lit(TURNS)} + 1 in (${sql.join(dates)})`
 }
 
-/** Notes who has sold for more than a fee, and gives those clients. */
+/** Who has sold for more than a fee, and when. */
 const sellers = ({ since, day }: Stretch): RawBuilder<unknown> => sql`
   select user_id, filled_on as date from orders
   where status = 'filled' and side = 'sell' and reason <> 'fee' and filled_on > ${since} and filled_on <= ${day}
   union select user_id, date from ledger where kind = 'redemption' and date > ${since}
     and exists (select from run_days where date > ${since} and market->'fundEvents' is not null)`
+
+const isUntold = (kind: NoticeKind, column: string): RawBuilder<boolean> => sql`not exists (
+  select from notices where user_id = seen.user_id and key = ${`${kind}:`} || seen.id || '/' || ${sql.ref(column)})`
 
 /**
  * Lists the clients who may have to be told something, without reading a book
@@ -71,17 +66,16 @@ export async function listChecks(
       on conflict do nothing
     ),
     seen as (
-      select id, goals.user_id, target_amount, target_date, created_at, ${VALUE} as value,
+      select id, goals.user_id, target_amount, target_date, created_at, ${WRITTEN_VALUE} as value,
         ${hasTurn(stretch, 'goals.user_id')} as has_turn
       from goals join books on goal_id = id where status = 'active' and deleted_at is null
     )
     insert into alert_checks (subject, user_id)
     select subject, user_id from seen, lateral (values
       ('goals', case
-        when target_date <= ${day} then target_date > ${since} or has_turn
-        when value + ${NEAR_ENOUGH} >= target_amount then not exists (
-          select from notices where user_id = seen.user_id and key = 'goal_reached:' || seen.id || '/' || target_amount)
-        else target_date is not null and target_amount is not null and (has_turn or created_at >= ${newSince}) end),
+        when target_date <= ${day} then value > 0 and ${isUntold('goal_date', 'target_date')}
+        else value + ${NEAR_ENOUGH} >= target_amount and ${isUntold('goal_reached', 'target_amount')} end),
+      ('outlooks', target_date > ${day} and target_amount is not null and (has_turn or created_at >= ${newSince})),
       ('sales', has_turn and value > ${LARGE})
     ) checks (subject, is_due)
     where is_due and (has_turn or created_at >= ${newSince} or value + ${NEAR_ENOUGH} >= target_amount

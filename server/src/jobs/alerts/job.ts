@@ -9,6 +9,7 @@ import { tellOfLimit, tellOfYear } from '../../features/reports/tax/notices.ts'
 import { tellOfFall } from '../../features/saving/alerts/fall.ts'
 import { tellOfGoals } from '../../features/saving/alerts/goals.ts'
 import { WATCH, watchUntil } from '../../features/saving/alerts/market.ts'
+import { screenOutlooks } from '../../features/saving/alerts/outlooks.ts'
 import { tellOfUnplanned } from '../../features/saving/alerts/unplanned.ts'
 import { RUNS_AT } from '../daily-run/run.ts'
 import type { Job } from '../job.ts'
@@ -21,6 +22,7 @@ type Teller = (ctx: Context, userIds: string[]) => Promise<void>
 const TELLERS: Record<Subject, Teller> = {
   fall: tellOfFall,
   goals: tellOfGoals,
+  outlooks: screenOutlooks,
   sales: tellOfLimit,
   payments: tellOfUnplanned,
   year: tellOfYear,

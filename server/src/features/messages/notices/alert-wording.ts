@@ -78,7 +78,7 @@ const WORDING: Record<AlertKind, Wording> = {
   }),
   goal_date: parts => ({
     title: {
-      cs: `Cíl „${parts.goal}“ má termín`,
+      cs: `Nastal termín cíle „${parts.goal}“`,
       en: `The date of “${parts.goal}” has come`,
     },
     text: parts.facts.lacksCzk
@@ -144,11 +144,11 @@ const WORDING: Record<AlertKind, Wording> = {
         },
         Number(taxableGainCzk) > 0
           ? {
-              cs: `Když se to stalo, činil u nás ${money('taxableGainCzk')}.`,
+              cs: `V den překročení to u nás bylo ${money('taxableGainCzk')}.`,
               en: `When that happened, it was ${money('taxableGainCzk')} with us.`,
             }
           : {
-              cs: 'Když se to stalo, žádný takový zisk jste u nás neměli.',
+              cs: 'V den překročení jste u nás žádný takový zisk neměli.',
               en: 'When that happened, you had no such gain with us.',
             },
         {
