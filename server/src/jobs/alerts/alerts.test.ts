@@ -121,11 +121,18 @@ test('speaks once of a goal that is reached, behind or due, and of money with no
 
 test('the monthly look finds a goal that has slipped, and one that has recovered', async () => {
   const client = await box.client()
-  const goal = await funded(client, 10_000, { targetAmount: crowns(10_100), targetDate: '2035-01-10' })
+  const goal = await funded(client, 10_000, {
+    targetAmount: crowns(10_100),
+    targetDate: '2035-01-10',
+  })
   const spell = async targetAmount => {
     await client.patch(`/goals/${goal.id}`, { targetAmount })
     await screenOutlooks(box.ctx, [client.id])
-    return box.ctx.db.selectFrom('goalsBehind').select('told').where('goalId', '=', goal.id).execute()
+    return box.ctx.db
+      .selectFrom('goalsBehind')
+      .select('told')
+      .where('goalId', '=', goal.id)
+      .execute()
   }
   expect(await spell(10_200)).toEqual([])
   expect(await spell(90_000)).toEqual([{ told: false }])

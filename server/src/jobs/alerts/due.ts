@@ -42,7 +42,10 @@ const sellers = ({ since, day }: Stretch): RawBuilder<unknown> => sql`
   union select user_id, date from ledger where kind = 'redemption' and date > ${since}
     and exists (select from run_days where date > ${since} and market->'fundEvents' is not null)`
 
-const isUntold = (kind: NoticeKind, column: string): RawBuilder<boolean> => sql`not exists (
+const isUntold = (
+  kind: NoticeKind,
+  column: string
+): RawBuilder<boolean> => sql`not exists (
   select from notices where user_id = seen.user_id and key = ${`${kind}:`} || seen.id || '/' || ${sql.ref(column)})`
 
 /**
@@ -91,6 +94,7 @@ export async function listChecks(
   for (const subject of everyone)
     await sql`
       insert into alert_checks (subject, user_id)
-      select distinct ${subject}::text, user_id from books where deposited > 0
+      select distinct ${subject}::text, user_id from books join users on id = user_id
+      where deposited > 0 and closed_at is null
       on conflict do nothing`.execute(ctx.db)
 }

@@ -16,15 +16,24 @@ import { tellOfGoals } from './goals.ts'
 /** A goal's value when its row of `books` was last written, at most a month ago. */
 export const WRITTEN_VALUE = sql<Money>`(gain + ${sql.join(
   TERM_NAMES.filter(term => TERMS[term].isOwn).map(
-    term => sql`${sql.lit(Number(ownMoney(term, 1n)))} * ${sql.ref(TERMS[term].total)}`
+    term =>
+      sql`${sql.lit(Number(ownMoney(term, 1n)))} * ${sql.ref(TERMS[term].total)}`
   ),
   sql` + `
 )})`
 
-const UNASKED = { name: '', plannedMonthly: null, plannedInitial: null, plannedOn: null }
+const UNASKED = {
+  name: '',
+  plannedMonthly: null,
+  plannedInitial: null,
+  plannedOn: null,
+}
 
 /** The monthly look at dated goals. It reads books only where a rough outlook shows a turn. */
-export async function screenOutlooks(ctx: Context, userIds: string[]): Promise<void> {
+export async function screenOutlooks(
+  ctx: Context,
+  userIds: string[]
+): Promise<void> {
   const { market, terms } = await currentTerms(ctx)
   const goals = await ctx.db
     .selectFrom('goals')
@@ -38,7 +47,10 @@ export async function screenOutlooks(ctx: Context, userIds: string[]): Promise<v
     .where('targetAmount', 'is not', null)
     .where('targetDate', '>', terms.today)
     .execute()
-  const expectationOf = await readExpectations(ctx, goals.map(goal => goal.id))
+  const expectationOf = await readExpectations(
+    ctx,
+    goals.map(goal => goal.id)
+  )
   const turned = goals.filter(goal => {
     const { payments } = expectationOf(goal.id)
     const wish = wishOf({ ...UNASKED, ...goal }, goal.value, payments)
