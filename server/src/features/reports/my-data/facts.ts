@@ -97,6 +97,13 @@ async function saving({ db }: Context, userId: string): Promise<object> {
       .where('userId', '=', userId)
       .orderBy('year')
       .execute(),
+    soldElsewhere: await db
+      .selectFrom('taxYears')
+      .select(['year', 'soldElsewhere as amountCzk'])
+      .where('userId', '=', userId)
+      .where('soldElsewhere', '>', 0n)
+      .orderBy('year')
+      .execute(),
     plans: await db
       .selectFrom('recurringPlans')
       .select(['goalId', 'amount as amountCzk', 'frequency', 'dayOfPeriod'])
