@@ -68,7 +68,11 @@ describe.skipIf(!existsSync(HISTORY))('over real prices', () => {
       months.push(...body.months)
       cursor = body.nextCursor
     }
-    ledger = await box.ctx.db.selectFrom('ledger').selectAll().where('goalId', 'is not', null).execute()
+    ledger = await box.ctx.db
+      .selectFrom('ledger')
+      .selectAll()
+      .where('goalId', 'is not', null)
+      .execute()
   })
   afterAll(() => box.close())
 
