@@ -55,3 +55,24 @@ export function getter(
     return reply.text()
   }
 }
+
+/** Posts JSON with a token, and throws unless it succeeds. */
+export function poster<Reply = unknown>(
+  address: string,
+  token: string,
+  headers: Record<string, string> = {}
+): (path: string, body: object) => Promise<Reply> {
+  return async (path, body) => {
+    const reply = await fetch(`${address}/api${path}`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/json',
+        ...headers,
+      },
+      body: JSON.stringify(body),
+    })
+    if (!reply.ok) throw new Error(`${path} answered ${await reply.text()}`)
+    return (await reply.json()) as Reply
+  }
+}
