@@ -219,15 +219,17 @@ describe('production is the default, and has no stand-ins', () => {
     expect(sandbox.stderr).toContain('This is a production database')
   })
 
-  it('backs up no sandbox or empty database by accident, and tries nothing out on production', async () => {
+  it('backs up no sandbox by accident, takes no empty database for its own, and tries nothing out on production', async () => {
     const file = join(site.folder, 'wrong')
+    const DATABASE_URL = await site.postgres.createDatabase('empty')
+    const verified = await site.run(['verify'], { DATABASE_URL })
+    expect(verified).toMatchObject({ code: 1, stdout: '' })
+    expect(verified.stderr).toContain('nothing of ours')
     const [sandbox, empty, trial] = await Promise.all([
       site.run(['backup', file], {
         DATABASE_URL: site.postgres.url.replace(/postgres$/, 'sandbox'),
       }),
-      site.run(['backup', file], {
-        DATABASE_URL: await site.postgres.createDatabase('empty'),
-      }),
+      site.run(['backup', file], { DATABASE_URL }),
       site.run(['staff', 'add', 'trial@example.com', '--sandbox']),
     ])
     expect(sandbox.stderr).toContain('This is a sandbox, not production')

@@ -8,6 +8,7 @@ import {
   announce,
   type Database,
   existingDatabase,
+  nameOf,
   refuseUnlessMeant,
 } from './chosen-database.ts'
 import { productionConfig } from './environment.ts'
@@ -19,15 +20,23 @@ export async function connect(database: Database): Promise<Connection> {
     : (await import('../db/embedded.ts')).openEmbedded(database.folder)
 }
 
-/** Runs a command on the database, with the clock and settings of its mode. */
+/**
+ * Runs a command on the database, with the clock and settings of its mode. Only
+ * one that `setsUp` takes an empty database, where any check would pass.
+ */
 export async function withDatabase<T>(
-  work: (ctx: Context) => Promise<T>
+  work: (ctx: Context) => Promise<T>,
+  { setsUp = false } = {}
 ): Promise<T> {
   const database = existingDatabase()
   const { db, close } = await connect(database)
   try {
-    const mode =
-      (await modeOf(db)) ?? ('url' in database ? 'production' : 'sandbox')
+    const found = await modeOf(db)
+    if (!found && !setsUp)
+      throw new Error(
+        `There is nothing of ours in ${nameOf(database)}. Check DATABASE_URL. \`autoinvest serve\` sets up a new database.`
+      )
+    const mode = found ?? ('url' in database ? 'production' : 'sandbox')
     refuseUnlessMeant(mode)
     announce(database, mode)
     await migrate(db, console.error)

@@ -99,7 +99,9 @@ export async function importCommand(
   const { applyImport } =
     await import('../../features/office/imports/service.ts')
   const report = await withDatabase(ctx =>
-    applyImport(ctx, { kind, bytes, locale: 'en', ownAccount }, null)
+    applyImport(ctx, { kind, bytes, locale: 'en', ownAccount }, null),
+    // A statement's payments have no goals to go to in a new database.
+    { setsUp: kind !== 'bank' }
   )
   const { sample, ...summary } = report
   if (json) return console.log(JSON.stringify(summary, null, 2))
