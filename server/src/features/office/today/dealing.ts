@@ -13,7 +13,7 @@ import { accountBalance } from '../../books/ledger.ts'
 import { readDebtors } from '../../books/shortfalls.ts'
 import { bookQuotes } from '../broker/positions.ts'
 
-/** What the bank and the custodian should hold for clients. */
+/** What the bank and the custodian should hold. The custodian has the house's units too. */
 export async function readCustody(ctx: Context): Promise<Custody> {
   const { db } = ctx
   const crowns = await sql<{ cash: Money; fees: Money }>`
@@ -22,7 +22,13 @@ export async function readCustody(ctx: Context): Promise<Custody> {
   const unmatched = (await accountBalance(db, 'unmatched')).crowns
   const held = await sql<{ isin: string; ticker: string; units: Units }>`
     select isin, ticker, units
-    from (select isin, sum(units) as units from holdings group by isin) totals
+    from (
+      select isin, sum(units) as units from (
+        select isin, units from holdings
+        union all
+        select isin, units from day_postings where account = 'house' and isin is not null
+      ) owners group by isin having sum(units) <> 0
+    ) totals
     join funds using (isin) order by ticker`.execute(db)
   const quotes = await bookQuotes(ctx)
   const { cash, fees } = crowns.rows[0]!

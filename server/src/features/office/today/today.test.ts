@@ -56,7 +56,8 @@ describe("a dealer's day", () => {
     expect((await read('tickets?tradeOn=2027-01-05')).items).toEqual([])
     const custody = await read('custody')
     expect(custody.bankCzk).toBe('700.00')
-    expect(Number(total(custody.funds, 'valueCzk'))).toBeCloseTo(15_000_00, -1)
+    const { items } = await read('tickets?tradeOn=2027-01-04')
+    expect(total(custody.funds, 'valueCzk')).toBe(total(items, 'amountCzk'))
     const [latest] = (await read('audit?q=halted')).items
     expect(latest).toMatchObject({
       staffEmail: staff.email,
