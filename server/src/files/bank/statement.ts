@@ -38,6 +38,8 @@ export interface Statement {
   balances: { opening: Money; closing: Money } | null
   /** The day of its closing balance, if it gives one. */
   closedOn?: Day
+  /** No sign, column or balance shows that its lines are all money in. */
+  unsigned?: boolean
   /** Debits too. */
   items: StatementItem[]
   /** How many lines were left out because the bank has not booked them. */

@@ -10,6 +10,7 @@ import { Problem } from '../../../problem.ts'
 import { takeInStatements } from '../reconciliation/match.ts'
 import { foresee, type Received } from '../transfers/receive.ts'
 import type { Outcome } from './outcome.ts'
+import { refuseHiddenDebits } from './unsigned.ts'
 
 export interface BankOptions {
   /** The very same file has been imported before. */
@@ -86,8 +87,9 @@ export async function previewStatements(
   options: BankOptions
 ): Promise<Outcome> {
   refuseFutureLines(ctx, statements)
-  const fresh = options.repeated ? [] : await foresee(ctx, statements)
-  return outcomeOf(statements, fresh, options)
+  if (options.repeated) return outcomeOf(statements, [], options)
+  await refuseHiddenDebits(ctx, statements)
+  return outcomeOf(statements, await foresee(ctx, statements), options)
 }
 
 export async function importStatements(
@@ -97,6 +99,7 @@ export async function importStatements(
 ): Promise<Outcome> {
   refuseFutureLines(ctx, statements)
   if (options.repeated) return outcomeOf(statements, [], options)
+  await refuseHiddenDebits(ctx, statements)
   if (namesNoAccount(statements) && !options.ownAccount) {
     const { iban } = ctx.config.dealer
     throw new Problem(422, 'no_account', {

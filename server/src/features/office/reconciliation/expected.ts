@@ -40,16 +40,19 @@ const nets = (movements: ExpectedMovement[]): ExpectedMovement[][] => [
 const totalOf = (movements: ExpectedMovement[]): bigint =>
   sumBy(movements, each => each.amount)
 
+/** By its amount, what one line could settle: a day's net, or one movement. */
+export const choicesOf = (
+  awaited: ExpectedMovement[]
+): Map<bigint, ExpectedMovement[][]> =>
+  Map.groupBy([...nets(awaited), ...awaited.map(each => [each])], totalOf)
+
 /** Settles what these lines pay to the haléř, and gives the other lines. */
 export async function settleExpected(
   ctx: Context,
   lines: Line[]
 ): Promise<Line[]> {
   const awaited = lines.length > 0 ? await awaitedMovements(ctx) : []
-  const choices = Map.groupBy(
-    [...nets(awaited), ...awaited.map(each => [each])],
-    totalOf
-  )
+  const choices = choicesOf(awaited)
   const taken = new Map<ExpectedMovement, Line>()
   const paid = new Map<Line, ExpectedMovement[]>()
   for (const line of lines.filter(each => each.currency === 'CZK')) {

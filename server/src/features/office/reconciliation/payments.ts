@@ -36,7 +36,7 @@ export const undebitedPayments = ({ db }: Context): Promise<Filed[]> =>
 
 /** Among payments of a debit's amount: the one with its account, or lacking that, its symbol. */
 export function payeeOf<Payment extends Payee>(
-  { otherIban, variableSymbol }: Line,
+  { otherIban, variableSymbol }: Pick<Line, 'otherIban' | 'variableSymbol'>,
   payments: Payment[]
 ): Payment | undefined {
   const own = payments.filter(each =>

@@ -131,6 +131,16 @@ describe('against a bank of its own', () => {
     const { id } = await saver.withdraw({ amountCzk: 5000 })
     await pass(2)
     expect((await staff.file()).status).toBe(201)
+    const unsigned = async (amount: string, path = 'bank') =>
+      (
+        await staff.upload(
+          `${path}?ownAccount=true`,
+          `Datum;Částka;VS\n${today(box.ctx)};${amount};${saver.symbol}`
+        )
+      ).body
+    expect((await unsigned('5000')).message).toMatch(/^Line 2: .*no sign/)
+    for (const amount of ['4000', '+5000'])
+      expect(await unsigned(amount, 'bank/preview')).toMatchObject({ read: 1 })
     await send([payout(-5000_00)])
     const { client } = saver
     expect((await client.get(`/withdrawals/${id}`)).body.status).toBe('paid')

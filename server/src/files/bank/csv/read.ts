@@ -189,5 +189,10 @@ export function readBankCsv(text: string): Statement {
     ? apart
     : statementOf(table, items, notes, false)
   if (!statement.balances) refuseUnexplained(whole, meaning, hasDirection)
-  return { ...statement, unbooked: whole.rows.length - rows.length }
+  const hasPlus = rows.some(row => row.cells.amount.startsWith('+'))
+  return {
+    ...statement,
+    unsigned: !statement.balances && !hasDirection && !hasPlus,
+    unbooked: whole.rows.length - rows.length,
+  }
 }
