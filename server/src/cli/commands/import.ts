@@ -98,8 +98,8 @@ export async function importCommand(
   const { withDatabase } = await import('../database.ts')
   const { applyImport } =
     await import('../../features/office/imports/service.ts')
-  const report = await withDatabase(ctx =>
-    applyImport(ctx, { kind, bytes, locale: 'en', ownAccount }, null),
+  const report = await withDatabase(
+    ctx => applyImport(ctx, { kind, bytes, locale: 'en', ownAccount }, null),
     // A statement's payments have no goals to go to in a new database.
     { setsUp: kind !== 'bank' }
   )

@@ -17,10 +17,13 @@ function emailOf(typed: string): string {
 
 export async function add(typed: string, role: StaffRole): Promise<void> {
   const email = emailOf(typed)
-  const { password, totp } = await withDatabase(async ctx => {
-    await checkDataKeys(ctx)
-    return addStaff(ctx, email, role)
-  }, { setsUp: true })
+  const { password, totp } = await withDatabase(
+    async ctx => {
+      await checkDataKeys(ctx)
+      return addStaff(ctx, email, role)
+    },
+    { setsUp: true }
+  )
   console.log(`Added ${email}. These are shown only once:`)
   console.log(`Password: ${password}`)
   console.log(`Authenticator key: ${totp.secret.base32}`)

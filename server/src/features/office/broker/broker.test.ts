@@ -77,6 +77,7 @@ test('savers get the close, and the house the remainder and the costs', async ()
   await nextMorning()
   expect(await saver.value()).toBe('179200.00')
   expect(await houseUnits()).toBe(0.32)
+  expect(Number((await read('custody')).funds[0].units)).toBe(72)
   expect((await read('house/days')).items[0]).toEqual({
     date: '2027-01-04',
     spreadCzk: '-360.00',
@@ -226,4 +227,21 @@ test('after a restore, tickets wait until staff have imported the lost fills', a
   await book(waiting, 'imported')
   await box.play('advance', { minutes: 1 })
   expect(await cutOff()).toBe('buy 40')
+})
+
+test('a lost part of a ticket shows the next morning, and an equal line is not guessed at', async () => {
+  const part = line('buy 10', '25,EUR,0,,')
+  await fills(part)
+  expect((await fills(part, '')).message).toMatch(/^Line 2: An equal fill/)
+  expect(await fills(part, part)).toMatchObject({ added: 1, known: 1 })
+  await nextMorning()
+  const short = async () =>
+    (await differences()).filter(({ kind }) => kind === 'missing_fill')
+  expect(await short()).toMatchObject([{ isin, amountCzk: '12500.00' }])
+  expect(await cutOff()).toBe('')
+  await book((await short())[0], 'unfilled')
+  expect(await short()).toEqual([])
+  expect(await fills(part, '')).toMatchObject({ added: 0, known: 1 })
+  await passTo('2027-01-25', '09:00')
+  expect(await cutOff()).toBe('buy 20')
 })

@@ -25,7 +25,7 @@ import { refuseFutureRows } from '../../market/future-rows.ts'
 import { readFunds } from '../../market/store.ts'
 import { bookFills, lockHouse } from '../broker/fills.ts'
 import { TRADED_UNTIL } from '../broker/traded-until.ts'
-import { recogniseFills } from './known-fills.ts'
+import { recogniseFills, refuseLookalikes } from './known-fills.ts'
 import type { Outcome } from './outcome.ts'
 
 type Row = Lined<FillRow>
@@ -73,6 +73,8 @@ interface Room {
   left: Units
   /** It has a fill with no id that this file does not repeat. */
   hasStranger: boolean
+  /** A stored fill of 0 units says that the rest was not traded. */
+  ended: boolean
 }
 
 /** Gives the ticket that a line answers: that of its day, or an unfinished one of the day before. */
@@ -90,13 +92,14 @@ async function ticketFinder(
   const rooms = new Map<string, Room>(
     tickets.map(({ tradeOn, isin, side, units }) => [
       tradeOn + isin + side,
-      { tradeOn, left: units, hasStranger: false },
+      { tradeOn, left: units, hasStranger: false, ended: false },
     ])
   )
   for (const fill of stored) {
     const room = rooms.get(fill.ticketOn + fill.isin + fill.side)
     if (!room) continue
     room.left -= fill.units
+    room.ended ||= fill.units === 0n
     room.hasStranger ||= fill.brokerId === null && !repeated.has(fill)
   }
   return ({ date, isin, side }) => {
@@ -132,10 +135,6 @@ const UNTICKETED: Text = {
 const TOO_EARLY: Text = {
   cs: 'Obchody z doby před zavedením pokynů už v knihách jsou, a proto je přeskakujeme.',
   en: 'Trades from before there were tickets are in the books already, so they are passed over.',
-}
-const LOOKALIKE: Text = {
-  cs: 'Stejné obchody už jsou uložené z jiného souboru. Pokud jsou tyto další, importujte je spolu s nimi.',
-  en: 'Equal fills are stored from another file. If these are further trades, import them in one file with those.',
 }
 
 /** Call it in a transaction, unless it is a `preview`, which locks and stores nothing. */
@@ -180,22 +179,18 @@ export async function importFills(
         ticketOn: room?.tradeOn ?? null,
       }
     })
+  if (!repeated)
+    refuseLookalikes(rows, known, row => {
+      const room = roomFor(row)
+      return !!room && !room.ended && row.units <= room.left
+    })
   if (!preview) await bookFills(ctx, fills)
-  // Only where its ticket has room could a line that looks known be a further trade.
-  const doubtful = [...known.keys()].filter(
-    row =>
-      !repeated &&
-      row.id === null &&
-      row.units > 0n &&
-      row.units <= (roomFor(row)?.left ?? 0n)
-  )
   return {
     added: fills.length,
     known: known.size,
     ignored: early.length,
     warnings: [
       ...aboutLines(unticketed, UNTICKETED),
-      ...aboutLines(doubtful, LOOKALIKE),
       ...aboutLines(early, TOO_EARLY),
     ],
   }

@@ -64,3 +64,29 @@ export function recogniseFills(
   }
   return known
 }
+
+/**
+ * Refuses a line that is known only by its figures while its ticket has room
+ * for another such trade, unless the file shows that it repeats earlier ones.
+ */
+export function refuseLookalikes(
+  rows: readonly Row[],
+  known: ReadonlyMap<Row, StoredFill>,
+  hasRoom: (row: Row) => boolean
+): void {
+  const doubtful = [...known]
+    .filter(([row, fill]) => row.id === null || fill.brokerId === null)
+    .map(([row]) => row)
+    .filter(row => row.units > 0n && hasRoom(row))
+  if (doubtful.length < known.size) return
+  const further = new Set(rows.filter(row => !known.has(row)).map(factsOf))
+  const row = doubtful.find(each => !further.has(factsOf(each)))
+  if (!row) return
+  throw new FileError(
+    {
+      cs: 'Stejný obchod už je uložený z jiného souboru a do pokynu by se vešel ještě jednou. Pokud je to tentýž, řádek smažte. Pokud je to další obchod, uveďte v souboru oba.',
+      en: 'An equal fill is stored from another file, and its ticket has room for one more. If it is the same trade, delete the line. If it is a further one, list both in the file.',
+    },
+    row.line
+  )
+}
