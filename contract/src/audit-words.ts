@@ -17,6 +17,27 @@ export const AUDIT_ACTIONS = {
   'keys.rotate': named('Výměna klíčů', 'Keys rotated'),
   'client.searched': named('Hledání klienta', 'Clients searched'),
   'identity.viewed': named('Zobrazení klienta', 'Client viewed'),
+  'history.viewed': named(
+    'Zobrazení historie klienta',
+    "Client's history viewed"
+  ),
+  'client.exported': named('Export spisu klienta', "Client's file exported"),
+  'holdings.exported': named('Export majetku klientů', 'Holdings exported'),
+  'restriction.added': named('Omezení účtu', 'Account restricted'),
+  'restriction.lifted': named('Zrušení omezení', 'Restriction lifted'),
+  'payout.forced': named(
+    'Výplata dědici či exekutorovi',
+    'Payout to an heir or bailiff'
+  ),
+  'payout.redirected': named(
+    'Nový účet dědice či exekutora',
+    "Heir's or bailiff's new account"
+  ),
+  'alert.closed': named('Uzavření upozornění', 'Alert closed'),
+  'thresholds.change': named(
+    'Změna hranic upozornění',
+    'Alert thresholds changed'
+  ),
   'identity.approved': named('Schválení totožnosti', 'Identity approved'),
   'identity.rejected': named('Zamítnutí totožnosti', 'Identity rejected'),
   'details.approved': named('Schválení nového dokladu', 'New ID approved'),

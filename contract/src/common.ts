@@ -28,8 +28,11 @@ export const byId = z.object({ id })
 /** A form or a link may send a filter that is not in use as an empty value. */
 export const unlessEmpty = <T extends z.ZodType>(
   schema: T
-): z.ZodType<z.output<T> | undefined> =>
-  z.preprocess(value => (value === '' ? undefined : value), schema.optional())
+): z.ZodType<z.output<T> | undefined, z.input<T> | undefined> =>
+  z.preprocess(
+    (value: z.input<T> | undefined) => (value === '' ? undefined : value),
+    schema.optional()
+  )
 
 const NOT_AN_AMOUNT = says({
   cs: 'Zadejte částku v korunách, například 1 500.',

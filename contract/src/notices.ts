@@ -73,6 +73,7 @@ export const notice = z.object({
     'debt_owed',
     'debt_repaid',
     'payout_bounced',
+    'payout_forced',
     'correction_up',
     'correction_down',
     'dip_room',

@@ -6,6 +6,9 @@ import { staffReason } from './staff.ts'
 export const PAYMENT_FORMATS = ['pain001', 'abo'] as const
 export type PaymentFormat = (typeof PAYMENT_FORMATS)[number]
 
+const payoutHold = z.enum(['restriction', 'alert'])
+export type PayoutHold = z.infer<typeof payoutHold>
+
 export const openWithdrawal = z.object({
   id: z.string(),
   clientId: z.string(),
@@ -22,6 +25,10 @@ export const openWithdrawal = z.object({
   withheldCzk: money,
   /** It cannot be approved or filed until a queued reversal is decided. */
   reversalWaits: z.boolean(),
+  /** What else keeps it from being approved or filed. */
+  hold: payoutHold.nullable(),
+  /** The heir or bailiff whom it pays. */
+  payeeName: z.string().nullable(),
   requestedAt: instant,
   settlesOn: z.string(),
 })

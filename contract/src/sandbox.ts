@@ -23,6 +23,8 @@ export const newSandboxClient = z.object({
       })
     )
     .default('1990-01-01'),
+  /** An approved client has made her declaration. */
+  declared: z.boolean().default(true),
 })
 
 export const sandboxClient = z.object({

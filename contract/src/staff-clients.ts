@@ -1,7 +1,9 @@
 import * as z from 'zod'
 
-import { instant, money, page } from './common.ts'
+import { day, instant, money, page } from './common.ts'
+import { declaration } from './declarations.ts'
 import { details, emailForm } from './details.ts'
+import { acceptances } from './documents.ts'
 import { KYC_STATUSES } from './profile.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
@@ -88,6 +90,10 @@ export const clientFile = z.object({
     .nullable(),
   newEmail: details.shape.newEmail,
   closedAt: instant.nullable(),
+  declaration,
+  /** Her latest questionnaire. Questions and answers are numbered from 1. */
+  answers: z.array(z.object({ questionId: z.int(), answer: z.int() })),
+  acceptedDocuments: acceptances.shape.items,
   /** What waits for a decision. */
   reviews: z.array(
     waitingReview
@@ -107,6 +113,16 @@ export const clientFile = z.object({
   ),
 })
 export type ClientFile = z.infer<typeof clientFile>
+
+export const clientNotice = z.object({
+  id: z.string(),
+  createdAt: instant,
+  title: z.string(),
+  text: z.string(),
+})
+export type ClientNotice = z.infer<typeof clientNotice>
+
+export const holdingsQuery = z.object({ date: day })
 
 export const approval = z.object({
   /** Of the details that were looked at, so that newer ones are not decided unseen. */

@@ -18,6 +18,7 @@ const QUEUE_REASONS = [
   'unknown_symbol',
   'goal_closed',
   'kyc_not_approved',
+  'restricted',
 ] as const
 export type QueueReason = (typeof QUEUE_REASONS)[number]
 

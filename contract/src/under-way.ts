@@ -31,6 +31,8 @@ export const underWayItem = z.discriminatedUnion('kind', [
       'email_change',
       'reply',
       'closure',
+      'restriction',
+      'declaration',
     ],
     { day: z.string().nullable() }
   ),
@@ -53,7 +55,14 @@ export const underWayItem = z.discriminatedUnion('kind', [
     currency: z.string(),
     date: z.string(),
     /** Why it waits with staff, or that it is on its way back. */
-    why: z.enum(['amount', 'symbol', 'goal_closed', 'identity', 'returning']),
+    why: z.enum([
+      'amount',
+      'symbol',
+      'goal_closed',
+      'identity',
+      'not_now',
+      'returning',
+    ]),
   }),
 ])
 export type UnderWayItem = z.infer<typeof underWayItem>

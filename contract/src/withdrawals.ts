@@ -47,6 +47,8 @@ export const withdrawal = z.object({
   ]),
   /** It was rejected because the bank took a deposit back. */
   reversed: z.boolean(),
+  /** It goes to an heir or a bailiff. */
+  forced: z.boolean(),
   /** The saver may still take it back. */
   canCancel: z.boolean(),
   /** Its sales have filled. */

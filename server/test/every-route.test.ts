@@ -25,7 +25,7 @@ const IDENTITY = {
   iban: 'CZ5508000000001234567899',
 }
 const TAKE_TWO =
-  /^(payment_file\.(created|released)|iban\.approved|transfer\.(credited|booked|repaid|dismissed|settled)|difference\.|debt\.|price\.(confirm|correct|split)|correction\.(close|rate|split)|fund\.(merger|closure)|model\.publish|fee\.|interest\.)/
+  /^(payment_file\.(created|released)|iban\.approved|transfer\.(credited|booked|repaid|dismissed|settled)|difference\.|debt\.|price\.(confirm|correct|split)|correction\.(close|rate|split)|fund\.(merger|closure)|payout\.(forced|redirected)|model\.publish|fee\.|interest\.)/
 const NEW_PASSWORD = 'a long walk by the Vltava'
 
 const logged: string[] = []

@@ -71,6 +71,14 @@ export const STAFF_PAGES: StaffPage[] = [
     loadItem: () => import('@/screens/staff/client'),
   },
   {
+    path: 'alerts',
+    icon: 'warning',
+    label: () => i18n.t('staffCompliance:alerts.title'),
+    queues: ['complianceAlerts'],
+    load: () => import('@/screens/staff/compliance-alerts'),
+    loadItem: () => import('@/screens/staff/client'),
+  },
+  {
     path: 'transfers',
     icon: 'swap',
     label: () => i18n.t('staffBank:transfers.title'),

@@ -25,6 +25,7 @@ type AccountParams = {
   ChangePhone: undefined
   ChangeAddress: undefined
   ChangeDocument: undefined
+  Declaration: undefined
   SignIns: undefined
   MyData: undefined
   CloseAccount: undefined

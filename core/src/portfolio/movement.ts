@@ -123,6 +123,8 @@ export type Reason =
       debtRepaid?: string
       /** Nobody asked: it sends on what a correction gave a goal that has ended. */
       ofCorrection?: true
+      /** Staff ordered it, and it goes to someone else. */
+      forced?: 'heir' | 'bailiff'
     }
   /** `deposit` is the whole of what the bank took back, if several goals share it. */
   | {

@@ -27,6 +27,7 @@ import { alerts } from './migrations/0022-alerts.ts'
 import { dip } from './migrations/0023-dip.ts'
 import { ownAccount } from './migrations/0024-own-account.ts'
 import { quietGoals } from './migrations/0026-quiet-goals.ts'
+import { compliance } from './migrations/0025-compliance.ts'
 import type { Db } from './tables.ts'
 
 /** A released step never changes; a change of schema is a new step. One string is one statement. */
@@ -56,6 +57,7 @@ const STEPS: Record<string, string[]> = {
   '0022-alerts': alerts,
   '0023-dip': dip,
   '0024-own-account': ownAccount,
+  '0025-compliance': compliance,
   '0026-quiet-goals': quietGoals,
 }
 

@@ -5,6 +5,7 @@ import type { BankTables } from './tables/bank.ts'
 import type { BookTables } from './tables/books.ts'
 import type { BrokerTables } from './tables/broker.ts'
 import type { ClientTables } from './tables/clients.ts'
+import type { ComplianceTables } from './tables/compliance.ts'
 import type { CorrectionTables } from './tables/corrections.ts'
 import type { DipTables } from './tables/dip.ts'
 import type { GoalTables } from './tables/goals.ts'
@@ -21,6 +22,7 @@ export type Tables = BookTables &
   BankTables &
   BrokerTables &
   ClientTables &
+  ComplianceTables &
   CorrectionTables &
   DipTables &
   GoalTables &

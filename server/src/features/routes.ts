@@ -5,6 +5,7 @@ import { noticeRoutes } from './messages/notices/routes.ts'
 import { auditRoutes } from './office/audit/routes.ts'
 import { brokerRoutes } from './office/broker/routes.ts'
 import { mailboxRoutes } from './office/clients/mailbox-routes.ts'
+import { clientRecordRoutes } from './office/clients/record-routes.ts'
 import { staffClientRoutes } from './office/clients/routes.ts'
 import { closingRoutes } from './office/closing/routes.ts'
 import { correctionRoutes } from './office/corrections/routes.ts'
@@ -21,15 +22,19 @@ import { withdrawalQueueRoutes } from './office/payouts/routes.ts'
 import { proposalRoutes } from './office/proposals/routes.ts'
 import { queueRoutes } from './office/queues.ts'
 import { reconciliationRoutes } from './office/reconciliation/routes.ts'
+import { restrictionRoutes } from './office/restrictions/routes.ts'
+import { screeningRoutes } from './office/screening/routes.ts'
 import { settingsRoutes } from './office/settings/routes.ts'
 import { todayRoutes } from './office/today/routes.ts'
 import { transferRoutes } from './office/transfers/routes.ts'
 import { readAccessToken } from './people/auth/access-tokens.ts'
 import { authRoutes } from './people/auth/routes.ts'
+import { declarationRoutes } from './people/declarations/routes.ts'
 import { detailRoutes } from './people/details/routes.ts'
 import { documentRoutes } from './people/documents/routes.ts'
 import { identityRoutes } from './people/identity/routes.ts'
 import { profileRoutes } from './people/profile/routes.ts'
+import { unlessRestricted } from './people/restrictions/guard.ts'
 import { staffRoutes } from './people/staff/routes.ts'
 import { staffBehind } from './people/staff/sessions.ts'
 import { activityRoutes } from './reports/activity/routes.ts'
@@ -66,6 +71,10 @@ export const ROUTES: Routes[] = [
   documentRoutes,
   myDataRoutes,
   staffClientRoutes,
+  clientRecordRoutes,
+  declarationRoutes,
+  restrictionRoutes,
+  screeningRoutes,
   noticeRoutes,
   failedMailRoutes,
   correctionRoutes,
@@ -98,7 +107,7 @@ export const ROUTES: Routes[] = [
   underWayRoutes,
   withdrawalQueueRoutes,
   withdrawalRoutes,
-]
+].map(unlessRestricted)
 
 export function guardsFor(ctx: Context): Guards {
   return {

@@ -9,6 +9,7 @@ import { mailJob } from './mail.ts'
 import { paymentsJob } from './payments.ts'
 import { reconcileJob } from './reconcile.ts'
 import { reversalsJob } from './reversals.ts'
+import { screeningJob } from './screening.ts'
 import { standingOrdersJob } from './standing-orders.ts'
 import { statementsJob } from './statements.ts'
 import { ticketsJob } from './tickets.ts'
@@ -22,6 +23,7 @@ export const JOBS: Job[] = [
   alertsJob,
   reversalsJob,
   reconcileJob,
+  screeningJob,
   statementsJob,
   dipJob,
   accountsJob,

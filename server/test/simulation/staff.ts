@@ -66,6 +66,13 @@ async function clearTransfers({ dice, staff, call, savers }: World) {
 async function clearWithdrawals({ dice, staff, call, outside }: World) {
   const open = async () =>
     (await call('look', () => staff.get('/staff/withdrawals?limit=200'))).items
+  const alerts = await call('look', () =>
+    staff.get('/staff/compliance-alerts?limit=200')
+  )
+  for (const { id } of alerts.items)
+    await call('alert', () =>
+      staff.post(`/staff/compliance-alerts/${id}/close`, { reason: 'Checked' })
+    )
   for (const { id, sold, approved } of await open()) {
     if (dice.chance(0.08))
       await call('rejection', () =>

@@ -68,6 +68,11 @@ export function DetailsBody(): ReactElement {
               }`}
               onPress={() => go.to('ChangeDocument')}
             />
+            <ListRow
+              label={t('declaration.title')}
+              hint={t('declaration.summary')}
+              onPress={() => go.to('Declaration')}
+            />
           </>
         ) : (
           <ListRow

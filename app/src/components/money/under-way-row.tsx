@@ -33,6 +33,8 @@ const ACCOUNT_MATTERS = {
   email_change: ['shield', 'Details'],
   reply: ['mail', 'Messages'],
   closure: ['user', 'CloseAccount'],
+  restriction: ['lock', 'Messages'],
+  declaration: ['clipboard', 'Declaration'],
 } as const
 
 function useWording(item: Item): Wording {
@@ -68,6 +70,8 @@ function useWording(item: Item): Wording {
     case 'detail_change':
     case 'email_change':
     case 'reply':
+    case 'restriction':
+    case 'declaration':
     case 'closure': {
       const [icon, screen] = ACCOUNT_MATTERS[item.kind]
       const day = item.day && format.day(item.day)

@@ -29,6 +29,7 @@ export const LOOKS: Record<NoticeKind, [IconName, Tone]> = {
   withdrawal_called_off: ['withdrawal', 'danger'],
   debt_owed: ['history', 'danger'],
   debt_repaid: ['history', 'info'],
+  payout_forced: ['scale', 'warning'],
   payout_bounced: ['bank', 'warning'],
   correction_up: ['edit', 'info'],
   correction_down: ['edit', 'warning'],

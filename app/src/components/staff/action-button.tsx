@@ -20,6 +20,8 @@ export interface ActionProps {
   done: string
   /** Demands a reason. A text replaces the field's label. */
   reason?: boolean | string
+  /** The reason goes to the client. Otherwise it is for staff alone, and its field says which. */
+  clientReads?: boolean
   danger?: boolean
   /** A refusal is shown in a toast, and the dialog stays open. */
   action: (reason: string) => Promise<unknown>
@@ -33,6 +35,7 @@ export interface ActionProps {
 export function ActionDialog({
   done,
   reason: asks,
+  clientReads,
   unsaved,
   action,
   onClose,
@@ -66,6 +69,7 @@ export function ActionDialog({
       {!!asks && (
         <Input
           label={asks === true ? t('reason') : asks}
+          hint={t(clientReads ? 'readBy.client' : 'readBy.staff')}
           value={reason}
           error={tried ? fault?.issues[0]?.message : undefined}
           onChangeText={setReason}

@@ -28,7 +28,12 @@ export function AuditDetail({
   clientCount,
   detail,
 }: AuditEntry): ReactElement {
-  const { t } = useTranslation(['staff', 'staffAlgorithm', 'staffBank'])
+  const { t } = useTranslation([
+    'staff',
+    'staffAlgorithm',
+    'staffBank',
+    'staffCompliance',
+  ])
   const format = useFormat()
 
   function labelOf(name: string): string {
@@ -36,6 +41,7 @@ export function AuditDetail({
       [
         `audit.fields.${name}`,
         `assumptions.${name}`,
+        `staffCompliance:thresholds.${name}`,
         `staffBank:imports.counts.${name}`,
       ],
       { defaultValue: name }
@@ -49,6 +55,14 @@ export function AuditDetail({
         .map(([part, inner]) => show(part, inner))
         .join(Array.isArray(value) ? ', ' : ' ')
     const text = String(value)
+    if (name === 'blocks')
+      return t(`staffCompliance:restrictions.blocks.${text}`, {
+        defaultValue: text,
+      })
+    if (name === 'cause')
+      return t(`staffCompliance:restrictions.causes.${text}`, {
+        defaultValue: text,
+      })
     if (FRACTIONS.includes(name)) return format.percent(text, { places: 4 })
     if (PRICES.includes(name)) return format.decimal(text)
     if (name.endsWith('Czk')) return format.money(text)

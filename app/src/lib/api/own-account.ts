@@ -1,5 +1,9 @@
 import type { Closure } from '@autoinvest/contract/closure'
 import type { Page } from '@autoinvest/contract/common'
+import type {
+  Declaration,
+  DeclarationForm,
+} from '@autoinvest/contract/declarations'
 import type { Details, DocumentForm } from '@autoinvest/contract/details'
 import type { About, Acceptances } from '@autoinvest/contract/documents'
 import type { Message, NewMessage } from '@autoinvest/contract/help'
@@ -19,6 +23,12 @@ export const acceptDocuments = (documentIds: string[]): Promise<Acceptances> =>
   api.post('/me/documents', { documentIds })
 
 export const getDetails = (): Promise<Details> => api.get('/me/details')
+
+export const getDeclaration = (): Promise<{ declaration: Declaration }> =>
+  api.get('/me/declaration')
+
+export const saveDeclaration = (answers: DeclarationForm): Promise<unknown> =>
+  api.put('/me/declaration', answers, { inline: true })
 
 type Change<Body> = (body: Body, confirmation: string) => Promise<Details>
 

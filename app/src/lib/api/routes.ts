@@ -85,7 +85,13 @@ export type Reply<Path extends string, V extends Verb = 'get'> = ReplyOf<
   Operation<V, Path>
 >
 
-/** The paths with no id in them whose `GET` answers with a `Wanted`. */
+type WithIds<Path> = Path extends `${infer Before}*${infer After}`
+  ? `${Before}${string}${WithIds<After>}`
+  : Path
+
+/** The paths whose `GET` answers with a `Wanted`. */
 export type PathGiving<Wanted> = {
-  [Path in keyof Operations<'get'>]: Reply<Path> extends Wanted ? Path : never
+  [Path in keyof Operations<'get'>]: Reply<Path> extends Wanted
+    ? WithIds<Path>
+    : never
 }[keyof Operations<'get'>]

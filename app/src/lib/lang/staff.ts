@@ -4,6 +4,7 @@ import csBank from './cs/staff-bank.json'
 import csBroker from './cs/staff-broker.json'
 import csReconciliation from './cs/staff-reconciliation.json'
 import csClients from './cs/staff-clients.json'
+import csCompliance from './cs/staff-compliance.json'
 import csCorrections from './cs/staff-corrections.json'
 import csDip from './cs/staff-dip.json'
 import csProposals from './cs/staff-proposals.json'
@@ -14,6 +15,7 @@ import enBank from './en/staff-bank.json'
 import enBroker from './en/staff-broker.json'
 import enReconciliation from './en/staff-reconciliation.json'
 import enClients from './en/staff-clients.json'
+import enCompliance from './en/staff-compliance.json'
 import enCorrections from './en/staff-corrections.json'
 import enDip from './en/staff-dip.json'
 import enProposals from './en/staff-proposals.json'
@@ -28,6 +30,7 @@ export const staffTexts = {
     staffBroker: csBroker,
     staffReconciliation: csReconciliation,
     staffClients: csClients,
+    staffCompliance: csCompliance,
     staffCorrections: csCorrections,
     staffDip: csDip,
     staffProposals: csProposals,
@@ -40,6 +43,7 @@ export const staffTexts = {
     staffBroker: enBroker,
     staffReconciliation: enReconciliation,
     staffClients: enClients,
+    staffCompliance: enCompliance,
     staffCorrections: enCorrections,
     staffDip: enDip,
     staffProposals: enProposals,

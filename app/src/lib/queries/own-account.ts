@@ -4,6 +4,7 @@ import {
   getAbout,
   getAcceptances,
   getClosure,
+  getDeclaration,
   getDetails,
   getMessages,
   getWaysIn,
@@ -16,6 +17,7 @@ const fresh = <Data>(name: string, queryFn: () => Promise<Data>) =>
 export const aboutQuery = fresh('about', getAbout)
 export const acceptancesQuery = fresh('acceptances', getAcceptances)
 export const detailsQuery = fresh('details', getDetails)
+export const declarationQuery = fresh('declaration', getDeclaration)
 export const waysInQuery = fresh('ways-in', getWaysIn)
 export const closureQuery = fresh('closure', getClosure)
 

@@ -95,6 +95,11 @@ export const accountRoutes: RouteList = {
     tab: 'Settings',
     load: () => import('@/screens/settings/change-document'),
   },
+  Declaration: {
+    path: 'settings/details/declaration',
+    tab: 'Settings',
+    load: () => import('@/screens/settings/declaration'),
+  },
   SignIns: {
     path: 'settings/sign-ins',
     tab: 'Settings',

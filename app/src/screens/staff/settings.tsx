@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { Page } from '@/components/common/page'
+import { ThresholdSettings } from '@/components/staff/compliance/threshold-settings'
 import { TradingSettings } from '@/components/staff/settings/trading-settings'
 
 export default function Settings(): ReactElement {
@@ -9,6 +10,7 @@ export default function Settings(): ReactElement {
   return (
     <Page title={t('settings.title')}>
       <TradingSettings />
+      <ThresholdSettings />
     </Page>
   )
 }

@@ -21,6 +21,7 @@ import { proposalsWaiting } from './proposals/list.ts'
 import { transferQueueSize } from './transfers/queue.ts'
 import type { QueueSize } from './queue-size.ts'
 import { findDifferences } from './reconciliation/report.ts'
+import { alertsWaiting } from './screening/queue.ts'
 
 /** The work that waits for staff, by the name that its console page gives. */
 const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
@@ -33,6 +34,7 @@ const QUEUES: Record<string, (ctx: Context) => Promise<QueueSize>> = {
     const oldest = open[0] ? pragueInstant(open[0].since, '00:00') : null
     return { count: open.length, oldest }
   },
+  complianceAlerts: alertsWaiting,
   heldPrices: quarantineSize,
   models: modelsWaiting,
   identities: sizeOfReviews(waitingIdentities),

@@ -14,7 +14,8 @@ export function WithdrawalActions({
   withdrawal: OpenWithdrawal
 }): ReactElement {
   const { t } = useTranslation('staffBank')
-  const { id, sold, approved, clientName: name } = withdrawal
+  const { id, sold, approved } = withdrawal
+  const name = withdrawal.payeeName ?? withdrawal.clientName
   const format = useFormat()
   const amount = format.money(withdrawal.amountCzk)
   const withheld = Number(withdrawal.withheldCzk) > 0
@@ -22,7 +23,7 @@ export function WithdrawalActions({
   const [refusedByBank, setRefusedByBank] = useState(false)
   return (
     <>
-      {sold && !approved && !withdrawal.reversalWaits && (
+      {sold && !approved && !withdrawal.reversalWaits && !withdrawal.hold && (
         <ActionButton
           does="withdrawal.approved"
           label={t('approve.label')}
@@ -53,6 +54,7 @@ export function WithdrawalActions({
         message={t('reject.message')}
         done={t('reject.done')}
         reason={t('reject.reason')}
+        clientReads
         danger
         action={reason =>
           decideWithdrawal(id, 'reject', { reason, refusedByBank })

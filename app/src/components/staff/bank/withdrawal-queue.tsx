@@ -21,6 +21,7 @@ import { WithdrawalActions } from './withdrawal-actions'
 function State({
   sold,
   reversalWaits,
+  hold,
   approved,
   fileNumber: number,
 }: OpenWithdrawal): ReactElement {
@@ -29,6 +30,7 @@ function State({
     return <Pill label={t('withdrawals.filed', { number })} tone="success" />
   if (reversalWaits)
     return <Pill label={t('withdrawals.reversalWaits')} tone="danger" />
+  if (hold) return <Pill label={t(`withdrawals.held.${hold}`)} tone="danger" />
   if (approved) return <Pill label={t('withdrawals.approved')} tone="info" />
   if (sold) return <Pill label={t('withdrawals.sold')} tone="warning" />
   return <Pill label={t('withdrawals.selling')} tone="neutral" />
@@ -47,11 +49,11 @@ function useWithdrawalTable(
       {
         title: t('withdrawals.client'),
         flex: 1.6,
-        cell: ({ id, clientName, goalName }) => (
+        cell: ({ id, clientName, goalName, payeeName: name }) => (
           <Lines
             first
             main={clientName}
-            notes={[goalName]}
+            notes={[goalName, name && t('withdrawals.payee', { name })]}
             onOpen={open && (() => open(id))}
           />
         ),

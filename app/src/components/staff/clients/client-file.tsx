@@ -6,18 +6,22 @@ import styled from 'styled-components/native'
 import type { ClientFile as File } from '@autoinvest/contract/staff-clients'
 
 import { Banner } from '@/components/common/banner'
-import { Button } from '@/components/common/button'
+import { Boundary } from '@/components/common/boundary'
 import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { Text } from '@/components/common/text'
+import { AlertList } from '@/components/staff/compliance/alert-list'
+import { RestrictionList } from '@/components/staff/compliance/restriction-list'
 import { Table } from '@/components/staff/table'
 import { useConsole } from '@/hooks/use-console'
 import { useFormat } from '@/hooks/use-format'
 import { staffApi } from '@/lib/api/staff'
 import { inFours } from '@/lib/utils/iban'
 
+import { AnswersSection } from './answers-section'
 import { ContactSection } from './contact-section'
+import { HistorySection } from './history-section'
 import { NewDetails } from './new-details'
 import { ReviewSection } from './review-section'
 
@@ -58,7 +62,7 @@ function Identity({ identity, newIban, kycStatus }: File): ReactElement {
 }
 
 export function ClientFile({ id }: { id: string }): ReactElement {
-  const { back, openPage } = useConsole()
+  const { back } = useConsole()
   const { t } = useTranslation('staffClients')
   const format = useFormat()
   // Each read is an entry in the audit trail, so there is one for each look.
@@ -77,18 +81,11 @@ export function ClientFile({ id }: { id: string }): ReactElement {
       {client.reviews.map(review => (
         <ReviewSection key={review.queue} {...review} />
       ))}
-      <Section
-        title={t('account')}
-        gap="none"
-        action={
-          <Button
-            label={t('trail')}
-            variant="quiet"
-            compact
-            onPress={() => openPage('audit', { clientId: id })}
-          />
-        }
-      >
+      <Boundary>
+        <RestrictionList {...client} />
+      </Boundary>
+      <AlertList clientId={id} />
+      <Section title={t('account')} gap="none">
         <DetailRow
           label={t('email')}
           value={
@@ -129,6 +126,8 @@ export function ClientFile({ id }: { id: string }): ReactElement {
           ]}
         />
       </Section>
+      <HistorySection clientId={id} />
+      <AnswersSection {...client} />
     </Page>
   )
 }

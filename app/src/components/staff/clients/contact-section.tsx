@@ -23,7 +23,7 @@ interface DialogProps {
 }
 
 function MailboxDialog({ id, onClose }: DialogProps): ReactElement {
-  const { t } = useTranslation('staffAccount')
+  const { t } = useTranslation(['staffAccount', 'staff'])
   const { finish } = useConsole()
   const form = useZodForm(newMailbox, { email: '', reason: '' })
   return (
@@ -51,6 +51,7 @@ function MailboxDialog({ id, onClose }: DialogProps): ReactElement {
             control={form.control}
             name="reason"
             label={t('mailbox.proof')}
+            hint={t('staff:readBy.staff')}
             onSubmit={submit}
           />
         </>

@@ -38,6 +38,7 @@ export function ReviewSection({ queue, id, submittedAt }: Props): ReactElement {
           label={t('reject')}
           danger
           reason={t('reason')}
+          clientReads
           title={t(`${queue}.reject`)}
           message={t(`${queue}.rejected`)}
           done={t('rejected')}

@@ -70,7 +70,7 @@ export function ProposalActions({ id, proposedBy }: Proposal): ReactElement {
         title={t('decline.title')}
         message={t('decline.message')}
         done={t('decline.done')}
-        reason={t('decline.reason')}
+        reason
         danger
         action={reason => declineProposal(id, reason)}
       />

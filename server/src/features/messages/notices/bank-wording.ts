@@ -66,4 +66,14 @@ export const BANK_WORDING = {
       `The bank sent back ${amount} from “${goal}”. The money is safe with us. Enter another account in the app, and we will send it again once that is verified. If your account is in order, contact us.`,
     ],
   }),
+  payout_forced: ({ amount, goal }) => ({
+    cs: [
+      'Vyplatili jsme peníze podle úředního rozhodnutí',
+      `Z cíle „${goal}“ jsme museli poslat ${amount} tomu, komu podle rozhodnutí patří. Pokud máte otázky, napište nám.`,
+    ],
+    en: [
+      'We have paid money out under an official order',
+      `We had to send ${amount} from “${goal}” to the payee whom the order names. If you have questions, please write to us.`,
+    ],
+  }),
 } satisfies Record<string, Wording>

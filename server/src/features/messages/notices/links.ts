@@ -39,6 +39,7 @@ const LINKS: Record<NoticeKind, Linker> = {
   debt_repaid: itsTransaction,
   correction_up: itsTransaction,
   correction_down: itsTransaction,
+  payout_forced: itsTransaction,
   payout_bounced: () => ({ to: 'bank_account' }),
   dip_room: itsGoal,
   dip_certificate: () => ({ to: 'dip' }),

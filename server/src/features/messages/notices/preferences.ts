@@ -38,6 +38,7 @@ const TOPIC_OF: Record<NoticeKind, NoticeTopic | null> = {
   withdrawal_called_off: null,
   debt_owed: null,
   debt_repaid: null,
+  payout_forced: null,
   payout_bounced: null,
   correction_up: null,
   correction_down: null,

@@ -12,7 +12,9 @@ import { notFound } from '../../../problem.ts'
 import { owedBy } from '../../books/shortfalls.ts'
 import { goalSnapshots } from '../../books/snapshot.ts'
 import { liveMarket } from '../../market/live.ts'
+import { readDeclaration } from '../../people/declarations/store.ts'
 import { waitingEmail } from '../../people/details/read.ts'
+import { readAcceptances } from '../../people/documents/acceptances.ts'
 import { unsealNumbers } from '../../people/identity/sealed-numbers.ts'
 import { waitingDetails } from './detail-reviews.ts'
 import { reviewsOf } from './queues.ts'
@@ -91,6 +93,19 @@ async function readGoals(
   }))
 }
 
+const readAnswers = (
+  { db }: Context,
+  userId: string
+): Promise<ClientFile['answers']> =>
+  db
+    .selectFrom('questionnaireAnswers')
+    .distinctOn('questionId')
+    .select(['questionId', 'answer'])
+    .where('userId', '=', userId)
+    .orderBy('questionId')
+    .orderBy('answeredAt', 'desc')
+    .execute()
+
 /** With the identity numbers in clear, so its caller audits the look. */
 export async function readClientFile(
   ctx: Context,
@@ -116,6 +131,9 @@ export async function readClientFile(
     newDetails: await waitingDetails(ctx, userId),
     newEmail: await waitingEmail(ctx, userId),
     reviews,
+    declaration: await readDeclaration(ctx, userId),
+    answers: await readAnswers(ctx, userId),
+    acceptedDocuments: (await readAcceptances(ctx, userId)).items,
     goals: await readGoals(ctx, userId),
   }
 }

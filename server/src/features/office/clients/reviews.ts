@@ -10,7 +10,13 @@ import {
   refuseOpenWithdrawal,
 } from '../../people/identity/bank-account.ts'
 import { maskIban } from '../../people/identity/masked-iban.ts'
+import { refuseIfStopped } from '../../people/restrictions/in-force.ts'
 import { fact } from '../proposals/facts.ts'
+
+const NO_NEW_ACCOUNT = {
+  cs: 'Klient má omezené výběry, a tak mu teď účet pro výplaty změnit nelze.',
+  en: "This client's withdrawals are restricted, so her payout account cannot change now.",
+}
 
 export interface Review {
   staffId: string | null
@@ -120,6 +126,7 @@ export function reviewIbanChange(
       .returning('id')
       .executeTakeFirstOrThrow(noLongerWaiting)
     if (!reason) {
+      await refuseIfStopped(ctx, userId, 'withdrawals', NO_NEW_ACCOUNT)
       await refuseOpenWithdrawal(ctx, userId)
       await ctx.db
         .updateTable('kycProfiles')

@@ -2,10 +2,12 @@ import type { Text } from '@autoinvest/contract/text'
 import { holdsNothing } from '@autoinvest/core/ledger/balances'
 import { showMoney } from '@autoinvest/core/money/display'
 import { isLocked } from '@autoinvest/core/dip/lock'
+import { sql } from 'kysely'
 
 import { type Context, today } from '../../../context.ts'
 import { loadBooks, staysOpen } from '../../books/load.ts'
 import { owedBy } from '../../books/shortfalls.ts'
+import { hasRestriction, NOT_NOW } from '../../people/restrictions/in-force.ts'
 import { isEmpty } from '../../saving/goals/service.ts'
 import { findGoals } from '../../saving/goals/store.ts'
 
@@ -20,6 +22,12 @@ const debt: Blocker = async ({ db }, userId) => {
     en: `You owe us ${showMoney(owed, 'en')} after a payment that the bank took back. The account can be closed once that is repaid. Write to us to agree how.`,
   }
 }
+
+const restriction: Blocker = async ({ db }, userId) =>
+  (await sql`select where ${hasRestriction(userId)}`.execute(db)).rows.length >
+  0
+    ? NOT_NOW
+    : null
 
 /** A goal with nothing to withdraw, which cannot be deleted yet either. */
 const unsettledGoal: Blocker = async (ctx, userId) => {
@@ -50,6 +58,7 @@ const lockedDip: Blocker = async (ctx, userId) => {
 
 /** All that keeps an account from closing, by the code of its refusal, in the order in which she is told. */
 const BLOCKERS: Record<string, Blocker> = {
+  restricted: restriction,
   debt,
   dip_locked: lockedDip,
   goal_busy: unsettledGoal,

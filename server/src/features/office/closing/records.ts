@@ -62,8 +62,10 @@ export const KEPT: Record<string, Erasure<Expired> | typeof FIGURES> = {
   books: FIGURES,
   client_symbols: FIGURES,
   closures: FIGURES,
+  compliance_alerts: herRows,
   corrected_goals: FIGURES,
   corrections_due: FIGURES,
+  declarations: herRows,
   detail_changes: herRows,
   // The day on which it unlocks tells her age.
   dip_contracts: ({ userId }) =>
@@ -72,6 +74,7 @@ export const KEPT: Record<string, Erasure<Expired> | typeof FIGURES> = {
   filed_payments: ({ userId }) => sql`
     update filed_payments set name = '', iban = ''
     where status <> 'filed' and (user_id = ${userId} or id in (${herTransfers(userId)}))`,
+  forced_payouts: herRows,
   goal_month_ends: FIGURES,
   goal_months: FIGURES,
   goals: ({ userId }) =>
@@ -94,6 +97,7 @@ export const KEPT: Record<string, Erasure<Expired> | typeof FIGURES> = {
   questionnaire_answers: herRows,
   recurring_plans: FIGURES,
   restatements: FIGURES,
+  restrictions: herRows,
   run_failures: FIGURES,
   statements: herRows,
   transfers: ({ userId }) => sql`

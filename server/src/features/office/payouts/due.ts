@@ -12,6 +12,7 @@ import {
 import { HALTED } from '../../market/trading.ts'
 import { openDebts } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
+import { readHolds } from './holds.ts'
 import { dueSweep } from './sweep.ts'
 
 /** Money owed to a client for a withdrawal. `id` is its own, or its bounce's. */
@@ -41,12 +42,26 @@ const NO_REVERSAL_WAITS = sql<boolean>`not exists (
 const UNPAID = sql<Money>`movements.amount - (
   select coalesce(sum(amount), 0) from prepayments where withdrawal_id = withdrawals.id)`
 
+/** Who is paid, for a query that joins the goal, its client's identity and `forced_payouts as f`. */
+const PAYEE = [
+  sql<string>`coalesce(f.name, full_name)`.as('name'),
+  sql<string>`coalesce(f.variable_symbol, goals.variable_symbol)`.as(
+    'variableSymbol'
+  ),
+  sql<boolean>`f.id is not null`.as('forced'),
+] as const
+
+/** Where a payout that came back goes next. An heir's or a bailiff's never goes to the client. */
+const NEXT_IBAN = sql<string>`coalesce(
+  (select iban from withdrawals where id = f.id), kyc_profiles.iban)`
+
 const selectBounced = ({ db }: Context) =>
   db
     .selectFrom('transfers')
     .innerJoin('goals', 'goals.id', 'transfers.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'goals.userId')
-    .select(['transfers.id', 'goals.userId', 'fullName as name', 'amount'])
+    .leftJoin('forcedPayouts as f', 'f.id', 'withdrawalId')
+    .select(['transfers.id', 'goals.userId', 'amount', ...PAYEE])
     .where('transfers.status', '=', sql.lit('booked'))
     .where('withdrawalId', 'is not', null)
     .where(unfiled('transfers'))
@@ -64,6 +79,8 @@ export async function readPayouts(
     Pick<OutgoingPayment, 'iban' | 'name' | 'variableSymbol'> & {
       /** What the bank has paid beyond it, from a file that a restore lost. */
       overpaid: Money
+      /** It goes to an heir or a bailiff. */
+      forced: boolean
     })[]
 > {
   const withdrawals = await ctx.db
@@ -71,12 +88,13 @@ export async function readPayouts(
     .innerJoin('movements', 'movements.id', 'withdrawals.id')
     .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
+    .leftJoin('forcedPayouts as f', 'f.id', 'withdrawals.id')
     .select([
       'withdrawals.id',
       'withdrawals.id as withdrawalId',
       'goals.userId',
     ])
-    .select(['withdrawals.iban', 'fullName as name', 'variableSymbol'])
+    .select(['withdrawals.iban', ...PAYEE])
     .select(UNPAID.as('amount'))
     .where('withdrawals.status', '=', sql.lit('approved'))
     .where(unfiled('withdrawals'))
@@ -85,8 +103,8 @@ export async function readPayouts(
     .$if(lock, query => query.forUpdate('withdrawals'))
     .execute()
   const again = await selectBounced(ctx)
-    .select(['withdrawalId', 'iban', 'goals.variableSymbol'])
-    .whereRef('iban', 'is distinct from', 'bouncedIban')
+    .select(['withdrawalId', NEXT_IBAN.as('iban')])
+    .whereRef(NEXT_IBAN, 'is distinct from', 'bouncedIban')
     .where(({ not }) => not(reversalWaitsFor('goals.userId')))
     .$narrowType<{ withdrawalId: string }>()
     .execute()
@@ -111,6 +129,7 @@ export async function readDue(
   lock: boolean
 ): Promise<DuePayment[]> {
   const payouts = await readPayouts(ctx, lock)
+  const holdOf = await readHolds(ctx, payouts)
   const returns = await ctx.db
     .selectFrom('transfers')
     .select(['id', 'otherName as name', 'amount', 'currency'])
@@ -123,11 +142,11 @@ export async function readDue(
     .execute()
   return [
     ...payouts
-      .filter(payout => payout.amount > 0n)
+      .filter(payout => payout.amount > 0n && !holdOf(payout))
       .map(payout => ({
         ...payout,
         currency: 'CZK',
-        message: 'Výběr z investice',
+        message: payout.forced ? 'Výplata za klienta' : 'Výběr z investice',
       })),
     ...returns.map(({ date, ...payment }) => ({
       ...payment,
@@ -161,7 +180,7 @@ export async function summariseDue(ctx: Context): Promise<DuePayments> {
   const due = await readDue(ctx, false)
   const bounced = await selectBounced(ctx)
     .select('date')
-    .whereRef('iban', '=', 'bouncedIban')
+    .whereRef(NEXT_IBAN, '=', 'bouncedIban')
     .execute()
   return {
     bounced: bounced.map(({ id, userId, name, amount, date }) => ({

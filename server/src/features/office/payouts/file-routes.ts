@@ -20,7 +20,7 @@ import {
   createPaymentFile,
   downloadPaymentFile,
   markFilePaid,
-  settleBeforeFiling,
+  prepareFiling,
 } from './files.ts'
 import { releaseFile } from './release.ts'
 import { showPaymentFile, showRelease } from './shown.ts'
@@ -101,7 +101,7 @@ export const paymentFileRoutes: Routes = (api, outer) => {
       body: newPaymentFile,
       response: { 201: paymentFile },
     },
-    first: settleBeforeFiling,
+    first: prepareFiling,
     show: (ctx, { body }) => showPaymentFile(ctx, body.format),
     run: (ctx, { staffId, body }) =>
       createPaymentFile(ctx, staffId, body.format),

@@ -19,9 +19,11 @@ import { audit } from '../../people/staff/audit.ts'
 import { hasColleague } from '../../people/staff/colleagues.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { refuseWhileHeld } from '../reconciliation/hold.ts'
+import { screenPayees } from '../screening/screen.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { type DuePayment, readDue } from './due.ts'
 import { listPaymentFiles, nameOf } from './file-list.ts'
+import { filesPayingRestricted } from './holds.ts'
 import { payFiled, settleCovered } from './pay.ts'
 import { refuseUnagreed } from './release.ts'
 
@@ -34,11 +36,13 @@ const firstWorkingDay = (from: Day): Day =>
   isWorkingDay(from) ? from : firstWorkingDay(addDays(from, 1))
 
 /** On its own, so that it stays done even if no file comes of the rest. */
-export const settleBeforeFiling = (outer: Context): Promise<void> =>
-  inTransaction(outer, async ctx => {
+export async function prepareFiling(outer: Context): Promise<void> {
+  await screenPayees(outer)
+  await inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
     await settleCovered(ctx)
   })
+}
 
 /** What a new file would pay. Refuses if none can be made. */
 export async function lockPayable(
@@ -71,7 +75,7 @@ export async function createPaymentFile(
   staffId: string | null,
   format: PaymentFormat
 ): Promise<PaymentFile> {
-  await settleBeforeFiling(outer)
+  await prepareFiling(outer)
   return inTransaction(outer, async ctx => {
     const { db } = ctx
     const payments = await lockPayable(ctx, format)
@@ -140,6 +144,11 @@ export function downloadPaymentFile(
   return inTransaction(outer, async ctx => {
     await refuseWhileHeld(ctx)
     await refuseUnagreed(ctx, staffId, id)
+    if ((await filesPayingRestricted(ctx, { fileId: id })).length > 0)
+      throw new Problem(409, 'payout_held', {
+        cs: 'Tento soubor vyplácí klientovi, jehož účet je teď omezený.',
+        en: 'This file pays a client whose account is now restricted.',
+      })
     const file = await ctx.db
       .updateTable('paymentFiles')
       .set({

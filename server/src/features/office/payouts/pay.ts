@@ -16,6 +16,7 @@ import { openDebtOf } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { type Payout, readPayouts } from './due.ts'
+import { isForced, refuseIfHeld } from './holds.ts'
 
 /** Books a payout and the debt that it repays, and tells its client. */
 async function complete(ctx: Context, payout: Payout): Promise<void> {
@@ -23,14 +24,14 @@ async function complete(ctx: Context, payout: Payout): Promise<void> {
   if (id === withdrawalId) await payWithdrawal(ctx, id, withheld)
   if (id === withdrawalId && withheld === 0n) return
   // The books paid a withdrawal that came back the first time, so only its status moves.
-  const { goalId } = await ctx.db
+  const { goalId, forced } = await ctx.db
     .updateTable('withdrawals')
     .set({ status: 'paid' })
     .where('id', '=', withdrawalId)
-    .returning('goalId')
+    .returning(['goalId', isForced('withdrawals.id').as('forced')])
     .executeTakeFirstOrThrow()
   const about = { key: `${withdrawalId}/${id}`, userId, goalId }
-  if (id !== withdrawalId && amount > 0n)
+  if (id !== withdrawalId && amount > 0n && !forced)
     await notify(ctx, [
       { ...about, kind: 'withdrawal_paid', amountCzk: moneyText(amount) },
     ])
@@ -91,11 +92,12 @@ export function approvePayout(outer: Context, id: string): Promise<void> {
   return inTransaction(outer, async ctx => {
     await lockTransfers(ctx)
     await approveWithdrawal(ctx, id)
-    const { waits, userId, amount } = await ctx.db
+    const { waits, userId, amount, forced } = await ctx.db
       .selectFrom('withdrawals')
       .innerJoin('movements', 'movements.id', 'withdrawals.id')
       .select(reversalWaitsFor('withdrawals.userId').as('waits'))
       .select(['withdrawals.userId', 'amount'])
+      .select(isForced('withdrawals.id').as('forced'))
       .where('withdrawals.id', '=', id)
       .executeTakeFirstOrThrow()
     if (waits)
@@ -103,6 +105,7 @@ export function approvePayout(outer: Context, id: string): Promise<void> {
         cs: 'Banka vzala zpět platbu, která může být vkladem tohoto klienta. Nejdřív vyřiďte storno v Převodech.',
         en: "The bank took back a payment that may be this client's deposit. Decide that reversal on the Transfers page first.",
       })
+    await refuseIfHeld(ctx, { userId, forced })
     if (amount <= (await openDebtOf(ctx, userId))) await settleCovered(ctx)
   })
 }

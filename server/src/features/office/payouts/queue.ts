@@ -12,8 +12,14 @@ import { rejectWithdrawal } from '../../saving/withdrawals/service.ts'
 import { openDebts } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
 import { lockTransfers } from '../transfers/receive.ts'
+import { readHolds } from './holds.ts'
 
 const IS_OPEN = sql<boolean>`withdrawals.status in ('requested', 'approved')`
+
+const payeeOf = (row: Pick<OpenWithdrawal, 'clientId' | 'payeeName'>) => ({
+  userId: row.clientId,
+  forced: row.payeeName !== null,
+})
 
 /** Oldest first. `only` asks about one of them. */
 export async function listOpenWithdrawals(
@@ -26,6 +32,7 @@ export async function listOpenWithdrawals(
     .innerJoin('movements', 'movements.id', 'withdrawals.id')
     .innerJoin('goals', 'goals.id', 'withdrawals.goalId')
     .innerJoin('kycProfiles', 'kycProfiles.userId', 'withdrawals.userId')
+    .leftJoin('forcedPayouts', 'forcedPayouts.id', 'withdrawals.id')
     .leftJoin('filedPayments', 'filedPayments.id', 'withdrawals.id')
     .leftJoin('paymentFiles', 'paymentFiles.id', 'filedPayments.fileId')
     .select([
@@ -44,7 +51,11 @@ export async function listOpenWithdrawals(
       'goals.name as goalName',
       'number as fileNumber',
     ])
-    .select(['withdrawals.userId as clientId', 'withheld'])
+    .select([
+      'withdrawals.userId as clientId',
+      'withheld',
+      'forcedPayouts.name as payeeName',
+    ])
     .select(reversalWaitsFor('withdrawals.userId').as('reversalWaits'))
     .where(IS_OPEN)
     .$if(only !== undefined, query => query.where('withdrawals.id', '=', only!))
@@ -55,6 +66,7 @@ export async function listOpenWithdrawals(
     .limit(limit + 1)
     .execute()
   const debts = await openDebts(ctx)
+  const holdOf = await readHolds(ctx, rows.map(payeeOf))
   return toPage(
     rows,
     limit,
@@ -65,6 +77,7 @@ export async function listOpenWithdrawals(
         withheld ?? min(amount, debts.get(row.clientId) ?? 0n)
       ),
       reversalWaits: row.reversalWaits && row.fileNumber === null,
+      hold: holdOf(payeeOf(row)),
       amountCzk: moneyText(amount),
       all: reason.type === 'withdrawal' && reason.all,
       sold: progress === 'ready',

@@ -14,6 +14,7 @@ import { audit } from '../../people/staff/audit.ts'
 import { touching } from '../../people/staff/touched.ts'
 import { onlyItem } from '../only-item.ts'
 import { addTwoPersonRoute } from '../proposals/two-person-route.ts'
+import { screenPayees } from '../screening/screen.ts'
 import { approvePayout, markWithdrawalPaid, resendPayout } from './pay.ts'
 import { listOpenWithdrawals, rejectUnlessFiled } from './queue.ts'
 import { showRejection } from './shown.ts'
@@ -101,6 +102,7 @@ export const withdrawalQueueRoutes: Routes = (api, outer) => {
         schema: { summary, params: byId, response: NO_CONTENT },
       },
       async ({ params, staffId }, reply) => {
+        if (path === 'approve') await screenPayees(outer, params.id)
         await inTransaction(outer, async ctx => {
           await take(ctx, params.id)
           await audit(

@@ -4,6 +4,7 @@ import type { Money } from '@autoinvest/core/money/amounts'
 import { sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
+import { isAnyOf } from '../../../db/bulk.ts'
 import { notFound } from '../../../problem.ts'
 import { fact, sum } from '../proposals/facts.ts'
 import { lockTransfers } from '../transfers/receive.ts'
@@ -107,6 +108,17 @@ async function showPayees(
   payees: Payee[]
 ): Promise<Omit<Shown, 'title'>> {
   const sources = await readSources(ctx, payees)
+  const forced = await ctx.db
+    .selectFrom('forcedPayouts')
+    .innerJoin('kycProfiles', 'kycProfiles.userId', 'forcedPayouts.userId')
+    .select(['id', 'fullName'])
+    .where(
+      isAnyOf(
+        'id',
+        payees.flatMap(payee => payee.withdrawalId ?? [])
+      )
+    )
+    .execute()
   return {
     facts: [
       fact('Počet plateb', 'Payments', String(payees.length)),
@@ -120,6 +132,15 @@ async function showPayees(
         facts: [
           purposeOf({ withdrawalId, ...payee }),
           fact('Na účet', 'To the account', iban),
+          ...forced
+            .filter(each => each.id === withdrawalId)
+            .map(({ fullName }) =>
+              fact(
+                'Nařízená výplata za klienta',
+                'A forced payout for',
+                fullName
+              )
+            ),
           ...(withheld > 0n
             ? [fact('Sraženo na dluh', 'Kept for a debt', sum(withheld))]
             : []),

@@ -8,9 +8,10 @@ import { type Context, inTransaction } from '../../../context.ts'
 import { Problem } from '../../../problem.ts'
 import { readGoal } from '../../books/operate.ts'
 import { bookUnmatched } from '../../books/unmatched.ts'
+import { requireApproved } from '../../people/identity/approval.ts'
 import {
-  createWithdrawal,
   rejectWithdrawal,
+  startWithdrawal,
 } from '../../saving/withdrawals/service.ts'
 import { readDue } from '../payouts/due.ts'
 import { approvePayout, payFiled, settleCovered } from '../payouts/pay.ts'
@@ -92,9 +93,10 @@ async function withdrawalFor(
   for (const { id, prepaid } of open.toReversed())
     if (!prepaid && (await spare()) < amount)
       await rejectWithdrawal(ctx, id, ALREADY_PAID)
-  return createWithdrawal(
+  const { iban } = await requireApproved(ctx, owner.userId)
+  return startWithdrawal(
     ctx,
-    owner,
+    { ...owner, iban },
     amount <= (await spare()) ? amount : 'all'
   )
 }

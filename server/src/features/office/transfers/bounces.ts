@@ -2,6 +2,7 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 
 import type { Context } from '../../../context.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { isForced } from '../payouts/holds.ts'
 import { payFiled } from '../payouts/pay.ts'
 import type { Original } from './originals.ts'
 import type { Transfer } from './queue.ts'
@@ -30,11 +31,15 @@ export async function bookBounce(
       bouncedIban,
     }
 
-  await ctx.db
+  const { forced } = await ctx.db
     .updateTable('withdrawals')
     .set({ status: 'returned' })
     .where('id', '=', withdrawalId)
-    .execute()
+    .returning(isForced('withdrawals.id').as('forced'))
+    .executeTakeFirstOrThrow()
+  const booked = { originalId, bouncedIban, withdrawalId, goalId }
+  // An heir's or a bailiff's account is for staff to put right.
+  if (forced) return { status: 'booked', ...booked }
   await notify(ctx, [
     {
       kind: 'payout_bounced',
@@ -44,5 +49,5 @@ export async function bookBounce(
       amountCzk: moneyText(line.amount),
     },
   ])
-  return { status: 'booked', originalId, bouncedIban, withdrawalId, goalId }
+  return { status: 'booked', ...booked }
 }

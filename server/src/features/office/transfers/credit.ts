@@ -12,6 +12,7 @@ import type { Tables } from '../../../db/tables.ts'
 import type { GoalBook } from '../../books/load.ts'
 import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { stops } from '../../people/restrictions/in-force.ts'
 import {
   depositInParts,
   type SharedDeposit,
@@ -212,6 +213,7 @@ async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
     .selectFrom('symbols')
     .innerJoin('users', 'users.id', 'symbols.userId')
     .select(['goalId', 'userId', 'variableSymbol', 'isEmployers', 'kycStatus'])
+    .select(stops('deposits', 'symbols.userId').as('stopped'))
     .where('variableSymbol', 'in', sql<string>`(select symbol from ${symbols})`)
     // The order in which books are locked, kept from batch to batch.
     .orderBy('userId')
@@ -222,13 +224,13 @@ async function batchesOf(ctx: Context, credits: Credit[]): Promise<Paying[][]> {
   const batches: Paying[][] = []
   let room = 0
   let lastClient = ''
-  for (const { variableSymbol, kycStatus, ...payee } of goals) {
+  for (const { variableSymbol, kycStatus, stopped, ...payee } of goals) {
     const { userId } = payee
     const own = bySymbol.get(variableSymbol)!
-    const approved = kycStatus === 'approved'
-    for (const credit of own)
-      credit.reason = approved ? null : 'kyc_not_approved'
-    if (!approved) continue
+    const unapproved = kycStatus === 'approved' ? null : 'kyc_not_approved'
+    const reason = stopped ? 'restricted' : unapproved
+    for (const credit of own) credit.reason = reason
+    if (reason) continue
     // Each batch reads all of its clients' open orders, so no client is in two.
     if (room <= 0 && userId !== lastClient) {
       batches.push([])

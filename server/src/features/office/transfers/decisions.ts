@@ -111,6 +111,12 @@ export function assignTransfer(
         en: "This client's identity has not been approved.",
       })
     }
+    if (reason === 'restricted') {
+      throw new Problem(409, reason, {
+        cs: 'Tento klient má omezené vklady.',
+        en: "This client's deposits are restricted.",
+      })
+    }
     if (reason) {
       throw new Problem(409, reason, {
         cs: 'Tento cíl se uzavírá, je uzavřený nebo smazaný.',

@@ -45,7 +45,7 @@ export async function lockTransfers({ db }: Context): Promise<void> {
 
 /** The messages of our own payments, and a bank's words for sending one back. */
 const SENT_BACK =
-  /vyber z investice|vraceni platby|vracena (?:platba|uhrada)|returned payment/
+  /vyber z investice|vyplata za klienta|vraceni platby|vracena (?:platba|uhrada)|returned payment/
 
 /** A payment comes back within days; the same sum much later is a deposit. */
 const BOUNCES_WITHIN_DAYS = 10

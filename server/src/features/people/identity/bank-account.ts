@@ -5,6 +5,7 @@ import { v7 as uuid } from 'uuid'
 import type { Context } from '../../../context.ts'
 import { notFound, Problem } from '../../../problem.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { refuseIfStopped } from '../restrictions/in-force.ts'
 import { requireApproved } from './approval.ts'
 import { maskIban } from './masked-iban.ts'
 
@@ -95,6 +96,7 @@ export async function requestIbanChange(
   const iban = ibanOf(typed)!
   await lockBankAccount(ctx, userId)
   const current = await requireApproved(ctx, userId)
+  await refuseIfStopped(ctx, userId, 'withdrawals')
   await refuseOpenWithdrawal(ctx, userId)
   const replaced = await dropWaitingChange(ctx, userId, 'replaced')
   if (iban === current.iban) {

@@ -24,9 +24,9 @@ const KEPT_AS_TEXT = { quoted_match: /[,;\r\n]/, escape_formulas: true }
 interface Figure {
   decimal: string
 }
-type Cell = string | Figure | undefined
+export type Cell = string | Figure | undefined
 
-const figure = (decimal: string | null | undefined): Cell =>
+export const figure = (decimal: string | null | undefined): Cell =>
   decimal ? { decimal } : undefined
 
 type Column = [Text, (row: Transaction, language: Locale) => Cell]
@@ -50,31 +50,38 @@ const TRADE_COLUMNS: Column[] = [
   [{ cs: 'Kurz', en: 'Exchange rate' }, row => figure(row.trade?.rate)],
 ]
 
+/** The first lines of a file take a `bom`. */
+export function csvLines(
+  records: Cell[][],
+  language: Locale,
+  bom = false
+): string {
+  const { delimiter, point } = DIALECTS[language]
+  return stringify(records, {
+    bom,
+    delimiter,
+    record_delimiter: 'windows',
+    // Options for one cell are slow, so only the rare text that needs them gets any.
+    cast: {
+      object: cell => String(cell.decimal).replace('.', point),
+      string: value =>
+        HARMLESS.test(value) ? value : { value, ...KEPT_AS_TEXT },
+    },
+  })
+}
+
 async function* chunks(
   ctx: Context,
   scope: Scope,
   language: Locale
 ): AsyncGenerator<string> {
-  const { delimiter, point } = DIALECTS[language]
   const columns = scope.source.trades ? [...COLUMNS, ...TRADE_COLUMNS] : COLUMNS
-  const write = (records: Cell[][], bom: boolean): string =>
-    stringify(records, {
-      bom,
-      delimiter,
-      record_delimiter: 'windows',
-      // Options for one cell are slow, so only the rare text that needs them gets any.
-      cast: {
-        object: cell => String(cell.decimal).replace('.', point),
-        string: value =>
-          HARMLESS.test(value) ? value : { value, ...KEPT_AS_TEXT },
-      },
-    })
-  yield write([columns.map(([name]) => name[language])], true)
+  yield csvLines([columns.map(([name]) => name[language])], language, true)
   for (let cursor: Cursor | null = START; cursor;) {
     const page = await timelinePage(ctx, scope, cursor, ROWS_AT_ONCE)
-    yield write(
+    yield csvLines(
       page.items.map(row => columns.map(([, cell]) => cell(row, language))),
-      false
+      language
     )
     cursor = page.next
   }

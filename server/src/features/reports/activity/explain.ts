@@ -15,6 +15,7 @@ import type { Reason, Working } from '@autoinvest/core/portfolio/movement'
 import { show } from '../../../files/pdf/show.ts'
 import type { Catalogue } from '../../market/models.ts'
 import { bankNote } from '../../saving/withdrawals/bank-note.ts'
+import { forcedNote } from '../../saving/withdrawals/forced-note.ts'
 import { whyLess } from '../../saving/withdrawals/list.ts'
 import {
   carriedNote,
@@ -122,6 +123,8 @@ function withdrawal(
   reason: ReasonOf<'withdrawal'>,
   to: Locale
 ): string {
+  if (reason.forced)
+    return forcedNote(reason.forced, row.stage === 'cancelled', to)
   const asked = showMoney(parseMoney(reason.asked), to)
   const request = reason.all
     ? {

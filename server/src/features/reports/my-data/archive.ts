@@ -85,7 +85,8 @@ export const zipOf = (files: Zippable): Buffer => Buffer.from(zipSync(files))
 
 export async function wholeArchive(
   ctx: Context,
-  caller: Caller
+  caller: Caller,
+  more: Zippable = {}
 ): Promise<Buffer> {
   const { userId, locale } = caller
   const files = await moneyFiles(ctx, caller)
@@ -94,5 +95,5 @@ export async function wholeArchive(
     const { name, file } = await documentFile(ctx, id)
     files[`documents/${name}.pdf`] = asItIs(file)
   }
-  return zipOf(files)
+  return zipOf({ ...files, ...more })
 }

@@ -8,6 +8,7 @@ import { withDefaults } from '../../messages/notices/preferences.ts'
 import { selectNotices } from '../../messages/notices/stored.ts'
 import { wordNotice } from '../../messages/notices/wording.ts'
 import { readWaysIn } from '../../people/auth/ways-in-routes.ts'
+import { readDeclaration } from '../../people/declarations/store.ts'
 import { readAcceptances } from '../../people/documents/acceptances.ts'
 import {
   documentPlace,
@@ -147,6 +148,7 @@ export async function clientJson(
     .execute()
   const facts = {
     ...(await person(ctx, userId)),
+    declaration: await readDeclaration(ctx, userId),
     acceptedDocuments: (await readAcceptances(ctx, userId)).items,
     ...(await readWaysIn(ctx, userId, null)),
     ...(await saving(ctx, userId)),

@@ -65,7 +65,8 @@ export const withdrawals: Source = async (ctx, saver) => {
     unpaid: true,
     limit: MOST,
   })
-  return items.map(({ id, goalId, payoutCzk, estimate, late, settlesOn }) => ({
+  const own = items.filter(item => !item.forced)
+  return own.map(({ id, goalId, payoutCzk, estimate, late, settlesOn }) => ({
     kind: 'withdrawal',
     id,
     goal: saver.goal(goalId),
@@ -85,6 +86,7 @@ export const returnedPayouts: Source = async ({ db }, { userId, goal }) => {
     .select(['w.id', 'w.goalId', 't.amount', 't.bouncedIban', 'k.iban'])
     .where('w.userId', '=', userId)
     .where('w.status', '=', 'returned')
+    .where(sql<boolean>`w.id not in (select id from forced_payouts)`)
     .where('t.status', '=', sql.lit('booked'))
     .where(
       sql<boolean>`not exists (select from filed_payments where id = t.id and status <> 'filed')`

@@ -19,6 +19,7 @@ const WHY: Partial<Record<QueueReason, Why>> = {
   unknown_symbol: 'symbol',
   goal_closed: 'goal_closed',
   kyc_not_approved: 'identity',
+  restricted: 'not_now',
 }
 
 /** How long returned money stays listed once it has gone to the bank. */

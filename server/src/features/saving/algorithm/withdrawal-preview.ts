@@ -12,6 +12,7 @@ import type { Context } from '../../../context.ts'
 import { readGoal } from '../../books/operate.ts'
 import { saleInFall } from '../alerts/sale-in-fall.ts'
 import { currentTerms } from '../goals/terms.ts'
+import { refuseRestricted } from '../withdrawals/restricted.ts'
 import { checkWithdrawal } from '../withdrawals/service.ts'
 import { readTaxPosition } from '../withdrawals/tax-position.ts'
 import { outcomeOf } from './outcome.ts'
@@ -24,6 +25,7 @@ export async function previewWithdrawal(
   fromCrowns: boolean
 ): Promise<WithdrawalPreview> {
   const goal = await readGoal(ctx, userId, goalId)
+  await refuseRestricted(ctx, goal, wanted)
   checkWithdrawal(goal, wanted)
   const { position, others } = await readTaxPosition(ctx, [goal])
   const { terms } = await currentTerms(ctx)

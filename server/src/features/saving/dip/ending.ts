@@ -116,7 +116,7 @@ async function endContract(
 
 /**
  * Every withdrawal that a saver asks for comes through here, in a transaction.
- * Staff and the bank call `createWithdrawal`, which no DIP holds up.
+ * Staff and the bank call `startWithdrawal`, which no DIP holds up.
  */
 export async function withdrawOwn(
   ctx: Context,

@@ -4,6 +4,7 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { type Context, inTransaction, today } from '../../../context.ts'
 import { updateMany } from '../../../db/bulk.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { stops } from '../../people/restrictions/in-force.ts'
 import { arrearsOfPlan, LAST_ARRIVAL } from './expected.ts'
 
 const BATCH = 1000
@@ -19,6 +20,7 @@ export function checkStandingOrders(outer: Context): Promise<boolean> {
       .selectFrom('recurringPlans as plans')
       .selectAll()
       .select(LAST_ARRIVAL)
+      .select(stops('deposits', 'plans.userId').as('stopped'))
       .where('status', '=', 'active')
       .where('method', '=', 'standing_order')
       .where('checkOn', '<=', day)
@@ -46,7 +48,7 @@ export function checkStandingOrders(outer: Context): Promise<boolean> {
     await notify(
       ctx,
       checked
-        .filter(plan => plan.lapsesOn <= day)
+        .filter(plan => plan.lapsesOn <= day && !plan.stopped)
         .map(({ id, userId, goalId, amount, unpaidFrom }) => ({
           kind: 'standing_order_missed',
           key: `${id}:${unpaidFrom}`,

@@ -2,6 +2,7 @@ import type { MoveOffer } from '@autoinvest/contract/moves'
 import { moveToOffer } from '@autoinvest/core/advice/move-offer'
 
 import type { Context } from '../../../context.ts'
+import { isStopped } from '../../people/restrictions/in-force.ts'
 import { czk } from '../goals/present.ts'
 import { readProspects } from '../goals/prospects.ts'
 import { mayMoveBetween } from './rules.ts'
@@ -11,6 +12,7 @@ export async function offerMoves(
   ctx: Context,
   userId: string
 ): Promise<MoveOffer[]> {
+  if (await isStopped(ctx, userId, 'moves')) return []
   const { goals, terms } = await readProspects(ctx, userId)
   return goals.flatMap(goal => {
     const others = goals.filter(

@@ -14,6 +14,7 @@ import { show } from '../../../files/pdf/show.ts'
 import { Problem } from '../../../problem.ts'
 import { staysOpen } from '../../books/load.ts'
 import type { OpenGoal } from '../../books/operate.ts'
+import { refuseIfStopped } from '../../people/restrictions/in-force.ts'
 import { crossesBorder } from '../dip/refusals.ts'
 import { goalClosed } from '../payments/fundable.ts'
 
@@ -59,6 +60,7 @@ export async function checkMove(
   to: OpenGoal,
   { amountCzk }: AskedMove
 ): Promise<void> {
+  await refuseIfStopped(ctx, from.userId, 'moves')
   if (!onOneSide(from, to)) throw crossesBorder()
   if (!mayMoveBetween(from, to)) throw goalClosed()
   const possibleOn = await busyUntil(ctx, from)

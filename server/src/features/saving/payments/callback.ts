@@ -12,6 +12,7 @@ import { notFound, Problem } from '../../../problem.ts'
 import type { OpenGoal } from '../../books/operate.ts'
 import { recordBareDeposits } from '../../books/save.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { isStopped } from '../../people/restrictions/in-force.ts'
 import { depositInParts } from '../split/pay-in.ts'
 import { changePayee, type Payees } from '../split/payees.ts'
 import { queueChargeback } from './chargeback.ts'
@@ -85,7 +86,10 @@ async function applyResult(
     const isOpen = payment.goalId
       ? locked.goals.get(payment.goalId)!.active
       : locked.takesMoney(payment)
-    const ranOut = hasRunOut(ctx, payment) || !isOpen
+    const ranOut =
+      hasRunOut(ctx, payment) ||
+      !isOpen ||
+      (await isStopped(ctx, payment.userId, 'deposits'))
     if (!ranOut && outcome === 'pending') return payment.status
     if (!ranOut && outcome === 'paid') {
       await credit(ctx, locked, payment)

@@ -1,6 +1,7 @@
 import type { Context } from '../../../context.ts'
 import { notFound, Problem } from '../../../problem.ts'
 import { requireApproved } from '../../people/identity/approval.ts'
+import { refuseIfStopped } from '../../people/restrictions/in-force.ts'
 import { changePayee, type Payee } from '../split/payees.ts'
 
 export const goalClosed = (): Problem =>
@@ -25,6 +26,7 @@ export async function lockFundable(
 ): Promise<{ variableSymbol: string }> {
   const { userId, goalId } = payee
   await requireApproved(ctx, userId)
+  await refuseIfStopped(ctx, userId, 'deposits')
   const open = await changePayee(ctx, payee, locked => locked.takesMoney(payee))
   if (goalId === null) {
     if (!open) throw noShares()

@@ -8,6 +8,7 @@ import { v7 as uuid } from 'uuid'
 
 import { type Context, today } from '../../../context.ts'
 import { insertMany, updateMany } from '../../../db/bulk.ts'
+import { stops } from '../../people/restrictions/in-force.ts'
 import { changePayees, isForAny } from '../split/payees.ts'
 import type { PlanRow } from './plan.ts'
 
@@ -48,7 +49,7 @@ export async function openInstalments(outer: Context): Promise<boolean> {
     const plans = await due(ctx)
       .innerJoin('users', 'users.id', 'plans.userId')
       .selectAll('plans')
-      .select('kycStatus')
+      .select(['kycStatus', stops('deposits', 'plans.userId').as('stopped')])
       .where(isForAny(batch))
       .execute()
     await updateMany(
@@ -65,6 +66,7 @@ export async function openInstalments(outer: Context): Promise<boolean> {
       plan =>
         plan.method === 'card' &&
         plan.kycStatus === 'approved' &&
+        !plan.stopped &&
         takesMoney(plan)
     )
     const now = ctx.clock.now().toISOString()

@@ -21,6 +21,7 @@ import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
 import { readGoalsOf } from '../../books/operate.ts'
 import { bankNote } from './bank-note.ts'
+import { forcedNote } from './forced-note.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
 
@@ -145,12 +146,15 @@ export async function listWithdrawals(
         feeCzk: reason.feeTaken,
         all: reason.all,
         status,
-        canCancel: status === 'requested' && !row.endsDip,
+        forced: !!reason.forced,
+        canCancel: status === 'requested' && !row.endsDip && !reason.forced,
         sold: isSold(row.stage),
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,
         late: isUnpaid && row.settlesOn < today(ctx),
         note:
+          (reason.forced &&
+            forcedNote(reason.forced, row.stage === 'cancelled', locale)) ??
           row.rejection ??
           bankNote(row.status, row.amount, reason, locale) ??
           whyLess(row.amount, reason)?.[locale] ??

@@ -22,6 +22,7 @@ import { notify } from '../../messages/notices/notify.ts'
 import { AT_CHECKOUT } from '../payments/payment.ts'
 import { cancelPlans, restorePlans } from '../plans/service.ts'
 import { HALTED } from '../../market/trading.ts'
+import { refuseRestricted } from './restricted.ts'
 
 type Status = Tables['withdrawals']['status']
 
@@ -55,7 +56,39 @@ export function checkWithdrawal(
   )
 }
 
-/** Reserves the money, orders the sales and gives the withdrawal's id. */
+/** In a transaction. Reserves the money and orders the sales, whatever the client may do herself. */
+export async function startWithdrawal(
+  ctx: Context,
+  { iban, ...owner }: { userId: string; goalId: string; iban: string },
+  wanted: Money | 'all',
+  {
+    fromCrowns,
+    forced,
+  }: { fromCrowns?: boolean; forced?: 'heir' | 'bailiff' } = {}
+): Promise<string> {
+  const id = uuid()
+  await changeGoal(ctx, owner, goal => {
+    checkWithdrawal(goal, wanted)
+    const { book, desk } = goal
+    const { reason } = requestWithdrawal(book, desk, wanted, id, fromCrowns)
+    if (forced) Object.assign(reason, { forced })
+  })
+  await ctx.db
+    .insertInto('withdrawals')
+    .values({
+      id,
+      ...owner,
+      iban,
+      status: 'requested',
+      requestedAt: ctx.clock.now(),
+      settlesOn: settlementDay(today(ctx)),
+    })
+    .execute()
+  if (wanted === 'all') await cancelPlans(ctx, owner.goalId)
+  return id
+}
+
+/** A client's own request. Gives the withdrawal's id. */
 export function createWithdrawal(
   outer: Context,
   owner: { userId: string; goalId: string },
@@ -63,24 +96,11 @@ export function createWithdrawal(
   fromCrowns: boolean = false
 ): Promise<string> {
   return inTransaction(outer, async ctx => {
-    const id = uuid()
     const { iban } = await requireApproved(ctx, owner.userId)
-    await changeGoal(ctx, owner, goal => {
-      checkWithdrawal(goal, wanted)
-      requestWithdrawal(goal.book, goal.desk, wanted, id, fromCrowns)
+    await refuseRestricted(ctx, owner, wanted)
+    const id = await startWithdrawal(ctx, { ...owner, iban }, wanted, {
+      fromCrowns,
     })
-    await ctx.db
-      .insertInto('withdrawals')
-      .values({
-        id,
-        ...owner,
-        iban,
-        status: 'requested',
-        requestedAt: ctx.clock.now(),
-        settlesOn: settlementDay(today(ctx)),
-      })
-      .execute()
-    if (wanted === 'all') await cancelPlans(ctx, owner.goalId)
     const amountCzk = wanted === 'all' ? undefined : moneyText(wanted)
     await notify(ctx, [
       { kind: 'withdrawal_requested', ...owner, key: id, amountCzk },
@@ -88,6 +108,9 @@ export function createWithdrawal(
     return id
   })
 }
+
+const isForced = ({ reason }: Movement): boolean =>
+  reason.type === 'withdrawal' && !!reason.forced
 
 /** Moves a withdrawal on under its goal's lock, so that only one of two people can. */
 async function decide(
@@ -193,7 +216,7 @@ export function payWithdrawal(
       if (withheld > 0n && withheld === movement.amount) return
       await notify(ctx, [
         {
-          kind: 'withdrawal_paid',
+          kind: isForced(movement) ? 'payout_forced' : 'withdrawal_paid',
           userId,
           key: id,
           goalId,
@@ -227,6 +250,7 @@ export function rejectWithdrawal(
         })
       }
       if (takesAll(movement)) await restorePlans(ctx, goalId)
+      if (isForced(movement)) return
       await notify(ctx, [
         { kind: 'withdrawal_rejected', userId, key: id, goalId, reason },
       ])
