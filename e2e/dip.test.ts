@@ -50,7 +50,7 @@ test('from the flow to a year’s certificate, and out again early', async () =>
   await radio(page, /^2,000/).click()
   await button(page, 'Show my plan').click()
   await seen(page, /^You get about 3,600\sKč back each year/)
-  await seen(page, /stay until 1 January 2050/)
+  await seen(page, /stay until 1\sJanuary\s2050/)
   expect(await page.getByRole('radio', { checked: true }).count()).toBe(0)
   await looksRight()
   await radio(page, /^Yes, with relief/).click()
@@ -98,4 +98,28 @@ test('from the flow to a year’s certificate, and out again early', async () =>
   expect(await documentText(later)).toMatch(
     /48.000.00 Kč.*13.000.00 Kč.*9.150.00 Kč/
   )
+})
+
+test('staff enter next limits and stop the offer, and the flow no longer asks', async () => {
+  const desk = await app.open('/admin/settings', { width: 1280 })
+  await button(desk, 'Enter without a password').click()
+  await button(desk, 'Enter new limits').click()
+  await fillIn(desk, {
+    'From the year': '2030',
+    'Largest deduction': '60 000',
+    'Tax-free from an employer': '50 000',
+    'Basic tax rate': '15',
+  })
+  await seen(desk, /^Deduction 60,000/)
+  await button(desk, 'Stop offering the DIP').click()
+  await button(desk.getByRole('dialog'), 'Stop offering the DIP').click()
+  await seen(desk, 'No new contracts are offered.')
+
+  const page = await app.open('/goals/plan', {
+    client: await app.sandbox.newClient(),
+  })
+  await radio(page, /^Retirement/).click()
+  await button(page, 'Continue').click()
+  await button(page, 'Show my plan').click()
+  await page.getByRole('button', { name: 'Save goal', exact: true }).waitFor()
 })

@@ -11,6 +11,7 @@ import { Page } from '@/components/common/page'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { StepHeading } from '@/components/goals/step-heading'
+import { ExpectedMoneyWarning } from '@/components/money/expected-money-warning'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
@@ -83,6 +84,9 @@ export function EndingBody({ goalId }: { goalId: string }): ReactElement {
         {Number(ending.employerCzk) > 0 && (
           <Banner tone="warning" message={t('ending.tellEmployer')} />
         )}
+        {ending.goals.map(({ id }) => (
+          <ExpectedMoneyWarning key={id} goalId={id} />
+        ))}
       </Section>
       <ClawbackSection ending={ending} />
       <ConfirmDialog

@@ -34,7 +34,7 @@ interface Pen extends Show {
 /** In her own language, unless another is asked for. */
 async function dipLetter(
   ctx: Context,
-  { userId, openedOn, employerSymbol }: Contract,
+  { id, userId, openedOn }: Contract,
   { title, language }: { title: Text; language?: Locale },
   write: (pen: Pen) => void
 ): Promise<Buffer> {
@@ -55,7 +55,8 @@ async function dipLetter(
       client,
       madeAt: ctx.clock.now(),
       facts: [
-        [say('number'), `DIP-${employerSymbol}`],
+        // Not a symbol, which she might then pay with.
+        [say('number'), `DIP-${id.slice(-10).toUpperCase()}`],
         [say('opened'), day(openedOn)],
         [say('issued'), day(today(ctx))],
       ],
