@@ -33,6 +33,7 @@ const inDialog = (page, name) => button(page.getByRole('dialog'), name).click()
 
 test('she accepts the documents, changes her details, and is answered by staff', async () => {
   const client = await app.sandbox.newClient()
+  expect((await client.get('/under-way')).items).toEqual([])
   const staff = await openConsole('/admin/documents')
   const [chooser] = await Promise.all([
     staff.waitForEvent('filechooser'),
@@ -59,7 +60,9 @@ test('she accepts the documents, changes her details, and is answered by staff',
   await fillIn(page, { 'New e-mail': 'moved@example.com' })
   await confirm(page, client)
   await seen(page, 'We have written to moved@example.com')
-  await fillIn(page, { 'Code from the e-mail': await codeFor('moved@example.com') })
+  await fillIn(page, {
+    'Code from the e-mail': await codeFor('moved@example.com'),
+  })
   await told(page, 'You now sign in with your new e-mail.')
   await button(page, /^Full name/).click()
   await page.getByLabel('Expiry date', { exact: true }).fill('2035-05-01')
@@ -114,7 +117,7 @@ test('a newcomer sees what she accepts, takes her data, and closes her account',
   await fillIn(page, { Password: newcomer.password, Phone: '601123456' })
   await seen(page, newcomer.email)
   const code = await codeFor(newcomer.email)
-  await page.getByLabel('Verification code').fill(code)
+  await fillIn(page, { 'Verification code': code })
   await page.waitForURL('**/identity')
 
   await page.goto('/settings/data')
@@ -199,7 +202,9 @@ test('a passkey signs in and confirms a withdrawal, but not from another origin 
 
   await page.goto('/settings/sign-ins')
   await expectUsable(page)
-  await button(page, /^Sign out: /).first().click()
+  await button(page, /^Sign out: /)
+    .first()
+    .click()
   await told(page, 'That device is signed out.')
   await button(page, /^Remove: /).click()
   await told(page, 'That passkey no longer works.')

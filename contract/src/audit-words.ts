@@ -48,6 +48,7 @@ export const AUDIT_ACTIONS = {
   'messages.answered': named('Odpověď klientovi', 'Client answered'),
   'messages.done': named('Zprávy bez odpovědi', 'Messages left unanswered'),
   'document.published': named('Zveřejnění dokumentu', 'Document published'),
+  'iban.requested': named('Zadání nového účtu', 'New account entered'),
   'iban.approved': named('Schválení nového účtu', 'New account approved'),
   'iban.rejected': named('Zamítnutí nového účtu', 'New account rejected'),
   'import.applied': named('Import souboru', 'File imported'),

@@ -4,6 +4,7 @@ import { day, instant, money, page } from './common.ts'
 import { declaration } from './declarations.ts'
 import { details, emailForm } from './details.ts'
 import { acceptances } from './documents.ts'
+import { accountForm } from './identity.ts'
 import { KYC_STATUSES } from './profile.ts'
 import { staffReason } from './staff.ts'
 import { says } from './text.ts'
@@ -131,5 +132,7 @@ export const approval = z.object({
 
 /** `reason` says how the client proved who she is. */
 export const newMailbox = emailForm.extend({ reason: staffReason })
+
+export const newPayoutAccount = accountForm.extend({ reason: staffReason })
 
 export const rejection = approval.extend({ reason: staffReason })

@@ -5,7 +5,7 @@ import type { Job } from './job.ts'
 
 export const accountsJob: Job = {
   name: 'accounts',
-  everyMinutes: 10,
+  everyMinutes: 2,
   async run(ctx) {
     await applyPlannedEmails(ctx)
     await remindOfExpiry(ctx)

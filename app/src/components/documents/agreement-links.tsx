@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
+import styled from 'styled-components/native'
 
 import type { DealerDocument } from '@autoinvest/contract/documents'
+import { space } from '@autoinvest/contract/tokens'
 
 import { Button } from '@/components/common/button'
-import { Column, Row } from '@/components/common/layout'
+import { Column } from '@/components/common/layout'
 import { Text } from '@/components/common/text'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
@@ -24,7 +26,7 @@ export function AgreementLinks({ agreements }: Props): ReactNode {
       <Text variant="small" color="secondary">
         {t('documents.byContinuing')}
       </Text>
-      <Row gap="none" wrap>
+      <Links>
         {agreements.map(({ id, kind, status, validFrom }) => {
           const name = t(`documents.kinds.${kind}`)
           const day = format.day(validFrom)
@@ -46,7 +48,13 @@ export function AgreementLinks({ agreements }: Props): ReactNode {
           compact
           onPress={() => go.to('About')}
         />
-      </Row>
+      </Links>
     </Column>
   )
 }
+
+const Links = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  column-gap: ${space.lg}px;
+`

@@ -9,8 +9,11 @@ import {
   newMessage,
 } from '@autoinvest/contract/help'
 
-import { FormPage } from '@/components/account/form-page'
+import { OfflineBanner } from '@/components/common/banner'
+import { Button } from '@/components/common/button'
 import { LeaveGuard } from '@/components/common/confirm-dialog'
+import { Page } from '@/components/common/page'
+import { Section } from '@/components/common/section'
 import { SwitchRow } from '@/components/common/switch-row'
 import { TextField } from '@/components/common/text-field'
 import { useIdempotencyKey } from '@/hooks/use-idempotency-key'
@@ -34,7 +37,7 @@ export function MessagesBody(): ReactElement {
     { text: '', complaint: false },
     { mode: 'onSubmit' }
   )
-  const { refusal, ...submission } = useSubmit(form, async values => {
+  const { refusal, busy, submit } = useSubmit(form, async values => {
     await sendMessage(values, keys.keyFor(values))
     keys.reset()
     form.reset()
@@ -50,36 +53,46 @@ export function MessagesBody(): ReactElement {
   }, [unread, inFront])
 
   return (
-    <FormPage
-      title={t('messages.title')}
-      submitLabel={t('messages.send')}
-      submission={{ ...submission, refusal: null }}
-    >
-      <LeaveGuard unsaved={form.watch('text').trim() !== ''} />
-      <TextField
-        control={form.control}
-        name="text"
-        multiline
-        numberOfLines={4}
-        label={t('messages.text')}
-        // Beside the field, since the end of a long thread is far away.
-        error={refusal ?? undefined}
-        hint={t('messages.limits', {
-          length: MAX_MESSAGE_LENGTH,
-          most: MESSAGES_AN_HOUR,
-        })}
-      />
-      <SwitchRow
-        label={t('messages.complaint')}
-        hint={t('messages.complaintHint', { days: COMPLAINT_DAYS })}
-        value={!!form.watch('complaint')}
-        onChange={on => form.setValue('complaint', on)}
-      />
-      <Thread
-        messages={messages}
-        names={{ client: t('messages.you'), staff: t('messages.we') }}
-        onOlder={thread.hasNextPage ? () => thread.fetchNextPage() : undefined}
-      />
-    </FormPage>
+    <Page title={t('messages.title')}>
+      <Section>
+        <OfflineBanner />
+        <LeaveGuard unsaved={form.watch('text').trim() !== ''} />
+        <TextField
+          control={form.control}
+          name="text"
+          multiline
+          numberOfLines={4}
+          label={t('messages.text')}
+          error={refusal ?? undefined}
+          hint={t('messages.limits', {
+            length: MAX_MESSAGE_LENGTH,
+            most: MESSAGES_AN_HOUR,
+          })}
+        />
+        <SwitchRow
+          label={t('messages.complaint')}
+          hint={t('messages.complaintHint', { days: COMPLAINT_DAYS })}
+          value={!!form.watch('complaint')}
+          onChange={on => form.setValue('complaint', on)}
+        />
+        <Button
+          label={t('messages.send')}
+          busy={busy}
+          needsNetwork
+          onPress={submit}
+        />
+      </Section>
+      {messages.length > 0 && (
+        <Section>
+          <Thread
+            messages={messages}
+            names={{ client: t('messages.you'), staff: t('messages.we') }}
+            onOlder={
+              thread.hasNextPage ? () => thread.fetchNextPage() : undefined
+            }
+          />
+        </Section>
+      )}
+    </Page>
   )
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next'
 import { RootedBanner } from '@/components/account/banners'
 import { Banner, OfflineBanner } from '@/components/common/banner'
 import { Button } from '@/components/common/button'
+import { Column } from '@/components/common/layout'
 import { Page } from '@/components/common/page'
 import { ListRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
 import { useConfirmedRequest } from '@/hooks/use-confirmed-request'
 import { useFormat } from '@/hooks/use-format'
 import { useGo } from '@/hooks/use-go'
@@ -69,23 +71,30 @@ export function ClosureBody(): ReactElement {
             message={t('closure.underWay')}
           />
         )}
-      </Section>
-      <Section title={t('closure.what')} gap="none">
-        {hasMoney && (
-          <ListRow
-            icon="withdrawal"
-            label={t('closure.money.label', { amount: format.money(valueCzk) })}
-            hint={t('closure.money.hint', { iban: maskedIban })}
-          />
-        )}
-        {STEPS.map(([step, icon]) => (
-          <ListRow
-            key={step}
-            icon={icon}
-            label={t(`closure.${step}.label`)}
-            hint={t(`closure.${step}.hint`)}
-          />
-        ))}
+        <Text variant="heading" level={2}>
+          {t('closure.what')}
+        </Text>
+        <Column gap="none">
+          {hasMoney && (
+            <ListRow
+              icon="withdrawal"
+              label={t('closure.money.label', {
+                amount: format.money(valueCzk),
+              })}
+              hint={t('closure.money.hint', {
+                iban: maskedIban?.replaceAll(' ', '\u00a0'),
+              })}
+            />
+          )}
+          {STEPS.map(([step, icon]) => (
+            <ListRow
+              key={step}
+              icon={icon}
+              label={t(`closure.${step}.label`)}
+              hint={t(`closure.${step}.hint`)}
+            />
+          ))}
+        </Column>
       </Section>
     </Page>
   )

@@ -17,6 +17,8 @@ import { useFormat } from '@/hooks/use-format'
 import { useZodForm } from '@/hooks/use-zod-form'
 import { staffApi } from '@/lib/api/staff'
 
+import { PayoutAccountButton } from './payout-account-button'
+
 interface DialogProps {
   id: string
   onClose: () => void
@@ -97,7 +99,9 @@ export function ContactSection(client: ClientFile): ReactElement {
           compact
           onPress={() => openItem(id, 'messages')}
         />
-        {!closedAt && (
+        {closedAt ? (
+          <PayoutAccountButton id={id} />
+        ) : (
           <May does="email.planned">
             <Button
               label={t('mailbox.label')}

@@ -1,4 +1,5 @@
 import { once } from 'node:events'
+import { text } from 'node:stream/consumers'
 
 import { SMTPServer } from 'smtp-server'
 import { afterAll, beforeAll, expect, it } from 'vitest'
@@ -10,6 +11,7 @@ import { openSmtp } from './smtp.ts'
 
 const box = useSandbox()
 const received: string[] = []
+let lastMessage = ''
 const refusals = new Map<string, [number, string]>()
 
 const server = new SMTPServer({
@@ -22,7 +24,10 @@ const server = new SMTPServer({
   },
   onData(stream, { envelope }, done) {
     received.push(envelope.rcptTo[0].address)
-    stream.on('end', done).resume()
+    void text(stream).then(message => {
+      lastMessage = message
+      done()
+    })
   },
 })
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'))
@@ -38,6 +43,18 @@ async function sendAfter(minutes = 0) {
   await mailJob.run({ ...box.ctx, config })
   return received.splice(0).sort()
 }
+
+it('sends an attachment, and signs with a way to reach us', async () => {
+  const attachment = { name: 'documents.zip', content: Buffer.from('zipped') }
+  await queueMail(box.ctx, [{ ...hello('left@example.com'), attachment }])
+  await sendAfter()
+  for (const part of [
+    'filename=documents.zip',
+    btoa('zipped'),
+    'podpora@example.com',
+  ])
+    expect(lastMessage).toContain(part)
+})
 
 it('retries every refusal but a dead mailbox, and loses none without staff', async () => {
   const [client, staff] = [await box.client(), await box.staff()]

@@ -107,11 +107,11 @@ export const ACCOUNT_WORDING: Record<AccountNotice, Wording> = {
   closure_called_off: () => ({
     cs: [
       'Váš účet zůstává otevřený',
-      'Jeden z vašich cílů pokračuje, například proto, že jeho výběr neproběhl. Účet jsme proto nezrušili. O zrušení můžete požádat znovu.',
+      'Jeden z vašich cílů pokračuje, například proto, že jeho výběr neproběhl. Účet jsme proto nezrušili. Zkontrolujte si prosím pravidelné platby, některé mohly skončit. O zrušení můžete požádat znovu.',
     ],
     en: [
       'Your account stays open',
-      'One of your goals carries on, for example because its withdrawal did not go ahead, so we have not closed your account. You can ask again.',
+      'One of your goals carries on, for example because its withdrawal did not go ahead, so we have not closed your account. Please check your regular payments, as some may have ended. You can ask again.',
     ],
   }),
 }

@@ -118,7 +118,13 @@ export async function readClientFile(
     .leftJoin('ibanChanges', join =>
       join.onRef('userId', '=', 'users.id').on('status', '=', 'pending_review')
     )
-    .select(['users.id', 'email', 'phone', 'kycStatus', 'riskScore'])
+    .select(
+      sql<string>`case when closed_at is null then email
+      else coalesce((select email from closures where user_id = users.id), '') end`.as(
+        'email'
+      )
+    )
+    .select(['users.id', 'phone', 'kycStatus', 'riskScore'])
     .select(['createdAt', 'closedAt', 'iban as newIban'])
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow(notFound)

@@ -7,6 +7,7 @@ import { inTransaction } from '../../../context.ts'
 import { postEntries } from '../../books/ledger.ts'
 import { verifyBooks } from '../../books/verify.ts'
 import { readMail } from '../../messages/mail/outbox.ts'
+import { reencrypt } from '../../people/identity/reencrypt.ts'
 import { advanceClosures } from './finish.ts'
 import { ERASED, KEPT, NOT_HERS } from './records.ts'
 import { startClosing } from './start.ts'
@@ -246,6 +247,39 @@ describe('rule 68', () => {
     expect((await other.get('/notices')).body.items[0].kind).toBe(
       'closure_called_off'
     )
+  })
+
+  it('lets staff redirect a payout that comes back after she has left', async () => {
+    const [gone, staff] = [await saver('Vrácený'), await box.staff()]
+    const path = `/staff/clients/${gone.id}`
+    const iban = 'CZ5508000000001234567899'
+    const redirect = () =>
+      staff.post(`${path}/bank-account`, { iban, reason: 'She wrote' })
+    await confirmedPost(gone, '/me/closure')
+    await box.advance(3)
+    expect(await box.play('payouts', {})).toEqual({ paid: 1 })
+    expect((await redirect()).status).toBe(409)
+    await box.ctx.db
+      .updateTable('withdrawals')
+      .set({ status: 'returned' })
+      .where('userId', '=', gone.id)
+      .execute()
+    expect((await redirect()).status).toBe(204)
+    expect((await staff.get(path)).body).toMatchObject({
+      email: gone.email,
+      newIban: iban,
+    })
+  })
+
+  it('moves former documents and unsent attachments to a new key', async () => {
+    const { ctx } = box
+    const { data } = ctx.config.keys
+    const rotated = new Map([['new', Buffer.alloc(32, 7)], ...data])
+    ctx.config.keys.data = rotated
+    await reencrypt(ctx)
+    const sealed = await tablesWith('sandbox:')
+    expect(sealed.filter(table => table !== 'staff')).toEqual([])
+    expect(await attachedTo(client.email)).toHaveLength(2)
   })
 
   it('erases the records after ten years, and not a day sooner', async () => {

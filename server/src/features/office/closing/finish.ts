@@ -1,4 +1,5 @@
 import { RECORD_YEARS } from '@autoinvest/contract/closure'
+import type { Locale } from '@autoinvest/contract/text'
 import { addMonths, monthOf } from '@autoinvest/core/calendar/days'
 import { pragueDay } from '@autoinvest/core/calendar/prague'
 import type { Zippable } from 'fflate'
@@ -25,7 +26,7 @@ import { goalsGoingOn } from './start.ts'
 
 type Closure = Tables['closures']
 type Client = Closure &
-  Pick<Tables['users'], 'closedAt'> & { locale: 'cs' | 'en'; address: string }
+  Pick<Tables['users'], 'closedAt'> & { locale: Locale; address: string }
 
 const holds = async (
   ctx: Context,
@@ -84,11 +85,12 @@ async function close(ctx: Context, client: Client): Promise<void> {
   await moveOn(ctx, userId, { status: 'parting', email: address, keepUntil })
 }
 
-/** Her e-mail goes once her last statement is sent and her messages are answered. */
+/** Her e-mail goes once her last statement is sent, and no message or returned payout waits. */
 async function part(ctx: Context, client: Client): Promise<void> {
   const { userId, locale, email, closedAt } = client
   const month = monthOf(pragueDay(closedAt!))
   const mustWait = sql`exists (select from messages where user_id = ${userId} and staff_id is null and done_at is null)
+    or exists (select from withdrawals where user_id = ${userId} and status = 'returned')
     or ${hadMoney(userId)} and (not exists (select from statement_months where month = ${month})
       or exists (select from statement_batches where ${userId} = any(user_ids)))`
   if (await holds(ctx, mustWait)) return
@@ -133,11 +135,16 @@ export function advanceClosure(outer: Context, userId: string): Promise<void> {
   })
 }
 
-/** One that fails holds up no other, and is reported at the end. */
+/** Passes over those that plainly still wait. One that fails holds up no other, and is reported at the end. */
 export async function advanceClosures(ctx: Context): Promise<void> {
   const { rows } = await sql<{ userId: string }>`
-    select user_id from closures where status in ('paying', 'parting')
-      or status = 'kept' and keep_until <= ${today(ctx)}`.execute(ctx.db)
+    select user_id from closures c where case status
+      when 'paying' then (select bool_or(status in ('rejected', 'cancelled')) or not bool_or(status in ('requested', 'approved'))
+        from withdrawals where user_id = c.user_id) is not false
+      when 'parting' then not exists (select from ledger where user_id = c.user_id)
+        or to_char(requested_at - interval '1 day', 'YYYY-MM') <= (select max(month) from statement_months)
+      else keep_until <= ${today(ctx)} end
+    and status in ('paying', 'parting', 'kept')`.execute(ctx.db)
   const failures: unknown[] = []
   for (const { userId } of rows)
     await advanceClosure(ctx, userId).catch(error => failures.push(error))

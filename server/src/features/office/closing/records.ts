@@ -168,7 +168,8 @@ export async function eraseAtClosing(
     b as (delete from iban_changes where ${hers} and reviewed_at is null),
     c as (delete from detail_changes where ${hers} and status = 'pending_review'),
     d as (update payments set status = 'failed', failure = 'cancelled'
-      where ${hers} and method = 'bank_order' and status = 'pending')
+      where ${hers} and method = 'bank_order' and status = 'pending'),
+    e as (update recurring_plans set status = 'cancelled' where ${hers})
     update users set closed_at = ${clock.now()}, email = 'closed:' || id, phone = '', password_hash = '',
       notice_preferences = '{}', last_read_notice = null, kyc_status = replace(kyc_status, 'pending_review', 'none')
     where id = ${client.userId}`.execute(db)
