@@ -27,8 +27,8 @@ async function tablesWith(...texts: string[]) {
   const found = []
   for (const table of await allTables()) {
     const rows = await rowsOf(sql`
-      select 1 from ${sql.table(table)} t, unnest(${texts}::text[]) mark
-      where strpos(t::text, mark) > 0 limit 1`)
+      select 1 from ${sql.table(table)} t, unnest(${texts}::text[]) sought(words)
+      where strpos(t::text, sought.words) > 0 limit 1`)
     if (rows.length > 0) found.push(table)
   }
   return found.sort()
