@@ -17,6 +17,8 @@ export const openWithdrawal = z.object({
   /** An estimate until `sold`. */
   amountCzk: money,
   all: z.boolean(),
+  /** It pays out a correction in a goal that has ended. */
+  ofCorrection: z.boolean(),
   sold: z.boolean(),
   approved: z.boolean(),
   /** The number of the payment file that it is in. */

@@ -51,7 +51,9 @@ export function WithdrawalActions({
         label={t('reject.label')}
         variant="dangerLink"
         title={t('reject.title', { amount })}
-        message={t('reject.message')}
+        message={t(
+          withdrawal.ofCorrection ? 'reject.ofCorrection' : 'reject.message'
+        )}
         done={t('reject.done')}
         reason={t('reject.reason')}
         clientReads

@@ -133,6 +133,13 @@ export function reviewIbanChange(
         .set({ iban })
         .where('userId', '=', userId)
         .execute()
+      // Only a correction's payout can be open here.
+      await ctx.db
+        .updateTable('withdrawals')
+        .set({ iban })
+        .where('userId', '=', userId)
+        .where('status', '=', 'requested')
+        .execute()
     }
     const maskedIban = maskIban(iban)
     await audit(

@@ -157,14 +157,39 @@ describe('two closes that were 8 % out, a week later', () => {
       expect(await lotsOf(wrong, name)).toEqual(await lotsOf(twin, name))
   })
 
-  test('a correction can be corrected, and nothing is paid twice', async () => {
-    const [owed] = (await wrong.staff.get('/staff/withdrawals')).body.items
-    const rejection = await wrong.staff.post(
-      `/staff/withdrawals/${owed.id}/reject`,
-      { reason }
+  test("a closed goal's payout that the bank refuses goes to another account", async () => {
+    const { staff, savers } = wrong
+    const { client } = savers.leaver
+    const { id } = (await staff.get('/staff/withdrawals')).body.items.find(
+      each => each.clientId === client.id
     )
-    expect(rejection.body.code).toBe('goal_ended')
+    const reject = refusedByBank =>
+      staff.post(`/staff/withdrawals/${id}/reject`, { reason, refusedByBank })
+    expect((await reject(true)).body.code).toBe('goal_ended')
+    await staff.post(`/staff/withdrawals/${id}/approve`)
+    await staff.post('/staff/payment-files', {})
+    expect((await reject(false)).body.code).toBe('goal_ended')
+    expect((await reject(true)).status).toBe(204)
+    expect((await reject(true)).status).toBe(409)
+    expect((await client.get('/notices')).body.items).toContainEqual(
+      expect.objectContaining({ kind: 'payout_bounced' })
+    )
+
+    const iban = 'CZ5508000000001234567899'
+    await client.put('/bank-account', { iban }, await client.confirmed())
+    const [change] = (await staff.get('/staff/iban-changes')).body.items
+    await staff.post(`/staff/iban-changes/${change.id}/approve`, {})
     await wrong.box.play('payouts', {})
+    const paid = await wrong.box.ctx.db
+      .selectFrom('filedPayments')
+      .select('iban')
+      .where('withdrawalId', '=', id)
+      .where('status', '=', 'paid')
+      .execute()
+    expect(paid).toEqual([{ iban }])
+  })
+
+  test('a correction can be corrected, and nothing is paid twice', async () => {
     const { passer } = await wrong.wealths()
     await correct(LOW.isin, '38')
     await correct(LOW.isin, '40')

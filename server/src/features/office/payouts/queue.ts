@@ -13,6 +13,7 @@ import { openDebts } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { readHolds } from './holds.ts'
+import { takeBackPayout } from './refused-correction.ts'
 
 const IS_OPEN = sql<boolean>`withdrawals.status in ('requested', 'approved')`
 
@@ -80,6 +81,7 @@ export async function listOpenWithdrawals(
       hold: holdOf(payeeOf(row)),
       amountCzk: moneyText(amount),
       all: reason.type === 'withdrawal' && reason.all,
+      ofCorrection: reason.type === 'withdrawal' && !!reason.ofCorrection,
       sold: progress === 'ready',
       approved: status === 'approved',
       requestedAt: requestedAt.toISOString(),
@@ -110,10 +112,7 @@ export async function rejectUnlessFiled(
       .where('id', '=', id)
       .executeTakeFirst()) ?? {}
   if (why?.type === 'withdrawal' && why.ofCorrection)
-    throw new Problem(409, 'goal_ended', {
-      cs: 'Tato výplata patří k opravě v cíli, který už skončil. Peníze se nemají kam vrátit, a tak ji nelze zamítnout.',
-      en: 'This payout is of a correction in a goal that has ended. Its money has nowhere to return to, so it cannot be rejected.',
-    })
+    return takeBackPayout(ctx, id, refusedByBank)
   await rejectWithdrawal(ctx, id, reason)
   const filed = await ctx.db
     .updateTable('filedPayments')

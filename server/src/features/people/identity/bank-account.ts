@@ -1,5 +1,6 @@
 import { ibanOf } from '@autoinvest/contract/account-number'
 import type { BankAccount } from '@autoinvest/contract/identity'
+import { sql } from 'kysely'
 import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../../context.ts'
@@ -54,6 +55,7 @@ export async function lockBankAccount(
     .execute()
 }
 
+/** She never asked for a correction's payout, so until it is approved it follows her account. */
 export async function refuseOpenWithdrawal(
   ctx: Context,
   userId: string
@@ -63,6 +65,10 @@ export async function refuseOpenWithdrawal(
     .select('id')
     .where('userId', '=', userId)
     .where('status', 'in', ['requested', 'approved'])
+    .where(
+      sql<boolean>`(status = 'approved' or not exists (
+        select from movements where id = withdrawals.id and reason ->> 'ofCorrection' = 'true'))`
+    )
     .limit(1)
     .executeTakeFirst()
   if (!open) return
