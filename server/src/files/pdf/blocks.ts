@@ -81,6 +81,34 @@ export function table(paper: Paper, columns: Column[], rows: TableRow[]): void {
   paper.y += 6
 }
 
+/** Labelled amounts as a table of one row, or as two where they would not fit unbroken. */
+export function amountsRow(
+  paper: Paper,
+  items: [label: string, value: string][]
+): void {
+  const widths = items.map(
+    ([label, value]) =>
+      Math.max(paper.widthOf(label, 'note'), paper.widthOf(value, 'body')) +
+      2 * PAD_X +
+      1
+  )
+  const spare = widths.reduce((left, width) => left - width, WIDTH)
+  if (spare < 0 && items.length > 1) {
+    const half = Math.ceil(items.length / 2)
+    amountsRow(paper, items.slice(0, half))
+    return amountsRow(paper, items.slice(half))
+  }
+  table(
+    paper,
+    items.map(([title], index) => ({
+      title,
+      width: widths[index]! + spare / items.length,
+      right: index > 0,
+    })),
+    [{ cells: items.map(([, value]) => value) }]
+  )
+}
+
 /** A few labelled figures side by side on a tinted band. */
 export function figures(
   paper: Paper,

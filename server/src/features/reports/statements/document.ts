@@ -1,4 +1,5 @@
 import { SUM_NAMES } from '@autoinvest/contract/activity-words'
+import type { Assumptions } from '@autoinvest/core/advice/assumptions'
 import {
   firstDayOf,
   lastDayOf,
@@ -8,7 +9,7 @@ import { type Money, shareOf } from '@autoinvest/core/money/amounts'
 import { pricedOn, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
 import type { Dealer } from '../../../config.ts'
-import { figures, letter, table } from '../../../files/pdf/blocks.ts'
+import { amountsRow, figures, letter } from '../../../files/pdf/blocks.ts'
 import { show as showIn } from '../../../files/pdf/show.ts'
 import { addUp } from '../../books/months.ts'
 import type { LiveMarket } from '../../market/live.ts'
@@ -28,6 +29,7 @@ export interface Issue {
   month: Month
   dealer: Dealer
   market: LiveMarket
+  assumptions: Assumptions
   quotes: Quotes
   madeAt: Date
 }
@@ -71,8 +73,6 @@ function summary(draft: Draft): void {
 
 /** In points: a goal's name stays with its sum and its first funds. */
 const GOAL_OPENING = 160
-/** In points: all columns of a goal's sum but the first. */
-const SUM_WIDTH = 425
 
 function goalSection(draft: Draft, goal: GoalMonth): void {
   const { paper, facts, words, show } = draft
@@ -89,24 +89,14 @@ function goalSection(draft: Draft, goal: GoalMonth): void {
   paper.makeRoom(GOAL_OPENING)
   paper.heading(draft.goalName(goal.id), 'name')
   paper.paragraph(about.filter(Boolean).join(' · '), 'quiet')
-  if (facts.goals.length > 1) {
-    const parts = sumInWords(draft, addUp([goal]))
-    table(
-      paper,
-      parts.map(([title], index) => ({
-        title,
-        width: index ? SUM_WIDTH / (parts.length - 1) : undefined,
-        right: index > 0,
-      })),
-      [{ cells: parts.map(([, value]) => value) }]
-    )
-  }
+  if (facts.goals.length > 1)
+    amountsRow(paper, sumInWords(draft, addUp([goal])))
   holdings(draft, goal)
   suitability(draft, goal)
 }
 
 export function statementPdf(
-  { month, dealer, market, quotes, madeAt }: Issue,
+  { month, dealer, market, assumptions, quotes, madeAt }: Issue,
   facts: StatementFacts
 ): Promise<Buffer> {
   const { locale } = facts
@@ -142,6 +132,7 @@ export function statementPdf(
         words,
         show,
         market,
+        assumptions,
         quotes,
         goalName,
       }

@@ -1,3 +1,4 @@
+import type { Questionnaire } from '@autoinvest/contract/questionnaire'
 import type { Locale } from '@autoinvest/contract/text'
 import {
   firstDayOf,
@@ -30,6 +31,8 @@ export interface StatementFacts {
   userId: string
   locale: Locale
   riskScore: number | null
+  /** Her latest ones. */
+  answers: Questionnaire['answers']
   fullName: string
   address: string
   /** Since the beginning, in goals that have ended too. */
@@ -67,7 +70,7 @@ export async function loadFacts(
 ): Promise<StatementFacts[]> {
   const [first, last] = [firstDayOf(month), lastDayOf(month)]
   const { rows: clients } = await sql<
-    Omit<StatementFacts, 'goals' | 'movements' | 'trades'>
+    Omit<StatementFacts, 'answers' | 'goals' | 'movements' | 'trades'>
   >`
     select u.id as user_id, u.locale, u.risk_score,
       coalesce(k.full_name, u.email) as full_name, coalesce(k.address, '') as address,
@@ -109,6 +112,15 @@ export async function loadFacts(
     select * from orders
     where ${isAnyOf('userId', active)} and status = 'filled' and filled_on between ${first} and ${last}
     order by filled_on, id`.execute(db)
+  const answers = await db
+    .selectFrom('questionnaireAnswers')
+    .select(['userId', 'questionId', 'answer'])
+    .distinctOn(['userId', 'questionId'])
+    .where(isAnyOf('userId', active))
+    .orderBy('userId')
+    .orderBy('questionId')
+    .orderBy('answeredAt', 'desc')
+    .execute()
 
   const byClient = <Row extends { userId: string }>(
     rows: Row[]
@@ -117,8 +129,10 @@ export async function loadFacts(
     goals.map(goal => ({ ...goal, holdings: readHoldings(goal) }))
   )
   const [movementsOf, tradesOf] = [byClient(movements), byClient(trades)]
+  const answersOf = byClient(answers)
   return clients.map(client => ({
     ...client,
+    answers: answersOf.get(client.userId) ?? [],
     goals: goalsOf.get(client.userId) ?? [],
     movements: movementsOf.get(client.userId) ?? [],
     trades: tradesOf.get(client.userId) ?? [],

@@ -3,9 +3,9 @@ import { setImmediate as breathe } from 'node:timers/promises'
 import { v7 as uuid } from 'uuid'
 
 import type { Context } from '../../../context.ts'
-import { liveMarket } from '../../market/live.ts'
 import { thawQuotes } from '../../market/run-market.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { currentTerms } from '../../saving/goals/terms.ts'
 import { statementPdf } from './document.ts'
 import { clientsBehind, loadFacts } from './facts.ts'
 
@@ -28,10 +28,12 @@ export async function issueStatements(
     .select('market')
     .where('date', '=', lastDayOf(month))
     .executeTakeFirstOrThrow()
+  const { market, terms } = await currentTerms(ctx)
   const issue = {
     month,
     dealer: ctx.config.dealer,
-    market: await liveMarket(ctx),
+    market,
+    assumptions: terms.assumptions,
     quotes: thawQuotes(lastRun.market),
     madeAt: ctx.clock.now(),
   }

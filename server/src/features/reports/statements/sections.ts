@@ -1,6 +1,7 @@
 import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
 import type { Locale } from '@autoinvest/contract/text'
-import { mixInWords, partsOfHundred } from '@autoinvest/core/advice/mix'
+import type { Assumptions } from '@autoinvest/core/advice/assumptions'
+import { badYearShare, mixInWords, partsOfHundred } from '@autoinvest/core/advice/mix'
 import {
   parseMoney,
   type Price,
@@ -10,6 +11,7 @@ import {
   unitsText,
 } from '@autoinvest/core/money/amounts'
 import { sumBy } from '@autoinvest/core/money/decimal'
+import { showPercent } from '@autoinvest/core/money/display'
 import { whyRebalanced } from '@autoinvest/core/portfolio/explain'
 import { holdingValue, type Quotes } from '@autoinvest/core/portfolio/valuation'
 
@@ -25,6 +27,7 @@ import {
 import { otherSideOf, partOfPayment } from '../activity/explain-shared.ts'
 import { signed } from '../activity/present.ts'
 import type { LiveMarket } from '../../market/live.ts'
+import { saverOf } from '../../saving/questionnaire/saver.ts'
 import type { BookedMovement, GoalMonth, StatementFacts } from './facts.ts'
 import type { Words } from './words.ts'
 
@@ -36,6 +39,7 @@ export interface Draft {
   words: Words
   show: Show
   market: LiveMarket
+  assumptions: Assumptions
   /** As the month's last day was valued. */
   quotes: Quotes
   goalName: (goalId: string) => string
@@ -115,21 +119,31 @@ export function holdings(draft: Draft, goal: GoalMonth): void {
 }
 
 export function suitability(
-  { paper, words, show, market, facts, locale }: Draft,
+  { paper, words, show, market, assumptions, facts, locale }: Draft,
   goal: GoalMonth
 ): void {
   if (goal.status === 'closed' || goal.deletedAt || facts.riskScore === null)
     return
   const target = market.targetFor(goal)
+  const { funds } = market.targetFor({ ...goal, brake: false })
+  const fall = badYearShare(funds, assumptions)
+  const { bearableFall } = saverOf(facts.riskScore, facts.answers)
+  const percent = (part: number): string =>
+    showPercent(String(Math.round(part * 1000) / 10), locale)
+  const suits = fall <= bearableFall
   const sentences = [
-    words.level(goal.riskLevel, facts.riskScore),
-    goal.targetDate ? words.until(show.day(goal.targetDate)) : words.noDate,
+    suits
+      ? words.level(goal.riskLevel, facts.riskScore)
+      : words.tooMuch(percent(fall), percent(bearableFall)),
+    goal.targetDate
+      ? words.until(show.day(goal.targetDate))
+      : suits && (goal.type === 'reserve' ? words.anyTime : words.noDate),
     goal.targetDate && goal.landing && words.landing,
     target.brakeSteps > 0 && words.braked,
     mixInWords(partsOfHundred(target.funds), locale),
   ]
   paper.makeRoom(50)
-  paper.paragraph(words.suits, 'strong')
+  paper.paragraph(suits ? words.suits : words.unsuited, 'strong')
   paper.paragraph(sentences.filter(Boolean).join(' '), 'quiet')
 }
 

@@ -11,6 +11,7 @@ import { fileOf, pagesOf, withdraw } from '../../../../test/activity.ts'
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { today } from '../../../context.ts'
+import { amountsRow, letter } from '../../../files/pdf/blocks.ts'
 import { statementsJob } from '../../../jobs/statements.ts'
 import { changeGoal } from '../../books/operate.ts'
 
@@ -67,6 +68,10 @@ beforeAll(async () => {
     12_000
   )
   await fund(box, await makeGoal(box, olena), 4500)
+  await olena.post('/questionnaire', {
+    answers: [5, 4, 4, 4, 4, 7, 3, 2].map((answer, at) => ({ questionId: at + 1, answer })),
+    confirmMoves: true,
+  })
   const long = await makeGoal(box, busy, { name: LONG_NAME })
   for (let count = 0; count < 50; count++)
     await fund(box, long, 1_000_000 - count)
@@ -139,6 +144,25 @@ describe('a statement', () => {
     const [english] = await pagesOfStatement(olena, '2027-03')
     expect(english).toContain('Олена Коваль')
     expect(english).toContain('Statement for March 2027')
+  })
+
+  it('does not call a mix suitable whose very bad year is more than she can bear', async () => {
+    const text = (await pagesOfStatement(olena, '2027-03')).join(' ')
+    expect(text).toMatch(/could take about [\d.]+% .* you can bear 10% at most/)
+    expect(text).not.toContain('suits you')
+  })
+
+  it('breaks no amount in a goal’s sum, however many terms it has', async () => {
+    const labels = ['a', 'b', 'c', 'd', 'e', 'f', 'g', 'h', 'i']
+    const amount = '−14\u00a0372\u00a0000,00\u00a0Kč'
+    const { dealer } = box.ctx.config
+    const client = { fullName: 'Eva', address: '' }
+    const file = await letter(
+      { language: 'cs', title: 'Výpis', dealer, client, facts: [], madeAt: new Date(0) },
+      paper => amountsRow(paper, labels.map(label => [label, amount]))
+    )
+    const [page] = await pagesOf(file)
+    expect(page.match(/−14\s372\s000,00\sKč/g)).toHaveLength(9)
   })
 
   it('is issued for a month whose only activity is a fee of 0.24', async () => {

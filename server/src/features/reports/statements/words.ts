@@ -28,12 +28,16 @@ const en = {
   total: 'In total',
   sinceStart: 'Result since the start',
   suits: 'Why this mix still suits you',
+  unsuited: 'This mix could fall further than you can bear',
+  tooMuch: (fall: string, limit: string): string =>
+    `A very bad year could take about ${fall} of this goal, but by your answers you can bear ${limit} at most. Keeping more of it in crowns would help, and the goal’s page in the app shows how much.`,
   level: (level: number, score: number): string =>
     level === score
       ? `Your answers put you at risk level ${score} of 5, and this goal is at the same level.`
       : `Your answers put you at risk level ${score} of 5, and this goal is at level ${level}, within the one step that we allow either way.`,
   until: (day: string): string => `You want the money by ${day}.`,
   noDate: 'It has no date, so it can wait out a fall.',
+  anyTime: 'It is a reserve, so you may need it at any time.',
   landing: 'The soft landing moves money into plain crowns as that day nears.',
   braked: 'The market brake is on, so it holds fewer shares than usual.',
   retake:
@@ -84,12 +88,16 @@ const cs: Words = {
   total: 'Celkem',
   sinceStart: 'Výsledek od začátku',
   suits: 'Proč vám toto složení stále vyhovuje',
+  unsuited: 'Toto složení může klesnout víc, než unesete',
+  tooMuch: (fall, limit) =>
+    `Velmi špatný rok může z tohoto cíle vzít asi ${fall}, ale podle dotazníku unesete nejvýš ${limit}. Pomůže, když větší část necháte v korunách. Kolik, to uvidíte v aplikaci u cíle.`,
   level: (level, score) =>
     level === score
       ? `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5 a tento cíl mu odpovídá.`
       : `Podle vašich odpovědí je pro vás vhodný stupeň rizika ${score} z 5. Tento cíl má stupeň ${level}. O jeden stupeň výš nebo níž je to stále v pořádku.`,
   until: day => `Peníze chcete mít pohromadě do ${day}.`,
   noDate: 'Cíl nemá termín, takže může případný pokles přečkat.',
+  anyTime: 'Jde o rezervu, takže peníze můžete potřebovat kdykoli.',
   landing: 'S blížícím se termínem přesouvá měkké přistání peníze do korun.',
   braked: 'Právě zabírá brzda v bouřce, takže cíl drží méně akcií než obvykle.',
   retake:

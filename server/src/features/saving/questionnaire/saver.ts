@@ -38,7 +38,13 @@ export async function readQuestionnaire(
 /** Null before the questionnaire. */
 export async function readSaver(db: Db, userId: string): Promise<Saver | null> {
   const { riskScore, answers } = await readQuestionnaire(db, userId)
-  if (riskScore === null) return null
+  return riskScore === null ? null : saverOf(riskScore, answers)
+}
+
+export function saverOf(
+  riskScore: number,
+  answers: Questionnaire['answers']
+): Saver {
   const named = nameAnswers(answers)
   const {
     wantsSustainable = false,
