@@ -86,6 +86,16 @@ test('a move waits for open orders, says until when, and then shows in both goal
   ).toBe(preview.trades.soldCzk)
 })
 
+test('a preview shows the funds that moved crowns will buy', async () => {
+  const eva = await saver({ crownTenths: 8 })
+  await fund(box, eva.to, 5000)
+  await box.advance(1)
+  expect((await eva.preview({ amountCzk: 2500 })).trades).toMatchObject({
+    soldCzk: '0.00',
+    boughtCzk: '2000.00',
+  })
+})
+
 test('two moves at once cannot take more than there is, either way round', async () => {
   const eva = await saver()
   await box.advance(1)
