@@ -69,7 +69,10 @@ const saleInFall = z.object({
 export type SaleInFall = z.infer<typeof saleInFall>
 
 export const withdrawalPreview = tradePreview.extend({
+  /** What reaches her account. */
   payoutCzk: money,
+  /** What goes to her debt after a reversed deposit, on top of the payout. */
+  debtCzk: money,
   /** The accrued fee that comes out of it, when it empties the goal. */
   feeCzk: money,
   /** The largest withdrawal from this goal that leaves the year's taxable gain at 0. */

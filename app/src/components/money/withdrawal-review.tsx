@@ -44,7 +44,7 @@ export function WithdrawalReview({
   amount,
   onBack,
 }: Props): ReactElement {
-  const { t } = useTranslation('money')
+  const { t } = useTranslation(['money', 'algorithm'])
   const format = useFormat()
   const go = useGo()
   const goalId = goal.id
@@ -65,7 +65,8 @@ export function WithdrawalReview({
     : t('withdraw.purpose', { amount: format.money(amount) })
   // Near the goal's whole value, a fall in prices would leave less to pay.
   const certain = !all && amount * 10n <= parseMoney(goal.availableCzk) * 9n
-  const payout = certain ? amount : preview?.payoutCzk
+  const debt = parseMoney(preview?.debtCzk ?? '0')
+  const payout = certain ? amount - debt : preview?.payoutCzk
 
   return (
     <Page
@@ -96,10 +97,16 @@ export function WithdrawalReview({
             />
           )}
         </Column>
+        {debt > 0n && (
+          <Banner
+            tone="warning"
+            message={t('algorithm:preview.debt', { debt: format.money(debt) })}
+          />
+        )}
         {preview?.fall && (
           <FallNote
             fall={preview.fall}
-            amountCzk={preview.payoutCzk}
+            amountCzk={moneyText(parseMoney(preview.payoutCzk) + debt)}
             onFromCrowns={all ? undefined : () => setFromCrowns(true)}
           />
         )}

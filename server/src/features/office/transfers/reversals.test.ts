@@ -173,7 +173,14 @@ describe('a reversal', () => {
     const next = await makeGoal(box, client)
     await staff.statement([{ amount: 500_000, symbol: next.variableSymbol }])
     const covered = await withdraw({ goalId: next.id, amountCzk: 200 })
-    const { id } = await withdraw({ goalId: next.id, amountCzk: 1000 })
+    const wanted = { goalId: next.id, amountCzk: 1000 }
+    const { body: preview } = await client.post('/withdrawals/preview', wanted)
+    expect(preview).toMatchObject({ payoutCzk: '600.00', debtCzk: '400.00' })
+    const { id } = await withdraw(wanted)
+    expect(await seen(client, id)).toMatchObject({
+      payoutCzk: '600.00',
+      note: expect.stringMatching(/^400.*what you owe/),
+    })
     await sell()
     for (const each of [covered.id, id]) await approve(each)
     const { body: file } = await staff.post('/staff/payment-files', {})

@@ -4,6 +4,7 @@ import {
   moneyText,
   parseShare,
 } from '@autoinvest/core/money/amounts'
+import { min } from '@autoinvest/core/money/decimal'
 import { available, freeLines } from '@autoinvest/core/portfolio/book'
 import { requestWithdrawal } from '@autoinvest/core/portfolio/withdrawing'
 import { taxFreeOf } from '@autoinvest/core/tax/tax-free'
@@ -13,6 +14,7 @@ import { readGoal } from '../../books/operate.ts'
 import { saleInFall } from '../alerts/sale-in-fall.ts'
 import { currentTerms } from '../goals/terms.ts'
 import { refuseRestricted } from '../withdrawals/restricted.ts'
+import { debtShares } from '../withdrawals/debt.ts'
 import { checkWithdrawal } from '../withdrawals/service.ts'
 import { readTaxPosition } from '../withdrawals/tax-position.ts'
 import { outcomeOf } from './outcome.ts'
@@ -46,9 +48,11 @@ export async function previewWithdrawal(
   const rehearsal = { ...goal, movement, before }
   const outcome = await outcomeOf(ctx, [rehearsal], position)
   const { amount, reason } = movement
+  const debt = min((await debtShares(ctx.db, userId)).left, amount)
   return {
     ...outcome,
-    payoutCzk: moneyText(amount),
+    payoutCzk: moneyText(amount - debt),
+    debtCzk: moneyText(debt),
     feeCzk: reason.type === 'withdrawal' ? reason.feeTaken : moneyText(0n),
     taxFreeCzk: moneyText(free.amount),
     allTaxFreeFrom: free.allFrom,

@@ -34,3 +34,13 @@ export function bankNote(
     en: `${kept} went to what you owed after a reversed deposit, and we sent the other ${sent} to your verified account.`,
   }[to]
 }
+
+/** For a withdrawal that has yet to be paid. */
+export function debtNote(debt: Money, to: Locale): string | null {
+  if (debt === 0n) return null
+  const kept = showMoney(debt, to)
+  return {
+    cs: `Z výběru nejdřív splatíme ${kept} z vašeho dluhu po zrušeném vkladu.`,
+    en: `${kept} of the withdrawal first goes to what you owe after a reversed deposit.`,
+  }[to]
+}

@@ -8,6 +8,7 @@ import {
   moneyText,
   parseMoney,
 } from '@autoinvest/core/money/amounts'
+import { min } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
 import type {
   MovementStatus,
@@ -20,8 +21,9 @@ import type { Caller } from '../../../http/api.ts'
 import { readIdCursor, toPage } from '../../../http/paging.ts'
 import { notFound } from '../../../problem.ts'
 import { readGoalsOf } from '../../books/operate.ts'
-import { bankNote } from './bank-note.ts'
 import { forcedNote } from './forced-note.ts'
+import { bankNote, debtNote } from './bank-note.ts'
+import { debtShares } from './debt.ts'
 
 type WithdrawalReason = Extract<Reason, { type: 'withdrawal' }>
 
@@ -91,6 +93,9 @@ async function likelyPayouts(
 
 const UNPAID = ['requested', 'approved'] as const
 
+const isUnpaid = ({ status }: { status: string }): boolean =>
+  UNPAID.some(unpaid => unpaid === status)
+
 interface Filter {
   unpaid?: boolean
   id?: string
@@ -125,6 +130,9 @@ export async function listWithdrawals(
   const payouts = rows.some(row => row.stage === 'trading')
     ? await likelyPayouts(ctx, userId)
     : undefined
+  const debts = rows.some(isUnpaid)
+    ? await debtShares(ctx.db, userId)
+    : undefined
   return toPage(
     rows,
     limit,
@@ -133,12 +141,12 @@ export async function listWithdrawals(
       const reason = row.reason as WithdrawalReason
       const status = withdrawalStatus(row, nextClose)
       const payout = payouts?.get(row.id) ?? row.amount
-      const isUnpaid = UNPAID.some(unpaid => unpaid === row.status)
+      const toRepay = min(debts?.repaidBy.get(row.id) ?? 0n, payout)
       return {
         id: row.id,
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
-        payoutCzk: moneyText(payout - parseMoney(reason.debtRepaid ?? '0')),
+        payoutCzk: moneyText(payout - toRepay - parseMoney(reason.debtRepaid ?? '0')),
         reversed: reason.calledOff ?? false,
         estimate:
           row.stage === 'trading' && (reason.all || payout !== row.amount),
@@ -151,12 +159,13 @@ export async function listWithdrawals(
         sold: isSold(row.stage),
         requestedAt: row.requestedAt.toISOString(),
         settlesOn: row.settlesOn,
-        late: isUnpaid && row.settlesOn < today(ctx),
+        late: isUnpaid(row) && row.settlesOn < today(ctx),
         note:
           (reason.forced &&
             forcedNote(reason.forced, row.stage === 'cancelled', locale)) ??
           row.rejection ??
           bankNote(row.status, row.amount, reason, locale) ??
+          debtNote(toRepay, locale) ??
           whyLess(row.amount, reason)?.[locale] ??
           null,
       }
