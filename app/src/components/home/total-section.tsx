@@ -8,6 +8,7 @@ import { Button } from '@/components/common/button'
 import { Section } from '@/components/common/section'
 import { PerformanceView } from '@/components/performance/performance-view'
 import type { RangeProps } from '@/components/performance/ranges'
+import { useUnderWay } from '@/hooks/data/use-under-way'
 import { useGo } from '@/hooks/use-go'
 import { useTwoColumns, useWide } from '@/hooks/use-wide'
 
@@ -22,6 +23,9 @@ export function TotalSection({
   const go = useGo()
   const open = dashboard.goals.filter(goal => goal.status === 'active')
   const only = open.length === 1 ? open[0] : undefined
+  const fallTold = useUnderWay().some(
+    item => item.kind === 'alert' && item.about === 'market_fall'
+  )
   return (
     <Top $wide={useWide()}>
       <HomeBanners dashboard={dashboard} offline={offline} />
@@ -29,6 +33,7 @@ export function TotalSection({
         data={dashboard}
         label={t('total')}
         spread={useTwoColumns()}
+        fallTold={fallTold}
         {...ranges}
       >
         {open.length > 0 && (

@@ -26,6 +26,8 @@ interface Props extends RangeProps {
   label: string
   /** Puts the chart beside the figures. */
   spread?: boolean
+  /** The page speaks of the fall elsewhere, so it needs no calming word. */
+  fallTold?: boolean
   /** The main button. */
   children?: ReactNode
 }
@@ -35,6 +37,7 @@ export function PerformanceView({
   data,
   label,
   spread,
+  fallTold,
   children,
   ...ranges
 }: Props): ReactElement {
@@ -78,7 +81,7 @@ export function PerformanceView({
       </Text>
     </NoChart>
   )
-  const calming = isDown && (
+  const calming = isDown && !fallTold && (
     <Banner tone="neutral" message={t('performance.down')} />
   )
   const asOf = (

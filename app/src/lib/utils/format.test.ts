@@ -58,6 +58,15 @@ test('a loss of a few haléře stays flat in the chart', () => {
   expect(before - after).toBeLessThan(1)
 })
 
+test('a dip of 2 % takes a small part of the chart', () => {
+  const series = ['45000.00', '44100.00'].map(valueCzk => ({
+    valueCzk,
+    netDepositsCzk: '45000.00',
+  })) as SeriesPoint[]
+  const [before, after] = plot(series, 200).value
+  expect(before - after).toBeLessThan(40)
+})
+
 test.each([
   ['2 000', '2 0000', '20 000'],
   ['1 000', '1 00', '100'],

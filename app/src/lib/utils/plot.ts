@@ -1,8 +1,8 @@
 import type { SeriesPoint } from '@autoinvest/contract/dashboard'
 
 const MARGIN = 20
-/** A move of a few haléře must not fill the chart and look like a crash. */
-const LEAST_SPAN = 0.02
+/** A dip of a percent or two must not fill the chart and look like a crash. */
+const LEAST_SPAN = 0.1
 
 /** The heights of both lines in a chart, in pixels above its bottom edge. */
 export function plot(
