@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest'
 
 import { useApp } from './support/app.ts'
+import { pressBack } from './support/controls.ts'
 import { cutOff, enlargeText } from './support/checks.ts'
 
 const app = useApp('--now', '2027-03-23T08:00:00Z')
@@ -198,7 +199,8 @@ test('a lost reply, a double click and Back make one withdrawal, and leave nothi
   await review()
   await button('Confirm and withdraw').click()
   await page.getByRole('dialog').waitFor()
-  await page.goBack()
+  await pressBack(page)
   await page.getByRole('dialog').waitFor({ state: 'hidden' })
+  await button('Confirm and withdraw').waitFor()
   expect(sent).toBe(2)
 })

@@ -7,6 +7,13 @@ export const button = (within: Page | Locator, name: string | RegExp) =>
 export const seen = (page: Page, text: string | RegExp) =>
   page.getByText(text).locator('visible=true').first().waitFor()
 
+/** The browser's Back over a dialog, where `goBack` would wait for a page that never comes. */
+export async function pressBack(page: Page) {
+  const browser = await page.context().newCDPSession(page)
+  const { currentIndex, entries } = await browser.send('Page.getNavigationHistory')
+  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id })
+}
+
 declare const alerts: string[]
 
 /** Runs in each page, and notes the text of every alert as it appears. */

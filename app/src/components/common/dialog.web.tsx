@@ -4,6 +4,7 @@ import styled, { useTheme } from 'styled-components/native'
 
 import { radius } from '@autoinvest/contract/tokens'
 
+import { useCloseOnBack } from '@/hooks/use-close-on-back'
 import { useInFront } from '@/hooks/use-in-front'
 import { useWide } from '@/hooks/use-wide'
 import { paint } from '@/lib/theme'
@@ -11,11 +12,12 @@ import { paint } from '@/lib/theme'
 import { SheetBody, type SheetProps } from './sheet-body'
 import { Toasts } from './toasts'
 
-/** Holds the focus and closes on Escape. A narrow window gets it as a sheet. */
+/** Holds the focus and closes on Escape or Back. A narrow window gets it as a sheet. */
 export function Dialog({ visible, ...props }: SheetProps): ReactElement | null {
   const { colors } = useTheme()
   const wide = useWide()
   const inFront = useInFront()
+  useCloseOnBack(visible && inFront, props.onClose)
   if (!visible || !inFront) return null
   return (
     <Modal transparent aria-label={props.title} onRequestClose={props.onClose}>
