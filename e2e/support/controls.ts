@@ -10,8 +10,12 @@ export const seen = (page: Page, text: string | RegExp) =>
 /** The browser's Back over a dialog, where `goBack` would wait for a page that never comes. */
 export async function pressBack(page: Page) {
   const browser = await page.context().newCDPSession(page)
-  const { currentIndex, entries } = await browser.send('Page.getNavigationHistory')
-  await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1]!.id })
+  const { currentIndex, entries } = await browser.send(
+    'Page.getNavigationHistory'
+  )
+  await browser.send('Page.navigateToHistoryEntry', {
+    entryId: entries[currentIndex - 1]!.id,
+  })
 }
 
 declare const alerts: string[]

@@ -26,7 +26,11 @@ export function WithdrawalPreview({
           {[
             trades.length === 0
               ? t('preview.fromCash')
-              : t(wanted.all || Number(feeCzk) > 0 ? 'preview.everything' : 'preview.overweight'),
+              : t(
+                  wanted.all || Number(feeCzk) > 0
+                    ? 'preview.everything'
+                    : 'preview.overweight'
+                ),
             Number(feeCzk) > 0 &&
               t('preview.fee', {
                 fee: format.money(feeCzk),

@@ -1,7 +1,11 @@
 import { TYPE_NAMES } from '@autoinvest/contract/activity-words'
 import type { Locale } from '@autoinvest/contract/text'
 import type { Assumptions } from '@autoinvest/core/advice/assumptions'
-import { badYearShare, mixInWords, partsOfHundred } from '@autoinvest/core/advice/mix'
+import {
+  badYearShare,
+  mixInWords,
+  partsOfHundred,
+} from '@autoinvest/core/advice/mix'
 import {
   parseMoney,
   type Price,

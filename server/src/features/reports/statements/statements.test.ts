@@ -69,7 +69,10 @@ beforeAll(async () => {
   )
   await fund(box, await makeGoal(box, olena), 4500)
   await olena.post('/questionnaire', {
-    answers: [5, 4, 4, 4, 4, 7, 3, 2].map((answer, at) => ({ questionId: at + 1, answer })),
+    answers: [5, 4, 4, 4, 4, 7, 3, 2].map((answer, at) => ({
+      questionId: at + 1,
+      answer,
+    })),
     confirmMoves: true,
   })
   const long = await makeGoal(box, busy, { name: LONG_NAME })
@@ -158,8 +161,19 @@ describe('a statement', () => {
     const { dealer } = box.ctx.config
     const client = { fullName: 'Eva', address: '' }
     const file = await letter(
-      { language: 'cs', title: 'Výpis', dealer, client, facts: [], madeAt: new Date(0) },
-      paper => amountsRow(paper, labels.map(label => [label, amount]))
+      {
+        language: 'cs',
+        title: 'Výpis',
+        dealer,
+        client,
+        facts: [],
+        madeAt: new Date(0),
+      },
+      paper =>
+        amountsRow(
+          paper,
+          labels.map(label => [label, amount])
+        )
     )
     const [page] = await pagesOf(file)
     expect(page.match(/−14\s372\s000,00\sKč/g)).toHaveLength(9)

@@ -146,7 +146,9 @@ export async function listWithdrawals(
         id: row.id,
         goalId: row.goalId,
         amountCzk: moneyText(row.amount),
-        payoutCzk: moneyText(payout - toRepay - parseMoney(reason.debtRepaid ?? '0')),
+        payoutCzk: moneyText(
+          payout - toRepay - parseMoney(reason.debtRepaid ?? '0')
+        ),
         reversed: reason.calledOff ?? false,
         estimate:
           row.stage === 'trading' && (reason.all || payout !== row.amount),
