@@ -7,6 +7,7 @@ import type { Message } from '@autoinvest/contract/help'
 import type { ClientNotice } from '@autoinvest/contract/staff-clients'
 
 import { ChoiceChips } from '@/components/common/chips'
+import { Row } from '@/components/common/layout'
 import { Section } from '@/components/common/section'
 import { AuditTable } from '@/components/staff/audit/audit-table'
 import { Lines } from '@/components/staff/bank/cells'
@@ -91,17 +92,7 @@ export function HistorySection({ clientId }: Props): ReactElement {
   const { t } = useTranslation('staffCompliance')
   const [shown, setShown] = useState<(typeof LISTS)[number]>()
   return (
-    <Section
-      title={t('history.title')}
-      hint={t('history.hint')}
-      action={
-        <DownloadButton
-          label={t('history.export')}
-          path={`/staff/clients/${clientId}/export`}
-          fileName={`staff-only-${clientId}.zip`}
-        />
-      }
-    >
+    <Section title={t('history.title')} hint={t('history.hint')}>
       <ChoiceChips
         label={t('history.title')}
         value={shown}
@@ -124,6 +115,13 @@ export function HistorySection({ clientId }: Props): ReactElement {
         />
       )}
       {shown === 'trail' && <AuditTable clientId={clientId} />}
+      <Row>
+        <DownloadButton
+          label={t('history.export')}
+          path={`/staff/clients/${clientId}/export`}
+          fileName={`staff-only-${clientId}.zip`}
+        />
+      </Row>
     </Section>
   )
 }

@@ -5,6 +5,7 @@ import type { ComplianceAlert } from '@autoinvest/contract/compliance-alerts'
 
 import { Button } from '@/components/common/button'
 import { Section } from '@/components/common/section'
+import { Text } from '@/components/common/text'
 import { ActionButton } from '@/components/staff/action-button'
 import { Lines } from '@/components/staff/bank/cells'
 import { Waiting } from '@/components/staff/overdue'
@@ -79,10 +80,8 @@ export function AlertList({ clientId }: { clientId?: string }): ReactElement {
     ),
   }
   return (
-    <Section
-      title={clientId && t('alerts.title')}
-      hint={clientId ? undefined : t('alerts.hint')}
-    >
+    <Section title={clientId && t('alerts.title')}>
+      {!clientId && <Text color="secondary">{t('alerts.hint')}</Text>}
       <PagedTable<ComplianceAlert>
         path="/staff/compliance-alerts"
         params={{ clientId }}
@@ -97,7 +96,7 @@ export function AlertList({ clientId }: { clientId?: string }): ReactElement {
           },
           ...(clientId ? [] : [client]),
           {
-            title: t('alerts.state'),
+            title: t('alerts.waiting'),
             cell: ({ raisedAt, closedAt, closeReason }) =>
               closedAt ? (
                 <Lines

@@ -140,15 +140,15 @@ export function RestrictionList({ id, goals }: ClientFile): ReactElement {
       title={t('restrictions.title')}
       hint={items.length === 0 ? t('restrictions.none') : undefined}
       gap="lg"
-      action={
-        <DialogButton label={t('restrictions.add')} does="restriction.added">
-          {close => <RestrictionDialog clientId={id} onClose={close} />}
-        </DialogButton>
-      }
     >
       {items.map(item => (
         <Item key={item.id} {...item} goals={goals} />
       ))}
+      <Row>
+        <DialogButton label={t('restrictions.add')} does="restriction.added">
+          {close => <RestrictionDialog clientId={id} onClose={close} />}
+        </DialogButton>
+      </Row>
     </Section>
   )
 }

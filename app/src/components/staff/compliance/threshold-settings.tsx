@@ -7,6 +7,7 @@ import {
   thresholdsForm,
 } from '@autoinvest/contract/compliance-alerts'
 
+import { Row } from '@/components/common/layout'
 import { DetailRow } from '@/components/common/rows'
 import { Section } from '@/components/common/section'
 import { TextField } from '@/components/common/text-field'
@@ -65,15 +66,7 @@ export function ThresholdSettings(): ReactElement {
     queryFn: () => staffApi.get(PATH),
   })
   return (
-    <Section
-      title={t('thresholds.title')}
-      gap="none"
-      action={
-        <DialogButton label={t('thresholds.change')} does="thresholds.change">
-          {close => <ThresholdDialog saved={data} onClose={close} />}
-        </DialogButton>
-      }
-    >
+    <Section title={t('thresholds.title')} gap="none">
       <DetailRow
         label={t('thresholds.largeSumCzk')}
         value={format.money(data.largeSumCzk)}
@@ -85,6 +78,11 @@ export function ThresholdSettings(): ReactElement {
           value={data[name]}
         />
       ))}
+      <Row>
+        <DialogButton label={t('thresholds.change')} does="thresholds.change">
+          {close => <ThresholdDialog saved={data} onClose={close} />}
+        </DialogButton>
+      </Row>
     </Section>
   )
 }

@@ -48,14 +48,15 @@ function fingerprinter({
     })
 }
 
+/** `offset 0` keeps the planner on the fingerprints' index, and off a walk through all clients. */
 async function alertOnShared(ctx: Context, userIds: string[]): Promise<void> {
   const { rows } = await sql<
     NonNullable<Evidence['sharedWith']>[number] & { userId: string }
   >`
     select k.user_id, other.user_id as client_id, split_part(print, ':', 1) as part
     from kyc_profiles k, unnest(k.fingerprints) print, lateral (
-      select o.user_id from kyc_profiles o join users u on u.id = o.user_id
-      where o.fingerprints @> array[print] and o.user_id <> k.user_id and u.closed_at is null
+      select o.user_id from (select user_id from kyc_profiles where fingerprints @> array[print] offset 0) o
+      where o.user_id <> k.user_id and (select closed_at is null from users where id = o.user_id)
       order by o.user_id desc limit ${MOST_NAMED}) other
     where k.user_id = any(${userIds}::uuid[])
       and (select closed_at is null from users where id = k.user_id)
