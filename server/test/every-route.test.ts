@@ -307,9 +307,9 @@ describe('every route', () => {
     expect(upload.status).toBe(413)
   })
 
-  it('takes wrong types, huge numbers and odd text in any field without a 500', async () => {
+  it.each(['client', 'staff', 'nobody'])('takes wrong types, huge numbers and odd text in any field without a 500, as %s', async who => {
     // Moving the sandbox's clock is slow by design, and has tests of its own.
-    const routes = operations.filter(({ path }) => path !== '/sandbox/advance')
+    const routes = operations.filter(({ guard, path }) => (guard || 'nobody') === who && path !== '/sandbox/advance')
     await sweep(routes, async (operation, report) => {
       const valid = partsFor(operation)
       const fields = fieldsOf(operation)
