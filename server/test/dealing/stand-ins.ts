@@ -29,7 +29,6 @@ export function makeBroker(market: MarketSource, dice: Dice) {
         const close = prices.find(price => price.isin === isin)?.close
         const first = dice.between(1, units || 1)
         const parts = first < units ? [first, units - first] : [units]
-        if (inPart && units > 0) parts.push(0)
         const settlesOn = nextTradingDay(nextTradingDay(date))
         onTheirWay.push([settlesOn, isin, side === 'buy' ? units : -units])
         return parts.map((part, at) => ({

@@ -31,13 +31,8 @@ const tables = [
   `create index fills_of_ticket on fills (ticket_on, isin)`,
   neverChanges('fills'),
   `create view awaited_tickets as
-     select trade_on, tickets.isin, side, units - coalesce(filled, 0) as units, close, rate,
-       coalesce(filled, 0) as filled
-     from tickets left join (
-       select ticket_on, isin, sum(units) as filled, bool_or(units = 0) as ended
-       from fills group by ticket_on, isin
-     ) reported on ticket_on = trade_on and reported.isin = tickets.isin
-     where units > coalesce(filled, 0) and ended is not true`,
+     select * from tickets
+     where not exists (select from fills where ticket_on = trade_on and fills.isin = tickets.isin)`,
   `create table custody_positions (
      date date not null,
      isin text not null references funds,

@@ -24,8 +24,8 @@ export interface BrokerTables {
   /** The days whose tickets have been made, even if there were none. */
   cutOffs: { date: Day }
   tickets: StoredTicket
-  /** A view: the tickets with the units that they still lack, until a fill of 0 units ends them. */
-  awaitedTickets: StoredTicket & { filled: Units }
+  /** A view: the tickets that the broker has not reported on. */
+  awaitedTickets: StoredTicket
   fills: StoredFill
   custodyPositions: { date: Day; isin: string; units: Units }
 }

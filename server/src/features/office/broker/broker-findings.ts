@@ -9,62 +9,52 @@ import { v7 as uuid } from 'uuid'
 
 import { today } from '../../../context.ts'
 import type { Db } from '../../../db/tables.ts'
-import {
-  cs,
-  en,
-  type Finding,
-  type Source,
-  type Way,
-} from '../reconciliation/finding.ts'
+import { cs, en, type Finding, type Source } from '../reconciliation/finding.ts'
 import { bookFills, lockHouse } from './fills.ts'
 import { bookQuotes, readPositions } from './positions.ts'
 
-type Words = Pick<Finding, 'title' | 'cause'> & Pick<Way, 'label'>
-
-const noFill = (tradeOn: Day): Words => ({
-  title: { cs: 'Pokyn bez obchodu', en: 'Ticket with no fill' },
-  cause: {
-    cs: `K pokynu z ${cs.day(tradeOn)} broker nic nehlásil. Naimportujte jeho obchody. Pokud ho neprovedl, zapište to a kusy přejdou do dalšího pokynu.`,
-    en: `The broker has reported nothing on the ticket of ${en.day(tradeOn)}. Import its fills. If it was not traded, book that, and the next ticket takes its units.`,
-  },
-  label: { cs: 'Broker ho neprovedl', en: 'It was not traded' },
-})
-
-const partFill = (tradeOn: Day): Words => ({
-  title: { cs: 'Pokyn provedený jen zčásti', en: 'Ticket filled in part' },
-  cause: {
-    cs: `K pokynu z ${cs.day(tradeOn)} broker nahlásil méně kusů. Pokud nějaký obchod chybí, naimportujte ho. Pokud zbytek opravdu neprovedl, zapište to a kusy přejdou do dalšího pokynu.`,
-    en: `The broker has reported fewer units than the ticket of ${en.day(tradeOn)} asked for. If a fill is missing, import it. If the rest was really not traded, book that, and the next ticket takes those units.`,
-  },
-  label: { cs: 'Zbytek neprovedl', en: 'The rest was not traded' },
-})
-
-/** Tickets of earlier days that still lack units. A lost fill looks just like a partial one. */
+/** Tickets of earlier days that the broker has not reported on. */
 export const missingFills: Source = async ctx => {
   const tickets = await ctx.db
     .selectFrom('awaitedTickets')
     .selectAll()
     .where('tradeOn', '<', today(ctx))
     .execute()
-  return tickets.map(({ tradeOn, isin, side, units, filled, close, rate }) => {
-    const { label, ...words } = (filled > 0n ? partFill : noFill)(tradeOn)
-    const book: Way['book'] = async inner => {
-      await lockHouse(inner)
-      const nothing = { units: 0n, price: 0n, commission: 0n, brokerId: null }
-      const ticket = { date: tradeOn, ticketOn: tradeOn, isin, side, rate }
-      await bookFills(inner, [{ id: uuid(), ...ticket, ...nothing }])
-    }
-    return {
-      kind: 'missing_fill',
-      key: `${tradeOn}/${isin}`,
-      since: tradeOn,
-      amount: worth(units, close * rate),
-      isin,
-      units,
-      ...words,
-      ways: [{ id: 'unfilled', label, book }],
-    }
-  })
+  return tickets.map(({ tradeOn, isin, side, units, close, rate }) => ({
+    kind: 'missing_fill',
+    key: `${tradeOn}/${isin}`,
+    since: tradeOn,
+    amount: worth(units, close * rate),
+    isin,
+    units,
+    title: { cs: 'Pokyn bez obchodu', en: 'Ticket with no fill' },
+    cause: {
+      cs: `K pokynu z ${cs.day(tradeOn)} broker nic nehlásil. Naimportujte jeho obchody. Pokud ho neprovedl, zapište to a kusy přejdou do dalšího pokynu.`,
+      en: `The broker has reported nothing on the ticket of ${en.day(tradeOn)}. Import its fills. If it was not traded, book that, and the next ticket takes its units.`,
+    },
+    ways: [
+      {
+        id: 'unfilled',
+        label: { cs: 'Broker ho neprovedl', en: 'It was not traded' },
+        async book(inner) {
+          await lockHouse(inner)
+          const nothing = { units: 0n, price: 0n, commission: 0n }
+          await bookFills(inner, [
+            {
+              ...nothing,
+              id: uuid(),
+              date: tradeOn,
+              isin,
+              side,
+              rate,
+              brokerId: null,
+              ticketOn: tradeOn,
+            },
+          ])
+        },
+      },
+    ],
+  }))
 }
 
 /** The funds whose shortage is more than all that has left the house since a day. */
