@@ -4,7 +4,7 @@ import type { Mode } from '../config.ts'
 import { readSetting, type Setting } from './settings.ts'
 import type { Db } from './tables.ts'
 
-export const MODE: Setting<Mode | null> = { key: 'mode', initial: null }
+const MODE: Setting<Mode | null> = { key: 'mode', initial: null }
 
 /** Null for a database that no process has set up. It changes nothing. */
 export async function modeOf(db: Db): Promise<Mode | null> {

@@ -2,7 +2,6 @@ import type { Locale, Text } from '@autoinvest/contract/text'
 import {
   type Money,
   parseMoney,
-  parseShare,
 } from '@autoinvest/core/money/amounts'
 import { min, sumBy } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
@@ -10,13 +9,14 @@ import {
   explainRebalance,
   type Glossary,
 } from '@autoinvest/core/portfolio/explain'
-import type { Reason, Working } from '@autoinvest/core/portfolio/movement'
+import type { Reason } from '@autoinvest/core/portfolio/movement'
 
 import { show } from '../../../files/pdf/show.ts'
 import type { Catalogue } from '../../market/models.ts'
 import { bankNote } from '../../saving/withdrawals/bank-note.ts'
 import { forcedNote } from '../../saving/withdrawals/forced-note.ts'
 import { whyLess } from '../../saving/withdrawals/list.ts'
+import { explainFee, explainInterest } from './explain-accruals.ts'
 import {
   carriedNote,
   explainClosure,
@@ -175,47 +175,6 @@ function withdrawal(
   return [cause[to], outcome, note].filter(Boolean).join(' ')
 }
 
-const czechPlural = new Intl.PluralRules('cs')
-const CZECH_DAYS: Record<string, string> = { one: 'den', few: 'dny' }
-
-/** `100,000.00 Kč × 0.99% a year × 31 days ÷ 365` */
-export function feeFormula(
-  { averageValue, rate, days, carried }: Working,
-  to: Locale
-): string {
-  const value = show(to).money(averageValue)
-  const yearly = show(to).rate(parseShare(rate))
-  const moved = carried ? ` ${show(to).signed(parseMoney(carried))}` : ''
-  return {
-    cs: `${value} × ${yearly} ročně × ${days} ${CZECH_DAYS[czechPlural.select(days)] ?? 'dní'} ÷ 365${moved && `${moved} převedeno`}`,
-    en: `${value} × ${yearly} a year × ${days} ${days === 1 ? 'day' : 'days'} ÷ 365${moved && `${moved} carried over`}`,
-  }[to]
-}
-
-function fee({ month, final }: ReasonOf<'fee'>): Text {
-  if (final)
-    return {
-      cs: 'V cíli nezůstaly žádné fondy, a tak jsme poplatek za poslední dny strhli hned.',
-      en: 'No funds were left in the goal, so we settled the fee for the last days at once.',
-    }
-  return {
-    cs: `Toto je poplatek za ${show('cs').month(month)}, jediný, který nám platíte. Počítáme ho každý den z hodnoty vašich fondů a jednou měsíčně ho strháváme přímo z cíle.`,
-    en: `Our only fee, for ${show('en').month(month)}. It is counted each day on the value of your funds, and paid once a month out of the goal.`,
-  }
-}
-
-function interest({ month, final }: Working): Text {
-  if (final)
-    return {
-      cs: 'Vybrali jste z cíle všechno, a tak jsme úrok za poslední dny připsali hned.',
-      en: 'You took everything out of the goal, so we added the interest for the last days at once.',
-    }
-  return {
-    cs: `Toto je úrok za ${show('cs').month(month)}. Počítáme ho každý den z korun, které v cíli máte, a na konci měsíce ho do cíle připíšeme.`,
-    en: `Your interest for ${show('en').month(month)}. It is counted each day on the crowns in this goal, and added to it at the month's end.`,
-  }
-}
-
 function reversal(
   { stage, amount }: MovementRow,
   reason: ReasonOf<'reversal'>,
@@ -287,9 +246,9 @@ export function explain(
     case 'move':
       return explainMove(amount, reason, nameOf, to)
     case 'fee':
-      return fee(reason)[to] + carriedNote(reason, to)
+      return explainFee(reason)[to] + carriedNote(reason, to)
     case 'interest':
-      return interest(reason)[to]
+      return explainInterest(reason)[to]
     case 'reversal':
       return reversal(row, reason, debt, to)
     case 'split':

@@ -22,7 +22,8 @@ import { holdingValue, type Quotes } from '@autoinvest/core/portfolio/valuation'
 import { type Cell, type Column, table } from '../../../files/pdf/blocks.ts'
 import type { Paper } from '../../../files/pdf/paper.ts'
 import type { Show } from '../../../files/pdf/show.ts'
-import { feeFormula, METHODS } from '../activity/explain.ts'
+import { feeFormula } from '../activity/explain-accruals.ts'
+import { METHODS } from '../activity/explain.ts'
 import {
   carriedNote,
   explainClosure,

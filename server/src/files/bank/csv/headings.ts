@@ -1,7 +1,7 @@
 // What Czech and Slovak banks call their columns, in their language and in English.
 import type { Row, Table } from '../../table.ts'
 
-export const names = (list: string): string[] => list.split(', ')
+const names = (list: string): string[] => list.split(', ')
 
 const inCrowns = (list: string): string[] =>
   names(list).flatMap(name =>

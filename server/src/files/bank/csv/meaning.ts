@@ -49,7 +49,7 @@ export function otherColumns(table: BankTable): OtherColumn[] {
   )
 }
 
-export function notUnderstood(
+function notUnderstood(
   heading: string,
   value: string,
   line: number
