@@ -307,39 +307,45 @@ describe('every route', () => {
     expect(upload.status).toBe(413)
   })
 
-  it.each(['client', 'staff', 'nobody'])('takes wrong types, huge numbers and odd text in any field without a 500, as %s', async who => {
-    // Moving the sandbox's clock is slow by design, and has tests of its own.
-    const routes = operations.filter(({ guard, path }) => (guard || 'nobody') === who && path !== '/sandbox/advance')
-    await sweep(routes, async (operation, report) => {
-      const valid = partsFor(operation)
-      const fields = fieldsOf(operation)
-      if (operation.method !== 'get') fields.push(['body'])
-      for (const field of fields) {
-        for (const value of BAD_VALUES) {
-          const { status, body } = await send(
-            operation,
-            withField(valid, field, value)
-          )
-          if (status >= 500 || (status >= 400 && !body.message))
-            report(
-              `${status} for ${field.join('.')} = ${JSON.stringify(value).slice(0, 40)}`
+  it.each(['client', 'staff', 'nobody'])(
+    'takes wrong types, huge numbers and odd text in any field without a 500, as %s',
+    async who => {
+      // Moving the sandbox's clock is slow by design, and has tests of its own.
+      const routes = operations.filter(
+        ({ guard, path }) =>
+          (guard || 'nobody') === who && path !== '/sandbox/advance'
+      )
+      await sweep(routes, async (operation, report) => {
+        const valid = partsFor(operation)
+        const fields = fieldsOf(operation)
+        if (operation.method !== 'get') fields.push(['body'])
+        for (const field of fields) {
+          for (const value of BAD_VALUES) {
+            const { status, body } = await send(
+              operation,
+              withField(valid, field, value)
             )
+            if (status >= 500 || (status >= 400 && !body.message))
+              report(
+                `${status} for ${field.join('.')} = ${JSON.stringify(value).slice(0, 40)}`
+              )
+          }
         }
-      }
-      for (const header of [
-        'idempotency-key',
-        'x-confirmation',
-        'cookie',
-        'accept-language',
-        'content-type',
-      ]) {
-        const { status } = await send(operation, valid, undefined, {
-          [header]: `%;="${'é'.repeat(300)}`,
-        })
-        if (status >= 500) report(`${status} for ${header}`)
-      }
-    })
-  })
+        for (const header of [
+          'idempotency-key',
+          'x-confirmation',
+          'cookie',
+          'accept-language',
+          'content-type',
+        ]) {
+          const { status } = await send(operation, valid, undefined, {
+            [header]: `%;="${'é'.repeat(300)}`,
+          })
+          if (status >= 500) report(`${status} for ${header}`)
+        }
+      })
+    }
+  )
 
   it('has audited every change that staff made', () => {
     expect([...unaudited]).toEqual(['POST /staff/models/dry-run'])

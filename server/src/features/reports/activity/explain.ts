@@ -1,8 +1,5 @@
 import type { Locale, Text } from '@autoinvest/contract/text'
-import {
-  type Money,
-  parseMoney,
-} from '@autoinvest/core/money/amounts'
+import { type Money, parseMoney } from '@autoinvest/core/money/amounts'
 import { min, sumBy } from '@autoinvest/core/money/decimal'
 import { showMoney } from '@autoinvest/core/money/display'
 import {
