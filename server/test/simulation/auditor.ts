@@ -1,134 +1,92 @@
 // Shares no sums with the product: it reads rows and does its own.
 import { sql } from 'kysely'
 
+import { book, type Goal, must, newGoal, PER_HALER, total, within, worth } from './audited-goal.ts'
 import { booksAsSeen } from './books-as-seen.ts'
-import { makeInterestAuditor } from './interest-auditor.ts'
+import { ENTRY_CHECKS } from './entry-checks.ts'
+import { earnedOn } from './interest-auditor.ts'
+import { checkOutside } from './outside-checks.ts'
+import type { Outside } from './world.ts'
 
-const PER_HALER = 365_000_000n
-const VALUE_SCALE = 10n ** 22n
-
-const total = (values: bigint[]) =>
-  values.reduce((sum, value) => sum + value, 0n)
-const worth = (units: bigint, price: bigint) =>
-  (units * price + VALUE_SCALE / 2n) / VALUE_SCALE
-
-function must(holds: boolean, what: string) {
-  if (!holds) throw new Error(`Audit: ${what}`)
-}
-
-const newGoal = () => ({
-  in: 0n,
-  out: 0n,
-  fees: 0n,
-  interest: 0n,
-  realised: 0n,
-  cash: 0n,
-  accrued: 0n,
-  closing: 0n,
-  funds: new Map<string, { units: bigint; cost: bigint }>(),
-  /** Cash that moved in each month, by kind. */
-  months: new Map<string, Record<string, bigint>>(),
-})
-
-function book(
-  goal: ReturnType<typeof newGoal>,
-  { kind, amount, isin, units, date }
-) {
-  const fund = goal.funds.get(isin) ?? { units: 0n, cost: 0n }
-  if (isin) goal.funds.set(isin, fund)
-  if (kind === 'buy')
-    Object.assign(fund, { units: fund.units + units, cost: fund.cost + amount })
-  if (kind === 'sell') {
-    must(units <= fund.units, 'more units were sold than held')
-    const cost = (fund.cost * units + fund.units / 2n) / fund.units
-    goal.realised += amount - cost
-    Object.assign(fund, { units: fund.units - units, cost: fund.cost - cost })
-  }
-  if (kind === 'deposit') goal.in += amount
-  if (kind === 'payout' || kind === 'reversal') goal.out += amount
-  if (kind === 'fee') goal.fees += amount
-  if (kind === 'interest') goal.interest += amount
-  const cash =
-    {
-      deposit: amount,
-      interest: amount,
-      sell: amount,
-      shortfall: 0n,
-      repayment: 0n,
-    }[kind] ?? -amount
-  goal.cash += cash
-  const month = goal.months.get(date.slice(0, 7)) ?? {}
-  goal.months.set(date.slice(0, 7), {
-    ...month,
-    [kind]: (month[kind] ?? 0n) + cash,
-  })
-}
+const isTrade = ({ kind }) => kind === 'buy' || kind === 'sell'
 
 /** Follows the ledger day by day. A new auditor starts from the first day. */
-export function makeAuditor() {
-  const goals = new Map<string, ReturnType<typeof newGoal>>()
+export function makeAuditor(outside: Outside) {
+  const goals = new Map<string, Goal>()
   const goalOf = (id: string) =>
     goals.get(id) ?? goals.set(id, newGoal()).get(id)!
   const monthEnds = new Map<string, Map<string, bigint>>()
-  let [lastEntry, lastDay, lastMonth, payouts, deposits] = [
-    0n,
-    '1900-01-01',
-    '',
-    0n,
-    0n,
-  ]
+  let [lastEntry, lastDay, lastMonth] = [0n, '1900-01-01', '']
+  let quotes = new Map()
 
-  const followInterest = makeInterestAuditor()
+  function follow(entry) {
+    const { kind, goalId, date, amount } = entry
+    const goal = goalOf(goalId)
+    if (kind === 'fee mended') {
+      goal.accrued += amount
+      return
+    }
+    ENTRY_CHECKS[kind]?.(entry, { outside, goalOf, quotes })
+    book(goal, entry)
+    // Units that move after their day's run still belong to that day.
+    const way = { units_in: 1n, units_out: -1n }[kind]
+    const values = way && date === lastDay && monthEnds.get(date.slice(0, 7))
+    if (values) values.set(goalId, (values.get(goalId) ?? 0n) + way * amount)
+  }
 
-  async function followDays(rows) {
+  function readQuotes(market) {
+    const wrong = outside.wrongClose
+    quotes = new Map(
+      market.quotes.map(([isin, day, close, , rate]) => {
+        const percent = isin === wrong?.isin && day === wrong.date ? wrong.percent : 100n
+        const right = ((BigInt(close) * percent) / 100n) * BigInt(rate)
+        return [isin, { day, price: BigInt(close) * BigInt(rate), right }]
+      })
+    )
+  }
+
+  function valueGoals(date: string, feeRate: bigint) {
+    const values = new Map<string, bigint>()
+    for (const [id, goal] of goals) {
+      const value = total([...goal.funds].map(([isin, { units }]) => worth(units, quotes.get(isin).price)))
+      values.set(id, value)
+      goal.accrued += value * feeRate
+    }
+    monthEnds.set(date.slice(0, 7), values)
+    lastDay = date
+  }
+
+  let lastMend = 0n
+  async function readEntries(rows) {
     const entries = await rows(
       sql`select * from ledger where id > ${lastEntry} and goal_id is not null order by id`
     )
-    lastEntry = entries.at(-1)?.id ?? lastEntry
-    const trades = Map.groupBy(
-      entries.filter(entry => entry.isin),
-      entry => entry.date
+    const mends = await rows(
+      sql`select *, 'fee mended' as kind from fee_mends where number > ${lastMend} order by number`
     )
-    for (const entry of entries.filter(entry => !entry.isin)) {
-      book(goalOf(entry.goalId), entry)
-      if (entry.kind === 'deposit') deposits += entry.amount
-      if (entry.kind === 'payout') payouts += entry.amount
-    }
-    for (const { date, market } of await rows(
-      sql`select date, market from run_days where date > ${lastDay} order by date`
+    lastEntry = entries.at(-1)?.id ?? lastEntry
+    lastMend = mends.at(-1)?.number ?? lastMend
+    return [...entries, ...mends].sort((a, b) => Number(a.id - b.id))
+  }
+
+  async function followDays(rows) {
+    let waiting = await readEntries(rows)
+    for (const evening of await rows(
+      sql`select date, market, last_entry, reserved from run_days join evenings using (date) where date > ${lastDay} order by date`
     )) {
-      const quotes = new Map(
-        market.quotes.map(([isin, day, close, , rate]) => [
-          isin,
-          { day, price: BigInt(close) * BigInt(rate) },
-        ])
+      const { date, market } = evening
+      readQuotes(market)
+      const { now = [], later = [] } = Object.groupBy(waiting, entry =>
+        (isTrade(entry) ? entry.date === date : entry.id <= evening.lastEntry) ? 'now' : 'later'
       )
-      for (const trade of trades.get(date) ?? []) {
-        const { day, price } = quotes.get(trade.isin)
-        must(
-          day === date && worth(trade.units, price) === trade.amount,
-          `a trade on ${date} was not at that day's close`
-        )
-        book(goalOf(trade.goalId), trade)
-      }
-      trades.delete(date)
-      const values = new Map<string, bigint>()
-      for (const [id, goal] of goals) {
-        values.set(
-          id,
-          total(
-            [...goal.funds].map(([isin, { units }]) =>
-              worth(units, quotes.get(isin).price)
-            )
-          )
-        )
-        goal.accrued +=
-          values.get(id) * BigInt(Math.round(Number(market.feeRate) * 1e6))
-      }
-      monthEnds.set(date.slice(0, 7), values)
-      lastDay = date
+      now.forEach(follow)
+      waiting = later
+      valueGoals(date, BigInt(Math.round(Number(market.feeRate) * 1e6)))
+      for (const [id, earned] of await earnedOn(rows, evening))
+        goalOf(id).earned += earned
     }
-    must(trades.size === 0, 'a trade is dated on a day that has not just run')
+    must(!waiting.some(isTrade), 'a trade is dated on a day that has not just run')
+    waiting.forEach(follow)
   }
 
   function checkGoals(stored) {
@@ -157,12 +115,12 @@ export function makeAuditor() {
     }
   }
 
-  function checkInterest(stored, earned: Map<string, bigint>) {
+  function checkInterest(stored) {
     for (const { goalId, interest } of stored) {
-      const own = earned.get(goalId) ?? 0n
+      const own = goalOf(goalId).earned
       const theirs = goalOf(goalId).interest * PER_HALER + interest.exact
       must(
-        own === theirs && interest.carried < PER_HALER,
+        own === theirs && interest.carried - goalOf(goalId).brought < PER_HALER,
         `the interest of goal ${goalId} is ${theirs}, not ${own}`
       )
     }
@@ -179,6 +137,7 @@ export function makeAuditor() {
         payout = 0n,
         fee = 0n,
         interest = 0n,
+ move_in = 0n, move_out = 0n, correction = 0n,
       } = goal.months.get(row.month) ?? {}
       const cash = total(
         [...goal.months]
@@ -192,6 +151,7 @@ export function makeAuditor() {
         -payout,
         -fee,
         interest,
+ move_in + move_out, correction,
         closing,
       ]
       const theirs = [
@@ -199,7 +159,7 @@ export function makeAuditor() {
         row.paidIn,
         row.takenOut,
         row.fee,
-        row.interest,
+        row.interest, row.moved, row.corrected,
         row.closing,
       ]
       must(
@@ -211,26 +171,25 @@ export function makeAuditor() {
     }
   }
 
-  /** `outside` is what the checkout and the bank say has happened. */
-  return async function audit(
-    db,
-    outside: { byCard: bigint; byBank: bigint; paidOut: bigint }
-  ) {
+  async function checkCorrection(rows) {
+    if (!outside.wrongClose?.isCorrected) return
+    if ((await rows(sql`select 1 from corrections_due`)).length > 0) return
+    for (const [id, { funds }] of goals)
+      for (const [isin, { lacking }] of funds)
+        must(
+          within(worth(lacking, quotes.get(isin).price), 1n),
+          `the correction left goal ${id} lacking ${lacking} of ${isin}`
+        )
+  }
+
+  return async function audit(db) {
     const rows = async query => (await query.execute(db)).rows
     await followDays(rows)
     const stored = await booksAsSeen(db)
     checkGoals(stored)
-    checkInterest(stored, await followInterest(rows))
+    checkInterest(stored)
     await checkMonths(rows)
-    const [{ kept, charged, failing }] = await rows(sql`select
-      (select coalesce(sum(amount), 0) from transfers where kind = 'credit' and payment_id is null and status <> 'dismissed' and bank_id not like 'sandbox-%') as kept,
-      (select coalesce(sum(amount), 0) from payments where plan_id is not null and method = 'card' and status = 'paid') as charged,
-      (select min(message) from run_failures) as failing`)
-    must(
-      deposits === outside.byCard + charged + outside.byBank - kept,
-      'deposits differ from the money that arrived'
-    )
-    must(payouts === outside.paidOut, 'payouts differ from the money that left')
-    must(failing === null, `a goal failed in the run: ${failing}`)
+    await checkCorrection(rows)
+    await checkOutside(rows, outside)
   }
 }

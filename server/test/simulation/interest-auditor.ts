@@ -17,36 +17,32 @@ const WITNESS = [
      return null;
    end $$`,
   `create trigger note_evening after insert or update on run_days for each row execute function note_evening()`,
+  // A correction changes the accrued fee with no entry, and a move needs to know when.
+  `create table fee_mends (number bigserial, id bigint, goal_id uuid, amount bigint)`,
+  `create function note_mend() returns trigger language plpgsql as $$ begin
+     insert into fee_mends (id, goal_id, amount) select max(id), new.goal_id, new.accrued from ledger;
+     return null;
+   end $$`,
+  `create trigger note_mend after insert on corrected_goals for each row execute function note_mend()`,
 ]
 
 export async function witnessEvenings(db) {
   for (const statement of WITNESS) await sql.raw(statement).execute(db)
 }
 
-/** Gives each goal's interest since it began, in 365,000,000ths of a haléř. */
-export function makeInterestAuditor() {
+/** Gives each goal's interest for one day, in 365,000,000ths of a haléř. */
+export async function earnedOn(rows, { date, lastEntry, reserved }) {
   const earned = new Map<string, bigint>()
-  let lastDay = '1900-01-01'
-  return async rows => {
-    for (const evening of await rows(sql`
-      select date, last_entry, reserved,
-        coalesce((select rate from interest_rates where date <= evenings.date order by date desc limit 1), 0) as rate
-      from evenings where date > ${lastDay} and last_entry is not null order by date`)) {
-      const { date, lastEntry, reserved, rate } = evening
-      // When a run is late, money that came since earns nothing yet, and money that left since was reserved.
-      for (const { goalId, cash } of await rows(sql`
-        select goal_id, coalesce(sum(crowns) filter (where crowns < 0 or date < ${date} or date = ${date} and kind <> 'interest'), 0) as cash
-        from postings where account = 'goal' and entry_id <= ${lastEntry} group by goal_id`)) {
-        const free = reserved.reduce(
-          (left, [id, amount]) =>
-            id === goalId ? left - BigInt(amount) : left,
-          cash
-        )
-        if (free > 0n)
-          earned.set(goalId, (earned.get(goalId) ?? 0n) + free * rate)
-      }
-      lastDay = date
-    }
-    return earned
+  // When a run is late, money that came since earns nothing yet, and money that left since was reserved.
+  for (const { goalId, cash, rate } of await rows(sql`
+    select goal_id, coalesce(sum(crowns) filter (where crowns < 0 or date < ${date} or date = ${date} and kind <> 'interest'), 0) as cash,
+      coalesce((select rate from interest_rates where date <= ${date} order by date desc limit 1), 0) as rate
+    from postings where account = 'goal' and entry_id <= ${lastEntry} group by goal_id`)) {
+    const free = reserved.reduce(
+      (left, [id, amount]) => (id === goalId ? left - BigInt(amount) : left),
+      cash
+    )
+    if (free > 0n) earned.set(goalId, free * rate)
   }
+  return earned
 }

@@ -14,6 +14,7 @@ function choices({ dice, box }: World, saver) {
     family: dice.pick(['classic', 'sustainable']),
     brake: riskLevel >= 3 && dice.chance(0.4),
     targetDate: `${year}-0${dice.between(1, 9)}-15`,
+    targetAmount: dice.pick([5000, 100_000, 2_000_000]),
     landing: dice.chance(0.4),
     crownShare: dice.pick([0, 0, 0.1, 0.5, 0.8, 1]),
   }
@@ -29,10 +30,11 @@ export async function callBack(world: World, payment, outcome: string) {
   )
   if (status !== 'paid' || payment.counted) return
   payment.counted = true
+  world.cardPayments.push(payment)
   world.outside.byCard += parseMoney(payment.amountCzk)
 }
 
-async function send(
+export async function send(
   world: World,
   saver,
   name: string,
@@ -80,7 +82,7 @@ export async function payByCard(world: World, saver, goal) {
   for (const outcome of later) world.callbacks.push({ payment, outcome })
 }
 
-async function payByBank(world: World, saver, goal) {
+export async function payByBank(world: World, saver, goal) {
   const { dice } = world
   const amountCzk = someAmount(world)
   if (dice.chance(0.5))
@@ -108,10 +110,32 @@ async function withdraw(world: World, saver, goal) {
     world.dice.between(1, Math.ceil(Number(availableCzk ?? 0) * 1.1) + 1),
   ])
   const wanted = world.dice.chance(0.12) ? { all: true } : { amountCzk }
-  await send(world, saver, 'withdrawal', 'post', '/withdrawals', {
+  const { id } = await send(world, saver, 'withdrawal', 'post', '/withdrawals', {
     goalId: goal.id,
     ...wanted,
   })
+  if (!id) return
+  saver.withdrawalId = id
+  if (world.dice.chance(0.15)) await cancelWithdrawal(world, saver)
+}
+
+/** She may well be too late. */
+async function cancelWithdrawal(world: World, saver) {
+  const id = saver.withdrawalId
+  if (!id) return
+  const { code } = await send(world, saver, 'cancelling', 'post', `/withdrawals/${id}/cancel`)
+  if (!code) world.outside.cancelled.push(id)
+}
+
+/** Answers whether the account is closing. */
+export async function closeAccount(world: World, saver) {
+  let isGone = false
+  await world.call('closing', async () => {
+    const reply = await saver.post('/me/closure', undefined, await saver.confirmed())
+    isGone = reply.status === 202
+    return reply
+  })
+  return isGone
 }
 
 async function changePlan(world: World, saver, goal) {
@@ -186,6 +210,7 @@ export const SAVER_ACTIONS = [
   payByBank,
   withdraw,
   withdraw,
+  cancelWithdrawal,
   edit,
   changePlan,
   replace,

@@ -41,6 +41,7 @@ test(
       'missed run',
       'late prices',
       'interest rate',
+ 'move of all','move after the run','move on the 1st','shares','chargeback','shared chargeback','cancelling','merger','correction','closing',
     ]) {
       expect(world.counts[name], name).toBeGreaterThan(0)
     }
@@ -51,6 +52,9 @@ const COPY_ENTRY = (kind: string) =>
   `insert into ledger (user_id, goal_id, movement_id, amount, date, kind, payer, payee, isin, units)
    select user_id, goal_id, movement_id, amount, date, kind, payer, payee, isin, units from ledger where kind = '${kind}' order by id desc limit 1`
 const ONE_GOAL = 'goal_id = (select goal_id from books where fees > 0 limit 1)'
+
+test('an auditor who starts afresh finds nothing', () =>
+  makeAuditor(world.outside)(world.box.ctx.db))
 
 test.each([
   ['a fill booked twice', COPY_ENTRY('buy'), 'is wrong'],
@@ -81,12 +85,34 @@ test.each([
     `update goal_months set closing = closing + 1 where ${ONE_GOAL}`,
     'the statement of',
   ],
+  ['a move that arrived twice', COPY_ENTRY('units_in'), 'of goal'],
+  ['a merger booked twice', COPY_ENTRY('merged_out'), 'wrong units in a merger'],
+  ['a correction booked twice', COPY_ENTRY('correction'), 'of goal'],
+  [
+    'a part of a shared payment that belongs to none',
+    `update movements set reason = (reason::jsonb - 'partOf')::json where reason->>'partOf' in (select id::text from payments where method = 'card')`,
+    'the parts of a shared payment',
+  ],
+  [
+    'a chargeback taken twice',
+    `update transfers set status = 'queued' where account = 'acquirer' and status = 'booked'`,
+    'chargebacks are',
+  ],
+  [
+    'a cancelled withdrawal that went on',
+    `update movements set status = 'done' where id in (select id from withdrawals where status = 'cancelled')`,
+    'a cancelled withdrawal',
+  ],
+  [
+    'an account closed with money in it',
+    `update users set closed_at = now() where id = (select user_id from books where cash > 0 limit 1)`,
+    'a closed account',
+  ],
 ])('the auditor catches %s', async (_, fault, finding) => {
   const planted = await world.box.ctx.db.startTransaction().execute()
   try {
-    await makeAuditor()(planted, world.outside)
     await sql.raw(fault).execute(planted)
-    await expect(makeAuditor()(planted, world.outside)).rejects.toThrow(finding)
+    await expect(makeAuditor(world.outside)(planted)).rejects.toThrow(finding)
   } finally {
     await planted.rollback().execute()
   }

@@ -7,6 +7,21 @@ import { makeDice } from './dice.ts'
 import { witnessEvenings } from './interest-auditor.ts'
 import { flakyDatabase, withLatePrices } from './mishaps.ts'
 
+/** What the checkout, the bank, savers and staff know to have happened. */
+export interface Outside {
+  byCard: bigint
+  byBank: bigint
+  paidOut: bigint
+  chargedBack: bigint
+  /** `value` is what she saw her goal to be worth just before. */
+  moves: Map<string, { from: string; to: string; amount: bigint; value: bigint }>
+  cancelled: string[]
+  /** Gives so many new units for a hundred. */
+  merger?: { isin: string; into: string; percent: bigint }
+  /** The right close is so many per cent of the one that was used. */
+  wrongClose?: { isin: string; date: string; percent: bigint; isCorrected: boolean }
+}
+
 /** The product, and a record of what the checkout and the bank have done to it. */
 export async function makeWorld(seed: number, databaseUrl: string) {
   const dice = makeDice(seed)
@@ -44,6 +59,7 @@ export async function makeWorld(seed: number, databaseUrl: string) {
   }
 
   const transfers = []
+  const outside: Outside = { byCard: 0n, byBank: 0n, paidOut: 0n, chargedBack: 0n, moves: new Map(), cancelled: [] }
   return {
     box,
     dice,
@@ -56,7 +72,9 @@ export async function makeWorld(seed: number, databaseUrl: string) {
     /** Callbacks that are still on their way. */
     callbacks: [],
     halted: false,
-    outside: { byCard: 0n, byBank: 0n, paidOut: 0n },
+    outside,
+ /** Those that were paid and not charged back. */
+ cardPayments: [],
     sendTransfer: transfer =>
       void transfers.push({
         ...transfer,
