@@ -36,7 +36,9 @@ export const fundOf = ({ funds }: Goal, isin: string) =>
   funds.get(isin) ??
   funds.set(isin, { units: 0n, cost: 0n, lacking: 0n }).get(isin)!
 
-const BRING_CASH = 'deposit interest sell move_in units_out merged_out'.split(' ')
+const BRING_CASH = 'deposit interest sell move_in units_out merged_out'.split(
+  ' '
+)
 const GO_EITHER_WAY = ['correction', 'restatement', 'retrade']
 
 function bookUnits(goal: Goal, { kind, amount, isin, units }, way: bigint) {
@@ -66,9 +68,9 @@ export function book(goal: Goal, entry) {
   if (['payout', 'reversal', 'move_out'].includes(kind)) goal.out += amount
   if (kind === 'fee') goal.fees += amount
   if (kind === 'interest') {
- goal.interest += amount
- goal.brought = 0n
-}
+    goal.interest += amount
+    goal.brought = 0n
+  }
   goal.cash += way * amount
   const month = goal.months.get(date.slice(0, 7)) ?? {}
   goal.months.set(date.slice(0, 7), {

@@ -1,7 +1,16 @@
 // Shares no sums with the product: it reads rows and does its own.
 import { sql } from 'kysely'
 
-import { book, type Goal, must, newGoal, PER_HALER, total, within, worth } from './audited-goal.ts'
+import {
+  book,
+  type Goal,
+  must,
+  newGoal,
+  PER_HALER,
+  total,
+  within,
+  worth,
+} from './audited-goal.ts'
 import { booksAsSeen } from './books-as-seen.ts'
 import { ENTRY_CHECKS } from './entry-checks.ts'
 import { earnedOn } from './interest-auditor.ts'
@@ -38,7 +47,8 @@ export function makeAuditor(outside: Outside) {
     const wrong = outside.wrongClose
     quotes = new Map(
       market.quotes.map(([isin, day, close, , rate]) => {
-        const percent = isin === wrong?.isin && day === wrong.date ? wrong.percent : 100n
+        const percent =
+          isin === wrong?.isin && day === wrong.date ? wrong.percent : 100n
         const right = ((BigInt(close) * percent) / 100n) * BigInt(rate)
         return [isin, { day, price: BigInt(close) * BigInt(rate), right }]
       })
@@ -48,7 +58,11 @@ export function makeAuditor(outside: Outside) {
   function valueGoals(date: string, feeRate: bigint) {
     const values = new Map<string, bigint>()
     for (const [id, goal] of goals) {
-      const value = total([...goal.funds].map(([isin, { units }]) => worth(units, quotes.get(isin).price)))
+      const value = total(
+        [...goal.funds].map(([isin, { units }]) =>
+          worth(units, quotes.get(isin).price)
+        )
+      )
       values.set(id, value)
       goal.accrued += value * feeRate
     }
@@ -77,7 +91,9 @@ export function makeAuditor(outside: Outside) {
       const { date, market } = evening
       readQuotes(market)
       const { now = [], later = [] } = Object.groupBy(waiting, entry =>
-        (isTrade(entry) ? entry.date === date : entry.id <= evening.lastEntry) ? 'now' : 'later'
+        (isTrade(entry) ? entry.date === date : entry.id <= evening.lastEntry)
+          ? 'now'
+          : 'later'
       )
       now.forEach(follow)
       waiting = later
@@ -85,7 +101,10 @@ export function makeAuditor(outside: Outside) {
       for (const [id, earned] of await earnedOn(rows, evening))
         goalOf(id).earned += earned
     }
-    must(!waiting.some(isTrade), 'a trade is dated on a day that has not just run')
+    must(
+      !waiting.some(isTrade),
+      'a trade is dated on a day that has not just run'
+    )
     waiting.forEach(follow)
   }
 
@@ -137,7 +156,9 @@ export function makeAuditor(outside: Outside) {
         payout = 0n,
         fee = 0n,
         interest = 0n,
- move_in = 0n, move_out = 0n, correction = 0n,
+        move_in = 0n,
+        move_out = 0n,
+        correction = 0n,
       } = goal.months.get(row.month) ?? {}
       const cash = total(
         [...goal.months]
@@ -151,7 +172,8 @@ export function makeAuditor(outside: Outside) {
         -payout,
         -fee,
         interest,
- move_in + move_out, correction,
+        move_in + move_out,
+        correction,
         closing,
       ]
       const theirs = [
@@ -159,7 +181,9 @@ export function makeAuditor(outside: Outside) {
         row.paidIn,
         row.takenOut,
         row.fee,
-        row.interest, row.moved, row.corrected,
+        row.interest,
+        row.moved,
+        row.corrected,
         row.closing,
       ]
       must(

@@ -63,8 +63,8 @@ function moveOut(entry, audit: Audit) {
     source[accrual] -= part
     target[accrual] += part
     if (accrual === 'accrued') continue
- source.brought -= part
- target.brought += part
+    source.brought -= part
+    target.brought += part
   }
 }
 

@@ -13,15 +13,24 @@ const reason = 'The fund told us.'
 async function spoilClose({ box, dice, outside }: World) {
   const date = today(box.ctx)
   const { rows } = await sql<{ isin: string }>`
-    select isin from orders where trade_on = ${date} group by isin order by count(*) desc, isin limit 1`.execute(box.ctx.db)
+    select isin from orders where trade_on = ${date} group by isin order by count(*) desc, isin limit 1`.execute(
+    box.ctx.db
+  )
   if (!rows[0]) return
-  outside.wrongClose = { ...rows[0], date, percent: dice.pick([94n, 107n]), isCorrected: false }
+  outside.wrongClose = {
+    ...rows[0],
+    date,
+    percent: dice.pick([94n, 107n]),
+    isCorrected: false,
+  }
 }
 
 async function correctClose({ box, staff, call, outside }: World) {
   const { isin, date, percent } = outside.wrongClose
   const { rows } = await sql<{ close: bigint }>`
-    select close from prices where isin = ${isin} and date = ${date}`.execute(box.ctx.db)
+    select close from prices where isin = ${isin} and date = ${date}`.execute(
+    box.ctx.db
+  )
   if (!rows[0]) return
   const close = priceText((rows[0].close * percent) / 100n)
   const { id, code } = await call('correction', () =>
@@ -36,7 +45,9 @@ async function merge({ box, dice, staff, call, outside }: World) {
   const { isin } = outside.wrongClose
   const { models } = await liveMarket(box.ctx)
   const into = dice.pick(
-    models.flatMap(({ weights }) => weights.map(line => line.isin)).filter(other => other !== isin)
+    models
+      .flatMap(({ weights }) => weights.map(line => line.isin))
+      .filter(other => other !== isin)
   )
   const quotes = await quotesOn(box.ctx.db, today(box.ctx))
   const percent = (quotes.get(isin).price * 100n) / quotes.get(into).price
@@ -54,7 +65,8 @@ async function merge({ box, dice, staff, call, outside }: World) {
 export async function fundMishaps(world: World, daysLived: number) {
   const { wrongClose, merger } = world.outside
   if (!wrongClose) return daysLived >= 50 && spoilClose(world)
-  const since = (days: number) => today(world.box.ctx) >= addDays(wrongClose.date, days)
+  const since = (days: number) =>
+    today(world.box.ctx) >= addDays(wrongClose.date, days)
   if (!merger) return since(7) && merge(world)
   if (!wrongClose.isCorrected && since(14)) await correctClose(world)
 }

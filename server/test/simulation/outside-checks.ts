@@ -24,9 +24,13 @@ export async function checkOutside(rows, outside: Outside) {
     own.deposits === outside.byCard + own.charged + outside.byBank - own.kept,
     'deposits differ from the money that arrived'
   )
-  must(own.payouts === outside.paidOut + own.repaid, 'payouts differ from the money that left')
   must(
-    own.moved === [...outside.moves.values()].reduce((sum, move) => sum + move.amount, 0n),
+    own.payouts === outside.paidOut + own.repaid,
+    'payouts differ from the money that left'
+  )
+  must(
+    own.moved ===
+      [...outside.moves.values()].reduce((sum, move) => sum + move.amount, 0n),
     'moves differ from those that savers made'
   )
   must(

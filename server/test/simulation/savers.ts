@@ -110,10 +110,17 @@ async function withdraw(world: World, saver, goal) {
     world.dice.between(1, Math.ceil(Number(availableCzk ?? 0) * 1.1) + 1),
   ])
   const wanted = world.dice.chance(0.12) ? { all: true } : { amountCzk }
-  const { id } = await send(world, saver, 'withdrawal', 'post', '/withdrawals', {
-    goalId: goal.id,
-    ...wanted,
-  })
+  const { id } = await send(
+    world,
+    saver,
+    'withdrawal',
+    'post',
+    '/withdrawals',
+    {
+      goalId: goal.id,
+      ...wanted,
+    }
+  )
   if (!id) return
   saver.withdrawalId = id
   if (world.dice.chance(0.15)) await cancelWithdrawal(world, saver)
@@ -123,7 +130,13 @@ async function withdraw(world: World, saver, goal) {
 async function cancelWithdrawal(world: World, saver) {
   const id = saver.withdrawalId
   if (!id) return
-  const { code } = await send(world, saver, 'cancelling', 'post', `/withdrawals/${id}/cancel`)
+  const { code } = await send(
+    world,
+    saver,
+    'cancelling',
+    'post',
+    `/withdrawals/${id}/cancel`
+  )
   if (!code) world.outside.cancelled.push(id)
 }
 
@@ -131,7 +144,11 @@ async function cancelWithdrawal(world: World, saver) {
 export async function closeAccount(world: World, saver) {
   let isGone = false
   await world.call('closing', async () => {
-    const reply = await saver.post('/me/closure', undefined, await saver.confirmed())
+    const reply = await saver.post(
+      '/me/closure',
+      undefined,
+      await saver.confirmed()
+    )
     isGone = reply.status === 202
     return reply
   })

@@ -6,12 +6,20 @@ import type { World } from './world.ts'
 
 export async function move(world: World, saver, from) {
   const { dice } = world
-  const to = dice.pick<{ id: string }>(saver.goals.filter(goal => goal !== from))
+  const to = dice.pick<{ id: string }>(
+    saver.goals.filter(goal => goal !== from)
+  )
   if (!to) return createGoal(world, saver)
-  const { valueCzk } = await world.call('look', () => saver.get(`/goals/${from.id}`))
+  const { valueCzk } = await world.call('look', () =>
+    saver.get(`/goals/${from.id}`)
+  )
   const value = parseMoney(valueCzk ?? '0')
   const all = dice.chance(0.25)
-  const amountCzk = dice.pick([1, dice.between(1, Number(value / 90n) + 1), dice.between(1, Number(value / 200n) + 1)])
+  const amountCzk = dice.pick([
+    1,
+    dice.between(1, Number(value / 90n) + 1),
+    dice.between(1, Number(value / 200n) + 1),
+  ])
   const { id } = await send(world, saver, 'move', 'post', '/moves', {
     fromGoalId: from.id,
     toGoalId: to.id,
@@ -23,7 +31,11 @@ export async function move(world: World, saver, from) {
   if (all) world.count('move of all')
   const { db } = world.box.ctx
   const day = today(world.box.ctx)
-  const run = await db.selectFrom('runDays').select('date').where('date', '=', day).execute()
+  const run = await db
+    .selectFrom('runDays')
+    .select('date')
+    .where('date', '=', day)
+    .execute()
   if (run.length > 0) world.count('move after the run')
   if (day.endsWith('-01')) world.count('move on the 1st')
 }
@@ -37,9 +49,19 @@ export async function payForAll(world: World, saver) {
     left -= percent
     return { goalId: id, share: percent / 100 }
   })
-  const { variableSymbol } = await send(world, saver, 'shares', 'put', '/split', { parts })
+  const { variableSymbol } = await send(
+    world,
+    saver,
+    'shares',
+    'put',
+    '/split',
+    { parts }
+  )
   if (!variableSymbol) return
-  await dice.pick([payByCard, payByBank])(world, saver, { id: null, variableSymbol })
+  await dice.pick([payByCard, payByBank])(world, saver, {
+    id: null,
+    variableSymbol,
+  })
 }
 
 /** The acquirer takes a recent card payment back, and may say so twice. */
@@ -47,12 +69,16 @@ export async function chargeBack(world: World) {
   const { dice, cardPayments } = world
   const recent = cardPayments.slice(-12)
   const shared = recent.filter(({ goalId }) => goalId === null)
-  const payment = dice.pick(shared.length > 0 && dice.chance(0.5) ? shared : recent)
+  const payment = dice.pick(
+    shared.length > 0 && dice.chance(0.5) ? shared : recent
+  )
   if (!payment) return
   cardPayments.splice(cardPayments.indexOf(payment), 1)
   for (let times = dice.between(1, 2); times > 0; times--)
     await world.call(payment.goalId ? 'chargeback' : 'shared chargeback', () =>
-      world.box.api.post(`/sandbox/payments/${payment.id}`, { outcome: 'charged_back' })
+      world.box.api.post(`/sandbox/payments/${payment.id}`, {
+        outcome: 'charged_back',
+      })
     )
   world.outside.chargedBack += parseMoney(payment.amountCzk)
 }

@@ -41,7 +41,16 @@ test(
       'missed run',
       'late prices',
       'interest rate',
- 'move of all','move after the run','move on the 1st','shares','chargeback','shared chargeback','cancelling','merger','correction','closing',
+      'move of all',
+      'move after the run',
+      'move on the 1st',
+      'shares',
+      'chargeback',
+      'shared chargeback',
+      'cancelling',
+      'merger',
+      'correction',
+      'closing',
     ]) {
       expect(world.counts[name], name).toBeGreaterThan(0)
     }
@@ -86,7 +95,11 @@ test.each([
     'the statement of',
   ],
   ['a move that arrived twice', COPY_ENTRY('units_in'), 'of goal'],
-  ['a merger booked twice', COPY_ENTRY('merged_out'), 'wrong units in a merger'],
+  [
+    'a merger booked twice',
+    COPY_ENTRY('merged_out'),
+    'wrong units in a merger',
+  ],
   ['a correction booked twice', COPY_ENTRY('correction'), 'of goal'],
   [
     'a part of a shared payment that belongs to none',

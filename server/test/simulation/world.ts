@@ -14,12 +14,20 @@ export interface Outside {
   paidOut: bigint
   chargedBack: bigint
   /** `value` is what she saw her goal to be worth just before. */
-  moves: Map<string, { from: string; to: string; amount: bigint; value: bigint }>
+  moves: Map<
+    string,
+    { from: string; to: string; amount: bigint; value: bigint }
+  >
   cancelled: string[]
   /** Gives so many new units for a hundred. */
   merger?: { isin: string; into: string; percent: bigint }
   /** The right close is so many per cent of the one that was used. */
-  wrongClose?: { isin: string; date: string; percent: bigint; isCorrected: boolean }
+  wrongClose?: {
+    isin: string
+    date: string
+    percent: bigint
+    isCorrected: boolean
+  }
 }
 
 /** The product, and a record of what the checkout and the bank have done to it. */
@@ -59,7 +67,14 @@ export async function makeWorld(seed: number, databaseUrl: string) {
   }
 
   const transfers = []
-  const outside: Outside = { byCard: 0n, byBank: 0n, paidOut: 0n, chargedBack: 0n, moves: new Map(), cancelled: [] }
+  const outside: Outside = {
+    byCard: 0n,
+    byBank: 0n,
+    paidOut: 0n,
+    chargedBack: 0n,
+    moves: new Map(),
+    cancelled: [],
+  }
   return {
     box,
     dice,
@@ -73,8 +88,8 @@ export async function makeWorld(seed: number, databaseUrl: string) {
     callbacks: [],
     halted: false,
     outside,
- /** Those that were paid and not charged back. */
- cardPayments: [],
+    /** Those that were paid and not charged back. */
+    cardPayments: [],
     sendTransfer: transfer =>
       void transfers.push({
         ...transfer,
