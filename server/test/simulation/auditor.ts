@@ -208,12 +208,12 @@ export function makeAuditor(outside: Outside) {
 
   return async function audit(db) {
     const rows = async query => (await query.execute(db)).rows
+    await checkOutside(rows, outside)
     await followDays(rows)
     const stored = await booksAsSeen(db)
     checkGoals(stored)
     checkInterest(stored)
     await checkMonths(rows)
     await checkCorrection(rows)
-    await checkOutside(rows, outside)
   }
 }
