@@ -1,6 +1,7 @@
 import { dashboard } from '@autoinvest/contract/dashboard'
 
 import version1 from '../../test/stored/version-1.json'
+import version2 from '../../test/stored/version-2.json'
 
 /** redux-persist stores each slice as JSON inside JSON. */
 const asStored = (slices: object) =>
@@ -29,6 +30,13 @@ test("what version 1 stored still opens, and its dashboard has today's shape", a
   expect(dashboard.parse(state.dashboard.last).valueCzk).toBe('5120.40')
   expect(state.preferences).toEqual({ theme: 'dark', language: 'cs' })
   expect(state.session).toEqual({ email: 'saver@example.com', signedIn: true })
+})
+
+test('what version 2 stored still opens', async () => {
+  const state = await launchWith(asStored(version2))
+
+  expect(dashboard.parse(state.dashboard.last).valueCzk).toBe('214829.93')
+  expect(state).toMatchObject({ language: version2.language, session: version2.session })
 })
 
 test.each([

@@ -56,7 +56,7 @@ test.each(globSync('*.json', { cwd: import.meta.dirname }))(
       (await client.get('/under-way')).body.items.some(
         ({ kind }) => kind === 'documents'
       )
-    expect(await isAsked()).toBe(true)
+    expect(await isAsked()).toBe(name === '0.1.0.json')
     const { documents } = (await client.get('/about')).body
     await client.post('/me/documents', {
       documentIds: documents.slice(0, 3).map(({ id }) => id),
