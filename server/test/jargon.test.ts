@@ -9,7 +9,7 @@ import { JARGON } from '../../core/test/jargon.ts'
 const ROOT = join(import.meta.dirname, '../..')
 /** Only staff and the operator read what these say. */
 const FOR_STAFF = [
-  'contract/src/{assumptions,operations,staff,staff-*,transfers}.ts',
+  'contract/src/{assumptions,corrections,operations,staff,staff-*,transfers}.ts',
   'server/src/cli/**',
   'server/src/features/{office,market,people/staff}/**',
   'server/src/files/{*.ts,backtest/**,bank/**,market/**}',

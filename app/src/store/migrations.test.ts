@@ -36,7 +36,10 @@ test('what version 2 stored still opens', async () => {
   const state = await launchWith(asStored(version2))
 
   expect(dashboard.parse(state.dashboard.last).valueCzk).toBe('214829.93')
-  expect(state).toMatchObject({ language: version2.language, session: version2.session })
+  expect(state).toMatchObject({
+    language: version2.language,
+    session: version2.session,
+  })
 })
 
 test.each([

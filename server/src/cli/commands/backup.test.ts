@@ -7,6 +7,7 @@ import { afterAll, expect, it, vi } from 'vitest'
 
 import { openEmbedded } from '../../db/embedded.ts'
 import { migrate } from '../../db/migrate.ts'
+import { claimDatabase } from '../../db/mode.ts'
 import { readSetting, writeSetting } from '../../db/settings.ts'
 import { DRIFT_THRESHOLD, HALTED } from '../../features/market/trading.ts'
 import {
@@ -34,6 +35,7 @@ it('restores the embedded database halted, and overwrites nothing', async () => 
   await expect(backup(at('copy'))).rejects.toThrow('no sandbox')
   const first = await openEmbedded(at('first'))
   await migrate(first.db)
+  await claimDatabase(first.db, 'sandbox')
   await writeSetting(first.db, DRIFT_THRESHOLD, '0.03')
   await first.close()
 

@@ -62,6 +62,7 @@ test('it shows with its working in the timeline, the month, the CSV and the docu
   expect((await read(`/transactions/${items[0].id}`)).interest).toEqual({
     month: '2028-02',
     averageValueCzk: '100000.00',
+    carriedCzk: null,
     rate: '0.049086',
     days: 29,
   })
