@@ -108,14 +108,20 @@ function beginRebalance(
 }
 
 /** Spreads cash that is already in the goal as if it had just been paid in. */
-export function reinvest(book: Book, desk: Desk, amount: Money): void {
-  if (amount === 0n) return
+export function reinvest(
+  book: Book,
+  desk: Desk,
+  amount: Money
+): Movement | null {
+  if (amount === 0n) return null
   const why = {
     cause: 'idle_cash',
     lines: freeLines(book, desk),
     threshold: 0n,
   } as const
-  spread(book, desk, beginRebalance(book, desk, amount, why))
+  const movement = beginRebalance(book, desk, amount, why)
+  spread(book, desk, movement)
+  return movement
 }
 
 function causeOf(book: Book, { target }: Desk): RebalanceCause {
@@ -126,8 +132,8 @@ function causeOf(book: Book, { target }: Desk): RebalanceCause {
 }
 
 /**
- * The daily check. It trades only if the target has changed or a line has
- * drifted past the threshold, and never while other orders are open.
+ * The daily check. It trades only if the target has changed, a line has drifted
+ * past the threshold or crowns lie idle, and never while other orders are open.
  * A caller that has just valued the holdings passes on their `worths`.
  */
 export function rebalance(
@@ -142,10 +148,8 @@ export function rebalance(
   )
     return null
   const aligned = isSameRecipe(book.alignedTo, desk.target)
-  if (aligned && desk.target.crowns === 0n && freeCash(book) > 0n) {
-    reinvest(book, desk, freeCash(book))
-    return null
-  }
+  if (aligned && desk.target.crowns === 0n && freeCash(book) > 0n)
+    return reinvest(book, desk, freeCash(book))
   const lines = freeLines(book, desk, worths)
   if (aligned && !hasDrifted(lines, threshold)) return null
 

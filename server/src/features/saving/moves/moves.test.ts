@@ -1,3 +1,4 @@
+import { parseMoney } from '@autoinvest/core/money/amounts'
 import { sum } from '@autoinvest/core/money/decimal'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 
@@ -190,4 +191,51 @@ test("fee and interest go along, and a month's end holds, whatever the hour of a
   const [statement] = (await eva.get('/statements')).body.items
   const text = (await pagesOf(await fileOf(eva, statement))).join(' ')
   expect(text).toMatch(/„Rezerva“.*\+5 000,00 Kč/)
+})
+
+test("an edit's preview and a dry run show what the next run buys with crowns", async () => {
+  const eva = await saver({ crownTenths: 8, riskLevel: 1 }, { riskLevel: 1 })
+  await fund(box, eva.to, 5000)
+  await box.advance(1)
+  await eva.move({ amountCzk: 2500 })
+  const bought = items => sum(items.map(each => parseMoney(each)))
+  const foreseen = async (goal, change) =>
+    (await eva.post(`/goals/${goal.id}/change-preview`, change)).body.boughtCzk
+  const idle = await foreseen(eva.to, {})
+  expect(idle).toBe('2000.00')
+  expect((await eva.get(`/goals/${eva.to.id}/checkup`)).body.state).toBe('due')
+
+  const staff = await box.staff()
+  const { family, riskLevel, versions } = (await staff.get('/staff/models'))
+    .body.items[0]
+  const weights = versions[0].weights.map(({ isin, weight }) => ({
+    isin,
+    percent: (weight * 100).toFixed(4),
+  }))
+  const { body: tried } = await staff.post('/staff/models/dry-run', {
+    family,
+    riskLevel,
+    weights,
+  })
+  expect(bought(tried.funds.map(each => each.boughtCzk))).toBe(parseMoney(idle))
+
+  const ordersOf = async goal =>
+    (await eva.get(`/goals/${goal.id}/orders`)).body.items
+  const earlier = [
+    ...(await ordersOf(eva.to)),
+    ...(await ordersOf(eva.from)),
+  ].map(order => order.id)
+  const lowered = await foreseen(eva.from, { crownShare: '0' })
+  expect(Number(lowered)).toBeGreaterThan(5000)
+  await eva.patch(`/goals/${eva.from.id}`, { crownShare: '0' })
+  await box.advance(2)
+  for (const [goal, amount] of [
+    [eva.to, idle],
+    [eva.from, lowered],
+  ]) {
+    const buys = (await ordersOf(goal)).filter(
+      order => !earlier.includes(order.id) && order.side === 'buy'
+    )
+    expect(bought(buys.map(order => order.amountCzk))).toBe(parseMoney(amount))
+  }
 })

@@ -63,14 +63,6 @@ export async function previewMove(
   const threshold = parseShare(await readSetting(ctx.db, DRIFT_THRESHOLD))
   const trading = both
     .map(goal => rehearseNextRun(goal, threshold))
-    // Crowns that a goal does not keep are invested, which is no rebalance.
-    .map(run => ({
-      ...run,
-      movement:
-        run.movement ??
-        run.book.movements.find(({ status }) => status === 'trading') ??
-        null,
-    }))
     .filter(({ desk, movement }) => ordersOf(desk, movement).length > 0)
   const trades = trading.length > 0 ? await outcomeOf(ctx, trading) : null
   return { ...made, from, to, trades }
