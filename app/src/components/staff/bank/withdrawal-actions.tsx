@@ -14,7 +14,7 @@ export function WithdrawalActions({
   withdrawal: OpenWithdrawal
 }): ReactElement {
   const { t } = useTranslation('staffBank')
-  const { id, sold, approved } = withdrawal
+  const { id, sold, approved, ofCorrection } = withdrawal
   const name = withdrawal.payeeName ?? withdrawal.clientName
   const format = useFormat()
   const amount = format.money(withdrawal.amountCzk)
@@ -51,12 +51,10 @@ export function WithdrawalActions({
         label={t('reject.label')}
         variant="dangerLink"
         title={t('reject.title', { amount })}
-        message={t(
-          withdrawal.ofCorrection ? 'reject.ofCorrection' : 'reject.message'
-        )}
+        message={t(ofCorrection ? 'reject.ofCorrection' : 'reject.message')}
         done={t('reject.done')}
-        reason={t('reject.reason')}
-        clientReads
+        reason={t(ofCorrection ? 'reject.staffReason' : 'reject.reason')}
+        clientReads={!ofCorrection}
         danger
         action={reason =>
           decideWithdrawal(id, 'reject', { reason, refusedByBank })

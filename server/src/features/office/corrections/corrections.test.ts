@@ -10,9 +10,11 @@ import { fileOf, pagesOf } from '../../../../test/activity.ts'
 import { fund, makeGoal } from '../../../../test/funded-goal.ts'
 import { startSandbox } from '../../../../test/sandbox.ts'
 import { madeUpMarket } from '../../../sandbox/market-source.ts'
+import { inTransaction } from '../../../context.ts'
 import { loadBooks } from '../../books/load.ts'
 import { loadTaxEntries } from '../../books/lots.ts'
 import { verifyBooks } from '../../books/verify.ts'
+import { showRejection } from '../payouts/shown.ts'
 
 const WRONG_DAY = '2027-03-24'
 const [LOW, HIGH] = standardMix(CATALOGUE, 'classic', 3)
@@ -169,6 +171,13 @@ describe('two closes that were 8 % out, a week later', () => {
     await staff.post(`/staff/withdrawals/${id}/approve`)
     await staff.post('/staff/payment-files', {})
     expect((await reject(false)).body.code).toBe('goal_ended')
+    expect(
+      JSON.stringify(
+        await inTransaction(wrong.box.ctx, ctx =>
+          showRejection(ctx, id, reason)
+        )
+      )
+    ).toContain('"The reason"')
     expect((await reject(true)).status).toBe(204)
     expect((await reject(true)).status).toBe(409)
     expect((await client.get('/notices')).body.items).toContainEqual(

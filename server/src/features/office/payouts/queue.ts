@@ -13,7 +13,7 @@ import { openDebts } from '../transfers/debts.ts'
 import { reversalWaitsFor } from '../transfers/originals.ts'
 import { lockTransfers } from '../transfers/receive.ts'
 import { readHolds } from './holds.ts'
-import { takeBackPayout } from './refused-correction.ts'
+import { isOfCorrection, takeBackPayout } from './refused-correction.ts'
 
 const IS_OPEN = sql<boolean>`withdrawals.status in ('requested', 'approved')`
 
@@ -105,13 +105,7 @@ export async function rejectUnlessFiled(
   { reason, refusedByBank }: { reason: string; refusedByBank: boolean }
 ): Promise<void> {
   await lockTransfers(ctx)
-  const { reason: why } =
-    (await ctx.db
-      .selectFrom('movements')
-      .select('reason')
-      .where('id', '=', id)
-      .executeTakeFirst()) ?? {}
-  if (why?.type === 'withdrawal' && why.ofCorrection)
+  if (await isOfCorrection(ctx, id))
     return takeBackPayout(ctx, id, refusedByBank)
   await rejectWithdrawal(ctx, id, reason)
   const filed = await ctx.db

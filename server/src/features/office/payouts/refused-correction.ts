@@ -5,6 +5,20 @@ import type { Context } from '../../../context.ts'
 import { alreadyDecided, Problem } from '../../../problem.ts'
 import { notify } from '../../messages/notices/notify.ts'
 
+export async function isOfCorrection(
+  { db }: Context,
+  id: string
+): Promise<boolean> {
+  const movement = await db
+    .selectFrom('movements')
+    .select('reason')
+    .where('id', '=', id)
+    .executeTakeFirst()
+  return (
+    movement?.reason.type === 'withdrawal' && !!movement.reason.ofCorrection
+  )
+}
+
 /**
  * A correction's payout has no goal to return to. If the bank refuses it, it
  * waits for approval again, and its client can change her account meanwhile.

@@ -11,6 +11,7 @@ import { lockTransfers } from '../transfers/receive.ts'
 import { type DuePayment, totalsOf } from './due.ts'
 import { nameOf } from './file-list.ts'
 import { lockPayable } from './files.ts'
+import { isOfCorrection } from './refused-correction.ts'
 import { isAgreed } from './release.ts'
 
 type Payee = Pick<
@@ -224,11 +225,13 @@ export async function showRejection(
       en: 'Reject a withdrawal that the bank did not carry out',
     },
     facts: [
-      fact(
-        'Důvod, který klient uvidí',
-        'The reason, which the client reads',
-        reason
-      ),
+      (await isOfCorrection(ctx, id))
+        ? fact('Důvod', 'The reason', reason)
+        : fact(
+            'Důvod, který klient uvidí',
+            'The reason, which the client reads',
+            reason
+          ),
     ],
     items: (await showPayees(ctx, payees)).items,
   }
