@@ -239,3 +239,27 @@ test('tells her when our sales cross the limit, and in January what to declare',
   ])
   expect((await verifyBooks(box.ctx.db)).differences).toEqual([])
 })
+
+test('nudges nobody who has died or can do nothing, until that is lifted', async () => {
+  const staff = await box.staff()
+  const restrict = async (client, terms) =>
+    (
+      await staff.post(`/staff/clients/${client.id}/restrictions`, {
+        ...terms,
+        note: 'File 7',
+      })
+    ).body
+  const [dead, frozen] = [await box.client(), await box.client()]
+  for (const client of [dead, frozen])
+    await funded(client, 5000, { targetAmount: crowns(1000) })
+  await restrict(dead, { blocks: 'withdrawals', cause: 'death' })
+  const { id } = await restrict(frozen, { blocks: 'all' })
+  await box.advance(1)
+  expect([await kindsTold(dead), await kindsTold(frozen)]).toEqual([[], []])
+
+  await staff.post(`/staff/restrictions/${id}/lift`, { reason: 'Cleared' })
+  await box.advance(1)
+  expect(await onHome(frozen)).toMatchObject([{ about: 'goal_reached' }])
+  await restrict(frozen, { blocks: 'all' })
+  expect(await onHome(frozen)).toEqual([])
+})

@@ -5,6 +5,7 @@ import { type Context, forget, inTransaction } from '../../context.ts'
 import { isAnyOf } from '../../db/bulk.ts'
 import { readSetting, writeSetting } from '../../db/settings.ts'
 import type { Tables } from '../../db/tables.ts'
+import { whomToNudge } from '../../features/people/restrictions/in-force.ts'
 import { tellOfLimit, tellOfYear } from '../../features/reports/tax/notices.ts'
 import { tellOfFall } from '../../features/saving/alerts/fall.ts'
 import { tellOfGoals } from '../../features/saving/alerts/goals.ts'
@@ -18,13 +19,20 @@ import { listChecks } from './due.ts'
 type Subject = Tables['alertChecks']['subject']
 type Teller = (ctx: Context, userIds: string[]) => Promise<void>
 
-/** The most pressing first. */
+const nudging =
+  (tell: Teller): Teller =>
+  async (ctx, userIds) => {
+    const able = await whomToNudge(ctx, userIds)
+    if (able.length > 0) await tell(ctx, able)
+  }
+
+/** The most pressing first. What concerns tax is told to everyone. */
 const TELLERS: Record<Subject, Teller> = {
-  fall: tellOfFall,
-  goals: tellOfGoals,
-  outlooks: screenOutlooks,
+  fall: nudging(tellOfFall),
+  goals: nudging(tellOfGoals),
+  outlooks: nudging(screenOutlooks),
   sales: tellOfLimit,
-  payments: tellOfUnplanned,
+  payments: nudging(tellOfUnplanned),
   year: tellOfYear,
 }
 const BATCH = 500

@@ -4,6 +4,7 @@ import type { Money } from '@autoinvest/core/money/amounts'
 import { type RawBuilder, sql } from 'kysely'
 
 import type { Context } from '../../../context.ts'
+import { isAnyOf } from '../../../db/bulk.ts'
 import { Problem } from '../../../problem.ts'
 
 /** The same for every cause, so that it gives none away. */
@@ -51,6 +52,25 @@ export async function refuseIfStopped(
   text?: Text
 ): Promise<void> {
   if (await isStopped(ctx, userId, activity)) throw restricted(text)
+}
+
+const LEFT_ALONE = sql`select user_id from restrictions
+  where lifted_at is null and (blocks = 'all' or cause = 'death')`
+
+/** A client who has died, or can do nothing, is not urged to act. */
+export const isLeftAlone = (column: string): RawBuilder<boolean> =>
+  sql`${sql.ref(column)} in (${LEFT_ALONE})`
+
+/** Those of these clients who are not left alone. */
+export async function whomToNudge(
+  { db }: Context,
+  userIds: string[]
+): Promise<string[]> {
+  const { rows } = await sql<{
+    userId: string
+  }>`${LEFT_ALONE} and ${isAnyOf('userId', userIds)}`.execute(db)
+  const spared = new Set(rows.map(row => row.userId))
+  return userIds.filter(userId => !spared.has(userId))
 }
 
 /** Of any kind, an amount too. */

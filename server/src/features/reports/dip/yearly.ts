@@ -4,6 +4,7 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 
 import { type Context, today } from '../../../context.ts'
 import { notify } from '../../messages/notices/notify.ts'
+import { isLeftAlone } from '../../people/restrictions/in-force.ts'
 import { type Contract, readContracts } from '../../saving/dip/contract.ts'
 import { readHistory } from '../../saving/dip/history.ts'
 import { storeCertificate } from '../../saving/dip/papers.ts'
@@ -60,6 +61,7 @@ export async function remind(ctx: Context, contract: Contract): Promise<void> {
     .select('id')
     .where('dipId', '=', id)
     .where('status', '=', 'active')
+    .where(({ not }) => not(isLeftAlone('userId')))
     .orderBy('id')
     .executeTakeFirst()
   if (!goal || room === 0n) return

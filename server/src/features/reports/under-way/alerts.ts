@@ -12,6 +12,7 @@ import {
   type StoredNotice,
   wordNotice,
 } from '../../messages/notices/wording.ts'
+import { isLeftAlone } from '../../people/restrictions/in-force.ts'
 import { fallAlert } from '../../saving/alerts/fall.ts'
 import { goalAlert, trackToDate, withMove } from '../../saving/alerts/goals.ts'
 import { currentFall } from '../../saving/alerts/market.ts'
@@ -29,6 +30,8 @@ const NEEDS_HER: NoticeKind[] = [
   'goal_date',
   'standing_order_missed',
 ]
+
+const OF_TAX: NoticeKind[] = ['sales_over_limit', 'tax_year']
 
 type Open = StoredNotice & { id: string; createdAt: Date }
 
@@ -91,6 +94,9 @@ export const alerts: Source = async (ctx, saver) => {
   const open = await selectNotices(ctx.db)
     .where('userId', '=', userId)
     .where(sql<boolean>`on_home`)
+    .where(row =>
+      row('kind', 'in', OF_TAX).or(row.not(isLeftAlone('notices.userId')))
+    )
     .where('notices.createdAt', '>=', from)
     .orderBy('notices.id', 'desc')
     .limit(MOST)

@@ -4,7 +4,7 @@ import { moneyText } from '@autoinvest/core/money/amounts'
 import { type Context, inTransaction, today } from '../../../context.ts'
 import { updateMany } from '../../../db/bulk.ts'
 import { notify } from '../../messages/notices/notify.ts'
-import { stops } from '../../people/restrictions/in-force.ts'
+import { isLeftAlone, stops } from '../../people/restrictions/in-force.ts'
 import { arrearsOfPlan, LAST_ARRIVAL } from './expected.ts'
 
 const BATCH = 1000
@@ -21,6 +21,7 @@ export function checkStandingOrders(outer: Context): Promise<boolean> {
       .selectAll()
       .select(LAST_ARRIVAL)
       .select(stops('deposits', 'plans.userId').as('stopped'))
+      .select(isLeftAlone('plans.userId').as('leftAlone'))
       .where('status', '=', 'active')
       .where('method', '=', 'standing_order')
       .where('checkOn', '<=', day)
@@ -48,7 +49,9 @@ export function checkStandingOrders(outer: Context): Promise<boolean> {
     await notify(
       ctx,
       checked
-        .filter(plan => plan.lapsesOn <= day && !plan.stopped)
+        .filter(
+          plan => plan.lapsesOn <= day && !plan.stopped && !plan.leftAlone
+        )
         .map(({ id, userId, goalId, amount, unpaidFrom }) => ({
           kind: 'standing_order_missed',
           key: `${id}:${unpaidFrom}`,
