@@ -6,6 +6,7 @@ import {
   pagesOf,
   withdraw,
 } from '../../../../test/activity.ts'
+import { backOffice } from '../../../../test/back-office.ts'
 import { useSandbox } from '../../../../test/sandbox.ts'
 import { verifyBooks } from '../../books/verify.ts'
 
@@ -375,4 +376,56 @@ test('once it has unlocked, withdrawals are ordinary, and closing the account ce
       .where('userId', '=', eva.id)
       .execute()
   ).toEqual([{ kind: 'certificate', own: 500_000n }])
+})
+
+test('a chargeback takes a locked deposit back, and it counts no more', async () => {
+  const eva = await saver()
+  await pay(eva.locked, 5000)
+  const card = { goalId: eva.locked.id, method: 'card', amountCzk: 3000 }
+  const { id } = (await eva.post('/payments', card)).body
+  await box.play(`payments/${id}`, { outcome: 'paid' })
+  await box.advance(1)
+  expect((await eva.dip()).ownCzk).toBe('8000.00')
+  await box.play(`payments/${id}`, { outcome: 'charged_back' })
+  const staff = await backOffice(box)
+  const [chargeback] = await staff.queued(eva.locked.variableSymbol)
+  await staff.decide(chargeback, 'book', { originalId: id })
+  await box.advance(1)
+  expect(await eva.valueOf(eva.locked)).toBe('5000.00')
+  expect(await eva.dip()).toMatchObject({ ownCzk: '5000.00', locked: true })
+})
+
+test('a bailiff is paid from a locked goal, and the rest stays locked', async () => {
+  const eva = await saver()
+  const goalId = eva.locked.id
+  await pay(eva.locked, 20_000)
+  await box.advance(1)
+  const staff = await box.staff()
+  const { body: distraint } = await staff.post(
+    `/staff/clients/${eva.id}/restrictions`,
+    {
+      blocks: 'withdrawals',
+      cause: 'distraint',
+      amountCzk: 6000,
+      note: 'Order 15',
+    }
+  )
+  const { body: forced } = await staff.post(
+    `/staff/restrictions/${distraint.id}/payouts`,
+    {
+      goalId,
+      amountCzk: 6000,
+      name: 'Exekutorský úřad',
+      iban: 'CZ5508000000001234567899',
+      note: 'Order 15',
+    }
+  )
+  await box.advance(1)
+  await box.play('payouts', {})
+  expect((await eva.get(`/withdrawals/${forced.id}`)).body.status).toBe('paid')
+  expect(await eva.valueOf(eva.locked)).toBe('14000.00')
+  expect(await eva.dip()).toMatchObject({ ownCzk: '20000.00', endedOn: null })
+  expect(
+    (await eva.sure('/withdrawals', { goalId, amountCzk: 100 })).body.code
+  ).toBe('dip_locked')
 })

@@ -204,3 +204,28 @@ test('a suggestion fills the reserve, then the dated goal, and leaves the rest t
     '0.01',
   ])
 })
+
+test('a chargeback takes each part of a payment for all goals back', async () => {
+  const eva = await saver()
+  const asked = { goalId: null, method: 'card', amountCzk: 10_000 }
+  const { id } = (await eva.post('/payments', asked)).body
+  await box.play(`payments/${id}`, { outcome: 'paid' })
+  await box.advance(1)
+  expect(await eva.each('valueCzk')).toEqual([5000, 5280, 3520])
+  await box.play(`payments/${id}`, { outcome: 'charged_back' })
+  const staff = await backOffice(box)
+  const queued = (await staff.get('/staff/transfers')).body.items.filter(
+    ({ kind }) => kind === 'credit_reversal'
+  )
+  expect(queued).toMatchObject([{ amount: '10000.00' }])
+  expect(
+    (await staff.decide(queued[0], 'book', { originalId: id })).status
+  ).toBe(204)
+  await box.advance(3)
+  expect(await eva.each('valueCzk')).toEqual([3800, 0, 0])
+  expect(
+    (await eva.listed('/notices')).filter(
+      ({ kind }) => kind === 'deposit_reversed'
+    )
+  ).toHaveLength(1)
+})
