@@ -64,7 +64,7 @@ function mistaken(
   }
 }
 
-describe('rule 52: a wrong close', () => {
+describe('a wrong close', () => {
   test('10,000 bought 125 units at 80: 25 go back, and the cost stays', () => {
     const { toy, ...done } = mistaken('80', { tuesday: toy => toy.pay(10_000) })
     expect(done).toEqual({ units: 100, change: '-2500.00', waived: '0.00' })
@@ -167,7 +167,7 @@ test('too many units are followed into the goal that they were moved to', () => 
   )
 })
 
-describe('rule 53', () => {
+describe('a fund that merges or closes', () => {
   const merger = {
     kind: 'merger',
     isin: 'A',

@@ -29,6 +29,7 @@ export async function loadTaxEntries(
   year: number
 ): Promise<LotEntry[]> {
   // As one text, since the driver takes far longer over thousands of rows.
+  // `concat` writes a NULL as an empty cell, so every line has all six.
   const { rows } = await sql<{ text: string | null }>`
     select string_agg(line, '|') as text from (
       select concat(kind, '|', date, '|', isin, '|', amount, '|', units, '|', dip_id) as line

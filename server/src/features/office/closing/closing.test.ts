@@ -67,7 +67,7 @@ it('declares each table in records.ts as erased, kept or not hers', async () => 
   expect(ofClients).toEqual([])
 })
 
-describe('rule 68', () => {
+describe('closing an account', () => {
   let client
   const NAME = 'Jarmila Odchodná'
 

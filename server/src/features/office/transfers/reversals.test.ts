@@ -278,7 +278,7 @@ describe('a chargeback', () => {
     return { client, goal, id, play }
   }
 
-  test('rule 54: waits for staff once, holds her payout, and then comes before it', async () => {
+  test('waits for staff once, holds her payout, and then comes before it', async () => {
     const { client, goal, id, play } = await paidByCard()
     const asked = { goalId: goal.id, amountCzk: 29_000 }
     const { body: withdrawal } = await client.post(

@@ -87,7 +87,7 @@ describe('documents', () => {
   })
 })
 
-describe('rule 67', () => {
+describe('changing her own details', () => {
   it('takes a new e-mail with a confirmation and its code, and tells the old one', async () => {
     const [client, other] = [await box.client(), await box.client()]
     const email = 'new@example.com'
