@@ -31,7 +31,9 @@ test('a saver reads why her goal was rebalanced, and what the switches will do',
 
   await page.getByText('Last checked on 6 January 2027').waitFor()
   await page.getByText('Nothing needs doing').waitFor()
-  await page.getByText('On 1 June 2030 we move a third').waitFor()
+  await page
+    .getByText('On 1 June 2030 we raise the part in plain crowns to a third')
+    .waitFor()
   await button(page, /^Back to your mix/).click()
   await dialog(page)
     .getByText(/^Shares had grown to 63% of this goal, so we sold/)

@@ -32,10 +32,11 @@ test('five taps lead from the dashboard to a saved goal, and on to her monthly p
     radio(page, /^A home/),
     button(page, 'Continue'),
     button(page, 'Show my plan'),
-    button(page, 'Save goal'),
   ]) {
     await control.tap()
   }
+  // On the spot of the last tap and so soon, it would be a double tap, which saves nothing.
+  await button(page, 'Save goal').tap({ position: { x: 20, y: 20 } })
   await heading(page, 'Your goal is ready').waitFor()
   expect(await goalsOf(client)).toMatchObject([
     { name: 'My own home', type: 'house', riskLevel: 3 },

@@ -23,11 +23,12 @@ declare const alerts: string[]
 /** Runs in each page, and notes the text of every alert as it appears. */
 export const NOTE_ALERTS = `{
   window.alerts = []
-  let shown = []
+  const shown = new WeakMap()
   new MutationObserver(() => {
-    const now = [...document.querySelectorAll('[role=alert]')].map(alert => alert.textContent)
-    alerts.push(...now.filter(text => !shown.includes(text)))
-    shown = now
+    for (const alert of document.querySelectorAll('[role=alert]')) {
+      if (shown.get(alert) !== alert.textContent) alerts.push(alert.textContent)
+      shown.set(alert, alert.textContent)
+    }
   }).observe(document, { subtree: true, childList: true, characterData: true })
 }`
 

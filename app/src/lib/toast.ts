@@ -3,14 +3,17 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message'
 
 export interface ToastExtras {
   onRetry?: () => void
+  /** Tells a message from the last one with the same words, so that it is announced again. */
+  serial?: number
 }
 
 let showsFailure = false
+let serial = 0
 
 function show(params: ToastShowParams & { text1: string }): void {
   // The last message's timer runs until the next render, and would hide this one.
   Toast.hide()
-  Toast.show(params)
+  Toast.show({ ...params, props: { ...params.props, serial: ++serial } })
   showsFailure = false
   // A phone's screen reader does not notice a new alert by itself.
   AccessibilityInfo.announceForAccessibility(params.text1)

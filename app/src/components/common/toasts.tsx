@@ -25,7 +25,7 @@ function Message({
   const failed = type === 'error'
   const retry = props?.onRetry
   return (
-    <Box role="alert">
+    <Box key={props?.serial} role="alert">
       <Icon
         name={failed ? 'warning' : 'check-circle'}
         color={failed ? 'loss' : 'gain'}
