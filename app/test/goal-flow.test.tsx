@@ -12,13 +12,12 @@ test('a goal is made on the phone, and waits unchanged through a lost connection
   await app.launch(client)
   await tap('button', 'Create your first goal')
   await tap('radio', /^Rainy-day fund/)
-  await screen.findByText(/Even our most careful mix can fall/)
   await tap('button', 'Continue')
   await tap('radio', 'Right now')
   for (const key of '5000') await tap('button', key)
   await tap('button', 'Show my plan')
-  await tap('button', 'Choose “Careful”')
-  await screen.findByText(/^Of every 100\sKč, we put 35\sKč/)
+  await tap('radio', /^Mostly crowns/)
+  await screen.findByText(/^We advise keeping 80%\sin crowns, because/)
 
   await app.setOnline(false)
   expect(screen.getByRole('button', { name: 'Save goal' })).toBeDisabled()
@@ -27,6 +26,6 @@ test('a goal is made on the phone, and waits unchanged through a lost connection
 
   await screen.findByRole('button', { name: /^Invest 5,000\sKč$/ })
   expect((await client.get('/goals')).items).toMatchObject([
-    { type: 'reserve', riskLevel: 2 },
+    { type: 'reserve', riskLevel: 3, crownShare: '0.8' },
   ])
 })
