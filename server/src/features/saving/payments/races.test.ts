@@ -110,7 +110,7 @@ test('plans that are charged while their goals close lose no money', async () =>
   const savers = await atOnce(6, async () => {
     const eva = await saver()
     await fund(box, eva.goal, 500)
-    await eva.startPlan(await eva.confirmed())
+    await answer((await eva.startPlan(await eva.confirmed())).body.id, 'paid')
     return eva
   })
   await skipDays(7)
