@@ -107,6 +107,7 @@ test('staff withdraw a fund, then try and publish the proposal', async () => {
   await told(page, 'Nothing changed.')
 })
 
+// The first test has left shares at 130.00, on 8 January.
 test('staff record a held close as a split', async () => {
   await app.sandbox.post('/sandbox/advance', { minutes: 9 * 60 })
   const { accessToken } = await app.sandbox.post('/sandbox/staff')
@@ -116,7 +117,7 @@ test('staff record a held close as a split', async () => {
       authorization: `Bearer ${accessToken}`,
       'content-type': 'text/csv',
     },
-    body: 'date,isin,close,currency\n2027-01-07,IE00B4L5Y983,25.10,EUR',
+    body: 'date,isin,close,currency\n2027-01-08,IE00B4L5Y983,32.60,EUR',
   })
   const page = await openConsole('today')
   await page.getByRole('row', { name: /EUNL.*Held$/ }).waitFor()
@@ -124,7 +125,7 @@ test('staff record a held close as a split', async () => {
   await button(page, 'Split').click()
   await page.getByLabel('Units after').fill('2')
   await page.keyboard.press('Enter')
-  await dialog(page).getByText('the close would be about 50.00').waitFor()
+  await dialog(page).getByText('the close would be about 65.00').waitFor()
   await page.getByLabel('Units after').fill('4')
   await page.keyboard.press('Enter')
   await page.getByText('No price is held').waitFor()
