@@ -51,5 +51,8 @@ test('a failure after the form has closed is told, with nothing to tap', async (
   const sending = submit()
   close()
   await sending
-  expect([shown.text1, shown.props]).toEqual(['Late', {}])
+  expect([shown.text1, shown.props]).toEqual([
+    'Late',
+    { serial: expect.any(Number) },
+  ])
 })
